@@ -1,0 +1,93 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const typescriptEslint = require('typescript-eslint');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+
+// A directory imports only from its own layer and the layers below it.
+const LAYERS = [
+  ['./dev', './test', './bench'],
+  ['./src/screens'],
+  ['./src/components', './src/hooks'],
+  ['./src/store', './src/sync', './src/tracking'],
+  ['./src/services'],
+  ['./domain'],
+];
+const layerZones = LAYERS.slice(1).map((target, index) => ({
+  target,
+  from: LAYERS.slice(0, index + 1).flat(),
+}));
+
+const FIREBASE = { regex: '^@?firebase', message: 'Only src/services/firebase imports Firebase.' };
+const REACT = { regex: '^(react|expo)', message: 'This layer runs without React or Expo.' };
+
+function restrictImports(files, patterns, ignores = []) {
+  return {
+    files,
+    ignores: [...TEST_FILES, ...ignores],
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'functions/lib']),
+  expoConfig,
+  {
+    // tsc already checks that imported names exist.
+    rules: {
+      'import/default': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescriptEslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false, properties: false } },
+      ],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'no-nested-ternary': 'error',
+    },
+  },
+  {
+    files: TEST_FILES,
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      '@typescript-eslint/no-unsafe-argument': 'off',
+      '@typescript-eslint/no-unsafe-assignment': 'off',
+      '@typescript-eslint/no-unsafe-call': 'off',
+      '@typescript-eslint/no-unsafe-member-access': 'off',
+      '@typescript-eslint/no-unsafe-return': 'off',
+      '@typescript-eslint/unbound-method': 'off',
+    },
+  },
+  {
+    files: ['index.ts', '{domain,src,functions/src}/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            { target: ['./index.ts', './src', './functions'], from: LAYERS[0] },
+            { target: ['./domain', './functions'], from: './src' },
+            { target: ['./domain', './src'], from: './functions' },
+          ],
+        },
+      ],
+    },
+  },
+  restrictImports(['src/**'], [FIREBASE], ['src/services/firebase/**']),
+  restrictImports(['domain/**', 'src/{sync,tracking}/**'], [FIREBASE, REACT]),
+]);

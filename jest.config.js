@@ -1,0 +1,56 @@
+const esModulePackages = [
+  '@firebase',
+  '@react-native',
+  '@react-navigation',
+  '@expo',
+  '@shopify/flash-list',
+  'expo',
+  'firebase',
+  'immer',
+  'nativewind',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+];
+const transformIgnorePatterns = [`/node_modules/(?!${esModulePackages.join('|')})`];
+
+function createNodeProject(displayName, options) {
+  return {
+    displayName,
+    testEnvironment: 'node',
+    transform: {
+      '\\.m?[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+    },
+    transformIgnorePatterns: ['/node_modules/(?!jose)'],
+    ...options,
+  };
+}
+
+function createPhoneProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx', '<rootDir>/src/services/device/**/*.test.ts'],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhoneTests.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('node', {
+      testMatch: ['<rootDir>/{domain,src,functions/src,dev,test/release}/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/src/services/device/'],
+    }),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+    createNodeProject('emulator', {
+      testMatch: ['<rootDir>/test/{rules,functions,sync}/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/emulator/setUpEmulatorTests.ts'],
+    }),
+  ],
+};
