@@ -1,0 +1,24 @@
+import type { z } from 'zod';
+import { invoiceCallables } from './invoices/invoiceCallables';
+import { missionCallables } from './missions/missionCallables';
+import { organizationCallables } from './organizations/organizationCallables';
+import { placeCallables } from './places/placeCallables';
+import { vehicleCallables } from './vehicles/vehicleCallables';
+
+/** The request and response schema of every callable function, by function name. */
+export const callables = {
+  ...invoiceCallables,
+  ...missionCallables,
+  ...organizationCallables,
+  ...placeCallables,
+  ...vehicleCallables,
+};
+
+export type CallableName = keyof typeof callables;
+export type CallableInput<Name extends CallableName> = z.input<(typeof callables)[Name]['input']>;
+export type ParsedCallableInput<Name extends CallableName> = z.output<
+  (typeof callables)[Name]['input']
+>;
+export type CallableOutput<Name extends CallableName> = z.output<
+  (typeof callables)[Name]['output']
+>;

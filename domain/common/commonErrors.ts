@@ -1,0 +1,15 @@
+export const commonErrors = {
+  network: 'No connection. Check your signal and try again.',
+  timeout: 'The connection is too slow. Try again.',
+  server: 'Keyroute isn’t responding. Try again in a moment.',
+  unexpected: 'Something went wrong. Try again.',
+  unauthenticated: 'Your session has expired. Sign in again.',
+  permission_denied: 'You don’t have access to this.',
+  not_found: 'This no longer exists.',
+  invalid_input: 'Check what you entered and try again.',
+  rate_limited: 'Too many attempts. Wait a while and try again.',
+  amount_required: 'Enter an amount.',
+  amount_invalid: 'Enter the amount as a number, like 12.50.',
+  amount_ambiguous: 'Use two decimals or none, like 1234 or 1.23.',
+  amount_negative: 'The amount can’t be negative.',
+};

@@ -1,0 +1,28 @@
+/** Letters that Unicode decomposition does not reduce to ASCII. */
+const ASCII_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+};
+
+/** Lower-cases `text` and removes accents, spaces and punctuation: `K-AB 123` gives `kab123`. */
+export function toSearchKey(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFKD')
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .replace(/[ßæœøłđı]/g, (letter) => ASCII_LETTERS[letter] ?? letter);
+}
+
+/** Formats `count` with its noun: `1 photo`, `2 photos`. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+}
+
+export function getFirstName(fullName: string): string {
+  return fullName.trim().split(/\s+/)[0] ?? '';
+}

@@ -1,0 +1,32 @@
+import type { ErrorCode } from './errorMessages';
+
+const RETRYABLE_CODES: readonly ErrorCode[] = ['network', 'timeout', 'server', 'uploads_pending'];
+
+/** The serializable form of an `AppError`, for the store and for callable responses. */
+export interface AppErrorData {
+  code: ErrorCode;
+  isRetryable: boolean;
+  /** The path of the input field that caused the error. */
+  field?: string;
+}
+
+export class AppError extends Error implements AppErrorData {
+  readonly code: ErrorCode;
+  readonly isRetryable: boolean;
+  readonly field?: string;
+
+  /** `message` is for logs. Users see `getErrorMessage(code)`. */
+  constructor(code: ErrorCode, message: string, options: { field?: string; cause?: unknown } = {}) {
+    super(`${code}: ${message}`, { cause: options.cause });
+    this.name = 'AppError';
+    this.code = code;
+    this.isRetryable = RETRYABLE_CODES.includes(code);
+    this.field = options.field;
+  }
+}
+
+export function toAppErrorData(error: unknown): AppErrorData {
+  if (!(error instanceof AppError)) return { code: 'unexpected', isRetryable: false };
+  const { code, isRetryable, field } = error;
+  return field ? { code, isRetryable, field } : { code, isRetryable };
+}

@@ -1,0 +1,62 @@
+import type { Inspection, InspectionKind } from '../inspections/inspection';
+import type { Photo } from '../inspections/photo';
+import type { Signature, SignatureRole } from '../inspections/signature';
+import type { Mission } from './mission';
+import type { MissionEvent } from './missionEvent';
+
+/** A mission's child documents, from all of its drivers. */
+export interface MissionRecords {
+  inspections: readonly Inspection[];
+  photos: readonly Photo[];
+  signatures: readonly Signature[];
+  events: readonly MissionEvent[];
+}
+
+/** Returns the locked inspection of `kind`, or else the current driver's unfinished one. */
+export function findInspection(
+  mission: Mission,
+  inspections: readonly Inspection[],
+  kind: InspectionKind,
+): Inspection | undefined {
+  const lockedId =
+    kind === 'departure' ? mission.departureInspectionId : mission.arrivalInspectionId;
+  if (lockedId) return inspections.find((inspection) => inspection.id === lockedId);
+  return inspections.find(
+    (inspection) => inspection.kind === kind && inspection.ownerId === mission.driverId,
+  );
+}
+
+/** Returns the reading that counts: the dispatcher's last correction, or else the driver's. */
+export function getOdometerKm(
+  mission: Mission,
+  records: Pick<MissionRecords, 'inspections' | 'events'>,
+  kind: InspectionKind,
+): number | null {
+  const correction = records.events
+    .filter((event) => event.type === 'odometer_corrected')
+    .sort((first, second) => first.recordedAt - second.recordedAt)
+    .findLast((event) => event.inspectionKind === kind);
+  return (correction ?? findInspection(mission, records.inspections, kind))?.odometerKm ?? null;
+}
+
+/**
+ * Returns the signature that counts for `role`. The driver's must be the current driver's; the
+ * recipient's is the newest, whether a driver collected it or the client signed remotely.
+ */
+export function findSignature(
+  mission: Mission,
+  signatures: readonly Signature[],
+  role: SignatureRole,
+): Signature | undefined {
+  return signatures
+    .filter((signature) => signature.role === role)
+    .sort((first, second) => first.signedAt - second.signedAt)
+    .findLast((signature) => role === 'recipient' || signature.ownerId === mission.driverId);
+}
+
+/** Returns the photos that `completed` waits for: the current driver's pending ones. */
+export function getBlockingPhotos(mission: Mission, photos: readonly Photo[]): Photo[] {
+  return photos.filter(
+    (photo) => photo.ownerId === mission.driverId && photo.uploadState === 'pending',
+  );
+}

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { createRequiredTextSchema, idSchema, MAX_ADDRESS_LENGTH, phoneSchema } from '../common';
+import { coordinatesSchema } from './coordinates';
+
+export const placeSchema = coordinatesSchema.extend({
+  address: createRequiredTextSchema('Enter the address.', MAX_ADDRESS_LENGTH),
+  /** The town, which names the stop in lists: "Lille to Antwerp". */
+  locality: createRequiredTextSchema('Enter the town.'),
+  /** `locality` means that the coordinates are the town's, not the address's. */
+  precision: z.enum(['exact', 'locality']),
+});
+export type Place = z.infer<typeof placeSchema>;
+
+export const stopSchema = placeSchema.extend({
+  contactName: createRequiredTextSchema('Enter the contact’s name.'),
+  contactPhone: phoneSchema,
+});
+export type Stop = z.infer<typeof stopSchema>;
+
+export const savedPlaceSchema = z.object({
+  id: idSchema,
+  organizationId: idSchema,
+  logisticsOrgId: idSchema,
+  name: createRequiredTextSchema('Enter a name for this place.'),
+  stop: stopSchema,
+  createdBy: idSchema,
+});
+export type SavedPlace = z.infer<typeof savedPlaceSchema>;

@@ -1,0 +1,3 @@
+export const vehicleErrors = {
+  vehicle_archived: 'That vehicle is archived. Choose another one.',
+};
