@@ -1,0 +1,84 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import {
+  AppError,
+  getMembershipId,
+  type AppRole,
+  type Membership,
+  type Mission,
+  type Organization,
+} from '../../../domain';
+import { findDocument } from './firestore';
+
+type OrganizationIds = Pick<Organization, 'id' | 'logisticsOrgId'>;
+
+/** Reads the membership on every request, because an ID token outlives a removal. */
+export async function findActiveMembership(
+  organizationId: string,
+  userId: string,
+  transaction?: Transaction,
+): Promise<Membership | undefined> {
+  const membershipId = getMembershipId(organizationId, userId);
+  const membership = await findDocument('memberships', membershipId, transaction);
+  return membership?.status === 'active' ? membership : undefined;
+}
+
+export async function requireDispatcher(
+  logisticsOrgId: string,
+  userId: string,
+  transaction?: Transaction,
+): Promise<Membership> {
+  const membership = await findActiveMembership(logisticsOrgId, userId, transaction);
+  if (membership?.role === 'admin' && membership.organizationKind === 'logistics')
+    return membership;
+  throw new AppError('permission_denied', `User ${userId} lacks the required role.`);
+}
+
+/** Accepts any member of `organization`, or a dispatcher of its logistics organization. */
+export async function requireMemberOrDispatcher(
+  organization: OrganizationIds,
+  userId: string,
+  transaction?: Transaction,
+): Promise<Membership> {
+  const membership = await findActiveMembership(organization.id, userId, transaction);
+  return membership ?? requireDispatcher(organization.logisticsOrgId, userId, transaction);
+}
+
+/** Accepts an admin of `organization`, or a dispatcher of its logistics organization. */
+export async function requireAdminOrDispatcher(
+  organization: OrganizationIds,
+  userId: string,
+  transaction?: Transaction,
+): Promise<Membership> {
+  const membership = await findActiveMembership(organization.id, userId, transaction);
+  if (membership?.role === 'admin') return membership;
+  return requireDispatcher(organization.logisticsOrgId, userId, transaction);
+}
+
+export interface MissionParticipant {
+  userId: string;
+  fullName: string;
+  /** `driver` includes replaced drivers: compare `userId` with `mission.driverId` to exclude them. */
+  roles: AppRole[];
+}
+
+/** Returns every role that `userId` has in `mission`, and rejects a user who has none. */
+export async function requireMissionParticipant(
+  mission: Mission,
+  userId: string,
+  transaction?: Transaction,
+): Promise<MissionParticipant> {
+  const [clientMembership, logisticsMembership] = await Promise.all([
+    findActiveMembership(mission.clientOrgId, userId, transaction),
+    findActiveMembership(mission.logisticsOrgId, userId, transaction),
+  ]);
+  const roles: AppRole[] = [];
+  if (clientMembership) roles.push('client');
+  if (logisticsMembership?.role === 'admin') roles.push('dispatcher');
+  if (logisticsMembership && mission.driverIds.includes(userId)) roles.push('driver');
+
+  const membership = clientMembership ?? logisticsMembership;
+  if (!membership || roles.length === 0) {
+    throw new AppError('permission_denied', `User ${userId} has no role in mission ${mission.id}.`);
+  }
+  return { userId, fullName: membership.fullName, roles };
+}

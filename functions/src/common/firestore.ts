@@ -1,0 +1,41 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore, type Query, type Transaction } from 'firebase-admin/firestore';
+import { AppError, parseDocument, type CollectionName, type DocumentOf } from '../../../domain';
+
+export const firestore = getFirestore(initializeApp());
+
+/** Returns a collection whose reads are validated by its domain schema and whose writes are typed. */
+export function getCollection<Name extends CollectionName>(name: Name) {
+  return firestore.collection(name).withConverter<DocumentOf<Name>, DocumentOf<Name>>({
+    toFirestore: (document: DocumentOf<Name>) => document,
+    fromFirestore: (snapshot) => parseDocument(name, snapshot.data()),
+  });
+}
+
+export async function findDocument<Name extends CollectionName>(
+  name: Name,
+  id: string,
+  transaction?: Transaction,
+): Promise<DocumentOf<Name> | undefined> {
+  const reference = getCollection(name).doc(id);
+  const snapshot = await (transaction ? transaction.get(reference) : reference.get());
+  return snapshot.data();
+}
+
+export async function requireDocument<Name extends CollectionName>(
+  name: Name,
+  id: string,
+  transaction?: Transaction,
+): Promise<DocumentOf<Name>> {
+  const document = await findDocument(name, id, transaction);
+  if (!document) throw new AppError('not_found', `Document ${name}/${id} does not exist.`);
+  return document;
+}
+
+export async function listDocuments<Document>(
+  query: Query<Document>,
+  transaction?: Transaction,
+): Promise<Document[]> {
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  return snapshot.docs.map((document) => document.data());
+}
