@@ -1,0 +1,22 @@
+import type { AppErrorData } from '../../../domain';
+
+export interface QueryResult<Data> {
+  /** `undefined` until the first result, from the phone's cache or the server. */
+  data: Data | undefined;
+  error: AppErrorData | undefined;
+  retry: () => void;
+}
+
+/** Joins named results into one, which has data once all of them do. */
+export function combineResults<Data extends Record<string, unknown>>(results: {
+  [Key in keyof Data]: QueryResult<Data[Key]>;
+}): QueryResult<Data> {
+  const entries = Object.entries<QueryResult<unknown>>(results);
+  const hasData = entries.every(([, result]) => result.data !== undefined);
+  const data = Object.fromEntries(entries.map(([key, result]) => [key, result.data])) as Data;
+  return {
+    data: hasData ? data : undefined,
+    error: entries.find(([, result]) => result.error)?.[1].error,
+    retry: () => entries.forEach(([, result]) => result.retry()),
+  };
+}

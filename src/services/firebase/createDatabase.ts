@@ -1,0 +1,88 @@
+import {
+  collection,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getCountFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  query as createQuery,
+  where,
+  type DocumentSnapshot,
+  type Firestore,
+  type SnapshotMetadata,
+} from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
+import { parseDocument } from '../../../domain';
+import type { Database, DocumentQuery, CollectionQuery } from '../Database';
+import type { FirebaseClients } from './createFirebaseClients';
+import { runFirebaseRequest, toAppError } from './firebaseErrors';
+
+function toFirestoreQuery(firestore: Firestore, query: CollectionQuery) {
+  const filters = query.filters.map(([field, operator, value]) => where(field, operator, value));
+  const ordering = query.orderBy ? [orderBy(...query.orderBy)] : [];
+  const reference = collection(firestore, query.collection);
+  return createQuery(reference, ...filters, ...ordering, limit(query.limit));
+}
+
+function watchSnapshots(
+  firestore: Firestore,
+  query: DocumentQuery,
+  onChange: (snapshots: DocumentSnapshot[], metadata: SnapshotMetadata) => void,
+  onError: (error: unknown) => void,
+) {
+  // Without metadata changes, the server's confirmation of a cached result raises no event.
+  const options = { includeMetadataChanges: true };
+  if ('id' in query) {
+    return onSnapshot(doc(firestore, query.collection, query.id), options, {
+      next: (snapshot) => onChange(snapshot.exists() ? [snapshot] : [], snapshot.metadata),
+      error: onError,
+    });
+  }
+  return onSnapshot(toFirestoreQuery(firestore, query), options, {
+    next: (snapshot) => onChange(snapshot.docs, snapshot.metadata),
+    error: onError,
+  });
+}
+
+export function createDatabase({ firestore, liteFirestore }: FirebaseClients): Database {
+  return {
+    watchDocuments: (query, onResult, onError) => {
+      const handleError = (error: unknown) => onError(toAppError(error));
+      const handleChange = (snapshots: DocumentSnapshot[], metadata: SnapshotMetadata) => {
+        if (metadata.fromCache) return;
+        try {
+          onResult(snapshots.map((snapshot) => parseDocument(query.collection, snapshot.data())));
+        } catch (error) {
+          handleError(error);
+        }
+      };
+      return watchSnapshots(firestore, query, handleChange, handleError);
+    },
+    getDocument: (query) =>
+      runFirebaseRequest(async () => {
+        const snapshot = await lite.getDoc(lite.doc(liteFirestore, query.collection, query.id));
+        return snapshot.exists() ? parseDocument(query.collection, snapshot.data()) : null;
+      }),
+    countDocuments: (query) =>
+      runFirebaseRequest(async () => {
+        const snapshot = await getCountFromServer(toFirestoreQuery(firestore, query));
+        return snapshot.data().count;
+      }),
+    writeDocuments: (writes) =>
+      runFirebaseRequest(() => {
+        const batch = lite.writeBatch(liteFirestore);
+        for (const write of writes) {
+          const reference = lite.doc(liteFirestore, write.collection, write.id);
+          if (write.fields) batch.set(reference, write.fields, { merge: true });
+          else batch.delete(reference);
+        }
+        return batch.commit();
+      }),
+    reconnect: async () => {
+      await disableNetwork(firestore);
+      await enableNetwork(firestore);
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import { httpsCallable, type Functions } from 'firebase/functions';
+import { callables, MINUTE_MS, type CallableOutput } from '../../../domain';
+import type { FunctionClient } from '../FunctionClient';
+import { runFirebaseRequest } from './firebaseErrors';
+
+export function createFunctionClient(functions: Functions): FunctionClient {
+  return {
+    call: (name, input, timeoutMs = MINUTE_MS) =>
+      runFirebaseRequest(async () => {
+        const { data } = await httpsCallable(functions, name, { timeout: timeoutMs })(input);
+        return callables[name].output.parse(data) as CallableOutput<typeof name>;
+      }, timeoutMs),
+  };
+}

@@ -1,0 +1,16 @@
+import type { CollectionName, DocumentOf } from '../../../domain';
+import type { IdQuery } from '../../services/Database';
+import type { RootState } from '../createStore';
+import { api } from './api';
+
+/** Finds a document in any loaded result, so a row opens at once, and offline. */
+export function selectCachedDocument<Name extends CollectionName>(
+  state: RootState,
+  { collection, id }: IdQuery<Name>,
+): DocumentOf<Name> | undefined {
+  return api.util
+    .selectCachedArgsForQuery(state, 'watchDocuments')
+    .filter(({ query }) => query.collection === collection)
+    .flatMap((request) => api.endpoints.watchDocuments.select(request)(state).data?.documents ?? [])
+    .find((document) => document.id === id) as DocumentOf<Name> | undefined;
+}

@@ -1,0 +1,25 @@
+import { MINUTE_MS } from '../../../domain';
+import type { AppStartListening } from '../createStore';
+import { appStarted } from '../lifecycle';
+import { api } from './api';
+
+/** Late enough for the home screen's queries to be active, and for start-up to be over. */
+const FIRST_EVICTION_DELAY_MS = MINUTE_MS;
+const EVICTION_INTERVAL_MS = 30 * MINUTE_MS;
+
+export function startEvictionListener(startListening: AppStartListening): void {
+  startListening({
+    actionCreator: appStarted,
+    effect: async (_action, { delay, getState, signal, extra: { queryCache } }) => {
+      await delay(FIRST_EVICTION_DELAY_MS);
+      while (!signal.aborted) {
+        const { user } = getState().session;
+        const activeQueries = api.util
+          .selectCachedArgsForQuery(getState(), 'watchDocuments')
+          .map(({ query }) => query);
+        if (user) await queryCache.evictResults(user.id, activeQueries);
+        await delay(EVICTION_INTERVAL_MS);
+      }
+    },
+  });
+}

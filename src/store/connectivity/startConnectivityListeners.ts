@@ -1,0 +1,60 @@
+import { SECOND_MS, toAppErrorData } from '../../../domain';
+import type { Database } from '../../services/Database';
+import type { AppStartListening } from '../createStore';
+import { appStarted, appStopped } from '../lifecycle';
+import {
+  connectionLost,
+  connectionRestored,
+  linkChanged,
+  requestFailed,
+  selectIsOffline,
+} from './connectivitySlice';
+
+const PROBE_INTERVAL_MS = 5 * SECOND_MS;
+
+/** A refusal is an answer too, so it counts as reachable. */
+async function isServerReachable(database: Database, userId: string): Promise<boolean> {
+  try {
+    await database.getDocument({ collection: 'users', id: userId });
+    return true;
+  } catch (error) {
+    return !toAppErrorData(error).isRetryable;
+  }
+}
+
+export function startConnectivityListeners(startListening: AppStartListening): void {
+  startListening({
+    actionCreator: appStarted,
+    effect: async (_action, { dispatch, getState, take, extra: { network } }) => {
+      const unsubscribe = network.watchLink((hasLink) => {
+        if (hasLink === getState().connectivity.hasLink) return;
+        dispatch(linkChanged(hasLink));
+        dispatch(hasLink ? connectionRestored() : connectionLost(Date.now()));
+      });
+      await take(appStopped.match).finally(unsubscribe);
+    },
+  });
+
+  // A link can exist and pass no traffic. This probes until the server answers or the link drops.
+  let isProbing = false;
+  startListening({
+    actionCreator: requestFailed,
+    effect: async (_action, { delay, dispatch, getState, pause, extra: { database } }) => {
+      const { user } = getState().session;
+      if (isProbing || !user) return;
+      isProbing = true;
+      const hasLink = () => getState().connectivity.hasLink;
+      while (hasLink() && !(await pause(isServerReachable(database, user.id)))) {
+        dispatch(connectionLost(Date.now()));
+        await delay(PROBE_INTERVAL_MS);
+      }
+      isProbing = false;
+      if (hasLink() && selectIsOffline(getState())) dispatch(connectionRestored());
+    },
+  });
+
+  startListening({
+    actionCreator: connectionRestored,
+    effect: (_action, { extra: { database } }) => database.reconnect(),
+  });
+}

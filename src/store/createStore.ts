@@ -1,0 +1,59 @@
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { CoreServices } from '../services/Services';
+import { api } from './api/api';
+import type { StoreExtra } from './api/apiContext';
+import { createQueryCache } from './api/createQueryCache';
+import { startEvictionListener } from './api/startEvictionListener';
+import { connectivitySlice } from './connectivity/connectivitySlice';
+import { startConnectivityListeners } from './connectivity/startConnectivityListeners';
+import { appStarted, appStopped } from './lifecycle';
+import { sessionSlice } from './session/sessionSlice';
+import { startSessionListeners } from './session/startSessionListeners';
+
+const rootReducer = combineSlices(api, connectivitySlice, sessionSlice);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, StoreExtra, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreExtra, UnknownAction>;
+export type AppStartListening = TypedStartListening<RootState, AppDispatch, StoreExtra>;
+export type AppStore = ReturnType<typeof createStore>;
+
+/** Creates the store and starts its listeners. Dispatching `appStopped` cancels them all. */
+export function createStore(services: CoreServices) {
+  const extra: StoreExtra = { ...services, queryCache: createQueryCache(services.storage) };
+  const listeners = createListenerMiddleware<RootState, AppDispatch, StoreExtra>({ extra });
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        // Both checks walk the whole state, with every loaded document, on each keystroke.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+  });
+
+  startSessionListeners(listeners.startListening);
+  startConnectivityListeners(listeners.startListening);
+  startEvictionListener(listeners.startListening);
+  listeners.startListening({
+    actionCreator: appStopped,
+    effect: (_action, { dispatch }) => {
+      dispatch(api.util.resetApiState());
+      listeners.clearListeners();
+    },
+  });
+
+  store.dispatch(appStarted());
+  return store;
+}

@@ -1,0 +1,70 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import type { AuthUser } from '../../services/AuthService';
+
+const roleSelectionSchema = z.object({
+  organizationId: z.string(),
+  appRole: z.enum(['client', 'driver', 'dispatcher']),
+});
+export type RoleSelection = z.infer<typeof roleSelectionSchema>;
+
+export const storedSessionSchema = z.object({
+  user: z.object({ id: z.string(), email: z.string(), fullName: z.string() }).nullable(),
+  selection: roleSelectionSchema.nullable(),
+  lastSelection: roleSelectionSchema.nullable(),
+});
+type StoredSession = z.infer<typeof storedSessionSchema>;
+
+interface SessionState extends StoredSession {
+  isRestored: boolean;
+  /** Firebase's user: `undefined` until it has loaded, which can take a minute without signal. */
+  authUserId?: string | null;
+}
+
+const initialState: SessionState = {
+  isRestored: false,
+  user: null,
+  selection: null,
+  lastSelection: null,
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionRestored: (state, { payload }: PayloadAction<StoredSession | null>) => ({
+      ...state,
+      ...payload,
+      isRestored: true,
+    }),
+    authUserChanged: (state, { payload }: PayloadAction<string | null>) => {
+      state.authUserId = payload;
+    },
+    signedIn: (state, { payload }: PayloadAction<AuthUser>) => {
+      state.user = payload;
+      state.authUserId = payload.id;
+    },
+    signedOut: (state) => {
+      state.user = null;
+      state.selection = null;
+    },
+    roleSelected: (state, { payload }: PayloadAction<RoleSelection>) => {
+      state.selection = payload;
+      state.lastSelection = payload;
+    },
+  },
+  selectors: {
+    selectSession: (state) => state,
+    selectUser: (state) => state.user,
+    /** True while requests carry the credentials of the session's user. */
+    selectIsAuthenticated: ({ user, authUserId }) => user !== null && user.id === authUserId,
+    /** The app stays usable with an expired session, so a driver without signal can keep working. */
+    selectIsSessionExpired: ({ user, authUserId }) =>
+      user !== null && authUserId !== undefined && user.id !== authUserId,
+  },
+});
+
+export const { authUserChanged, roleSelected, sessionRestored, signedIn, signedOut } =
+  sessionSlice.actions;
+export const { selectIsAuthenticated, selectIsSessionExpired, selectSession, selectUser } =
+  sessionSlice.selectors;

@@ -1,0 +1,59 @@
+import { toAppErrorData, type Credentials, type Registration, type User } from '../../../domain';
+import type { AuthUser } from '../../services/AuthService';
+import { api } from '../api/api';
+import type { AppThunk } from '../createStore';
+import { signedIn, signedOut } from './sessionSlice';
+
+/** Also runs at sign-in, which repairs a sign-up that lost its connection halfway. */
+function startSession(user: AuthUser): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { database }) => {
+    const profileQuery = { collection: 'users', id: user.id } as const;
+    if (!(await database.getDocument(profileQuery))) {
+      const profile: User = {
+        ...user,
+        phone: null,
+        emailNotifications: true,
+        billingName: null,
+        billingAddress: null,
+        taxId: null,
+        createdAt: Date.now(),
+      };
+      await database.writeDocuments([{ ...profileQuery, fields: profile }]);
+    }
+    dispatch(signedIn(user));
+  };
+}
+
+export function signIn(credentials: Credentials): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { auth }) => {
+    await dispatch(startSession(await auth.signIn(credentials)));
+  };
+}
+
+export function signUp(registration: Registration): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { auth }) => {
+    await dispatch(startSession(await auth.signUp(registration)));
+  };
+}
+
+/** Succeeds for an unknown `email` too, so the form does not reveal who has an account. */
+export function requestPasswordReset(email: string): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { auth }) => {
+    try {
+      await auth.sendPasswordReset(email);
+    } catch (error) {
+      if (toAppErrorData(error).code !== 'credentials_invalid') throw error;
+    }
+  };
+}
+
+/** Deletes the cached server data. Unsent work stays in storage under the user's id. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { auth, queryCache }) => {
+    const { user } = getState().session;
+    dispatch(signedOut());
+    dispatch(api.util.resetApiState());
+    await auth.signOut();
+    if (user) await queryCache.clearUser(user.id);
+  };
+}
