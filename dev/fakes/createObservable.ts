@@ -1,0 +1,26 @@
+/** A value with change listeners, which is how the fakes are steered. */
+export function createObservable<Value>(initialValue: Value) {
+  let value = initialValue;
+  const listeners = new Set<(value: Value) => void>();
+
+  const subscribe = (listener: (value: Value) => void) => {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  };
+
+  return {
+    getValue: () => value,
+    setValue: (nextValue: Value) => {
+      value = nextValue;
+      for (const listener of [...listeners]) listener(nextValue);
+    },
+    subscribe,
+    /** Reports the current value, then each change. */
+    watchValue: (listener: (value: Value) => void) => {
+      listener(value);
+      return subscribe(listener);
+    },
+  };
+}
+
+export type Observable<Value> = ReturnType<typeof createObservable<Value>>;

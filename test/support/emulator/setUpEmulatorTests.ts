@@ -1,0 +1,12 @@
+import { setLogLevel } from 'firebase/app';
+import { deleteApp } from 'firebase-admin/app';
+import { adminApp } from './adminDatabase';
+import { disconnectTestUsers } from './createTestUser';
+
+// The SDK logs every refusal, and many tests expect one.
+setLogLevel('silent');
+
+afterAll(async () => {
+  await disconnectTestUsers();
+  await deleteApp(adminApp);
+});

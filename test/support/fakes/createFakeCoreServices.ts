@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { createMemoryMediaStore } from '../../../dev/fakes/createMemoryMediaStore';
+import { createObservable } from '../../../dev/fakes/createObservable';
+import type { LocationFix } from '../../../domain';
+import type { LocalFile } from '../../../src/services/FileStore';
+import type { LocationPermission } from '../../../src/services/LocationService';
+import { createMemoryDatabase } from './createMemoryDatabase';
+import { createMemoryFileStore } from './createMemoryFileStore';
+import { createMemoryStorage } from './createMemoryStorage';
+
+function createFakeAuth() {
+  const userId = createObservable<string | null>(null);
+  return {
+    userId,
+    signUp: jest.fn(),
+    signIn: jest.fn(),
+    signOut: jest.fn(() => Promise.resolve(userId.setValue(null))),
+    sendPasswordReset: jest.fn().mockResolvedValue(undefined),
+    reauthenticate: jest.fn().mockResolvedValue(undefined),
+    deleteUser: jest.fn().mockResolvedValue(undefined),
+    getIdToken: () => Promise.resolve('id-token'),
+    getUserId: () => Promise.resolve(userId.getValue()),
+    watchUserId: userId.watchValue,
+  };
+}
+
+function createFakeLocation() {
+  const permission = createObservable<LocationPermission>({
+    foreground: 'granted',
+    background: 'granted',
+    isPrecise: true,
+  });
+  const fix = createObservable<LocationFix | null>(null);
+  return {
+    permission,
+    emitFix: (nextFix: LocationFix) => fix.setValue(nextFix),
+    getPermission: () => Promise.resolve(permission.getValue()),
+    requestPermission: jest.fn(() => Promise.resolve(permission.getValue())),
+    watchFixes: (onFix: (nextFix: LocationFix) => void) =>
+      Promise.resolve(fix.subscribe((nextFix) => onFix(nextFix!))),
+    startBackgroundUpdates: jest.fn().mockResolvedValue(undefined),
+    stopBackgroundUpdates: jest.fn().mockResolvedValue(undefined),
+  };
+}
+
+/** Services in memory, each with the controls that a test needs to steer it. */
+export function createFakeCoreServices() {
+  const hasLink = createObservable(true);
+  const foregroundEvent = createObservable(undefined);
+  return {
+    appState: {
+      enterForeground: () => foregroundEvent.setValue(undefined),
+      watchForeground: foregroundEvent.subscribe,
+    },
+    auth: createFakeAuth(),
+    createId: (): string => randomUUID(),
+    database: createMemoryDatabase(),
+    fileStore: createMemoryFileStore(),
+    functions: { call: jest.fn().mockResolvedValue(null) },
+    imageProcessor: { resizeImage: jest.fn((file: LocalFile) => Promise.resolve(file)) },
+    location: createFakeLocation(),
+    mediaStore: createMemoryMediaStore(),
+    network: { hasLink, watchLink: hasLink.watchValue },
+    storage: createMemoryStorage(),
+  };
+}
