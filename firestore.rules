@@ -1,8 +1,458 @@
 rules_version = '2';
+
+// Only a document's owner writes it; the server writes everything else. Whatever is not allowed
+// here is denied. Types and ranges repeat the schemas in domain/. See docs/data-model.md.
 service cloud.firestore {
   match /databases/{database}/documents {
+
+    // ----- Who the caller is -----
+
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    function isCaller(userId) {
+      return isSignedIn() && request.auth.uid == userId;
+    }
+
+    // Read on every request, because an ID token outlives a removal.
+    function hasRole(organizationId, roles) {
+      let path = /databases/$(database)/documents/memberships/$(organizationId + '_' + request.auth.uid);
+      return exists(path) && get(path).data.status == 'active' && get(path).data.role in roles;
+    }
+
+    function isMember(organizationId) {
+      return isSignedIn() && hasRole(organizationId, ['client', 'driver', 'admin']);
+    }
+
+    function isAdmin(organizationId) {
+      return isSignedIn() && hasRole(organizationId, ['admin']);
+    }
+
+    function isDispatcherOf(document) {
+      return isAdmin(document.logisticsOrgId);
+    }
+
+    function isClientOf(mission) {
+      return isMember(mission.clientOrgId);
+    }
+
+    function isAssignedDriverOf(document) {
+      return isCaller(document.driverId) && isMember(document.logisticsOrgId);
+    }
+
+    // The assigned driver or a replaced one.
+    function isDriverOf(mission) {
+      return isMember(mission.logisticsOrgId) && request.auth.uid in mission.driverIds;
+    }
+
+    function isParticipantOf(mission) {
+      return isDispatcherOf(mission) || isDriverOf(mission) || isClientOf(mission);
+    }
+
+    function getMission(missionId) {
+      return get(/databases/$(database)/documents/missions/$(missionId)).data;
+    }
+
+    // ----- Field types -----
+
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9_-]{1,200}');
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+
+    function isInteger(value, min, max) {
+      return value is int && value >= min && value <= max;
+    }
+
+    function isNumber(value, min, max) {
+      return value is number && value >= min && value <= max;
+    }
+
+    // The maximum is JavaScript's Number.MAX_SAFE_INTEGER.
+    function isNonNegative(value) {
+      return isNumber(value, 0, 9007199254740991);
+    }
+
+    // Epoch milliseconds, up to the year 2200.
+    function isTimestamp(value) {
+      return isInteger(value, 0, 7258118400000);
+    }
+
+    function isCalendarDate(value) {
+      return value is string
+        && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-[0-9]{2}')
+        && isDayOfMonth(int(value[0:4]), int(value[5:7]), int(value[8:10]));
+    }
+
+    function isDayOfMonth(year, month, day) {
+      return timestamp.date(year, month, day).day() == day;
+    }
+
+    function isPosition(position) {
+      return isNumber(position.lat, -90, 90)
+        && isNumber(position.lng, -180, 180)
+        && (position.speedKmh == null || isNonNegative(position.speedKmh))
+        && isTimestamp(position.recordedAt);
+    }
+
+    // ----- What a write changes -----
+
+    function isMissing() {
+      return resource == null;
+    }
+
+    function getStoredData() {
+      return isMissing() ? {} : resource.data;
+    }
+
+    // Writes merge, so a field outside `fields` must stay as the server left it, or absent.
+    function changesOnly(fields) {
+      return request.resource.data.diff(getStoredData()).affectedKeys().hasOnly(fields);
+    }
+
+    // ----- Documents that their user writes -----
+
     match /users/{userId} {
-      allow read: if request.auth.uid == userId;
+      // `fullName` holds the email address when sign-up was interrupted, hence its length.
+      function isValidUser(user) {
+        return user.id == userId
+          && user.email == request.auth.token.email
+          && isText(user.fullName, 254) && user.fullName != ''
+          && (user.phone == null || isText(user.phone, 40))
+          && user.emailNotifications is bool
+          && (user.billingName == null || isText(user.billingName, 100))
+          && (user.billingAddress == null || isText(user.billingAddress, 300))
+          && (user.taxId == null || isText(user.taxId, 100))
+          && isTimestamp(user.createdAt);
+      }
+
+      function getProfileFields() {
+        return ['fullName', 'phone', 'emailNotifications', 'billingName', 'billingAddress', 'taxId'];
+      }
+
+      allow get: if isCaller(userId);
+      allow create: if isCaller(userId)
+        && changesOnly(getProfileFields().concat(['id', 'email', 'createdAt']))
+        && isValidUser(request.resource.data);
+      allow update: if isCaller(userId)
+        && changesOnly(getProfileFields())
+        && isValidUser(request.resource.data);
+    }
+
+    // ----- Documents that only the server writes -----
+
+    match /organizations/{organizationId} {
+      allow read: if isDispatcherOf(resource.data);
+      allow get: if isMember(organizationId);
+    }
+
+    // An invited membership holds its invite code, so ordinary members see only their own.
+    match /memberships/{membershipId} {
+      allow read: if isCaller(resource.data.userId);
+      allow read: if isDispatcherOf(resource.data);
+      allow read: if isAdmin(resource.data.organizationId);
+    }
+
+    match /fleets/{fleetId} {
+      allow read: if isDispatcherOf(resource.data) || isMember(resource.data.organizationId);
+    }
+
+    match /vehicles/{vehicleId} {
+      allow read: if isDispatcherOf(resource.data) || isMember(resource.data.organizationId);
+    }
+
+    match /savedPlaces/{savedPlaceId} {
+      allow read: if isDispatcherOf(resource.data) || isMember(resource.data.organizationId);
+    }
+
+    // One statement for each way to filter a list: a query constrains only its own fields.
+    match /missions/{missionId} {
+      allow read: if isDispatcherOf(resource.data);
+      allow read: if isAssignedDriverOf(resource.data);
+      allow read: if isDriverOf(resource.data);
+      allow read: if isClientOf(resource.data);
+    }
+
+    match /missionEvents/{eventId} {
+      allow read: if isParticipantOf(getMission(resource.data.missionId));
+    }
+
+    // The driver's pay, which clients never see. A mission without a driver has no price.
+    match /missionPrices/{missionId} {
+      allow read: if isDispatcherOf(resource.data) || isAssignedDriverOf(resource.data);
+      allow get: if isMissing()
+        && (isDispatcherOf(getMission(missionId)) || isDriverOf(getMission(missionId)));
+    }
+
+    match /invoices/{invoiceId} {
+      allow read: if isDispatcherOf(resource.data);
+      // Needs no membership: a driver keeps their invoices after leaving.
+      allow read: if isCaller(resource.data.driverId) && resource.data.status in ['issued', 'paid'];
+      // A listener learns that its draft was deleted.
+      allow get: if isSignedIn() && isMissing();
+    }
+
+    match /emailLogs/{emailLogId} {
+      allow read: if isDispatcherOf(resource.data);
+    }
+
+    // ----- Records: the documents that a mission's drivers write -----
+
+    // A replaced driver reads only their own records.
+    function canReadRecord() {
+      let mission = getMission(resource.data.missionId);
+      return isDispatcherOf(mission)
+        || isAssignedDriverOf(mission)
+        || isClientOf(mission)
+        || (isCaller(resource.data.ownerId) && isMember(mission.logisticsOrgId));
+    }
+
+    function isOwnerOf(record) {
+      return isCaller(record.ownerId) && isDriverOf(getMission(record.missionId));
+    }
+
+    function isCompleted(record) {
+      return getMission(record.missionId).status == 'completed';
+    }
+
+    // A replaced driver may come back online after the new driver has completed the mission.
+    function canAddRecord(record) {
+      return isOwnerOf(record)
+        && !(isCompleted(record) && isCaller(getMission(record.missionId).driverId));
+    }
+
+    // `revision` stops a delayed request from undoing a later edit.
+    function canEditRecord(record) {
+      return isOwnerOf(resource.data)
+        && record.ownerId == resource.data.ownerId
+        && record.missionId == resource.data.missionId
+        && record.get('revision', 0) >= resource.data.get('revision', 0);
+    }
+
+    // The queue repeats a request whose reply was lost, possibly after the record has locked.
+    function isRepeatedWrite() {
+      return request.resource.data == resource.data && isOwnerOf(resource.data);
+    }
+
+    function isRepeatedDelete() {
+      return isSignedIn() && isMissing();
+    }
+
+    function isRevision(value) {
+      return value is int && isNonNegative(value);
+    }
+
+    // An id that ends in its owner's id cannot be taken by anyone else.
+    function getOwnedId(record, name) {
+      return record.missionId + '_' + name + '_' + record.ownerId;
+    }
+
+    function isInspectionLocked(missionId, inspectionId) {
+      let mission = getMission(missionId);
+      return inspectionId in [mission.departureInspectionId, mission.arrivalInspectionId];
+    }
+
+    match /inspections/{inspectionId} {
+      function isValidInspection(inspection) {
+        return changesOnly([
+            'id', 'missionId', 'ownerId', 'revision', 'kind', 'odometerKm', 'fuelPercent',
+            'keyCount', 'hasPapers', 'hasChargingCable', 'notes', 'completedAt'
+          ])
+          && inspection.id == inspectionId
+          && inspection.id == getOwnedId(inspection, inspection.kind)
+          && isRevision(inspection.revision)
+          && inspection.kind in ['departure', 'arrival']
+          && (inspection.odometerKm == null || isInteger(inspection.odometerKm, 0, 9999999))
+          && (inspection.fuelPercent == null || isInteger(inspection.fuelPercent, 0, 100))
+          && (inspection.keyCount == null || isInteger(inspection.keyCount, 0, 9))
+          && (inspection.hasPapers == null || inspection.hasPapers is bool)
+          && (inspection.hasChargingCable == null || inspection.hasChargingCable is bool)
+          && isText(inspection.notes, 2000)
+          && (inspection.completedAt == null || isTimestamp(inspection.completedAt));
+      }
+
+      allow read: if canReadRecord();
+      allow create: if canAddRecord(request.resource.data)
+        && isValidInspection(request.resource.data);
+      allow update: if isRepeatedWrite();
+      allow update: if canEditRecord(request.resource.data)
+        && !isInspectionLocked(resource.data.missionId, inspectionId)
+        && isValidInspection(request.resource.data);
+      allow delete: if isRepeatedDelete()
+        || (isOwnerOf(resource.data) && !isInspectionLocked(resource.data.missionId, inspectionId));
+    }
+
+    match /photos/{photoId} {
+      function isValidDamage(damage) {
+        return damage.keys().hasOnly(['id', 'zone', 'type', 'severity', 'note', 'x', 'y'])
+          && isId(damage.id)
+          && damage.zone in [
+            'front_bumper', 'bonnet', 'windscreen', 'roof', 'rear_window', 'rear_bumper',
+            'left_front_wing', 'left_front_door', 'left_rear_door', 'left_rear_wing',
+            'right_front_wing', 'right_front_door', 'right_rear_door', 'right_rear_wing'
+          ]
+          && damage.type in ['scratch', 'dent', 'crack', 'other']
+          && damage.severity in ['minor', 'moderate', 'severe']
+          && isText(damage.note, 2000)
+          && isNumber(damage.x, 0, 1)
+          && isNumber(damage.y, 0, 1);
+      }
+
+      // `storageKey`, `sha256` and `uploadState` are the server's.
+      function isValidPhoto(photo) {
+        return changesOnly([
+            'id', 'missionId', 'ownerId', 'revision', 'angle', 'inspectionId', 'expenseId',
+            'missionEventId', 'takenAt', 'lat', 'lng', 'damage'
+          ])
+          && photo.id == photoId && isId(photoId)
+          && isRevision(photo.revision)
+          && photo.angle in [
+            'front', 'front_left', 'left', 'rear_left', 'rear', 'rear_right', 'right',
+            'front_right', 'dashboard', 'interior', 'damage', 'receipt', 'problem'
+          ]
+          && photo.inspectionId in [null, getOwnedId(photo, 'departure'), getOwnedId(photo, 'arrival')]
+          && (photo.expenseId == null || isId(photo.expenseId))
+          && (photo.missionEventId == null || isId(photo.missionEventId))
+          && isTimestamp(photo.takenAt)
+          && (photo.lat == null || isNumber(photo.lat, -90, 90))
+          && (photo.lng == null || isNumber(photo.lng, -180, 180))
+          && (photo.damage == null || isValidDamage(photo.damage));
+      }
+
+      function isInLockedInspection(photo) {
+        return photo.inspectionId != null && isInspectionLocked(photo.missionId, photo.inspectionId);
+      }
+
+      function isExpenseInvoiced(expenseId) {
+        let path = /databases/$(database)/documents/expenses/$(expenseId);
+        return exists(path) && get(path).data.get('invoiceId', null) != null;
+      }
+
+      // Repeats `isPhotoLocked` in domain/media, which guards the photo's files.
+      function isPhotoLocked(photo) {
+        return isInLockedInspection(photo)
+          || (photo.inspectionId == null && isCompleted(photo))
+          || (photo.expenseId != null && isExpenseInvoiced(photo.expenseId));
+      }
+
+      allow read: if canReadRecord();
+      allow create: if canAddRecord(request.resource.data)
+        && !isInLockedInspection(request.resource.data)
+        && isValidPhoto(request.resource.data);
+      allow update: if isRepeatedWrite();
+      allow update: if canEditRecord(request.resource.data)
+        && !isPhotoLocked(resource.data)
+        && !isInLockedInspection(request.resource.data)
+        && isValidPhoto(request.resource.data);
+      allow delete: if isRepeatedDelete()
+        || (isOwnerOf(resource.data) && !isPhotoLocked(resource.data));
+    }
+
+    match /expenses/{expenseId} {
+      // `invoiceId` is the server's.
+      function isValidExpense(expense) {
+        return changesOnly([
+            'id', 'missionId', 'ownerId', 'revision', 'category', 'amountCents', 'currency',
+            'spentAt', 'receiptPhotoId'
+          ])
+          && expense.id == expenseId && isId(expenseId)
+          && isRevision(expense.revision)
+          && expense.category in ['fuel', 'toll', 'parking', 'transport_back', 'other']
+          && isInteger(expense.amountCents, 1, 1000000)
+          && expense.currency.matches('[A-Z]{3}')
+          && isCalendarDate(expense.spentAt)
+          && isId(expense.receiptPhotoId);
+      }
+
+      function isExpenseLocked(expense) {
+        return isCompleted(expense) || expense.get('invoiceId', null) != null;
+      }
+
+      allow read: if canReadRecord();
+      allow create: if canAddRecord(request.resource.data) && isValidExpense(request.resource.data);
+      allow update: if isRepeatedWrite();
+      allow update: if canEditRecord(request.resource.data)
+        && !isExpenseLocked(resource.data)
+        && isValidExpense(request.resource.data);
+      allow delete: if isRepeatedDelete()
+        || (isOwnerOf(resource.data) && !isExpenseLocked(resource.data));
+    }
+
+    match /signatures/{signatureId} {
+      function isValidSignature(signature) {
+        return changesOnly([
+            'id', 'missionId', 'ownerId', 'revision', 'role', 'signerName', 'strokesSvg',
+            'remarks', 'signedAt'
+          ])
+          && signature.id == signatureId
+          && signature.id == getOwnedId(signature, signature.role)
+          && isRevision(signature.revision)
+          && signature.role in ['driver', 'recipient']
+          && isText(signature.signerName, 100) && signature.signerName != ''
+          && isText(signature.strokesSvg, 50000) && signature.strokesSvg.matches('M[ML0-9. ]+')
+          && isText(signature.remarks, 2000)
+          && isTimestamp(signature.signedAt);
+      }
+
+      allow read: if canReadRecord();
+      allow create: if canAddRecord(request.resource.data)
+        && isValidSignature(request.resource.data);
+      allow update: if isRepeatedWrite();
+      allow update: if canEditRecord(request.resource.data)
+        && !isCompleted(resource.data)
+        && isValidSignature(request.resource.data);
+      allow delete: if isRepeatedDelete()
+        || (isOwnerOf(resource.data) && !isCompleted(resource.data));
+    }
+
+    // Tracking sends independently of the command queue, so its points and its progress may
+    // arrive after `completed`. Neither locks.
+    match /trackPoints/{trackPointId} {
+      function isValidTrackPoint(point) {
+        return changesOnly(['id', 'missionId', 'ownerId', 'lat', 'lng', 'speedKmh', 'recordedAt'])
+          && point.id == trackPointId && isId(trackPointId)
+          && isPosition(point);
+      }
+
+      allow read: if canReadRecord();
+      allow create: if isOwnerOf(request.resource.data) && isValidTrackPoint(request.resource.data);
+      allow update: if isRepeatedWrite();
+    }
+
+    match /missionProgress/{progressId} {
+      function isValidLastPoint(point) {
+        return point.keys().hasOnly(['lat', 'lng', 'speedKmh', 'recordedAt']) && isPosition(point);
+      }
+
+      // The command queue and tracking each merge their own fields, so the other's may be absent.
+      function isValidProgress(progress) {
+        return changesOnly([
+            'id', 'missionId', 'ownerId', 'revision', 'currentStep', 'trackingStatus', 'lastPoint',
+            'routePolyline', 'distanceMeters'
+          ])
+          && progress.id == progressId
+          && progress.id == progress.missionId + '_' + progress.ownerId
+          && isRevision(progress.get('revision', 0))
+          && isInteger(progress.get('currentStep', 0), 0, 7)
+          && progress.get('trackingStatus', 'off') in ['off', 'background', 'foreground', 'unavailable']
+          && (progress.get('lastPoint', null) == null || isValidLastPoint(progress.lastPoint))
+          && isText(progress.get('routePolyline', ''), 10000)
+          && isNonNegative(progress.get('distanceMeters', 0));
+      }
+
+      function getLastPointTime(progress) {
+        return progress.get('lastPoint', null) == null ? 0 : progress.lastPoint.recordedAt;
+      }
+
+      allow read: if canReadRecord();
+      allow create: if isOwnerOf(request.resource.data) && isValidProgress(request.resource.data);
+      allow update: if canEditRecord(request.resource.data)
+        && isValidProgress(request.resource.data)
+        && getLastPointTime(request.resource.data) >= getLastPointTime(resource.data);
     }
   }
 }
