@@ -1,3 +1,6 @@
+export * from './applyStatusChange';
+export * from './carDiagram';
+export * from './commandRefusal';
 export * from './emailLog';
 export * from './mission';
 export * from './missionCallables';
@@ -6,4 +9,5 @@ export * from './missionRecords';
 export * from './missionRequest';
 export * from './missionSearch';
 export * from './missionStatus';
+export * from './odometerCorrection';
 export * from './stateMachine';

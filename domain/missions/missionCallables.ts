@@ -85,6 +85,10 @@ export const missionCallables = {
     }),
     output: z.null(),
   },
+  prepareConditionReport: {
+    input: z.object({ missionId: idSchema }),
+    output: z.null(),
+  },
   clearMissionFlag: {
     input: z.object({ missionId: idSchema, flag: missionFlagSchema }),
     output: z.null(),

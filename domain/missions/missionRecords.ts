@@ -12,14 +12,18 @@ export interface MissionRecords {
   events: readonly MissionEvent[];
 }
 
+/** Returns `null` until the transition that locks the inspection of `kind` is accepted. */
+export function getLockedInspectionId(mission: Mission, kind: InspectionKind): string | null {
+  return kind === 'departure' ? mission.departureInspectionId : mission.arrivalInspectionId;
+}
+
 /** Returns the locked inspection of `kind`, or else the current driver's unfinished one. */
 export function findInspection(
   mission: Mission,
   inspections: readonly Inspection[],
   kind: InspectionKind,
 ): Inspection | undefined {
-  const lockedId =
-    kind === 'departure' ? mission.departureInspectionId : mission.arrivalInspectionId;
+  const lockedId = getLockedInspectionId(mission, kind);
   if (lockedId) return inspections.find((inspection) => inspection.id === lockedId);
   return inspections.find(
     (inspection) => inspection.kind === kind && inspection.ownerId === mission.driverId,

@@ -94,6 +94,11 @@ export function findTransition(mission: Pick<Mission, 'status'>, action: Mission
   );
 }
 
+/** Returns who may perform `action`, whatever the status. */
+export function getActionActors(action: MissionAction): readonly MissionActor[] {
+  return TRANSITIONS.find((transition) => transition.action === action)?.actors ?? [];
+}
+
 /** Checks status and actor only, which decides whether a screen offers the action. */
 export function canPerformAction(
   mission: Pick<Mission, 'status'>,

@@ -1,1 +1,8 @@
-export {};
+export { clearMissionFlag } from './clearMissionFlag';
+export { correctOdometer } from './correctOdometer';
+export { createMission } from './createMission';
+export { markPhotosFailed } from './markPhotosFailed';
+export { reportProblem } from './reportProblem';
+export { signDelivery } from './signDelivery';
+export { transitionMission } from './transitionMission';
+export { updateMissionRequest } from './updateMissionRequest';

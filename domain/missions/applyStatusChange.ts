@@ -1,0 +1,76 @@
+import { getInspectionId } from '../inspections/inspection';
+import type { Mission, MissionFlag, StatusChange } from './mission';
+
+export interface Assignment {
+  assignmentId: string;
+  driverId: string;
+  driverName: string;
+  driverPhone: string | null;
+}
+
+export type NewStatusChange = Omit<StatusChange, 'driverName'>;
+
+const NO_ASSIGNMENT = { assignmentId: null, driverId: null, driverName: null, driverPhone: null };
+
+/** These flags ask for a driver, so an assignment or the mission's end clears them. */
+const DRIVER_NEEDED_FLAGS: readonly MissionFlag[] = ['declined', 'driver_removed'];
+
+/**
+ * `endedAt` selects the invoice period. The device time counts, so that a mission completed offline
+ * is billed on its true day, unless it lies in the future, before the assignment that the driver
+ * acted on, or before the previous step.
+ */
+function getCompletionTime({ statusHistory }: Mission, change: NewStatusChange): number {
+  const assignment = statusHistory.findLast(
+    ({ action }) => action === 'assign' || action === 'reassign',
+  );
+  const earliestTime = Math.max(assignment?.recordedAt ?? 0, statusHistory.at(-1)?.occurredAt ?? 0);
+  const isPlausible = change.occurredAt >= earliestTime && change.occurredAt <= change.recordedAt;
+  return isPlausible ? change.occurredAt : change.recordedAt;
+}
+
+function getActionFields(mission: Mission, change: NewStatusChange): Partial<Mission> {
+  const flags = mission.flags.filter((flag) => !DRIVER_NEEDED_FLAGS.includes(flag));
+  switch (change.action) {
+    case 'assign':
+    case 'reassign':
+      return { flags };
+    case 'decline':
+      return {
+        ...NO_ASSIGNMENT,
+        driverIds: mission.driverIds.filter((driverId) => driverId !== change.actorId),
+        flags: [...flags, 'declined'],
+      };
+    case 'unassign':
+      return NO_ASSIGNMENT;
+    case 'pick_up':
+      return { departureInspectionId: getInspectionId(mission.id, 'departure', change.actorId) };
+    case 'deliver':
+      return { arrivalInspectionId: getInspectionId(mission.id, 'arrival', change.actorId) };
+    case 'complete':
+      return { flags, endedAt: getCompletionTime(mission, change) };
+    case 'cancel':
+      return { flags, endedAt: change.recordedAt, cancelReason: change.reason };
+    default:
+      return {};
+  }
+}
+
+/** Returns the mission after an accepted `change`. `assign` and `reassign` take an `assignment`. */
+export function applyStatusChange(
+  mission: Mission,
+  change: NewStatusChange,
+  assignment?: Assignment,
+): Mission {
+  const assignmentFields = assignment && {
+    ...assignment,
+    driverIds: [...new Set([...mission.driverIds, assignment.driverId])],
+  };
+  const changed = { ...mission, ...getActionFields(mission, change), ...assignmentFields };
+  return {
+    ...changed,
+    status: change.status,
+    statusHistory: [...mission.statusHistory, { ...change, driverName: changed.driverName }],
+    updatedAt: change.recordedAt,
+  };
+}

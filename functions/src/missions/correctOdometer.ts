@@ -1,0 +1,29 @@
+import { AppError, checkOdometerCorrection, getOdometerKm } from '../../../domain';
+import { defineCallable } from '../common/defineCallable';
+import { listMissionChildren } from './readMissionRecords';
+import { recordMissionEvent } from './recordMissionEvent';
+
+/** The locked inspection stays as the driver wrote it: the event holds the reading that counts. */
+export const correctOdometer = defineCallable(
+  'correctOdometer',
+  ({ missionId, eventId, ...correction }, { userId }) =>
+    recordMissionEvent(
+      { missionId, eventId, userId, roles: ['dispatcher'] },
+      async ({ transaction, mission, commonFields }) => {
+        const [inspections, events] = await Promise.all([
+          listMissionChildren('inspections', missionId, transaction),
+          listMissionChildren('missionEvents', missionId, transaction),
+        ]);
+        const records = { inspections, events };
+        const { inspectionKind, odometerKm } = correction;
+
+        const refusal = checkOdometerCorrection(mission, records, correction);
+        if (refusal) {
+          const message = `Mission ${missionId} refused ${odometerKm} km at ${inspectionKind}.`;
+          throw new AppError(refusal, message, { field: 'odometerKm' });
+        }
+        const previousOdometerKm = getOdometerKm(mission, records, inspectionKind) ?? 0;
+        return { ...commonFields, ...correction, type: 'odometer_corrected', previousOdometerKm };
+      },
+    ),
+);
