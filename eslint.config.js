@@ -53,6 +53,11 @@ module.exports = defineConfig([
         'error',
         { checksVoidReturn: { attributes: false, properties: false } },
       ],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],

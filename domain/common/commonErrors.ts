@@ -8,6 +8,7 @@ export const commonErrors = {
   not_found: 'This no longer exists.',
   invalid_input: 'Check what you entered and try again.',
   rate_limited: 'Too many attempts. Wait a while and try again.',
+  dialer_unavailable: 'This device can’t make calls.',
   amount_required: 'Enter an amount.',
   amount_invalid: 'Enter the amount as a number, like 12.50.',
   amount_ambiguous: 'Use two decimals or none, like 1234 or 1.23.',

@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+import { getStatusTime, type Mission } from '../../../domain';
+import { formatRelativeDay, formatShortDateTime, formatTime } from '../../formatting/dates';
+import type { ColorName } from '../../theme/colors';
+import { Text } from '../ui';
+import { StopMarker } from './StopMarker';
+
+export interface StopTime {
+  text: string;
+  color?: ColorName;
+}
+
+function describePickupTime(mission: Mission): StopTime {
+  const leftAt = getStatusTime(mission, 'in_transit');
+  if (leftAt !== null) return { text: `Left ${formatShortDateTime(leftAt)}` };
+  const { earliestPickup } = mission;
+  return { text: `${formatRelativeDay(earliestPickup)} from ${formatTime(earliestPickup)}` };
+}
+
+/** Omits the day when it is the one on the pickup line above. */
+function describeDropTime(mission: Mission): StopTime {
+  const pickupTime = getStatusTime(mission, 'in_transit') ?? mission.earliestPickup;
+  const arrivedAt = getStatusTime(mission, 'delivered');
+  if (arrivedAt !== null) return { text: `Arrived ${formatShortDateTime(arrivedAt, pickupTime)}` };
+  return { text: `By ${formatShortDateTime(mission.deadline, pickupTime)}` };
+}
+
+function StopLine({
+  kind,
+  locality,
+  time,
+}: {
+  kind: 'pickup' | 'drop';
+  locality: string;
+  time: StopTime;
+}) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <StopMarker kind={kind} />
+      <Text variant="labelStrong" className="flex-1" numberOfLines={1}>
+        {locality}
+      </Text>
+      <Text
+        variant={time.color ? 'labelStrong' : 'label'}
+        color={time.color ?? 'textMuted'}
+        className="max-w-[60%] text-right"
+      >
+        {time.text}
+      </Text>
+    </View>
+  );
+}
+
+interface RouteSummaryProps {
+  mission: Mission;
+  /** Replaces the deadline, for an estimated arrival or an overdue warning. */
+  dropTime?: StopTime;
+}
+
+export function RouteSummary({ mission, dropTime = describeDropTime(mission) }: RouteSummaryProps) {
+  return (
+    <View>
+      <StopLine
+        kind="pickup"
+        locality={mission.pickup.locality}
+        time={describePickupTime(mission)}
+      />
+      <View className="-my-0.5 ml-[5px] h-3 w-0.5 rounded-full bg-borderStrong" />
+      <StopLine kind="drop" locality={mission.drop.locality} time={dropTime} />
+    </View>
+  );
+}

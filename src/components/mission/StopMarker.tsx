@@ -1,0 +1,10 @@
+import { View } from 'react-native';
+
+const MARKER_CLASSES = {
+  pickup: 'rounded-full border-[3px] border-accent bg-background',
+  drop: 'rounded-[3px] bg-text',
+};
+
+export function StopMarker({ kind }: { kind: keyof typeof MARKER_CLASSES }) {
+  return <View className={`h-3 w-3 ${MARKER_CLASSES[kind]}`} />;
+}

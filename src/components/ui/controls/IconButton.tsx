@@ -1,0 +1,25 @@
+import { Pressable } from 'react-native';
+import { getTintStyle, type ColorName } from '../../../theme/colors';
+import { Icon, type IconName } from '../display/Icon';
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** Tints the button. Without it, the button is neutral. */
+  color?: ColorName;
+}
+
+export function IconButton({ icon, label, onPress, color }: IconButtonProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      className="h-12 w-12 items-center justify-center rounded-full border border-raised bg-raised active:opacity-70"
+      style={color && getTintStyle(color)}
+    >
+      <Icon name={icon} size={22} color={color ?? 'text'} />
+    </Pressable>
+  );
+}

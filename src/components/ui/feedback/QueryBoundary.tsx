@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { getErrorMessage } from '../../../../domain';
+import type { QueryResult } from '../../../hooks/data/QueryResult';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
+
+export interface QueryBoundaryProps<Data> {
+  result: QueryResult<Data>;
+  /** Completes "Couldn’t load …": "transfers", "this invoice". */
+  subject: string;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders `children` once there is data, and until then the loading, error or offline state. */
+export function QueryBoundary<Data>({ result, subject, children }: QueryBoundaryProps<Data>) {
+  const isOffline = useIsOffline();
+
+  if (result.data !== undefined) return children(result.data);
+  if (result.error) {
+    return (
+      <ErrorState
+        title={`Couldn’t load ${subject}`}
+        message={getErrorMessage(result.error.code)}
+        onRetry={result.retry}
+      />
+    );
+  }
+  if (isOffline) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="Not on this phone yet"
+        message={`We’ll load ${subject} as soon as you’re back online.`}
+      />
+    );
+  }
+  return <Skeleton label={`Loading ${subject}`} />;
+}

@@ -1,0 +1,47 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { ActionBar } from '../structure/ActionBar';
+import { NavHeader } from '../structure/NavHeader';
+import { Screen } from '../structure/Screen';
+import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
+import { useDiscardPrompt } from './useDiscardPrompt';
+
+interface FormScreenProps<Input extends FieldValues, Output> extends SubmitButtonProps<
+  Input,
+  Output
+> {
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+}
+
+/** A stacked form with a pinned submit button. Leaving it with unsaved changes asks first. */
+export function FormScreen<Input extends FieldValues, Output>({
+  title,
+  subtitle,
+  children,
+  ...submitProps
+}: FormScreenProps<Input, Output>) {
+  const navigation = useNavigation();
+  const { hasUnsavedChanges, confirmDiscard } = useDiscardPrompt(submitProps.form);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    void confirmDiscard().then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
+
+  return (
+    <Screen
+      header={<NavHeader title={title} subtitle={subtitle} backAction="close" />}
+      footer={
+        <ActionBar>
+          <SubmitButton {...submitProps} />
+        </ActionBar>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { Button, type ButtonProps } from '../controls/Button';
+import { Text } from '../display/Text';
+import { FieldError } from '../fields/FieldError';
+import type { AppForm } from './useAppForm';
+
+export interface SubmitButtonProps<Input extends FieldValues, Output> {
+  form: AppForm<Input, Output>;
+  submitLabel: string;
+  submitVariant?: ButtonProps['variant'];
+  canSubmitOffline?: boolean;
+}
+
+export function SubmitButton<Input extends FieldValues, Output>({
+  form,
+  submitLabel,
+  submitVariant,
+  canSubmitOffline = false,
+}: SubmitButtonProps<Input, Output>) {
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const isBlocked = useIsOffline() && !canSubmitOffline;
+  return (
+    <View className="gap-3">
+      <FieldError message={errors.root?.message} />
+      {isBlocked && (
+        <Text variant="label" color="warning" className="text-center">
+          Connect to the internet to continue.
+        </Text>
+      )}
+      <Button
+        label={submitLabel}
+        variant={submitVariant}
+        isLoading={isSubmitting}
+        isDisabled={isBlocked}
+        onPress={form.submit}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  get,
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { getErrorMessage, toAppErrorData } from '../../../../domain';
+import { useServices } from '../../../hooks/useServices';
+
+export interface AppForm<Input extends FieldValues, Output> extends UseFormReturn<
+  Input,
+  unknown,
+  Output
+> {
+  submit: () => Promise<void>;
+}
+
+interface AppFormOptions<Input extends FieldValues, Output> {
+  schema: z.ZodType<Output, Input>;
+  defaultValues: NoInfer<DefaultValues<Input>>;
+  onSubmit: (values: Output) => unknown;
+}
+
+/** An `AppError` from `onSubmit` shows under the field that it names, or else above the button. */
+export function useAppForm<Input extends FieldValues, Output>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: AppFormOptions<Input, Output>): AppForm<Input, Output> {
+  const { haptics } = useServices();
+  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const { isSubmitting } = form.formState;
+  const playErrorFeedback = () => haptics.playFeedback('error');
+
+  async function submitValues(values: Output) {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      const { code, field } = toAppErrorData(error);
+      const isFormField = get(form.getValues(), field) !== undefined;
+      form.setError(isFormField ? (field as Path<Input>) : 'root', {
+        message: getErrorMessage(code),
+      });
+      playErrorFeedback();
+    }
+  }
+
+  async function submit() {
+    if (!isSubmitting) await form.handleSubmit(submitValues, playErrorFeedback)();
+  }
+
+  return { ...form, submit };
+}

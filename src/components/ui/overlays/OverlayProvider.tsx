@@ -1,0 +1,71 @@
+import { useMemo, useRef, useState, type PropsWithChildren } from 'react';
+import { Keyboard, Modal } from 'react-native';
+import type FlashMessage from 'react-native-flash-message';
+import { getErrorMessage, toAppErrorData } from '../../../../domain';
+import { useServices } from '../../../hooks/useServices';
+import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
+import { DialogContext, OverlayContext, type Confirmation, type ToastRef } from './OverlayContext';
+import { Toast } from './Toast';
+
+const ERROR_DURATION_MS = 6000;
+
+/**
+ * Provides dialogs and toasts. iOS presents one modal at a time and draws nothing over it, so while
+ * a sheet is open, that sheet hosts dialogs and errors.
+ */
+export function OverlayProvider({ children }: PropsWithChildren) {
+  const { haptics } = useServices();
+  const rootToastRef = useRef<FlashMessage>(null);
+  const sheetToastRefs = useRef<ToastRef[]>([]);
+  const [request, setRequest] = useState<ConfirmDialogProps & { hostRef?: ToastRef }>();
+
+  const overlays = useMemo(
+    () => ({
+      confirm: (confirmation: Confirmation) =>
+        new Promise<boolean>((resolve) => {
+          const onAnswer = (isConfirmed: boolean) => {
+            setRequest(undefined);
+            resolve(isConfirmed);
+          };
+          Keyboard.dismiss();
+          setRequest({ ...confirmation, onAnswer, hostRef: sheetToastRefs.current.at(-1) });
+        }),
+      showError: (error: unknown) => {
+        const toastRef = sheetToastRefs.current.at(-1) ?? rootToastRef;
+        const message = getErrorMessage(toAppErrorData(error).code);
+        toastRef.current?.showMessage({ type: 'danger', message, duration: ERROR_DURATION_MS });
+        haptics.playFeedback('error');
+      },
+      showSuccess: (message: string) => {
+        rootToastRef.current?.showMessage({ type: 'success', message });
+        haptics.playFeedback('success');
+      },
+      registerSheet: (toastRef: ToastRef) => {
+        sheetToastRefs.current.push(toastRef);
+        return () => {
+          sheetToastRefs.current = sheetToastRefs.current.filter((other) => other !== toastRef);
+        };
+      },
+    }),
+    [haptics],
+  );
+
+  const dialog = request && <ConfirmDialog {...request} />;
+  return (
+    <OverlayContext value={overlays}>
+      <DialogContext value={{ dialog, hostRef: request?.hostRef }}>{children}</DialogContext>
+      {request && !request.hostRef && (
+        <Modal
+          transparent
+          statusBarTranslucent
+          navigationBarTranslucent
+          aria-label={request.title}
+          onRequestClose={() => request.onAnswer(false)}
+        >
+          {dialog}
+        </Modal>
+      )}
+      <Toast ref={rootToastRef} />
+    </OverlayContext>
+  );
+}

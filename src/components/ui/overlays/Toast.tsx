@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../display/Icon';
+import { Text } from '../display/Text';
+import type { ToastRef } from './OverlayContext';
+
+function ToastMessage({ message }: MessageComponentProps) {
+  const { top } = useSafeAreaInsets();
+  const isError = message.type === 'danger';
+  return (
+    <View
+      accessible
+      role="alert"
+      aria-live="assertive"
+      className="mx-4 min-h-14 flex-row items-center gap-3 rounded-field border border-borderStrong bg-raised px-4 py-3"
+      style={{ marginTop: top + 4 }}
+    >
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        size={24}
+        color={isError ? 'danger' : 'success'}
+      />
+      <Text variant="labelStrong" className="flex-1">
+        {message.message}
+      </Text>
+    </View>
+  );
+}
+
+export function Toast({ ref }: { ref: ToastRef }) {
+  return (
+    <FlashMessage
+      ref={ref}
+      position="top"
+      canRegisterAsDefault={false}
+      MessageComponent={ToastMessage}
+    />
+  );
+}

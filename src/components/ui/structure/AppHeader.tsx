@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
+import { useActiveRole } from '../../../hooks/useSession';
+import { Avatar } from '../display/Avatar';
+import { Icon } from '../display/Icon';
+import { Logo } from '../display/Logo';
+import { Text } from '../display/Text';
+import { SessionExpiredNotice } from '../feedback/SessionExpiredNotice';
+
+/** The header of a tab: its title, the organization switcher and the profile button. */
+export function AppHeader({ title }: { title: string }) {
+  const navigation = useNavigation();
+  const { membership } = useActiveRole();
+  return (
+    <View className="gap-3 px-4 py-2">
+      <View className="flex-row items-center gap-3">
+        <Logo />
+        <Pressable
+          role="button"
+          aria-label={`${title}, ${membership.organizationName}. Switch organization`}
+          onPress={() => navigation.navigate('OrganizationPicker')}
+          className="min-h-12 flex-1 justify-center active:opacity-70"
+        >
+          <Text variant="title">{title}</Text>
+          <View className="flex-row items-center gap-1">
+            <Text variant="caption" color="textMuted" className="shrink" numberOfLines={1}>
+              {membership.organizationName}
+            </Text>
+            <Icon name="chevron-down" size={14} />
+          </View>
+        </Pressable>
+        <Pressable
+          role="button"
+          aria-label="Your profile"
+          onPress={() => navigation.navigate('Profile')}
+          className="active:opacity-70"
+        >
+          <Avatar name={membership.fullName} size="medium" />
+        </Pressable>
+      </View>
+      <SessionExpiredNotice />
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { ColorName } from '../../../theme/colors';
+import { Icon } from '../display/Icon';
+import { Text } from '../display/Text';
+
+export interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  leading?: ReactNode;
+  /** Defaults to a chevron on a pressable row. Pass `null` for none. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  subtitleColor = 'textMuted',
+  leading,
+  onPress,
+  trailing = onPress && <Icon name="chevron-forward" />,
+}: ListRowProps) {
+  const content = (
+    <View className="min-h-16 flex-row items-center gap-3 py-2.5">
+      {leading}
+      <View className="flex-1">
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="label" color={subtitleColor} numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+  if (!onPress) return content;
+  return (
+    <Pressable role="button" onPress={() => onPress()} className="active:opacity-70">
+      {content}
+    </Pressable>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../display/Text';
+
+const BACK_BUTTONS = {
+  back: { icon: 'chevron-back', label: 'Back' },
+  close: { icon: 'close', label: 'Close' },
+} as const;
+
+interface NavHeaderProps {
+  title: string;
+  subtitle?: string;
+  backAction?: keyof typeof BACK_BUTTONS;
+  trailing?: ReactNode;
+}
+
+/** The header of a stacked screen. */
+export function NavHeader({ title, subtitle, backAction = 'back', trailing }: NavHeaderProps) {
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row items-center gap-3 px-4 py-2">
+      <IconButton {...BACK_BUTTONS[backAction]} onPress={() => navigation.goBack()} />
+      <View className="flex-1">
+        <Text variant="heading" role="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="label" color="textMuted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import type { QueryResult } from '../../../hooks/data/QueryResult';
+import type { PagedResult } from '../../../hooks/data/usePagedDocuments';
+import { colors } from '../../../theme/colors';
+import { QueryBoundary } from '../feedback/QueryBoundary';
+
+const CONTENT_STYLE = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 8 };
+
+/** By default FlashList holds its scroll anchor, which would hide a new first row above the fold. */
+const SCROLL_ANCHORING = { disabled: true };
+
+interface QueryListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType'> {
+  result: QueryResult<Item[]> & Partial<PagedResult<Item>>;
+  /** What the list holds, for its error text: "transfers". */
+  subject: string;
+  /** Scrolls with the rows, and stays mounted in every state. */
+  header?: ReactElement;
+  emptyState: ReactElement;
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** A virtualized list with its loading, empty, error and offline states. It fills its parent. */
+export function QueryList<Item extends { id: string }>({
+  result,
+  subject,
+  header,
+  emptyState,
+  renderItem,
+  getItemType,
+}: QueryListProps<Item>) {
+  return (
+    <FlashList
+      data={result.data ?? []}
+      keyExtractor={(item) => item.id}
+      getItemType={getItemType}
+      renderItem={({ item }) => <View className="pb-2">{renderItem(item)}</View>}
+      ListHeaderComponent={header && <View className="gap-2 pb-3">{header}</View>}
+      ListEmptyComponent={
+        <QueryBoundary result={result} subject={subject}>
+          {() => emptyState}
+        </QueryBoundary>
+      }
+      ListFooterComponent={
+        result.isLoadingMore ? (
+          <ActivityIndicator color={colors.accent} aria-label="Loading more" />
+        ) : null
+      }
+      onEndReached={result.loadMore}
+      onEndReachedThreshold={0.5}
+      contentContainerStyle={CONTENT_STYLE}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

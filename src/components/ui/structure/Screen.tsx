@@ -1,0 +1,63 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '../feedback/OfflineBanner';
+
+const CONTENT_STYLE = { flexGrow: 1, gap: 16, padding: 16, paddingTop: 4 };
+
+/** Room under the focused field for its error message. */
+const FOCUSED_FIELD_MARGIN = 56;
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Pinned to the bottom, and above the keyboard. */
+  footer?: ReactNode;
+  /** Pass `false` for content that scrolls itself, which then also sets its own padding. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** Returns the home indicator's height, or 0 where the tab bar already covers it. */
+export function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+}
+
+/** Owns every screen's safe area, scrolling, keyboard avoidance and offline banner. */
+export function Screen({ header, footer, isScrollable = true, children }: ScreenProps) {
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: top, paddingBottom: footer ? 0 : bottomInset }}
+    >
+      {header}
+      <OfflineBanner />
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          style={{ flex: 1 }}
+          contentContainerStyle={CONTENT_STYLE}
+          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+          keyboardShouldPersistTaps="handled"
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {footer}
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
