@@ -1,1 +1,2 @@
+export * from './isPhotoLocked';
 export * from './mediaKeys';

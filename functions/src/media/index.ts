@@ -1,1 +1,2 @@
-export {};
+export { handleMediaRequest } from './handleMediaRequest';
+export { removeDeletedPhotoFiles } from './removeDeletedPhotoFiles';

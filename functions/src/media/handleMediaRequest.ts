@@ -1,0 +1,97 @@
+import { extname } from 'node:path';
+import { getAuth } from 'firebase-admin/auth';
+import { onRequest, type HttpsFunction, type Request } from 'firebase-functions/https';
+import {
+  AppError,
+  MEDIA_URL_LIFETIME_MS,
+  parsePhotoKey,
+  SECOND_MS,
+  toAppErrorData,
+  type ErrorCode,
+} from '../../../domain';
+import { region } from '../common/region';
+import { authorizeScope } from './authorizeScope';
+import { mediaUrlSecret, signMediaToken, verifyMediaToken } from './mediaToken';
+import { readGrantedFile } from './readGrantedFile';
+import { removeUpload } from './removeUpload';
+import { uploadPhoto } from './uploadPhoto';
+
+type Response = Parameters<HttpsFunction>[1];
+type RouteHandler = (request: Request, response: Response, keyOrScope: string) => Promise<void>;
+
+/** Splits `/files/{key}` or `/tokens/{scope}`. */
+const PATH_PATTERN = /^(\/\w+)\/([\w./-]{1,450})$/;
+
+const PHOTO_CACHE_CONTROL = `private, max-age=${MEDIA_URL_LIFETIME_MS / SECOND_MS}, immutable`;
+
+const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, number>> = {
+  unauthenticated: 401,
+  permission_denied: 403,
+  not_found: 404,
+  media_conflict: 409,
+  media_locked: 409,
+  media_too_large: 413,
+  media_type_invalid: 415,
+};
+
+async function requireUserId(request: Request): Promise<string> {
+  const idToken = request.get('Authorization')?.replace(/^Bearer /, '') ?? '';
+  try {
+    const { uid } = await getAuth().verifyIdToken(idToken);
+    return uid;
+  } catch (cause) {
+    throw new AppError('unauthenticated', 'The request has no valid ID token.', { cause });
+  }
+}
+
+const routeHandlers: Record<string, RouteHandler> = {
+  'POST /tokens': async (request, response, scope) => {
+    const grant = await authorizeScope(scope, await requireUserId(request));
+    response.json({ token: await signMediaToken(grant) });
+  },
+  'GET /files': async (request, response, key) => {
+    const { token } = request.query;
+    const grant = await verifyMediaToken(typeof token === 'string' ? token : '');
+    const bytes = await readGrantedFile(key, grant);
+    // A photo's bytes never change, whereas a PDF is replaced under the same key.
+    if (parsePhotoKey(key)) response.set('Cache-Control', PHOTO_CACHE_CONTROL);
+    response.type(extname(key)).send(bytes);
+  },
+  'POST /files': async (request, response, key) => {
+    const userId = await requireUserId(request);
+    if (!request.is('image/jpeg')) {
+      throw new AppError('media_type_invalid', 'The request needs a body of type image/jpeg.');
+    }
+    response.json({ key, sha256: await uploadPhoto(key, request.rawBody, userId) });
+  },
+  'DELETE /files': async (request, response, key) => {
+    await removeUpload(key, await requireUserId(request));
+    response.json({ key });
+  },
+};
+
+// Any origin may call, since requests are authorized by tokens and never by cookies.
+export const handleMediaRequest = onRequest(
+  {
+    region,
+    cors: true,
+    secrets: [mediaUrlSecret],
+    memory: '1GiB',
+    concurrency: 20,
+    timeoutSeconds: 120,
+  },
+  async (request, response) => {
+    response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
+    try {
+      const [, resource, keyOrScope] = PATH_PATTERN.exec(request.path) ?? [];
+      const handleRoute = routeHandlers[`${request.method} ${resource}`];
+      if (!handleRoute || !keyOrScope) {
+        throw new AppError('not_found', `No route matches ${request.method} ${request.path}.`);
+      }
+      await handleRoute(request, response, keyOrScope);
+    } catch (error) {
+      if (!(error instanceof AppError)) throw error;
+      response.status(STATUS_BY_ERROR_CODE[error.code] ?? 400).json(toAppErrorData(error));
+    }
+  },
+);
