@@ -1,0 +1,18 @@
+export type PdfDocument = PDFKit.PDFDocument;
+
+/** A4. All lengths are in points. */
+export const PAGE_SIZE = { width: 595.28, height: 841.89 };
+export const PAGE_MARGINS = { top: 44, right: 44, bottom: 60, left: 44 };
+
+export const CONTENT_LEFT = PAGE_MARGINS.left;
+export const CONTENT_WIDTH = PAGE_SIZE.width - PAGE_MARGINS.left - PAGE_MARGINS.right;
+export const CONTENT_BOTTOM = PAGE_SIZE.height - PAGE_MARGINS.bottom;
+
+export function hasSpace(document: PdfDocument, height: number): boolean {
+  return document.y + height <= CONTENT_BOTTOM;
+}
+
+/** Starts a new page unless `height` fits below the cursor. */
+export function reserveSpace(document: PdfDocument, height: number): void {
+  if (!hasSpace(document, height)) document.addPage();
+}
