@@ -1,0 +1,12 @@
+import { useAppSelector } from '../hooks/useStore';
+import { selectSession } from '../store/session/sessionSlice';
+import { authRoutes } from './routes/authRoutes';
+import { SignedInNavigator } from './SignedInNavigator';
+import { StackContainer } from './StackContainer';
+
+export function RootNavigator() {
+  const { isRestored, user, selection } = useAppSelector(selectSession);
+  if (!isRestored) return null;
+  if (!user) return <StackContainer>{authRoutes}</StackContainer>;
+  return <SignedInNavigator key={user.id} user={user} selection={selection} />;
+}

@@ -1,0 +1,80 @@
+import { useMemo } from 'react';
+import { getAppRoles, type Membership } from '../../domain';
+import { useDocuments } from '../hooks/data/useDocuments';
+import { SessionContext, type ActiveRole, type Session } from '../hooks/useSession';
+import { JoinOrganizationScreen } from '../screens/auth/JoinOrganizationScreen';
+import { LoadingSessionScreen } from '../screens/auth/LoadingSessionScreen';
+import { OrganizationPickerScreen } from '../screens/auth/OrganizationPickerScreen';
+import type { AuthUser } from '../services/AuthService';
+import { queryUserMemberships } from '../store/queries/sessionQueries';
+import type { RoleSelection } from '../store/session/sessionSlice';
+import { dispatchRoutes } from './routes/dispatchRoutes';
+import { driverRoutes } from './routes/driverRoutes';
+import { fleetRoutes } from './routes/fleetRoutes';
+import { invoiceRoutes } from './routes/invoiceRoutes';
+import { missionRoutes } from './routes/missionRoutes';
+import { organizationRoutes } from './routes/organizationRoutes';
+import { requestRoutes } from './routes/requestRoutes';
+import { Stack } from './Stack';
+import { StackContainer } from './StackContainer';
+import { AdminTabs } from './tabs/AdminTabs';
+import { ClientTabs } from './tabs/ClientTabs';
+import { DriverTabs } from './tabs/DriverTabs';
+
+const TABS_BY_ROLE = { client: ClientTabs, driver: DriverTabs, dispatcher: AdminTabs };
+
+/** Returns `null` once the selected membership is removed or no longer has the selected role. */
+function findActiveRole(memberships: Membership[], selection: RoleSelection): ActiveRole | null {
+  const { organizationId, appRole } = selection;
+  const membership = memberships.find(
+    (candidate) => candidate.organizationId === organizationId && candidate.status === 'active',
+  );
+  return membership && getAppRoles(membership).includes(appRole) ? { membership, appRole } : null;
+}
+
+/** A change of `key` discards the navigation history, which belongs to one organization and role. */
+function getHome({ activeRole, memberships }: Session) {
+  if (activeRole) {
+    const { membership, appRole } = activeRole;
+    return { key: `${membership.id}/${appRole}`, component: TABS_BY_ROLE[appRole] };
+  }
+  return memberships.some((membership) => membership.status === 'active')
+    ? { key: 'picker', component: OrganizationPickerScreen }
+    : { key: 'invite', component: JoinOrganizationScreen };
+}
+
+interface SignedInNavigatorProps {
+  user: AuthUser;
+  selection: RoleSelection | null;
+}
+
+export function SignedInNavigator({ user, selection }: SignedInNavigatorProps) {
+  const result = useDocuments(queryUserMemberships(user.id));
+  const memberships = result.data;
+  const session = useMemo(
+    () =>
+      memberships && {
+        user,
+        memberships,
+        activeRole: selection && findActiveRole(memberships, selection),
+      },
+    [user, memberships, selection],
+  );
+  if (!session) return <LoadingSessionScreen result={result} />;
+
+  const home = getHome(session);
+  return (
+    <SessionContext value={session}>
+      <StackContainer key={home.key}>
+        <Stack.Screen name="Home" component={home.component} />
+        {dispatchRoutes}
+        {driverRoutes}
+        {fleetRoutes}
+        {invoiceRoutes}
+        {missionRoutes}
+        {organizationRoutes}
+        {requestRoutes}
+      </StackContainer>
+    </SessionContext>
+  );
+}

@@ -1,0 +1,5 @@
+export type DispatchRouteParams = {
+  MissionSearch: undefined;
+};
+
+export const dispatchRoutes = <></>;

@@ -1,0 +1,6 @@
+export type DriverRouteParams = {
+  MissionRun: { missionId: string };
+  Uploads: undefined;
+};
+
+export const driverRoutes = <></>;

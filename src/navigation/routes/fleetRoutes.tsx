@@ -1,0 +1,6 @@
+export type FleetRouteParams = {
+  OrganizationFleet: { organizationId: string };
+  VehicleDetail: { vehicleId: string };
+};
+
+export const fleetRoutes = <></>;

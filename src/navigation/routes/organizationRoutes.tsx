@@ -1,0 +1,7 @@
+export type OrganizationRouteParams = {
+  OrganizationPicker: undefined;
+  JoinOrganization: undefined;
+  Profile: undefined;
+};
+
+export const organizationRoutes = <></>;

@@ -1,0 +1,52 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { Pressable, View } from 'react-native';
+import { Icon, Text } from '../../components/ui';
+
+const TAB_ICONS = {
+  Dispatch: 'file-tray-full',
+  Fleet: 'car-sport',
+  History: 'time',
+  Invoices: 'receipt',
+  Manage: 'people',
+  Map: 'map',
+  Missions: 'navigate',
+  Settings: 'settings',
+  Transfers: 'swap-horizontal',
+} as const;
+
+export type TabName = keyof typeof TAB_ICONS;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-border bg-sheet px-2"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {state.routes.map((route, index) => {
+        const isSelected = index === state.index;
+        const icon = TAB_ICONS[route.name as TabName];
+        const color = isSelected ? 'accent' : 'textMuted';
+        return (
+          <Pressable
+            key={route.key}
+            role="tab"
+            aria-label={route.name}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(route.name)}
+            className="min-h-[60px] flex-1 items-center justify-center gap-1 active:opacity-70"
+          >
+            <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+            <Text
+              variant={isSelected ? 'captionStrong' : 'caption'}
+              color={color}
+              maxFontSizeMultiplier={1.3}
+            >
+              {route.name}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

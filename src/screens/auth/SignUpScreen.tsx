@@ -1,0 +1,52 @@
+import { MIN_PASSWORD_LENGTH, signUpSchema } from '../../../domain';
+import {
+  EmailField,
+  FormScreen,
+  FormTextField,
+  PageTitle,
+  PasswordField,
+  useAppForm,
+} from '../../components/ui';
+import { useAppDispatch } from '../../hooks/useStore';
+import { signUp } from '../../store/session/sessionThunks';
+
+export function SignUpScreen() {
+  const dispatch = useAppDispatch();
+  const form = useAppForm({
+    schema: signUpSchema,
+    defaultValues: { fullName: '', email: '', password: '' },
+    onSubmit: (registration) => dispatch(signUp(registration)),
+  });
+
+  return (
+    <FormScreen form={form} title="Create an account" submitLabel="Create account">
+      <PageTitle title="Get started" message="Have an invite? Use the address it was sent to." />
+      <FormTextField
+        form={form}
+        name="fullName"
+        nextName="email"
+        label="Full name"
+        icon="person-outline"
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <FormTextField
+        form={form}
+        name="email"
+        nextName="password"
+        label="Email"
+        Field={EmailField}
+      />
+      <FormTextField
+        form={form}
+        name="password"
+        label="Password"
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
+        Field={PasswordField}
+        autoComplete="new-password"
+        enterKeyHint="done"
+        onSubmitEditing={form.submit}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import { expect, test } from '../support/browser/fixtures';
+import {
+  fillField,
+  findButton,
+  findText,
+  pressButton,
+  setDevSettings,
+  signIn,
+} from '../support/browser/pageActions';
+import {
+  createTestUser,
+  createUniqueEmail,
+  TEST_PASSWORD,
+} from '../support/emulator/createTestUser';
+
+test('acceptance 1: a new account with no membership is told to ask for an invite', async ({
+  openApp,
+}) => {
+  const page = await openApp();
+
+  await signIn(page, await createTestUser());
+
+  await expect(findText(page, 'Ask your admin for an invite')).toBeVisible();
+});
+
+test('signing up opens the invite screen', async ({ openApp }) => {
+  const page = await openApp();
+  await pressButton(page, 'Create an account');
+  await fillField(page, 'Full name', 'Sam Okafor');
+  await fillField(page, 'Email', createUniqueEmail());
+  await fillField(page, 'Password', TEST_PASSWORD);
+
+  await pressButton(page, 'Create account');
+
+  await expect(findText(page, 'Ask your admin for an invite')).toBeVisible();
+});
+
+test('a stored session opens offline', async ({ company, openAppAs }) => {
+  const page = await openAppAs(company.client);
+  await setDevSettings(page, { isOffline: true });
+
+  await page.reload();
+
+  await expect(findButton(page, /Belvoie Rental. Switch organization/)).toBeVisible();
+  await expect(findText(page, 'Offline')).toBeVisible();
+});

@@ -1,0 +1,40 @@
+import { expect, type Page } from '@playwright/test';
+import { typeScale } from '../../src/theme/typeScale';
+import { findAccessibilityProblems } from '../support/browser/findAccessibilityProblems';
+
+/** The default size comes last, so the test continues in it. */
+const VARIANTS = [
+  { directory: '360x640', width: 360, height: 640, fontScale: 1 },
+  { directory: '360x640-large-text', width: 360, height: 640, fontScale: 1.3 },
+  { directory: '390x844', width: 390, height: 844, fontScale: 1 },
+];
+
+/** Imitates the phone's text size setting by overriding the type scale's classes. */
+function getFontScaleCss(fontScale: number): string {
+  return Object.entries(typeScale)
+    .map(
+      ([name, { size, lineHeight }]) =>
+        `body .text-${name} { font-size: ${size * fontScale}px; line-height: ${lineHeight * fontScale}px }`,
+    )
+    .join('\n');
+}
+
+/** A resize takes a few frames to pass through `onLayout` handlers, and may load other images. */
+function waitForLayout(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    for (let frame = 0; frame < 6; frame++) await new Promise(requestAnimationFrame);
+    const visibleImages = [...document.images].filter((image) => image.loading !== 'lazy');
+    await Promise.allSettled(visibleImages.map((image) => image.decode()));
+  });
+}
+
+/** Writes `screenshots/<variant>/<name>.png` for each variant, and checks accessibility. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const { directory, fontScale, ...viewport } of VARIANTS) {
+    await page.addStyleTag({ content: getFontScaleCss(fontScale) });
+    await page.setViewportSize(viewport);
+    await waitForLayout(page);
+    await page.screenshot({ path: `screenshots/${directory}/${name}.png` });
+  }
+  expect.soft(await findAccessibilityProblems(page), `Accessibility of ${name}`).toEqual([]);
+}
