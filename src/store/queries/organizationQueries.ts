@@ -1,0 +1,47 @@
+import type { Organization } from '../../../domain';
+import type { ListQuery } from '../../services/Database';
+
+const MAX_CLIENT_COUNT = 500;
+const MAX_MEMBER_COUNT = 1000;
+
+// These are unordered, because Firestore sorts `Élise` after `Zoe`. Use `sortByName`.
+
+/** For dispatchers. */
+export function queryClientOrganizations(logisticsOrgId: string): ListQuery<'organizations'> {
+  return {
+    collection: 'organizations',
+    filters: [
+      ['logisticsOrgId', '==', logisticsOrgId],
+      ['kind', '==', 'client'],
+    ],
+    limit: MAX_CLIENT_COUNT,
+  };
+}
+
+/** Active members and pending invites, for the admins who manage `organization`. */
+export function queryMembers(
+  organization: Pick<Organization, 'id' | 'logisticsOrgId'>,
+): ListQuery<'memberships'> {
+  return {
+    collection: 'memberships',
+    filters: [
+      ['organizationId', '==', organization.id],
+      ['logisticsOrgId', '==', organization.logisticsOrgId],
+      ['status', 'in', ['active', 'invited']],
+    ],
+    limit: MAX_MEMBER_COUNT,
+  };
+}
+
+/** Everyone who can be assigned a mission, for dispatchers. */
+export function queryActiveDrivers(logisticsOrgId: string): ListQuery<'memberships'> {
+  return {
+    collection: 'memberships',
+    filters: [
+      ['logisticsOrgId', '==', logisticsOrgId],
+      ['status', '==', 'active'],
+      ['canDrive', '==', true],
+    ],
+    limit: MAX_MEMBER_COUNT,
+  };
+}
