@@ -1,1 +1,5 @@
+export * from './fixFilter';
+export * from './missionStep';
+export * from './route';
+export * from './track';
 export * from './trackPoint';

@@ -8,6 +8,13 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { CoreServices } from '../services/Services';
+import { subscriptionsSlice } from '../sync/missions/subscriptionsSlice';
+import { outboxSlice } from '../sync/outbox/outboxSlice';
+import { saveSlice } from '../sync/outbox/saveSlice';
+import { attemptsSlice } from '../sync/queue/attemptsSlice';
+import { startSyncListeners } from '../sync/startSyncListeners';
+import { startTrackingListeners } from '../tracking/startTrackingListeners';
+import { trackingSlice } from '../tracking/trackingSlice';
 import { api } from './api/api';
 import type { StoreExtra } from './api/apiContext';
 import { createQueryCache } from './api/createQueryCache';
@@ -18,7 +25,16 @@ import { appStarted, appStopped } from './lifecycle';
 import { sessionSlice } from './session/sessionSlice';
 import { startSessionListeners } from './session/startSessionListeners';
 
-const rootReducer = combineSlices(api, connectivitySlice, sessionSlice);
+const rootReducer = combineSlices(
+  api,
+  attemptsSlice,
+  connectivitySlice,
+  outboxSlice,
+  saveSlice,
+  sessionSlice,
+  subscriptionsSlice,
+  trackingSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, StoreExtra, UnknownAction>;
@@ -46,6 +62,8 @@ export function createStore(services: CoreServices) {
   startSessionListeners(listeners.startListening);
   startConnectivityListeners(listeners.startListening);
   startEvictionListener(listeners.startListening);
+  startSyncListeners(listeners.startListening, services.storage);
+  startTrackingListeners(listeners.startListening);
   listeners.startListening({
     actionCreator: appStopped,
     effect: (_action, { dispatch }) => {

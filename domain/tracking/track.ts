@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { getDistanceMeters } from '../places/coordinates';
+import { isReachable, parseFix, shouldRecordTrackPoint } from './fixFilter';
+import { appendToRoute } from './route';
+import { positionSchema, type LocationFix, type Position } from './trackPoint';
+
+/** This many consecutive outliers that agree with each other prove that `lastPoint` was wrong. */
+const RECOVERY_OUTLIER_COUNT = 5;
+
+/** What the phone keeps of a trip. Its size is bounded, however long the trip. */
+export const trackSchema = z.object({
+  /** The newest valid position, recorded or not. */
+  lastPoint: positionSchema.nullable().default(null),
+  lastRecordedPoint: positionSchema.nullable().default(null),
+  outliers: z.array(positionSchema).default([]),
+  routePolyline: z.string().default(''),
+  distanceMeters: z.number().min(0).default(0),
+});
+export type Track = z.infer<typeof trackSchema>;
+
+function acceptPosition(track: Track, position: Position): Track {
+  const { lastRecordedPoint, routePolyline, distanceMeters } = track;
+  const movedTrack = { ...track, lastPoint: position, outliers: [] };
+  if (!shouldRecordTrackPoint(lastRecordedPoint, position)) return movedTrack;
+  return {
+    ...movedTrack,
+    lastRecordedPoint: position,
+    routePolyline: appendToRoute(routePolyline, position),
+    distanceMeters: distanceMeters + getDistanceMeters(lastRecordedPoint ?? position, position),
+  };
+}
+
+function addOutlier(track: Track, position: Position): Track {
+  const lastOutlier = track.outliers.at(-1);
+  const isConsistent = lastOutlier !== undefined && isReachable(lastOutlier, position);
+  const outliers = isConsistent ? [...track.outliers, position] : [position];
+  if (outliers.length < RECOVERY_OUTLIER_COUNT) return { ...track, outliers };
+
+  // The jump was never driven, so it adds no distance. A route of only the wrong point restarts.
+  const routePolyline = track.distanceMeters === 0 ? '' : track.routePolyline;
+  return acceptPosition({ ...track, routePolyline, lastRecordedPoint: null }, position);
+}
+
+function addPosition(track: Track, position: Position): Track {
+  const { lastPoint } = track;
+  if (!lastPoint) return acceptPosition(track, position);
+  if (position.recordedAt <= lastPoint.recordedAt) return track;
+  return isReachable(lastPoint, position)
+    ? acceptPosition(track, position)
+    : addOutlier(track, position);
+}
+
+/** Filters and samples `fixes`. Returns the advanced track and the positions to store as points. */
+export function advanceTrack(initialTrack: Track, fixes: readonly LocationFix[]) {
+  let track = initialTrack;
+  const recordedPositions: Position[] = [];
+  for (const position of fixes.flatMap((fix) => parseFix(fix) ?? [])) {
+    track = addPosition(track, position);
+    if (track.lastRecordedPoint === position) recordedPositions.push(position);
+  }
+  return { track, recordedPositions };
+}

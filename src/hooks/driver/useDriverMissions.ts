@@ -1,0 +1,21 @@
+import {
+  selectDriverMissions,
+  type DriverMissionSummary,
+} from '../../sync/missions/driverMissionSelectors';
+import { retryFailedQueries } from '../../sync/missions/retryFailedQueries';
+import { selectOpenMissionsResult } from '../../sync/missions/snapshotSelectors';
+import type { QueryResult } from '../data/QueryResult';
+import { useAppDispatch, useAppSelector } from '../useStore';
+import { useStableSelector } from './useStableSelector';
+
+/** The driver's open missions, and the interrupted ones not yet dismissed, by pickup time. */
+export function useDriverMissions(): QueryResult<DriverMissionSummary[]> {
+  const dispatch = useAppDispatch();
+  const missions = useStableSelector(selectDriverMissions);
+  const result = useAppSelector(selectOpenMissionsResult);
+  return {
+    data: missions.length > 0 || result?.documents ? missions : undefined,
+    error: result?.error,
+    retry: () => dispatch(retryFailedQueries()),
+  };
+}

@@ -1,0 +1,12 @@
+import { useEffect } from 'react';
+import { watcherAdded, watcherRemoved } from '../../tracking/trackingSlice';
+import { useAppDispatch } from '../useStore';
+
+/** Keeps the position current for photo stamps, without re-rendering the caller. */
+export function usePositionWatch(): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    dispatch(watcherAdded());
+    return () => void dispatch(watcherRemoved());
+  }, [dispatch]);
+}

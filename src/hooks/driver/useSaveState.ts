@@ -1,0 +1,6 @@
+import { selectSaveState, type SaveState } from '../../sync/outbox/outboxSelectors';
+import { useAppSelector } from '../useStore';
+
+export function useSaveState(): SaveState {
+  return useAppSelector(selectSaveState);
+}

@@ -1,0 +1,85 @@
+import type { AppThunk } from '../../store/createStore';
+import { queryMission, queryPhotos } from '../../store/queries/missionQueries';
+import { selectIsAuthenticated } from '../../store/session/sessionSlice';
+import { isUnsent } from '../outbox/command';
+import {
+  selectCommands,
+  selectStoredMissions,
+  selectUnsentCaptures,
+} from '../outbox/outboxSelectors';
+import {
+  captureUpdated,
+  commandRetried,
+  missionsReceived,
+  storedMissionUpdated,
+} from '../outbox/outboxSlice';
+import {
+  selectOpenMissions,
+  selectServerDocuments,
+  selectServerRecord,
+  selectWatchResult,
+} from './snapshotSelectors';
+import { selectViewedMissionIds } from './subscriptionsSlice';
+
+/** The list reports the open missions. Each other mission's own query reports what became of it. */
+function storeMissionSnapshots(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const storedMissions = selectStoredMissions(state);
+    const openMissions = selectOpenMissions(state);
+    const unlistedIds = [...Object.keys(storedMissions), ...selectViewedMissionIds(state)].filter(
+      (id) => !openMissions.some((mission) => mission.id === id),
+    );
+
+    const changedMissions = unlistedIds
+      .flatMap((id) => selectServerDocuments(state, queryMission(id)))
+      .concat(openMissions)
+      .filter((mission) => {
+        const storedCopy = storedMissions[mission.id]?.mission;
+        // A result from the query cache can be older than the stored copy.
+        return mission !== storedCopy && mission.updatedAt >= (storedCopy?.updatedAt ?? 0);
+      });
+    if (changedMissions.length > 0) dispatch(missionsReceived(changedMissions));
+
+    for (const id of unlistedIds) {
+      const result = selectWatchResult(state, queryMission(id));
+      const isRevoked = result?.error?.code === 'permission_denied' && !result.documents;
+      if (isRevoked && selectIsAuthenticated(state)) {
+        dispatch(storedMissionUpdated({ id, hasAccess: false }));
+      }
+    }
+  };
+}
+
+/** A failed upload needs no action once the server has the photo or a dispatcher marked it failed. */
+function resolveFailedUploads(): AppThunk {
+  return (dispatch, getState) => {
+    for (const { id, missionId, errorCode } of selectUnsentCaptures(getState())) {
+      const photos = selectServerDocuments(getState(), queryPhotos(missionId));
+      const isSettled = photos.some((photo) => photo.id === id && photo.uploadState !== 'pending');
+      if (errorCode && isSettled) dispatch(captureUpdated({ id, state: 'discarded' }));
+    }
+  };
+}
+
+/** A write that timed out can still arrive after its document's deletion, and recreate it. */
+function repeatUndoneDeletions(): AppThunk {
+  return (dispatch, getState) => {
+    for (const command of selectCommands(getState())) {
+      if (command.type !== 'write' || !command.isDeletion || isUnsent(command)) continue;
+      const { collection, document } = command.record;
+      if (selectServerRecord(getState(), collection, document)) {
+        dispatch(commandRetried({ id: command.id }));
+      }
+    }
+  };
+}
+
+/** Updates the outbox with what the server's snapshots show. */
+export function applySnapshots(): AppThunk {
+  return (dispatch) => {
+    dispatch(storeMissionSnapshots());
+    dispatch(resolveFailedUploads());
+    dispatch(repeatUndoneDeletions());
+  };
+}

@@ -1,0 +1,104 @@
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  getCurrentStep,
+  hasStatus,
+  type Expense,
+  type Mission,
+  type MissionPrice,
+  type MissionRecords,
+} from '../../../domain';
+import type { RootState } from '../../store/createStore';
+import {
+  queryExpenses,
+  queryInspections,
+  queryMissionEvents,
+  queryMissionPrice,
+  queryMissionProgress,
+  queryPhotos,
+  querySignatures,
+} from '../../store/queries/missionQueries';
+import { selectUser } from '../../store/session/sessionSlice';
+import { selectCommands, selectStoredMissions } from '../outbox/outboxSelectors';
+import { getInterruption, type Interruption } from '../outbox/storedMission';
+import { applyLocalTransitions } from './applyLocalTransitions';
+import { mergeEvents, mergeRecords } from './mergeRecords';
+import { selectServerDocuments } from './snapshotSelectors';
+
+export interface DriverMissionSummary {
+  /** The server's snapshot with this phone's transitions applied. */
+  mission: Mission;
+  /** 1 to 7, or 0 before the driver has started. */
+  currentStep: number;
+  price: MissionPrice | null;
+  interruption: Interruption | null;
+}
+
+export interface DriverMission extends DriverMissionSummary {
+  records: MissionRecords;
+  expenses: Expense[];
+}
+
+export const selectMissionCommands = createSelector(
+  [selectCommands, (_state: RootState, missionId: string) => missionId],
+  (commands, missionId) => commands.filter((command) => command.missionId === missionId),
+);
+
+export const selectMissionSummary = createSelector(
+  [
+    selectUser,
+    selectMissionCommands,
+    (state: RootState, id: string) => selectStoredMissions(state)[id],
+    (state: RootState, id: string) => selectServerDocuments(state, queryMissionProgress(id)),
+    (state: RootState, id: string) => selectServerDocuments(state, queryMissionPrice(id)),
+  ],
+  (driver, commands, stored, serverProgress, prices): DriverMissionSummary | undefined => {
+    if (!driver || !stored) return undefined;
+    const interruption = getInterruption(stored, driver.id);
+    const mission = applyLocalTransitions(stored.mission, commands, driver);
+    const progress = mergeRecords('missionProgress', serverProgress, commands).find(
+      ({ ownerId }) => ownerId === driver.id,
+    );
+    const currentStep = getCurrentStep(mission.status, progress?.currentStep ?? 0);
+    return { mission, currentStep, price: prices[0] ?? null, interruption };
+  },
+);
+
+export const selectDriverMission = createSelector(
+  [
+    selectUser,
+    selectMissionCommands,
+    selectMissionSummary,
+    (state: RootState, id: string) => selectServerDocuments(state, queryInspections(id)),
+    (state: RootState, id: string) => selectServerDocuments(state, queryPhotos(id)),
+    (state: RootState, id: string) => selectServerDocuments(state, querySignatures(id)),
+    (state: RootState, id: string) => selectServerDocuments(state, queryMissionEvents(id)),
+    (state: RootState, id: string) => selectServerDocuments(state, queryExpenses(id)),
+  ],
+  (driver, commands, summary, ...snapshots): DriverMission | undefined => {
+    if (!driver || !summary) return undefined;
+    const [inspections, photos, signatures, events, expenses] = snapshots;
+    return {
+      ...summary,
+      records: {
+        inspections: mergeRecords('inspections', inspections, commands),
+        photos: mergeRecords('photos', photos, commands),
+        signatures: mergeRecords('signatures', signatures, commands),
+        events: mergeEvents(events, commands, driver),
+      },
+      expenses: mergeRecords('expenses', expenses, commands),
+    };
+  },
+);
+
+/** The open missions in the active organization, and the interrupted ones not yet dismissed. */
+export function selectDriverMissions(state: RootState): DriverMissionSummary[] {
+  return Object.values(selectStoredMissions(state))
+    .filter(({ mission }) => mission.logisticsOrgId === state.session.selection?.organizationId)
+    .flatMap(({ mission, isPinned }) => {
+      const summary = selectMissionSummary(state, mission.id);
+      if (!summary) return [];
+      const isOpen = !hasStatus(summary.mission, ['requested', 'completed']);
+      return (summary.interruption ? isPinned : isOpen) ? [summary] : [];
+    })
+    .sort((first, second) => first.mission.earliestPickup - second.mission.earliestPickup);
+}

@@ -1,0 +1,58 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { AppThunk } from '../../store/createStore';
+import { createTrackStorage } from '../../tracking/createTrackStorage';
+import { discardDraft } from '../actions/draftActions';
+import {
+  selectOutbox,
+  selectUnsentCaptures,
+  selectUnsentCommands,
+} from '../outbox/outboxSelectors';
+import { captureUpdated, missionRemoved } from '../outbox/outboxSlice';
+import { getInterruption, type StoredMission } from '../outbox/storedMission';
+import { selectOpenMissions } from './snapshotSelectors';
+import { selectViewedMissionIds } from './subscriptionsSlice';
+
+function isFinished(stored: StoredMission, driverId: string): boolean {
+  if (stored.isTracked) return false;
+  if (getInterruption(stored, driverId)) return !stored.isPinned;
+  return stored.mission.status === 'completed';
+}
+
+/** The first mission that is over on the server, has no unsent work and is on no screen. */
+export const selectRemovableMissionId = createSelector(
+  [
+    selectOutbox,
+    selectUnsentCommands,
+    selectUnsentCaptures,
+    selectOpenMissions,
+    selectViewedMissionIds,
+  ],
+  ({ userId, missions }, commands, captures, openMissions, viewedMissionIds) => {
+    if (!userId) return undefined;
+    const retainedIds = new Set([
+      ...[...commands, ...captures].map((entry) => entry.missionId),
+      ...openMissions.map((mission) => mission.id),
+      ...viewedMissionIds,
+    ]);
+    return Object.values(missions).find(
+      (stored) => !retainedIds.has(stored.mission.id) && isFinished(stored, userId),
+    )?.mission.id;
+  },
+);
+
+/** Deletes the phone's records, drafts, uploaded files and track of `missionId`. */
+export function removeMission(missionId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, services) => {
+    const { userId, captures, drafts } = selectOutbox(getState());
+    if (!userId) return;
+    for (const draft of Object.values(drafts)) {
+      if (draft.missionId === missionId) dispatch(discardDraft(draft));
+    }
+    for (const { id, state, ...capture } of Object.values(captures)) {
+      const isUploaded = capture.missionId === missionId && state === 'uploaded';
+      if (isUploaded) dispatch(captureUpdated({ id, state: 'discarded' }));
+    }
+    dispatch(missionRemoved(missionId));
+    await createTrackStorage(services, { userId, missionId }).deleteAll();
+  };
+}

@@ -1,0 +1,101 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { CollectionName, DocumentOf } from '../../../domain';
+import type { DocumentQuery } from '../../services/Database';
+import { api, type WatchRequest } from '../../store/api/api';
+import type { RootState } from '../../store/createStore';
+import { queryOpenDriverMissions } from '../../store/queries/driverQueries';
+import {
+  queryExpenses,
+  queryInspections,
+  queryMission,
+  queryMissionEvents,
+  queryMissionPrice,
+  queryMissionProgress,
+  queryPhotos,
+  querySignatures,
+} from '../../store/queries/missionQueries';
+import type { RecordCollection } from '../outbox/command';
+import { selectOutbox, selectStoredMissions } from '../outbox/outboxSelectors';
+import { selectRetryCounts, selectViewedMissionIds } from './subscriptionsSlice';
+
+const RECORD_QUERIES = {
+  expenses: queryExpenses,
+  inspections: queryInspections,
+  missionProgress: queryMissionProgress,
+  photos: queryPhotos,
+  signatures: querySignatures,
+};
+const MISSION_QUERIES = [
+  queryMission,
+  queryMissionPrice,
+  queryMissionEvents,
+  ...Object.values(RECORD_QUERIES),
+];
+const NO_DOCUMENTS: never[] = [];
+
+const selectOpenMissionsQuery = createSelector(
+  [(state: RootState) => selectOutbox(state).userId, (state: RootState) => state.session.selection],
+  (userId, selection) =>
+    userId && selection?.appRole === 'driver'
+      ? queryOpenDriverMissions(selection.organizationId, userId)
+      : null,
+);
+
+/** Every subscription that the driver's missions need, by serialized query. */
+export const selectWatchRequests = createSelector(
+  [selectOpenMissionsQuery, selectStoredMissions, selectViewedMissionIds, selectRetryCounts],
+  (openMissionsQuery, storedMissions, viewedMissionIds, retryCounts) => {
+    const missionIds = [...Object.keys(storedMissions), ...viewedMissionIds];
+    const queries: DocumentQuery[] = missionIds.flatMap((missionId) =>
+      MISSION_QUERIES.map((createQuery) => createQuery(missionId)),
+    );
+    if (openMissionsQuery) queries.push(openMissionsQuery);
+
+    return new Map<string, WatchRequest>(
+      queries.map((query) => {
+        const key = JSON.stringify(query);
+        return [key, { query, retryCount: retryCounts[key] ?? 0 }];
+      }),
+    );
+  },
+);
+
+export const selectWatchResults = createSelector(
+  [selectWatchRequests, (state: RootState) => state.api],
+  (requests, apiState) =>
+    new Map(
+      Array.from(requests, ([key, request]) => [
+        key,
+        api.endpoints.watchDocuments.select(request)({ api: apiState }).data,
+      ]),
+    ),
+);
+
+export function selectWatchResult(state: RootState, query: DocumentQuery | null) {
+  return selectWatchResults(state).get(JSON.stringify(query));
+}
+
+/** Empty until `query` has a result, so that nothing waits for the network. */
+export function selectServerDocuments<Name extends CollectionName>(
+  state: RootState,
+  query: DocumentQuery<Name> | null,
+): DocumentOf<Name>[] {
+  return (selectWatchResult(state, query)?.documents ?? NO_DOCUMENTS) as DocumentOf<Name>[];
+}
+
+export function selectServerRecord(
+  state: RootState,
+  collection: RecordCollection,
+  { id, missionId }: { id: string; missionId: string },
+) {
+  const query = RECORD_QUERIES[collection](missionId);
+  return selectServerDocuments<RecordCollection>(state, query).find((record) => record.id === id);
+}
+
+export function selectOpenMissionsResult(state: RootState) {
+  return selectWatchResult(state, selectOpenMissionsQuery(state));
+}
+
+export function selectOpenMissions(state: RootState) {
+  return selectServerDocuments(state, selectOpenMissionsQuery(state));
+}

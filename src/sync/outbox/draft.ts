@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { idSchema } from '../../../domain';
+
+/** The autosaved input of a form that has not been submitted. It is never sent. */
+export const draftSchema = z.object({
+  missionId: idSchema,
+  /** Identifies the form within its mission. */
+  name: z.string(),
+  /** The id of the record that the form creates, so that submitting twice creates one. */
+  recordId: idSchema,
+  values: z.record(z.string(), z.unknown()),
+  photoIds: z.array(idSchema),
+});
+export type Draft = z.infer<typeof draftSchema>;
+export type DraftKey = Pick<Draft, 'missionId' | 'name'>;
+
+export function getDraftId({ missionId, name }: DraftKey): string {
+  return `${missionId}/${name}`;
+}

@@ -1,0 +1,150 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { hasStatus, STARTED_STATUSES, type ErrorCode, type Mission } from '../../../domain';
+import { signedOut } from '../../store/session/sessionSlice';
+import type { Capture } from './capture';
+import type { Command, CommandInput } from './command';
+import { getDraftId, type Draft, type DraftKey } from './draft';
+import type { StoredMission } from './storedMission';
+
+/** Everything that the phone stores of one driver's work. Each entry has its own storage key. */
+export interface Outbox {
+  userId: string | null;
+  commands: Record<string, Command>;
+  captures: Record<string, Capture>;
+  drafts: Record<string, Draft>;
+  missions: Record<string, StoredMission>;
+  lastSequence: number;
+  /** The number of stored entries that failed to parse. They stay in storage. */
+  unreadableCount: number;
+}
+
+export const EMPTY_OUTBOX: Outbox = {
+  userId: null,
+  commands: {},
+  captures: {},
+  drafts: {},
+  missions: {},
+  lastSequence: 0,
+  unreadableCount: 0,
+};
+
+/** Returns `undefined` if an edit replaced `sent` while its request was in flight. */
+function findUnchangedCommand(outbox: Outbox, sent: Command): Command | undefined {
+  const command = outbox.commands[sent.id];
+  return command?.sequence === sent.sequence ? command : undefined;
+}
+
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState: EMPTY_OUTBOX,
+  reducers: {
+    outboxRestored: (_outbox, { payload }: PayloadAction<Outbox>) => payload,
+
+    commandsQueued: (outbox, { payload: inputs }: PayloadAction<CommandInput[]>) => {
+      for (const input of inputs) {
+        outbox.lastSequence += 1;
+        const sequence = outbox.lastSequence;
+        outbox.commands[input.id] = { ...input, sequence, state: 'queued', errorCode: null };
+      }
+    },
+    commandsAcknowledged: (outbox, { payload: sentCommands }: PayloadAction<Command[]>) => {
+      for (const sent of sentCommands) {
+        const command = findUnchangedCommand(outbox, sent);
+        if (command) command.state = 'acknowledged';
+
+        if (sent.type !== 'write' || sent.record.collection !== 'photos') continue;
+        const capture = outbox.captures[sent.record.document.id];
+        if (capture && sent.isDeletion) capture.state = 'discarded';
+        else if (capture) capture.hasDocument = true;
+      }
+    },
+    commandRefused: (outbox, { payload }: PayloadAction<{ sent: Command; code: ErrorCode }>) => {
+      const command = findUnchangedCommand(outbox, payload.sent);
+      if (!command) return;
+      command.state = 'refused';
+      command.errorCode = payload.code;
+    },
+    commandRetried: (outbox, { payload }: PayloadAction<{ id: string; minRevision?: number }>) => {
+      const command = outbox.commands[payload.id];
+      if (command) command.state = 'queued';
+      if (command?.type !== 'write') return;
+      const { document } = command.record;
+      document.revision = Math.max(document.revision, payload.minRevision ?? 0);
+    },
+    commandDiscarded: (outbox, { payload: commandId }: PayloadAction<string>) => {
+      delete outbox.commands[commandId];
+    },
+
+    captureAdded: (outbox, { payload: capture }: PayloadAction<Capture>) => {
+      outbox.captures[capture.id] = capture;
+    },
+    captureUpdated: (outbox, { payload }: PayloadAction<{ id: string } & Partial<Capture>>) => {
+      const capture = outbox.captures[payload.id];
+      if (capture && capture.state !== 'discarded') Object.assign(capture, payload);
+    },
+    captureDeleted: (outbox, { payload: photoId }: PayloadAction<string>) => {
+      delete outbox.captures[photoId];
+    },
+
+    draftChanged: (outbox, { payload: draft }: PayloadAction<Draft>) => {
+      outbox.drafts[getDraftId(draft)] = draft;
+    },
+    draftRemoved: (outbox, { payload: draftKey }: PayloadAction<DraftKey>) => {
+      delete outbox.drafts[getDraftId(draftKey)];
+    },
+
+    missionsReceived: (outbox, { payload: missions }: PayloadAction<Mission[]>) => {
+      for (const mission of missions) {
+        const { isPinned = false, isTracked = false } = outbox.missions[mission.id] ?? {};
+        const isAccepted =
+          mission.driverId === outbox.userId &&
+          hasStatus(mission, ['accepted', ...STARTED_STATUSES]);
+        outbox.missions[mission.id] = {
+          mission,
+          hasAccess: true,
+          isPinned: isPinned || isAccepted,
+          isTracked,
+        };
+      }
+    },
+    storedMissionUpdated: (
+      outbox,
+      { payload: { id, ...changes } }: PayloadAction<{ id: string } & Partial<StoredMission>>,
+    ) => {
+      const stored = outbox.missions[id];
+      if (stored) Object.assign(stored, changes);
+    },
+    missionRemoved: (outbox, { payload: missionId }: PayloadAction<string>) => {
+      delete outbox.missions[missionId];
+      for (const command of Object.values(outbox.commands)) {
+        if (command.missionId === missionId) delete outbox.commands[command.id];
+      }
+    },
+  },
+  extraReducers: (builder) => {
+    // A mission without local work is only cached server data, which sign-out deletes.
+    builder.addCase(signedOut, ({ commands, drafts, missions }) => {
+      const entries = [...Object.values(commands), ...Object.values(drafts)];
+      for (const [id, { isTracked }] of Object.entries(missions)) {
+        if (!isTracked && !entries.some((entry) => entry.missionId === id)) delete missions[id];
+      }
+    });
+  },
+});
+
+export const {
+  captureAdded,
+  captureDeleted,
+  captureUpdated,
+  commandDiscarded,
+  commandRefused,
+  commandRetried,
+  commandsAcknowledged,
+  commandsQueued,
+  draftChanged,
+  draftRemoved,
+  missionRemoved,
+  missionsReceived,
+  outboxRestored,
+  storedMissionUpdated,
+} = outboxSlice.actions;

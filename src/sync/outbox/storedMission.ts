@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { missionSchema } from '../../../domain';
+
+/** The newest server snapshot of a mission, which outlives its row in the list of open ones. */
+export const storedMissionSchema = z.object({
+  mission: missionSchema,
+  /** False once the rules refuse to show the mission to this driver. */
+  hasAccess: z.boolean(),
+  /** Set on acceptance. It keeps an interrupted mission visible until the driver dismisses it. */
+  isPinned: z.boolean(),
+  /** True from the start of tracking until the command for its remaining points is queued. */
+  isTracked: z.boolean(),
+});
+export type StoredMission = z.infer<typeof storedMissionSchema>;
+
+/** Why a mission is no longer this driver's to finish. */
+export type Interruption = 'cancelled' | 'reassigned' | 'removed';
+
+export function getInterruption(stored: StoredMission, driverId: string): Interruption | null {
+  if (stored.mission.status === 'cancelled') return 'cancelled';
+  if (!stored.hasAccess) return 'removed';
+  return stored.mission.driverId === driverId ? null : 'reassigned';
+}

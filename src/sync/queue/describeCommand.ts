@@ -1,0 +1,69 @@
+import {
+  EXPENSE_CATEGORY_LABELS,
+  getInspectionId,
+  INSPECTION_KIND_LABELS,
+  inspectionKindSchema,
+  PHOTO_ANGLE_LABELS,
+  PROBLEM_TYPE_LABELS,
+  type Expense,
+  type InspectionKind,
+} from '../../../domain';
+import type { Command, DriverAction, OwnedRecord } from '../outbox/command';
+
+export interface QueueItemLabel {
+  title: string;
+  /** What a photo belongs to: "Arrival inspection". */
+  context?: string;
+  amount?: Pick<Expense, 'amountCents' | 'currency'>;
+}
+
+const ACTION_TITLES: Record<DriverAction, string> = {
+  accept: 'Accept mission',
+  decline: 'Decline mission',
+  pick_up: 'Confirm pickup',
+  start: 'Start transfer',
+  deliver: 'Confirm delivery',
+  complete: 'Complete mission',
+};
+
+function getInspectionTitle(kind: InspectionKind): string {
+  return `${INSPECTION_KIND_LABELS[kind]} inspection`;
+}
+
+function describeRecord({ collection, document }: OwnedRecord): QueueItemLabel {
+  switch (collection) {
+    case 'expenses':
+      return {
+        title: `${EXPENSE_CATEGORY_LABELS[document.category]} expense`,
+        amount: { amountCents: document.amountCents, currency: document.currency },
+      };
+    case 'inspections':
+      return { title: getInspectionTitle(document.kind) };
+    case 'missionProgress':
+      return { title: 'Mission progress' };
+    case 'photos': {
+      const { angle, inspectionId, missionId, ownerId } = document;
+      const kind = inspectionKindSchema.options.find(
+        (option) => inspectionId === getInspectionId(missionId, option, ownerId),
+      );
+      return { title: PHOTO_ANGLE_LABELS[angle], context: kind && getInspectionTitle(kind) };
+    }
+    case 'signatures':
+      return { title: document.role === 'driver' ? 'Your signature' : 'Recipient’s signature' };
+  }
+}
+
+export function describeCommand(command: Command): QueueItemLabel {
+  switch (command.type) {
+    case 'problem':
+      return { title: PROBLEM_TYPE_LABELS[command.problemType], context: 'Problem report' };
+    case 'track':
+      return { title: 'Driven route' };
+    case 'transition':
+      return { title: ACTION_TITLES[command.action] };
+    case 'write': {
+      const label = describeRecord(command.record);
+      return command.isDeletion ? { ...label, title: `${label.title} (deleted)` } : label;
+    }
+  }
+}

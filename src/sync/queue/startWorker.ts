@@ -1,0 +1,57 @@
+import { MINUTE_MS, SECOND_MS, toAppErrorData } from '../../../domain';
+import { requestFailed } from '../../store/connectivity/connectivitySlice';
+import type { AppStartListening, AppThunk, RootState } from '../../store/createStore';
+import { selectSaveState } from '../outbox/outboxSelectors';
+import {
+  attemptFailed,
+  attemptSettled,
+  attemptStarted,
+  backoffEnded,
+  isBackoffReset,
+} from './attemptsSlice';
+
+const FIRST_RETRY_DELAYS_MS = [5 * SECOND_MS, 30 * SECOND_MS];
+const MAX_RETRY_DELAY_MS = 2 * MINUTE_MS;
+
+export interface Worker<Task extends { id: string }> {
+  concurrency: number;
+  /** The tasks that are due, in order. Tasks that share an `id` never run concurrently. */
+  selectTasks: (state: RootState) => readonly Task[];
+  /** Must take the task out of `selectTasks`, or reject to have it retried. */
+  runTask: (task: Task) => AppThunk<Promise<void>>;
+}
+
+export function startWorker<Task extends { id: string }>(
+  startListening: AppStartListening,
+  { concurrency, selectTasks, runTask }: Worker<Task>,
+): void {
+  let runningCount = 0;
+
+  function findNextTask(state: RootState): Task | undefined {
+    // Work is saved before it is sent. If saving fails, sending is the only way to keep it.
+    if (runningCount >= concurrency || selectSaveState(state) === 'saving') return undefined;
+    return selectTasks(state).find(({ id }) => (state.attempts[id]?.phase ?? 'idle') === 'idle');
+  }
+
+  startListening({
+    predicate: (_action, state) => findNextTask(state) !== undefined,
+    effect: async (_action, { dispatch, getState, take }) => {
+      const task = findNextTask(getState());
+      if (!task) return;
+      runningCount += 1;
+      dispatch(attemptStarted(task.id));
+      const error = await dispatch(runTask(task)).then(() => null, toAppErrorData);
+      runningCount -= 1;
+      if (!error) {
+        dispatch(attemptSettled(task.id));
+        return;
+      }
+
+      const failureCount = getState().attempts[task.id]?.failureCount ?? 0;
+      dispatch(attemptFailed({ taskId: task.id, code: error.code }));
+      if (error.isRetryable) dispatch(requestFailed());
+      await take(isBackoffReset, FIRST_RETRY_DELAYS_MS[failureCount] ?? MAX_RETRY_DELAY_MS);
+      dispatch(backoffEnded(task.id));
+    },
+  });
+}

@@ -1,0 +1,88 @@
+import { SECOND_MS, trackSchema } from '../../domain';
+import type { LocationService } from '../services/LocationService';
+import type { AppThunk, RootState } from '../store/createStore';
+import { queryMissionProgress } from '../store/queries/missionQueries';
+import { selectServerDocuments, selectWatchResult } from '../sync/missions/snapshotSelectors';
+import { selectDriverId, selectStoredMissions } from '../sync/outbox/outboxSelectors';
+import { commandsQueued, storedMissionUpdated } from '../sync/outbox/outboxSlice';
+import type { ListenerApi } from '../sync/startSerialListener';
+import { createTrackStorage } from './createTrackStorage';
+import { selectMissionIdToTrack } from './selectMissionIdToTrack';
+import { targetChanged } from './trackingSlice';
+import {
+  removeTrackingTarget,
+  writeTrackingTarget,
+  type TrackingTarget,
+  type TrackKey,
+} from './trackingTarget';
+
+const PROGRESS_TIMEOUT_MS = 2 * SECOND_MS;
+
+/** Starts the best kind of updates that the permissions allow, and returns which it is. */
+async function startUpdates(location: LocationService): Promise<TrackingTarget['trackingStatus']> {
+  const { foreground, background } = await location.getPermission();
+  if (foreground !== 'granted' || background !== 'granted') {
+    await location.stopBackgroundUpdates();
+    return foreground === 'granted' ? 'foreground' : 'unavailable';
+  }
+  try {
+    await location.startBackgroundUpdates();
+    return 'background';
+  } catch {
+    // Android refuses to start the service while the app is in the background.
+    return 'foreground';
+  }
+}
+
+/** A driver who changes phones mid-trip continues the route that the server holds. */
+async function initializeTrack({ condition, extra, getState }: ListenerApi, trackKey: TrackKey) {
+  const trackStorage = createTrackStorage(extra, trackKey);
+  if (await trackStorage.readTrack()) return;
+
+  const query = queryMissionProgress(trackKey.missionId);
+  const isLoaded = (state: RootState) => selectWatchResult(state, query)?.documents !== undefined;
+  if (!isLoaded(getState())) {
+    await condition((_action, state) => isLoaded(state), PROGRESS_TIMEOUT_MS);
+  }
+  const progress = selectServerDocuments(getState(), query).find(
+    ({ ownerId }) => ownerId === trackKey.userId,
+  );
+  await trackStorage.writeTrack(
+    trackSchema.parse({ ...progress, lastRecordedPoint: progress?.lastPoint }),
+  );
+}
+
+/** Hands the remaining points of every mission but `trackedMissionId` to the command queue. */
+function queueStoppedTracks(trackedMissionId: string | null): AppThunk {
+  return (dispatch, getState) => {
+    for (const [missionId, { isTracked }] of Object.entries(selectStoredMissions(getState()))) {
+      if (!isTracked || missionId === trackedMissionId) continue;
+      const id = `track/${missionId}`;
+      dispatch(commandsQueued([{ type: 'track', id, missionId, queuedAt: Date.now() }]));
+      dispatch(storedMissionUpdated({ id: missionId, isTracked: false }));
+    }
+  };
+}
+
+/** Starts or stops location updates to match the optimistic status of the driver's missions. */
+export async function reconcileTracking(listenerApi: ListenerApi): Promise<void> {
+  const { dispatch, extra, getState } = listenerApi;
+  const missionId = selectMissionIdToTrack(getState());
+  if (missionId === undefined) return;
+
+  if (missionId === null) {
+    dispatch(targetChanged(null));
+    await removeTrackingTarget(extra.storage);
+    dispatch(queueStoppedTracks(null));
+    await extra.location.stopBackgroundUpdates();
+    return;
+  }
+
+  const trackKey = { userId: selectDriverId(getState()), missionId };
+  dispatch(storedMissionUpdated({ id: missionId, isTracked: true }));
+  await initializeTrack(listenerApi, trackKey);
+  const target = { ...trackKey, trackingStatus: await startUpdates(extra.location) };
+  await writeTrackingTarget(extra.storage, target);
+  dispatch(targetChanged(target));
+  dispatch(queueStoppedTracks(missionId));
+}
