@@ -1,4 +1,5 @@
 export { retryRequested } from '../queue/attemptsSlice';
+export { deleteLocalWork } from './deleteLocalWork';
 export { addDraftPhoto, discardDraft, removeDraftPhoto, updateDraft } from './draftActions';
 export { deleteExpense, saveExpense } from './expenseActions';
 export {

@@ -33,7 +33,7 @@ function resizeCapture({ id }: Capture): AppThunk<Promise<void>> {
   };
 }
 
-function deleteCapture({ id }: Capture): AppThunk<Promise<void>> {
+export function deleteCapture({ id }: Capture): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { fileStore }) => {
     await fileStore.deleteFile(getRawFileName(id));
     await fileStore.deleteFile(getResizedFileName(id));

@@ -31,8 +31,9 @@ export interface QueueItem extends QueueItemLabel, QueueItemStatus {
 
 function getAttemptStatus(attempt: Attempt | undefined): QueueItemStatus {
   if (!attempt) return { state: 'waiting', errorCode: null };
-  const { phase, errorCode } = attempt;
-  return { state: phase === 'running' ? 'sending' : 'retrying', errorCode };
+  // `complete` is sent after this phone's uploads, so a photo that is still pending is not here.
+  const errorCode = attempt.errorCode === 'uploads_pending' ? 'upload_missing' : attempt.errorCode;
+  return { state: attempt.phase === 'running' ? 'sending' : 'retrying', errorCode };
 }
 
 function createCommandItems(state: RootState, missionId: string): QueueItem[] {
