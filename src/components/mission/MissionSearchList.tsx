@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useMissionSearch } from '../../hooks/useMissionSearch';
+import {
+  ALL_MISSIONS,
+  getSearchKey,
+  type MissionFilter,
+} from '../../store/queries/missionListQueries';
+import { QueryList, SearchField, SectionLabel } from '../ui';
+import { MissionListItem } from './MissionListItem';
+import { NoMatchingMissions } from './NoMatchingMissions';
+import { StatusFilterChip } from './StatusFilterChip';
+
+interface MissionSearchListProps {
+  filter: MissionFilter;
+  onChangeFilter: (filter: MissionFilter) => void;
+  /** Drawn above the search field. */
+  header?: ReactNode;
+  /** Drawn beside the status filter. */
+  extraFilter?: ReactNode;
+}
+
+/** The active organization's missions, with search and filters. It fills its parent. */
+export function MissionSearchList({
+  filter,
+  onChangeFilter,
+  header,
+  extraFilter,
+}: MissionSearchListProps) {
+  const debouncedText = useDebouncedValue(filter.searchText);
+  const appliedFilter = { ...filter, searchText: filter.searchText === '' ? '' : debouncedText };
+  const result = useMissionSearch(appliedFilter);
+
+  return (
+    <QueryList
+      result={result}
+      subject="transfers"
+      header={
+        <>
+          {header}
+          <SearchField
+            label="Search transfers"
+            placeholder="Plate, reference, model or town"
+            value={filter.searchText}
+            onChangeText={(searchText) => onChangeFilter({ ...filter, searchText })}
+          />
+          {getSearchKey(appliedFilter) ? (
+            <SectionLabel title="Results from all transfers" />
+          ) : (
+            <View className="flex-row gap-2">
+              <StatusFilterChip
+                value={filter.status}
+                onChange={(status) => onChangeFilter({ ...filter, status })}
+              />
+              {extraFilter}
+            </View>
+          )}
+        </>
+      }
+      emptyState={
+        <NoMatchingMissions filter={appliedFilter} onShowAll={() => onChangeFilter(ALL_MISSIONS)} />
+      }
+      renderItem={(mission) => <MissionListItem mission={mission} />}
+    />
+  );
+}
