@@ -5,6 +5,7 @@ export * from './emailLog';
 export * from './mission';
 export * from './missionCallables';
 export * from './missionEvent';
+export * from './missionHistory';
 export * from './missionRecords';
 export * from './missionRequest';
 export * from './missionSearch';

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { getPhotoKey, type Mission, type Photo } from '../../../domain';
+import { createNodeMediaStore } from '../../emulators/createNodeMediaStore';
+import { getSamplePhotoFile, type SamplePhotoName } from '../../emulators/getSamplePhotoFile';
+import type { SignedInUser } from './sendTransition';
+
+export interface RecordContext {
+  driver: SignedInUser;
+  mission: Mission;
+  /** When false, photos stay `pending`, as if their files were still on the phone. */
+  shouldUploadPhotos?: boolean;
+}
+
+export type SamplePhoto = Partial<Photo> & Pick<Photo, 'angle'> & { sample: SamplePhotoName };
+
+export function getOwnerFields({ driver, mission }: RecordContext) {
+  return { missionId: mission.id, ownerId: driver.id, revision: 1 };
+}
+
+/** Writes the photo documents as the driver, then uploads a sample file for each. */
+export async function recordPhotos(context: RecordContext, samples: readonly SamplePhoto[]) {
+  const { driver, shouldUploadPhotos = true } = context;
+  const photos = samples.map((sample) => ({
+    ...getOwnerFields(context),
+    id: randomUUID(),
+    inspectionId: null,
+    expenseId: null,
+    missionEventId: null,
+    takenAt: Date.now(),
+    lat: null,
+    lng: null,
+    damage: null,
+    ...sample,
+  }));
+  await driver.database.writeDocuments(
+    photos.map(({ sample, ...fields }) => ({ collection: 'photos', id: fields.id, fields })),
+  );
+  if (!shouldUploadPhotos) return;
+
+  const mediaStore = createNodeMediaStore(driver.auth.getIdToken);
+  for (const photo of photos) {
+    await mediaStore.put(getPhotoKey(photo), getSamplePhotoFile(photo.sample));
+  }
+}

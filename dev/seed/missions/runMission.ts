@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import type { Mission, MissionRequest, MissionStatus, SignatureRole } from '../../../domain';
+import { recordExpense, type SampleExpense } from './recordExpense';
+import { recordInspection } from './recordInspection';
+import { recordSignature } from './recordSignature';
+import { readMission, sendTransition, type SignedInUser } from './sendTransition';
+
+const DEFAULT_PRICE_CENTS = 15_000;
+
+export interface MissionUsers {
+  requester: SignedInUser;
+  dispatcher: SignedInUser;
+  driver: SignedInUser;
+}
+
+export interface MissionPlan {
+  /** Where to stop. `cancelled` cancels at once. */
+  status: MissionStatus;
+  priceCents?: number;
+  hasDepartureDamage?: boolean;
+  hasNewDamage?: boolean;
+  /** Recorded when the transfer starts. */
+  expenses?: readonly SampleExpense[];
+  /** Who signs at delivery. The default is both for `completed`, and nobody for `delivered`. */
+  signatureRoles?: readonly SignatureRole[];
+  recipientRemarks?: string;
+  /** When false, photos stay `pending`. That is faster, but stops short of `completed`. */
+  shouldUploadPhotos?: boolean;
+}
+
+async function runNextStep(users: MissionUsers, mission: Mission, plan: MissionPlan) {
+  const { requester, dispatcher, driver } = users;
+  const { priceCents = DEFAULT_PRICE_CENTS, expenses = [], shouldUploadPhotos } = plan;
+  const context = { driver, mission, shouldUploadPhotos };
+  if (plan.status === 'cancelled') {
+    const reason = 'The vehicle is no longer needed there.';
+    return sendTransition(requester, mission, { action: 'cancel', reason });
+  }
+
+  switch (mission.status) {
+    case 'requested':
+      return sendTransition(dispatcher, mission, {
+        action: 'assign',
+        driverId: driver.id,
+        priceCents,
+      });
+    case 'assigned':
+      return sendTransition(driver, mission, { action: 'accept' });
+    case 'accepted':
+      await recordInspection(context, 'departure', plan.hasDepartureDamage);
+      return sendTransition(driver, mission, { action: 'pick_up' });
+    case 'picked_up':
+      for (const expense of expenses) await recordExpense(context, expense);
+      return sendTransition(driver, mission, { action: 'start' });
+    case 'in_transit':
+      await recordInspection(context, 'arrival', plan.hasNewDamage);
+      return sendTransition(driver, mission, { action: 'deliver' });
+    case 'delivered':
+      await recordSignatures(driver, mission, { signatureRoles: ['driver', 'recipient'], ...plan });
+      return sendTransition(driver, mission, { action: 'complete' });
+    default:
+      throw new Error(`Mission ${mission.id} ended before it reached status "${plan.status}".`);
+  }
+}
+
+async function recordSignatures(driver: SignedInUser, mission: Mission, plan: MissionPlan) {
+  for (const role of plan.signatureRoles ?? []) {
+    await recordSignature({ driver, mission }, role, plan.recipientRemarks);
+  }
+}
+
+/** Takes a mission to `plan.status` through the real functions, rules and media store. */
+export async function continueMission(
+  users: MissionUsers,
+  missionId: string,
+  plan: MissionPlan,
+): Promise<Mission> {
+  let mission = await readMission(users.dispatcher, missionId);
+  while (mission.status !== plan.status) {
+    await runNextStep(users, mission, plan);
+    mission = await readMission(users.dispatcher, missionId);
+  }
+  if (mission.status === 'delivered') await recordSignatures(users.driver, mission, plan);
+  return mission;
+}
+
+/** Creates a mission from `plan.request` and takes it to `plan.status`. */
+export async function runMission(
+  users: MissionUsers,
+  plan: MissionPlan & { request: MissionRequest; missionId?: string },
+): Promise<Mission> {
+  const { request, missionId = randomUUID() } = plan;
+  await users.requester.functions.call('createMission', { id: missionId, request });
+  return continueMission(users, missionId, plan);
+}
