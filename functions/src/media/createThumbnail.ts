@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { AppError } from '../../../domain';
 
 const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
@@ -19,8 +20,6 @@ export async function createThumbnail(bytes: Buffer): Promise<Buffer> {
     throw new AppError('media_type_invalid', 'The data lacks the JPEG signature.');
   }
 
-  // Imported on first use, to keep it out of the other functions' cold starts.
-  const { default: sharp } = await import('sharp');
   const image = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   const { width, height } = await image.metadata().catch(throwDecodingError);
   if (width * height > MAX_PHOTO_PIXELS) {

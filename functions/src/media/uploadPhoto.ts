@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { AppError, getPhotoKey, type Photo } from '../../../domain';
 import { findDocument, firestore, getCollection } from '../common/firestore';
-import { createThumbnail } from './createThumbnail';
 import { mediaStore } from './mediaStore';
 import { removePhotoFiles } from './removePhotoFiles';
 import { requireOwnPhoto } from './requireOwnPhoto';
@@ -27,7 +26,10 @@ export async function uploadPhoto(key: string, bytes: Buffer, userId: string): P
   const sha256 = createHash('sha256').update(bytes).digest('hex');
   if (photo.uploadState === 'uploaded' && photo.sha256 === sha256) return sha256;
 
+  // Imported on first use, to keep sharp out of the other functions' cold starts.
+  const { createThumbnail } = await import('./createThumbnail');
   const thumbnail = await createThumbnail(bytes);
+
   // The hash goes first, so that of two concurrent uploads that differ, only one stores files.
   await writeUploadFields(photo.id, { sha256 });
   await Promise.all([

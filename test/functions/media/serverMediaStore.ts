@@ -1,0 +1,9 @@
+import type * as AdminDatabase from '../../support/emulator/adminDatabase';
+
+// Runs the server's store in the test's process, over the connection that the tests already have.
+jest.mock('../../../functions/src/common/firestore', () => ({
+  firestore: jest.requireActual<typeof AdminDatabase>('../../support/emulator/adminDatabase')
+    .adminFirestore,
+}));
+
+export { mediaStore as serverMediaStore } from '../../../functions/src/media/mediaStore';

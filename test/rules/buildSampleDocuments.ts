@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import type { CollectionName, EmailLog, Mission, MissionEvent, SavedPlace } from '../../domain';
+import { buildMembership, buildMissionPrice, buildStop, buildUser } from '../support/builders';
+import type { TestCompany } from '../support/emulator/createTestCompany';
+import { buildInvoice } from '../support/invoiceBuilders';
+import { recordBuilders, type Fields } from './ruleFixtures';
+
+/** A valid document, and a change that keeps it valid. */
+type Sample = [document: Fields, change: Record<string, unknown>];
+
+/** Builds one document of each collection. They belong to `company`'s client and its driver. */
+export function buildSampleDocuments(
+  company: TestCompany,
+  mission: Mission,
+): Record<CollectionName, Sample> {
+  const { id: missionId, logisticsOrgId } = mission;
+  const { id: driverId, email } = company.driver;
+  const ownerIds = { missionId, ownerId: driverId };
+  const clientOrgIds = { organizationId: mission.clientOrgId, logisticsOrgId };
+
+  const emailLog: EmailLog = {
+    id: randomUUID(),
+    logisticsOrgId,
+    missionId,
+    toEmail: company.client.email,
+    event: 'assigned',
+    subject: 'A driver has been assigned',
+    state: 'sent',
+    attemptCount: 1,
+    createdAt: Date.now(),
+    sentAt: Date.now(),
+  };
+  const missionEvent: MissionEvent = {
+    id: randomUUID(),
+    missionId,
+    type: 'request_edited',
+    actorId: company.client.id,
+    actorName: company.client.fullName,
+    reason: '',
+    occurredAt: Date.now(),
+    recordedAt: Date.now(),
+  };
+  const savedPlace: SavedPlace = {
+    ...clientOrgIds,
+    id: randomUUID(),
+    name: 'Lille branch',
+    stop: buildStop(),
+    createdBy: company.client.id,
+  };
+  const membership = buildMembership({
+    ...clientOrgIds,
+    userId: company.client.id,
+    organizationKind: 'client',
+    role: 'client',
+  });
+  const invoice = buildInvoice({ id: randomUUID(), logisticsOrgId, driverId, status: 'issued' });
+  const price = buildMissionPrice({ id: missionId, logisticsOrgId, driverId });
+
+  return {
+    emailLogs: [emailLog, { attemptCount: 2 }],
+    expenses: [recordBuilders.expenses(ownerIds), { amountCents: 2500 }],
+    fleets: [company.fleet, { name: 'Ghent branch' }],
+    inspections: [recordBuilders.inspections(ownerIds), { fuelPercent: 50 }],
+    invoices: [invoice, { status: 'paid' }],
+    memberships: [membership, { role: 'admin' }],
+    missionEvents: [missionEvent, { reason: 'New address' }],
+    missionPrices: [price, { priceCents: 99_000 }],
+    missionProgress: [recordBuilders.missionProgress(ownerIds), { currentStep: 5 }],
+    missions: [mission, { status: 'picked_up' }],
+    organizations: [company.clientOrg, { name: 'Belvoie Leasing' }],
+    photos: [recordBuilders.photos(ownerIds), { lat: 50.7 }],
+    savedPlaces: [savedPlace, { name: 'Ghent branch' }],
+    signatures: [recordBuilders.signatures(ownerIds), { remarks: 'One key only' }],
+    trackPoints: [recordBuilders.trackPoints(ownerIds), { lat: 50.7 }],
+    users: [buildUser({ id: driverId, email }), { emailNotifications: false }],
+    vehicles: [company.vehicle, { color: 'Blue' }],
+  };
+}
