@@ -1,1 +1,2 @@
-export {};
+export * from './estimateArrival';
+export * from './getTripProgress';

@@ -1,0 +1,57 @@
+import { HOUR_MS, MINUTE_MS } from '../common';
+import { getStatusTime, type Mission } from '../missions/mission';
+import { isPositionStale, type MissionProgress } from '../tracking/trackPoint';
+import { getTripProgress } from './getTripProgress';
+
+const URBAN_DISTANCE_KM = 10;
+const URBAN_SPEED_KMH = 35;
+const HIGHWAY_SPEED_KMH = 90;
+
+/** Added to the actual and the typical duration, so that a trip's first minutes weigh little. */
+const PACE_SMOOTHING_MS = 30 * MINUTE_MS;
+const MIN_PACE_RATIO = 0.8;
+/** A meal or a night's rest delays the arrival, but does not predict the speed after it. */
+const MAX_PACE_RATIO = 1.3;
+
+const RISK_MARGIN_MS = 10 * MINUTE_MS;
+
+export interface ArrivalEstimate {
+  arrivalAt: number;
+  /** True if `arrivalAt` is after the deadline, or less than `RISK_MARGIN_MS` before it. */
+  isAtRisk: boolean;
+}
+
+function getTypicalDurationMs(distanceMeters: number): number {
+  const distanceKm = distanceMeters / 1000;
+  const urbanKm = Math.min(distanceKm, URBAN_DISTANCE_KM);
+  return (urbanKm / URBAN_SPEED_KMH + (distanceKm - urbanKm) / HIGHWAY_SPEED_KMH) * HOUR_MS;
+}
+
+/** Returns how much longer than typical the trip has taken so far. */
+function getPaceRatio(drivenMeters: number, elapsedMs: number): number {
+  const ratio =
+    (elapsedMs + PACE_SMOOTHING_MS) / (getTypicalDurationMs(drivenMeters) + PACE_SMOOTHING_MS);
+  return Math.min(Math.max(ratio, MIN_PACE_RATIO), MAX_PACE_RATIO);
+}
+
+/**
+ * Assumes that the vehicle has kept moving since its last position. Returns `null` unless the
+ * mission is in transit with a position, and once the estimate from a stale position has passed.
+ */
+export function estimateArrival(
+  mission: Mission,
+  tracks: readonly MissionProgress[],
+  now: number,
+): ArrivalEstimate | null {
+  const progress = getTripProgress(mission, tracks);
+  if (mission.status !== 'in_transit' || !progress) return null;
+
+  const { recordedAt } = progress.position;
+  const elapsedMs = recordedAt - (getStatusTime(mission, 'in_transit') ?? recordedAt);
+  const paceRatio = getPaceRatio(progress.drivenMeters, elapsedMs);
+  const projectedAt = recordedAt + getTypicalDurationMs(progress.remainingMeters) * paceRatio;
+  if (projectedAt < now && isPositionStale(recordedAt, now)) return null;
+
+  const arrivalAt = Math.round(Math.max(projectedAt, now));
+  return { arrivalAt, isAtRisk: arrivalAt > mission.deadline - RISK_MARGIN_MS };
+}

@@ -1,0 +1,69 @@
+import { Image, type ImageProps } from 'expo-image';
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { getPhotoKey, type Photo, type PhotoSize } from '../../../domain';
+import { useLocalPhotoFile } from '../../hooks/driver/useLocalPhotoFile';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { api } from '../../store/api/api';
+import { colors } from '../../theme/colors';
+import { PhotoPlaceholder } from './PhotoPlaceholder';
+
+interface PhotoImageProps {
+  photo: Pick<Photo, 'id' | 'missionId' | 'uploadState'>;
+  /** A thumbnail is cropped to fill its frame. An original is shown whole. */
+  size: PhotoSize;
+  /** Whether the frame has room to say why the photo is missing. */
+  hasCaption?: boolean;
+}
+
+/** The empty label marks the image as decorative: the control around it has the name. */
+function getImageProps(size: PhotoSize): ImageProps {
+  return {
+    accessibilityLabel: '',
+    contentFit: size === 'thumbnail' ? 'cover' : 'contain',
+    style: StyleSheet.absoluteFill,
+  };
+}
+
+function RemotePhotoImage({ photo, size, hasCaption = false }: PhotoImageProps) {
+  const isOffline = useIsOffline();
+  const cacheKey = getPhotoKey(photo, size);
+  const { currentData: uri, isError } = api.useGetMediaUrlQuery(cacheKey, {
+    refetchOnMountOrArgChange: true,
+  });
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [failedUri, setFailedUri] = useState<string>();
+
+  if (uri ? uri === failedUri : isError) {
+    return <PhotoPlaceholder reason={isOffline ? 'offline' : 'error'} hasCaption={hasCaption} />;
+  }
+  return (
+    <>
+      {!isLoaded && (
+        <ActivityIndicator color={colors.outline} style={StyleSheet.absoluteFill} aria-hidden />
+      )}
+      {uri !== undefined && (
+        <Image
+          {...getImageProps(size)}
+          source={{ uri, cacheKey }}
+          onLoad={() => setIsLoaded(true)}
+          onError={() => setFailedUri(uri)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Fills its parent, which sets the size, background and clipping. */
+export function PhotoImage(props: PhotoImageProps) {
+  const { photo, size, hasCaption = false } = props;
+  const localFile = useLocalPhotoFile(photo.id);
+  const isOffline = useIsOffline();
+
+  if (localFile) return <Image {...getImageProps(size)} source={{ uri: localFile.uri }} />;
+  if (photo.uploadState !== 'uploaded') {
+    return <PhotoPlaceholder reason={photo.uploadState} hasCaption={hasCaption} />;
+  }
+  // The key retries a failed download when the connection returns.
+  return <RemotePhotoImage key={`${photo.id}/${isOffline}`} {...props} />;
+}

@@ -1,0 +1,39 @@
+import { ScrollView, View } from 'react-native';
+import { DAMAGE_ZONE_LABELS, describeDamage, type Photo } from '../../../domain';
+import { formatDate, formatTime } from '../../formatting/dates';
+import { useDocument } from '../../hooks/data/useDocument';
+import { queryMission } from '../../store/queries/missionQueries';
+import { Icon, Notice, Text, type IconName } from '../ui';
+import { describePhotoLocation } from './describePhotoLocation';
+
+function CaptionLine({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <View className="flex-row items-center gap-2.5 px-1">
+      <Icon name={icon} size={18} />
+      <Text variant="label" color="textSecondary" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function PhotoCaption({ photo }: { photo: Photo }) {
+  const mission = useDocument(queryMission(photo.missionId)).data;
+  const { damage, takenAt } = photo;
+  return (
+    <View className="gap-2">
+      {damage && (
+        <ScrollView className="mb-1 max-h-28 rounded-tile" tabIndex={0}>
+          <Notice
+            color="danger"
+            icon="warning"
+            title={`${describeDamage(damage)} · ${DAMAGE_ZONE_LABELS[damage.zone]}`}
+            message={damage.note}
+          />
+        </ScrollView>
+      )}
+      <CaptionLine icon="time-outline" text={`${formatDate(takenAt)}, ${formatTime(takenAt)}`} />
+      <CaptionLine icon="location-outline" text={describePhotoLocation(photo, mission)} />
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { SIGNATURE_VIEW_BOX, type Signature } from '../../../domain';
+import { colors } from '../../theme/colors';
+
+const { width, height } = SIGNATURE_VIEW_BOX;
+
+/** Takes its parent's width. */
+export function SignatureImage({ signature }: { signature: Signature }) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Signature of ${signature.signerName}`}
+      className="w-full overflow-hidden rounded-thumbnail bg-paper"
+      style={{ aspectRatio: width / height }}
+    >
+      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+        <Path
+          d={signature.strokesSvg}
+          fill="none"
+          stroke={colors.ink}
+          strokeWidth={7}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}
