@@ -1,6 +1,11 @@
 export const inspectionErrors = {
   inspection_incomplete:
     'The inspection needs all 8 angles, the dashboard photo, the odometer and the fuel level.',
+  odometer_required: 'Enter the odometer reading.',
+  odometer_invalid: 'Enter the odometer reading as a number, like 50000.',
+  odometer_has_decimals: 'Enter whole kilometres, without decimals.',
+  odometer_in_miles: 'Enter the reading in kilometres, not miles.',
+  odometer_too_large: 'That odometer reading has too many digits.',
   odometer_below_departure: 'The arrival odometer can’t be lower than the departure reading.',
   signatures_missing: 'Both the driver and the recipient must sign first.',
 };
