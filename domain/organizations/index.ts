@@ -1,3 +1,5 @@
+export * from './invite';
 export * from './membership';
 export * from './organization';
+export * from './splitEmailList';
 export * from './user';

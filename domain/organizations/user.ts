@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { createRequiredTextSchema, emailSchema, idSchema, timestampSchema } from '../common';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  emailSchema,
+  idSchema,
+  MAX_ADDRESS_LENGTH,
+  optionalPhoneSchema,
+  timestampSchema,
+} from '../common';
 
 export const userSchema = z.object({
   id: idSchema,
@@ -17,6 +25,16 @@ export type User = z.infer<typeof userSchema>;
 /** The fields of `users/{id}` that its user may change. */
 export type Profile = Omit<User, 'id' | 'email' | 'createdAt'>;
 
+const fullNameSchema = createRequiredTextSchema('Enter your full name.');
+
+export const profileDetailsSchema = z.object({
+  fullName: fullNameSchema,
+  phone: optionalPhoneSchema,
+  billingName: createOptionalTextSchema(),
+  billingAddress: createOptionalTextSchema(MAX_ADDRESS_LENGTH),
+  taxId: createOptionalTextSchema(),
+});
+
 export const MIN_PASSWORD_LENGTH = 8;
 
 export const signInSchema = z.object({
@@ -26,7 +44,7 @@ export const signInSchema = z.object({
 export type Credentials = z.infer<typeof signInSchema>;
 
 export const signUpSchema = z.object({
-  fullName: createRequiredTextSchema('Enter your full name.'),
+  fullName: fullNameSchema,
   email: emailSchema,
   password: z.string().min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
 });

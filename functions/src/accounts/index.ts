@@ -1,1 +1,2 @@
-export {};
+export { deleteAccount } from './deleteAccount';
+export { updateProfileCopies } from './updateProfileCopies';

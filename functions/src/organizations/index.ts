@@ -1,1 +1,9 @@
-export {};
+export { acceptInvite } from './acceptInvite';
+export { createClientOrganization } from './createClientOrganization';
+export { createLogisticsOrganization } from './createLogisticsOrganization';
+export { inviteMembers } from './inviteMembers';
+export { removeMember } from './removeMember';
+export { resendInvite } from './resendInvite';
+export { revokeInvite } from './revokeInvite';
+export { updateMember } from './updateMember';
+export { updateOrganization } from './updateOrganization';

@@ -1,0 +1,53 @@
+import { AppError, MINUTE_MS, type Membership } from '../../../domain';
+import { defineCallable, type Caller } from '../common/defineCallable';
+import { firestore, getCollection, listDocuments } from '../common/firestore';
+import { releaseDriverMissions } from '../missions/releaseDriverMissions';
+import { endMemberships } from '../organizations/endMemberships';
+
+const MAX_AUTHENTICATION_AGE_MS = 5 * MINUTE_MS;
+
+function assertRecentAuthentication({ authenticatedAt }: Caller): void {
+  const ageMs = Date.now() - authenticatedAt;
+  if (ageMs <= MAX_AUTHENTICATION_AGE_MS) return;
+  throw new AppError('reauthentication_required', `The authentication is ${ageMs} ms old.`);
+}
+
+function queryMemberships(userId: string) {
+  return getCollection('memberships').where('userId', '==', userId);
+}
+
+function leaveOrganizations(userId: string): Promise<Membership[]> {
+  return firestore.runTransaction(async (transaction) => {
+    const memberships = await listDocuments(queryMemberships(userId), transaction);
+    await endMemberships(transaction, memberships);
+    return memberships;
+  });
+}
+
+function deleteUserDocuments({ userId, email }: Caller): Promise<void> {
+  const invitesQuery = getCollection('memberships')
+    .where('email', '==', email)
+    .where('status', '==', 'invited');
+
+  return firestore.runTransaction(async (transaction) => {
+    const [memberships, invites] = await Promise.all([
+      transaction.get(queryMemberships(userId)),
+      transaction.get(invitesQuery),
+    ]);
+    for (const { ref } of [...memberships.docs, ...invites.docs]) transaction.delete(ref);
+    transaction.delete(getCollection('users').doc(userId));
+  });
+}
+
+/** Every step is idempotent, so a retry finishes the job. The app then deletes the Auth user. */
+export const deleteAccount = defineCallable('deleteAccount', async (_input, caller) => {
+  assertRecentAuthentication(caller);
+  const { userId } = caller;
+
+  const memberships = await leaveOrganizations(userId);
+  for (const { organizationKind, logisticsOrgId, fullName } of memberships) {
+    if (organizationKind !== 'logistics') continue;
+    await releaseDriverMissions({ logisticsOrgId, driverId: userId, actor: { userId, fullName } });
+  }
+  await deleteUserDocuments(caller);
+});
