@@ -1,16 +1,9 @@
-import { AppError, MINUTE_MS, type Membership } from '../../../domain';
+import type { Membership } from '../../../domain';
 import { defineCallable, type Caller } from '../common/defineCallable';
 import { firestore, getCollection, listDocuments } from '../common/firestore';
 import { releaseDriverMissions } from '../missions/releaseDriverMissions';
 import { endMemberships } from '../organizations/endMemberships';
-
-const MAX_AUTHENTICATION_AGE_MS = 5 * MINUTE_MS;
-
-function assertRecentAuthentication({ authenticatedAt }: Caller): void {
-  const ageMs = Date.now() - authenticatedAt;
-  if (ageMs <= MAX_AUTHENTICATION_AGE_MS) return;
-  throw new AppError('reauthentication_required', `The authentication is ${ageMs} ms old.`);
-}
+import { assertRecentAuthentication } from './assertRecentAuthentication';
 
 function queryMemberships(userId: string) {
   return getCollection('memberships').where('userId', '==', userId);
@@ -41,7 +34,7 @@ function deleteUserDocuments({ userId, email }: Caller): Promise<void> {
 
 /** Every step is idempotent, so a retry finishes the job. The app then deletes the Auth user. */
 export const deleteAccount = defineCallable('deleteAccount', async (_input, caller) => {
-  assertRecentAuthentication(caller);
+  assertRecentAuthentication(caller.authenticatedAt);
   const { userId } = caller;
 
   const memberships = await leaveOrganizations(userId);

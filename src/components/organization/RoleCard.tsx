@@ -1,52 +1,57 @@
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import type { AppRole } from '../../../domain';
-import { Card, Icon, IconTile, Pill, Text } from '../ui';
+import { Icon, IconTile, Pill, Text } from '../ui';
+import { ROLE_STYLES } from './roleStyles';
 
-const ROLE_STYLES = {
-  client: {
-    label: 'Client',
-    summary: 'Request and track transfers',
-    icon: 'business',
-    color: 'accent',
-  },
+const APP_ROLE_DETAILS = {
+  client: { ...ROLE_STYLES.client, label: 'Client', summary: 'Request and track transfers' },
   dispatcher: {
+    ...ROLE_STYLES.admin,
     label: 'Dispatcher',
     summary: 'Assign drivers, run invoices',
-    icon: 'file-tray-full',
-    color: 'violet',
   },
-  driver: { label: 'Driver', summary: 'Run your missions', icon: 'car-sport', color: 'success' },
-} as const;
+  driver: { ...ROLE_STYLES.driver, label: 'Driver', summary: 'Run your missions' },
+};
 
 interface RoleCardProps {
   organizationName: string;
   appRole: AppRole;
-  isLastUsed: boolean;
+  isSelected: boolean;
+  selectedLabel: string;
   onPress: () => void;
 }
 
-export function RoleCard({ organizationName, appRole, isLastUsed, onPress }: RoleCardProps) {
-  const { label, summary, icon, color } = ROLE_STYLES[appRole];
+export function RoleCard({
+  organizationName,
+  appRole,
+  isSelected,
+  selectedLabel,
+  onPress,
+}: RoleCardProps) {
+  const { label, summary, icon, color } = APP_ROLE_DETAILS[appRole];
+  const stateClass = isSelected ? 'border-accent bg-accent/10' : 'border-border bg-card';
   return (
-    <Card accentColor={isLastUsed ? 'accent' : undefined} onPress={onPress}>
-      <View className="flex-row items-center gap-4">
-        <IconTile icon={icon} color={color} size="medium" />
-        <View className="flex-1">
-          <Text variant="bodyStrong">{organizationName}</Text>
-          <Text variant="label" color="textMuted">
-            {summary}
-          </Text>
-          <View className="mt-2 flex-row flex-wrap items-center gap-2">
-            <Pill label={label} color={color} />
-            {isLastUsed && (
-              <Text variant="caption" color="textSecondary">
-                Last used
-              </Text>
-            )}
-          </View>
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className={`flex-row items-center gap-4 rounded-card border p-4 active:opacity-70 ${stateClass}`}
+    >
+      <IconTile icon={icon} color={color} size="medium" />
+      <View className="flex-1">
+        <Text variant="bodyStrong">{organizationName}</Text>
+        <Text variant="label" color="textMuted">
+          {summary}
+        </Text>
+        <View className="mt-2 flex-row flex-wrap items-center gap-2">
+          <Pill label={label} color={color} />
+          {isSelected && (
+            <Text variant="caption" color="textSecondary">
+              {selectedLabel}
+            </Text>
+          )}
         </View>
-        <Icon name="chevron-forward" />
       </View>
-    </Card>
+      <Icon name="chevron-forward" />
+    </Pressable>
   );
 }

@@ -1,11 +1,82 @@
-import { BrandHeader, PageTitle, Screen } from '../../components/ui';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { callables, normalizeInviteCode } from '../../../domain';
+import { SignedInCard } from '../../components/account/SignedInCard';
+import { useSignOut } from '../../components/account/useSignOut';
+import { useSelectRole } from '../../components/organization/useSelectRole';
+import {
+  ActionBar,
+  BrandHeader,
+  Button,
+  FormTextField,
+  NavHeader,
+  PageTitle,
+  Screen,
+  SubmitButton,
+  useAction,
+  useAppForm,
+} from '../../components/ui';
+import { useCallable } from '../../hooks/data/useCallable';
+import { useServices } from '../../hooks/useServices';
 
+/** Home for a user without a membership, and a stacked screen for everyone else. */
 export function JoinOrganizationScreen() {
+  const navigation = useNavigation();
+  const isHome = useRoute().name === 'Home';
+  const { clipboard } = useServices();
+  const acceptInvite = useCallable('acceptInvite');
+  const selectRole = useSelectRole();
+  const signOut = useSignOut();
+  const form = useAppForm({
+    schema: callables.acceptInvite.input,
+    defaultValues: { inviteCode: '' },
+    onSubmit: async (values) => selectRole(await acceptInvite(values)),
+  });
+  const paste = useAction(async () => {
+    const inviteCode = normalizeInviteCode(await clipboard.getText());
+    form.setValue('inviteCode', inviteCode, { shouldValidate: true });
+  });
+
+  const header = isHome ? (
+    <BrandHeader
+      trailing={<Button label="Sign out" variant="link" size="small" onPress={signOut} />}
+    />
+  ) : (
+    <NavHeader title="Join an organization" />
+  );
+  const footer = (
+    <ActionBar variant="plain">
+      <SubmitButton form={form} submitLabel="Join organization" />
+      <Button
+        label="Set up a transport company"
+        variant="link"
+        size="small"
+        onPress={() => navigation.navigate('SetUpCompany')}
+      />
+    </ActionBar>
+  );
+
   return (
-    <Screen header={<BrandHeader />}>
-      <PageTitle
-        title="Ask your admin for an invite"
-        message="You’re not in an organization yet. Your admin can email you a code to join."
+    <Screen header={header} footer={footer}>
+      <SignedInCard hasAccountLinks={isHome} />
+      {isHome && (
+        <PageTitle
+          title="Ask your admin for an invite"
+          message="You’re not in an organization yet. Your admin can email you a code to join."
+        />
+      )}
+      <FormTextField
+        form={form}
+        name="inviteCode"
+        label="Invite code"
+        hint="You’ll find it in your invite email."
+        icon="key-outline"
+        size="large"
+        autoCapitalize="characters"
+        autoComplete="one-time-code"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+        trailing={<Button label="Paste" variant="link" size="small" onPress={paste.run} />}
       />
     </Screen>
   );

@@ -1,31 +1,45 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { shallowEqual } from 'react-redux';
 import { getAppRoles } from '../../../domain';
+import { AccountButton } from '../../components/account/AccountButton';
 import { RoleCard } from '../../components/organization/RoleCard';
-import { ActionBar, BrandHeader, Button, PageTitle, Screen, Section } from '../../components/ui';
+import { useSelectRole } from '../../components/organization/useSelectRole';
+import {
+  ActionBar,
+  BrandHeader,
+  Button,
+  NavHeader,
+  PageTitle,
+  Screen,
+  Section,
+} from '../../components/ui';
+import { sortByName } from '../../formatting/sortByName';
 import { useSession } from '../../hooks/useSession';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { roleSelected, selectSession, type RoleSelection } from '../../store/session/sessionSlice';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectSession } from '../../store/session/sessionSlice';
 
+/** Home until an organization is chosen, and afterwards the stacked switcher. */
 export function OrganizationPickerScreen() {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
+  const isHome = useRoute().name === 'Home';
   const { memberships } = useSession();
   const { lastSelection } = useAppSelector(selectSession);
-  const roles = memberships
+  const selectRole = useSelectRole();
+  const roles = sortByName(memberships, (membership) => membership.organizationName)
     .filter((membership) => membership.status === 'active')
     .flatMap((membership) =>
       getAppRoles(membership).map((appRole) => ({ ...membership, appRole })),
     );
 
-  function selectRole(selection: RoleSelection) {
-    if (navigation.canGoBack()) navigation.goBack();
-    dispatch(roleSelected(selection));
-  }
-
   return (
     <Screen
-      header={<BrandHeader />}
+      header={
+        isHome ? (
+          <BrandHeader trailing={<AccountButton />} />
+        ) : (
+          <NavHeader title="Switch organization" />
+        )
+      }
       footer={
         <ActionBar variant="plain">
           <Button
@@ -37,14 +51,20 @@ export function OrganizationPickerScreen() {
         </ActionBar>
       }
     >
-      <PageTitle title="Choose an organization" message="You can switch at any time in Settings." />
+      {isHome && (
+        <PageTitle
+          title="Choose an organization"
+          message="You can switch at any time in Settings."
+        />
+      )}
       <Section title="Your organizations">
         {roles.map(({ organizationId, organizationName, appRole }) => (
           <RoleCard
             key={`${organizationId}/${appRole}`}
             organizationName={organizationName}
             appRole={appRole}
-            isLastUsed={shallowEqual(lastSelection, { organizationId, appRole })}
+            isSelected={shallowEqual(lastSelection, { organizationId, appRole })}
+            selectedLabel={isHome ? 'Last used' : 'Current'}
             onPress={() => selectRole({ organizationId, appRole })}
           />
         ))}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import type { AppRole } from '../../../domain';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useActiveRole, useSession } from '../../hooks/useSession';
+import { useAppDispatch } from '../../hooks/useStore';
+import { updateProfile } from '../../store/account/accountThunks';
+import { IconTile, ListCard, QueryBoundary, Section, SwitchRow, useAction } from '../ui';
+import { useProfile } from './useProfile';
+
+const EMAIL_SUMMARIES: Record<AppRole, string> = {
+  client: 'At every status change',
+  driver: 'When a mission is assigned or cancelled',
+  dispatcher: 'For transfers you drive or follow as a client',
+};
+
+export function NotificationSection() {
+  const dispatch = useAppDispatch();
+  const { user } = useSession();
+  const { appRole } = useActiveRole();
+  const profile = useProfile();
+  const isOffline = useIsOffline();
+  const [optimisticValue, setOptimisticValue] = useState<boolean | null>(null);
+
+  const save = useAction(async (emailNotifications: boolean) => {
+    setOptimisticValue(emailNotifications);
+    try {
+      await dispatch(updateProfile(user.id, { emailNotifications }));
+    } catch (error) {
+      setOptimisticValue(null);
+      throw error;
+    }
+  });
+
+  return (
+    <Section title="Notifications">
+      <QueryBoundary result={profile} subject="your settings">
+        {({ emailNotifications }) => (
+          <ListCard>
+            <SwitchRow
+              title="Email updates"
+              subtitle={isOffline ? 'Go online to change this' : EMAIL_SUMMARIES[appRole]}
+              leading={<IconTile icon="mail-outline" />}
+              isOn={optimisticValue ?? emailNotifications}
+              isDisabled={isOffline}
+              onChange={save.run}
+            />
+          </ListCard>
+        )}
+      </QueryBoundary>
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useSession } from '../../hooks/useSession';
+import { Button, IconTile, Text } from '../ui';
+import { useIsFormerDriver } from './useIsFormerDriver';
+
+/** Shows the address that an invite must be sent to. */
+export function SignedInCard({ hasAccountLinks }: { hasAccountLinks: boolean }) {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const isFormerDriver = useIsFormerDriver();
+
+  return (
+    <View className="items-center rounded-card border border-dashed border-borderStrong bg-card px-4 py-6">
+      <IconTile icon="mail-unread-outline" size="large" />
+      <Text variant="label" color="textMuted" className="mt-3">
+        Signed in as
+      </Text>
+      <Text variant="bodyStrong" className="self-stretch text-center">
+        {user.email}
+      </Text>
+      {hasAccountLinks && (
+        <View className="-mb-4 flex-row flex-wrap justify-center gap-x-6 self-stretch">
+          <Button
+            label="Your account"
+            variant="link"
+            size="small"
+            onPress={() => navigation.navigate('Account')}
+          />
+          {isFormerDriver && (
+            <Button
+              label="Your invoices"
+              variant="link"
+              size="small"
+              onPress={() => navigation.navigate('DriverInvoices')}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

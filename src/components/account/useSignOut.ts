@@ -1,0 +1,33 @@
+import { formatCount } from '../../../domain';
+import { useUnsentWorkCount } from '../../hooks/driver/useUnsentWorkCount';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useAppDispatch } from '../../hooks/useStore';
+import { signOut } from '../../store/session/sessionThunks';
+import { useAction, useOverlays } from '../ui';
+
+function getWarning(unsentWorkCount: number, isOffline: boolean) {
+  if (unsentWorkCount > 0) {
+    return {
+      title: `Sign out with ${formatCount(unsentWorkCount, 'unsent item')}?`,
+      message: 'Your work stays on this phone, and is sent when you sign in here again.',
+    };
+  }
+  if (isOffline) {
+    return { title: 'Sign out while offline?', message: 'You need a connection to sign in again.' };
+  }
+  return null;
+}
+
+/** Returns a function that signs out. It asks first if that would delay work or lock the user out. */
+export function useSignOut() {
+  const dispatch = useAppDispatch();
+  const { confirm } = useOverlays();
+  const warning = getWarning(useUnsentWorkCount(), useIsOffline());
+
+  return useAction(async () => {
+    const isConfirmed =
+      !warning ||
+      (await confirm({ ...warning, confirmLabel: 'Sign out anyway', isDestructive: true }));
+    if (isConfirmed) await dispatch(signOut());
+  }).run;
+}

@@ -1,0 +1,77 @@
+import { View } from 'react-native';
+import { getRoleLabel, isInviteExpired, type Invite } from '../../../domain';
+import { formatDateTime } from '../../formatting/dates';
+import { useCallable } from '../../hooks/data/useCallable';
+import { useNow } from '../../hooks/useNow';
+import { BottomSheet, Button, Pill, Text, useAction, useOverlays } from '../ui';
+import { useShareInvite } from './useShareInvite';
+
+export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void }) {
+  const { confirm, showSuccess } = useOverlays();
+  const isExpired = isInviteExpired(invite, useNow());
+  const shareInvite = useShareInvite(invite.organizationName);
+  const resendInvite = useCallable('resendInvite');
+  const revokeInvite = useCallable('revokeInvite');
+
+  const resend = useAction(async () => {
+    await resendInvite({ inviteId: invite.id });
+    onClose();
+    showSuccess('Invite sent again');
+  });
+  const revoke = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: 'Revoke this invite?',
+      message: `The code sent to ${invite.email} will stop working.`,
+      confirmLabel: 'Revoke invite',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await revokeInvite({ inviteId: invite.id });
+    onClose();
+    showSuccess('Invite revoked');
+  });
+
+  return (
+    <BottomSheet
+      title={`${getRoleLabel(invite)} invite`}
+      subtitle={invite.email}
+      onClose={onClose}
+      footer={
+        !isExpired && (
+          <Button label="Share code" icon="share-outline" onPress={() => shareInvite(invite)} />
+        )
+      }
+    >
+      <View className="items-center gap-3 rounded-card border border-dashed border-borderStrong bg-card px-4 py-6">
+        <Text variant="display" color={isExpired ? 'textMuted' : 'text'} selectable>
+          {invite.inviteCode}
+        </Text>
+        <Pill
+          label={`${isExpired ? 'Expired' : 'Valid until'} ${formatDateTime(invite.inviteExpiresAt)}`}
+          icon="time"
+          color={isExpired ? 'danger' : 'warning'}
+        />
+      </View>
+      <View className="flex-row gap-2">
+        <Button
+          label="Resend"
+          icon="mail-outline"
+          variant="secondary"
+          size="small"
+          className="flex-1"
+          isLoading={resend.isRunning}
+          onPress={resend.run}
+        />
+        <Button
+          label="Revoke"
+          icon="close-circle-outline"
+          variant="danger"
+          size="small"
+          className="flex-1"
+          isLoading={revoke.isRunning}
+          onPress={revoke.run}
+        />
+      </View>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,44 @@
+import type { OrganizationKind } from '../../../domain';
+import { FormTextField, PhoneField } from '../ui';
+import type { OrganizationForm } from './organizationForm';
+import { RegionFields } from './RegionFields';
+import { TaxIdField } from './TaxIdField';
+
+interface OrganizationFieldsProps {
+  form: OrganizationForm;
+  kind: OrganizationKind;
+}
+
+export function OrganizationFields({ form, kind }: OrganizationFieldsProps) {
+  return (
+    <>
+      <FormTextField
+        form={form}
+        name="name"
+        nextName="phone"
+        label="Company name"
+        icon="business-outline"
+        autoCapitalize="words"
+        autoComplete="organization"
+      />
+      <FormTextField
+        form={form}
+        name="phone"
+        nextName="address"
+        label="Phone (optional)"
+        hint={kind === 'logistics' ? 'The number your drivers call for help.' : undefined}
+        Field={PhoneField}
+      />
+      <FormTextField
+        form={form}
+        name="address"
+        nextName="taxId"
+        label="Address (optional)"
+        icon="location-outline"
+        autoComplete="street-address"
+      />
+      <FormTextField form={form} name="taxId" label="VAT or tax ID (optional)" Field={TaxIdField} />
+      <RegionFields form={form} kind={kind} />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { getRoleLabel } from '../../../domain';
+import { useActiveRole } from '../../hooks/useSession';
+import { IconTile, ListCard, ListRow, Section, Text } from '../ui';
+
+/** The active organization's rows in Settings. A dispatcher has the Manage tab for the rest. */
+export function OrganizationSection() {
+  const navigation = useNavigation();
+  const { membership, appRole } = useActiveRole();
+  const { organizationId } = membership;
+  const isClient = appRole === 'client';
+  const isClientAdmin = isClient && membership.role === 'admin';
+
+  return (
+    <Section title="Organization">
+      <ListCard>
+        <ListRow
+          title={membership.organizationName}
+          subtitle={appRole === 'driver' ? 'Driver' : getRoleLabel(membership)}
+          leading={<IconTile icon="business-outline" />}
+          trailing={
+            <Text variant="labelStrong" color="accent">
+              Switch
+            </Text>
+          }
+          onPress={() => navigation.navigate('OrganizationPicker')}
+        />
+        {isClientAdmin && (
+          <ListRow
+            title="Company details"
+            leading={<IconTile icon="create-outline" />}
+            onPress={() => navigation.navigate('EditOrganization', { organizationId })}
+          />
+        )}
+        {isClientAdmin && (
+          <ListRow
+            title="Members"
+            leading={<IconTile icon="people-outline" />}
+            onPress={() => navigation.navigate('Members', { organizationId })}
+          />
+        )}
+        {isClient && (
+          <ListRow
+            title="Saved places"
+            leading={<IconTile icon="location-outline" />}
+            onPress={() => navigation.navigate('SavedPlaces', { organizationId })}
+          />
+        )}
+        <ListRow
+          title="Enter an invite code"
+          leading={<IconTile icon="key-outline" />}
+          onPress={() => navigation.navigate('JoinOrganization')}
+        />
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,28 @@
+import timeZones from '@vvo/tzdb/raw-time-zones.json';
+import { CURRENCY_NAMES, toSearchKey } from '../../../domain';
+import { sortByName } from '../../formatting/sortByName';
+
+/** `America/New_York` gives `New York`. */
+export function getTimeZoneCity(timeZone: string): string {
+  return timeZone.replace(/^.*\//, '').replaceAll('_', ' ');
+}
+
+export function listTimeZones() {
+  const options = timeZones.map(({ name, countryName, alternativeName, mainCities }) => ({
+    id: name,
+    city: getTimeZoneCity(name),
+    description: `${countryName} · ${alternativeName}`,
+    searchKeys: [name, countryName, alternativeName, ...mainCities].map(toSearchKey),
+  }));
+  return sortByName(options, (option) => option.city);
+}
+
+/** Returns the currency of the country of `timeZone` if it is on offer, and else the euro. */
+export function getLocalCurrency(timeZone: string): string {
+  const zone =
+    timeZones.find(({ name }) => name === timeZone) ??
+    timeZones.find(({ group }) => group.includes(timeZone));
+  // An ISO 4217 currency code starts with the ISO 3166 code of its country.
+  const isLocal = (currency: string) => currency.slice(0, 2) === zone?.countryCode;
+  return Object.keys(CURRENCY_NAMES).find(isLocal) ?? 'EUR';
+}

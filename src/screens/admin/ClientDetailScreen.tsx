@@ -1,0 +1,65 @@
+import { OrganizationBoundary } from '../../components/organization/OrganizationBoundary';
+import { OrganizationDetailsCard } from '../../components/organization/OrganizationDetailsCard';
+import {
+  ActionBar,
+  Button,
+  IconButton,
+  IconTile,
+  ListCard,
+  ListRow,
+  NavHeader,
+  Screen,
+  Section,
+} from '../../components/ui';
+import type { ScreenProps } from '../../navigation/Stack';
+
+const LINKS = [
+  { routeName: 'OrganizationFleet', title: 'Fleet', icon: 'car-outline' },
+  { routeName: 'Members', title: 'Members', icon: 'people-outline' },
+  { routeName: 'SavedPlaces', title: 'Saved places', icon: 'location-outline' },
+] as const;
+
+export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDetail'>) {
+  const { organizationId } = route.params;
+  const editButton = (
+    <IconButton
+      icon="create-outline"
+      label="Edit details"
+      onPress={() => navigation.navigate('EditOrganization', { organizationId })}
+    />
+  );
+  const footer = (
+    <ActionBar>
+      <Button
+        label="Invite people"
+        icon="person-add"
+        onPress={() => navigation.navigate('InviteMembers', { organizationId })}
+      />
+    </ActionBar>
+  );
+
+  return (
+    <OrganizationBoundary organizationId={organizationId} title="Client">
+      {(organization) => (
+        <Screen
+          header={<NavHeader title={organization.name} subtitle="Client" trailing={editButton} />}
+          footer={footer}
+        >
+          <ListCard>
+            {LINKS.map(({ routeName, title, icon }) => (
+              <ListRow
+                key={routeName}
+                title={title}
+                leading={<IconTile icon={icon} />}
+                onPress={() => navigation.navigate(routeName, { organizationId })}
+              />
+            ))}
+          </ListCard>
+          <Section title="Details">
+            <OrganizationDetailsCard organization={organization} />
+          </Section>
+        </Screen>
+      )}
+    </OrganizationBoundary>
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { organizationDetailsSchema, type Organization } from '../../../domain';
+import { OrganizationBoundary } from '../../components/organization/OrganizationBoundary';
+import { OrganizationFields } from '../../components/organization/OrganizationFields';
+import { FormScreen, useAppForm, useOverlays } from '../../components/ui';
+import { useCallable } from '../../hooks/data/useCallable';
+import type { ScreenProps } from '../../navigation/Stack';
+
+function EditOrganizationForm({ organization }: { organization: Organization }) {
+  const navigation = useNavigation();
+  const { showSuccess } = useOverlays();
+  const updateOrganization = useCallable('updateOrganization');
+  const form = useAppForm({
+    schema: organizationDetailsSchema,
+    defaultValues: organization,
+    onSubmit: async (details) => {
+      await updateOrganization({ ...details, id: organization.id });
+      showSuccess('Details saved');
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen form={form} title="Company details" submitLabel="Save changes">
+      <OrganizationFields form={form} kind={organization.kind} />
+    </FormScreen>
+  );
+}
+
+export function EditOrganizationScreen({ route }: ScreenProps<'EditOrganization'>) {
+  return (
+    <OrganizationBoundary organizationId={route.params.organizationId} title="Company details">
+      {(organization) => <EditOrganizationForm organization={organization} />}
+    </OrganizationBoundary>
+  );
+}

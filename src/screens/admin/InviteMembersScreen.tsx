@@ -1,0 +1,60 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+import {
+  emailListSchema,
+  MAX_INVITE_COUNT,
+  roleSchema,
+  ROLES_BY_KIND,
+  type Organization,
+} from '../../../domain';
+import { OrganizationBoundary } from '../../components/organization/OrganizationBoundary';
+import { RoleField } from '../../components/organization/RoleField';
+import { EmailField, FormScreen, FormTextField, useAppForm } from '../../components/ui';
+import { useCallable } from '../../hooks/data/useCallable';
+import type { ScreenProps } from '../../navigation/Stack';
+
+const inviteFormSchema = z.object({ emails: emailListSchema, role: roleSchema });
+
+function InviteForm({ organization }: { organization: Organization }) {
+  const { id: organizationId, name: organizationName, kind } = organization;
+  const navigation = useNavigation();
+  const inviteMembers = useCallable('inviteMembers');
+  const form = useAppForm({
+    schema: inviteFormSchema,
+    defaultValues: { emails: '', role: ROLES_BY_KIND[kind][0] },
+    onSubmit: async (values) => {
+      const result = await inviteMembers({ ...values, organizationId });
+      navigation.dispatch(StackActions.replace('InvitesSent', { ...result, organizationName }));
+    },
+  });
+  const role = useController({ control: form.control, name: 'role' }).field;
+
+  return (
+    <FormScreen
+      form={form}
+      title="Invite people"
+      subtitle={organizationName}
+      submitLabel="Send invites"
+    >
+      <FormTextField
+        form={form}
+        name="emails"
+        label="Email addresses"
+        hint={`Type or paste up to ${MAX_INVITE_COUNT}, separated by commas, spaces or new lines.`}
+        Field={EmailField}
+        autoComplete="off"
+        multiline
+      />
+      <RoleField kind={kind} value={role.value} onChange={role.onChange} />
+    </FormScreen>
+  );
+}
+
+export function InviteMembersScreen({ route }: ScreenProps<'InviteMembers'>) {
+  return (
+    <OrganizationBoundary organizationId={route.params.organizationId} title="Invite people">
+      {(organization) => <InviteForm organization={organization} />}
+    </OrganizationBoundary>
+  );
+}

@@ -1,0 +1,40 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { organizationDetailsSchema, type Organization } from '../../../domain';
+import { OrganizationBoundary } from '../../components/organization/OrganizationBoundary';
+import { OrganizationFields } from '../../components/organization/OrganizationFields';
+import { EMPTY_ORGANIZATION_FIELDS } from '../../components/organization/organizationForm';
+import { FormScreen, useAppForm } from '../../components/ui';
+import { useCallable } from '../../hooks/data/useCallable';
+import { useServices } from '../../hooks/useServices';
+import { useActiveRole } from '../../hooks/useSession';
+
+function NewClientForm({ logisticsOrg }: { logisticsOrg: Organization }) {
+  const { id: logisticsOrgId, timeZone, defaultCurrency } = logisticsOrg;
+  const navigation = useNavigation();
+  const createOrganization = useCallable('createClientOrganization');
+  const [id] = useState(useServices().createId);
+  const form = useAppForm({
+    schema: organizationDetailsSchema,
+    defaultValues: { ...EMPTY_ORGANIZATION_FIELDS, timeZone, defaultCurrency },
+    onSubmit: async (details) => {
+      await createOrganization({ ...details, id, logisticsOrgId });
+      navigation.dispatch(StackActions.replace('ClientDetail', { organizationId: id }));
+    },
+  });
+
+  return (
+    <FormScreen form={form} title="New client" submitLabel="Create client">
+      <OrganizationFields form={form} kind="client" />
+    </FormScreen>
+  );
+}
+
+export function NewClientScreen() {
+  const { membership } = useActiveRole();
+  return (
+    <OrganizationBoundary organizationId={membership.logisticsOrgId} title="New client">
+      {(logisticsOrg) => <NewClientForm logisticsOrg={logisticsOrg} />}
+    </OrganizationBoundary>
+  );
+}

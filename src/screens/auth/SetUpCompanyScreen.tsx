@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { organizationDetailsSchema } from '../../../domain';
+import { OrganizationFields } from '../../components/organization/OrganizationFields';
+import { EMPTY_ORGANIZATION_FIELDS } from '../../components/organization/organizationForm';
+import { getLocalCurrency } from '../../components/organization/timeZones';
+import { useSelectRole } from '../../components/organization/useSelectRole';
+import { FormScreen, IconTile, ListCard, SwitchRow, useAppForm } from '../../components/ui';
+import { useCallable } from '../../hooks/data/useCallable';
+import { useServices } from '../../hooks/useServices';
+
+function getDefaultValues() {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  return { ...EMPTY_ORGANIZATION_FIELDS, timeZone, defaultCurrency: getLocalCurrency(timeZone) };
+}
+
+export function SetUpCompanyScreen() {
+  const createOrganization = useCallable('createLogisticsOrganization');
+  const selectRole = useSelectRole();
+  const [id] = useState(useServices().createId);
+  const [defaultValues] = useState(getDefaultValues);
+  const [canDrive, setCanDrive] = useState(false);
+  const form = useAppForm({
+    schema: organizationDetailsSchema,
+    defaultValues,
+    onSubmit: async (details) => {
+      await createOrganization({ ...details, id, canDrive });
+      selectRole({ organizationId: id, appRole: 'dispatcher' });
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title="Your transport company"
+      subtitle="You’ll be its first dispatcher"
+      submitLabel="Create company"
+    >
+      <OrganizationFields form={form} kind="logistics" />
+      <ListCard>
+        <SwitchRow
+          title="I also drive"
+          subtitle="Take missions yourself"
+          leading={<IconTile icon="car-sport-outline" color="success" />}
+          isOn={canDrive}
+          onChange={setCanDrive}
+        />
+      </ListCard>
+    </FormScreen>
+  );
+}

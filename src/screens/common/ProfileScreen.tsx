@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { profileDetailsSchema, type User } from '../../../domain';
+import { useProfile } from '../../components/account/useProfile';
+import { TaxIdField } from '../../components/organization/TaxIdField';
+import {
+  FormScreen,
+  FormTextField,
+  PhoneField,
+  QueryScreen,
+  Section,
+  Text,
+  useAppForm,
+  useOverlays,
+} from '../../components/ui';
+import { useAppDispatch } from '../../hooks/useStore';
+import { updateProfile } from '../../store/account/accountThunks';
+
+function ProfileForm({ user }: { user: User }) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { showSuccess } = useOverlays();
+  const form = useAppForm({
+    schema: profileDetailsSchema,
+    defaultValues: user,
+    onSubmit: async (details) => {
+      await dispatch(updateProfile(user.id, details));
+      showSuccess('Profile saved');
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen form={form} title="Your profile" subtitle={user.email} submitLabel="Save profile">
+      <FormTextField
+        form={form}
+        name="fullName"
+        nextName="phone"
+        label="Full name"
+        icon="person-outline"
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <FormTextField
+        form={form}
+        name="phone"
+        nextName="billingName"
+        label="Phone (optional)"
+        Field={PhoneField}
+      />
+      <Section title="Billing details">
+        <Text variant="label" color="textMuted" className="px-1">
+          Optional. If you drive, they appear on your invoices.
+        </Text>
+      </Section>
+      <FormTextField
+        form={form}
+        name="billingName"
+        nextName="billingAddress"
+        label="Billing name"
+        icon="briefcase-outline"
+        autoCapitalize="words"
+        autoComplete="organization"
+      />
+      <FormTextField
+        form={form}
+        name="billingAddress"
+        label="Billing address"
+        icon="location-outline"
+        autoComplete="street-address"
+        multiline
+      />
+      <FormTextField form={form} name="taxId" label="VAT or tax ID" Field={TaxIdField} />
+    </FormScreen>
+  );
+}
+
+export function ProfileScreen() {
+  const profile = useProfile();
+  return (
+    <QueryScreen result={profile} title="Your profile" subject="your profile">
+      {(user) => <ProfileForm user={user} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { Profile } from '../../../domain';
+import { deleteLocalWork } from '../../sync/actions';
+import type { AppThunk } from '../createStore';
+import { signOut } from '../session/sessionThunks';
+
+export function updateProfile(userId: string, fields: Partial<Profile>): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { database }) =>
+    database.writeDocuments([{ collection: 'users', id: userId, fields }]);
+}
+
+/** Requires a recent authentication. The Auth user is deleted after their data, so they can retry. */
+export function deleteAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { auth, functions }) => {
+    await functions.call('deleteAccount', {});
+    await auth.deleteUser();
+    await dispatch(deleteLocalWork());
+    await dispatch(signOut());
+  };
+}

@@ -1,0 +1,73 @@
+import { queryMission } from '../../../src/store/queries/missionQueries';
+import { readStoredDocument, readStoredDocuments } from '../../support/emulator/adminDatabase';
+import {
+  createTestCompany,
+  createTestMember,
+  storeMission,
+  type TestCompany,
+} from '../../support/emulator/createTestCompany';
+import { createInvite, getOutcomes, readMembership } from '../organizations/organizationFixtures';
+
+let company: TestCompany;
+beforeEach(async () => {
+  company = await createTestCompany();
+});
+
+test('deletes the profile', async () => {
+  await company.client.call('deleteAccount', {});
+
+  expect(await readStoredDocument('users', company.client.id)).toBeUndefined();
+});
+
+test('deletes the memberships and pending invites', async () => {
+  const { client } = company;
+  await createInvite(company, client.email);
+
+  await client.call('deleteAccount', {});
+
+  expect(await readStoredDocuments('memberships', 'email', client.email)).toEqual([]);
+});
+
+test('returns a driver’s unstarted mission to requested', async () => {
+  const { id } = await storeMission(company, { status: 'accepted' });
+
+  await company.driver.call('deleteAccount', {});
+
+  expect(await readStoredDocument('missions', id)).toMatchObject({ status: 'requested' });
+});
+
+test('keeps a completed mission readable, with its driver’s name', async () => {
+  const { id } = await storeMission(company, { status: 'completed', endedAt: Date.now() });
+
+  await company.driver.call('deleteAccount', {});
+
+  expect(await company.client.readDocuments(queryMission(id))).toMatchObject([
+    { status: 'completed', driverName: 'Tomas Verbeke' },
+  ]);
+});
+
+test('accepts a replay', async () => {
+  await company.driver.call('deleteAccount', {});
+
+  await expect(company.driver.call('deleteAccount', {})).resolves.toBeNull();
+});
+
+test('refuses the last admin of an organization with other members', async () => {
+  const call = company.dispatcher.call('deleteAccount', {});
+
+  await expect(call).rejects.toMatchObject({ code: 'last_admin' });
+  expect(await readMembership(company.logisticsOrg, company.dispatcher)).toMatchObject({
+    status: 'active',
+  });
+});
+
+test('refuses one of two admins who delete their accounts at once', async () => {
+  const otherAdmin = await createTestMember(company.logisticsOrg, { role: 'admin' });
+
+  const outcomes = await getOutcomes([
+    company.dispatcher.call('deleteAccount', {}),
+    otherAdmin.call('deleteAccount', {}),
+  ]);
+
+  expect(outcomes).toEqual(['fulfilled', 'last_admin']);
+});

@@ -1,0 +1,180 @@
+import { DAY_MS, getMembershipId, type Role } from '../../../domain';
+import { queryMembers } from '../../../src/store/queries/organizationQueries';
+import { adminFirestore } from '../../support/emulator/adminDatabase';
+import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
+import { createUniqueEmail } from '../../support/emulator/createTestUser';
+import { waitForEmail } from '../../support/emulator/readInbox';
+import { createInvite, expireInvite, readEmailLogs, readInvite } from './organizationFixtures';
+
+let company: TestCompany;
+beforeAll(async () => {
+  company = await createTestCompany();
+});
+
+function inviteToClient(emails: string[], role: Role = 'client', caller = company.clientAdmin) {
+  return caller.call('inviteMembers', { organizationId: company.clientOrg.id, emails, role });
+}
+
+function storeUsage(rateLimitId: string, count: number, windowEndsAt = Date.now() + DAY_MS) {
+  return adminFirestore.doc(`rateLimits/${rateLimitId}`).set({ count, windowEndsAt });
+}
+
+describe('inviteMembers', () => {
+  test('gives each address its own code', async () => {
+    const { invites } = await inviteToClient([createUniqueEmail(), createUniqueEmail()]);
+
+    expect(new Set(invites.map((invite) => invite.inviteCode)).size).toBe(2);
+  });
+
+  test('emails the code', async () => {
+    const { email, inviteCode } = await createInvite(company, createUniqueEmail());
+
+    expect((await waitForEmail(email, 'Nordvia Transfers')).text).toContain(inviteCode);
+  });
+
+  test('makes the code valid for 7 days', async () => {
+    const invite = await createInvite(company, createUniqueEmail());
+
+    expect(invite.inviteExpiresAt - invite.createdAt).toBe(7 * DAY_MS);
+  });
+
+  test.each(['clientAdmin', 'dispatcher'] as const)(
+    'lists the invite for the %s',
+    async (reader) => {
+      const email = createUniqueEmail();
+
+      await inviteToClient([email]);
+
+      const members = await company[reader].readDocuments(queryMembers(company.clientOrg));
+      expect(members).toContainEqual(expect.objectContaining({ email, status: 'invited' }));
+    },
+  );
+
+  test('sends one email for the same request twice at once', async () => {
+    const email = createUniqueEmail();
+
+    await Promise.all([inviteToClient([email]), inviteToClient([email])]);
+
+    expect(await readEmailLogs(email)).toHaveLength(1);
+  });
+
+  test('replaces a pending invite that has another role', async () => {
+    const { id, email } = await createInvite(company, createUniqueEmail(), 'driver');
+
+    const invite = await createInvite(company, email, 'admin');
+
+    expect(invite).toMatchObject({ id, role: 'admin', canDrive: false });
+  });
+
+  test('reports an active member instead of inviting them', async () => {
+    const result = await inviteToClient([company.client.email]);
+
+    expect(result).toEqual({ invites: [], memberEmails: [company.client.email] });
+  });
+
+  test('refuses a role that the organization does not have', async () => {
+    const call = inviteToClient([createUniqueEmail()], 'driver');
+
+    await expect(call).rejects.toMatchObject({ code: 'role_unavailable' });
+  });
+
+  test.each(['client', 'driver'] as const)('refuses a %s', async (caller) => {
+    const call = inviteToClient([createUniqueEmail()], 'client', company[caller]);
+
+    await expect(call).rejects.toMatchObject({ code: 'permission_denied' });
+  });
+
+  test('refuses a request that would exceed the sender’s 300 emails a day', async () => {
+    const { dispatcher, logisticsOrg } = await createTestCompany();
+    await storeUsage(`inviteEmailsBySender_${dispatcher.id}`, 299);
+    const emails = [createUniqueEmail(), createUniqueEmail()];
+
+    const call = dispatcher.call('inviteMembers', {
+      organizationId: logisticsOrg.id,
+      emails,
+      role: 'driver',
+    });
+
+    await expect(call).rejects.toMatchObject({ code: 'invite_limit_reached' });
+  });
+
+  test('sends again once the limit’s window has ended', async () => {
+    await storeUsage(`inviteEmailsBySender_${company.clientAdmin.id}`, 300, Date.now() - 1);
+
+    const { invites } = await inviteToClient([createUniqueEmail()]);
+
+    expect(invites).toHaveLength(1);
+  });
+});
+
+describe('resendInvite', () => {
+  test('sends another email', async () => {
+    const { id, email } = await createInvite(company, createUniqueEmail());
+
+    await company.dispatcher.call('resendInvite', { inviteId: id });
+
+    expect(await readEmailLogs(email)).toHaveLength(2);
+  });
+
+  test('keeps a valid code', async () => {
+    const { id, email, inviteCode } = await createInvite(company, createUniqueEmail());
+
+    await company.dispatcher.call('resendInvite', { inviteId: id });
+
+    expect(await readInvite(email)).toMatchObject({ inviteCode });
+  });
+
+  test('replaces an expired code with a valid one', async () => {
+    const invite = await createInvite(company, createUniqueEmail());
+    await expireInvite(invite);
+
+    await company.dispatcher.call('resendInvite', { inviteId: invite.id });
+
+    const renewedInvite = await readInvite(invite.email);
+    expect(renewedInvite?.inviteCode).not.toBe(invite.inviteCode);
+    expect(renewedInvite?.inviteExpiresAt).toBeGreaterThan(Date.now());
+  });
+
+  test('refuses a sixth email to one address in a day', async () => {
+    const { id } = await createInvite(company, createUniqueEmail());
+    const resendInvite = () => company.dispatcher.call('resendInvite', { inviteId: id });
+    for (let count = 0; count < 4; count++) await resendInvite();
+
+    await expect(resendInvite()).rejects.toMatchObject({ code: 'invite_limit_reached' });
+  });
+});
+
+describe('revokeInvite', () => {
+  test('deletes the invite', async () => {
+    const { id, email } = await createInvite(company, createUniqueEmail());
+
+    await company.dispatcher.call('revokeInvite', { inviteId: id });
+
+    expect(await readInvite(email)).toBeUndefined();
+  });
+
+  test('accepts a replay', async () => {
+    const { id } = await createInvite(company, createUniqueEmail());
+    await company.dispatcher.call('revokeInvite', { inviteId: id });
+
+    await expect(company.dispatcher.call('revokeInvite', { inviteId: id })).resolves.toBeNull();
+  });
+});
+
+describe.each(['resendInvite', 'revokeInvite'] as const)('%s', (name) => {
+  test('refuses a driver', async () => {
+    const { id } = await createInvite(company, createUniqueEmail());
+
+    const call = company.driver.call(name, { inviteId: id });
+
+    await expect(call).rejects.toMatchObject({ code: 'permission_denied' });
+  });
+
+  test('refuses the id of an active membership', async () => {
+    const inviteId = getMembershipId(company.logisticsOrg.id, company.driver.id);
+
+    const call = company.dispatcher.call(name, { inviteId });
+
+    await expect(call).rejects.toMatchObject({ code: 'not_found' });
+  });
+});

@@ -1,0 +1,154 @@
+import { getMembershipId, type MemberAccess } from '../../../domain';
+import { queryActiveDrivers } from '../../../src/store/queries/organizationQueries';
+import { queryOrganization } from '../../../src/store/queries/sessionQueries';
+import { readStoredDocument, storeDocuments } from '../../support/emulator/adminDatabase';
+import {
+  createTestCompany,
+  createTestMember,
+  storeMission,
+  type TestCompany,
+} from '../../support/emulator/createTestCompany';
+import { createUniqueEmail, type TestUser } from '../../support/emulator/createTestUser';
+import { createInvite, getOutcomes, readInvite, readMembership } from './organizationFixtures';
+
+const DRIVER_ACCESS = { role: 'driver', canDrive: true } as const;
+const DISPATCHER_ACCESS = { role: 'admin', canDrive: false } as const;
+
+let company: TestCompany;
+beforeEach(async () => {
+  company = await createTestCompany();
+});
+
+function updateMember(member: TestUser, access: MemberAccess, caller = company.dispatcher) {
+  const membershipId = getMembershipId(company.logisticsOrg.id, member.id);
+  return caller.call('updateMember', { membershipId, ...access });
+}
+
+function removeMember(member: TestUser, caller = company.dispatcher) {
+  const membershipId = getMembershipId(company.logisticsOrg.id, member.id);
+  return caller.call('removeMember', { membershipId });
+}
+
+describe('updateMember', () => {
+  test('a client admin promotes a member', async () => {
+    const { clientAdmin, clientOrg, client } = company;
+    const membershipId = getMembershipId(clientOrg.id, client.id);
+
+    await clientAdmin.call('updateMember', { membershipId, role: 'admin', canDrive: false });
+
+    expect(await readMembership(clientOrg, client)).toMatchObject({ role: 'admin' });
+  });
+
+  test('a dispatcher who also drives is listed among the drivers', async () => {
+    const { dispatcher, logisticsOrg } = company;
+
+    await updateMember(dispatcher, { role: 'admin', canDrive: true });
+
+    const drivers = await dispatcher.readDocuments(queryActiveDrivers(logisticsOrg.id));
+    expect(drivers.map((driver) => driver.userId)).toContain(dispatcher.id);
+  });
+
+  test('a member who stops driving loses their unstarted missions', async () => {
+    const { id } = await storeMission(company, { status: 'accepted' });
+
+    await updateMember(company.driver, DISPATCHER_ACCESS);
+
+    expect(await readStoredDocument('missions', id)).toMatchObject({ status: 'requested' });
+  });
+
+  test('refuses a role that the organization does not have', async () => {
+    const call = updateMember(company.driver, { role: 'client', canDrive: false });
+
+    await expect(call).rejects.toMatchObject({ code: 'role_unavailable' });
+  });
+
+  test('a driver cannot promote themselves', async () => {
+    const call = updateMember(company.driver, DISPATCHER_ACCESS, company.driver);
+
+    await expect(call).rejects.toMatchObject({ code: 'permission_denied' });
+  });
+
+  test('refuses a removed member', async () => {
+    await removeMember(company.driver);
+
+    const call = updateMember(company.driver, DISPATCHER_ACCESS);
+
+    await expect(call).rejects.toMatchObject({ code: 'not_found' });
+  });
+});
+
+describe('removeMember', () => {
+  test('ends the member’s access at once', async () => {
+    await removeMember(company.driver);
+
+    const read = company.driver.readDocuments(queryOrganization(company.logisticsOrg.id));
+    await expect(read).rejects.toMatchObject({ code: 'permission_denied' });
+  });
+
+  test.each([
+    ['assigned', { status: 'requested', driverId: null }],
+    ['in_transit', { status: 'in_transit', flags: ['driver_removed'] }],
+  ] as const)('leaves the driver’s %s mission as %j', async (status, expectedFields) => {
+    const { id } = await storeMission(company, { status });
+
+    await removeMember(company.driver);
+
+    expect(await readStoredDocument('missions', id)).toMatchObject(expectedFields);
+  });
+
+  test('a driver who is removed from a client organization keeps their missions', async () => {
+    const { client, clientAdmin, clientOrg, driver } = company;
+    const membershipId = getMembershipId(clientOrg.id, driver.id);
+    const membership = (await readMembership(clientOrg, client))!;
+    await storeDocuments('memberships', [{ ...membership, id: membershipId, userId: driver.id }]);
+    const mission = await storeMission(company, { status: 'assigned' });
+
+    await clientAdmin.call('removeMember', { membershipId });
+
+    expect(await readStoredDocument('missions', mission.id)).toEqual(mission);
+  });
+
+  test('accepts a replay', async () => {
+    await removeMember(company.driver);
+
+    await expect(removeMember(company.driver)).resolves.toBeNull();
+  });
+
+  test('a client admin cannot remove a driver', async () => {
+    const call = removeMember(company.driver, company.clientAdmin);
+
+    await expect(call).rejects.toMatchObject({ code: 'permission_denied' });
+  });
+});
+
+describe('the last admin of a logistics organization', () => {
+  test('cannot leave while it has other members', async () => {
+    await expect(removeMember(company.dispatcher)).rejects.toMatchObject({ code: 'last_admin' });
+  });
+
+  test('cannot become a driver', async () => {
+    const call = updateMember(company.dispatcher, DRIVER_ACCESS);
+
+    await expect(call).rejects.toMatchObject({ code: 'last_admin' });
+  });
+
+  test('revokes its pending invites by leaving as its only member', async () => {
+    const { email } = await createInvite(company, createUniqueEmail());
+    await removeMember(company.driver);
+
+    await removeMember(company.dispatcher);
+
+    expect(await readInvite(email)).toBeUndefined();
+  });
+
+  test('remains when two admins step down at once', async () => {
+    const otherAdmin = await createTestMember(company.logisticsOrg, { role: 'admin' });
+
+    const outcomes = await getOutcomes([
+      removeMember(company.dispatcher),
+      updateMember(otherAdmin, DRIVER_ACCESS, otherAdmin),
+    ]);
+
+    expect(outcomes).toEqual(['fulfilled', 'last_admin']);
+  });
+});

@@ -1,0 +1,55 @@
+import {
+  getMembershipId,
+  isInvite,
+  organizationDetailsSchema,
+  type Invite,
+  type Organization,
+  type Role,
+} from '../../../domain';
+import { buildOrganization } from '../../support/builders';
+import {
+  readStoredDocument,
+  readStoredDocuments,
+  storeDocuments,
+} from '../../support/emulator/adminDatabase';
+import type { TestCompany } from '../../support/emulator/createTestCompany';
+
+export const ORGANIZATION_DETAILS = organizationDetailsSchema.parse(buildOrganization());
+
+export function readMembership(organization: Pick<Organization, 'id'>, user: { id: string }) {
+  return readStoredDocument('memberships', getMembershipId(organization.id, user.id));
+}
+
+export async function readInvite(email: string): Promise<Invite | undefined> {
+  return (await readStoredDocuments('memberships', 'email', email)).find(isInvite);
+}
+
+export function readEmailLogs(email: string) {
+  return readStoredDocuments('emailLogs', 'toEmail', email);
+}
+
+/** Invites `email` to the logistics organization of `company`. */
+export async function createInvite(
+  { dispatcher, logisticsOrg }: TestCompany,
+  email: string,
+  role: Role = 'driver',
+): Promise<Invite> {
+  await dispatcher.call('inviteMembers', {
+    organizationId: logisticsOrg.id,
+    emails: [email],
+    role,
+  });
+  return (await readInvite(email))!;
+}
+
+export function expireInvite(invite: Invite): Promise<void> {
+  return storeDocuments('memberships', [{ ...invite, inviteExpiresAt: Date.now() - 1 }]);
+}
+
+/** Resolves to the sorted outcomes of concurrent calls: `fulfilled`, or the error's code. */
+export async function getOutcomes(calls: Promise<unknown>[]): Promise<string[]> {
+  const results = await Promise.allSettled(calls);
+  return results
+    .map((result) => (result.status === 'rejected' ? result.reason.code : result.status))
+    .sort();
+}
