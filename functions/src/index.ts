@@ -5,4 +5,5 @@ export * from './media';
 export * from './missions';
 export * from './organizations';
 export * from './places';
+export * from './reports';
 export * from './vehicles';

@@ -1,1 +1,1 @@
-export {};
+export { sendQueuedEmail } from './sendQueuedEmail';

@@ -8,6 +8,14 @@ export const CONTENT_LEFT = PAGE_MARGINS.left;
 export const CONTENT_WIDTH = PAGE_SIZE.width - PAGE_MARGINS.left - PAGE_MARGINS.right;
 export const CONTENT_BOTTOM = PAGE_SIZE.height - PAGE_MARGINS.bottom;
 
+const COLUMN_GAP = 20;
+
+/** Returns the horizontal extent of one of `columnCount` equally wide columns. */
+export function getColumnBox(columnIndex: number, columnCount: number) {
+  const width = (CONTENT_WIDTH + COLUMN_GAP) / columnCount - COLUMN_GAP;
+  return { x: CONTENT_LEFT + columnIndex * (width + COLUMN_GAP), width };
+}
+
 export function hasSpace(document: PdfDocument, height: number): boolean {
   return document.y + height <= CONTENT_BOTTOM;
 }

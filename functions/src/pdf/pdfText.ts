@@ -3,6 +3,7 @@ import {
   CONTENT_BOTTOM,
   CONTENT_LEFT,
   CONTENT_WIDTH,
+  getColumnBox,
   reserveSpace,
   type PdfDocument,
 } from './pageLayout';
@@ -66,16 +67,14 @@ export function drawParagraph(document: PdfDocument, run: TextRun): void {
   applyStyle(document, run).text(toPrintableText(run.text), CONTENT_LEFT, document.y, options);
 }
 
-const COLUMN_GAP = 20;
-
 /** Draws equally wide columns of text at the cursor, and moves the cursor below the longest. */
 export function drawColumns(document: PdfDocument, columns: readonly (readonly TextRun[])[]): void {
-  const width = (CONTENT_WIDTH + COLUMN_GAP) / columns.length - COLUMN_GAP;
+  const { width } = getColumnBox(0, columns.length);
   const height = Math.max(...columns.map((runs) => measureText(document, runs, width)));
   reserveSpace(document, height);
   const { y } = document;
   columns.forEach((runs, index) => {
-    drawText(document, runs, { x: CONTENT_LEFT + index * (width + COLUMN_GAP), y, width });
+    drawText(document, runs, { ...getColumnBox(index, columns.length), y });
   });
   document.y = y + height;
 }

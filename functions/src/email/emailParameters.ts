@@ -1,0 +1,15 @@
+import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
+
+export const smtpHost = defineString('SMTP_HOST');
+export const smtpPort = defineInt('SMTP_PORT', { default: 587 });
+export const smtpUser = defineString('SMTP_USER');
+export const smtpPassword = defineSecret('SMTP_PASSWORD');
+
+export const emailFrom = defineString('EMAIL_FROM', {
+  description: 'The sender of every email, such as: Keyroute <no-reply@example.com>',
+});
+
+export const emailRetryDelayMs = defineInt('EMAIL_RETRY_DELAY_MS', {
+  default: 10_000,
+  description: 'The delay before the first of three retries. It doubles for each later one.',
+});

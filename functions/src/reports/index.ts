@@ -1,0 +1,1 @@
+export { prepareConditionReport } from './prepareConditionReport';

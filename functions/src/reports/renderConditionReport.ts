@@ -1,0 +1,36 @@
+import { getRouteName } from '../../../domain';
+import { formatDateTime } from '../common/formatDateTime';
+import { drawHeader } from '../pdf/drawHeader';
+import { renderPdf } from '../pdf/renderPdf';
+import { getReportFingerprint, listReportPhotos, type ConditionReport } from './conditionReport';
+import { loadReportImages, type ReadPhotoFile } from './loadReportImages';
+import { drawChecksums } from './sections/drawChecksums';
+import { drawDamage } from './sections/drawDamage';
+import { drawPhotoSections } from './sections/drawPhotoSections';
+import { drawReadings } from './sections/drawReadings';
+import { drawSignatures } from './sections/drawSignatures';
+import { drawSummary } from './sections/drawSummary';
+import { drawTimeline } from './sections/drawTimeline';
+
+export async function renderConditionReport(
+  report: ConditionReport,
+  readPhotoFile: ReadPhotoFile,
+): Promise<Buffer> {
+  const { mission, timeZone } = report;
+  const photos = listReportPhotos(report).map(({ photo }) => photo);
+  const images = await loadReportImages(photos, readPhotoFile);
+  const title = `Condition report ${mission.reference}`;
+  const footer = `${title} · ${mission.vehicle.plate} · Created ${formatDateTime(Date.now(), timeZone)}`;
+
+  return renderPdf({ title, footer }, (document) => {
+    document.info.Keywords = getReportFingerprint(report);
+    drawHeader(document, 'Condition report', `${mission.reference} · ${getRouteName(mission)}`);
+    drawSummary(document, report);
+    drawReadings(document, report);
+    drawDamage(document, report);
+    drawSignatures(document, report);
+    drawTimeline(document, report);
+    drawPhotoSections(document, report, images);
+    drawChecksums(document, report);
+  });
+}

@@ -1,0 +1,24 @@
+import { formatDateTime } from '../../common/formatDateTime';
+import { drawTable, type TableCell, type TableColumn } from '../../pdf/drawTable';
+import type { PdfDocument } from '../../pdf/pageLayout';
+import { drawHeading } from '../../pdf/pdfText';
+import type { ConditionReport } from '../conditionReport';
+
+const COLUMNS: TableColumn[] = [
+  { title: 'Time', widthFraction: 0.28 },
+  { title: 'Event', widthFraction: 0.5 },
+  { title: 'By', widthFraction: 0.22 },
+];
+
+export function drawTimeline(document: PdfDocument, { history, timeZone }: ConditionReport): void {
+  const rows = history.map((entry): TableCell[] => [
+    formatDateTime(entry.occurredAt, timeZone),
+    [
+      { text: entry.title, style: 'body' },
+      { text: entry.reason ?? '', style: 'caption' },
+    ],
+    entry.actorName,
+  ]);
+  drawHeading(document, 'Timeline');
+  drawTable(document, COLUMNS, rows);
+}
