@@ -21,7 +21,7 @@ function createNodeProject(displayName, options) {
     transform: {
       '\\.m?[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
     },
-    transformIgnorePatterns: ['/node_modules/(?!jose)'],
+    transformIgnorePatterns: ['/node_modules/(?!ensure-string|jose)'],
     ...options,
   };
 }

@@ -1,1 +1,4 @@
+export * from './parseVin';
 export * from './vehicle';
+export * from './vehicleIdentity';
+export * from './vehicleImport';

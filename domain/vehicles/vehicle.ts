@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import {
   createOptionalTextSchema,
+  createParsedTextSchema,
   createRequiredTextSchema,
   idSchema,
   timestampSchema,
+  toSearchKey,
 } from '../common';
+import { parseVin } from './parseVin';
 
 export const fleetSchema = z.object({
   id: idSchema,
@@ -15,18 +18,37 @@ export const fleetSchema = z.object({
 });
 export type Fleet = z.infer<typeof fleetSchema>;
 
+const energyTypeSchema = z.enum(['petrol', 'diesel', 'hybrid', 'electric', 'other']);
+export type EnergyType = z.infer<typeof energyTypeSchema>;
+
+export const ENERGY_TYPE_LABELS: Record<EnergyType, string> = {
+  petrol: 'Petrol',
+  diesel: 'Diesel',
+  hybrid: 'Hybrid',
+  electric: 'Electric',
+  other: 'Other',
+};
+
 const MAX_PLATE_LENGTH = 20;
 
-/** What describes a vehicle. A mission keeps a copy, so later edits leave its record unchanged. */
+/** What describes a vehicle. A mission keeps a copy, which stops following edits at pickup. */
 export const vehicleDetailsSchema = z.object({
-  plate: createRequiredTextSchema('Enter the plate.', MAX_PLATE_LENGTH),
+  plate: createRequiredTextSchema('Enter the plate.', MAX_PLATE_LENGTH)
+    .toUpperCase()
+    .refine((plate) => toSearchKey(plate) !== '', 'A plate needs letters or digits.'),
   /** The international registration code on the plate's blue band: `F`, `NL`. */
-  plateCountry: createOptionalTextSchema(3),
-  vin: createOptionalTextSchema(),
+  plateCountry: createOptionalTextSchema().pipe(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^[A-Z]{1,3}$/, 'Use 1 to 3 letters.')
+      .nullable(),
+  ),
+  vin: createOptionalTextSchema().pipe(createParsedTextSchema(parseVin).nullable()),
   make: createRequiredTextSchema('Enter the make.'),
   model: createRequiredTextSchema('Enter the model.'),
   color: createOptionalTextSchema(),
-  energyType: z.enum(['petrol', 'diesel', 'hybrid', 'electric', 'other']).nullable().default(null),
+  energyType: energyTypeSchema.nullable().default(null),
 });
 export type VehicleDetails = z.infer<typeof vehicleDetailsSchema>;
 

@@ -1,14 +1,31 @@
 import { z } from 'zod';
 import { idSchema } from '../common';
 import { fleetSchema, vehicleDetailsSchema } from './vehicle';
+import { importPreviewSchema, MAX_IMPORT_ROW_COUNT } from './vehicleImport';
 
 export const vehicleCallables = {
   saveFleet: {
     input: fleetSchema.pick({ id: true, organizationId: true, name: true }),
     output: z.null(),
   },
+  deleteFleet: { input: z.object({ fleetId: idSchema }), output: z.null() },
   saveVehicle: {
     input: vehicleDetailsSchema.extend({ id: idSchema, fleetId: idSchema }),
     output: z.null(),
+  },
+  setVehicleArchived: {
+    input: z.object({ vehicleId: idSchema, isArchived: z.boolean() }),
+    output: z.null(),
+  },
+  previewVehicleImport: {
+    input: z.object({ organizationId: idSchema, fileName: z.string(), contentBase64: z.string() }),
+    output: importPreviewSchema,
+  },
+  importVehicles: {
+    input: z.object({
+      fleetId: idSchema,
+      vehicles: z.array(vehicleDetailsSchema).max(MAX_IMPORT_ROW_COUNT),
+    }),
+    output: z.object({ importedCount: z.int() }),
   },
 };

@@ -1,5 +1,8 @@
-import { AppHeader, Screen } from '../../components/ui';
+import { AppHeader } from '../../components/ui';
+import { FleetOverview } from '../../components/vehicle/FleetOverview';
+import { useActiveRole } from '../../hooks/useSession';
 
 export function FleetScreen() {
-  return <Screen header={<AppHeader title="Fleet" />}>{null}</Screen>;
+  const { organizationId } = useActiveRole().membership;
+  return <FleetOverview organizationId={organizationId} header={<AppHeader title="Fleet" />} />;
 }

@@ -2,7 +2,7 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { Button, type ButtonProps } from '../controls/Button';
-import { Text } from '../display/Text';
+import { OfflineHint } from '../feedback/OfflineHint';
 import { FieldError } from '../fields/FieldError';
 import type { AppForm } from './useAppForm';
 
@@ -24,11 +24,7 @@ export function SubmitButton<Input extends FieldValues, Output>({
   return (
     <View className="gap-3">
       <FieldError message={errors.root?.message} />
-      {isBlocked && (
-        <Text variant="label" color="warning" className="text-center">
-          Connect to the internet to continue.
-        </Text>
-      )}
+      {isBlocked && <OfflineHint />}
       <Button
         label={submitLabel}
         variant={submitVariant}

@@ -1,0 +1,21 @@
+import { toSearchKey, type Fleet, type Vehicle, type VehicleDetails } from '../../../domain';
+
+interface NewVehicle {
+  id: string;
+  details: VehicleDetails;
+  fleet: Fleet;
+  createdBy: string;
+}
+
+export function buildVehicleDocument({ id, details, fleet, createdBy }: NewVehicle): Vehicle {
+  return {
+    ...details,
+    id,
+    fleetId: fleet.id,
+    organizationId: fleet.organizationId,
+    logisticsOrgId: fleet.logisticsOrgId,
+    plateSearchKey: toSearchKey(details.plate),
+    archivedAt: null,
+    createdBy,
+  };
+}

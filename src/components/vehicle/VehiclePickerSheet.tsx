@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import type { Vehicle } from '../../../domain';
+import { useFleets } from '../../hooks/useFleets';
+import { BottomSheet, Button, FormSheet } from '../ui';
+import { useVehicleForm, type VehicleFormOptions } from './useVehicleForm';
+import { VehicleFields } from './VehicleFields';
+import { VehicleList } from './VehicleList';
+
+function NewVehicleSheet({ onClose, ...options }: VehicleFormOptions & { onClose: () => void }) {
+  const form = useVehicleForm(options);
+  return (
+    <FormSheet form={form} title="New vehicle" submitLabel="Save vehicle" onClose={onClose}>
+      <VehicleFields form={form} fleets={options.fleets} />
+    </FormSheet>
+  );
+}
+
+interface VehiclePickerSheetProps {
+  organizationId: string;
+  /** The caller closes the sheet. */
+  onSelect: (vehicle: Vehicle) => void;
+  onClose: () => void;
+}
+
+export function VehiclePickerSheet({ organizationId, onSelect, onClose }: VehiclePickerSheetProps) {
+  const [isAdding, setIsAdding] = useState(false);
+  const fleets = useFleets(organizationId).data;
+
+  return (
+    <BottomSheet
+      title="Choose a vehicle"
+      isScrollable={false}
+      onClose={onClose}
+      footer={
+        <Button
+          label="Add a new vehicle"
+          icon="add"
+          variant="secondary"
+          isDisabled={!fleets}
+          onPress={() => setIsAdding(true)}
+        />
+      }
+    >
+      <VehicleList organizationId={organizationId} onSelect={onSelect} />
+      {isAdding && fleets && (
+        <NewVehicleSheet
+          organizationId={organizationId}
+          fleets={fleets}
+          onSaved={onSelect}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </BottomSheet>
+  );
+}

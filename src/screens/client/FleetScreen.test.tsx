@@ -1,0 +1,98 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { AppError, MAX_IMPORT_FILE_BYTES } from '../../../domain';
+import { buildFleet, buildMission, buildVehicle } from '../../../test/support/builders';
+import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
+
+const DOCUMENTS = {
+  fleets: [buildFleet()],
+  vehicles: [buildVehicle(), buildVehicle({ id: 'vehicle-2', plate: '2-KDR-615', make: 'Kia' })],
+  missions: [buildMission()],
+};
+
+async function openFleetTab(options: Parameters<typeof renderApp>[0] = {}) {
+  const { services } = await renderApp({
+    signedInAs: MEMBERS.clientAdmin,
+    documents: DOCUMENTS,
+    ...options,
+  });
+  await pressControl('Fleet', 'tab');
+  return services;
+}
+
+async function submitNewVehicle(vin = '') {
+  await pressControl('Add vehicle');
+  await fillField('Plate', 'hb-207-rc');
+  await fillField('Make', 'Renault');
+  await fillField('Model', 'Clio');
+  await fillField('VIN', vin);
+  await pressControl('Save vehicle');
+}
+
+test('a plate search hides the other vehicles', async () => {
+  await openFleetTab();
+
+  await fillField('Search by plate', '2 kdr');
+
+  await waitFor(() => expect(screen.queryByText('GT-482-LM')).toBeNull());
+  expect(await screen.findByText('2-KDR-615')).toBeOnTheScreen();
+});
+
+test('a member who is not an admin is not offered fleet management', async () => {
+  await openFleetTab({ signedInAs: MEMBERS.client });
+
+  expect(screen.queryByRole('button', { name: 'Manage and import' })).toBeNull();
+});
+
+test('the first vehicle creates the first fleet', async () => {
+  const { functions } = await openFleetTab({ documents: {} });
+
+  await submitNewVehicle();
+
+  expect(functions.call.mock.calls.map(([name]) => name)).toEqual(['saveFleet', 'saveVehicle']);
+});
+
+test('a short VIN is rejected with its cause', async () => {
+  await openFleetTab();
+
+  await submitNewVehicle('VF1234');
+
+  expect(await screen.findByText('A VIN has exactly 17 letters and digits.')).toBeOnTheScreen();
+});
+
+test('a duplicate plate keeps the form open with the reason', async () => {
+  const { functions } = await openFleetTab();
+  functions.call.mockRejectedValue(
+    new AppError('vehicle_duplicate', 'Duplicate.', { field: 'plate' }),
+  );
+
+  await submitNewVehicle();
+
+  expect(
+    await screen.findByText('This vehicle is already in one of your fleets.'),
+  ).toBeOnTheScreen();
+});
+
+test('a vehicle’s page lists its transfers', async () => {
+  await openFleetTab();
+
+  await pressControl(/GT-482-LM/);
+
+  expect(await screen.findByText('KR-1001')).toBeOnTheScreen();
+});
+
+test('an oversized import file is refused without being read', async () => {
+  const { documentPicker } = await openFleetTab();
+  const readBase64 = jest.fn();
+  documentPicker.pickDocument.mockResolvedValue({
+    fileName: 'fleet.csv',
+    sizeBytes: MAX_IMPORT_FILE_BYTES + 1,
+    readBase64,
+  });
+  await pressControl('Manage and import');
+  await pressControl(/Import vehicles/);
+
+  await pressControl('Choose a file');
+
+  expect(await screen.findByText(/larger than 2 MB/)).toBeOnTheScreen();
+  expect(readBase64).not.toHaveBeenCalled();
+});

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { NavHeader, PickerField, Screen, SelectField } from '../../components/ui';
+import { ImportActionBar } from '../../components/vehicleImport/ImportActionBar';
+import { ImportInstructions } from '../../components/vehicleImport/ImportInstructions';
+import { ImportPreviewList } from '../../components/vehicleImport/ImportPreviewList';
+import { useVehicleImport } from '../../components/vehicleImport/useVehicleImport';
+import { useFleets } from '../../hooks/useFleets';
+import type { ScreenProps } from '../../navigation/Stack';
+
+export function ImportVehiclesScreen({ navigation, route }: ScreenProps<'ImportVehicles'>) {
+  const { organizationId } = route.params;
+  const fleets = useFleets(organizationId).data ?? [];
+  const [chosenFleetId, setChosenFleetId] = useState<string>();
+  const vehicleImport = useVehicleImport(organizationId, () => navigation.goBack());
+  const { file, fileSelection } = vehicleImport;
+  const fleetId = chosenFleetId ?? fleets[0]?.id ?? null;
+
+  return (
+    <Screen
+      header={<NavHeader title="Import vehicles" />}
+      isScrollable={!file}
+      footer={
+        <ImportActionBar {...vehicleImport} organizationId={organizationId} fleetId={fleetId} />
+      }
+    >
+      {file ? (
+        <ImportPreviewList
+          preview={file}
+          header={
+            <>
+              <PickerField
+                label="File"
+                icon="document-text-outline"
+                text={file.fileName}
+                onPress={fileSelection.run}
+              />
+              {fleetId !== null && (
+                <SelectField
+                  label="Into fleet"
+                  icon="albums-outline"
+                  options={fleets.map(({ id, name }) => ({ value: id, label: name }))}
+                  value={fleetId}
+                  onChange={setChosenFleetId}
+                />
+              )}
+            </>
+          }
+        />
+      ) : (
+        <ImportInstructions />
+      )}
+    </Screen>
+  );
+}

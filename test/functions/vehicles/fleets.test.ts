@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { queryFleets } from '../../../src/store/queries/fleetQueries';
+import { adminFirestore, readStoredDocument } from '../../support/emulator/adminDatabase';
+import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
+
+let company: TestCompany;
+beforeAll(async () => {
+  company = await createTestCompany();
+});
+
+function buildInput({ clientOrg }: TestCompany, name: string = randomUUID()) {
+  return { id: randomUUID(), organizationId: clientOrg.id, name };
+}
+
+test('a fleet that a dispatcher creates is listed for the client', async () => {
+  const input = buildInput(company);
+
+  await company.dispatcher.call('saveFleet', input);
+
+  expect(await company.client.readDocuments(queryFleets(company.fleet))).toContainEqual(
+    expect.objectContaining(input),
+  );
+});
+
+test('a second fleet cannot take an existing name', async () => {
+  const saving = company.clientAdmin.call('saveFleet', buildInput(company, 'LILLE BRANCH'));
+
+  await expect(saving).rejects.toMatchObject({ code: 'fleet_name_taken', field: 'name' });
+});
+
+test('a member who is not an admin can create the first fleet', async () => {
+  const emptyCompany = await createTestCompany();
+  await adminFirestore.doc(`fleets/${emptyCompany.fleet.id}`).delete();
+  const input = buildInput(emptyCompany);
+
+  await emptyCompany.client.call('saveFleet', input);
+
+  expect(await readStoredDocument('fleets', input.id)).toMatchObject(input);
+});
+
+test('an admin cannot take over another organization’s fleet by its id', async () => {
+  const other = await createTestCompany();
+
+  const saving = other.clientAdmin.call('saveFleet', {
+    ...buildInput(other),
+    id: company.fleet.id,
+  });
+
+  await expect(saving).rejects.toMatchObject({ code: 'permission_denied' });
+});
+
+test('an empty fleet can be deleted', async () => {
+  const input = buildInput(company);
+  await company.clientAdmin.call('saveFleet', input);
+
+  await company.clientAdmin.call('deleteFleet', { fleetId: input.id });
+
+  expect(await readStoredDocument('fleets', input.id)).toBeUndefined();
+});
+
+test('a fleet with a vehicle cannot be deleted', async () => {
+  const deletion = company.clientAdmin.call('deleteFleet', { fleetId: company.fleet.id });
+
+  await expect(deletion).rejects.toMatchObject({ code: 'fleet_not_empty' });
+});

@@ -1,0 +1,134 @@
+import { randomUUID } from 'node:crypto';
+import {
+  queryArchivedVehicles,
+  queryVehicleMissions,
+  queryVehicles,
+} from '../../../src/store/queries/fleetQueries';
+import { readStoredDocument } from '../../support/emulator/adminDatabase';
+import {
+  createTestCompany,
+  storeMission,
+  type TestCompany,
+} from '../../support/emulator/createTestCompany';
+
+let company: TestCompany;
+beforeAll(async () => {
+  company = await createTestCompany();
+});
+
+async function addVehicle(plate: string, vin: string | null = null) {
+  const input = {
+    id: randomUUID(),
+    fleetId: company.fleet.id,
+    plate,
+    vin,
+    make: 'Ford',
+    model: 'Puma',
+  };
+  await company.client.call('saveVehicle', input);
+  return input;
+}
+
+async function searchPlates(searchText: string, fleetId: string | null = null) {
+  const vehicles = await company.client.readDocuments(
+    queryVehicles(company.fleet, { searchText, fleetId }),
+  );
+  return vehicles.map(({ plate }) => plate).sort();
+}
+
+test('searching kab123 finds both K AB 123 and KA B 123', async () => {
+  await addVehicle('K AB 123');
+  await addVehicle('KA B 123');
+
+  expect(await searchPlates('kab123')).toEqual(['K AB 123', 'KA B 123']);
+});
+
+test('a plate that differs only in case and separators is refused', async () => {
+  await addVehicle('HB-207-RC');
+
+  await expect(addVehicle('hb207rc')).rejects.toMatchObject({
+    code: 'vehicle_duplicate',
+    field: 'plate',
+  });
+});
+
+test('a VIN that another vehicle has is refused', async () => {
+  await addVehicle('WOB-A 1', 'WVWZZZ1KZAW123456');
+
+  await expect(addVehicle('WOB-A 2', 'wvwzzz1kzaw 123456')).rejects.toMatchObject({ field: 'vin' });
+});
+
+test('a replayed request stores one vehicle', async () => {
+  const input = await addVehicle('RE-100-PL');
+
+  await company.client.call('saveVehicle', input);
+
+  expect(await searchPlates('re100')).toEqual(['RE-100-PL']);
+});
+
+test('a moved vehicle is listed under its new fleet', async () => {
+  const input = await addVehicle('MV-100-AA');
+  const fleetId = randomUUID();
+  await company.clientAdmin.call('saveFleet', {
+    id: fleetId,
+    organizationId: company.clientOrg.id,
+    name: 'Vans',
+  });
+
+  await company.clientAdmin.call('saveVehicle', { ...input, fleetId });
+
+  expect(await searchPlates('', fleetId)).toEqual(['MV-100-AA']);
+});
+
+test('a vehicle cannot be moved into another organization', async () => {
+  const other = await createTestCompany();
+
+  const saving = other.clientAdmin.call('saveVehicle', {
+    ...company.vehicle,
+    fleetId: other.fleet.id,
+  });
+
+  await expect(saving).rejects.toMatchObject({ code: 'permission_denied' });
+});
+
+test('a member who is not an admin cannot edit a vehicle that someone else added', async () => {
+  const saving = company.client.call('saveVehicle', { ...company.vehicle, make: 'Renault' });
+
+  await expect(saving).rejects.toMatchObject({ code: 'permission_denied' });
+});
+
+test.each([
+  ['accepted', 'ED-1-AC', 'Kuga'],
+  ['picked_up', 'ED-1-PU', '308'],
+] as const)(
+  'after an edit, a mission that is %s shows %s as model %s',
+  async (status, plate, model) => {
+    const input = await addVehicle(plate);
+    const mission = await storeMission(company, { status, vehicleId: input.id });
+
+    await company.clientAdmin.call('saveVehicle', { ...input, model: 'Kuga' });
+
+    expect(await readStoredDocument('missions', mission.id)).toMatchObject({ vehicle: { model } });
+  },
+);
+
+test('an archived vehicle moves from the fleet list to the archive', async () => {
+  const { id } = await addVehicle('AR-100-CH');
+
+  await company.clientAdmin.call('setVehicleArchived', { vehicleId: id, isArchived: true });
+
+  expect(await searchPlates('ar100')).toEqual([]);
+  expect(await company.client.readDocuments(queryArchivedVehicles(company.fleet))).toMatchObject([
+    { id },
+  ]);
+});
+
+test.each(['client', 'dispatcher'] as const)('a %s can read a vehicle’s history', async (role) => {
+  const { id, vehicleId } = await storeMission(company, { vehicleId: randomUUID() });
+
+  const missions = await company[role].readDocuments(
+    queryVehicleMissions(company.fleet, vehicleId),
+  );
+
+  expect(missions).toMatchObject([{ id }]);
+});

@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import type { Vehicle } from '../../domain';
+import { test } from '../support/browser/fixtures';
+import { chooseImportFile, openImport } from '../support/browser/fleetActions';
+import {
+  answerDialog,
+  fillField,
+  findButton,
+  findText,
+  openTab,
+  pressButton,
+} from '../support/browser/pageActions';
+import { buildVehicle } from '../support/builders';
+import { storeDocuments } from '../support/emulator/adminDatabase';
+import { storeMission } from '../support/emulator/createTestCompany';
+import { captureQueryStates } from './captureQueryStates';
+import { captureScreen } from './captureScreen';
+import { LONG_TEXT } from './longText';
+
+const VEHICLES: Partial<Vehicle>[] = [
+  { plate: '2-KDR-615', plateCountry: 'B', make: 'Volkswagen', model: 'Golf' },
+  { plate: 'GW-930-TA', make: 'Renault', model: 'Mégane E-Tech', energyType: 'electric' },
+  { plate: LONG_TEXT.plate, plateCountry: 'D', make: LONG_TEXT.make, model: LONG_TEXT.model },
+];
+
+test('vehicle list and detail', async ({ company, openAppAs }) => {
+  const { id: fleetId, organizationId, logisticsOrgId } = company.fleet;
+  const vehicles = VEHICLES.map((fields) =>
+    buildVehicle({ id: randomUUID(), fleetId, organizationId, logisticsOrgId, ...fields }),
+  );
+  await storeDocuments('vehicles', vehicles);
+  await storeMission(company);
+  const page = await openAppAs(company.clientAdmin);
+
+  await captureQueryStates(page, 'fleets/list', () => openTab(page, 'Fleet'));
+  await findText(page, 'Volkswagen Golf').waitFor();
+  await captureScreen(page, 'fleets/list');
+
+  await captureQueryStates(page, 'fleets/vehicle', () => pressButton(page, /GT-482-LM/));
+  await findText(page, 'KR-1001').waitFor();
+  await captureScreen(page, 'fleets/vehicle');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, new RegExp(LONG_TEXT.plate));
+  await findText(page, 'Never transferred').waitFor();
+  await captureScreen(page, 'fleets/vehicle-long-text');
+
+  await pressButton(page, 'Back');
+  await fillField(page, 'Search by plate', 'zz');
+  await findText(page, 'No matching vehicle').waitFor();
+  await captureScreen(page, 'fleets/list-no-match');
+});
+
+test('vehicle form', async ({ company, openAppAs }) => {
+  const page = await openAppAs(company.clientAdmin);
+  await openTab(page, 'Fleet');
+  await pressButton(page, 'Add vehicle');
+  await captureScreen(page, 'fleets/vehicle-form');
+
+  await fillField(page, 'VIN', 'VF1234');
+  await pressButton(page, 'Save vehicle');
+  await captureScreen(page, 'fleets/vehicle-form-validation');
+});
+
+test('fleets and archive', async ({ company, openAppAs }) => {
+  const page = await openAppAs(company.clientAdmin);
+  await openTab(page, 'Fleet');
+  await pressButton(page, /GT-482-LM/);
+  await pressButton(page, 'Archive');
+  await answerDialog(page, 'Archive vehicle');
+  await findButton(page, 'Restore').waitFor();
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'fleets/list-empty');
+
+  await pressButton(page, 'Manage and import');
+  await captureScreen(page, 'fleets/manage');
+
+  await captureQueryStates(page, 'fleets/archive', () => pressButton(page, /Archived vehicles/));
+  await findText(page, 'Peugeot 308').waitFor();
+  await captureScreen(page, 'fleets/archive');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Lille branch');
+  await captureScreen(page, 'fleets/fleet-sheet');
+});
+
+test('import', async ({ company, openAppAs }) => {
+  const page = await openAppAs(company.clientAdmin);
+  await openTab(page, 'Fleet');
+  await openImport(page);
+  await captureScreen(page, 'fleets/import');
+
+  await chooseImportFile(page, 'Plate,Make\nHB-207-RC,Renault');
+  await findText(page, 'The file has no Model column.').waitFor();
+  await captureScreen(page, 'fleets/import-refused');
+
+  const rows = [
+    'HB-207-RC,Renault,Clio,',
+    'GT 482 LM,Peugeot,308,',
+    '2-MPX-348,,Corolla,',
+    'K-AB 123,Ford,Puma,WF0123',
+    'GW-930-TA,Škoda,Scala,',
+  ];
+  await chooseImportFile(page, ['Plate,Make,Model,VIN', ...rows].join('\n'));
+  await findButton(page, 'Import 2 vehicles').waitFor();
+  await captureScreen(page, 'fleets/import-errors');
+
+  await pressButton(page, 'New: 2');
+  await captureScreen(page, 'fleets/import-preview');
+});
