@@ -1,2 +1,7 @@
 export * from './coordinates';
+export * from './findNearestTown';
+export * from './parseCoordinates';
 export * from './place';
+export * from './placeList';
+export * from './searchPlaces';
+export * from './searchSavedPlaces';

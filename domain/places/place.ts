@@ -11,11 +11,16 @@ export const placeSchema = coordinatesSchema.extend({
 });
 export type Place = z.infer<typeof placeSchema>;
 
-export const stopSchema = placeSchema.extend({
+export const contactSchema = z.object({
   contactName: createRequiredTextSchema('Enter the contact’s name.'),
   contactPhone: phoneSchema,
 });
+
+export const stopSchema = placeSchema.extend(contactSchema.shape);
 export type Stop = z.infer<typeof stopSchema>;
+
+/** For each organization. The app loads all of them, to search on the phone. */
+export const MAX_SAVED_PLACE_COUNT = 300;
 
 export const savedPlaceSchema = z.object({
   id: idSchema,

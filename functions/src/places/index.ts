@@ -1,1 +1,2 @@
-export {};
+export { deletePlace } from './deletePlace';
+export { savePlace } from './savePlace';

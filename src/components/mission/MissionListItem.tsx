@@ -1,15 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
-import type { Mission } from '../../../domain';
+import { memo, type ComponentProps } from 'react';
+import { estimateArrival, MINUTE_MS, type Mission } from '../../../domain';
+import { formatShortDateTime } from '../../formatting/dates';
+import { useDocuments } from '../../hooks/data/useDocuments';
+import { useNow } from '../../hooks/useNow';
 import { useActiveRole } from '../../hooks/useSession';
+import { queryMissionProgress } from '../../store/queries/missionQueries';
 import { MissionCard } from './MissionCard';
+
+function InTransitCard(props: ComponentProps<typeof MissionCard>) {
+  const tracks = useDocuments(queryMissionProgress(props.mission.id)).data;
+  const estimate = estimateArrival(props.mission, tracks ?? [], useNow(MINUTE_MS));
+  if (!estimate) return <MissionCard {...props} />;
+
+  const time = formatShortDateTime(estimate.arrivalAt);
+  return (
+    <MissionCard
+      {...props}
+      dropTime={
+        estimate.isAtRisk
+          ? { text: `Arrives about ${time} · at risk`, color: 'warning' }
+          : { text: `Arrives about ${time}`, color: 'accent' }
+      }
+    />
+  );
+}
 
 /** A card that opens its mission. It is memoized, so typing a search does not redraw the list. */
 export const MissionListItem = memo(function MissionListItem({ mission }: { mission: Mission }) {
   const navigation = useNavigation();
   const { appRole } = useActiveRole();
+  const StatusCard = mission.status === 'in_transit' ? InTransitCard : MissionCard;
   return (
-    <MissionCard
+    <StatusCard
       mission={mission}
       caption={
         appRole === 'client' ? mission.reference : `${mission.reference} · ${mission.clientOrgName}`

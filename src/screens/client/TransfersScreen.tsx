@@ -1,5 +1,69 @@
-import { AppHeader, Screen } from '../../components/ui';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { MissionStatus } from '../../../domain';
+import { MissionCountTiles } from '../../components/mission/MissionCountTiles';
+import { MissionSearchList } from '../../components/mission/MissionSearchList';
+import { ActionBar, AppHeader, Button, EmptyState, Screen } from '../../components/ui';
+import { FleetFilterChip } from '../../components/vehicle/FleetFilterChip';
+import { useDocuments } from '../../hooks/data/useDocuments';
+import { useFleets } from '../../hooks/useFleets';
+import { useActiveRole } from '../../hooks/useSession';
+import {
+  ACTIVE_MISSIONS,
+  ALL_MISSIONS,
+  queryMissions,
+} from '../../store/queries/missionListQueries';
 
 export function TransfersScreen() {
-  return <Screen header={<AppHeader title="Transfers" />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const { membership } = useActiveRole();
+  const latestMissions = useDocuments(queryMissions(membership, ALL_MISSIONS)).data;
+  const fleets = useFleets(membership.organizationId).data;
+  const [filter, setFilter] = useState(ACTIVE_MISSIONS);
+  const openNewRequest = () => navigation.navigate('NewRequest');
+
+  /** A tile counts every fleet, so it clears the other filters. A second tap undoes it. */
+  function toggleStatus(status: MissionStatus) {
+    setFilter(filter.status === status ? ACTIVE_MISSIONS : { ...ALL_MISSIONS, status });
+  }
+
+  if (latestMissions?.length === 0) {
+    return (
+      <Screen header={<AppHeader title="Transfers" />}>
+        <EmptyState title="No transfers yet" message="Request one and follow it live here.">
+          <Button label="New request" icon="add" size="small" onPress={openNewRequest} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={<AppHeader title="Transfers" />}
+      isScrollable={false}
+      footer={
+        <ActionBar variant="plain">
+          <Button label="New request" icon="add" onPress={openNewRequest} />
+        </ActionBar>
+      }
+    >
+      <MissionSearchList
+        filter={filter}
+        onChangeFilter={setFilter}
+        header={
+          <MissionCountTiles
+            lastChangedAt={latestMissions?.[0]?.updatedAt}
+            onSelect={toggleStatus}
+          />
+        }
+        extraFilter={
+          <FleetFilterChip
+            fleets={fleets ?? []}
+            fleetId={filter.fleetId}
+            onChange={(fleetId) => setFilter({ ...filter, fleetId })}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,80 @@
+import polyline from '@mapbox/polyline';
+import { toSearchKey } from '../common';
+import type { Coordinates } from './coordinates';
+
+/** The format of `assets/places/places.json`, which the README beside it describes. */
+export interface EncodedPlaceList {
+  names: string;
+  details: string;
+  positions: string;
+  positionDecimals: number;
+  regionNames: Record<string, string>;
+}
+
+export interface SearchEntry {
+  /** One name of the place, as `toPlaceKey` returns it. */
+  key: string;
+  placeIndex: number;
+}
+
+/** Parallel columns in order of descending importance. Only a search's results become objects. */
+export interface PlaceList {
+  searchEntries: SearchEntry[];
+  nameRows: string[];
+  detailRows: string[];
+  positions: [lat: number, lng: number][];
+  regionNames: Record<string, string>;
+}
+
+export interface ListedPlace extends Coordinates {
+  name: string;
+  /** A town's own name, or the town that an airport serves. */
+  locality: string;
+  /** The country, after the state in the United States. */
+  region: string;
+  airportCode: string | null;
+}
+
+/** Keeps `;` and line breaks, so that one call converts the whole column of names. */
+function toPlaceKeys(names: string): string {
+  return names
+    .toLowerCase()
+    .replace(/[-–'’‘`.()/\u00a0 ]+/g, ' ')
+    .replace(/[^\n -~]/g, toSearchKey)
+    .replace(/ ([;\n]) ?|([;\n]) /g, '$1$2')
+    .replace(/\b(?:sainte|sankt|sint|ste?) /g, 'saint ')
+    .replace(/([aou])e/g, '$1');
+}
+
+/** Gives spellings of one name the same key: `Köln` and `koeln`, `Saint-Étienne` and `st etienne`. */
+export function toPlaceKey(name: string): string {
+  return toPlaceKeys(name).trim();
+}
+
+export function decodePlaceList(encodedList: EncodedPlaceList): PlaceList {
+  const names = decodeURIComponent(encodedList.names);
+  const searchEntries: SearchEntry[] = [];
+  toPlaceKeys(names)
+    .split('\n')
+    .forEach((row, placeIndex) => {
+      for (const key of row.split(';')) searchEntries.push({ key, placeIndex });
+    });
+  return {
+    searchEntries,
+    nameRows: names.split('\n'),
+    detailRows: decodeURIComponent(encodedList.details).split('\n'),
+    positions: polyline.decode(encodedList.positions, encodedList.positionDecimals),
+    regionNames: encodedList.regionNames,
+  };
+}
+
+export function getListedPlace(list: PlaceList, placeIndex: number): ListedPlace {
+  const [name] = list.nameRows[placeIndex]?.split(';') ?? [];
+  const [regionCode = '', airportCode = null, town] = list.detailRows[placeIndex]?.split(';') ?? [];
+  const region = list.regionNames[regionCode];
+  const position = list.positions[placeIndex];
+  if (!name || !region || !position) {
+    throw new RangeError(`The place list has no complete row at placeIndex ${placeIndex}.`);
+  }
+  return { name, locality: town ?? name, region, airportCode, lat: position[0], lng: position[1] };
+}

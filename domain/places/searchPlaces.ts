@@ -1,0 +1,89 @@
+import { MAX_ADDRESS_LENGTH, toSearchKey } from '../common';
+import { getPhraseKeys, splitAddress } from './addressParts';
+import {
+  getListedPlace,
+  toPlaceKey,
+  type ListedPlace,
+  type PlaceList,
+  type SearchEntry,
+} from './placeList';
+
+export interface PlaceSuggestion extends ListedPlace {
+  /** The user's own text if they typed an address, and otherwise the place's name. */
+  address: string;
+}
+
+const MAX_SUGGESTION_COUNT = 8;
+
+/** How many times larger a place must be to outrank one whose whole name was typed. */
+const PREFIX_PENALTY = 40;
+const LATER_WORD_PENALTY = 400;
+
+function toListedPlaces(list: PlaceList, entries: SearchEntry[]): ListedPlace[] {
+  const placeIndexes = [...new Set(entries.map(({ placeIndex }) => placeIndex))];
+  return placeIndexes.slice(0, MAX_SUGGESTION_COUNT).map((index) => getListedPlace(list, index));
+}
+
+/** Finds the places with a name, or a word of a name, that starts with `text`. */
+function findByPrefix(list: PlaceList, text: string): ListedPlace[] {
+  const prefix = toPlaceKey(text);
+  const wordPrefix = ` ${prefix}`;
+  function getRank({ key, placeIndex }: SearchEntry): number {
+    if (key === prefix) return placeIndex + 1;
+    return (placeIndex + 1) * (key.startsWith(prefix) ? PREFIX_PENALTY : LATER_WORD_PENALTY);
+  }
+  const entries = list.searchEntries
+    .filter(({ key }) => key.startsWith(prefix) || key.includes(wordPrefix))
+    .sort((first, second) => getRank(first) - getRank(second));
+  return toListedPlaces(list, entries);
+}
+
+/** Finds the places named by one of `keys`, in the order of `keys`. */
+function findInAddress(list: PlaceList, address: string, keys: string[]): PlaceSuggestion[] {
+  const keySet = new Set(keys);
+  // In an address, `STR` is Stuttgart's airport, but `Str.` is a street.
+  function isLowerCaseAirportCode({ key, placeIndex }: SearchEntry): boolean {
+    const code = key.toUpperCase();
+    return getListedPlace(list, placeIndex).airportCode === code && !address.includes(code);
+  }
+  const entries = list.searchEntries
+    .filter((entry) => keySet.has(entry.key) && !isLowerCaseAirportCode(entry))
+    .sort((first, second) => keys.indexOf(first.key) - keys.indexOf(second.key));
+  return toListedPlaces(list, entries).map((place) => ({ ...place, address }));
+}
+
+/** Completes the town of an address that is still being typed: `…, 59000 Lil`. */
+function completeAddress(list: PlaceList, address: string): PlaceSuggestion[] {
+  const lastPart = splitAddress(address).slice(1).at(-1);
+  if (!lastPart || !address.endsWith(lastPart)) return [];
+  return findByPrefix(list, lastPart)
+    .filter(({ name }) => toPlaceKey(name).startsWith(toPlaceKey(lastPart)))
+    .map((place) => ({ ...place, address: address.slice(0, -lastPart.length) + place.name }));
+}
+
+/** A town is usually a whole part, near the end. Inside a part, it may name a street instead. */
+function searchAddress(list: PlaceList, address: string): PlaceSuggestion[] {
+  const parts = splitAddress(address).reverse();
+  const wholePartMatches = findInAddress(list, address, parts.map(toPlaceKey));
+  if (wholePartMatches.length > 0) return wholePartMatches;
+  const phraseMatches = findInAddress(list, address, parts.flatMap(getPhraseKeys));
+  return [...completeAddress(list, address), ...phraseMatches].slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** Finds towns and airports by the start of a name, by airport code, or inside a whole address. */
+export function searchPlaces(list: PlaceList, text: string): PlaceSuggestion[] {
+  const query = text
+    .trim()
+    .replace(/\s*\n\s*/g, ', ')
+    .slice(0, MAX_ADDRESS_LENGTH);
+  if (toPlaceKey(query) === '') return [];
+
+  const nameMatches = findByPrefix(list, query);
+  if (nameMatches.length > 0)
+    return nameMatches.map((place) => ({ ...place, address: place.name }));
+
+  const isRegionNamed = ({ region }: ListedPlace) =>
+    toSearchKey(query).endsWith(toSearchKey(region));
+  const suggestions = searchAddress(list, query);
+  return suggestions.some(isRegionNamed) ? suggestions.filter(isRegionNamed) : suggestions;
+}

@@ -1,0 +1,38 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { AppError, MAX_SAVED_PLACE_COUNT } from '../../../domain';
+import { requireMemberOrDispatcher } from '../common/authorization';
+import { defineCallable } from '../common/defineCallable';
+import { findDocument, firestore, getCollection, requireDocument } from '../common/firestore';
+
+async function assertBelowLimit(organizationId: string, transaction: Transaction): Promise<void> {
+  const places = getCollection('savedPlaces').where('organizationId', '==', organizationId);
+  const { count } = (await transaction.get(places.count())).data();
+  if (count < MAX_SAVED_PLACE_COUNT) return;
+  throw new AppError(
+    'saved_place_limit',
+    `Organization ${organizationId} has ${count} saved places.`,
+  );
+}
+
+/** Creates the place `input.id` of a client organization, or replaces it. */
+export const savePlace = defineCallable('savePlace', (input, { userId }) =>
+  firestore.runTransaction(async (transaction) => {
+    const organization = await requireDocument('organizations', input.organizationId, transaction);
+    await requireMemberOrDispatcher(organization, userId, transaction);
+    if (organization.kind !== 'client') {
+      throw new AppError('permission_denied', `Organization ${organization.id} is not a client.`);
+    }
+
+    const existingPlace = await findDocument('savedPlaces', input.id, transaction);
+    if (existingPlace && existingPlace.organizationId !== organization.id) {
+      throw new AppError('permission_denied', `Place ${input.id} is in another organization.`);
+    }
+    if (!existingPlace) await assertBelowLimit(organization.id, transaction);
+
+    transaction.set(getCollection('savedPlaces').doc(input.id), {
+      ...input,
+      logisticsOrgId: organization.logisticsOrgId,
+      createdBy: existingPlace?.createdBy ?? userId,
+    });
+  }),
+);

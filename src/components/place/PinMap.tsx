@@ -1,0 +1,88 @@
+import { getBoundsOfDistance } from 'geolib';
+import { useState } from 'react';
+import { View } from 'react-native';
+import type { Coordinates, Place } from '../../../domain';
+import { useServices } from '../../hooks/useServices';
+import type { MapMarker } from '../../services/MapViewProps';
+import { Icon, Text } from '../ui';
+
+export type Pin = Pick<Place, 'lat' | 'lng' | 'precision'>;
+
+const TOWN_RADIUS_METERS = 3000;
+const EUROPE_CORNERS: Coordinates[] = [
+  { lat: 41, lng: -4 },
+  { lat: 55, lng: 18 },
+];
+
+const CAPTIONS = {
+  none: {
+    icon: 'hand-left-outline',
+    color: 'textMuted',
+    text: 'Zoom in and tap the map to drop a pin.',
+  },
+  locality: {
+    icon: 'information-circle-outline',
+    color: 'textMuted',
+    text: 'The driver navigates to the address below. For an exact spot, tap the map.',
+  },
+  exact: {
+    icon: 'checkmark-circle',
+    color: 'success',
+    text: 'The driver navigates to this pin. Tap the map to move it.',
+  },
+} as const;
+
+function getFocusPoints(pin: Pin | null): Coordinates[] {
+  if (!pin) return EUROPE_CORNERS;
+  if (pin.precision === 'exact') return [pin];
+  return getBoundsOfDistance(pin, TOWN_RADIUS_METERS).map(({ latitude, longitude }) => ({
+    lat: latitude,
+    lng: longitude,
+  }));
+}
+
+/** A town's position is drawn as an area, so that it isn't mistaken for the address. */
+function createPinMarker(pin: Pin): MapMarker {
+  const isExact = pin.precision === 'exact';
+  return {
+    id: pin.precision,
+    coordinates: pin,
+    accessibilityLabel: isExact ? 'Pin' : 'Town centre',
+    content: isExact ? (
+      <View className="pb-9">
+        <Icon name="location" size={40} color="accent" />
+      </View>
+    ) : (
+      <View className="h-10 w-10 rounded-full border-2 border-dashed border-accent bg-accent/20" />
+    ),
+  };
+}
+
+interface PinMapProps {
+  pin: Pin | null;
+  onPress: (position: Coordinates) => void;
+}
+
+export function PinMap({ pin, onPress }: PinMapProps) {
+  const { MapView } = useServices();
+  // Only the first pin is framed, so the map stays still under the user's finger.
+  const [focusPoints] = useState(() => getFocusPoints(pin));
+  const caption = CAPTIONS[pin?.precision ?? 'none'];
+  return (
+    <View className="gap-2">
+      <View className="h-60 overflow-hidden rounded-tile border border-border">
+        <MapView
+          focusPoints={focusPoints}
+          markers={pin ? [createPinMarker(pin)] : []}
+          onPress={onPress}
+        />
+      </View>
+      <View className="flex-row gap-2">
+        <Icon name={caption.icon} color={caption.color} />
+        <Text variant="label" color="textSecondary" className="flex-1">
+          {caption.text}
+        </Text>
+      </View>
+    </View>
+  );
+}

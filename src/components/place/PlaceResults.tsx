@@ -1,0 +1,86 @@
+import { memo } from 'react';
+import {
+  isCoordinateText,
+  searchPlaces,
+  searchSavedPlaces,
+  type Place,
+  type SavedPlace,
+} from '../../../domain';
+import { EmptyState, ListCard, Section, Text } from '../ui';
+import { CoordinatesResult } from './CoordinatesResult';
+import { getPlaceList } from './getPlaceList';
+import { PlaceSuggestionRow } from './PlaceSuggestionRow';
+import { SavedPlaceRow } from './SavedPlaceRow';
+
+const MAX_SAVED_ROW_COUNT = 20;
+
+const SEARCH_PROMPT = {
+  icon: 'location-outline',
+  title: 'Where is it?',
+  message:
+    'Type an address, a town, an airport code or coordinates, or paste a link from Google Maps, Apple Maps or Waze.',
+} as const;
+const NO_MATCH = {
+  icon: 'search-outline',
+  title: 'No town found yet',
+  message: 'Add the town to the address. For a small village, choose the spot on the map.',
+} as const;
+
+interface PlaceResultsProps {
+  text: string;
+  savedPlaces?: readonly SavedPlace[];
+  /** Receives the saved stop, with its contact. */
+  onSelectSaved: (stop: SavedPlace['stop']) => void;
+  /** Receives a place that the user has yet to confirm. */
+  onSelectCandidate: (place: Place) => void;
+}
+
+/** Memoized, so that a keystroke is drawn before its deferred `text` is searched. */
+export const PlaceResults = memo(function PlaceResults({
+  text,
+  savedPlaces = [],
+  onSelectSaved,
+  onSelectCandidate,
+}: PlaceResultsProps) {
+  if (isCoordinateText(text)) return <CoordinatesResult text={text} onSelect={onSelectCandidate} />;
+
+  const savedMatches = searchSavedPlaces(savedPlaces, text).slice(0, MAX_SAVED_ROW_COUNT);
+  const suggestions = searchPlaces(getPlaceList(), text);
+  if (savedMatches.length === 0 && suggestions.length === 0) {
+    return <EmptyState {...(text.trim() === '' ? SEARCH_PROMPT : NO_MATCH)} />;
+  }
+
+  return (
+    <>
+      {savedMatches.length > 0 && (
+        <Section title="Saved places">
+          <ListCard>
+            {savedMatches.map((place) => (
+              <SavedPlaceRow
+                key={place.id}
+                place={place}
+                onPress={() => onSelectSaved(place.stop)}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+      {suggestions.length > 0 && (
+        <Section title="Towns and airports">
+          <ListCard>
+            {suggestions.map((suggestion, index) => (
+              <PlaceSuggestionRow
+                key={index}
+                suggestion={suggestion}
+                onPress={() => onSelectCandidate({ ...suggestion, precision: 'locality' })}
+              />
+            ))}
+          </ListCard>
+          <Text variant="caption" color="textMuted" className="text-center">
+            Place data from GeoNames (CC BY) and OurAirports
+          </Text>
+        </Section>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+import { contactSchema, savedPlaceSchema, type Stop } from '../../../domain';
+import { useCallable } from '../../hooks/data/useCallable';
+import { useServices } from '../../hooks/useServices';
+import {
+  FormSheet,
+  FormTextField,
+  IconTile,
+  ListCard,
+  PhoneField,
+  SwitchRow,
+  useAppForm,
+} from '../ui';
+
+/** `placeName` is `null` unless the user asks to save the place. */
+const contactFormSchema = contactSchema.extend({
+  placeName: savedPlaceSchema.shape.name.nullable(),
+});
+
+interface ContactSheetProps {
+  title: string;
+  stop: Stop;
+  organizationId: string;
+  canSavePlace: boolean;
+  /** The caller closes the sheet. */
+  onConfirm: (stop: Stop) => void;
+  onClose: () => void;
+}
+
+/** Takes the contact of `stop`, and offers to save the two for later requests. */
+export function ContactSheet({
+  title,
+  stop,
+  organizationId,
+  canSavePlace,
+  onConfirm,
+  onClose,
+}: ContactSheetProps) {
+  const [placeId] = useState(useServices().createId);
+  const savePlace = useCallable('savePlace');
+  const form = useAppForm({
+    schema: contactFormSchema,
+    defaultValues: {
+      contactName: stop.contactName,
+      contactPhone: stop.contactPhone,
+      placeName: null,
+    },
+    onSubmit: async ({ placeName, ...contact }) => {
+      const stopWithContact = { ...stop, ...contact };
+      if (placeName !== null) {
+        await savePlace({ id: placeId, organizationId, name: placeName, stop: stopWithContact });
+      }
+      onConfirm(stopWithContact);
+    },
+  });
+  const { field: placeName } = useController({ control: form.control, name: 'placeName' });
+  const shouldSavePlace = placeName.value !== null;
+
+  return (
+    <FormSheet
+      form={form}
+      title={title}
+      subtitle={stop.address}
+      submitLabel="Use this contact"
+      canSubmitOffline={!shouldSavePlace}
+      onClose={onClose}
+    >
+      <FormTextField
+        form={form}
+        name="contactName"
+        nextName="contactPhone"
+        label="Contact name"
+        icon="person-outline"
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <FormTextField
+        form={form}
+        name="contactPhone"
+        label="Contact phone"
+        Field={PhoneField}
+        enterKeyHint="done"
+      />
+      {canSavePlace && (
+        <ListCard>
+          <SwitchRow
+            title="Save this place"
+            subtitle="With its contact, for next time"
+            leading={<IconTile icon="bookmark" color="violet" />}
+            isOn={shouldSavePlace}
+            onChange={(isOn) => placeName.onChange(isOn ? stop.locality : null)}
+          />
+        </ListCard>
+      )}
+      {shouldSavePlace && (
+        <FormTextField
+          form={form}
+          name="placeName"
+          label="Place name"
+          autoCapitalize="sentences"
+          enterKeyHint="done"
+          onSubmitEditing={form.submit}
+        />
+      )}
+    </FormSheet>
+  );
+}

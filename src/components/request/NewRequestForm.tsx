@@ -1,0 +1,27 @@
+import { useServices } from '../../hooks/useServices';
+import { useOverlays } from '../ui';
+import { RequestForm, type RequestFormProps } from './RequestForm';
+import { useCreateRequest } from './useSubmitRequest';
+
+interface NewRequestFormProps extends Omit<RequestFormProps, 'title' | 'submitLabel' | 'onSubmit'> {
+  onCreated: () => void;
+}
+
+export function NewRequestForm({ onCreated, ...formProps }: NewRequestFormProps) {
+  const { haptics } = useServices();
+  const { showSuccess } = useOverlays();
+  const createRequest = useCreateRequest();
+  return (
+    <RequestForm
+      {...formProps}
+      title="New request"
+      submitLabel="Request transfer"
+      onSubmit={async (request) => {
+        const reference = await createRequest(request);
+        haptics.playFeedback('success');
+        showSuccess(`Transfer ${reference} requested`);
+        onCreated();
+      }}
+    />
+  );
+}

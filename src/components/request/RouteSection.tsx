@@ -1,0 +1,74 @@
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { StopMarker } from '../mission/StopMarker';
+import { hasPlace } from '../place/emptyStop';
+import { usePlaceListPreload } from '../place/usePlaceListPreload';
+import { Divider, FieldError, Section } from '../ui';
+import type { RequestControl } from './RequestControl';
+import { SetPinButton } from './SetPinButton';
+import { StopField, type StopFieldProps } from './StopField';
+
+const STOP_LABELS = { pickup: 'Pickup', drop: 'Drop-off' };
+
+function useStopField(control: RequestControl, kind: keyof typeof STOP_LABELS) {
+  // The distance rule reports on the drop-off, whichever end changes.
+  const { field, fieldState } = useController({
+    control,
+    name: `request.${kind}`,
+    rules: { deps: 'request.drop' },
+  });
+  const props: StopFieldProps = {
+    label: STOP_LABELS[kind],
+    stop: field.value,
+    isInvalid: fieldState.invalid,
+    onChange: field.onChange,
+  };
+  return { props, errorMessage: fieldState.error?.message };
+}
+
+interface RouteSectionProps {
+  control: RequestControl;
+  organizationId: string;
+}
+
+export function RouteSection({ control, organizationId }: RouteSectionProps) {
+  usePlaceListPreload();
+  const pickup = useStopField(control, 'pickup');
+  const drop = useStopField(control, 'drop');
+  const distanceError = hasPlace(drop.props.stop) ? drop.errorMessage : undefined;
+  const borderClass =
+    pickup.props.isInvalid || drop.props.isInvalid ? 'border-danger/50' : 'border-border';
+
+  return (
+    <Section title="Route">
+      <View className={`rounded-card border bg-card px-4 ${borderClass}`}>
+        <View className="flex-row gap-3">
+          <View className="items-center gap-1 pt-[30px]">
+            <StopMarker kind="pickup" />
+            <View className="w-0.5 flex-1 bg-borderStrong" />
+          </View>
+          <View className="flex-1">
+            <StopField {...pickup.props} organizationId={organizationId} />
+            <Divider />
+          </View>
+        </View>
+        <View className="flex-row gap-3">
+          <View className="items-center gap-1">
+            <View className="h-[26px] w-0.5 bg-borderStrong" />
+            <StopMarker kind="drop" />
+          </View>
+          <View className="flex-1">
+            <StopField {...drop.props} organizationId={organizationId} />
+          </View>
+        </View>
+      </View>
+      <FieldError message={distanceError} />
+      {distanceError !== undefined && (
+        <View className="flex-row flex-wrap gap-2">
+          <SetPinButton {...pickup.props} />
+          <SetPinButton {...drop.props} />
+        </View>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { DateTimeField, FieldError, Section } from '../ui';
+import type { RequestControl } from './RequestControl';
+
+export function TimeSection({ control }: { control: RequestControl }) {
+  const { field: pickup } = useController({
+    control,
+    name: 'request.earliestPickup',
+    rules: { deps: 'request.deadline' },
+  });
+  const { field: deadline, fieldState } = useController({ control, name: 'request.deadline' });
+  const [isDeadlineChosen, setIsDeadlineChosen] = useState(false);
+
+  /** As in a calendar, a pickup that passes an untouched deadline takes the deadline along. */
+  function changePickup(timestamp: number) {
+    if (!isDeadlineChosen && timestamp >= deadline.value) {
+      deadline.onChange(timestamp + deadline.value - pickup.value);
+    }
+    pickup.onChange(timestamp);
+  }
+
+  function changeDeadline(timestamp: number) {
+    setIsDeadlineChosen(true);
+    deadline.onChange(timestamp);
+  }
+
+  return (
+    <Section title="When">
+      <View className="flex-row flex-wrap gap-2">
+        <View className="min-w-[45%] grow">
+          <DateTimeField
+            label="Earliest pickup"
+            mode="datetime"
+            hasChevron={false}
+            value={pickup.value}
+            onChange={changePickup}
+          />
+        </View>
+        <View className="min-w-[45%] grow">
+          <DateTimeField
+            label="Deadline"
+            icon="flag-outline"
+            mode="datetime"
+            hasChevron={false}
+            value={deadline.value}
+            onChange={changeDeadline}
+          />
+        </View>
+      </View>
+      <FieldError message={fieldState.error?.message} />
+    </Section>
+  );
+}

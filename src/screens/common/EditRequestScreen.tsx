@@ -1,0 +1,34 @@
+import { RequestForm } from '../../components/request/RequestForm';
+import { getCurrentRequest } from '../../components/request/requestValues';
+import { useUpdateRequest } from '../../components/request/useSubmitRequest';
+import { QueryScreen, useOverlays } from '../../components/ui';
+import { useDocument } from '../../hooks/data/useDocument';
+import type { ScreenProps } from '../../navigation/Stack';
+import { queryMission } from '../../store/queries/missionQueries';
+
+export function EditRequestScreen({ navigation, route }: ScreenProps<'EditRequest'>) {
+  const { missionId } = route.params;
+  const { showSuccess } = useOverlays();
+  const result = useDocument(queryMission(missionId));
+  const updateRequest = useUpdateRequest(missionId);
+
+  return (
+    <QueryScreen title="Edit request" subject="this transfer" result={result}>
+      {(mission) => (
+        <RequestForm
+          title="Edit request"
+          subtitle={mission.reference}
+          submitLabel="Save changes"
+          organizationId={mission.clientOrgId}
+          initialRequest={getCurrentRequest(mission)}
+          initialVehicle={mission.vehicle}
+          onSubmit={async (request) => {
+            await updateRequest(request);
+            showSuccess('Request updated');
+            navigation.goBack();
+          }}
+        />
+      )}
+    </QueryScreen>
+  );
+}

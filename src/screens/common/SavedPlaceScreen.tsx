@@ -1,0 +1,96 @@
+import { useEffect, useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { contactSchema, placeSchema, savedPlaceSchema } from '../../../domain';
+import { DeletePlaceButton } from '../../components/place/DeletePlaceButton';
+import { PlaceField } from '../../components/place/PlaceField';
+import {
+  FormScreen,
+  FormTextField,
+  PhoneField,
+  useAppForm,
+  useOverlays,
+} from '../../components/ui';
+import { useCallable } from '../../hooks/data/useCallable';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/Stack';
+
+const savedPlaceFormSchema = contactSchema.extend({
+  name: savedPlaceSchema.shape.name,
+  location: placeSchema.nullable().refine((location) => location !== null, 'Choose the address.'),
+});
+
+/** Adds a saved place, or edits `route.params.place`. */
+export function SavedPlaceScreen({ navigation, route }: ScreenProps<'SavedPlace'>) {
+  const { organizationId, place } = route.params;
+  const { createId } = useServices();
+  const { showSuccess } = useOverlays();
+  const [id] = useState(() => place?.id ?? createId());
+  const savePlace = useCallable('savePlace');
+  const form = useAppForm({
+    schema: savedPlaceFormSchema,
+    defaultValues: {
+      name: place?.name ?? '',
+      location: place?.stop ?? null,
+      contactName: place?.stop.contactName ?? '',
+      contactPhone: place?.stop.contactPhone ?? '',
+    },
+    onSubmit: async ({ name, location, ...contact }) => {
+      await savePlace({ id, organizationId, name, stop: { ...location, ...contact } });
+      showSuccess('Place saved');
+      navigation.goBack();
+    },
+  });
+
+  // The screen closes one render after the reset, when the form no longer asks about its edits.
+  const [isDeleted, setIsDeleted] = useState(false);
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
+
+  function closeDeletedPlace() {
+    form.reset();
+    setIsDeleted(true);
+  }
+
+  return (
+    <FormScreen form={form} title={place ? 'Edit place' : 'New place'} submitLabel="Save place">
+      <FormTextField
+        form={form}
+        name="name"
+        label="Place name"
+        icon="bookmark-outline"
+        placeholder="Airport branch"
+        enterKeyHint="done"
+      />
+      <Controller
+        control={form.control}
+        name="location"
+        render={({ field, fieldState }) => (
+          <PlaceField
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormTextField
+        form={form}
+        name="contactName"
+        nextName="contactPhone"
+        label="Contact name"
+        icon="person-outline"
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <FormTextField
+        form={form}
+        name="contactPhone"
+        label="Contact phone"
+        Field={PhoneField}
+        enterKeyHint="done"
+        onSubmitEditing={form.submit}
+      />
+      {place && <DeletePlaceButton place={place} onDeleted={closeDeletedPlace} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { searchSavedPlaces } from '../../../domain';
+import { SavedPlaceRow } from '../../components/place/SavedPlaceRow';
+import {
+  ActionBar,
+  Button,
+  EmptyState,
+  ListCard,
+  NavHeader,
+  QueryList,
+  Screen,
+  SearchField,
+} from '../../components/ui';
+import { useSavedPlaces } from '../../hooks/useSavedPlaces';
+import type { ScreenProps } from '../../navigation/Stack';
+
+export function SavedPlacesScreen({ navigation, route }: ScreenProps<'SavedPlaces'>) {
+  const { organizationId } = route.params;
+  const result = useSavedPlaces(organizationId);
+  const [searchText, setSearchText] = useState('');
+  const hasPlaces = Boolean(result.data?.length);
+
+  return (
+    <Screen
+      header={<NavHeader title="Saved places" />}
+      isScrollable={false}
+      footer={
+        <ActionBar>
+          <Button
+            label="Add a place"
+            icon="add"
+            onPress={() => navigation.navigate('SavedPlace', { organizationId })}
+          />
+        </ActionBar>
+      }
+    >
+      <QueryList
+        result={{ ...result, data: result.data && searchSavedPlaces(result.data, searchText) }}
+        subject="saved places"
+        header={
+          hasPlaces ? (
+            <SearchField
+              label="Search saved places"
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          ) : undefined
+        }
+        emptyState={
+          hasPlaces ? (
+            <EmptyState
+              icon="search-outline"
+              title="No matching places"
+              message="Search by name, address or contact."
+            />
+          ) : (
+            <EmptyState
+              icon="bookmark-outline"
+              title="No saved places yet"
+              message="Save a branch or a dealer with its contact, and pick it with one tap in a request."
+            />
+          )
+        }
+        renderItem={(place) => (
+          <ListCard>
+            <SavedPlaceRow
+              place={place}
+              onPress={() => navigation.navigate('SavedPlace', { organizationId, place })}
+            />
+          </ListCard>
+        )}
+      />
+    </Screen>
+  );
+}
