@@ -2,12 +2,11 @@ import { formatCount } from '../common';
 import { INSPECTION_KIND_LABELS } from '../inspections/inspection';
 import type { Mission, StatusChange } from './mission';
 import { PROBLEM_TYPE_LABELS, type MissionEvent } from './missionEvent';
-import { MISSION_STATUS_LABELS, type MissionStatus } from './missionStatus';
+import { MISSION_STATUS_LABELS } from './missionStatus';
 
 export interface MissionHistoryEntry {
   id: string;
-  /** The status that the mission entered, or the type of the event. */
-  kind: MissionStatus | MissionEvent['type'];
+  kind: StatusChange['action'] | MissionEvent['type'];
   title: string;
   actorName: string;
   reason: string | null;
@@ -51,7 +50,7 @@ export function getMissionHistory(
     .map((change) => ({
       ...change,
       id: change.commandId,
-      kind: change.status,
+      kind: change.action,
       title: getChangeTitle(change),
     }));
   const eventEntries = events.map((event) => ({

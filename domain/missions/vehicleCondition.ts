@@ -1,0 +1,71 @@
+import type { Inspection, InspectionKind } from '../inspections/inspection';
+import {
+  getDamageRecords,
+  getInspectionPhotos,
+  type DamageRecord,
+} from '../inspections/inspectionRules';
+import type { Photo } from '../inspections/photo';
+import type { Mission } from './mission';
+import type { MissionEvent } from './missionEvent';
+import {
+  findInspection,
+  getLockedInspectionId,
+  getOdometerKm,
+  type MissionRecords,
+} from './missionRecords';
+
+/** An inspection as it counts: its `odometerKm` includes the dispatcher's corrections. */
+export interface InspectionDetails extends Inspection {
+  enteredOdometerKm: number | null;
+  inspectorName: string | null;
+  isLocked: boolean;
+  photos: Photo[];
+}
+
+export interface NumberedDamage extends DamageRecord {
+  number: number;
+  isNew: boolean;
+}
+
+export interface VehicleCondition extends Record<InspectionKind, InspectionDetails | null> {
+  damages: NumberedDamage[];
+}
+
+function getInspectionDetails(
+  mission: Mission,
+  records: MissionRecords,
+  kind: InspectionKind,
+): InspectionDetails | null {
+  const inspection = findInspection(mission, records.inspections, kind);
+  if (!inspection) return null;
+
+  const lockingAction = kind === 'departure' ? 'pick_up' : 'deliver';
+  const lockingChange = mission.statusHistory.find(({ action }) => action === lockingAction);
+  return {
+    ...inspection,
+    odometerKm: getOdometerKm(mission, records, kind),
+    enteredOdometerKm: inspection.odometerKm,
+    completedAt: lockingChange?.occurredAt ?? inspection.completedAt,
+    inspectorName: lockingChange?.actorName ?? mission.driverName,
+    isLocked: getLockedInspectionId(mission, kind) !== null,
+    photos: getInspectionPhotos(inspection, records.photos),
+  };
+}
+
+/** Returns both inspections, and their damage in one numbering that starts with the departure's. */
+export function getVehicleCondition(mission: Mission, records: MissionRecords): VehicleCondition {
+  const departure = getInspectionDetails(mission, records, 'departure');
+  const arrival = getInspectionDetails(mission, records, 'arrival');
+  const existingDamages = getDamageRecords(departure?.photos ?? []);
+  const damages = [...existingDamages, ...getDamageRecords(arrival?.photos ?? [])].map(
+    (damage, index) => ({ ...damage, number: index + 1, isNew: index >= existingDamages.length }),
+  );
+  return { departure, arrival, damages };
+}
+
+/** Returns the photos that the event's actor attached to it, oldest first. */
+export function getEventPhotos(event: MissionEvent, photos: readonly Photo[]): Photo[] {
+  return photos
+    .filter((photo) => photo.missionEventId === event.id && photo.ownerId === event.actorId)
+    .sort((first, second) => first.takenAt - second.takenAt);
+}
