@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, MAX_NOTE_LENGTH } from '../common';
+import { createTextSchema, idSchema, MAX_NOTE_LENGTH } from '../common';
 
 const damageZoneSchema = z.enum([
   'front_bumper',
@@ -59,3 +59,21 @@ export const DAMAGE_ZONE_LABELS: Record<DamageZone, string> = {
 export function describeDamage({ severity, type }: Damage): string {
   return `${DAMAGE_SEVERITY_LABELS[severity]} ${type === 'other' ? 'damage' : type}`;
 }
+
+export const DAMAGE_TYPE_LABELS: Record<Damage['type'], string> = {
+  scratch: 'Scratch',
+  dent: 'Dent',
+  crack: 'Crack',
+  other: 'Other',
+};
+
+export const damageFormSchema = z.object({
+  position: z.object(
+    { x: damageSchema.shape.x, y: damageSchema.shape.y },
+    'Tap the car where you see the damage.',
+  ),
+  type: z.enum(damageSchema.shape.type.options, 'Choose the type of damage.'),
+  severity: z.enum(damageSchema.shape.severity.options, 'Choose how severe it is.'),
+  note: createTextSchema(MAX_NOTE_LENGTH),
+  photoCount: z.int().min(1, 'Add a close-up of the damage.'),
+});
