@@ -62,6 +62,22 @@ test('a removed driver’s open app returns to the invite screen', async ({ comp
   await expect(findText(driverPage, 'Ask your admin for an invite')).toBeVisible();
 });
 
+test('an edited profile and company name reach the member list', async ({ company, openAppAs }) => {
+  const page = await openAppAs(company.clientAdmin);
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Élise Marchand/);
+  await fillField(page, 'Full name', 'Élise Fontaine');
+  await pressButton(page, 'Save profile');
+  await pressButton(page, 'Company details');
+  await fillField(page, 'Company name', 'Belvoie Mobility');
+  await pressButton(page, 'Save changes');
+
+  await pressButton(page, 'Members');
+
+  await expect(findButton(page, /^Élise Fontaine Admin/)).toBeVisible();
+  await expect(findText(page, 'Belvoie Mobility').last()).toBeVisible();
+});
+
 test('a deleted account can no longer sign in', async ({ company, openAppAs }) => {
   const page = await openAppAs(company.driver);
   await openTab(page, 'Settings');

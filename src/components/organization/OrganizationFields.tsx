@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { OrganizationKind } from '../../../domain';
 import { FormTextField, PhoneField } from '../ui';
 import type { OrganizationForm } from './organizationForm';
@@ -7,9 +8,11 @@ import { TaxIdField } from './TaxIdField';
 interface OrganizationFieldsProps {
   form: OrganizationForm;
   kind: OrganizationKind;
+  /** Shown under the name, before the optional fields. */
+  children?: ReactNode;
 }
 
-export function OrganizationFields({ form, kind }: OrganizationFieldsProps) {
+export function OrganizationFields({ form, kind, children }: OrganizationFieldsProps) {
   return (
     <>
       <FormTextField
@@ -21,6 +24,7 @@ export function OrganizationFields({ form, kind }: OrganizationFieldsProps) {
         autoCapitalize="words"
         autoComplete="organization"
       />
+      {children}
       <FormTextField
         form={form}
         name="phone"

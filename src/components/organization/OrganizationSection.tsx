@@ -42,7 +42,7 @@ export function OrganizationSection() {
         {isClient && (
           <ListRow
             title="Saved places"
-            leading={<IconTile icon="location-outline" />}
+            leading={<IconTile icon="bookmark-outline" />}
             onPress={() => navigation.navigate('SavedPlaces', { organizationId })}
           />
         )}

@@ -16,7 +16,7 @@ import type { ScreenProps } from '../../navigation/Stack';
 const LINKS = [
   { routeName: 'OrganizationFleet', title: 'Fleet', icon: 'car-outline' },
   { routeName: 'Members', title: 'Members', icon: 'people-outline' },
-  { routeName: 'SavedPlaces', title: 'Saved places', icon: 'location-outline' },
+  { routeName: 'SavedPlaces', title: 'Saved places', icon: 'bookmark-outline' },
 ] as const;
 
 export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDetail'>) {

@@ -3,6 +3,7 @@ import { organizationDetailsSchema, type Organization } from '../../../domain';
 import { OrganizationBoundary } from '../../components/organization/OrganizationBoundary';
 import { OrganizationFields } from '../../components/organization/OrganizationFields';
 import { FormScreen, useAppForm, useOverlays } from '../../components/ui';
+import { useLatestDefaults } from '../../components/ui/forms/useLatestDefaults';
 import { useCallable } from '../../hooks/data/useCallable';
 import type { ScreenProps } from '../../navigation/Stack';
 
@@ -19,6 +20,7 @@ function EditOrganizationForm({ organization }: { organization: Organization }) 
       navigation.goBack();
     },
   });
+  useLatestDefaults(form, organization);
 
   return (
     <FormScreen form={form} title="Company details" submitLabel="Save changes">

@@ -33,7 +33,7 @@ export function InvitesSentScreen({ navigation, route }: ScreenProps<'InvitesSen
             color="success"
             icon="checkmark-circle"
             title={`${formatCount(invites.length, 'person', 'people')} invited by email`}
-            message={`You can also share a code yourself. Each works once, only for its address, and for ${INVITE_VALIDITY_DAYS} days.`}
+            message={`You can also share a code yourself. It lasts ${INVITE_VALIDITY_DAYS} days and works only for its address.`}
           />
           <Section title="Invite codes">
             <ListCard>

@@ -18,6 +18,15 @@ import {
 import { useCallable } from '../../hooks/data/useCallable';
 import { useServices } from '../../hooks/useServices';
 
+const HOME_TEXT = {
+  title: 'Ask your admin\nfor an invite',
+  message: 'You’re not in an organization yet. Your admin can email you a code to join.',
+};
+const STACKED_TEXT = {
+  title: 'Enter your code',
+  message: 'You keep your other organizations, and can switch at any time.',
+};
+
 /** Home for a user without a membership, and a stacked screen for everyone else. */
 export function JoinOrganizationScreen() {
   const navigation = useNavigation();
@@ -58,12 +67,7 @@ export function JoinOrganizationScreen() {
   return (
     <Screen header={header} footer={footer}>
       <SignedInCard hasAccountLinks={isHome} />
-      {isHome && (
-        <PageTitle
-          title="Ask your admin for an invite"
-          message="You’re not in an organization yet. Your admin can email you a code to join."
-        />
-      )}
+      <PageTitle {...(isHome ? HOME_TEXT : STACKED_TEXT)} />
       <FormTextField
         form={form}
         name="inviteCode"

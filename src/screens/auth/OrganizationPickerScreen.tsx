@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { getAppRoles } from '../../../domain';
 import { AccountButton } from '../../components/account/AccountButton';
@@ -52,10 +53,12 @@ export function OrganizationPickerScreen() {
       }
     >
       {isHome && (
-        <PageTitle
-          title="Choose an organization"
-          message="You can switch at any time in Settings."
-        />
+        <View className="pt-4">
+          <PageTitle
+            title={'Choose an\norganization'}
+            message="You can switch at any time in Settings."
+          />
+        </View>
       )}
       <Section title="Your organizations">
         {roles.map(({ organizationId, organizationName, appRole }) => (

@@ -35,16 +35,17 @@ export function SetUpCompanyScreen() {
       subtitle="You’ll be its first dispatcher"
       submitLabel="Create company"
     >
-      <OrganizationFields form={form} kind="logistics" />
-      <ListCard>
-        <SwitchRow
-          title="I also drive"
-          subtitle="Take missions yourself"
-          leading={<IconTile icon="car-sport-outline" color="success" />}
-          isOn={canDrive}
-          onChange={setCanDrive}
-        />
-      </ListCard>
+      <OrganizationFields form={form} kind="logistics">
+        <ListCard>
+          <SwitchRow
+            title="I also drive"
+            subtitle="Take missions yourself"
+            leading={<IconTile icon="car-sport-outline" color="success" />}
+            isOn={canDrive}
+            onChange={setCanDrive}
+          />
+        </ListCard>
+      </OrganizationFields>
     </FormScreen>
   );
 }

@@ -10,16 +10,14 @@ import {
   useOverlays,
 } from '../../components/ui';
 import { useUnsentWorkCount } from '../../hooks/driver/useUnsentWorkCount';
-import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { useAppDispatch } from '../../hooks/useStore';
-import { deleteAccount } from '../../store/account/accountThunks';
+import { deleteAccount, reauthenticate } from '../../store/account/accountThunks';
 
 const passwordSchema = signInSchema.pick({ password: true });
 
 export function DeleteAccountScreen() {
   const dispatch = useAppDispatch();
-  const { auth } = useServices();
   const { user } = useSession();
   const { confirm, showSuccess } = useOverlays();
   const unsentWorkCount = useUnsentWorkCount();
@@ -33,7 +31,7 @@ export function DeleteAccountScreen() {
     schema: passwordSchema,
     defaultValues: { password: '' },
     onSubmit: async ({ password }) => {
-      await auth.reauthenticate(password);
+      await dispatch(reauthenticate(password));
       const isConfirmed = await confirm({
         title: 'Delete your account?',
         message: `The account ${user.email} can’t be restored.`,

@@ -12,6 +12,7 @@ import {
   useAppForm,
   useOverlays,
 } from '../../components/ui';
+import { useLatestDefaults } from '../../components/ui/forms/useLatestDefaults';
 import { useAppDispatch } from '../../hooks/useStore';
 import { updateProfile } from '../../store/account/accountThunks';
 
@@ -28,6 +29,7 @@ function ProfileForm({ user }: { user: User }) {
       navigation.goBack();
     },
   });
+  useLatestDefaults(form, user);
 
   return (
     <FormScreen form={form} title="Your profile" subtitle={user.email} submitLabel="Save profile">

@@ -1,4 +1,4 @@
-import type { Profile } from '../../../domain';
+import { AppError, toAppErrorData, type Profile } from '../../../domain';
 import { deleteLocalWork } from '../../sync/actions';
 import type { AppThunk } from '../createStore';
 import { signOut } from '../session/sessionThunks';
@@ -6,6 +6,20 @@ import { signOut } from '../session/sessionThunks';
 export function updateProfile(userId: string, fields: Partial<Profile>): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { database }) =>
     database.writeDocuments([{ collection: 'users', id: userId, fields }]);
+}
+
+export function reauthenticate(password: string): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { auth }) => {
+    try {
+      await auth.reauthenticate(password);
+    } catch (cause) {
+      if (toAppErrorData(cause).code !== 'credentials_invalid') throw cause;
+      throw new AppError('password_wrong', 'The password was refused.', {
+        field: 'password',
+        cause,
+      });
+    }
+  };
 }
 
 /** Requires a recent authentication. The Auth user is deleted after their data, so they can retry. */
