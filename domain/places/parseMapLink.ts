@@ -1,7 +1,7 @@
 import type { ParseResult } from '../common';
 import type { Coordinates } from './coordinates';
 
-const LINK = /\w:\/\/|\b(?:geo|google\.navigation):|\w\.[a-z]{2,5}\/\S/i;
+const LINK = /\w:\/\/|\b(?:geo|google\.navigation):|\b(?:www|maps|google|goo|waze)\.\S+\//i;
 const SHORT_LINK =
   /goo\.gl\/|\bg\.co\/|share\.google\/|maps\.apple\/p\/|apple\.co\/|waze\.com\/ul\/h/i;
 
@@ -10,7 +10,7 @@ const LATITUDE = `(?<lat>${DEGREES})`;
 const LONGITUDE = `(?<lng>${DEGREES})`;
 
 /** `prefix` precedes a `lat,lng` pair. The lookahead excludes addresses such as `12, 5th Avenue`. */
-function createPairPattern(prefix: string, suffix = String.raw`(?![\w.]| \w)`): RegExp {
+function createPairPattern(prefix: string, suffix = String.raw`(?! ?\w|\.\d)`): RegExp {
   return new RegExp(`${prefix}${LATITUDE}, ?${LONGITUDE}${suffix}`, 'i');
 }
 

@@ -1,12 +1,11 @@
 import { getBoundsOfDistance } from 'geolib';
 import { useState } from 'react';
 import { View } from 'react-native';
-import type { Coordinates, Place } from '../../../domain';
+import type { Coordinates } from '../../../domain';
 import { useServices } from '../../hooks/useServices';
 import type { MapMarker } from '../../services/MapViewProps';
 import { Icon, Text } from '../ui';
-
-export type Pin = Pick<Place, 'lat' | 'lng' | 'precision'>;
+import type { Pin } from './placeDraft';
 
 const TOWN_RADIUS_METERS = 3000;
 const EUROPE_CORNERS: Coordinates[] = [

@@ -9,7 +9,8 @@ import {
 } from '../../../domain';
 import { useServices } from '../../hooks/useServices';
 import { BottomSheet, Button, IconTile, ListCard, ListRow, SearchField, useAction } from '../ui';
-import { ConfirmPlaceSheet, toPlaceDraft, type PlaceDraft } from './ConfirmPlaceSheet';
+import { ConfirmPlaceSheet } from './ConfirmPlaceSheet';
+import { toPlaceDraft, type PlaceDraft } from './placeDraft';
 import { PlaceResults } from './PlaceResults';
 
 interface PlaceSheetProps {

@@ -31,7 +31,7 @@ export function RequestForm({
   });
 
   return (
-    <FormScreen form={form} {...screen}>
+    <FormScreen form={form} invalidMessage="Check the fields marked in red." {...screen}>
       <VehicleSection
         control={form.control}
         organizationId={organizationId}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { ConfirmPlaceSheet, toPlaceDraft } from '../place/ConfirmPlaceSheet';
+import { ConfirmPlaceSheet } from '../place/ConfirmPlaceSheet';
+import { toPlaceDraft } from '../place/placeDraft';
 import { Button } from '../ui';
 import type { StopFieldProps } from './StopField';
 

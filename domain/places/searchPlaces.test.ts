@@ -1,0 +1,79 @@
+import { getPlaceList } from '../../src/components/place/getPlaceList';
+import { searchPlaces } from './searchPlaces';
+
+function findFirst(text: string) {
+  return searchPlaces(getPlaceList(), text)[0];
+}
+
+test.each([
+  ['koln', 'Köln'],
+  ['koeln', 'Köln'],
+  ['cologne', 'Köln'],
+  ['KÖLN', 'Köln'],
+  ['münchen', 'München'],
+  ['munich', 'München'],
+  ['saint etienne', 'Saint-Étienne'],
+  ['St. Etienne', 'Saint-Étienne'],
+  ['wolfsburg', 'Wolfsburg'],
+  ['antwerp', 'Antwerpen'],
+  ['lodz', 'Łódź'],
+  ['frankfurt', 'Frankfurt am Main'],
+])('the spelling %j finds %s', (text, name) => {
+  expect(findFirst(text)?.name).toBe(name);
+});
+
+test.each([
+  ['CDG', 'CDG'],
+  ['cdg', 'CDG'],
+  ['schiphol', 'AMS'],
+  ['brussels airport', 'BRU'],
+  ['Terminal 2, CDG', 'CDG'],
+])('%j finds the airport %s', (text, airportCode) => {
+  expect(findFirst(text)?.airportCode).toBe(airportCode);
+});
+
+test('a large city outranks a village whose whole name is its prefix', () => {
+  expect(findFirst('par')?.name).toBe('Paris');
+});
+
+test('towns of one name are told apart by their country', () => {
+  const suggestions = searchPlaces(getPlaceList(), 'lille').filter(({ name }) => name === 'Lille');
+
+  expect(suggestions.map(({ region }) => region)).toEqual(['France', 'Belgium']);
+});
+
+test('a country after the town selects that country', () => {
+  expect(findFirst('Lille, Belgium')?.region).toBe('Belgium');
+});
+
+test.each([
+  ['18 rue des Tisserands, 59000 Lille', 'Lille'],
+  ['18 rue des tisserands lille', 'Lille'],
+  ['12 rue de Paris, 59810 Lesquin', 'Lesquin'],
+  ['12 rue de Paris Lesquin, France', 'Lesquin'],
+  ['BP 12, 59777 Lille Cedex 3', 'Lille'],
+  ['Berliner Ring 2, D-38440 Wolfsburg, Deutschland', 'Wolfsburg'],
+  ['Köln, Aachener Str. 5', 'Köln'],
+  ['Damrak 1, 1012 LG Amsterdam', 'Amsterdam'],
+  ['Damrak 1, 1012 LG Amsterdam, NL', 'Amsterdam'],
+  ['10 London Road, Reading RG1 5AG', 'Reading'],
+  ['Via Roma 4, 20121 Milano MI', 'Milano'],
+])('the address %j is kept, and located in %s', (address, locality) => {
+  expect(findFirst(address)).toMatchObject({ address, locality });
+});
+
+test('an unfinished town is completed in the address', () => {
+  expect(findFirst('Berliner Ring 2, 38440 Wolfsbu')?.address).toBe(
+    'Berliner Ring 2, 38440 Wolfsburg',
+  );
+});
+
+test('an address pasted on several lines becomes one line', () => {
+  expect(findFirst('Zeilmakerskaai 42\n2000 Antwerpen')?.address).toBe(
+    'Zeilmakerskaai 42, 2000 Antwerpen',
+  );
+});
+
+test.each(['', ' - ', '18 rue des Tisserands', 'zzqx', '(*[\\'])('%j finds nothing', (text) => {
+  expect(searchPlaces(getPlaceList(), text)).toEqual([]);
+});

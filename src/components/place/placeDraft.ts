@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import {
+  createTextSchema,
+  findNearestTown,
+  formatCoordinates,
+  getDistanceMeters,
+  MAX_ADDRESS_LENGTH,
+  placeSchema,
+  type Coordinates,
+  type Place,
+} from '../../../domain';
+import { getPlaceList } from './getPlaceList';
+
+/** Within this distance of where it started, a pin is still in the town that the user chose. */
+const SAME_TOWN_METERS = 5000;
+
+export type Pin = Pick<Place, 'lat' | 'lng' | 'precision'>;
+
+/** A place that the user has yet to confirm. */
+export interface PlaceDraft {
+  pin: Pin | null;
+  address: string;
+  locality: string;
+}
+
+export function toPlaceDraft({ lat, lng, precision, address, locality }: Place): PlaceDraft {
+  return { pin: { lat, lng, precision }, address, locality };
+}
+
+export const placeDraftSchema = z
+  .object({
+    pin: placeSchema
+      .pick({ lat: true, lng: true, precision: true })
+      .nullable()
+      .refine((pin) => pin !== null, 'Tap the map to drop a pin.'),
+    address: createTextSchema(MAX_ADDRESS_LENGTH),
+    locality: placeSchema.shape.locality,
+  })
+  .refine(({ pin, address }) => address !== '' || pin?.precision === 'exact', {
+    path: ['address'],
+    message: 'Enter the address, or drop a pin.',
+  })
+  .transform(({ pin, address, locality }): Place => ({
+    ...pin,
+    locality,
+    address: address || formatCoordinates(pin),
+  }));
+
+export function suggestLocality({ pin, locality }: PlaceDraft, position: Coordinates): string {
+  if (pin && getDistanceMeters(pin, position) < SAME_TOWN_METERS) return locality;
+  return findNearestTown(getPlaceList(), position)?.name ?? '';
+}

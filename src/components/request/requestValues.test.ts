@@ -1,0 +1,23 @@
+import { buildMission } from '../../../test/support/builders';
+import { createBlankRequest, createRepeatRequest } from './requestValues';
+
+test('a request defaults to the next day’s office hours', () => {
+  const wednesdayEvening = new Date(2027, 0, 13, 22).getTime();
+
+  expect(createBlankRequest('', wednesdayEvening)).toMatchObject({
+    earliestPickup: new Date(2027, 0, 14, 9).getTime(),
+    deadline: new Date(2027, 0, 14, 17).getTime(),
+  });
+});
+
+test('a request made on a Friday defaults to Monday', () => {
+  const friday = new Date(2027, 0, 15, 10).getTime();
+
+  expect(createBlankRequest('', friday).earliestPickup).toBe(new Date(2027, 0, 18, 9).getTime());
+});
+
+test('a repeat request drops the earlier order’s client reference', () => {
+  const mission = buildMission({ clientReference: 'PO-88' });
+
+  expect(createRepeatRequest(mission).clientReference).toBeNull();
+});

@@ -1,0 +1,221 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppError, DAY_MS, HOUR_MS, type Mission } from '../../../domain';
+import { buildFleet, buildMission, buildStop, buildVehicle } from '../../../test/support/builders';
+import { buildSavedPlace } from '../../../test/support/buildSavedPlace';
+import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
+
+const LILLE_CENTRE = buildStop({ precision: 'locality' });
+
+async function renderTransfers(mission: Partial<Mission> = {}) {
+  const { services } = await renderApp({
+    signedInAs: MEMBERS.client,
+    documents: {
+      missions: [buildMission(mission)],
+      fleets: [buildFleet()],
+      vehicles: [buildVehicle(), buildVehicle({ id: 'vehicle-2', plate: 'GW-930-TA' })],
+      savedPlaces: [buildSavedPlace()],
+    },
+  });
+  services.functions.call.mockResolvedValue({ reference: 'KR-1002' });
+  return services;
+}
+
+async function openBlankForm() {
+  const services = await renderTransfers();
+  await pressControl('New request');
+  return services;
+}
+
+async function openFilledForm(mission?: Partial<Mission>) {
+  const services = await renderTransfers(mission);
+  await pressControl(/KR-1001/);
+  await pressControl('Request again');
+  return services;
+}
+
+async function pickTime(label: string, timestamp: number) {
+  await pressControl(new RegExp(`^${label}:`));
+  await act(() =>
+    Promise.resolve(fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(timestamp))),
+  );
+}
+
+async function tapMap(lat: number, lng: number) {
+  await act(() => Promise.resolve(fireEvent(screen.getByTestId('map'), 'press', { lat, lng })));
+}
+
+async function searchPickup(text: string) {
+  await pressControl(/^Pickup:/);
+  await fillField('Search places', text);
+}
+
+describe('validation', () => {
+  test('a blank form names everything that is missing', async () => {
+    await openBlankForm();
+
+    await pressControl('Request transfer');
+
+    expect(screen.getAllByText(/^(Choose|Add) the /).map((text) => text.props.children)).toEqual([
+      'Choose the vehicle to transfer.',
+      'Choose the pickup address.',
+      'Add the pickup contact.',
+      'Choose the drop-off address.',
+      'Add the drop-off contact.',
+    ]);
+  });
+
+  test('a deadline before the pickup is named even while other fields are blank', async () => {
+    await openBlankForm();
+    await pickTime('Deadline', Date.now() + HOUR_MS);
+
+    await pressControl('Request transfer');
+
+    expect(screen.getByText(/must be later than the earliest pickup/)).toBeOnTheScreen();
+  });
+
+  test('a deadline in the past is refused', async () => {
+    await openFilledForm();
+    await pickTime('Earliest pickup', Date.now() - DAY_MS);
+    await pickTime('Deadline', Date.now() - HOUR_MS);
+
+    await pressControl('Request transfer');
+
+    expect(screen.getByText(/This deadline has already passed/)).toBeOnTheScreen();
+  });
+
+  test('a later pickup takes the default deadline along', async () => {
+    const { functions } = await openFilledForm();
+    const earliestPickup = Date.now() + 10 * DAY_MS;
+    await pickTime('Earliest pickup', earliestPickup);
+
+    await pressControl('Request transfer');
+
+    expect(functions.call.mock.lastCall[1].request.deadline).toBe(earliestPickup + 8 * HOUR_MS);
+  });
+
+  test('two addresses in one town are accepted once the requested pin is set', async () => {
+    const { functions } = await openFilledForm({
+      pickup: LILLE_CENTRE,
+      drop: { ...LILLE_CENTRE, address: '2 rue Nationale' },
+    });
+    await pressControl('Request transfer');
+    await pressControl('Drop-off pin');
+    await tapMap(50.64, 3.07);
+    await pressControl('Use this place');
+
+    await pressControl('Request transfer');
+
+    expect(functions.call.mock.calls).toMatchObject([
+      ['createMission', { request: { drop: { lat: 50.64, precision: 'exact' } } }],
+    ]);
+  });
+});
+
+describe('choosing a place', () => {
+  test('a saved place brings its contact', async () => {
+    await openBlankForm();
+    await searchPickup('depot');
+
+    await pressControl(/Lille depot/);
+
+    expect(screen.getByRole('button', { name: /^Pickup contact: Marc Delorme/ })).toBeOnTheScreen();
+  });
+
+  test('pasted coordinates take the nearest town', async () => {
+    const { clipboard } = await openBlankForm();
+    clipboard.getText.mockResolvedValue('48,8583701, 2,2944813');
+    await pressControl(/^Pickup:/);
+    await pressControl('Paste');
+
+    await pressControl(/48.85837, 2.29448/);
+
+    expect(screen.getByLabelText('Town')).toHaveDisplayValue('Paris');
+  });
+
+  test('a short link says what to paste instead', async () => {
+    await openBlankForm();
+
+    await searchPickup('https://maps.app.goo.gl/AbC123');
+
+    expect(screen.getByText(/paste the coordinates or the full link/)).toBeOnTheScreen();
+  });
+
+  test('a pin takes the nearest town', async () => {
+    await openBlankForm();
+    await pressControl(/^Pickup:/);
+    await pressControl('Choose on map');
+
+    await tapMap(50.94, 6.96);
+
+    expect(screen.getByLabelText('Town')).toHaveDisplayValue('Köln');
+  });
+
+  test('a pin keeps a town that the user typed', async () => {
+    await openBlankForm();
+    await pressControl(/^Pickup:/);
+    await pressControl('Choose on map');
+    await fillField('Town', 'Deutz');
+
+    await tapMap(50.94, 6.96);
+
+    expect(screen.getByLabelText('Town')).toHaveDisplayValue('Deutz');
+  });
+});
+
+describe('submitting', () => {
+  test('a repeat order for another vehicle takes at most 8 taps from the list', async () => {
+    const { functions } = await renderTransfers({ status: 'completed' });
+    const taps = [
+      'Completed: 1',
+      /KR-1001/,
+      'Request again',
+      /Change/,
+      /GW-930-TA/,
+      'Request transfer',
+    ];
+
+    for (const control of taps) await pressControl(control);
+
+    expect(functions.call.mock.lastCall[1].request).toMatchObject({
+      vehicleId: 'vehicle-2',
+      pickup: buildStop(),
+    });
+    expect(taps.length).toBeLessThanOrEqual(8);
+  });
+
+  test('a retry after a lost reply repeats the same call', async () => {
+    const { functions } = await openFilledForm();
+    functions.call.mockRejectedValueOnce(new AppError('timeout', 'No reply.'));
+    await pressControl('Request transfer');
+
+    await pressControl('Request transfer');
+
+    const [firstCall] = functions.call.mock.calls;
+    expect(functions.call.mock.calls).toEqual([firstCall, firstCall]);
+  });
+
+  test('a correction made after a lost reply reaches the same mission', async () => {
+    const { functions } = await openFilledForm();
+    functions.call.mockRejectedValueOnce(new AppError('timeout', 'No reply.'));
+    await pressControl('Request transfer');
+    const missionId = functions.call.mock.lastCall[1].id;
+    await fillField('Notes for the driver', 'Gate code 4821');
+
+    await pressControl('Request transfer');
+
+    expect(functions.call.mock.lastCall).toMatchObject([
+      'updateMissionRequest',
+      { missionId, request: { notes: 'Gate code 4821' } },
+    ]);
+  });
+
+  test('a second tap while the first is pending sends nothing', async () => {
+    const { functions } = await openFilledForm();
+    functions.call.mockReturnValue(new Promise(() => {}));
+    await pressControl('Request transfer');
+
+    await pressControl('Request transfer');
+
+    expect(functions.call).toHaveBeenCalledTimes(1);
+  });
+});

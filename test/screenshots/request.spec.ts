@@ -1,0 +1,148 @@
+import type { Page } from '@playwright/test';
+import { test } from '../support/browser/fixtures';
+import {
+  fillField,
+  findButton,
+  findField,
+  findText,
+  openTab,
+  pickDate,
+  pressButton,
+  setDevSettings,
+} from '../support/browser/pageActions';
+import {
+  choosePlace,
+  chooseVehicle,
+  fillContact,
+  searchPlace,
+} from '../support/browser/requestActions';
+import { buildStop, buildVehicle } from '../support/builders';
+import { storeMission } from '../support/emulator/createTestCompany';
+import { storeSavedPlace } from '../support/emulator/storeSavedPlace';
+import { captureQueryStates } from './captureQueryStates';
+import { captureScreen } from './captureScreen';
+import { LONG_TEXT } from './longText';
+
+const LONG_STOP = buildStop({
+  address: LONG_TEXT.address,
+  locality: LONG_TEXT.locality,
+  contactName: LONG_TEXT.person,
+});
+
+async function captureSearch(page: Page, text: string, expectedText: string, name: string) {
+  await fillField(page, 'Search places', text);
+  await findText(page, expectedText).waitFor();
+  await captureScreen(page, `request/${name}`);
+}
+
+test('new request', async ({ company, openAppAs }) => {
+  await storeSavedPlace(company, {
+    stop: buildStop({ lat: 50.63, lng: 3.06, precision: 'locality' }),
+  });
+  const page = await openAppAs(company.client);
+  await pressButton(page, 'New request');
+  await captureScreen(page, 'request/blank');
+
+  await pressButton(page, 'Request transfer');
+  await captureScreen(page, 'request/validation');
+
+  await chooseVehicle(page, company.vehicle.plate);
+  await searchPlace(page, 'Pickup', 'depot');
+  await pressButton(page, /^Lille depot/);
+  await choosePlace(page, 'Drop-off', 'Zeilmakerskaai 42, Antwerp');
+  await fillContact(page, 'Drop-off', 'Lotte Claes', '+32 470 00 18 26');
+  await page.getByRole('switch', { name: 'Save this place' }).click();
+  await captureScreen(page, 'request/contact');
+
+  await pressButton(page, 'Use this contact');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await captureScreen(page, 'request/filled');
+
+  await choosePlace(page, 'Drop-off', '2 rue Nationale, Lille');
+  await pickDate(page, 'Deadline', '2020-01-14T17:00');
+  await findButton(page, 'Drop-off pin').waitFor();
+  await setDevSettings(page, { isOffline: true });
+  await findField(page, 'Client reference').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'request/rule-errors-offline');
+});
+
+test('place search', async ({ company, openAppAs }) => {
+  const page = await openAppAs(company.client);
+  await pressButton(page, 'New request');
+  await pressButton(page, /^Pickup:/);
+  await captureScreen(page, 'request/place-empty');
+
+  await storeSavedPlace(company);
+  await captureSearch(page, 'lille', 'Lille depot', 'place-results');
+  await captureSearch(page, '7 chemin du Moulin', 'No town found yet', 'place-no-match');
+  await captureSearch(
+    page,
+    'https://maps.app.goo.gl/AbC123',
+    'No position yet',
+    'place-short-link',
+  );
+  await captureSearch(page, '48,8583701, 2,2944813', 'Exact position', 'place-coordinates');
+  await captureSearch(page, 'Zeilmakerskaai 42, Antwerp', 'Antwerpen, Belgium', 'place-address');
+
+  await pressButton(page, /^Zeilmakerskaai/);
+  await captureScreen(page, 'request/place-confirm');
+
+  await page.getByLabel('Town centre').click({ force: true });
+  await findText(page, /navigates to this pin/).waitFor();
+  await captureScreen(page, 'request/place-pin');
+});
+
+test('edit request', async ({ company, openAppAs }) => {
+  const { plate, make, model, note } = LONG_TEXT;
+  await storeMission(company, {
+    status: 'requested',
+    vehicle: buildVehicle({ plate, make, model }),
+    pickup: LONG_STOP,
+    notes: note,
+  });
+  const page = await openAppAs(company.client);
+  await pressButton(page, /KR-1001/);
+  await pressButton(page, 'Edit request');
+  await captureScreen(page, 'request/edit-long-text');
+
+  await pressButton(page, /^Pickup:/);
+  await captureScreen(page, 'request/place-current');
+
+  await pressButton(page, 'Choose on map');
+  await pressButton(page, 'Use this place');
+  await captureScreen(page, 'request/place-validation');
+});
+
+test('request for a client', async ({ company, openAppAs }) => {
+  const page = await openAppAs(company.dispatcher);
+  await findButton(page, 'New request').waitFor();
+  await captureQueryStates(page, 'request/clients', () => pressButton(page, 'New request'));
+
+  await findText(page, 'Belvoie Rental').waitFor();
+  await captureScreen(page, 'request/clients');
+});
+
+test('saved places', async ({ company, openAppAs }) => {
+  const page = await openAppAs(company.client);
+  await openTab(page, 'Settings');
+  await findButton(page, /^Saved places/).waitFor();
+  await captureQueryStates(page, 'places/list', () => pressButton(page, /^Saved places/));
+  await findText(page, 'No saved places yet').waitFor();
+  await captureScreen(page, 'places/list-empty');
+
+  await pressButton(page, 'Add a place');
+  await pressButton(page, 'Save place');
+  await captureScreen(page, 'places/new-validation');
+  await pressButton(page, 'Close');
+
+  await storeSavedPlace(company, { name: LONG_TEXT.organization, stop: LONG_STOP });
+  await storeSavedPlace(company);
+  await findText(page, 'Lille depot').waitFor();
+  await captureScreen(page, 'places/list');
+
+  await pressButton(page, /^Lille depot/);
+  await captureScreen(page, 'places/edit');
+
+  await pressButton(page, 'Delete place');
+  await captureScreen(page, 'places/delete');
+});
