@@ -4,23 +4,32 @@ import { useSession } from '../../hooks/useSession';
 import { Button, IconTile, Text } from '../ui';
 import { useIsFormerDriver } from './useIsFormerDriver';
 
+interface SignedInCardProps {
+  hasAccountLinks: boolean;
+  hasIcon: boolean;
+}
+
 /** Shows the address that an invite must be sent to. */
-export function SignedInCard({ hasAccountLinks }: { hasAccountLinks: boolean }) {
+export function SignedInCard({ hasAccountLinks, hasIcon }: SignedInCardProps) {
   const navigation = useNavigation();
   const { user } = useSession();
   const isFormerDriver = useIsFormerDriver();
 
   return (
-    <View className="items-center rounded-card border border-dashed border-borderStrong bg-card px-4 py-6">
-      <IconTile icon="mail-unread-outline" size="large" />
-      <Text variant="label" color="textMuted" className="mt-3">
+    <View className="items-center rounded-card border border-dashed border-borderStrong bg-card p-4">
+      {hasIcon && (
+        <View className="py-3">
+          <IconTile icon="mail-unread-outline" size="large" />
+        </View>
+      )}
+      <Text variant="label" color="textMuted">
         Signed in as
       </Text>
       <Text variant="bodyStrong" className="self-stretch text-center">
         {user.email}
       </Text>
       {hasAccountLinks && (
-        <View className="-mb-4 flex-row flex-wrap justify-center gap-x-6 self-stretch">
+        <View className="-mb-3 flex-row flex-wrap justify-center gap-x-6 self-stretch">
           <Button
             label="Your account"
             variant="link"

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { toSearchKey, type Organization } from '../../../domain';
 import { IdentityCard } from '../../components/account/IdentityCard';
 import { TeamSection } from '../../components/organization/TeamSection';
@@ -22,7 +23,6 @@ import { combineResults } from '../../hooks/data/QueryResult';
 import { useDocuments } from '../../hooks/data/useDocuments';
 import { useActiveRole } from '../../hooks/useSession';
 import { queryClientOrganizations, queryMembers } from '../../store/queries/organizationQueries';
-import { View } from 'react-native';
 
 const MIN_SEARCHABLE_COUNT = 8;
 

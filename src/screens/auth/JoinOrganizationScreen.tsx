@@ -1,7 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { callables, normalizeInviteCode } from '../../../domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { callables } from '../../../domain';
 import { SignedInCard } from '../../components/account/SignedInCard';
 import { useSignOut } from '../../components/account/useSignOut';
+import { InviteCodeField } from '../../components/organization/InviteCodeField';
 import { useSelectRole } from '../../components/organization/useSelectRole';
 import {
   ActionBar,
@@ -12,26 +15,35 @@ import {
   PageTitle,
   Screen,
   SubmitButton,
-  useAction,
   useAppForm,
 } from '../../components/ui';
 import { useCallable } from '../../hooks/data/useCallable';
-import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
 
-const HOME_TEXT = {
-  title: 'Ask your admin\nfor an invite',
-  message: 'You’re not in an organization yet. Your admin can email you a code to join.',
-};
-const STACKED_TEXT = {
-  title: 'Enter your code',
-  message: 'You keep your other organizations, and can switch at any time.',
-};
+/** On a shorter screen, the icon would push the code field out of view. */
+const MIN_HEIGHT_WITH_ICON = 780;
+
+function getPageText(isHome: boolean, isFormerMember: boolean) {
+  if (!isHome) {
+    return {
+      title: 'Enter your code',
+      message: 'You keep your other organizations, and can switch at any time.',
+    };
+  }
+  return {
+    title: 'Ask your admin\nfor an invite',
+    message: isFormerMember
+      ? 'You’re no longer in an organization. Your admin can email you a new code.'
+      : 'You’re not in an organization yet. Your admin can email you a code to join.',
+  };
+}
 
 /** Home for a user without a membership, and a stacked screen for everyone else. */
 export function JoinOrganizationScreen() {
   const navigation = useNavigation();
   const isHome = useRoute().name === 'Home';
-  const { clipboard } = useServices();
+  const [height, setHeight] = useState(MIN_HEIGHT_WITH_ICON);
+  const { memberships } = useSession();
   const acceptInvite = useCallable('acceptInvite');
   const selectRole = useSelectRole();
   const signOut = useSignOut();
@@ -39,10 +51,6 @@ export function JoinOrganizationScreen() {
     schema: callables.acceptInvite.input,
     defaultValues: { inviteCode: '' },
     onSubmit: async (values) => selectRole(await acceptInvite(values)),
-  });
-  const paste = useAction(async () => {
-    const inviteCode = normalizeInviteCode(await clipboard.getText());
-    form.setValue('inviteCode', inviteCode, { shouldValidate: true });
   });
 
   const header = isHome ? (
@@ -65,23 +73,20 @@ export function JoinOrganizationScreen() {
   );
 
   return (
-    <Screen header={header} footer={footer}>
-      <SignedInCard hasAccountLinks={isHome} />
-      <PageTitle {...(isHome ? HOME_TEXT : STACKED_TEXT)} />
-      <FormTextField
-        form={form}
-        name="inviteCode"
-        label="Invite code"
-        hint="You’ll find it in your invite email."
-        icon="key-outline"
-        size="large"
-        autoCapitalize="characters"
-        autoComplete="one-time-code"
-        autoCorrect={false}
-        enterKeyHint="go"
-        onSubmitEditing={form.submit}
-        trailing={<Button label="Paste" variant="link" size="small" onPress={paste.run} />}
-      />
-    </Screen>
+    <View className="flex-1" onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      <Screen header={header} footer={footer}>
+        <SignedInCard hasAccountLinks={isHome} hasIcon={height >= MIN_HEIGHT_WITH_ICON} />
+        <PageTitle {...getPageText(isHome, memberships.length > 0)} />
+        <FormTextField
+          form={form}
+          name="inviteCode"
+          label="Invite code"
+          hint="You’ll find it in your invite email."
+          Field={InviteCodeField}
+          enterKeyHint="go"
+          onSubmitEditing={form.submit}
+        />
+      </Screen>
+    </View>
   );
 }
