@@ -1,1 +1,4 @@
+export * from './billableItems';
 export * from './invoice';
+export * from './invoiceLine';
+export * from './invoicePeriod';

@@ -1,6 +1,7 @@
 import type { Membership } from '../../../domain';
 import { defineCallable, type Caller } from '../common/defineCallable';
 import { firestore, getCollection, listDocuments } from '../common/firestore';
+import { draftOutstandingInvoices } from '../invoices/draftOutstandingInvoices';
 import { releaseDriverMissions } from '../missions/releaseDriverMissions';
 import { endMemberships } from '../organizations/endMemberships';
 import { assertRecentAuthentication } from './assertRecentAuthentication';
@@ -41,6 +42,7 @@ export const deleteAccount = defineCallable('deleteAccount', async (_input, call
   for (const { organizationKind, logisticsOrgId, fullName } of memberships) {
     if (organizationKind !== 'logistics') continue;
     await releaseDriverMissions({ logisticsOrgId, driverId: userId, actor: { userId, fullName } });
+    await draftOutstandingInvoices({ logisticsOrgId, driverId: userId });
   }
   await deleteUserDocuments(caller);
 });

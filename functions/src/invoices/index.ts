@@ -1,1 +1,11 @@
-export {};
+export { addInvoiceLines } from './addInvoiceLines';
+export { correctInvoicePrice } from './correctInvoicePrice';
+export { deleteInvoice } from './deleteInvoice';
+export { exportInvoiceLines } from './exportInvoiceLines';
+export { generateInvoices } from './generateInvoices';
+export { issueInvoice } from './issueInvoice';
+export { listUninvoicedLines } from './listUninvoicedLines';
+export { markInvoicePaid } from './markInvoicePaid';
+export { prepareInvoicePdf } from './prepareInvoicePdf';
+export { registerExpense } from './registerExpense';
+export { removeInvoiceLine } from './removeInvoiceLine';
