@@ -25,7 +25,7 @@ function simplifyRoute(points: Coordinates[], tolerance = MIN_TOLERANCE_DEGREES)
 }
 
 /** The result has at most `MAX_ROUTE_POINT_COUNT` points, and keeps both ends. */
-export function appendToRoute(routePolyline: string, point: Coordinates): string {
-  const points = [...decodeRoute(routePolyline), point];
-  return encodeRoute(points.length > MAX_ROUTE_POINT_COUNT ? simplifyRoute(points) : points);
+export function appendToRoute(route: readonly Coordinates[], point: Coordinates): Coordinates[] {
+  const points = [...route, point];
+  return points.length > MAX_ROUTE_POINT_COUNT ? simplifyRoute(points) : points;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { getDistanceMeters } from '../places/coordinates';
+import { getDistanceMeters, type Coordinates } from '../places/coordinates';
 import { isReachable, parseFix, shouldRecordTrackPoint } from './fixFilter';
-import { appendToRoute } from './route';
+import { appendToRoute, decodeRoute, encodeRoute } from './route';
 import { positionSchema, type LocationFix, type Position } from './trackPoint';
 
 /** This many consecutive outliers that agree with each other prove that `lastPoint` was wrong. */
@@ -18,30 +18,32 @@ export const trackSchema = z.object({
 });
 export type Track = z.infer<typeof trackSchema>;
 
-function acceptPosition(track: Track, position: Position): Track {
-  const { lastRecordedPoint, routePolyline, distanceMeters } = track;
+type DecodedTrack = Omit<Track, 'routePolyline'> & { route: Coordinates[] };
+
+function acceptPosition(track: DecodedTrack, position: Position): DecodedTrack {
+  const { lastRecordedPoint, route, distanceMeters } = track;
   const movedTrack = { ...track, lastPoint: position, outliers: [] };
   if (!shouldRecordTrackPoint(lastRecordedPoint, position)) return movedTrack;
   return {
     ...movedTrack,
     lastRecordedPoint: position,
-    routePolyline: appendToRoute(routePolyline, position),
+    route: appendToRoute(route, position),
     distanceMeters: distanceMeters + getDistanceMeters(lastRecordedPoint ?? position, position),
   };
 }
 
-function addOutlier(track: Track, position: Position): Track {
+function addOutlier(track: DecodedTrack, position: Position): DecodedTrack {
   const lastOutlier = track.outliers.at(-1);
   const isConsistent = lastOutlier !== undefined && isReachable(lastOutlier, position);
   const outliers = isConsistent ? [...track.outliers, position] : [position];
   if (outliers.length < RECOVERY_OUTLIER_COUNT) return { ...track, outliers };
 
   // The jump was never driven, so it adds no distance. A route of only the wrong point restarts.
-  const routePolyline = track.distanceMeters === 0 ? '' : track.routePolyline;
-  return acceptPosition({ ...track, routePolyline, lastRecordedPoint: null }, position);
+  const route = track.distanceMeters === 0 ? [] : track.route;
+  return acceptPosition({ ...track, route, lastRecordedPoint: null }, position);
 }
 
-function addPosition(track: Track, position: Position): Track {
+function addPosition(track: DecodedTrack, position: Position): DecodedTrack {
   const { lastPoint } = track;
   if (!lastPoint) return acceptPosition(track, position);
   if (position.recordedAt <= lastPoint.recordedAt) return track;
@@ -52,11 +54,12 @@ function addPosition(track: Track, position: Position): Track {
 
 /** Filters and samples `fixes`. Returns the advanced track and the positions to store as points. */
 export function advanceTrack(initialTrack: Track, fixes: readonly LocationFix[]) {
-  let track = initialTrack;
+  let track: DecodedTrack = { ...initialTrack, route: decodeRoute(initialTrack.routePolyline) };
   const recordedPositions: Position[] = [];
   for (const position of fixes.flatMap((fix) => parseFix(fix) ?? [])) {
     track = addPosition(track, position);
     if (track.lastRecordedPoint === position) recordedPositions.push(position);
   }
-  return { track, recordedPositions };
+  const { route, ...fields } = track;
+  return { track: { ...fields, routePolyline: encodeRoute(route) }, recordedPositions };
 }

@@ -23,8 +23,8 @@ export function createTrackStorage(
 ) {
   const getKey = (name: string) => getUserStorageKey(userId, 'tracks', missionId, name);
 
-  async function findKeys(namePrefix: string): Promise<string[]> {
-    const prefix = getKey(namePrefix);
+  async function findChunkKeys(): Promise<string[]> {
+    const prefix = getKey('chunks/');
     return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   }
 
@@ -36,7 +36,17 @@ export function createTrackStorage(
     return storage.setItem(getKey(name), JSON.stringify(value));
   }
 
+  /** Omits a chunk that fails to parse. */
+  async function readChunks(keys: readonly string[]) {
+    return (await storage.multiGet(keys)).flatMap(([key, json]) => {
+      const points = parseStoredValue(chunkSchema, json);
+      return points ? [{ key, points }] : [];
+    });
+  }
+
   return {
+    findChunkKeys,
+    readChunks,
     readTrack: () => readValue('track', trackSchema),
     writeTrack: (track: Track) => writeValue('track', track),
     readSendState: () => readValue('sendState', sendStateSchema),
@@ -52,18 +62,13 @@ export function createTrackStorage(
       }
     },
 
-    findChunkKeys: () => findKeys('chunks/'),
-
-    /** Omits a chunk that fails to parse. */
-    async readChunks(keys: readonly string[]) {
-      return (await storage.multiGet(keys)).flatMap(([key, json]) => {
-        const points = parseStoredValue(chunkSchema, json);
-        return points ? [{ key, points }] : [];
-      });
-    },
-
-    async deleteAll(): Promise<void> {
-      await storage.multiRemove(await findKeys(''));
+    /** Keeps only the chunks that fail to parse. */
+    async deleteTrack(): Promise<void> {
+      const chunkKeys = (await readChunks(await findChunkKeys())).map((chunk) => chunk.key);
+      await storage.multiRemove([
+        ...chunkKeys,
+        ...['track', 'sendState', 'sentVersion'].map(getKey),
+      ]);
     },
   };
 }

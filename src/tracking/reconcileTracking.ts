@@ -8,7 +8,7 @@ import { commandsQueued, storedMissionUpdated } from '../sync/outbox/outboxSlice
 import type { ListenerApi } from '../sync/startSerialListener';
 import { createTrackStorage } from './createTrackStorage';
 import { selectMissionIdToTrack } from './selectMissionIdToTrack';
-import { targetChanged } from './trackingSlice';
+import { targetChanged, trackStorageFailed } from './trackingSlice';
 import {
   removeTrackingTarget,
   writeTrackingTarget,
@@ -80,9 +80,14 @@ export async function reconcileTracking(listenerApi: ListenerApi): Promise<void>
 
   const trackKey = { userId: selectDriverId(getState()), missionId };
   dispatch(storedMissionUpdated({ id: missionId, isTracked: true }));
-  await initializeTrack(listenerApi, trackKey);
-  const target = { ...trackKey, trackingStatus: await startUpdates(extra.location) };
-  await writeTrackingTarget(extra.storage, target);
-  dispatch(targetChanged(target));
+  try {
+    await initializeTrack(listenerApi, trackKey);
+    const target = { ...trackKey, trackingStatus: await startUpdates(extra.location) };
+    await writeTrackingTarget(extra.storage, target);
+    dispatch(targetChanged(target));
+  } catch {
+    dispatch(targetChanged({ ...trackKey, trackingStatus: 'unavailable' }));
+    dispatch(trackStorageFailed());
+  }
   dispatch(queueStoppedTracks(missionId));
 }

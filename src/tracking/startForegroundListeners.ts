@@ -1,9 +1,8 @@
 import type { LocationFix } from '../../domain';
 import type { AppStartListening, RootState } from '../store/createStore';
-import { saveFailed } from '../sync/outbox/saveSlice';
 import { startSerialListener } from '../sync/startSerialListener';
 import { recordFixes } from './recordFixes';
-import { fixReceived, permissionChecked } from './trackingSlice';
+import { fixReceived, permissionChecked, trackStorageFailed } from './trackingSlice';
 
 function selectIsRecordingInForeground({ tracking }: RootState): boolean {
   return tracking.target?.trackingStatus === 'foreground';
@@ -44,7 +43,7 @@ export function startForegroundListeners(startListening: AppStartListening): voi
       const fixes = unrecordedFixes.splice(0);
       const { target } = getState().tracking;
       if (!target || fixes.length === 0) return;
-      await recordFixes(extra, target, fixes).catch(() => dispatch(saveFailed()));
+      await recordFixes(extra, target, fixes).catch(() => dispatch(trackStorageFailed()));
     },
   });
 }

@@ -1,16 +1,16 @@
 import { SECOND_MS } from '../../domain';
 import { connectionRestored, requestFailed } from '../store/connectivity/connectivitySlice';
-import type { AppStartListening, RootState } from '../store/createStore';
+import type { AppStartListening, AppThunk, RootState } from '../store/createStore';
 import {
   selectCanSend,
   selectDriverId,
   selectStoredMissions,
   selectUnsentCommands,
 } from '../sync/outbox/outboxSelectors';
-import { saveFailed } from '../sync/outbox/saveSlice';
 import { createTrackSender } from './createTrackSender';
 import { createTrackStorage } from './createTrackStorage';
-import { positionSendSettled, targetChanged } from './trackingSlice';
+import { positionSendSettled, targetChanged, trackStorageFailed } from './trackingSlice';
+import type { TrackKey } from './trackingTarget';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 
@@ -26,6 +26,19 @@ function selectMissionIdsWithTrack(state: RootState): string[] {
     .filter((command) => command.type === 'track')
     .map((command) => command.missionId);
   return [...trackedIds, ...stoppedIds];
+}
+
+/** Also reports a request that failed in the background task, which has no store to tell. */
+function sendDueTrack(trackKey: TrackKey): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, services) => {
+    try {
+      await createTrackSender(services, trackKey).sendTrackIfDue();
+      const sendState = await createTrackStorage(services, trackKey).readSendState();
+      if (sendState?.hasFailed) dispatch(requestFailed());
+    } catch {
+      dispatch(trackStorageFailed());
+    }
+  };
 }
 
 export function startSendListeners(startListening: AppStartListening): void {
@@ -48,16 +61,10 @@ export function startSendListeners(startListening: AppStartListening): void {
   startListening({
     actionCreator: targetChanged,
     effect: async ({ payload: target }, listenerApi) => {
-      const { cancelActiveListeners, delay, dispatch, extra, getState } = listenerApi;
+      const { cancelActiveListeners, delay, dispatch, getState } = listenerApi;
       cancelActiveListeners();
       while (target) {
-        try {
-          if (selectCanSend(getState())) await createTrackSender(extra, target).sendTrackIfDue();
-          const sendState = await createTrackStorage(extra, target).readSendState();
-          if (sendState?.hasFailed) dispatch(requestFailed());
-        } catch {
-          dispatch(saveFailed());
-        }
+        if (selectCanSend(getState())) await dispatch(sendDueTrack(target));
         await delay(POLL_INTERVAL_MS);
       }
     },

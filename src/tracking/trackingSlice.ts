@@ -15,6 +15,8 @@ interface TrackingState {
   currentPosition: Position | null;
   /** True from a launch or a reconnection until the newest position has been sent. */
   isPositionPending: boolean;
+  /** True from a failed write of the track until the next reconciliation. */
+  hasStorageFailed: boolean;
 }
 
 const initialState: TrackingState = {
@@ -23,6 +25,7 @@ const initialState: TrackingState = {
   watcherCount: 0,
   currentPosition: null,
   isPositionPending: false,
+  hasStorageFailed: false,
 };
 
 export const trackingSlice = createSlice({
@@ -34,6 +37,10 @@ export const trackingSlice = createSlice({
     },
     targetChanged: (state, { payload }: PayloadAction<TrackingTarget | null>) => {
       state.target = payload;
+      state.hasStorageFailed = false;
+    },
+    trackStorageFailed: (state) => {
+      state.hasStorageFailed = true;
     },
     watcherAdded: (state) => {
       state.watcherCount += 1;
@@ -60,6 +67,7 @@ export const {
   permissionChecked,
   positionSendSettled,
   targetChanged,
+  trackStorageFailed,
   watcherAdded,
   watcherRemoved,
 } = trackingSlice.actions;

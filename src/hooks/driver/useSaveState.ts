@@ -2,5 +2,7 @@ import { selectSaveState, type SaveState } from '../../sync/outbox/outboxSelecto
 import { useAppSelector } from '../useStore';
 
 export function useSaveState(): SaveState {
-  return useAppSelector(selectSaveState);
+  return useAppSelector((state) =>
+    state.tracking.hasStorageFailed ? 'failed' : selectSaveState(state),
+  );
 }

@@ -53,6 +53,6 @@ export function removeMission(missionId: string): AppThunk<Promise<void>> {
       if (isUploaded) dispatch(captureUpdated({ id, state: 'discarded' }));
     }
     dispatch(missionRemoved(missionId));
-    await createTrackStorage(services, { userId, missionId }).deleteAll();
+    await createTrackStorage(services, { userId, missionId }).deleteTrack();
   };
 }

@@ -14,7 +14,7 @@ export function isBlocked(command: Command, unsentCommands: readonly Command[]):
   );
 }
 
-function isCompletion(command: Command): boolean {
+export function isCompletion(command: Command): boolean {
   return command.type === 'transition' && command.action === 'complete';
 }
 

@@ -10,7 +10,7 @@ import {
 } from '../outbox/outboxSelectors';
 import type { Attempt } from './attemptsSlice';
 import { describeCommand, type QueueItemLabel } from './describeCommand';
-import { getNextCommands, isBlocked } from './getNextCommands';
+import { getNextCommands, isBlocked, isCompletion } from './getNextCommands';
 import { selectCaptureError, selectCommandError } from './refusalSelectors';
 
 interface QueueItemStatus {
@@ -39,12 +39,17 @@ function getAttemptStatus(attempt: Attempt | undefined): QueueItemStatus {
 function createCommandItems(state: RootState, missionId: string): QueueItem[] {
   const commands = selectUnsentCommands(state).filter((command) => command.missionId === missionId);
   const nextCommands = getNextCommands(commands, true);
+  const hasFailedUpload = selectUnsentCaptures(state).some(
+    (capture) => capture.missionId === missionId && capture.errorCode,
+  );
 
   function getStatus(command: Command): QueueItemStatus {
     if (command.state === 'refused') {
       return { state: 'refused', errorCode: selectCommandError(state, command) };
     }
-    if (isBlocked(command, commands)) return { state: 'blocked', errorCode: null };
+    if (isBlocked(command, commands) || (isCompletion(command) && hasFailedUpload)) {
+      return { state: 'blocked', errorCode: null };
+    }
     return getAttemptStatus(nextCommands.includes(command) ? state.attempts[missionId] : undefined);
   }
 

@@ -1,0 +1,142 @@
+import { getSamplePhotoFile } from '../../../dev/emulators/getSamplePhotoFile';
+import {
+  advanceTime,
+  createError,
+  createOfflinePhone,
+  MISSION_ID,
+  refuseWrites,
+  type FakePhone,
+} from '../../../test/support/driver/createFakePhone';
+import { addExpense, startTransfer } from '../../../test/support/driver/driverSteps';
+import { queryExpenses, queryPhotos } from '../../store/queries/missionQueries';
+import { addInspectionPhoto, updateInspection } from './inspectionActions';
+import { transitionMission } from './missionActions';
+import { discardQueueItem, retryQueueItem } from './queueActions';
+
+let phone: FakePhone;
+beforeEach(async () => {
+  phone = await createOfflinePhone();
+});
+
+function getRefusedItem() {
+  return phone.getQueueItems().find((item) => item.state === 'refused')!;
+}
+
+describe('when one write of a batch is refused', () => {
+  beforeEach(async () => {
+    await phone.runAction(addExpense(MISSION_ID));
+    await phone.runAction(startTransfer(MISSION_ID));
+    refuseWrites(phone, 'expenses');
+    await phone.setLink(true);
+  });
+
+  test('only that write and the later transitions remain', () => {
+    expect(phone.getQueueItems()).toMatchObject([
+      { title: 'Toll expense', amount: { amountCents: 650 }, state: 'refused' },
+      { title: 'Confirm pickup', state: 'blocked' },
+      { title: 'Start transfer', state: 'blocked' },
+    ]);
+  });
+
+  test('Retry sends it again', async () => {
+    phone.services.database.writeDocuments.mockImplementation(phone.server.writeDocuments);
+
+    await phone.runAction(retryQueueItem(getRefusedItem()));
+
+    expect(phone.server.runQuery(queryExpenses(MISSION_ID))).toHaveLength(1);
+  });
+
+  test('Discard unblocks the transitions', async () => {
+    await phone.runAction(discardQueueItem(getRefusedItem()));
+
+    expect(phone.getSentActions()).toEqual(['pick_up', 'start']);
+  });
+});
+
+describe('when a transition is refused', () => {
+  beforeEach(async () => {
+    await phone.runAction(startTransfer(MISSION_ID));
+    await phone.runAction(addExpense(MISSION_ID));
+    phone.services.functions.call.mockRejectedValueOnce(createError('inspection_incomplete'));
+    await phone.setLink(true);
+  });
+
+  test('its reason survives a restart', async () => {
+    await phone.restartApp();
+
+    expect(getRefusedItem().errorCode).toBe('inspection_incomplete');
+  });
+
+  test('the mission returns to its status before the transition', () => {
+    expect(phone.getMission()).toMatchObject({ mission: { status: 'accepted' }, currentStep: 2 });
+  });
+
+  test('later records are still sent', () => {
+    expect(phone.server.runQuery(queryExpenses(MISSION_ID))).toHaveLength(1);
+  });
+
+  test('repeating the step sends the correction before the transition', async () => {
+    const { database, functions } = phone.services;
+    await phone.setLink(false);
+    await phone.runAction(updateInspection(MISSION_ID, 'departure', { fuelPercent: 10 }));
+    await phone.runAction(transitionMission(MISSION_ID, 'pick_up'));
+    functions.call.mockClear();
+    database.writeDocuments.mockReturnValue(new Promise(() => {}));
+
+    await phone.setLink(true);
+
+    expect(functions.call).not.toHaveBeenCalled();
+  });
+
+  test('Retry continues with the later transitions', async () => {
+    await phone.runAction(retryQueueItem(getRefusedItem()));
+
+    expect(phone.getSentActions()).toEqual(['pick_up', 'pick_up', 'start']);
+  });
+
+  test('Discard also drops the later transitions, unsent', async () => {
+    await phone.runAction(discardQueueItem(getRefusedItem()));
+
+    expect(phone.getQueueItems()).toEqual([]);
+    expect(phone.getSentActions()).toEqual(['pick_up']);
+  });
+});
+
+describe('when the file of a photo is missing', () => {
+  async function loseOneFile(): Promise<void> {
+    const { files } = phone.services.fileStore;
+    files.delete([...files.keys()][0]!);
+    await phone.setLink(true);
+  }
+
+  test('Discard removes the photo, so the driver can take it again', async () => {
+    const file = getSamplePhotoFile('left');
+    await phone.runAction(addInspectionPhoto(MISSION_ID, 'departure', 'left', file));
+    await loseOneFile();
+
+    await phone.runAction(discardQueueItem(getRefusedItem()));
+
+    expect(phone.server.runQuery(queryPhotos(MISSION_ID))).toEqual([]);
+  });
+
+  test('the error of a locked photo refers the driver to dispatch', async () => {
+    await phone.runAction(startTransfer(MISSION_ID));
+
+    await loseOneFile();
+
+    expect(phone.getQueueItems()).toMatchObject([
+      { title: 'Front', context: 'Departure inspection', errorCode: 'locked_file_missing' },
+    ]);
+  });
+
+  test('the error clears when a dispatcher marks the photo as failed', async () => {
+    await phone.runAction(startTransfer(MISSION_ID));
+    await loseOneFile();
+    const [photo] = phone.server.runQuery({ collection: 'photos', id: getRefusedItem().photoId! });
+
+    phone.server.storeDocuments({ photos: [{ ...photo!, uploadState: 'failed' }] });
+    await advanceTime();
+
+    expect(phone.getQueueItems()).toEqual([]);
+  });
+});

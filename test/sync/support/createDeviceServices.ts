@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import type { CoreServices } from '../../../src/services/Services';
+import { createMemoryFileStore } from '../../support/fakes/createMemoryFileStore';
+import { createMemoryStorage } from '../../support/fakes/createMemoryStorage';
+
+export interface Disk {
+  fileStore: ReturnType<typeof createMemoryFileStore>;
+  storage: ReturnType<typeof createMemoryStorage>;
+}
+type DeviceServices = Disk &
+  Pick<CoreServices, 'appState' | 'createId' | 'imageProcessor' | 'location'>;
+
+const GRANTED = { foreground: 'granted', background: 'granted', isPrecise: true } as const;
+
+/** Starts with a copy of `previousDisk`. It needs no Jest, so scripts can use it. */
+export function createDeviceServices(previousDisk?: Disk): DeviceServices {
+  const fileStore = createMemoryFileStore();
+  const storage = createMemoryStorage();
+  previousDisk?.fileStore.files.forEach((file, fileName) => fileStore.files.set(fileName, file));
+  previousDisk?.storage.values.forEach((value, key) => storage.values.set(key, value));
+
+  return {
+    fileStore,
+    storage,
+    appState: { watchForeground: () => () => {} },
+    createId: randomUUID,
+    imageProcessor: { resizeImage: (file) => Promise.resolve(file) },
+    location: {
+      getPermission: () => Promise.resolve(GRANTED),
+      requestPermission: () => Promise.resolve(GRANTED),
+      watchFixes: () => Promise.resolve(() => {}),
+      startBackgroundUpdates: () => Promise.resolve(),
+      stopBackgroundUpdates: () => Promise.resolve(),
+    },
+  };
+}
