@@ -60,6 +60,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      // Redux Toolkit types its listener API as methods, and intends it to be destructured.
+      '@typescript-eslint/unbound-method': 'off',
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'no-nested-ternary': 'error',
     },
@@ -73,7 +75,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-unsafe-call': 'off',
       '@typescript-eslint/no-unsafe-member-access': 'off',
       '@typescript-eslint/no-unsafe-return': 'off',
-      '@typescript-eslint/unbound-method': 'off',
+      // Playwright requires a fixture's first parameter to be an object pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
   {

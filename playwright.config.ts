@@ -4,11 +4,11 @@ import { getLaunchOptions, PHONE_CONTEXT_OPTIONS } from './test/support/browser/
 const EXPORTED_PREVIEW_PORT = 8090;
 
 // Setting PREVIEW_URL to the address of `npm run dev` runs the tests without exporting the preview.
-const { PREVIEW_URL, PLAYWRIGHT_OUTPUT } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 export default defineConfig({
   testDir: 'test/e2e',
-  outputDir: PLAYWRIGHT_OUTPUT,
+  outputDir: process.env.PLAYWRIGHT_OUTPUT,
   workers: 1,
   timeout: 180_000,
   expect: { timeout: 30_000 },

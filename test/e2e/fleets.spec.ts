@@ -1,13 +1,38 @@
 import { expect, test } from '../support/browser/fixtures';
-import { chooseImportFile, createFleet, openImport } from '../support/browser/fleetActions';
+import {
+  addVehicle,
+  chooseImportFile,
+  createFleet,
+  openImport,
+} from '../support/browser/fleetActions';
 import {
   answerDialog,
   chooseOption,
   fillField,
+  findButton,
   findText,
   openTab,
   pressButton,
 } from '../support/browser/pageActions';
+import { requestTransfer } from '../support/browser/requestActions';
+import { adminFirestore } from '../support/emulator/adminDatabase';
+
+test('acceptance 2: the admin of an empty client organization adds a fleet and a vehicle, and requests a transfer', async ({
+  company,
+  openAppAs,
+}) => {
+  await adminFirestore.doc(`vehicles/${company.vehicle.id}`).delete();
+  await adminFirestore.doc(`fleets/${company.fleet.id}`).delete();
+  const page = await openAppAs(company.clientAdmin);
+  await openTab(page, 'Fleet');
+  await createFleet(page, 'Ghent branch');
+  await addVehicle(page, { plate: '2-KDR-615', make: 'Volkswagen', model: 'Golf' });
+  await openTab(page, 'Transfers');
+
+  await requestTransfer(page, '2-KDR-615');
+
+  await expect(findButton(page, /2-KDR-615.*Requested/)).toBeVisible();
+});
 
 test('an imported vehicle is found by its plate', async ({ company, openAppAs }) => {
   const page = await openAppAs(company.clientAdmin);

@@ -1,12 +1,16 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { gradients } from '../../theme/colors';
 import { StopMarker } from '../mission/StopMarker';
 import { CarOutline, GradientFill } from '../ui';
 
 const REMAINING_DOT_COUNT = 6;
 
+/** On a shorter screen, the artwork would push the password field out of view. */
+const MIN_WINDOW_HEIGHT = 760;
+
 /** A car on its way along a route. */
 export function WelcomeArtwork() {
+  if (useWindowDimensions().height < MIN_WINDOW_HEIGHT) return null;
   return (
     <View className="-mt-4 pb-2">
       <View className="-mb-[46px] w-[288px] self-center">

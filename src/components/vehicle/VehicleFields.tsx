@@ -1,7 +1,7 @@
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { ENERGY_TYPE_LABELS, type Fleet } from '../../../domain';
-import { ChipGroup, FormTextField, Section, SelectField, Text, toOptions } from '../ui';
+import { FormTextField, SelectField, Text, toOptions } from '../ui';
 import { FIRST_FLEET_NAME, type useVehicleForm } from './useVehicleForm';
 
 const CODE_INPUT = {
@@ -68,20 +68,21 @@ export function VehicleFields({ form, fleets }: VehicleFieldsProps) {
           )}
         />
       )}
-      <Section title="Energy · optional">
-        <Controller
-          control={form.control}
-          name="energyType"
-          render={({ field }) => (
-            <ChipGroup
-              label="Energy"
-              options={toOptions(ENERGY_TYPE_LABELS)}
-              value={field.value ?? null}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </Section>
+
+      <Controller
+        control={form.control}
+        name="energyType"
+        render={({ field }) => (
+          <SelectField
+            icon="flash-outline"
+            label="Energy (optional)"
+            options={toOptions(ENERGY_TYPE_LABELS)}
+            value={field.value ?? null}
+            onChange={field.onChange}
+          />
+        )}
+      />
+
       <FormTextField
         form={form}
         name="color"

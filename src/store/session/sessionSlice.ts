@@ -1,10 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import { appRoleSchema } from '../../../domain';
 import type { AuthUser } from '../../services/AuthService';
 
 const roleSelectionSchema = z.object({
   organizationId: z.string(),
-  appRole: z.enum(['client', 'driver', 'dispatcher']),
+  appRole: appRoleSchema,
 });
 export type RoleSelection = z.infer<typeof roleSelectionSchema>;
 

@@ -4,9 +4,10 @@ import { TEST_PASSWORD } from '../emulator/createTestUser';
 type Scope = Page | Locator;
 type Name = string | RegExp;
 
-/** Screens lower in the stack stay in the DOM, so text is matched among visible elements only. */
+/** Other tabs and lower screens stay in the DOM, hidden, so their text must not match. */
 export function findText(scope: Scope, text: Name): Locator {
-  return scope.getByText(text, { exact: true }).filter({ visible: true });
+  const exposedElements = scope.locator(':not([aria-hidden=true] *)');
+  return scope.getByText(text, { exact: true }).and(exposedElements).filter({ visible: true });
 }
 
 export function findButton(scope: Scope, name: Name): Locator {

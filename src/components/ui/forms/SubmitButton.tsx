@@ -11,6 +11,8 @@ export interface SubmitButtonProps<Input extends FieldValues, Output> {
   submitLabel: string;
   submitVariant?: ButtonProps['variant'];
   canSubmitOffline?: boolean;
+  /** Shown while any field is invalid, for a form so long that the field may be off screen. */
+  invalidMessage?: string;
 }
 
 export function SubmitButton<Input extends FieldValues, Output>({
@@ -18,12 +20,14 @@ export function SubmitButton<Input extends FieldValues, Output>({
   submitLabel,
   submitVariant,
   canSubmitOffline = false,
+  invalidMessage,
 }: SubmitButtonProps<Input, Output>) {
   const { errors, isSubmitting } = useFormState({ control: form.control });
+  const hasErrors = Object.keys(errors).length > 0;
   const isBlocked = useIsOffline() && !canSubmitOffline;
   return (
     <View className="gap-3">
-      <FieldError message={errors.root?.message} />
+      {hasErrors && <FieldError message={errors.root?.message ?? invalidMessage} />}
       {isBlocked && <OfflineHint />}
       <Button
         label={submitLabel}

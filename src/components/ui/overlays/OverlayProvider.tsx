@@ -7,8 +7,6 @@ import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 import { DialogContext, OverlayContext, type Confirmation, type ToastRef } from './OverlayContext';
 import { Toast } from './Toast';
 
-const ERROR_DURATION_MS = 6000;
-
 /**
  * Provides dialogs and toasts. iOS presents one modal at a time and draws nothing over it, so while
  * a sheet is open, that sheet hosts dialogs and errors.
@@ -33,7 +31,7 @@ export function OverlayProvider({ children }: PropsWithChildren) {
       showError: (error: unknown) => {
         const toastRef = sheetToastRefs.current.at(-1) ?? rootToastRef;
         const message = getErrorMessage(toAppErrorData(error).code);
-        toastRef.current?.showMessage({ type: 'danger', message, duration: ERROR_DURATION_MS });
+        toastRef.current?.showMessage({ type: 'danger', message });
         haptics.playFeedback('error');
       },
       showSuccess: (message: string) => {

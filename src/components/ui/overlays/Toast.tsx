@@ -1,3 +1,4 @@
+import { useCallback, useEffect } from 'react';
 import { View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,9 +6,20 @@ import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import type { ToastRef } from './OverlayContext';
 
-function ToastMessage({ message }: MessageComponentProps) {
+const SUCCESS_DURATION_MS = 2000;
+const ERROR_DURATION_MS = 6000;
+
+function ToastMessage({ message, toastRef }: MessageComponentProps & { toastRef: ToastRef }) {
   const { top } = useSafeAreaInsets();
   const isError = message.type === 'danger';
+
+  // The library's own timer would outlive a sheet that closes while its toast is showing.
+  useEffect(() => {
+    const durationMs = isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS;
+    const timer = setTimeout(() => toastRef.current?.hideMessage(), durationMs);
+    return () => clearTimeout(timer);
+  }, [isError, message, toastRef]);
+
   return (
     <View
       accessible
@@ -29,12 +41,17 @@ function ToastMessage({ message }: MessageComponentProps) {
 }
 
 export function Toast({ ref }: { ref: ToastRef }) {
+  const renderMessage = useCallback(
+    (props: MessageComponentProps) => <ToastMessage {...props} toastRef={ref} />,
+    [ref],
+  );
   return (
     <FlashMessage
       ref={ref}
       position="top"
       canRegisterAsDefault={false}
-      MessageComponent={ToastMessage}
+      autoHide={false}
+      MessageComponent={renderMessage}
     />
   );
 }

@@ -1,0 +1,27 @@
+import { screen } from '@testing-library/react-native';
+import { pressControl, renderWithProviders } from '../../../test/support/renderApp';
+import { Text } from '../../components/ui';
+
+async function renderCrashingScreen() {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const CrashingScreen = jest.fn((): React.ReactNode => {
+    throw new Error('Render failed.');
+  });
+  await renderWithProviders(<CrashingScreen />);
+  return CrashingScreen;
+}
+
+test('a render error shows that queued work is safe', async () => {
+  await renderCrashingScreen();
+
+  expect(screen.getByText(/safe on this phone/)).toBeOnTheScreen();
+});
+
+test('reopening renders the app again', async () => {
+  const CrashingScreen = await renderCrashingScreen();
+  CrashingScreen.mockImplementation(() => <Text>Home</Text>);
+
+  await pressControl('Reopen Keyroute');
+
+  expect(screen.getByText('Home')).toBeOnTheScreen();
+});

@@ -1,0 +1,55 @@
+import { AppError } from '../../../domain';
+import { createFakeCoreServices } from '../../../test/support/fakes/createFakeCoreServices';
+import { createStore } from '../createStore';
+import { signedIn } from '../session/sessionSlice';
+import { requestFailed, selectIsOffline } from './connectivitySlice';
+
+const TIMEOUT_ERROR = new AppError('timeout', 'No response.');
+
+jest.useFakeTimers();
+
+async function startStore() {
+  const services = createFakeCoreServices();
+  const store = createStore(services);
+  await jest.advanceTimersByTimeAsync(0);
+  store.dispatch(signedIn({ id: 'user-1', email: 'sam@okafor.example', fullName: 'Sam Okafor' }));
+  return { services, store, probe: jest.spyOn(services.database, 'getDocument') };
+}
+
+test('losing the link sets the app offline', async () => {
+  const { services, store } = await startStore();
+
+  services.network.hasLink.setValue(false);
+
+  expect(selectIsOffline(store.getState())).toBe(true);
+});
+
+test('regaining the link restarts the listeners’ connection', async () => {
+  const { services } = await startStore();
+  const reconnect = jest.spyOn(services.database, 'reconnect');
+  services.network.hasLink.setValue(false);
+
+  services.network.hasLink.setValue(true);
+
+  expect(reconnect).toHaveBeenCalledTimes(1);
+});
+
+test('a link that passes no traffic sets the app offline', async () => {
+  const { probe, store } = await startStore();
+  probe.mockRejectedValue(TIMEOUT_ERROR);
+
+  store.dispatch(requestFailed());
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(selectIsOffline(store.getState())).toBe(true);
+});
+
+test('the app returns online once a probe is answered', async () => {
+  const { probe, store } = await startStore();
+  probe.mockRejectedValueOnce(TIMEOUT_ERROR);
+
+  store.dispatch(requestFailed());
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(selectIsOffline(store.getState())).toBe(false);
+});
