@@ -1,0 +1,39 @@
+import { requireFreePorts } from './requireFreePorts';
+import type { AddCleanup } from './runWithCleanup';
+import { startProcess, type BackgroundProcess } from './startProcess';
+
+export type EntryPoint = 'preview' | 'phone';
+
+export const EXPO_PORT = 8081;
+export const PREVIEW_URL = `http://localhost:${EXPO_PORT}`;
+
+const EXPO_ARGS: Record<EntryPoint, string[]> = {
+  preview: ['dev/preview', '--localhost'],
+  phone: ['dev/phone', '--dev-client'],
+};
+
+/** Metro bundles on the first request, so this spares the developer a blank page. */
+async function bundlePreview(expo: BackgroundProcess): Promise<void> {
+  const page = await (await fetch(PREVIEW_URL)).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(page)?.[1];
+  const response = await fetch(`${PREVIEW_URL}${bundlePath}`, { method: 'HEAD' });
+  if (!response.ok) throw expo.createError('The preview did not bundle.');
+}
+
+export async function startExpo(
+  addCleanup: AddCleanup,
+  entryPoint: EntryPoint,
+): Promise<BackgroundProcess> {
+  await requireFreePorts({ expo: EXPO_PORT });
+  const expo = startProcess({
+    name: 'expo',
+    command: 'expo',
+    args: ['start', ...EXPO_ARGS[entryPoint], '--port', String(EXPO_PORT)],
+    // Without these, Expo needs the internet for its version check and its DevTools download.
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+  });
+  addCleanup(expo.stop);
+  await expo.waitForOutput('Waiting on');
+  if (entryPoint === 'preview') await bundlePreview(expo);
+  return expo;
+}

@@ -1,0 +1,69 @@
+export const TEST_LOGIN_PASSWORD = 'keyroute-dev';
+
+export interface TestLogin {
+  /** Fixed, so that a browser's stored session is still valid after the emulators restart. */
+  id: string;
+  email: string;
+  fullName: string;
+  phone: string | null;
+  description: string;
+}
+
+export const TEST_LOGINS = {
+  elise: {
+    id: 'user-elise',
+    email: 'elise@belvoie.example',
+    fullName: 'Élise Marchand',
+    phone: '+33 6 39 98 12 40',
+    description: 'Client admin, Belvoie Rental and others',
+  },
+  nadia: {
+    id: 'user-nadia',
+    email: 'nadia@nordvia.example',
+    fullName: 'Nadia Benali',
+    phone: '+33 6 39 98 27 15',
+    description: 'Dispatcher, Nordvia Transfers',
+  },
+  tomas: {
+    id: 'user-tomas',
+    email: 'tomas@nordvia.example',
+    fullName: 'Tomas Verbeke',
+    phone: '+32 470 00 21 84',
+    description: 'Driver, Nordvia Transfers',
+  },
+  jonas: {
+    id: 'user-jonas',
+    email: 'jonas@nordvia.example',
+    fullName: 'Jonas Reuter',
+    phone: '+49 171 3920042',
+    description: 'Driver with a mission in transit',
+  },
+  sanne: {
+    id: 'user-sanne',
+    email: 'sanne@nordvia.example',
+    fullName: 'Sanne Kuiper',
+    phone: '+31 6 0000 4718',
+    description: 'Driver, Nordvia Transfers',
+  },
+  matteo: {
+    id: 'user-matteo',
+    email: 'matteo@nordvia.example',
+    fullName: 'Matteo Bellini',
+    phone: '+33 6 39 98 63 09',
+    description: 'Driver, Nordvia Transfers',
+  },
+  katrin: {
+    id: 'user-katrin',
+    email: 'katrin@rheinlauf.example',
+    fullName: 'Katrin Vogel',
+    phone: '+49 171 3920077',
+    description: 'Dispatcher and driver, Rheinlauf Logistik',
+  },
+  robin: {
+    id: 'user-robin',
+    email: 'robin@mail.example',
+    fullName: 'Robin Aerts',
+    phone: null,
+    description: 'New user with no membership',
+  },
+} satisfies Record<string, TestLogin>;
