@@ -3,7 +3,6 @@ export * from './damage';
 export * from './damageZones';
 export * from './inspection';
 export * from './inspectionRules';
-export * from './missionCondition';
 export * from './parseOdometerKm';
 export * from './photo';
 export * from './signature';

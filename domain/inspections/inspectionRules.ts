@@ -4,7 +4,8 @@ import { REQUIRED_ANGLES, type Photo, type PhotoAngle } from './photo';
 
 export const ODOMETER_CONFIRMATION_KM = 2000;
 
-export type InspectionItem = (typeof REQUIRED_ANGLES)[number] | 'odometer' | 'fuel';
+export const INSPECTION_ITEMS = [...REQUIRED_ANGLES, 'odometer', 'fuel'] as const;
+type InspectionItem = (typeof INSPECTION_ITEMS)[number];
 
 /** Returns the photos that the inspection's own driver took for it, oldest first. */
 export function getInspectionPhotos(inspection: Inspection, photos: readonly Photo[]): Photo[] {

@@ -2,20 +2,16 @@ import { Pressable, View } from 'react-native';
 import {
   DAMAGE_ZONE_LABELS,
   describeDamage,
-  findInspection,
-  findInspectionPhotos,
   findSignature,
-  getEnergyLevelLabel,
-  getMissionDamage,
-  getOdometerKm,
+  getVehicleCondition,
   getVehicleName,
   type Mission,
-  type MissionDamage,
+  type NumberedDamage,
   type MissionRecords,
 } from '../../../domain';
 import { formatShortDateTime } from '../../formatting/dates';
-import { formatKilometers } from '../../formatting/formatKilometers';
 import type { ColorName } from '../../theme/colors';
+import { getGaugeReadings } from '../condition/inspectionReadings';
 import { PlateBadge } from '../mission/PlateBadge';
 import { usePhotoViewer } from '../photoViewer/usePhotoViewer';
 import { Icon, ListCard, Text } from '../ui';
@@ -50,7 +46,7 @@ function CheckedRow({ text, time }: { text: string; time?: number }) {
   );
 }
 
-function DamageSummaryRow({ damage }: { damage: MissionDamage }) {
+function DamageSummaryRow({ damage }: { damage: NumberedDamage }) {
   const openPhotos = usePhotoViewer();
   const [closeUp] = damage.photos;
   return (
@@ -81,10 +77,9 @@ interface ConditionSummaryProps {
 /** The vehicle's condition on arrival, which the recipient reviews before signing. */
 export function ConditionSummary({ mission, records }: ConditionSummaryProps) {
   const openPhotos = usePhotoViewer();
-  const fuelPercent = findInspection(mission, records.inspections, 'arrival')?.fuelPercent ?? null;
-  const odometerKm = getOdometerKm(mission, records, 'arrival');
-  const photos = findInspectionPhotos(mission, records, 'arrival');
-  const damages = getMissionDamage(mission, records);
+  const { arrival, damages } = getVehicleCondition(mission, records);
+  const readings = arrival ? getGaugeReadings(arrival, mission.vehicle) : [];
+  const photos = arrival?.photos ?? [];
   const driverSignature = findSignature(mission, records.signatures, 'driver');
 
   return (
@@ -96,14 +91,9 @@ export function ConditionSummary({ mission, records }: ConditionSummaryProps) {
         <PlateBadge vehicle={mission.vehicle} />
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 py-2">
-        <Reading
-          label="Odometer"
-          value={odometerKm === null ? '–' : formatKilometers(odometerKm)}
-        />
-        <Reading
-          label={getEnergyLevelLabel(mission.vehicle)}
-          value={fuelPercent === null ? '–' : `${fuelPercent}%`}
-        />
+        {readings.map(({ label, value }) => (
+          <Reading key={label} label={label} value={value ?? '–'} />
+        ))}
         <Pressable
           role="button"
           aria-label={`View all ${photos.length} photos`}

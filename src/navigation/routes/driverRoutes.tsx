@@ -1,6 +1,45 @@
+import type { ChecklistAngle, InspectionKind } from '../../../domain';
+import { DamageScreen } from '../../screens/driver/DamageScreen';
+import { DraftCameraScreen } from '../../screens/driver/DraftCameraScreen';
+import { ExpenseScreen } from '../../screens/driver/ExpenseScreen';
+import { ExpensesScreen } from '../../screens/driver/ExpensesScreen';
+import { InspectionCameraScreen } from '../../screens/driver/InspectionCameraScreen';
+import { MissionRunScreen } from '../../screens/driver/MissionRunScreen';
+import { RecipientSignatureScreen } from '../../screens/driver/RecipientSignatureScreen';
+import { ReportProblemScreen } from '../../screens/driver/ReportProblemScreen';
+import { UploadsScreen } from '../../screens/driver/UploadsScreen';
+import type { DraftKey } from '../../sync/outbox/draft';
+import { Stack } from '../Stack';
+
 export type DriverRouteParams = {
   MissionRun: { missionId: string };
+  InspectionCamera: { missionId: string; kind: InspectionKind; firstAngle: ChecklistAngle };
+  DraftCamera: { draftKey: DraftKey; angle: 'damage' | 'receipt' | 'problem' };
+  Damage: { missionId: string; kind: InspectionKind; damageId?: string };
+  Expenses: { missionId: string };
+  Expense: { missionId: string; expenseId?: string };
+  RecipientSignature: { missionId: string };
+  ReportProblem: { missionId: string };
   Uploads: undefined;
 };
 
-export const driverRoutes = <></>;
+/** On iOS, a signature or slider stroke from left to right could start the back gesture. */
+const WITHOUT_BACK_GESTURE = { gestureEnabled: false };
+
+export const driverRoutes = (
+  <>
+    <Stack.Screen name="MissionRun" component={MissionRunScreen} options={WITHOUT_BACK_GESTURE} />
+    <Stack.Screen name="InspectionCamera" component={InspectionCameraScreen} />
+    <Stack.Screen name="DraftCamera" component={DraftCameraScreen} />
+    <Stack.Screen name="Damage" component={DamageScreen} />
+    <Stack.Screen name="Expenses" component={ExpensesScreen} />
+    <Stack.Screen name="Expense" component={ExpenseScreen} />
+    <Stack.Screen
+      name="RecipientSignature"
+      component={RecipientSignatureScreen}
+      options={WITHOUT_BACK_GESTURE}
+    />
+    <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
+    <Stack.Screen name="Uploads" component={UploadsScreen} />
+  </>
+);

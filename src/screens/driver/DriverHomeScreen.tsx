@@ -1,5 +1,31 @@
-import { AppHeader, Screen } from '../../components/ui';
+import { SaveFailureNotice } from '../../components/driver/SaveFailureNotice';
+import { HomeSectionList } from '../../components/driverHome/HomeSectionList';
+import { findMissionToResume } from '../../components/driverHome/homeSections';
+import { ResumeBanner } from '../../components/driverHome/ResumeBanner';
+import { ActionBar, AppHeader, QueryBoundary, Screen } from '../../components/ui';
+import { UploadsBanner } from '../../components/uploads/UploadsBanner';
+import { useDriverMissions } from '../../hooks/driver/useDriverMissions';
 
 export function DriverHomeScreen() {
-  return <Screen header={<AppHeader title="Missions" />}>{null}</Screen>;
+  const result = useDriverMissions();
+  const missionToResume = findMissionToResume(result.data ?? []);
+
+  return (
+    <Screen
+      header={<AppHeader title="Missions" />}
+      footer={
+        missionToResume && (
+          <ActionBar variant="plain">
+            <ResumeBanner summary={missionToResume} />
+          </ActionBar>
+        )
+      }
+    >
+      <SaveFailureNotice />
+      <UploadsBanner />
+      <QueryBoundary result={result} subject="your missions">
+        {(summaries) => <HomeSectionList summaries={summaries} />}
+      </QueryBoundary>
+    </Screen>
+  );
 }

@@ -1,5 +1,28 @@
-import { AppHeader, Screen } from '../../components/ui';
+import { MissionListItem } from '../../components/mission/MissionListItem';
+import { AppHeader, EmptyState, QueryList, Screen } from '../../components/ui';
+import { usePagedDocuments } from '../../hooks/data/usePagedDocuments';
+import { useActiveRole, useSession } from '../../hooks/useSession';
+import { queryEndedDriverMissions } from '../../store/queries/driverQueries';
 
 export function HistoryScreen() {
-  return <Screen header={<AppHeader title="History" />}>{null}</Screen>;
+  const { user } = useSession();
+  const { membership } = useActiveRole();
+  const result = usePagedDocuments(queryEndedDriverMissions(membership.organizationId, user.id));
+
+  return (
+    <Screen header={<AppHeader title="History" />} isScrollable={false}>
+      <QueryList
+        result={result}
+        subject="your history"
+        renderItem={(mission) => <MissionListItem mission={mission} />}
+        emptyState={
+          <EmptyState
+            icon="time-outline"
+            title="No past missions yet"
+            message="Complete a mission and it’s kept here, with its photos, expenses and signatures."
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import type { DiagramPosition } from '../../../domain';
+import { useAppDispatch } from '../../hooks/useStore';
+import { updateDraft } from '../../sync/actions';
+import { toDiagramMarker } from '../inspection/damageMarkers';
+import { getDamageDraftKey } from '../damage/useDamageForm';
+import { CarDiagram } from '../inspection/CarDiagram';
+import type { Checklist } from './getChecklist';
+
+/** Shows the recorded damage. A tap starts a new one at that position. */
+export function DamageDiagram({ checklist: { mission, kind, damages } }: { checklist: Checklist }) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+
+  function startDamage(position: DiagramPosition) {
+    dispatch(updateDraft(getDamageDraftKey(mission.id, kind), { position }));
+    navigation.navigate('Damage', { missionId: mission.id, kind });
+  }
+
+  return (
+    <CarDiagram
+      orientation="upright"
+      markers={damages.map(toDiagramMarker)}
+      onPressPosition={startDamage}
+    />
+  );
+}

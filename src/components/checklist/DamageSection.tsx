@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable } from 'react-native';
+import { DAMAGE_ZONE_LABELS, describeDamage, type NumberedDamage } from '../../../domain';
+import { toDiagramMarker } from '../inspection/damageMarkers';
+import { DamageMarker } from '../inspection/DamageMarker';
+import { usePhotoViewer } from '../photoViewer/usePhotoViewer';
+import { Icon, ListCard, ListRow, Pill, Text } from '../ui';
+import type { Checklist } from './getChecklist';
+
+function OriginPill({ isNew }: { isNew: boolean }) {
+  return isNew ? <Pill label="New" color="danger" /> : <Pill label="At pickup" color="warning" />;
+}
+
+export function DamageSection({ checklist: { mission, kind, damages } }: { checklist: Checklist }) {
+  const navigation = useNavigation();
+  const openPhotos = usePhotoViewer();
+
+  function openDamage({ id: damageId, isNew, photos }: NumberedDamage) {
+    const isLocked = kind === 'arrival' && !isNew;
+    if (isLocked) openPhotos(photos);
+    else navigation.navigate('Damage', { missionId: mission.id, kind, damageId });
+  }
+
+  return (
+    <>
+      {damages.length > 0 && (
+        <ListCard>
+          {damages.map((damage) => (
+            <ListRow
+              key={damage.id}
+              title={describeDamage(damage)}
+              subtitle={DAMAGE_ZONE_LABELS[damage.zone]}
+              leading={<DamageMarker {...toDiagramMarker(damage)} />}
+              trailing={kind === 'arrival' ? <OriginPill isNew={damage.isNew} /> : undefined}
+              onPress={() => openDamage(damage)}
+            />
+          ))}
+        </ListCard>
+      )}
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('Damage', { missionId: mission.id, kind })}
+        className="min-h-14 flex-row items-center justify-center gap-2 rounded-field border border-dashed border-outline bg-card active:opacity-70"
+      >
+        <Icon name="add" color="accent" />
+        <Text variant="labelStrong" color="accent">
+          Add damage
+        </Text>
+      </Pressable>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+import { MAX_NOTE_LENGTH } from '../../../domain';
+import type { InspectionReadings } from '../../sync/actions/inspectionActions';
+import { ListCard, Section, SegmentedControl, Text, TextField, type ChoiceProps } from '../ui';
+import type { Checklist } from './getChecklist';
+
+const KEY_OPTIONS = [0, 1, 2, 3, 4].map((count) => ({ value: count, label: String(count) }));
+const PRESENCE_OPTIONS = [
+  { value: true, label: 'Yes' },
+  { value: false, label: 'No' },
+];
+
+/** Choosing the selected option again clears it. */
+function ChoiceRow<Value>({ onChange, ...choice }: ChoiceProps<Value | null>) {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-2 py-2">
+      <Text variant="labelStrong">{choice.label}</Text>
+      <SegmentedControl
+        {...choice}
+        onChange={(value) => onChange(value === choice.value ? null : value)}
+      />
+    </View>
+  );
+}
+
+interface OptionalFieldsProps {
+  checklist: Checklist;
+  onChange: (readings: Partial<InspectionReadings>) => void;
+}
+
+export function OptionalFields({
+  checklist: { mission, inspection },
+  onChange,
+}: OptionalFieldsProps) {
+  const { energyType } = mission.vehicle;
+  const canHaveCable = energyType !== 'petrol' && energyType !== 'diesel';
+
+  return (
+    <Section title="Optional">
+      <ListCard>
+        <ChoiceRow
+          label="Keys"
+          options={KEY_OPTIONS}
+          value={inspection?.keyCount ?? null}
+          onChange={(keyCount) => onChange({ keyCount })}
+        />
+        <ChoiceRow
+          label="Vehicle papers"
+          options={PRESENCE_OPTIONS}
+          value={inspection?.hasPapers ?? null}
+          onChange={(hasPapers) => onChange({ hasPapers })}
+        />
+        {canHaveCable && (
+          <ChoiceRow
+            label="Charging cable"
+            options={PRESENCE_OPTIONS}
+            value={inspection?.hasChargingCable ?? null}
+            onChange={(hasChargingCable) => onChange({ hasChargingCable })}
+          />
+        )}
+      </ListCard>
+      <TextField
+        label="Notes"
+        isLabelHidden
+        placeholder="Notes on the vehicle’s condition"
+        icon="create-outline"
+        multiline
+        maxLength={MAX_NOTE_LENGTH}
+        value={inspection?.notes ?? ''}
+        onChangeText={(notes) => onChange({ notes })}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { EXTERIOR_ANGLES, findAnglePhoto, type ChecklistAngle } from '../../../domain';
+import { DamageDiagram } from './DamageDiagram';
+import { Text } from '../ui';
+import type { Checklist } from './getChecklist';
+import { PhotoReviewSheet } from './PhotoReviewSheet';
+import { PhotoSlot } from './PhotoSlot';
+
+const LEFT_ANGLES = ['front_left', 'left', 'rear_left'] as const;
+const RIGHT_ANGLES = ['front_right', 'right', 'rear_right'] as const;
+
+interface PhotoChecklistProps {
+  checklist: Checklist;
+  shouldShowErrors: boolean;
+}
+
+export function PhotoChecklist({ checklist, shouldShowErrors }: PhotoChecklistProps) {
+  const navigation = useNavigation();
+  const { mission, kind, photos } = checklist;
+  const [reviewedAngle, setReviewedAngle] = useState<ChecklistAngle | null>(null);
+  const reviewedPhoto = reviewedAngle && findAnglePhoto(photos, reviewedAngle);
+  const takenCount = EXTERIOR_ANGLES.filter((angle) => findAnglePhoto(photos, angle)).length;
+
+  function openCamera(firstAngle: ChecklistAngle) {
+    setReviewedAngle(null);
+    navigation.navigate('InspectionCamera', { missionId: mission.id, kind, firstAngle });
+  }
+
+  function renderSlot(angle: ChecklistAngle, layout: 'column' | 'tile' = 'column') {
+    const photo = findAnglePhoto(photos, angle);
+    return (
+      <PhotoSlot
+        key={angle}
+        layout={layout}
+        angle={angle}
+        photo={photo}
+        isRequiredNow={shouldShowErrors && angle !== 'interior'}
+        onPress={() => (photo ? setReviewedAngle(angle) : openCamera(angle))}
+      />
+    );
+  }
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row justify-between rounded-card border border-border bg-card px-4 py-3.5">
+        <Text variant="overline" color="textMuted" className="absolute left-4 top-3">
+          {`${takenCount} of ${EXTERIOR_ANGLES.length}`}
+        </Text>
+        <View className="justify-between py-8">
+          {LEFT_ANGLES.map((angle) => renderSlot(angle))}
+        </View>
+        <View className="w-24 gap-1.5">
+          {renderSlot('front')}
+          <DamageDiagram checklist={checklist} />
+          {renderSlot('rear')}
+        </View>
+        <View className="justify-between py-8">
+          {RIGHT_ANGLES.map((angle) => renderSlot(angle))}
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {renderSlot('dashboard', 'tile')}
+        {renderSlot('interior', 'tile')}
+      </View>
+      {reviewedPhoto && (
+        <PhotoReviewSheet
+          photo={reviewedPhoto}
+          onRetake={() => openCamera(reviewedAngle)}
+          onClose={() => setReviewedAngle(null)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import type { Mission } from '../../../domain';
+import { formatRelativeDay, formatTime } from '../../formatting/dates';
+import { ContactRow } from '../mission/ContactRow';
+import { MissionNotes } from '../missionRun/MissionNotes';
+import { ListCard, Text } from '../ui';
+
+const STOP_KINDS = {
+  pickup: { name: 'Pickup', timeField: 'earliestPickup', preposition: 'from' },
+  drop: { name: 'Drop-off', timeField: 'deadline', preposition: 'by' },
+} as const;
+
+export function StopDetails({ mission, kind }: { mission: Mission; kind: 'pickup' | 'drop' }) {
+  const { name, timeField, preposition } = STOP_KINDS[kind];
+  const stop = mission[kind];
+  const time = mission[timeField];
+
+  return (
+    <>
+      <View className="gap-1">
+        <Text variant="overline" color="textMuted">
+          {`${name} · ${formatRelativeDay(time)} ${preposition} ${formatTime(time)}`}
+        </Text>
+        <Text variant="title" selectable>
+          {stop.address}
+        </Text>
+        <Text variant="label" color="textMuted">
+          {`${mission.clientOrgName} · ${stop.locality}`}
+        </Text>
+        {stop.precision === 'locality' && (
+          <Text variant="label" color="warning">
+            The pin marks the town. Navigation uses the address.
+          </Text>
+        )}
+      </View>
+      <ListCard>
+        <ContactRow
+          name={stop.contactName}
+          description={`${name} contact`}
+          phone={stop.contactPhone}
+        />
+        {mission.notes !== '' && <MissionNotes notes={mission.notes} />}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useCloseScreen } from './useCloseScreen';
+import type { ReactNode } from 'react';
+import { ActionBar, Button, FieldError, NavHeader, Screen, useOverlays } from '../ui';
+import { SaveFailureNotice } from './SaveFailureNotice';
+import { SaveIndicator } from './SaveIndicator';
+
+interface DraftScreenProps {
+  title: string;
+  subtitle: string;
+  draft: { isDirty: boolean; discard: () => void };
+  hasErrors: boolean;
+  submitLabel: string;
+  onSubmit: () => void;
+  children: ReactNode;
+}
+
+/** A form that saves as it is filled in, so closing it loses nothing and asks nothing. */
+export function DraftScreen(props: DraftScreenProps) {
+  const { title, subtitle, draft, hasErrors, submitLabel, onSubmit, children } = props;
+  const closeScreen = useCloseScreen();
+  const { confirm } = useOverlays();
+
+  async function discardDraft() {
+    const isConfirmed = await confirm({
+      title: 'Discard this draft?',
+      message: 'What you entered here will be deleted from this phone.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    draft.discard();
+    closeScreen();
+  }
+
+  return (
+    <Screen
+      header={
+        <NavHeader
+          title={title}
+          subtitle={subtitle}
+          backAction="close"
+          trailing={draft.isDirty && <SaveIndicator savedLabel="Draft saved" />}
+        />
+      }
+      footer={
+        <ActionBar>
+          {hasErrors && <FieldError message="Check the items marked in red." />}
+          <Button label={submitLabel} onPress={onSubmit} />
+        </ActionBar>
+      }
+    >
+      <SaveFailureNotice />
+      {children}
+      {draft.isDirty && (
+        <Button label="Discard draft" variant="link" size="small" onPress={discardDraft} />
+      )}
+    </Screen>
+  );
+}

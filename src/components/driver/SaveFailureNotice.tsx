@@ -1,0 +1,15 @@
+import { getErrorMessage } from '../../../domain';
+import { useSaveState } from '../../hooks/driver/useSaveState';
+import { Notice } from '../ui';
+
+export function SaveFailureNotice() {
+  if (useSaveState() !== 'failed') return null;
+  return (
+    <Notice
+      color="danger"
+      icon="alert-circle"
+      title="Not saved yet: keep Keyroute open"
+      message={getErrorMessage('storage_failed')}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+import { colors, type ColorName } from '../../theme/colors';
+
+/** Decorative: the text above it states the same progress. */
+export function SegmentBar({ segmentColors }: { segmentColors: readonly ColorName[] }) {
+  return (
+    <View aria-hidden className="flex-row gap-1">
+      {segmentColors.map((color, index) => (
+        <View
+          key={index}
+          className="h-1 flex-1 rounded-full"
+          style={{ backgroundColor: colors[color] }}
+        />
+      ))}
+    </View>
+  );
+}

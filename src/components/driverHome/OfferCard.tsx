@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { formatMoneyShort, getVehicleName } from '../../../domain';
+import { transitionMission } from '../../sync/actions';
+import type { DriverMissionSummary } from '../../sync/missions/driverMissionSelectors';
+import { useDriverAction } from '../driver/useDriverAction';
+import { PlateBadge } from '../mission/PlateBadge';
+import { RouteSummary } from '../mission/RouteSummary';
+import { Button, Card, Text, useOverlays } from '../ui';
+import { DeclineSheet } from './DeclineSheet';
+
+export function OfferCard({ mission, price }: Pick<DriverMissionSummary, 'mission' | 'price'>) {
+  const navigation = useNavigation();
+  const { showSuccess } = useOverlays();
+  const runAction = useDriverAction();
+  const [isDeclining, setIsDeclining] = useState(false);
+
+  function acceptMission() {
+    if (runAction(transitionMission(mission.id, 'accept'))) showSuccess('Mission accepted');
+  }
+
+  return (
+    <Card accentColor="accent">
+      <Pressable
+        role="button"
+        accessibilityHint="Opens the addresses and notes"
+        onPress={() => navigation.navigate('MissionDetail', { missionId: mission.id })}
+        className="gap-3 active:opacity-70"
+      >
+        <View className="flex-row gap-3">
+          <View className="flex-1 items-start gap-1">
+            <PlateBadge vehicle={mission.vehicle} />
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {getVehicleName(mission.vehicle)}
+            </Text>
+          </View>
+          {price && (
+            <View className="-mt-1 items-end">
+              <Text variant="display">{formatMoneyShort(price.priceCents, price.currency)}</Text>
+              <Text variant="caption" color="textMuted">
+                Your fee
+              </Text>
+            </View>
+          )}
+        </View>
+        <RouteSummary mission={mission} />
+      </Pressable>
+      <View className="flex-row gap-2 pt-1">
+        <Button
+          label="Decline"
+          variant="secondary"
+          className="grow"
+          onPress={() => setIsDeclining(true)}
+        />
+        <Button
+          label="Accept"
+          icon="checkmark-circle"
+          variant="success"
+          className="grow-[3]"
+          onPress={acceptMission}
+        />
+      </View>
+      {isDeclining && <DeclineSheet mission={mission} onClose={() => setIsDeclining(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,90 @@
+import { useRef } from 'react';
+import { View, type TextInput } from 'react-native';
+import {
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  type Mission,
+  type MissionRecords,
+} from '../../../domain';
+import { setMissionStep } from '../../sync/actions';
+import { SaveIndicator } from '../driver/SaveIndicator';
+import { useDriverAction } from '../driver/useDriverAction';
+import { ConditionSummary } from '../inspection/ConditionSummary';
+import { formatStepCount, STEPS } from '../missionRun/missionSteps';
+import { Stepper } from '../missionRun/Stepper';
+import { SignaturePad } from '../signature/SignaturePad';
+import { SigningLayout } from '../signature/SigningLayout';
+import { ActionBar, Button, NavHeader, Screen, Text, TextField } from '../ui';
+import { useSignatureForm } from './useSignatureForm';
+
+interface RecipientSignatureFormProps {
+  mission: Mission;
+  records: MissionRecords;
+}
+
+export function RecipientSignatureForm({ mission, records }: RecipientSignatureFormProps) {
+  const runAction = useDriverAction();
+  const { draft, getError, padProps, submitForm } = useSignatureForm(mission.id, 'recipient');
+  const nameFieldRef = useRef<TextInput>(null);
+
+  function confirmDelivery() {
+    if (submitForm()) runAction(setMissionStep(mission.id, STEPS.complete));
+    // On a small phone the field can be scrolled out of view, and focus brings it back.
+    else if (draft.values.signerName.trim() === '') nameFieldRef.current?.focus();
+  }
+
+  return (
+    <Screen
+      header={
+        <>
+          <NavHeader
+            title="Review and sign"
+            subtitle={`${formatStepCount(STEPS.signatures)} · Recipient`}
+            trailing={<SaveIndicator />}
+          />
+          <View className="px-4 pb-2">
+            <Stepper currentStep={STEPS.signatures} />
+          </View>
+        </>
+      }
+      isScrollable={false}
+      footer={
+        <ActionBar>
+          <Button label="Confirm delivery" onPress={confirmDelivery} />
+        </ActionBar>
+      }
+    >
+      <SigningLayout pad={<SignaturePad {...padProps} />}>
+        <ConditionSummary mission={mission} records={records} />
+        <TextField
+          ref={nameFieldRef}
+          label="Your full name"
+          isLabelHidden
+          placeholder="Your full name"
+          icon="person-outline"
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="done"
+          maxLength={MAX_NAME_LENGTH}
+          value={draft.values.signerName}
+          error={getError('signerName')}
+          onChangeText={(signerName) => draft.setValues({ signerName })}
+        />
+        <TextField
+          label="Remarks"
+          isLabelHidden
+          placeholder="Remarks (optional)"
+          icon="chatbox-outline"
+          enterKeyHint="done"
+          maxLength={MAX_NOTE_LENGTH}
+          value={draft.values.remarks}
+          onChangeText={(remarks) => draft.setValues({ remarks })}
+        />
+        <Text variant="caption" color="textMuted" className="px-1">
+          By signing, you confirm you received the vehicle in the condition shown above.
+        </Text>
+      </SigningLayout>
+    </Screen>
+  );
+}

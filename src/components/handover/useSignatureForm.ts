@@ -1,0 +1,32 @@
+import { signatureFormSchema, type SignatureRole } from '../../../domain';
+import { useDraft } from '../../hooks/driver/useDraft';
+import { useServices } from '../../hooks/useServices';
+import { saveSignature } from '../../sync/actions';
+import { useDriverAction } from '../driver/useDriverAction';
+import { useValidation } from '../driver/useValidation';
+
+export function useSignatureForm(missionId: string, role: SignatureRole, signerName = '') {
+  const { haptics } = useServices();
+  const runAction = useDriverAction();
+  const draft = useDraft(
+    { missionId, name: `signature/${role}` },
+    { signerName, strokesSvg: '', remarks: '' },
+  );
+  const { validate, getError } = useValidation(signatureFormSchema, draft.values);
+
+  /** Returns whether the signature was saved. */
+  function submitForm(): boolean {
+    const values = validate();
+    if (!values || !runAction(saveSignature(missionId, { ...values, role }))) return false;
+    draft.discard();
+    haptics.playFeedback('success');
+    return true;
+  }
+
+  const padProps = {
+    value: draft.values.strokesSvg,
+    error: getError('strokesSvg'),
+    onChange: (strokesSvg: string) => draft.setValues({ strokesSvg }),
+  };
+  return { draft, getError, padProps, submitForm };
+}

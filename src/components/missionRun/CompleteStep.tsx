@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useServices } from '../../hooks/useServices';
+import { transitionMission } from '../../sync/actions';
+import type { DriverMission } from '../../sync/missions/driverMissionSelectors';
+import { useDriverAction } from '../driver/useDriverAction';
+import { OwnExpenseList } from '../expense/OwnExpenseList';
+import { SignatureList } from '../handover/SignatureList';
+import { ActionBar, Button, Notice, Screen, Section, useOverlays } from '../ui';
+import { UploadsBanner } from '../uploads/UploadsBanner';
+import { STEPS } from './missionSteps';
+import { StepHeader } from './StepHeader';
+
+type CompleteStepProps = Pick<DriverMission, 'mission' | 'records' | 'expenses'>;
+
+export function CompleteStep({ mission, records, expenses }: CompleteStepProps) {
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const { confirm } = useOverlays();
+  const runAction = useDriverAction();
+
+  async function completeMission() {
+    const isConfirmed = await confirm({
+      title: 'Are all your expenses in?',
+      message: 'You can’t add or change any after this, including your trip back.',
+      confirmLabel: 'Yes, complete',
+      cancelLabel: 'Not yet',
+    });
+    if (!isConfirmed) return;
+    if (runAction(transitionMission(mission.id, 'complete'))) haptics.playFeedback('success');
+  }
+
+  return (
+    <Screen
+      header={<StepHeader mission={mission} step={STEPS.complete} />}
+      footer={
+        <ActionBar>
+          <Button label="Complete mission" onPress={completeMission} />
+          <Button label="Finish later" variant="link" size="small" onPress={navigation.goBack} />
+        </ActionBar>
+      }
+    >
+      <Notice
+        color="warning"
+        icon="lock-closed"
+        title="Completing locks your expenses"
+        message="Add your trip back first. If you don’t have that receipt yet, finish later: this mission waits while you run the next one."
+      />
+      <Section title="Expenses">
+        <OwnExpenseList expenses={expenses} emptyState={null} />
+        <Button
+          label="Add expense"
+          icon="add"
+          variant="secondary"
+          size="small"
+          onPress={() => navigation.navigate('Expense', { missionId: mission.id })}
+        />
+      </Section>
+      <Section title="Signatures">
+        <SignatureList mission={mission} signatures={records.signatures} />
+      </Section>
+      <UploadsBanner />
+    </Screen>
+  );
+}

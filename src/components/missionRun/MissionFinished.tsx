@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import type { Mission } from '../../../domain';
+import { useSyncQueue } from '../../hooks/driver/useSyncQueue';
+import { SaveFailureNotice } from '../driver/SaveFailureNotice';
+import { useCloseScreen } from '../driver/useCloseScreen';
+import { ShareReportButton } from '../mission/ShareReportButton';
+import { ActionBar, Button, NavHeader, Screen } from '../ui';
+import { UploadsBanner } from '../uploads/UploadsBanner';
+import { StepIntro } from './StepIntro';
+import { VehicleRouteCard } from './VehicleRouteCard';
+
+const SENT_TEXT = {
+  title: 'Mission completed',
+  message: 'Everything has arrived. Your fee and expenses go on your next invoice.',
+};
+const UNSENT_TEXT = {
+  title: 'Your part is done',
+  message:
+    'Everything is saved on this phone. The mission completes once it’s sent, so keep Keyroute open when you have signal.',
+};
+
+export function MissionFinished({ mission }: { mission: Mission }) {
+  const closeScreen = useCloseScreen();
+  const hasUnsentWork = useSyncQueue().items.some((item) => item.mission?.id === mission.id);
+
+  return (
+    <Screen
+      header={<NavHeader title={mission.reference} backAction="close" />}
+      footer={
+        <ActionBar>
+          <Button label="Back to missions" onPress={closeScreen} />
+        </ActionBar>
+      }
+    >
+      <SaveFailureNotice />
+      <View className="grow justify-center gap-4 pb-8">
+        <StepIntro
+          icon="checkmark-circle"
+          color="success"
+          {...(hasUnsentWork ? UNSENT_TEXT : SENT_TEXT)}
+        />
+        <VehicleRouteCard mission={mission} />
+        {hasUnsentWork ? (
+          <UploadsBanner />
+        ) : (
+          <ShareReportButton mission={mission} variant="secondary" size="small" />
+        )}
+      </View>
+    </Screen>
+  );
+}

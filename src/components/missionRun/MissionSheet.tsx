@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { getRouteName, getVehicleName, type Mission } from '../../../domain';
+import { useQueueCounts } from '../../hooks/driver/useQueueCounts';
+import { setMissionStep } from '../../sync/actions';
+import { useDriverAction } from '../driver/useDriverAction';
+import { ContactRow } from '../mission/ContactRow';
+import { BottomSheet, IconTile, ListCard, ListRow } from '../ui';
+import { describeUnsentWork } from '../uploads/describeUnsentWork';
+import { MissionNotes } from './MissionNotes';
+import { STEPS } from './missionSteps';
+
+interface MissionSheetProps {
+  mission: Mission;
+  step: number;
+  onClose: () => void;
+}
+
+/** What the driver can need on any step. */
+export function MissionSheet({ mission, step, onClose }: MissionSheetProps) {
+  const navigation = useNavigation();
+  const runAction = useDriverAction();
+  const queueCounts = useQueueCounts();
+  const { id: missionId, pickup, drop, reference, clientReference } = mission;
+  const isInspecting = step === STEPS.departureInspection || step === STEPS.arrivalInspection;
+
+  const closeBefore = (action: () => void) => () => {
+    onClose();
+    action();
+  };
+
+  return (
+    <BottomSheet
+      title={getRouteName(mission)}
+      subtitle={[reference, clientReference, getVehicleName(mission.vehicle)]
+        .filter(Boolean)
+        .join(' · ')}
+      onClose={onClose}
+    >
+      <ListCard>
+        <ListRow
+          title="Expenses"
+          leading={<IconTile icon="receipt-outline" />}
+          onPress={closeBefore(() => navigation.navigate('Expenses', { missionId }))}
+        />
+        <ListRow
+          title="Report a problem"
+          leading={<IconTile icon="warning-outline" color="warning" />}
+          onPress={closeBefore(() => navigation.navigate('ReportProblem', { missionId }))}
+        />
+        {queueCounts.itemCount > 0 && (
+          <ListRow
+            title={describeUnsentWork(queueCounts)}
+            leading={<IconTile icon="cloud-upload-outline" />}
+            onPress={closeBefore(() => navigation.navigate('Uploads'))}
+          />
+        )}
+        {isInspecting && (
+          <ListRow
+            title="Back to navigation"
+            leading={<IconTile icon="navigate-outline" />}
+            onPress={closeBefore(() => runAction(setMissionStep(missionId, step - 1)))}
+          />
+        )}
+      </ListCard>
+      <ListCard>
+        {mission.notes !== '' && <MissionNotes notes={mission.notes} />}
+        <ContactRow
+          name={pickup.contactName}
+          description={`Pickup · ${pickup.address}`}
+          phone={pickup.contactPhone}
+        />
+        <ContactRow
+          name={drop.contactName}
+          description={`Drop-off · ${drop.address}`}
+          phone={drop.contactPhone}
+        />
+        <ContactRow
+          name={mission.logisticsOrgName}
+          description="Dispatch"
+          phone={mission.dispatchPhone}
+        />
+      </ListCard>
+    </BottomSheet>
+  );
+}

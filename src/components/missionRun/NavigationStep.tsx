@@ -1,0 +1,61 @@
+import { ScrollView, View } from 'react-native';
+import type { Mission } from '../../../domain';
+import { useTrackingStatus } from '../../hooks/driver/useTrackingStatus';
+import { setMissionStep } from '../../sync/actions';
+import { DestinationMap } from '../directions/DestinationMap';
+import { HandoffButtons } from '../directions/HandoffButtons';
+import { LocationNotice } from '../directions/LocationNotice';
+import { StopDetails } from '../directions/StopDetails';
+import { useDriverAction } from '../driver/useDriverAction';
+import { ActionBar, Button, Notice, Screen } from '../ui';
+import { STEPS } from './missionSteps';
+import { StepHeader } from './StepHeader';
+
+const DESTINATIONS = {
+  pickup: { step: STEPS.pickupNavigation, arrivalLabel: 'I’m at the pickup' },
+  drop: { step: STEPS.dropNavigation, arrivalLabel: 'I’m at the drop-off' },
+};
+
+export function NavigationStep({ mission, kind }: { mission: Mission; kind: 'pickup' | 'drop' }) {
+  const runAction = useDriverAction();
+  const trackingStatus = useTrackingStatus(mission.id);
+  const { step, arrivalLabel } = DESTINATIONS[kind];
+
+  return (
+    <Screen
+      header={<StepHeader mission={mission} step={step} />}
+      isScrollable={false}
+      footer={
+        <ActionBar>
+          <HandoffButtons
+            place={mission[kind]}
+            isDisabled={trackingStatus === 'starting'}
+            onHandoff={() => runAction(setMissionStep(mission.id, step))}
+          />
+          <Button
+            label={arrivalLabel}
+            onPress={() => runAction(setMissionStep(mission.id, step + 1))}
+          />
+        </ActionBar>
+      }
+    >
+      <View className="-mb-7 min-h-44 flex-1 overflow-hidden">
+        <DestinationMap kind={kind} place={mission[kind]} />
+      </View>
+      <View className="shrink overflow-hidden rounded-t-sheet border border-b-0 border-border bg-sheet">
+        <ScrollView contentContainerClassName="gap-3 p-4">
+          {kind === 'drop' && trackingStatus === 'off' && (
+            <Notice
+              color="warning"
+              icon="location"
+              title="This mission isn’t being tracked"
+              message="Only one mission is tracked at a time, and you started another one later."
+            />
+          )}
+          <LocationNotice isBackgroundNeeded={kind === 'drop'} />
+          <StopDetails mission={mission} kind={kind} />
+        </ScrollView>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import type { Mission } from '../../../domain';
+import { SaveFailureNotice } from '../driver/SaveFailureNotice';
+import { SaveIndicator } from '../driver/SaveIndicator';
+import { PlateBadge } from '../mission/PlateBadge';
+import { IconButton, NavHeader, Text } from '../ui';
+import { MissionSheet } from './MissionSheet';
+import { formatStepCount, getStepTitle } from './missionSteps';
+import { Stepper } from './Stepper';
+
+export function StepHeader({ mission, step }: { mission: Mission; step: number }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <NavHeader
+        title={getStepTitle(step)}
+        subtitle={formatStepCount(step)}
+        trailing={
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="Contacts, expenses and problems"
+            onPress={() => setIsSheetOpen(true)}
+          />
+        }
+      />
+      <View className="gap-2.5 px-4 pb-2.5">
+        <Stepper currentStep={step} />
+        <View className="flex-row items-center gap-2">
+          <PlateBadge vehicle={mission.vehicle} />
+          <Text variant="label" color="textMuted" className="flex-1" numberOfLines={1}>
+            {mission.reference}
+          </Text>
+          <SaveIndicator />
+        </View>
+        <SaveFailureNotice />
+      </View>
+      {isSheetOpen && (
+        <MissionSheet mission={mission} step={step} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}

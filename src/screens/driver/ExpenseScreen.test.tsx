@@ -1,0 +1,86 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import type { Expense } from '../../../domain';
+import { buildExpense, buildPhoto } from '../../../test/support/builders';
+import {
+  openMissionAction,
+  readServerDocuments,
+  renderStep,
+} from '../../../test/support/driverScreens';
+import { fillField, pressControl } from '../../../test/support/renderApp';
+
+async function renderExpenses(expenses: Expense[] = []) {
+  const photos = expenses.map(({ id, receiptPhotoId }) =>
+    buildPhoto({ id: receiptPhotoId, angle: 'receipt', expenseId: id }),
+  );
+  const services = await renderStep('pickupNavigation', { documents: { expenses, photos } });
+  await openMissionAction('Expenses');
+  return services;
+}
+
+test('an expense is saved with a receipt from the gallery', async () => {
+  const services = await renderExpenses();
+  await pressControl('Add expense');
+  await pressControl('Toll', 'radio');
+  await fillField('Amount', '12,40');
+  await pressControl('Gallery');
+
+  await pressControl('Save expense');
+
+  await waitFor(() =>
+    expect(readServerDocuments(services, 'expenses')).toMatchObject([
+      { category: 'toll', amountCents: 1240, currency: 'EUR' },
+    ]),
+  );
+});
+
+test('closing the form keeps the draft', async () => {
+  await renderExpenses();
+  await pressControl('Add expense');
+  await fillField('Amount', '12,4');
+  await pressControl('Close');
+
+  await pressControl('Add expense');
+
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('12,4');
+});
+
+test('an edit updates the row and the total', async () => {
+  await renderExpenses([buildExpense()]);
+  await pressControl(/Fuel/);
+  await fillField('Amount', '25');
+
+  await pressControl('Save expense');
+
+  expect(await screen.findAllByText('€25.00')).toHaveLength(2);
+});
+
+test('deleting the last expense shows the empty state', async () => {
+  await renderExpenses([buildExpense()]);
+  await pressControl(/Fuel/);
+  await pressControl('Delete expense');
+
+  await pressControl('Delete');
+
+  expect(await screen.findByText('No expenses yet')).toBeOnTheScreen();
+});
+
+test('each currency has its own total', async () => {
+  await renderExpenses([buildExpense(), buildExpense({ id: 'expense-2', currency: 'PLN' })]);
+
+  expect(await screen.findAllByText(/^Total in (EUR|PLN)$/)).toHaveLength(2);
+});
+
+test('a former driver’s expense is not listed', async () => {
+  await renderExpenses([buildExpense({ ownerId: 'driver-2' })]);
+
+  expect(await screen.findByText('No expenses yet')).toBeOnTheScreen();
+});
+
+test('a denied camera permission points to Settings', async () => {
+  const services = await renderExpenses();
+  services.camera.getPermission.mockResolvedValue('denied');
+
+  await pressControl('Add expense');
+
+  expect(await screen.findByText('Enable camera in Settings')).toBeOnTheScreen();
+});

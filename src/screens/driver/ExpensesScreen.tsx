@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { getRouteName } from '../../../domain';
+import { DriverMissionBoundary } from '../../components/driver/DriverMissionBoundary';
+import { SaveFailureNotice } from '../../components/driver/SaveFailureNotice';
+import { OwnExpenseList } from '../../components/expense/OwnExpenseList';
+import { ActionBar, Button, EmptyState, Icon, NavHeader, Screen, Text } from '../../components/ui';
+import type { ScreenProps } from '../../navigation/Stack';
+
+export function ExpensesScreen({ navigation, route }: ScreenProps<'Expenses'>) {
+  const { missionId } = route.params;
+  return (
+    <DriverMissionBoundary missionId={missionId} title="Expenses">
+      {({ mission, expenses }) => (
+        <Screen
+          header={<NavHeader title="Expenses" subtitle={getRouteName(mission)} />}
+          footer={
+            <ActionBar>
+              <Button
+                label="Add expense"
+                icon="add"
+                onPress={() => navigation.navigate('Expense', { missionId })}
+              />
+            </ActionBar>
+          }
+        >
+          <SaveFailureNotice />
+          <OwnExpenseList
+            expenses={expenses}
+            emptyState={
+              <EmptyState
+                icon="receipt-outline"
+                title="No expenses yet"
+                message="Add fuel, tolls, parking or your trip back, each with its receipt."
+              />
+            }
+          />
+          <View className="flex-row gap-2 px-1">
+            <Icon name="lock-open-outline" size={18} />
+            <Text variant="label" color="textMuted" className="flex-1">
+              You can edit expenses until the mission is completed.
+            </Text>
+          </View>
+        </Screen>
+      )}
+    </DriverMissionBoundary>
+  );
+}

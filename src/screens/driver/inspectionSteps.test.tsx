@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+import { CHECKLIST_ANGLES, type Inspection, type MissionEvent } from '../../../domain';
+import { buildInspection, buildMission, buildRequiredPhotos } from '../../../test/support/builders';
+import { renderStep, tapLevelSlider } from '../../../test/support/driverScreens';
+import { fillField, pressControl } from '../../../test/support/renderApp';
+
+/** Opens an arrival inspection that has its required photos. The departure reading is 50,000 km. */
+function renderArrival(readings: Partial<Inspection> = {}, missionEvents: MissionEvent[] = []) {
+  const inspection = buildInspection({ kind: 'arrival', ...readings });
+  const photos = buildRequiredPhotos(inspection);
+  return renderStep('arrivalInspection', {
+    documents: { inspections: [inspection], photos, missionEvents },
+  });
+}
+
+test('an inspection without damage takes at most 15 taps', async () => {
+  await renderStep('departureInspection');
+  const taps = [
+    () => pressControl('Take photos'),
+    ...CHECKLIST_ANGLES.map(() => () => pressControl('Take photo')),
+    () => fillField('Odometer', '50000'),
+    tapLevelSlider,
+    () => pressControl('Complete inspection'),
+    () => pressControl('Confirm pickup'),
+  ];
+
+  for (const tap of taps) await tap();
+
+  expect(await screen.findByText('Step 3 of 7')).toBeOnTheScreen();
+  expect(taps.length).toBeLessThanOrEqual(15);
+});
+
+test('the fuel level has no default', async () => {
+  await renderArrival({ fuelPercent: null });
+
+  await pressControl('Complete inspection');
+
+  expect(screen.getByText('Set the fuel level to continue.')).toBeOnTheScreen();
+});
+
+test('an electric vehicle has a battery level', async () => {
+  const vehicle = { ...buildMission().vehicle, energyType: 'electric' as const };
+
+  await renderStep('departureInspection', { mission: { vehicle } });
+
+  expect(await screen.findByLabelText('Battery level')).toBeOnTheScreen();
+});
+
+test('the summary shows a reading typed with a separator as a number', async () => {
+  await renderArrival();
+  await fillField('Odometer', '50.300');
+
+  await pressControl('Complete inspection');
+
+  expect(screen.getByText('50,300 km')).toBeOnTheScreen();
+});
+
+test('an unreadable odometer text does not leave the earlier reading in force', async () => {
+  await renderArrival();
+  await fillField('Odometer', '50125,5');
+
+  await pressControl('Complete inspection');
+
+  expect(screen.getByText('Enter the odometer to continue.')).toBeOnTheScreen();
+});
+
+test('a distance above 2,000 km asks for confirmation', async () => {
+  await renderArrival({ odometerKm: 52_001 });
+
+  await pressControl('Complete inspection');
+
+  expect(screen.getByRole('button', { name: 'Yes, I drove 2,001 km' })).toBeOnTheScreen();
+});
+
+test('the dispatcher’s correction of the departure reading counts', async () => {
+  const correction: MissionEvent = {
+    id: 'event-1',
+    type: 'odometer_corrected',
+    missionId: 'mission-1',
+    actorId: 'dispatcher-1',
+    actorName: 'Nadia Benali',
+    reason: 'Mistyped',
+    inspectionKind: 'departure',
+    previousOdometerKm: 50_000,
+    odometerKm: 40_000,
+    occurredAt: 1,
+    recordedAt: 1,
+  };
+  await renderArrival({ odometerKm: 40_125 }, [correction]);
+
+  await pressControl('Complete inspection');
+
+  expect(screen.getByText('125 km')).toBeOnTheScreen();
+});
