@@ -5,13 +5,11 @@ import {
   CAR_DIAGRAM_LAYERS,
   CAR_DIAGRAM_VIEW_BOX,
   type CarDiagramLayerName,
-  type Damage,
+  type DiagramPosition,
 } from '../../../domain';
 import { colors } from '../../theme/colors';
 import { DamageMarker, type DamageMarkerProps } from './DamageMarker';
 
-/** Fractions of a width and a height. Props always refer to the nose-up diagram. */
-type DiagramPosition = Pick<Damage, 'x' | 'y'>;
 export type DiagramMarker = DiagramPosition & DamageMarkerProps;
 
 const ORIENTATIONS = {

@@ -1,14 +1,25 @@
-import type { Photo } from '../../../domain';
+import type { InspectionKind, Photo } from '../../../domain';
+import { SignDeliveryScreen } from '../../screens/client/SignDeliveryScreen';
+import { InspectionsScreen } from '../../screens/common/InspectionsScreen';
+import { MissionDetailScreen } from '../../screens/common/MissionDetailScreen';
 import { PhotoViewerScreen } from '../../screens/common/PhotoViewerScreen';
 import { Stack } from '../Stack';
 
 export type MissionRouteParams = {
   MissionDetail: { missionId: string };
+  Inspections: { missionId: string; initialTab: InspectionKind | 'compare' };
   PhotoViewer: { photos: Photo[]; initialIndex: number };
+  SignDelivery: { missionId: string };
 };
 
 export const missionRoutes = (
   <>
-    <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+    <Stack.Screen name="MissionDetail" component={MissionDetailScreen} />
+    <Stack.Screen name="Inspections" component={InspectionsScreen} />
+    {/* The back swipe would compete with swiping between photos, and with signing. */}
+    <Stack.Group screenOptions={{ gestureEnabled: false }}>
+      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+      <Stack.Screen name="SignDelivery" component={SignDeliveryScreen} />
+    </Stack.Group>
   </>
 );

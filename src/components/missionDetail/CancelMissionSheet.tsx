@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { z } from 'zod';
+import { getRouteName, reasonSchema, type Mission } from '../../../domain';
+import { useCallable } from '../../hooks/data/useCallable';
+import { useServices } from '../../hooks/useServices';
+import { FormSheet, FormTextField, Text, useAppForm, useOverlays } from '../ui';
+
+const cancellationSchema = z.object({ reason: reasonSchema });
+
+interface CancelMissionSheetProps {
+  mission: Mission;
+  onClose: () => void;
+}
+
+export function CancelMissionSheet({ mission, onClose }: CancelMissionSheetProps) {
+  const { createId } = useServices();
+  const { showSuccess } = useOverlays();
+  const transitionMission = useCallable('transitionMission');
+  const [commandId] = useState(createId);
+  const form = useAppForm({
+    schema: cancellationSchema,
+    defaultValues: { reason: '' },
+    onSubmit: async ({ reason }) => {
+      await transitionMission({
+        action: 'cancel',
+        missionId: mission.id,
+        assignmentId: mission.assignmentId,
+        occurredAt: Date.now(),
+        commandId,
+        reason,
+      });
+      onClose();
+      showSuccess('Transfer cancelled');
+    },
+  });
+
+  return (
+    <FormSheet
+      title="Cancel this transfer?"
+      subtitle={`${mission.vehicle.plate} · ${getRouteName(mission)}`}
+      form={form}
+      submitLabel="Confirm cancellation"
+      submitVariant="danger"
+      onClose={onClose}
+    >
+      <Text color="textSecondary">
+        This can’t be undone. Everyone on the transfer will see your reason.
+      </Text>
+      <FormTextField
+        form={form}
+        name="reason"
+        label="Reason"
+        placeholder="The vehicle was sold, the date moved…"
+        multiline
+      />
+    </FormSheet>
+  );
+}

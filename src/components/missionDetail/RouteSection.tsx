@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import type { Mission } from '../../../domain';
+import { formatDateTime } from '../../formatting/dates';
+import { ContactRow } from '../mission/ContactRow';
+import { StopMarker } from '../mission/StopMarker';
+import { ListCard, Section, Text } from '../ui';
+
+function StopDetails({ mission, kind }: { mission: Mission; kind: 'pickup' | 'drop' }) {
+  const { address, locality, contactName, contactPhone } = mission[kind];
+  const caption =
+    kind === 'pickup'
+      ? `Pickup from ${formatDateTime(mission.earliestPickup)}`
+      : `Drop-off by ${formatDateTime(mission.deadline)}`;
+  return (
+    <View className="gap-1 pb-1 pt-4">
+      <View className="flex-row items-center gap-2">
+        <StopMarker kind={kind} />
+        <Text variant="label" color="textMuted" className="flex-1">
+          {caption}
+        </Text>
+      </View>
+      <Text variant="bodyStrong" selectable>
+        {address.includes(locality) ? address : `${address}, ${locality}`}
+      </Text>
+      <ContactRow name={contactName} description={contactPhone} phone={contactPhone} />
+    </View>
+  );
+}
+
+export function RouteSection({ mission }: { mission: Mission }) {
+  return (
+    <Section title="Route">
+      <ListCard>
+        <StopDetails mission={mission} kind="pickup" />
+        <StopDetails mission={mission} kind="drop" />
+        {mission.notes !== '' && (
+          <View className="gap-1 py-4">
+            <Text variant="label" color="textMuted">
+              Notes for the driver
+            </Text>
+            <Text variant="label" selectable>
+              {mission.notes}
+            </Text>
+          </View>
+        )}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,32 @@
+import { HOUR_MS } from '../../../domain';
+import { buildMission } from '../../../test/support/builders';
+import { buildStatusHistory } from '../../../test/support/missionDetailBuilders';
+import { getTripHeadline } from './getTripHeadline';
+
+const NOW = Date.UTC(2027, 0, 12, 10);
+const DEADLINE = NOW + HOUR_MS;
+const inTransit = buildMission({ status: 'in_transit', deadline: DEADLINE });
+
+test.each([
+  { isAtRisk: false, expected: 'On time' },
+  { isAtRisk: true, expected: 'At risk' },
+])('an estimate with isAtRisk $isAtRisk reads "$expected"', ({ isAtRisk, expected }) => {
+  const headline = getTripHeadline(inTransit, { arrivalAt: NOW, isAtRisk }, NOW);
+
+  expect(headline.punctuality?.text).toBe(expected);
+});
+
+test('without an estimate, the headline gives the deadline and no verdict', () => {
+  expect(getTripHeadline(inTransit, null, NOW)).toEqual({ label: 'Due by', timestamp: DEADLINE });
+});
+
+test('an open mission is overdue after its deadline', () => {
+  expect(getTripHeadline(inTransit, null, DEADLINE + 1).punctuality?.text).toBe('Overdue');
+});
+
+test('a delivery after the deadline says how late it was', () => {
+  const statusHistory = buildStatusHistory('delivered', DEADLINE + 2 * HOUR_MS);
+  const mission = buildMission({ status: 'delivered', deadline: DEADLINE, statusHistory });
+
+  expect(getTripHeadline(mission, null, NOW).punctuality?.text).toBe('2 h late');
+});

@@ -1,0 +1,33 @@
+import type { Mission, MissionRecords } from '../../domain';
+import {
+  queryInspections,
+  queryMission,
+  queryMissionEvents,
+  queryPhotos,
+  querySignatures,
+} from '../store/queries/missionQueries';
+import { combineResults, type QueryResult } from './data/QueryResult';
+import { useDocument } from './data/useDocument';
+import { useDocuments } from './data/useDocuments';
+
+export interface MissionDetail {
+  mission: Mission;
+  records: MissionRecords;
+}
+
+export function useMissionRecords(missionId: string): QueryResult<MissionRecords> {
+  return combineResults({
+    inspections: useDocuments(queryInspections(missionId)),
+    photos: useDocuments(queryPhotos(missionId)),
+    signatures: useDocuments(querySignatures(missionId)),
+    events: useDocuments(queryMissionEvents(missionId)),
+  });
+}
+
+/** The mission as the server has it. It leaves out the position, which changes every few seconds. */
+export function useMissionDetail(missionId: string): QueryResult<MissionDetail> {
+  return combineResults({
+    mission: useDocument(queryMission(missionId)),
+    records: useMissionRecords(missionId),
+  });
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { getRouteName, signatureFormSchema } from '../../../domain';
+import { ConditionSummary } from '../../components/inspection/ConditionSummary';
+import { SignaturePad } from '../../components/signature/SignaturePad';
+import { SigningLayout } from '../../components/signature/SigningLayout';
+import {
+  FormScreen,
+  FormTextField,
+  QueryScreen,
+  Text,
+  useAppForm,
+  useOverlays,
+} from '../../components/ui';
+import { useCallable } from '../../hooks/data/useCallable';
+import { useMissionDetail } from '../../hooks/useMissionDetail';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/Stack';
+
+export function SignDeliveryScreen({ navigation, route }: ScreenProps<'SignDelivery'>) {
+  const { missionId } = route.params;
+  const result = useMissionDetail(missionId);
+  const { createId } = useServices();
+  const { showSuccess } = useOverlays();
+  const signDelivery = useCallable('signDelivery');
+  const [eventId] = useState(createId);
+  const form = useAppForm({
+    schema: signatureFormSchema,
+    defaultValues: { signerName: '', remarks: '', strokesSvg: '' },
+    onSubmit: async (signature) => {
+      await signDelivery({ missionId, eventId, ...signature });
+      navigation.goBack();
+      showSuccess('Delivery signed');
+    },
+  });
+
+  const pad = (
+    <Controller
+      control={form.control}
+      name="strokesSvg"
+      render={({ field: { value, onChange }, fieldState: { error } }) => (
+        <SignaturePad value={value} onChange={onChange} error={error?.message} />
+      )}
+    />
+  );
+
+  return (
+    <QueryScreen title="Review and sign" subject="this delivery" result={result}>
+      {({ mission, records }) => (
+        <FormScreen
+          title="Review and sign"
+          subtitle={getRouteName(mission)}
+          form={form}
+          submitLabel="Confirm delivery"
+          isScrollable={false}
+        >
+          <SigningLayout pad={pad}>
+            <ConditionSummary mission={mission} records={records} />
+            <FormTextField
+              form={form}
+              name="signerName"
+              nextName="remarks"
+              label="Your full name"
+              placeholder="Your full name"
+              isLabelHidden
+              icon="person-outline"
+              autoComplete="name"
+              autoCapitalize="words"
+            />
+            <FormTextField
+              form={form}
+              name="remarks"
+              label="Remarks"
+              placeholder="Remarks (optional)"
+              isLabelHidden
+              icon="chatbox-outline"
+              enterKeyHint="done"
+            />
+            <Text variant="caption" color="textMuted" className="px-1">
+              By signing, you accept the vehicle in this condition for {mission.clientOrgName}.
+            </Text>
+          </SigningLayout>
+        </FormScreen>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { getVehicleCondition } from '../../../domain/missions/vehicleCondition';
+import { getVehicleName, INSPECTION_KIND_LABELS } from '../../../domain';
+import { ComparisonView } from '../../components/condition/ComparisonView';
+import { InspectionView } from '../../components/condition/InspectionView';
+import { ShareReportButton } from '../../components/mission/ShareReportButton';
+import { VehicleHeader } from '../../components/missionDetail/VehicleHeader';
+import { usePhotoViewer } from '../../components/photoViewer/usePhotoViewer';
+import {
+  ActionBar,
+  Button,
+  QueryScreen,
+  Screen,
+  SegmentedControl,
+  toOptions,
+} from '../../components/ui';
+import { useMissionDetail } from '../../hooks/useMissionDetail';
+import type { ScreenProps } from '../../navigation/Stack';
+
+const TAB_OPTIONS = toOptions({ ...INSPECTION_KIND_LABELS, compare: 'Compare' });
+
+export function InspectionsScreen({ route }: ScreenProps<'Inspections'>) {
+  const result = useMissionDetail(route.params.missionId);
+  const [tab, setTab] = useState(route.params.initialTab);
+  const openPhotos = usePhotoViewer();
+
+  return (
+    <QueryScreen title="Inspections" subject="the inspections" result={result}>
+      {({ mission, records }) => {
+        const { vehicle } = mission;
+        const condition = getVehicleCondition(mission, records);
+        const newDamagePhotos = condition.damages.flatMap(({ isNew, photos }) =>
+          isNew ? photos : [],
+        );
+        const mainAction =
+          tab === 'compare' && newDamagePhotos.length > 0 ? (
+            <Button
+              label="View new damage"
+              icon="search"
+              onPress={() => openPhotos(newDamagePhotos)}
+            />
+          ) : (
+            <ShareReportButton mission={mission} />
+          );
+
+        return (
+          <Screen
+            header={
+              <VehicleHeader
+                title="Inspections"
+                subtitle={getVehicleName(vehicle)}
+                vehicle={vehicle}
+              />
+            }
+            footer={condition.departure?.isLocked && <ActionBar>{mainAction}</ActionBar>}
+          >
+            <SegmentedControl
+              label="Inspection"
+              options={TAB_OPTIONS}
+              value={tab}
+              onChange={setTab}
+            />
+            {tab === 'compare' ? (
+              <ComparisonView condition={condition} vehicle={vehicle} />
+            ) : (
+              <InspectionView kind={tab} condition={condition} vehicle={vehicle} />
+            )}
+          </Screen>
+        );
+      }}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import { getRouteName, getVehicleName, hasStatus, type Mission } from '../../../domain';
+import { ActionList } from '../../components/missionDetail/ActionList';
+import { CancelMissionButton } from '../../components/missionDetail/CancelMissionButton';
+import { CarrierSection } from '../../components/missionDetail/CarrierSection';
+import { DetailsSection } from '../../components/missionDetail/DetailsSection';
+import { MapCard } from '../../components/missionDetail/MapCard';
+import { MissionTabs } from '../../components/missionDetail/MissionTabs';
+import { RouteSection } from '../../components/missionDetail/RouteSection';
+import { SignaturesSection } from '../../components/missionDetail/SignaturesSection';
+import { useDetailActions } from '../../components/missionDetail/useDetailActions';
+import { VehicleHeader } from '../../components/missionDetail/VehicleHeader';
+import { ActionBar, Button, QueryBoundary, QueryScreen, Screen } from '../../components/ui';
+import { useDocument } from '../../hooks/data/useDocument';
+import { useMissionRecords } from '../../hooks/useMissionDetail';
+import type { ScreenProps } from '../../navigation/Stack';
+import { queryMission } from '../../store/queries/missionQueries';
+
+/** The records have their own boundary, so a mission that a list has loaded opens at once. */
+function MissionDetailContent({ mission }: { mission: Mission }) {
+  const recordsResult = useMissionRecords(mission.id);
+  const [mainAction, ...otherActions] = useDetailActions(mission, recordsResult.data);
+
+  return (
+    <Screen
+      header={
+        <VehicleHeader
+          title={getVehicleName(mission.vehicle)}
+          subtitle={getRouteName(mission)}
+          vehicle={mission.vehicle}
+        />
+      }
+      footer={
+        mainAction && (
+          <ActionBar>
+            <Button {...mainAction} />
+          </ActionBar>
+        )
+      }
+    >
+      <MapCard mission={mission} />
+      <QueryBoundary result={recordsResult} subject="the timeline">
+        {(records) => (
+          <>
+            <MissionTabs mission={mission} records={records} />
+            {hasStatus(mission, ['delivered', 'completed']) && (
+              <SignaturesSection mission={mission} records={records} />
+            )}
+          </>
+        )}
+      </QueryBoundary>
+      <RouteSection mission={mission} />
+      <CarrierSection mission={mission} />
+      <DetailsSection mission={mission} />
+      <ActionList actions={otherActions} />
+      <CancelMissionButton mission={mission} />
+    </Screen>
+  );
+}
+
+export function MissionDetailScreen({ route }: ScreenProps<'MissionDetail'>) {
+  const result = useDocument(queryMission(route.params.missionId));
+  return (
+    <QueryScreen title="Transfer" subject="this transfer" result={result}>
+      {(mission) => <MissionDetailContent mission={mission} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { drawSignature } from '../support/browser/driverActions';
+import { expect, test } from '../support/browser/fixtures';
+import { findViewerPhoto, openMissionDetail } from '../support/browser/missionDetailActions';
+import {
+  chooseOption,
+  fillField,
+  findText,
+  pressButton,
+  setDevSettings,
+} from '../support/browser/pageActions';
+import { readStoredDocuments } from '../support/emulator/adminDatabase';
+import { advanceMission } from '../support/emulator/advanceMission';
+import { captureScreen } from './captureScreen';
+import { scrollToTop, storeLongText } from './missionDetailData';
+
+async function captureWithPhotos(page: Page, name: string): Promise<void> {
+  const spinners = page.locator('[role=progressbar][aria-hidden]').filter({ visible: true });
+  await expect(spinners).toHaveCount(0);
+  await captureScreen(page, name);
+}
+
+test('inspections with damage', async ({ company, openAppAs }) => {
+  const mission = await advanceMission(company, 'delivered', {
+    hasDepartureDamage: true,
+    hasNewDamage: true,
+  });
+  const page = await openAppAs(company.client);
+  await openMissionDetail(page, mission);
+  await chooseOption(page, 'Inspections');
+  await scrollToTop(findText(page, 'Arrived'));
+  await captureWithPhotos(page, 'detail/inspections');
+
+  await pressButton(page, 'Compare side by side');
+  await captureWithPhotos(page, 'inspections/compare');
+  await pressButton(page, 'View new damage');
+  await findViewerPhoto(page).waitFor();
+  await captureWithPhotos(page, 'inspections/viewer-damage');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Left at arrival, new damage');
+  await findViewerPhoto(page).waitFor();
+  await captureWithPhotos(page, 'inspections/viewer');
+  await pressButton(page, 'Close');
+
+  await chooseOption(page, 'Arrival');
+  await captureWithPhotos(page, 'inspections/arrival');
+
+  await storeLongText(mission);
+  await findText(page, /Sprinter/).waitFor();
+  await setDevSettings(page, { isOffline: true });
+  await chooseOption(page, 'Compare');
+  await captureWithPhotos(page, 'inspections/compare-offline-long-text');
+});
+
+test('an inspection whose photos have not arrived', async ({ company, openAppAs }) => {
+  const mission = await advanceMission(company, 'picked_up', { shouldUploadPhotos: false });
+  const photos = await readStoredDocuments('photos', 'missionId', mission.id);
+  await company.dispatcher.call('markPhotosFailed', {
+    missionId: mission.id,
+    eventId: randomUUID(),
+    photoIds: photos.filter((photo) => photo.angle === 'front').map((photo) => photo.id),
+    reason: 'The file is damaged.',
+  });
+  const page = await openAppAs(company.client);
+  await openMissionDetail(page, mission);
+  await chooseOption(page, 'Inspections');
+  await pressButton(page, /^Departure inspection/);
+  await captureScreen(page, 'inspections/departure-waiting');
+
+  await chooseOption(page, 'Arrival');
+  await captureScreen(page, 'inspections/arrival-empty');
+  await chooseOption(page, 'Compare');
+  await captureScreen(page, 'inspections/compare-empty');
+});
+
+test('remote signing', async ({ company, openAppAs }) => {
+  const mission = await advanceMission(company, 'delivered', {
+    hasNewDamage: true,
+    signatureRoles: ['driver'],
+  });
+  const page = await openAppAs(company.client);
+  await openMissionDetail(page, mission);
+  await page.getByRole('img', { name: 'Map' }).waitFor();
+  await captureScreen(page, 'detail/delivered');
+
+  await pressButton(page, 'Review and sign');
+  await pressButton(page, 'Confirm delivery');
+  await captureWithPhotos(page, 'detail/sign-validation');
+
+  await fillField(page, 'Your full name', 'Hugo Lefèvre');
+  await drawSignature(page);
+  await captureScreen(page, 'detail/sign');
+  await setDevSettings(page, { isOffline: true });
+  await captureScreen(page, 'detail/sign-offline');
+});

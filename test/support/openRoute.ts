@@ -1,0 +1,16 @@
+import type { NavigationProp } from '@react-navigation/native';
+import { act, screen } from '@testing-library/react-native';
+import type { RouteParams } from '../../src/navigation/Stack';
+
+/** Opens a stacked screen of the signed-in app directly, whichever tabs the role has. */
+export async function openRoute<Name extends keyof RouteParams>(
+  name: Name,
+  params: RouteParams[Name],
+): Promise<void> {
+  await screen.findByRole('tab', { name: 'Settings' });
+  const home = screen.UNSAFE_root.find(
+    ({ props }) => props.route?.name === 'Home' && 'navigation' in props,
+  );
+  const navigation: NavigationProp<Record<string, object | undefined>> = home.props.navigation;
+  await act(() => Promise.resolve(navigation.navigate<string>(name, params)));
+}
