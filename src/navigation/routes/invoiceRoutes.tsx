@@ -1,7 +1,22 @@
+import { ExportInvoicesScreen } from '../../screens/admin/ExportInvoicesScreen';
+import { GenerateInvoicesScreen } from '../../screens/admin/GenerateInvoicesScreen';
+import { InvoiceDetailScreen } from '../../screens/common/InvoiceDetailScreen';
+import { DriverInvoicesScreen } from '../../screens/driver/DriverInvoicesScreen';
+import { Stack } from '../Stack';
+
 export type InvoiceRouteParams = {
   InvoiceDetail: { invoiceId: string };
+  GenerateInvoices: undefined;
+  ExportInvoices: undefined;
   /** For a former driver, who has no Invoices tab. */
   DriverInvoices: undefined;
 };
 
-export const invoiceRoutes = <></>;
+export const invoiceRoutes = (
+  <>
+    <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+    <Stack.Screen name="GenerateInvoices" component={GenerateInvoicesScreen} />
+    <Stack.Screen name="ExportInvoices" component={ExportInvoicesScreen} />
+    <Stack.Screen name="DriverInvoices" component={DriverInvoicesScreen} />
+  </>
+);

@@ -1,5 +1,14 @@
+import { OwnInvoiceList } from '../../components/invoice/OwnInvoiceList';
 import { AppHeader, Screen } from '../../components/ui';
+import { useActiveRole } from '../../hooks/useSession';
+import { CompanyInvoicesScreen } from '../admin/CompanyInvoicesScreen';
 
 export function InvoicesScreen() {
-  return <Screen header={<AppHeader title="Invoices" />}>{null}</Screen>;
+  const { appRole } = useActiveRole();
+  if (appRole === 'dispatcher') return <CompanyInvoicesScreen />;
+  return (
+    <Screen header={<AppHeader title="Invoices" />} isScrollable={false}>
+      <OwnInvoiceList />
+    </Screen>
+  );
 }

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { toSearchKey } from '../../../domain';
+import { sortByName } from '../../formatting/sortByName';
+import { useDocuments } from '../../hooks/data/useDocuments';
+import { useActiveRole } from '../../hooks/useSession';
+import { queryBillableDrivers } from '../../store/queries/invoiceQueries';
+import {
+  Avatar,
+  BottomSheet,
+  EmptyState,
+  IconTile,
+  QueryList,
+  RadioCard,
+  SearchField,
+} from '../ui';
+
+export interface DriverChoice {
+  /** `null` stands for every driver. */
+  id: string | null;
+  name: string;
+}
+
+export const ALL_DRIVERS: DriverChoice = { id: null, name: 'All drivers' };
+
+interface DriverChoiceSheetProps {
+  value: DriverChoice;
+  onChange: (driver: DriverChoice) => void;
+  onClose: () => void;
+}
+
+export function DriverChoiceSheet({ value, onChange, onClose }: DriverChoiceSheetProps) {
+  const { logisticsOrgId } = useActiveRole().membership;
+  const result = useDocuments(queryBillableDrivers(logisticsOrgId));
+  const [searchText, setSearchText] = useState('');
+  const searchKey = toSearchKey(searchText);
+  const matches = result.data?.filter(({ fullName }) => toSearchKey(fullName).includes(searchKey));
+
+  function chooseDriver(driver: DriverChoice) {
+    onClose();
+    onChange(driver);
+  }
+
+  return (
+    <BottomSheet title="Driver" isScrollable={false} onClose={onClose}>
+      <QueryList
+        result={{ ...result, data: matches && sortByName(matches, (driver) => driver.fullName) }}
+        subject="drivers"
+        header={
+          <>
+            <SearchField label="Search drivers" value={searchText} onChangeText={setSearchText} />
+            <RadioCard
+              title={ALL_DRIVERS.name}
+              subtitle="Including those who have left"
+              leading={<IconTile icon="people-outline" />}
+              isSelected={value.id === null}
+              onPress={() => chooseDriver(ALL_DRIVERS)}
+            />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon="people-outline"
+            title="No drivers found"
+            message={searchKey ? 'Try another name.' : 'Invite drivers from the Manage tab.'}
+          />
+        }
+        renderItem={({ userId, fullName, status }) => (
+          <RadioCard
+            title={fullName}
+            subtitle={status === 'removed' ? 'No longer with you' : undefined}
+            leading={
+              <Avatar name={fullName} color={status === 'removed' ? 'textMuted' : 'accent'} />
+            }
+            isSelected={value.id === userId}
+            onPress={() => chooseDriver({ id: userId, name: fullName })}
+          />
+        )}
+      />
+    </BottomSheet>
+  );
+}

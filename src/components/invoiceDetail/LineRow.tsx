@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import {
+  formatMoney,
+  getLineTitle,
+  type ExpenseLine,
+  type Invoice,
+  type InvoiceLine,
+} from '../../../domain';
+import { formatDay, fromCalendarDate } from '../../formatting/dates';
+import { EXPENSE_ICONS } from '../expense/expenseIcons';
+import { Thumbnail } from '../inspection/Thumbnail';
+import { Icon, IconTile, ListRow, Text, type IconName } from '../ui';
+import { useInvoiceRole } from './useInvoiceRole';
+
+function ReceiptImage({ invoice, line }: { invoice: Invoice; line: ExpenseLine }) {
+  const { receiptPhotoId: id, missionId, category } = line;
+  if (useInvoiceRole(invoice) === null) return <IconTile icon={EXPENSE_ICONS[category]} />;
+  // Assuming the upload saves a read for each row. A missing file shows a placeholder.
+  return <Thumbnail className="h-10 w-10" photo={{ id, missionId, uploadState: 'uploaded' }} />;
+}
+
+interface LineRowProps {
+  invoice: Invoice;
+  line: InvoiceLine;
+  /** Hints at what a press does. */
+  actionIcon?: IconName;
+  onPress: () => void;
+}
+
+export function LineRow({ invoice, line, actionIcon, onPress }: LineRowProps) {
+  const isFee = line.kind === 'fee';
+  return (
+    <ListRow
+      title={getLineTitle(line)}
+      subtitle={`${formatDay(fromCalendarDate(line.date))} · ${isFee ? line.plate : line.routeName}`}
+      leading={!isFee && <ReceiptImage invoice={invoice} line={line} />}
+      onPress={onPress}
+      trailing={
+        <View className="flex-row items-center gap-1.5">
+          <View className="items-end">
+            <Text variant="bodyStrong">{formatMoney(line.amountCents, invoice.currency)}</Text>
+            {isFee && line.correction && (
+              <Text variant="captionStrong" color="warning">
+                Corrected
+              </Text>
+            )}
+          </View>
+          {actionIcon && <Icon name={actionIcon} />}
+        </View>
+      }
+    />
+  );
+}
