@@ -12,3 +12,4 @@ export * from './missionSearch';
 export * from './missionStatus';
 export * from './odometerCorrection';
 export * from './stateMachine';
+export * from './vehicleCondition';

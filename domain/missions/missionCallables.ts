@@ -32,6 +32,13 @@ const assignmentSchema = baseTransitionSchema.extend({
   priceCents: priceCentsSchema,
 });
 
+export const declineFormSchema = baseTransitionSchema.pick({ reason: true });
+
+export const problemFormSchema = z.object({
+  problemType: z.enum(problemTypeSchema.options, 'Choose what happened.'),
+  note: createTextSchema(MAX_NOTE_LENGTH),
+});
+
 /** `eventId` is the id of the mission event that the call creates, and its idempotency key. */
 const eventInputSchema = z.object({ missionId: idSchema, eventId: idSchema });
 
@@ -56,8 +63,7 @@ export const missionCallables = {
   },
   reportProblem: {
     input: eventInputSchema.extend({
-      problemType: problemTypeSchema,
-      note: createTextSchema(MAX_NOTE_LENGTH),
+      ...problemFormSchema.shape,
       occurredAt: timestampSchema,
     }),
     output: z.null(),

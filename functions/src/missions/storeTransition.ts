@@ -10,6 +10,7 @@ export async function storeTransition(
   after: Mission,
 ): Promise<void> {
   transaction.set(getCollection('missions').doc(after.id), after);
-  if (!after.driverId) transaction.delete(getCollection('missionPrices').doc(after.id));
+  const hasPrice = after.driverId !== null && after.status !== 'cancelled';
+  if (!hasPrice) transaction.delete(getCollection('missionPrices').doc(after.id));
   await queueTransitionEmails(transaction, before, after);
 }

@@ -3,11 +3,10 @@ import {
   CHECKLIST_ANGLES,
   findAnglePhoto,
   findSignature,
-  getDamageRecords,
-  getInspectionPhotos,
+  getEventPhotos,
   getLockedInspectionId,
   getMissionHistory,
-  getOdometerKm,
+  getVehicleCondition,
   INSPECTION_KIND_LABELS,
   inspectionKindSchema,
   PHOTO_ANGLE_LABELS,
@@ -15,15 +14,13 @@ import {
   type InspectionKind,
   type Mission,
   type MissionRecords,
+  type NumberedDamage,
   type Photo,
+  type VehicleCondition,
 } from '../../../domain';
 
 /** Everything that the report prints. It has no access to the driver's pay. */
 export type ConditionReport = ReturnType<typeof createConditionReport>;
-export type ReportInspection = NonNullable<ReturnType<typeof getReportInspection>>;
-export type ReportDamage = ConditionReport['damages'][number];
-
-type ReportInspections = Record<InspectionKind, ReportInspection | null>;
 
 /** A frame in a photo grid. It is empty if only the other inspection has that angle. */
 export interface PhotoSlot {
@@ -31,26 +28,8 @@ export interface PhotoSlot {
   photo: Photo | undefined;
 }
 
-/** An inspection that is not locked can still change, so the report leaves it out. */
-function getReportInspection(mission: Mission, records: MissionRecords, kind: InspectionKind) {
-  const lockedId = getLockedInspectionId(mission, kind);
-  const inspection = records.inspections.find(({ id }) => id === lockedId);
-  if (!inspection) return null;
-
-  const lockingAction = kind === 'departure' ? 'pick_up' : 'deliver';
-  const lockingChange = mission.statusHistory.find(({ action }) => action === lockingAction);
-  return {
-    ...inspection,
-    odometerKm: getOdometerKm(mission, records, kind),
-    enteredOdometerKm: inspection.odometerKm,
-    completedAt: lockingChange?.occurredAt ?? inspection.completedAt,
-    inspectorName: lockingChange?.actorName ?? mission.driverName,
-    photos: getInspectionPhotos(inspection, records.photos),
-  };
-}
-
 /** Returns a departure slot and an arrival slot for each angle that was photographed. */
-function getAngleSlots(inspections: ReportInspections): PhotoSlot[] {
+function getAngleSlots(inspections: Pick<VehicleCondition, InspectionKind>): PhotoSlot[] {
   return CHECKLIST_ANGLES.flatMap((angle) => {
     const slots = inspectionKindSchema.options.map((kind) => ({
       label: `${PHOTO_ANGLE_LABELS[angle]} · ${INSPECTION_KIND_LABELS[kind]}`,
@@ -60,17 +39,9 @@ function getAngleSlots(inspections: ReportInspections): PhotoSlot[] {
   });
 }
 
-function getDamages(inspections: ReportInspections) {
-  return inspectionKindSchema.options
-    .flatMap((kind) =>
-      getDamageRecords(inspections[kind]?.photos ?? []).map((damage) => ({ ...damage, kind })),
-    )
-    .map(({ kind, photos, ...damage }, index) => {
-      const number = index + 1;
-      const label = `Damage ${number} · ${INSPECTION_KIND_LABELS[kind]}`;
-      const slots = photos.map((photo): PhotoSlot => ({ label, photo }));
-      return { ...damage, number, isNew: kind === 'arrival', slots };
-    });
+function getDamageSlots({ number, isNew, photos }: NumberedDamage): PhotoSlot[] {
+  const label = `Damage ${number} · ${INSPECTION_KIND_LABELS[isNew ? 'arrival' : 'departure']}`;
+  return photos.map((photo) => ({ label, photo }));
 }
 
 function getProblems({ events, photos }: MissionRecords) {
@@ -79,26 +50,27 @@ function getProblems({ events, photos }: MissionRecords) {
     .sort((first, second) => first.recordedAt - second.recordedAt)
     .map((event) => {
       const label = PROBLEM_TYPE_LABELS[event.problemType];
-      const slots = photos
-        .filter((photo) => photo.missionEventId === event.id && photo.ownerId === event.actorId)
-        .sort((first, second) => first.takenAt - second.takenAt)
-        .map((photo): PhotoSlot => ({ label, photo }));
+      const slots = getEventPhotos(event, photos).map((photo): PhotoSlot => ({ label, photo }));
       return { ...event, label, slots };
     });
 }
 
 export function createConditionReport(mission: Mission, records: MissionRecords, timeZone: string) {
   const { flags, updatedAt, ...printedFields } = mission;
-  const inspections = {
-    departure: getReportInspection(mission, records, 'departure'),
-    arrival: getReportInspection(mission, records, 'arrival'),
-  };
+  // An inspection that is not locked can still change, so the report leaves it out.
+  const lockedInspections = records.inspections.filter(
+    ({ id, kind }) => id === getLockedInspectionId(mission, kind),
+  );
+  const { damages, ...inspections } = getVehicleCondition(mission, {
+    ...records,
+    inspections: lockedInspections,
+  });
   return {
     mission: printedFields,
     timeZone,
     inspections,
     angleSlots: getAngleSlots(inspections),
-    damages: getDamages(inspections),
+    damages: damages.map((damage) => ({ ...damage, slots: getDamageSlots(damage) })),
     problems: getProblems(records),
     signatures: {
       driver: findSignature(mission, records.signatures, 'driver'),

@@ -90,7 +90,8 @@ function getDetails(mission: Mission, timeZone: string): EmailContent['details']
   const valuesByLabel = {
     Reference: mission.reference,
     'Client reference': mission.clientReference,
-    Vehicle: `${getVehicleName(mission.vehicle)} · ${mission.vehicle.plate}`,
+    Vehicle: getVehicleName(mission.vehicle),
+    Plate: mission.vehicle.plate,
     Pickup: mission.pickup.address,
     'Earliest pickup': formatDateTime(mission.earliestPickup, timeZone),
     'Drop-off': mission.drop.address,

@@ -1,8 +1,8 @@
-import { DAMAGE_ZONE_LABELS, describeDamage } from '../../../../domain';
+import { DAMAGE_ZONE_LABELS, describeDamage, type NumberedDamage } from '../../../../domain';
 import { drawTable, type TableCell, type TableColumn } from '../../pdf/drawTable';
 import type { PdfDocument } from '../../pdf/pageLayout';
 import { drawHeading, drawParagraph } from '../../pdf/pdfText';
-import type { ConditionReport, ReportDamage } from '../conditionReport';
+import type { ConditionReport } from '../conditionReport';
 import { DIAGRAM_HEIGHT, drawDamageDiagram, getDamageAppearance } from './drawDamageDiagram';
 
 const DIAGRAM_GAP = 10;
@@ -14,7 +14,7 @@ const COLUMNS: TableColumn[] = [
   { title: 'Recorded', widthFraction: 0.2, align: 'right' },
 ];
 
-function getDamageRow(damage: ReportDamage): TableCell[] {
+function getDamageRow(damage: NumberedDamage): TableCell[] {
   return [
     [{ text: String(damage.number), style: 'strong' }],
     DAMAGE_ZONE_LABELS[damage.zone],

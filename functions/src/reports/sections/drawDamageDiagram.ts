@@ -2,13 +2,13 @@ import {
   CAR_DIAGRAM_LAYERS,
   CAR_DIAGRAM_VIEW_BOX,
   type CarDiagramLayerName,
+  type NumberedDamage,
 } from '../../../../domain';
 import { BRAND_COLORS, type BrandColor } from '../../common/brand';
 import { CONTENT_LEFT, type PdfDocument } from '../../pdf/pageLayout';
 import { drawText } from '../../pdf/pdfText';
-import type { ReportDamage } from '../conditionReport';
 
-// The car lies on its side, nose to the left, so that the diagram takes less of the page's height.
+// The diagram is rotated, front to the left, so that it takes less of the page's height.
 const SCALE = 0.58;
 const CAR_LENGTH = CAR_DIAGRAM_VIEW_BOX.height * SCALE;
 const CAR_WIDTH = CAR_DIAGRAM_VIEW_BOX.width * SCALE;
@@ -76,7 +76,7 @@ function drawLegendRow(document: PdfDocument, y: number, isNew: boolean): void {
   drawText(document, [{ text: getDamageAppearance(isNew).text, style: 'body' }], box);
 }
 
-export function drawDamageDiagram(document: PdfDocument, damages: readonly ReportDamage[]): void {
+export function drawDamageDiagram(document: PdfDocument, damages: readonly NumberedDamage[]): void {
   const top = document.y + LABEL.height;
   const center = { x: CAR_LEFT + CAR_LENGTH / 2, y: top + CAR_WIDTH / 2 };
 

@@ -1,9 +1,9 @@
-import { getEnergyLevelLabel } from '../../../../domain';
+import { getEnergyLevelLabel, type InspectionDetails } from '../../../../domain';
 import { DOCUMENT_LOCALE } from '../../common/formatDateTime';
 import { drawTable, type TableCell, type TableColumn } from '../../pdf/drawTable';
 import type { PdfDocument } from '../../pdf/pageLayout';
 import { drawHeading } from '../../pdf/pdfText';
-import type { ConditionReport, ReportInspection } from '../conditionReport';
+import type { ConditionReport } from '../conditionReport';
 import { drawNote } from './drawNote';
 
 type Reading<Value> = Value | null | undefined;
@@ -49,7 +49,7 @@ function getPresenceCells(departure: Reading<boolean>, arrival: Reading<boolean>
   return [...values, arrival ? 'Added' : [{ text: 'Missing', style: 'strong', color: 'danger' }]];
 }
 
-function getOdometerCell(inspection: ReportInspection | null): TableCell {
+function getOdometerCell(inspection: InspectionDetails | null): TableCell {
   const text = formatQuantity(inspection?.odometerKm, ' km');
   if (inspection?.odometerKm === inspection?.enteredOdometerKm) return text;
   const correction = `Corrected from ${formatQuantity(inspection?.enteredOdometerKm, ' km')}`;

@@ -5,9 +5,9 @@ import { drawHeading } from '../../pdf/pdfText';
 import type { ConditionReport } from '../conditionReport';
 
 const COLUMNS: TableColumn[] = [
-  { title: 'Time', widthFraction: 0.28 },
-  { title: 'Event', widthFraction: 0.5 },
-  { title: 'By', widthFraction: 0.22 },
+  { title: 'Time', widthFraction: 0.26 },
+  { title: 'Event', widthFraction: 0.54 },
+  { title: 'By', widthFraction: 0.2 },
 ];
 
 export function drawTimeline(document: PdfDocument, { history, timeZone }: ConditionReport): void {
