@@ -44,7 +44,11 @@ export type AppStore = ReturnType<typeof createStore>;
 
 /** Creates the store and starts its listeners. Dispatching `appStopped` cancels them all. */
 export function createStore(services: CoreServices) {
-  const extra: StoreExtra = { ...services, queryCache: createQueryCache(services.storage) };
+  const extra: StoreExtra = {
+    ...services,
+    queryCache: createQueryCache(services.storage),
+    queryRetries: new Set(),
+  };
   const listeners = createListenerMiddleware<RootState, AppDispatch, StoreExtra>({ extra });
   const store = configureStore({
     reducer: rootReducer,

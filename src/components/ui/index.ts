@@ -42,6 +42,7 @@ export * from './forms/FormSheet';
 export * from './forms/FormTextField';
 export * from './forms/SubmitButton';
 export * from './forms/useAppForm';
+export * from './forms/useLatestDefaults';
 export * from './overlays/BottomSheet';
 export * from './overlays/OptionSheet';
 export * from './overlays/OverlayProvider';

@@ -1,49 +1,12 @@
 import { copyWithStructuralSharing, createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
-import {
-  SECOND_MS,
-  toAppErrorData,
-  type AppErrorData,
-  type CallableInput,
-  type CallableName,
-  type CollectionName,
-  type DocumentOf,
-} from '../../../domain';
-import type { DocumentQuery, CollectionQuery } from '../../services/Database';
-import { requestFailed } from '../connectivity/connectivitySlice';
-import { selectIsAuthenticated } from '../session/sessionSlice';
-import { getApiContext, type StoreExtra } from './apiContext';
-
-const FIRST_RESULT_TIMEOUT_MS = 8 * SECOND_MS;
+import type { AppErrorData, CallableInput, CallableName } from '../../../domain';
+import type { CollectionQuery, DocumentQuery } from '../../services/Database';
+import { getApiContext, runRequest } from './apiContext';
+import { watchQuery, type WatchResult } from './watchQuery';
 
 export interface WatchRequest {
   query: DocumentQuery;
-  /** A failed listener never recovers, so a retry subscribes under a new cache key. */
   retryCount: number;
-}
-
-export interface WatchResult {
-  /** Absent until the query cache or the server provides a result. */
-  documents?: DocumentOf<CollectionName>[];
-  error?: AppErrorData;
-}
-
-interface EndpointApi {
-  extra: unknown;
-  getState: () => unknown;
-  dispatch: (action: ReturnType<typeof requestFailed>) => unknown;
-}
-
-async function runRequest<Data>(
-  endpointApi: EndpointApi,
-  request: (extra: StoreExtra) => Promise<Data>,
-) {
-  try {
-    return { data: await request(getApiContext(endpointApi).extra) };
-  } catch (cause) {
-    const error = toAppErrorData(cause);
-    if (error.isRetryable) endpointApi.dispatch(requestFailed());
-    return { error };
-  }
 }
 
 /** Components use these endpoints through the typed hooks in `hooks/data/`. */
@@ -59,35 +22,13 @@ export const api = createApi({
         };
       },
       onCacheEntryAdded: async ({ query }, entry) => {
-        const { extra, getState } = getApiContext(entry);
-        const { user } = getState().session;
-        if (!user) return;
-        await entry.cacheDataLoaded;
-
-        const timer = setTimeout(() => entry.dispatch(requestFailed()), FIRST_RESULT_TIMEOUT_MS);
-        const unsubscribe = extra.database.watchDocuments(
-          query,
-          (documents) => {
-            clearTimeout(timer);
-            const result = copyWithStructuralSharing(entry.getCacheEntry().data, { documents });
-            entry.updateCachedData(() => result);
-            void extra.queryCache.writeResult(user.id, query, documents);
-          },
-          (error) => {
-            clearTimeout(timer);
-            // An expired session is refused everything, which says nothing about the user's access.
-            const isRevoked =
-              error.code === 'permission_denied' && selectIsAuthenticated(getState());
-            entry.updateCachedData((result) => {
-              result.error = toAppErrorData(error);
-              if (isRevoked) delete result.documents;
-            });
-            if (isRevoked) void extra.queryCache.removeResult(user.id, query);
-          },
-        );
-
+        let { data: result } = await entry.cacheDataLoaded;
+        const unsubscribe = watchQuery(query, getApiContext(entry), (getNextResult) => {
+          // Unchanged documents keep their identity, so their rows do not render again.
+          result = copyWithStructuralSharing(result, getNextResult(result));
+          entry.updateCachedData(() => result);
+        });
         await entry.cacheEntryRemoved;
-        clearTimeout(timer);
         unsubscribe();
       },
     }),

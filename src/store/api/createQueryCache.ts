@@ -41,8 +41,15 @@ export function createQueryCache(storage: KeyValueStorage) {
       documents: DocumentOf<CollectionName>[],
     ): Promise<void> {
       const json = JSON.stringify({ savedAt: Date.now(), documents });
-      if (json.length <= MAX_ENTRY_LENGTH) return storage.setItem(getEntryKey(userId, query), json);
-      return this.writeResult(userId, query, documents.slice(0, Math.floor(documents.length / 2)));
+      if (json.length > MAX_ENTRY_LENGTH) {
+        return this.writeResult(
+          userId,
+          query,
+          documents.slice(0, Math.floor(documents.length / 2)),
+        );
+      }
+      // On a full disk the previous result stays. Nothing is lost: the server has this one.
+      await storage.setItem(getEntryKey(userId, query), json).catch(() => undefined);
     },
 
     removeResult(userId: string, query: DocumentQuery): Promise<void> {

@@ -13,6 +13,7 @@ interface FormScreenProps<Input extends FieldValues, Output> extends SubmitButto
 > {
   title: string;
   subtitle?: string;
+  isScrollable?: boolean;
   children: ReactNode;
 }
 
@@ -20,6 +21,7 @@ interface FormScreenProps<Input extends FieldValues, Output> extends SubmitButto
 export function FormScreen<Input extends FieldValues, Output>({
   title,
   subtitle,
+  isScrollable,
   children,
   ...submitProps
 }: FormScreenProps<Input, Output>) {
@@ -34,6 +36,7 @@ export function FormScreen<Input extends FieldValues, Output>({
 
   return (
     <Screen
+      isScrollable={isScrollable}
       header={<NavHeader title={title} subtitle={subtitle} backAction="close" />}
       footer={
         <ActionBar>

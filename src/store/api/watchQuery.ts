@@ -1,0 +1,64 @@
+import {
+  SECOND_MS,
+  toAppErrorData,
+  type AppError,
+  type AppErrorData,
+  type CollectionName,
+  type DocumentOf,
+} from '../../../domain';
+import type { DocumentQuery } from '../../services/Database';
+import type { Unsubscribe } from '../../services/deviceServices';
+import { requestFailed } from '../connectivity/connectivitySlice';
+import { selectIsAuthenticated } from '../session/sessionSlice';
+import type { ApiContext } from './apiContext';
+
+const FIRST_RESULT_TIMEOUT_MS = 8 * SECOND_MS;
+
+export interface WatchResult {
+  /** Absent until the query cache or the server provides a result. */
+  documents?: DocumentOf<CollectionName>[];
+  error?: AppErrorData;
+}
+
+/** Feeds the server's results for `query` to `updateResult` and to the query cache. */
+export function watchQuery(
+  query: DocumentQuery,
+  { dispatch, extra, getState }: ApiContext,
+  updateResult: (getNextResult: (result: WatchResult) => WatchResult) => void,
+): Unsubscribe {
+  const { database, queryCache, queryRetries } = extra;
+  const { user } = getState().session;
+  let unsubscribe: Unsubscribe = () => {};
+  if (!user) return unsubscribe;
+
+  const timer = setTimeout(() => dispatch(requestFailed()), FIRST_RESULT_TIMEOUT_MS);
+
+  const handleResult = (documents: DocumentOf<CollectionName>[]) => {
+    clearTimeout(timer);
+    updateResult(() => ({ documents }));
+    void queryCache.writeResult(user.id, query, documents);
+  };
+
+  const handleError = (cause: AppError) => {
+    clearTimeout(timer);
+    queryRetries.add(resubscribe);
+    // An expired session is refused everything, which says nothing about the user's access.
+    const isRevoked = cause.code === 'permission_denied' && selectIsAuthenticated(getState());
+    const error = toAppErrorData(cause);
+    updateResult((result) => (isRevoked ? { error } : { ...result, error }));
+    if (isRevoked) void queryCache.removeResult(user.id, query);
+  };
+
+  const resubscribe = () => {
+    queryRetries.delete(resubscribe);
+    updateResult(({ documents }) => ({ documents }));
+    unsubscribe = database.watchDocuments(query, handleResult, handleError);
+  };
+
+  unsubscribe = database.watchDocuments(query, handleResult, handleError);
+  return () => {
+    clearTimeout(timer);
+    queryRetries.delete(resubscribe);
+    unsubscribe();
+  };
+}
