@@ -22,7 +22,7 @@ const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLA5', 'PPLQ', 'PPLH', 'PPLW'];
 const POPULATION_BY_AIRPORT_TYPE = { large_airport: 150_000, medium_airport: 20_000 };
 
 function getCoverage(country) {
-  if (EUROPE.includes(country)) return { minPopulation: 3000, rankWeight: 20 };
+  if (EUROPE.includes(country)) return { minPopulation: 2500, rankWeight: 20 };
   if (OTHER_MARKETS.includes(country)) return { minPopulation: 30_000, rankWeight: 3 };
   return { minPopulation: 150_000, rankWeight: 1 };
 }

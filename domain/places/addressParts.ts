@@ -2,6 +2,7 @@ import { toPlaceKey } from './placeList';
 
 /** Punctuation, or a word with a digit: a house number or a postcode. */
 const PART_SEPARATOR = /[,;\n]| [-–] |[^\s,;]*\d[^\s,;]*/;
+const TEXT_AFTER_POSTCODE = /\d{4} \D.*/;
 const MAX_NAME_WORD_COUNT = 5;
 
 /** Common words in street names that are also the names of towns. */
@@ -16,7 +17,7 @@ export function splitAddress(address: string): string[] {
 }
 
 /** Returns the key of each run of words in `part`: later runs first, then longer ones. */
-export function getPhraseKeys(part: string): string[] {
+function getPhraseKeys(part: string): string[] {
   const words = toPlaceKey(part).split(' ');
   const keys: string[] = [];
   for (let end = words.length; end > 0; end--) {
@@ -26,4 +27,11 @@ export function getPhraseKeys(part: string): string[] {
   }
   const streetKeys = STREET_WORDS.map(toPlaceKey);
   return keys.filter((key) => !streetKeys.includes(key));
+}
+
+/** Returns the keys that may name the town of `address`, the likeliest first. */
+export function getTownKeys(address: string): string[] {
+  // What precedes a postcode is the street, which is often named after another town.
+  const townText = TEXT_AFTER_POSTCODE.exec(address)?.[0] ?? address;
+  return splitAddress(townText).reverse().flatMap(getPhraseKeys);
 }

@@ -27,6 +27,8 @@ test.each([
   ['cdg', 'CDG'],
   ['schiphol', 'AMS'],
   ['brussels airport', 'BRU'],
+  ['Aéroport de Lille', 'LIL'],
+  ['flughafen münchen', 'MUC'],
   ['Terminal 2, CDG', 'CDG'],
 ])('%j finds the airport %s', (text, airportCode) => {
   expect(findFirst(text)?.airportCode).toBe(airportCode);
@@ -60,6 +62,10 @@ test.each([
   ['Via Roma 4, 20121 Milano MI', 'Milano'],
 ])('the address %j is kept, and located in %s', (address, locality) => {
   expect(findFirst(address)).toMatchObject({ address, locality });
+});
+
+test('a street named after a town does not stand in for an unlisted village', () => {
+  expect(findFirst('4 route de Paris, 80200 Éterpigny')).toBeUndefined();
 });
 
 test('an unfinished town is completed in the address', () => {

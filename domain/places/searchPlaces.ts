@@ -1,5 +1,5 @@
 import { MAX_ADDRESS_LENGTH, toSearchKey } from '../common';
-import { getPhraseKeys, splitAddress } from './addressParts';
+import { getTownKeys, splitAddress } from './addressParts';
 import {
   getListedPlace,
   toPlaceKey,
@@ -18,6 +18,10 @@ const MAX_SUGGESTION_COUNT = 8;
 /** How many times larger a place must be to outrank one whose whole name was typed. */
 const PREFIX_PENALTY = 40;
 const LATER_WORD_PENALTY = 400;
+
+/** `Aéroport de Lille` is listed as `Lille Airport`. */
+const LEADING_AIRPORT_WORD =
+  /^(?:a[eé]roporto?|aeropuerto|airport|flughafen|luchthaven) (?:d[ei] |d['’])?(.+)/i;
 
 function toListedPlaces(list: PlaceList, entries: SearchEntry[]): ListedPlace[] {
   const placeIndexes = [...new Set(entries.map(({ placeIndex }) => placeIndex))];
@@ -63,10 +67,10 @@ function completeAddress(list: PlaceList, address: string): PlaceSuggestion[] {
 
 /** A town is usually a whole part, near the end. Inside a part, it may name a street instead. */
 function searchAddress(list: PlaceList, address: string): PlaceSuggestion[] {
-  const parts = splitAddress(address).reverse();
-  const wholePartMatches = findInAddress(list, address, parts.map(toPlaceKey));
+  const partKeys = splitAddress(address).reverse().map(toPlaceKey);
+  const wholePartMatches = findInAddress(list, address, partKeys);
   if (wholePartMatches.length > 0) return wholePartMatches;
-  const phraseMatches = findInAddress(list, address, parts.flatMap(getPhraseKeys));
+  const phraseMatches = findInAddress(list, address, getTownKeys(address));
   return [...completeAddress(list, address), ...phraseMatches].slice(0, MAX_SUGGESTION_COUNT);
 }
 
@@ -78,7 +82,7 @@ export function searchPlaces(list: PlaceList, text: string): PlaceSuggestion[] {
     .slice(0, MAX_ADDRESS_LENGTH);
   if (toPlaceKey(query) === '') return [];
 
-  const nameMatches = findByPrefix(list, query);
+  const nameMatches = findByPrefix(list, query.replace(LEADING_AIRPORT_WORD, '$1 Airport'));
   if (nameMatches.length > 0)
     return nameMatches.map((place) => ({ ...place, address: place.name }));
 

@@ -108,6 +108,7 @@ test('edit request', async ({ company, openAppAs }) => {
   await pressButton(page, /^Pickup:/);
   await captureScreen(page, 'request/place-current');
 
+  await fillField(page, 'Search places', '7 chemin du Moulin');
   await pressButton(page, 'Choose on map');
   await pressButton(page, 'Use this place');
   await captureScreen(page, 'request/place-validation');

@@ -15,7 +15,7 @@ import { StatusFilterChip } from './StatusFilterChip';
 interface MissionSearchListProps {
   filter: MissionFilter;
   onChangeFilter: (filter: MissionFilter) => void;
-  /** Drawn above the search field. */
+  /** Drawn above the search field. A search hides it, to keep the results above the keyboard. */
   header?: ReactNode;
   /** Drawn beside the status filter. */
   extraFilter?: ReactNode;
@@ -31,6 +31,7 @@ export function MissionSearchList({
   const debouncedText = useDebouncedValue(filter.searchText);
   const appliedFilter = { ...filter, searchText: filter.searchText === '' ? '' : debouncedText };
   const result = useMissionSearch(appliedFilter);
+  const isSearching = getSearchKey(appliedFilter) !== null;
 
   return (
     <QueryList
@@ -38,14 +39,14 @@ export function MissionSearchList({
       subject="transfers"
       header={
         <>
-          {header}
+          {!isSearching && header}
           <SearchField
             label="Search transfers"
             placeholder="Plate, reference, model or town"
             value={filter.searchText}
             onChangeText={(searchText) => onChangeFilter({ ...filter, searchText })}
           />
-          {getSearchKey(appliedFilter) ? (
+          {isSearching ? (
             <SectionLabel title="Results from all transfers" />
           ) : (
             <View className="flex-row gap-2">

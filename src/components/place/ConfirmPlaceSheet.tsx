@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
-import { View } from 'react-native';
 import type { Coordinates, Place } from '../../../domain';
-import { FieldError, FormSheet, FormTextField, useAppForm } from '../ui';
+import { FormSheet, FormTextField, useAppForm } from '../ui';
 import { PinMap } from './PinMap';
 import { placeDraftSchema, suggestLocality, type PlaceDraft } from './placeDraft';
 
@@ -17,6 +16,7 @@ interface ConfirmPlaceSheetProps {
 export function ConfirmPlaceSheet({ title, draft, onConfirm, onClose }: ConfirmPlaceSheetProps) {
   const form = useAppForm({ schema: placeDraftSchema, defaultValues: draft, onSubmit: onConfirm });
   const [suggestedLocality, setSuggestedLocality] = useState(draft.locality);
+  const isTownOnly = draft.address !== '' && draft.address === draft.locality;
 
   /** The town follows the pin until the user types their own. */
   function updateLocality(position: Coordinates) {
@@ -39,16 +39,14 @@ export function ConfirmPlaceSheet({ title, draft, onConfirm, onClose }: ConfirmP
         name="pin"
         rules={{ deps: 'address' }}
         render={({ field, fieldState }) => (
-          <View className="gap-2">
-            <PinMap
-              pin={field.value}
-              onPress={(position) => {
-                field.onChange({ ...position, precision: 'exact' });
-                updateLocality(position);
-              }}
-            />
-            <FieldError message={fieldState.error?.message} />
-          </View>
+          <PinMap
+            pin={field.value}
+            error={fieldState.error?.message}
+            onPress={(position) => {
+              field.onChange({ ...position, precision: 'exact' });
+              updateLocality(position);
+            }}
+          />
         )}
       />
       <FormTextField
@@ -57,6 +55,7 @@ export function ConfirmPlaceSheet({ title, draft, onConfirm, onClose }: ConfirmP
         nextName="locality"
         label="Address"
         placeholder="Street and number, or the site’s name"
+        hint={isTownOnly ? 'Add the street and number, so the driver finds it.' : undefined}
         autoComplete="street-address"
         autoCorrect={false}
       />

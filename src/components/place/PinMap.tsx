@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Coordinates } from '../../../domain';
 import { useServices } from '../../hooks/useServices';
 import type { MapMarker } from '../../services/MapViewProps';
-import { Icon, Text } from '../ui';
+import { FieldError, Icon, Text } from '../ui';
 import type { Pin } from './placeDraft';
 
 const TOWN_RADIUS_METERS = 3000;
@@ -59,10 +59,12 @@ function createPinMarker(pin: Pin): MapMarker {
 
 interface PinMapProps {
   pin: Pin | null;
+  /** Replaces the caption. */
+  error?: string;
   onPress: (position: Coordinates) => void;
 }
 
-export function PinMap({ pin, onPress }: PinMapProps) {
+export function PinMap({ pin, error, onPress }: PinMapProps) {
   const { MapView } = useServices();
   // Only the first pin is framed, so the map stays still under the user's finger.
   const [focusPoints] = useState(() => getFocusPoints(pin));
@@ -76,12 +78,16 @@ export function PinMap({ pin, onPress }: PinMapProps) {
           onPress={onPress}
         />
       </View>
-      <View className="flex-row gap-2">
-        <Icon name={caption.icon} color={caption.color} />
-        <Text variant="label" color="textSecondary" className="flex-1">
-          {caption.text}
-        </Text>
-      </View>
+      {error ? (
+        <FieldError message={error} />
+      ) : (
+        <View className="flex-row gap-2">
+          <Icon name={caption.icon} color={caption.color} />
+          <Text variant="label" color="textSecondary" className="flex-1">
+            {caption.text}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import {
   searchSavedPlaces,
   type Place,
   type SavedPlace,
+  type Stop,
 } from '../../../domain';
 import { EmptyState, ListCard, Section, Text } from '../ui';
 import { CoordinatesResult } from './CoordinatesResult';
@@ -26,11 +27,11 @@ const NO_MATCH = {
   message: 'Add the town to the address. For a small village, choose the spot on the map.',
 } as const;
 
-interface PlaceResultsProps {
+export interface PlaceResultsProps {
   text: string;
   savedPlaces?: readonly SavedPlace[];
   /** Receives the saved stop, with its contact. */
-  onSelectSaved: (stop: SavedPlace['stop']) => void;
+  onSelectSaved: (stop: Stop) => void;
   /** Receives a place that the user has yet to confirm. */
   onSelectCandidate: (place: Place) => void;
 }
@@ -66,7 +67,7 @@ export const PlaceResults = memo(function PlaceResults({
         </Section>
       )}
       {suggestions.length > 0 && (
-        <Section title="Towns and airports">
+        <Section title="Search results">
           <ListCard>
             {suggestions.map((suggestion, index) => (
               <PlaceSuggestionRow

@@ -1,17 +1,10 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import {
-  isCoordinateText,
-  MAX_PLACE_TEXT_LENGTH,
-  type Place,
-  type SavedPlace,
-  type Stop,
-} from '../../../domain';
-import { useServices } from '../../hooks/useServices';
-import { BottomSheet, Button, IconTile, ListCard, ListRow, SearchField, useAction } from '../ui';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import type { Place, SavedPlace, Stop } from '../../../domain';
+import { BottomSheet, IconTile, ListCard, ListRow } from '../ui';
 import { ConfirmPlaceSheet } from './ConfirmPlaceSheet';
-import { toPlaceDraft, type PlaceDraft } from './placeDraft';
-import { PlaceResults } from './PlaceResults';
+import { createMapDraft, toPlaceDraft, type PlaceDraft } from './placeDraft';
+import { PlaceSearch } from './PlaceSearch';
 
 interface PlaceSheetProps {
   title: string;
@@ -24,7 +17,7 @@ interface PlaceSheetProps {
   children?: ReactNode;
 }
 
-/** One search box for saved places, addresses, airports, coordinates and maps links. */
+/** Searches for a place, and has the user confirm any that isn't a saved one. */
 export function PlaceSheet({
   title,
   currentPlace,
@@ -33,78 +26,40 @@ export function PlaceSheet({
   onClose,
   children,
 }: PlaceSheetProps) {
-  const { clipboard } = useServices();
-  const [text, setText] = useState('');
-  const deferredText = useDeferredValue(text);
-  const [candidate, setCandidate] = useState<Place | 'unpinned' | null>(null);
-  const paste = useAction(async () =>
-    setText((await clipboard.getText()).slice(0, MAX_PLACE_TEXT_LENGTH)),
-  );
-  const unpinnedDraft: PlaceDraft = {
-    pin: null,
-    address: isCoordinateText(text) ? '' : text,
-    locality: '',
-  };
+  const [draft, setDraft] = useState<PlaceDraft | null>(null);
+
+  function openDraft(nextDraft: PlaceDraft) {
+    Keyboard.dismiss();
+    setDraft(nextDraft);
+  }
 
   return (
     <BottomSheet title={title} isScrollable={false} onClose={onClose}>
-      <View className="gap-2 px-4 pb-3">
-        <SearchField
-          autoFocus
-          label="Search places"
-          placeholder="Address, airport or maps link"
-          maxLength={MAX_PLACE_TEXT_LENGTH}
-          value={text}
-          onChangeText={setText}
-        />
-        <View className="flex-row gap-2">
-          <Button
-            label="Choose on map"
-            icon="map-outline"
-            variant="secondary"
-            size="small"
-            className="shrink grow"
-            onPress={() => setCandidate('unpinned')}
-          />
-          <Button
-            label="Paste"
-            icon="clipboard-outline"
-            variant="secondary"
-            size="small"
-            className="grow"
-            onPress={paste.run}
-          />
-        </View>
-      </View>
-      <ScrollView
-        contentContainerClassName="gap-4 px-4 pb-4"
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-      >
-        {currentPlace && deferredText === '' && (
-          <ListCard>
-            <ListRow
-              title="Edit the address or pin"
-              subtitle={currentPlace.address}
-              leading={<IconTile icon="create" />}
-              onPress={() => setCandidate(currentPlace)}
-            />
-          </ListCard>
-        )}
-        <PlaceResults
-          text={deferredText}
-          savedPlaces={savedPlaces}
-          onSelectSaved={onSelect}
-          onSelectCandidate={setCandidate}
-        />
-        {deferredText === '' && children}
-      </ScrollView>
-      {candidate && (
+      <PlaceSearch
+        savedPlaces={savedPlaces}
+        onSelectSaved={onSelect}
+        onSelectCandidate={(place) => openDraft(toPlaceDraft(place))}
+        onOpenMap={(address) => openDraft(createMapDraft(address, currentPlace))}
+        header={
+          currentPlace && (
+            <ListCard>
+              <ListRow
+                title="Edit the address or pin"
+                subtitle={currentPlace.address}
+                leading={<IconTile icon="create" />}
+                onPress={() => openDraft(toPlaceDraft(currentPlace))}
+              />
+            </ListCard>
+          )
+        }
+        footer={children}
+      />
+      {draft && (
         <ConfirmPlaceSheet
           title="Confirm the place"
-          draft={candidate === 'unpinned' ? unpinnedDraft : toPlaceDraft(candidate)}
+          draft={draft}
           onConfirm={onSelect}
-          onClose={() => setCandidate(null)}
+          onClose={() => setDraft(null)}
         />
       )}
     </BottomSheet>

@@ -6,6 +6,7 @@ import {
   getDistanceMeters,
   MAX_ADDRESS_LENGTH,
   placeSchema,
+  searchPlaces,
   type Coordinates,
   type Place,
 } from '../../../domain';
@@ -25,6 +26,14 @@ export interface PlaceDraft {
 
 export function toPlaceDraft({ lat, lng, precision, address, locality }: Place): PlaceDraft {
   return { pin: { lat, lng, precision }, address, locality };
+}
+
+/** Opens the map on the town of `address`, or on `currentPlace` if nothing is typed. */
+export function createMapDraft(address: string, currentPlace: Place | null): PlaceDraft {
+  if (currentPlace && address === '') return toPlaceDraft(currentPlace);
+  const [suggestion] = searchPlaces(getPlaceList(), address);
+  if (!suggestion) return { pin: null, address, locality: '' };
+  return toPlaceDraft({ ...suggestion, precision: 'locality' });
 }
 
 export const placeDraftSchema = z

@@ -1,18 +1,10 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { z } from 'zod';
 import { contactSchema, savedPlaceSchema, type Stop } from '../../../domain';
 import { useCallable } from '../../hooks/data/useCallable';
 import { useServices } from '../../hooks/useServices';
-import {
-  FormSheet,
-  FormTextField,
-  IconTile,
-  ListCard,
-  PhoneField,
-  SwitchRow,
-  useAppForm,
-} from '../ui';
+import { ContactFields } from '../place/ContactFields';
+import { FormSheet, FormTextField, IconTile, ListCard, SwitchRow, useAppForm } from '../ui';
 
 /** `placeName` is `null` unless the user asks to save the place. */
 const contactFormSchema = contactSchema.extend({
@@ -67,22 +59,7 @@ export function ContactSheet({
       canSubmitOffline={!shouldSavePlace}
       onClose={onClose}
     >
-      <FormTextField
-        form={form}
-        name="contactName"
-        nextName="contactPhone"
-        label="Contact name"
-        icon="person-outline"
-        autoCapitalize="words"
-        autoComplete="name"
-      />
-      <FormTextField
-        form={form}
-        name="contactPhone"
-        label="Contact phone"
-        Field={PhoneField}
-        enterKeyHint="done"
-      />
+      <ContactFields form={form} />
       {canSavePlace && (
         <ListCard>
           <SwitchRow

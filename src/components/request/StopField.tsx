@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 import type { Place, Stop } from '../../../domain';
 import { useSavedPlaces } from '../../hooks/useSavedPlaces';
 import { hasPlace } from '../place/emptyStop';
 import { PlaceSheet } from '../place/PlaceSheet';
 import { Button } from '../ui';
 import { ContactSheet } from './ContactSheet';
-import { StopRows } from './StopRows';
+import { StopContactRow } from './StopContactRow';
+import { StopPlaceRow, type StopRowProps } from './StopPlaceRow';
 
-export interface StopFieldProps {
-  label: string;
-  stop: Stop;
-  isInvalid: boolean;
+export interface StopFieldProps extends Omit<StopRowProps, 'onPress'> {
   onChange: (stop: Stop) => void;
 }
 
@@ -19,9 +18,9 @@ export interface StopFieldProps {
 export function StopField({
   organizationId,
   onChange,
-  ...rows
+  ...row
 }: StopFieldProps & { organizationId: string }) {
-  const { label, stop } = rows;
+  const { label, stop } = row;
   const navigation = useNavigation();
   const savedPlaces = useSavedPlaces(organizationId).data;
   const [openSheet, setOpenSheet] = useState<'place' | 'contact' | null>(null);
@@ -40,11 +39,10 @@ export function StopField({
 
   return (
     <>
-      <StopRows
-        {...rows}
-        onPressPlace={() => setOpenSheet('place')}
-        onPressContact={() => setOpenSheet('contact')}
-      />
+      <View className="pb-1 pt-3">
+        <StopPlaceRow {...row} onPress={() => setOpenSheet('place')} />
+        <StopContactRow {...row} onPress={() => setOpenSheet('contact')} />
+      </View>
       {openSheet === 'place' && (
         <PlaceSheet
           title={label}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { DateTimeField, FieldError, Section } from '../ui';
+import { DateTimeField, Section } from '../ui';
 import type { RequestControl } from './RequestControl';
 
 export function TimeSection({ control }: { control: RequestControl }) {
@@ -45,11 +45,11 @@ export function TimeSection({ control }: { control: RequestControl }) {
             mode="datetime"
             hasChevron={false}
             value={deadline.value}
+            error={fieldState.error?.message}
             onChange={changeDeadline}
           />
         </View>
       </View>
-      <FieldError message={fieldState.error?.message} />
     </Section>
   );
 }

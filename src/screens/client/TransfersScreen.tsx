@@ -17,8 +17,8 @@ import {
 export function TransfersScreen() {
   const navigation = useNavigation();
   const { membership } = useActiveRole();
-  const latestMissions = useDocuments(queryMissions(membership, ALL_MISSIONS)).data;
-  const fleets = useFleets(membership.organizationId).data;
+  const latestMissions = useDocuments(queryMissions(membership, ALL_MISSIONS));
+  const fleets = useFleets(membership.organizationId);
   const [filter, setFilter] = useState(ACTIVE_MISSIONS);
   const openNewRequest = () => navigation.navigate('NewRequest');
 
@@ -27,7 +27,7 @@ export function TransfersScreen() {
     setFilter(filter.status === status ? ACTIVE_MISSIONS : { ...ALL_MISSIONS, status });
   }
 
-  if (latestMissions?.length === 0) {
+  if (latestMissions.data?.length === 0) {
     return (
       <Screen header={<AppHeader title="Transfers" />}>
         <EmptyState title="No transfers yet" message="Request one and follow it live here.">
@@ -50,15 +50,16 @@ export function TransfersScreen() {
       <MissionSearchList
         filter={filter}
         onChangeFilter={setFilter}
+
         header={
           <MissionCountTiles
-            lastChangedAt={latestMissions?.[0]?.updatedAt}
+            lastChangedAt={latestMissions.data?.[0]?.updatedAt}
             onSelect={toggleStatus}
           />
         }
         extraFilter={
           <FleetFilterChip
-            fleets={fleets ?? []}
+            fleets={fleets.data ?? []}
             fleetId={filter.fleetId}
             onChange={(fleetId) => setFilter({ ...filter, fleetId })}
           />

@@ -1,15 +1,10 @@
 import { useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { contactSchema, placeSchema, savedPlaceSchema } from '../../../domain';
+import { ContactFields } from '../../components/place/ContactFields';
 import { DeletePlaceButton } from '../../components/place/DeletePlaceButton';
 import { PlaceField } from '../../components/place/PlaceField';
-import {
-  FormScreen,
-  FormTextField,
-  PhoneField,
-  useAppForm,
-  useOverlays,
-} from '../../components/ui';
+import { FormScreen, FormTextField, useAppForm, useOverlays } from '../../components/ui';
 import { useCallable } from '../../hooks/data/useCallable';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/Stack';
@@ -73,23 +68,7 @@ export function SavedPlaceScreen({ navigation, route }: ScreenProps<'SavedPlace'
           />
         )}
       />
-      <FormTextField
-        form={form}
-        name="contactName"
-        nextName="contactPhone"
-        label="Contact name"
-        icon="person-outline"
-        autoCapitalize="words"
-        autoComplete="name"
-      />
-      <FormTextField
-        form={form}
-        name="contactPhone"
-        label="Contact phone"
-        Field={PhoneField}
-        enterKeyHint="done"
-        onSubmitEditing={form.submit}
-      />
+      <ContactFields form={form} />
       {place && <DeletePlaceButton place={place} onDeleted={closeDeletedPlace} />}
     </FormScreen>
   );

@@ -1,0 +1,35 @@
+import type { Path } from 'react-hook-form';
+import type { Stop } from '../../../domain';
+import { FormTextField, PhoneField, type AppForm } from '../ui';
+
+type Contact = Pick<Stop, 'contactName' | 'contactPhone'>;
+
+export function ContactFields<Input extends Contact, Output>({
+  form,
+}: {
+  form: AppForm<Input, Output>;
+}) {
+  // TypeScript can't resolve `Path` for a type parameter. `Contact` guarantees both fields.
+  const namePath = 'contactName' as Path<Input>;
+  const phonePath = 'contactPhone' as Path<Input>;
+  return (
+    <>
+      <FormTextField
+        form={form}
+        name={namePath}
+        nextName={phonePath}
+        label="Contact name"
+        icon="person-outline"
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <FormTextField
+        form={form}
+        name={phonePath}
+        label="Contact phone"
+        Field={PhoneField}
+        enterKeyHint="done"
+      />
+    </>
+  );
+}
