@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '../../domain';
-import { createTestCompany } from '../support/emulator/createTestCompany';
 import { checkFaultProperty, runScenario } from './support/checkFaultProperty';
 
 jest.setTimeout(5 * MINUTE_MS);
@@ -13,11 +12,7 @@ test('random restarts, outages and request faults lose and duplicate nothing', a
 test('a mission run offline with a restart at every step completes after reconnection', async () => {
   const disruptions = [{ hasLink: false, requestCount: 0, shouldRestart: true }];
 
-  const status = await runScenario(await createTestCompany(), {
-    disruptions,
-    faults: [],
-    cancelIndex: -1,
-  });
+  const status = await runScenario({ disruptions, faults: [], cancelIndex: -1 });
 
   expect(status).toBe('completed');
 });

@@ -5,6 +5,7 @@ import { withEmulators } from '../../dev/emulators/withEmulators';
 import { runScript } from '../../dev/scripts/support/runScript';
 import { ScriptError } from '../../dev/scripts/support/ScriptError';
 import { checkFaultProperty } from './support/checkFaultProperty';
+import { clearDatabase } from './support/clearDatabase';
 
 const optionsSchema = z.object({
   runs: z.coerce.number().int().min(1).default(200),
@@ -21,7 +22,7 @@ runScript(async () => {
   setLogLevel('silent');
   console.log(`Running ${runCount} missions with seed ${seed}…`);
   const { completed, cancelled } = await withEmulators(() =>
-    checkFaultProperty({ runCount, seed }),
+    checkFaultProperty({ runCount, seed, afterEachRun: clearDatabase }),
   );
   console.log(`${completed} completed and ${cancelled} cancelled. Nothing was lost or duplicated.`);
   return 0;

@@ -63,7 +63,8 @@ function waitForRepeatedDeletions(phone: EmulatorPhone, missionId: string) {
 }
 
 /** Runs one mission under `scenario`, checks the server, and resolves to its final status. */
-export async function runScenario(company: TestCompany, scenario: Scenario) {
+export async function runScenario(scenario: Scenario) {
+  const company = await createTestCompany();
   const phone = await createEmulatorPhone(company);
   const mission = await phone.receiveMission({ status: 'assigned' });
   const fixTimes: number[] = [];
@@ -89,15 +90,21 @@ export async function runScenario(company: TestCompany, scenario: Scenario) {
   return isCancelled ? 'cancelled' : 'completed';
 }
 
+interface FaultOptions {
+  runCount: number;
+  seed: number;
+  afterEachRun?: () => Promise<void>;
+}
+
 /**
  * Runs `runCount` missions under the faults that `seed` generates. Rejects if a record is lost or
  * duplicated, a transition is out of order, or a completion precedes an upload.
  */
-export async function checkFaultProperty({ runCount, seed }: { runCount: number; seed: number }) {
-  const company = await createTestCompany();
+export async function checkFaultProperty({ runCount, seed, afterEachRun }: FaultOptions) {
   const statusCounts = { completed: 0, cancelled: 0 };
   const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
-    statusCounts[await runScenario(company, scenario)] += 1;
+    statusCounts[await runScenario(scenario)] += 1;
+    await afterEachRun?.();
   });
   // Shrinking would repeat a whole mission hundreds of times.
   await fc.assert(property, { numRuns: runCount, seed, endOnFailure: true, unbiased: true });
