@@ -1,0 +1,33 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import type { DateTimePickerProps } from '../../services/DateTimePickerProps';
+import { colors } from '../../theme/colors';
+import { BottomSheet, Button } from '../ui';
+
+/** The iOS picker is a plain view, so the app supplies its sheet and its confirmation. */
+export function IosDateTimePicker({
+  title,
+  value,
+  onConfirm,
+  onCancel,
+  ...pickerProps
+}: DateTimePickerProps) {
+  const [selectedDate, setSelectedDate] = useState(value);
+  return (
+    <BottomSheet
+      title={title}
+      onClose={onCancel}
+      footer={<Button label="Done" onPress={() => onConfirm(selectedDate)} />}
+    >
+      <DateTimePicker
+        {...pickerProps}
+        value={selectedDate}
+        display="inline"
+        themeVariant="dark"
+        accentColor={colors.accent}
+        style={{ alignSelf: 'center' }}
+        onValueChange={(_event, date) => setSelectedDate(date)}
+      />
+    </BottomSheet>
+  );
+}

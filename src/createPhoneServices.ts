@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+import { AndroidDateTimePicker } from './components/dateTimePicker/AndroidDateTimePicker';
+import { IosDateTimePicker } from './components/dateTimePicker/IosDateTimePicker';
+import { appState } from './services/device/appState';
+import { camera } from './services/device/camera';
+import { clipboard } from './services/device/clipboard';
+import { documentPicker } from './services/device/documentPicker';
+import { fileStore } from './services/device/fileStore';
+import { haptics } from './services/device/haptics';
+import { imageProcessor } from './services/device/imageProcessor';
+import { links } from './services/device/links';
+import { location } from './services/device/location';
+import { PhoneMapView } from './services/device/map/PhoneMapView';
+import { network } from './services/device/network';
+import { PhoneCameraView } from './services/device/PhoneCameraView';
+import { sharing } from './services/device/sharing';
+import { uploadFile } from './services/device/uploadFile';
+import type { FirebaseClients } from './services/firebase/createFirebaseClients';
+import { createFirebaseServices } from './services/firebase/createFirebaseServices';
+import { createHttpMediaStore } from './services/media/createHttpMediaStore';
+import type { Services } from './services/Services';
+
+/** The real adapter for every service, against the backend that the arguments address. */
+export function createPhoneServices(clients: FirebaseClients, functionsUrl: string): Services {
+  const { auth, database, functions } = createFirebaseServices(clients);
+  return {
+    appState,
+    auth,
+    camera,
+    clipboard,
+    createId: randomUUID,
+    database,
+    documentPicker,
+    fileStore,
+    functions,
+    haptics,
+    imageProcessor,
+    links,
+    location,
+    mediaStore: createHttpMediaStore({ functionsUrl, getIdToken: auth.getIdToken, uploadFile }),
+    network,
+    sharing,
+    storage: AsyncStorage,
+    CameraView: PhoneCameraView,
+    DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+    MapView: PhoneMapView,
+  };
+}

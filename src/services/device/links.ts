@@ -1,0 +1,12 @@
+import { Linking } from 'react-native';
+import type { LinkService } from '../deviceServices';
+
+export const links: LinkService = {
+  // `openURL` rejects when no app handles the URL. `canOpenURL` answers only for declared schemes.
+  openUrl: (url) =>
+    Linking.openURL(url).then(
+      () => true,
+      () => false,
+    ),
+  openSettings: () => Linking.openSettings(),
+};
