@@ -1,0 +1,51 @@
+import { randomUUID } from 'expo-crypto';
+import { browserLocalPersistence } from 'firebase/auth';
+import { clipboard } from '../../src/services/device/clipboard';
+import { imageProcessor } from '../../src/services/device/imageProcessor';
+import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
+import type { Services } from '../../src/services/Services';
+import { handleLocationFixes } from '../../src/tracking/handleLocationFixes';
+import { createEmulatorClients } from '../emulators/createEmulatorClients';
+import { PreviewMapView } from './map/PreviewMapView';
+import { browserDocumentPicker } from './services/browserDocumentPicker';
+import { browserStorage } from './services/browserStorage';
+import { createFakeLocation } from './services/createFakeLocation';
+import { createPreviewMediaStore } from './services/createPreviewMediaStore';
+import { fakeAppState } from './services/fakeAppState';
+import { fakeCamera } from './services/fakeCamera';
+import { FakeCameraView } from './services/FakeCameraView';
+import { FakeDateTimePicker } from './services/FakeDateTimePicker';
+import { fakeLinks } from './services/fakeLinks';
+import { fakeNetwork } from './services/fakeNetwork';
+import { fakeSharing } from './services/fakeSharing';
+import { injectReadFaults } from './services/injectReadFaults';
+import { openBrowserFileStore } from './services/openBrowserFileStore';
+
+export async function createPreviewServices(): Promise<Services> {
+  const { auth, database, functions } = createFirebaseServices(
+    createEmulatorClients({ appName: 'preview', persistence: browserLocalPersistence }),
+  );
+  const services: Services = {
+    appState: fakeAppState,
+    auth,
+    camera: fakeCamera,
+    clipboard,
+    createId: randomUUID,
+    database: injectReadFaults(database),
+    documentPicker: browserDocumentPicker,
+    fileStore: await openBrowserFileStore(),
+    functions,
+    haptics: { playFeedback: () => {} },
+    imageProcessor,
+    links: fakeLinks,
+    location: createFakeLocation((fixes) => handleLocationFixes(services, fixes)),
+    mediaStore: createPreviewMediaStore(auth.getIdToken),
+    network: fakeNetwork,
+    sharing: fakeSharing,
+    storage: browserStorage,
+    CameraView: FakeCameraView,
+    DateTimePicker: FakeDateTimePicker,
+    MapView: PreviewMapView,
+  };
+  return services;
+}

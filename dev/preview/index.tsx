@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import { App } from '../../src/App';
+import { createPreviewServices } from './createPreviewServices';
+import { DevTools } from './DevTools';
+import { blockRequestsWhileOffline } from './services/blockRequestsWhileOffline';
+import './preview.css';
+
+blockRequestsWhileOffline();
+
+void createPreviewServices().then((services) =>
+  registerRootComponent(() => (
+    <App services={services}>
+      <DevTools />
+    </App>
+  )),
+);

@@ -1,0 +1,26 @@
+import { lazy, Suspense, useState } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import type { MapViewProps } from '../../../src/services/MapViewProps';
+import { mapColors } from './mapColors';
+import type { Size } from './mapViewport';
+
+// The geographic data is several megabytes, so it loads when the first map shows.
+const OfflineMap = lazy(() => import('./OfflineMap'));
+
+export function PreviewMapView(props: MapViewProps) {
+  const [size, setSize] = useState<Size>();
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A screen that another one covers measures zero.
+    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+  }
+
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, { overflow: 'hidden', backgroundColor: mapColors.land }]}
+      onLayout={handleLayout}
+    >
+      <Suspense>{size && <OfflineMap {...props} size={size} />}</Suspense>
+    </View>
+  );
+}

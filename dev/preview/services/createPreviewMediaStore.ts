@@ -1,0 +1,36 @@
+import { AppError } from '../../../domain';
+import {
+  createHttpMediaStore,
+  type UploadFile,
+} from '../../../src/services/media/createHttpMediaStore';
+import type { MediaStore } from '../../../src/services/MediaStore';
+import { getFunctionsUrl } from '../../emulators/emulatorSettings';
+import { injectFaults } from '../../fakes/injectFaults';
+import { UPLOAD_FAULT_PRESETS } from '../../fakes/uploadFaultPresets';
+import { devSettings } from '../devSettings';
+import { fetchBlob } from './fetchBlob';
+
+const uploadFile: UploadFile = async (file, url, options) => {
+  const response = await fetch(url, {
+    ...options,
+    method: 'POST',
+    body: await fetchBlob(file.uri),
+  });
+  return { status: response.status, body: await response.text() };
+};
+
+export function createPreviewMediaStore(getIdToken: () => Promise<string>): MediaStore {
+  const mediaStore = createHttpMediaStore({
+    functionsUrl: getFunctionsUrl(),
+    getIdToken,
+    uploadFile,
+  });
+  return {
+    ...injectFaults(mediaStore, () => UPLOAD_FAULT_PRESETS[devSettings.getValue().uploads]),
+    // Images load without `fetch`, so withholding their URLs is what keeps them offline.
+    getUrl: (key) =>
+      devSettings.getValue().isOffline
+        ? Promise.reject(new AppError('network', 'isOffline is set.'))
+        : mediaStore.getUrl(key),
+  };
+}

@@ -1,0 +1,6 @@
+import type { NetworkService } from '../../../src/services/deviceServices';
+import { devSettings } from '../devSettings';
+
+export const fakeNetwork: NetworkService = {
+  watchLink: (onChange) => devSettings.watchValue(({ isOffline }) => onChange(!isOffline)),
+};

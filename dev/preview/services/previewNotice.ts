@@ -1,0 +1,4 @@
+import { createObservable } from '../../fakes/createObservable';
+
+/** Describes the newest action that a phone would have handed to another app. */
+export const previewNotice = createObservable('');
