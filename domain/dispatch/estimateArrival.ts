@@ -19,6 +19,7 @@ export interface ArrivalEstimate {
   arrivalAt: number;
   /** True if `arrivalAt` is after the deadline, or less than `RISK_MARGIN_MS` before it. */
   isAtRisk: boolean;
+  isStale: boolean;
 }
 
 function getTypicalDurationMs(distanceMeters: number): number {
@@ -50,8 +51,9 @@ export function estimateArrival(
   const elapsedMs = recordedAt - (getStatusTime(mission, 'in_transit') ?? recordedAt);
   const paceRatio = getPaceRatio(progress.drivenMeters, elapsedMs);
   const projectedAt = recordedAt + getTypicalDurationMs(progress.remainingMeters) * paceRatio;
-  if (projectedAt < now && isPositionStale(recordedAt, now)) return null;
+  const isStale = isPositionStale(recordedAt, now);
+  if (isStale && projectedAt < now) return null;
 
   const arrivalAt = Math.round(Math.max(projectedAt, now));
-  return { arrivalAt, isAtRisk: arrivalAt > mission.deadline - RISK_MARGIN_MS };
+  return { arrivalAt, isAtRisk: arrivalAt > mission.deadline - RISK_MARGIN_MS, isStale };
 }

@@ -8,7 +8,13 @@ import {
   openComparison,
   openMissionDetail,
 } from '../support/browser/missionDetailActions';
-import { fillField, findText, pressButton, setDevSettings } from '../support/browser/pageActions';
+import {
+  chooseOption,
+  fillField,
+  findText,
+  pressButton,
+  setDevSettings,
+} from '../support/browser/pageActions';
 import { advanceMission } from '../support/emulator/advanceMission';
 
 async function getMarkerDistanceMeters(page: Page, destination: Coordinates): Promise<number> {
@@ -22,6 +28,23 @@ async function swipeLeft(page: Page): Promise<void> {
   await page.mouse.down();
   await page.mouse.move(40, 400, { steps: 10 });
   await page.mouse.up();
+}
+
+/** Moves two fingers from 40 px to 320 px apart. Playwright itself has no multi-touch input. */
+async function pinchOut(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  for (let offset = 20; offset <= 160; offset += 10) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: offset === 20 ? 'touchStart' : 'touchMove',
+      touchPoints: [-offset, offset].map((x, id) => ({ id, x: 195 + x, y: 400 })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+async function getPhotoScale(page: Page): Promise<number> {
+  const box = await findViewerPhoto(page).boundingBox();
+  return box!.width / page.viewportSize()!.width;
 }
 
 test('acceptance 9: the client’s map marker follows a moving driver within 30 s', async ({
@@ -55,7 +78,7 @@ test('a client cancels a transfer with a reason', async ({ company, openAppAs })
   await expect(findText(page, 'The vehicle was sold.')).toBeVisible();
 });
 
-test('a client swipes from a departure photo to the arrival’s, and zooms in', async ({
+test('a client swipes from a departure photo to the arrival’s, and double-taps to zoom', async ({
   company,
   openAppAs,
 }) => {
@@ -72,9 +95,21 @@ test('a client swipes from a departure photo to the arrival’s, and zooms in', 
   await expect.poll(async () => (await photo.boundingBox())?.x).toBe(0);
   await page.mouse.dblclick(200, 400);
 
-  await expect
-    .poll(async () => (await photo.boundingBox())?.width)
-    .toBeGreaterThan(2 * page.viewportSize()!.width);
+  await expect.poll(() => getPhotoScale(page)).toBeGreaterThan(2);
+});
+
+test('pinching zooms a photo', async ({ company, openAppAs }) => {
+  const mission = await advanceMission(company, 'picked_up');
+  const page = await openAppAs(company.client);
+  await openMissionDetail(page, mission);
+  await chooseOption(page, 'Inspections');
+  await pressButton(page, /^Departure inspection/);
+  await pressButton(page, 'Front photo');
+  await findViewerPhoto(page).waitFor();
+
+  await pinchOut(page);
+
+  await expect.poll(() => getPhotoScale(page)).toBeGreaterThan(2);
 });
 
 test('a client shares the condition report as a PDF', async ({ company, openAppAs }) => {

@@ -5,6 +5,7 @@ import {
   chooseOption,
   fillField,
   findText,
+  openTab,
   pressButton,
   setDevSettings,
 } from '../support/browser/pageActions';
@@ -113,4 +114,11 @@ test('a completed transfer', async ({ company, openAppAs }) => {
   await captureScreen(page, 'detail/expenses');
   await scrollToTop(findText(page, 'Signatures'));
   await captureScreen(page, 'detail/signatures');
+
+  const driverPage = await openAppAs(company.driver);
+  await openTab(driverPage, 'History');
+  await openMissionDetail(driverPage, mission);
+  await findText(driverPage, 'Your fee').waitFor();
+  await scrollToTop(findText(driverPage, 'Carrier'));
+  await captureScreen(driverPage, 'detail/driver');
 });

@@ -17,7 +17,7 @@ import { PhotoPairRow } from './PhotoPairRow';
 
 function ColumnHeader({ inspection: { kind, completedAt } }: { inspection: InspectionDetails }) {
   return (
-    <View className="flex-1 flex-row flex-wrap justify-between gap-x-2 px-1">
+    <View className="flex-1 flex-row flex-wrap gap-x-2 px-1">
       <Text variant="overline" color="textMuted">
         {INSPECTION_KIND_LABELS[kind]}
       </Text>

@@ -24,6 +24,7 @@ function summarizeDamages(newDamages: readonly NumberedDamage[]) {
 
 export function NewDamageSummary({ damages }: { damages: readonly NumberedDamage[] }) {
   const newDamages = damages.filter((damage) => damage.isNew);
+  const existingCount = damages.length - newDamages.length;
   const { color, title, message } = summarizeDamages(newDamages);
   return (
     <View
@@ -37,9 +38,14 @@ export function NewDamageSummary({ damages }: { damages: readonly NumberedDamage
         <Text variant="label" color="textSecondary">
           {message}
         </Text>
+        {existingCount > 0 && (
+          <Text variant="caption" color="warning">
+            {existingCount} already there at pickup
+          </Text>
+        )}
       </View>
       <View className="w-1/2">
-        <CarDiagram orientation="sideways" markers={newDamages.map(toDiagramMarker)} />
+        <CarDiagram orientation="sideways" markers={damages.map(toDiagramMarker)} />
       </View>
     </View>
   );

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { getVehicleCondition } from '../../../domain/missions/vehicleCondition';
-import { type InspectionKind } from '../../../domain';
+import { getVehicleCondition, type InspectionKind } from '../../../domain';
 import type { MissionDetail } from '../../hooks/useMissionDetail';
 import { NewDamageSummary } from '../condition/NewDamageSummary';
 import { Button, EmptyState } from '../ui';

@@ -50,9 +50,11 @@ test('the map draws each driver’s track solid and the remainder dotted', async
 });
 
 test('a position update re-renders the map card and not the screen', async () => {
-  const { services } = await openTrip([buildMissionProgress()]);
   // The screen calls this hook on each of its renders.
   const screenHook = jest.spyOn(detailActions, 'useDetailActions');
+  const { services } = await openTrip([buildMissionProgress()]);
+  expect(screenHook).toHaveBeenCalled();
+  screenHook.mockClear();
 
   const missionProgress = [buildMissionProgress({ distanceMeters: 99_000 })];
   act(() => services.database.storeDocuments({ missionProgress }));

@@ -42,7 +42,7 @@ function TimelineRow({ item, isLast }: { item: TimelineItem; isLast: boolean }) 
             <Text
               variant="label"
               color={titleColor ?? 'textMuted'}
-              className="max-w-[55%] text-right"
+              className="max-w-[62%] text-right"
             >
               {timeText}
             </Text>

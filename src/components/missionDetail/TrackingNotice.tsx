@@ -1,5 +1,6 @@
 import { isPositionStale, type Position, type TrackingStatus } from '../../../domain';
 import { formatShortDateTime } from '../../formatting/dates';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { Notice } from '../ui';
 
 interface TrackingNoticeProps {
@@ -11,6 +12,7 @@ interface TrackingNoticeProps {
 
 /** Says why the map of a mission in transit is not live. Renders nothing while it is. */
 export function TrackingNotice({ trackingStatus, position, now }: TrackingNoticeProps) {
+  const isOffline = useIsOffline();
   const staleText =
     position && isPositionStale(position.recordedAt, now)
       ? `Position not updated since ${formatShortDateTime(position.recordedAt)}`
@@ -35,7 +37,9 @@ export function TrackingNotice({ trackingStatus, position, now }: TrackingNotice
       color="warning"
       icon="cellular"
       title={staleText}
-      message="The driver’s phone may have no signal."
+      message={
+        isOffline ? 'It updates when you’re back online.' : 'The driver’s phone may have no signal.'
+      }
     />
   );
 }

@@ -1,5 +1,5 @@
-import { getEventPhotos } from '../../../domain/missions/vehicleCondition';
 import {
+  getEventPhotos,
   getMissionHistory,
   hasStatus,
   MISSION_STATUS_LABELS,

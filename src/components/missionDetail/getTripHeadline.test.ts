@@ -8,10 +8,11 @@ const DEADLINE = NOW + HOUR_MS;
 const inTransit = buildMission({ status: 'in_transit', deadline: DEADLINE });
 
 test.each([
-  { isAtRisk: false, expected: 'On time' },
-  { isAtRisk: true, expected: 'At risk' },
-])('an estimate with isAtRisk $isAtRisk reads "$expected"', ({ isAtRisk, expected }) => {
-  const headline = getTripHeadline(inTransit, { arrivalAt: NOW, isAtRisk }, NOW);
+  { isAtRisk: false, isStale: false, expected: 'On time' },
+  { isAtRisk: false, isStale: true, expected: undefined },
+  { isAtRisk: true, isStale: false, expected: 'At risk' },
+])('isAtRisk $isAtRisk with isStale $isStale reads $expected', ({ expected, ...flags }) => {
+  const headline = getTripHeadline(inTransit, { arrivalAt: NOW, ...flags }, NOW);
 
   expect(headline.punctuality?.text).toBe(expected);
 });

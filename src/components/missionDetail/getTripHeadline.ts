@@ -32,8 +32,11 @@ function getOpenHeadline(mission: Mission, estimate: ArrivalEstimate | null): Tr
     return { label: 'Earliest pickup', timestamp: mission.earliestPickup };
   }
   if (!estimate) return { label: 'Due by', timestamp: mission.deadline };
-  const punctuality = estimate.isAtRisk ? AT_RISK : ON_TIME;
-  return { label: 'Estimated arrival', timestamp: estimate.arrivalAt, punctuality };
+
+  const headline = { label: 'Estimated arrival', timestamp: estimate.arrivalAt };
+  if (estimate.isAtRisk) return { ...headline, punctuality: AT_RISK };
+  // The vehicle may have stopped since a stale position, so it cannot be called on time.
+  return estimate.isStale ? headline : { ...headline, punctuality: ON_TIME };
 }
 
 /** Returns the one time that matters most in the mission's status. */

@@ -23,7 +23,7 @@ export function PhotoCaption({ photo }: { photo: Photo }) {
   return (
     <View className="gap-2">
       {damage && (
-        <ScrollView className="mb-1 max-h-28 rounded-tile" tabIndex={0}>
+        <ScrollView className="mb-1 max-h-28 rounded-tile">
           <Notice
             color="danger"
             icon="warning"

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { getVehicleCondition } from '../../../domain/missions/vehicleCondition';
-import { getVehicleName, INSPECTION_KIND_LABELS } from '../../../domain';
+import { getVehicleCondition, getVehicleName, INSPECTION_KIND_LABELS } from '../../../domain';
 import { ComparisonView } from '../../components/condition/ComparisonView';
 import { InspectionView } from '../../components/condition/InspectionView';
 import { ShareReportButton } from '../../components/mission/ShareReportButton';
-import { VehicleHeader } from '../../components/missionDetail/VehicleHeader';
+import { PlateBadge } from '../../components/mission/PlateBadge';
 import { usePhotoViewer } from '../../components/photoViewer/usePhotoViewer';
 import {
   ActionBar,
   Button,
+  NavHeader,
   QueryScreen,
   Screen,
   SegmentedControl,
@@ -46,10 +46,10 @@ export function InspectionsScreen({ route }: ScreenProps<'Inspections'>) {
         return (
           <Screen
             header={
-              <VehicleHeader
+              <NavHeader
                 title="Inspections"
                 subtitle={getVehicleName(vehicle)}
-                vehicle={vehicle}
+                badge={<PlateBadge vehicle={vehicle} />}
               />
             }
             footer={condition.departure?.isLocked && <ActionBar>{mainAction}</ActionBar>}

@@ -8,8 +8,15 @@ import { MissionTabs } from '../../components/missionDetail/MissionTabs';
 import { RouteSection } from '../../components/missionDetail/RouteSection';
 import { SignaturesSection } from '../../components/missionDetail/SignaturesSection';
 import { useDetailActions } from '../../components/missionDetail/useDetailActions';
-import { VehicleHeader } from '../../components/missionDetail/VehicleHeader';
-import { ActionBar, Button, QueryBoundary, QueryScreen, Screen } from '../../components/ui';
+import { PlateBadge } from '../../components/mission/PlateBadge';
+import {
+  ActionBar,
+  Button,
+  NavHeader,
+  QueryBoundary,
+  QueryScreen,
+  Screen,
+} from '../../components/ui';
 import { useDocument } from '../../hooks/data/useDocument';
 import { useMissionRecords } from '../../hooks/useMissionDetail';
 import type { ScreenProps } from '../../navigation/Stack';
@@ -23,10 +30,10 @@ function MissionDetailContent({ mission }: { mission: Mission }) {
   return (
     <Screen
       header={
-        <VehicleHeader
+        <NavHeader
           title={getVehicleName(mission.vehicle)}
           subtitle={getRouteName(mission)}
-          vehicle={mission.vehicle}
+          badge={<PlateBadge vehicle={mission.vehicle} />}
         />
       }
       footer={
