@@ -1,0 +1,156 @@
+import '../../../test/support/loadPdfkitNatively';
+import { randomBytes } from 'node:crypto';
+import sharp from 'sharp';
+import type { Damage, Mission, MissionRecords, Photo } from '../../../domain';
+import {
+  buildInspection,
+  buildMission,
+  buildPhoto,
+  buildSignature,
+} from '../../../test/support/builders';
+import { extractPdfPages } from '../../../test/support/extractPdfPages';
+import {
+  buildCompleteRecords,
+  buildCorrectionEvent,
+  buildProblemEvent,
+  LOCKED_INSPECTION_IDS,
+} from '../../../test/support/missionBuilders';
+import { createConditionReport } from './conditionReport';
+import { renderConditionReport } from './renderConditionReport';
+
+const DENT: Damage = {
+  id: 'damage-1',
+  zone: 'roof',
+  type: 'dent',
+  severity: 'severe',
+  note: '',
+  x: 0.5,
+  y: 0.5,
+};
+
+/** Noise compresses worse than any photo. */
+function createNoiseJpeg(width: number, height: number): Promise<Buffer> {
+  return sharp(randomBytes(width * height * 3), { raw: { width, height, channels: 3 } })
+    .jpeg()
+    .toBuffer();
+}
+
+function buildArrivalPhoto(overrides: Partial<Photo>): Photo {
+  const inspectionId = LOCKED_INSPECTION_IDS.arrivalInspectionId;
+  return buildPhoto({ inspectionId, uploadState: 'uploaded', ...overrides });
+}
+
+function buildReport(records: Partial<MissionRecords>, overrides: Partial<Mission> = {}) {
+  const mission = buildMission({ status: 'completed', ...LOCKED_INSPECTION_IDS, ...overrides });
+  return createConditionReport(mission, buildCompleteRecords(records), 'Europe/Brussels');
+}
+
+async function renderText(records: Partial<MissionRecords>, overrides?: Partial<Mission>) {
+  const pdf = await renderConditionReport(buildReport(records, overrides), () =>
+    createNoiseJpeg(8, 6),
+  );
+  return (await extractPdfPages(pdf)).join('\n');
+}
+
+describe('renderConditionReport', () => {
+  test('compares the readings', async () => {
+    expect(await renderText({})).toContain(
+      'Odometer 50,000 km 50,125 km +125 km\nFuel 75% 65% -10%',
+    );
+  });
+
+  test('points out a lost key and missing papers', async () => {
+    const inspections = [
+      buildInspection({ kind: 'departure', keyCount: 2, hasPapers: true }),
+      buildInspection({ kind: 'arrival', keyCount: 1, hasPapers: false }),
+    ];
+    expect(await renderText({ inspections })).toContain(
+      'Keys 2 1 -1\nPapers Present Absent Missing',
+    );
+  });
+
+  test('shows a corrected odometer with its original value', async () => {
+    const events = [buildCorrectionEvent({ odometerKm: 49_990 })];
+    expect(await renderText({ events })).toContain('49,990 km\nCorrected from 50,000 km');
+  });
+
+  test('marks damage of the arrival inspection as new', async () => {
+    const photos = [buildArrivalPhoto({ angle: 'damage', damage: DENT })];
+    expect(await renderText({ photos })).toContain('1 Roof Severe dent New at arrival');
+  });
+
+  test('does not count damage of the departure inspection as new', async () => {
+    const inspectionId = LOCKED_INSPECTION_IDS.departureInspectionId;
+    const photos = [buildPhoto({ inspectionId, angle: 'damage', damage: DENT })];
+    expect(await renderText({ photos })).toContain('No new damage recorded at arrival');
+  });
+
+  test('gives no verdict before the arrival inspection is locked', async () => {
+    const text = await renderText({}, { status: 'in_transit', arrivalInspectionId: null });
+    expect(text).toContain('Not yet inspected at arrival');
+  });
+
+  test('stamps a photo with its position and its time in the organization’s zone', async () => {
+    const photos = [buildArrivalPhoto({ takenAt: Date.parse('2027-01-12T23:30Z') })];
+    expect(await renderText({ photos })).toContain('13 Jan 2027, 00:30 CET · 50.63290, 3.05860');
+  });
+
+  test('lists a photo’s SHA-256', async () => {
+    const sha256 = 'ab12'.repeat(16);
+    const photos = [buildArrivalPhoto({ sha256 })];
+    expect(await renderText({ photos })).toContain(`Front · Arrival ${sha256}`);
+  });
+
+  test('shows which photo was marked as failed', async () => {
+    const photos = [buildArrivalPhoto({ uploadState: 'failed' })];
+    expect(await renderText({ photos })).toContain(
+      'Front · Arrival Never uploaded: marked as failed',
+    );
+  });
+
+  test('shows a problem’s note above its photo', async () => {
+    const event = buildProblemEvent({ reason: 'Flat tyre.' });
+    const photo = buildPhoto({
+      angle: 'problem',
+      missionEventId: event.id,
+      uploadState: 'uploaded',
+    });
+    expect(await renderText({ events: [event], photos: [photo] })).toContain(
+      'Flat tyre.\nBreakdown',
+    );
+  });
+
+  test.each(['Łukasz Тарас', 'First line\nSecond line', '<b>=1+1</b>'])(
+    'prints the remarks %j unchanged',
+    async (remarks) => {
+      const signatures = [buildSignature({ role: 'recipient', remarks })];
+      expect(await renderText({ signatures })).toContain(remarks);
+    },
+  );
+
+  test('continues long remarks on the next page', async () => {
+    const signatures = [buildSignature({ role: 'recipient', remarks: 'Scuff\n'.repeat(200) })];
+    expect((await renderText({ signatures })).match(/Scuff/g)).toHaveLength(200);
+  });
+
+  test('says when the client signed remotely', async () => {
+    const signatures = [buildSignature({ role: 'recipient', ownerId: 'client-1' })];
+    expect(await renderText({ signatures })).toContain('Signed remotely');
+  });
+
+  test('renders despite malformed signature strokes', async () => {
+    const signatures = [buildSignature({ role: 'recipient', strokesSvg: 'M.L1..2 L M5' })];
+    expect(await renderText({ signatures })).toContain('Lotte Claes');
+  });
+
+  test('stays under 5 MB with 120 photos', async () => {
+    const jpeg = await createNoiseJpeg(640, 480);
+    const photos = Array.from({ length: 120 }, (_, index) =>
+      buildArrivalPhoto({ id: `photo-${index}`, angle: 'damage', damage: DENT }),
+    );
+
+    const pdf = await renderConditionReport(buildReport({ photos }), () => Promise.resolve(jpeg));
+
+    expect(pdf.length).toBeLessThan(5_000_000);
+  });
+});

@@ -1,0 +1,119 @@
+import { sendTransition } from '../../../dev/seed/missions/sendTransition';
+import { OPEN_STATUSES } from '../../../domain';
+import { buildStop } from '../../support/builders';
+import {
+  adminFirestore,
+  readStoredDocuments,
+  storeDocuments,
+} from '../../support/emulator/adminDatabase';
+import { advanceMission } from '../../support/emulator/advanceMission';
+import {
+  createTestCompany,
+  createTestMember,
+  storeMission,
+  type TestCompany,
+} from '../../support/emulator/createTestCompany';
+import { waitForEmail } from '../../support/emulator/readInbox';
+import {
+  createSecondDriver,
+  readEmailRecipients,
+  reassignDriver,
+} from '../missions/missionFixtures';
+
+let company: TestCompany;
+
+beforeEach(async () => {
+  company = await createTestCompany();
+});
+
+describe('the recipients of mission emails', () => {
+  test('include a client member at every status change', async () => {
+    await advanceMission(company, 'completed');
+
+    const emailLogs = await readStoredDocuments('emailLogs', 'toEmail', company.client.email);
+    expect(emailLogs.map(({ event }) => event).sort()).toEqual(
+      [...OPEN_STATUSES, 'completed'].sort(),
+    );
+  });
+
+  test('exclude a member who turned notifications off', async () => {
+    await adminFirestore.doc(`users/${company.client.id}`).update({ emailNotifications: false });
+
+    const mission = await advanceMission(company, 'requested');
+
+    expect(await readEmailRecipients(mission, 'requested')).toEqual([company.clientAdmin.email]);
+  });
+
+  test('exclude a removed member', async () => {
+    const member = await createTestMember(company.clientOrg, { role: 'client', status: 'removed' });
+
+    const mission = await advanceMission(company, 'requested');
+
+    expect(await readEmailRecipients(mission, 'requested')).not.toContain(member.email);
+  });
+
+  test('include the driver on assignment', async () => {
+    const mission = await advanceMission(company, 'assigned');
+    expect(await readEmailRecipients(mission, 'driver_assigned')).toEqual([company.driver.email]);
+  });
+
+  test('include the driver on cancellation', async () => {
+    const mission = await storeMission(company);
+
+    await sendTransition(company.client, mission, { action: 'cancel' });
+
+    expect(await readEmailRecipients(mission, 'driver_cancelled')).toEqual([company.driver.email]);
+  });
+
+  test('are only the two drivers when a reassignment keeps the status', async () => {
+    const mission = await storeMission(company, { status: 'in_transit' });
+    const secondDriver = await createSecondDriver(company);
+
+    await reassignDriver(company.dispatcher, mission, secondDriver);
+
+    const emailLogs = await readStoredDocuments('emailLogs', 'missionId', mission.id);
+    expect(emailLogs.map(({ event, toEmail }) => [event, toEmail]).sort()).toEqual([
+      ['driver_assigned', secondDriver.email],
+      ['driver_replaced', company.driver.email],
+    ]);
+  });
+});
+
+describe('a status email', () => {
+  test('has the reference and the plate in its subject', async () => {
+    await advanceMission(company, 'requested');
+
+    const { subject } = await waitForEmail(company.client.email);
+    expect(subject).toBe('Requested: KR-1001 · GT-482-LM · Lille to Antwerp');
+  });
+
+  test('gives times in the client organization’s zone, in HTML and text', async () => {
+    await storeDocuments('organizations', [{ ...company.clientOrg, timeZone: 'Europe/Helsinki' }]);
+    const request = { earliestPickup: 0, deadline: Date.parse('2027-01-12T22:30Z') };
+
+    await advanceMission(company, 'requested', { request });
+
+    const expectedBody = expect.stringContaining('13 Jan 2027, 00:30 EET');
+    expect(await waitForEmail(company.client.email)).toMatchObject({
+      html: expectedBody,
+      text: expectedBody,
+    });
+  });
+
+  test('never tells the client the driver’s pay', async () => {
+    await advanceMission(company, 'assigned', { priceCents: 77_777 });
+
+    const { text, html } = await waitForEmail(company.client.email, 'Assigned');
+    expect(text + html).not.toMatch(/\b777/);
+  });
+
+  test('keeps markup and a line break in a town name as text', async () => {
+    const pickup = buildStop({ locality: '<b>Łódź</b>\r\nX-Extra: =1+1' });
+
+    await advanceMission(company, 'requested', { request: { pickup } });
+
+    const { subject, headerNames } = await waitForEmail(company.client.email);
+    expect(subject).toContain('<b>Łódź</b> X-Extra: =1+1 to Antwerp');
+    expect(headerNames).not.toContain('x-extra');
+  });
+});

@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+import { sendTransition } from '../../../dev/seed/missions/sendTransition';
+import { readStoredDocument } from '../../support/emulator/adminDatabase';
+import {
+  createTestCompany,
+  createTestMember,
+  storeMission,
+  type TestCompany,
+} from '../../support/emulator/createTestCompany';
+import type { TestUser } from '../../support/emulator/createTestUser';
+import {
+  assignDriver,
+  createSecondDriver,
+  readEvents,
+  readStoredMission,
+  reassignDriver,
+} from './missionFixtures';
+
+let company: TestCompany;
+let secondDriver: TestUser;
+
+beforeAll(async () => {
+  company = await createTestCompany();
+  secondDriver = await createSecondDriver(company);
+});
+
+describe('assign', () => {
+  test('gives the mission to the driver', async () => {
+    const mission = await storeMission(company, { status: 'requested' });
+
+    await assignDriver(company.dispatcher, mission, company.driver);
+
+    expect(await readStoredMission(mission)).toMatchObject({
+      status: 'assigned',
+      driverId: company.driver.id,
+      driverIds: [company.driver.id],
+      driverName: 'Tomas Verbeke',
+      assignmentId: expect.any(String),
+    });
+  });
+
+  test('stores the price in its own document', async () => {
+    const mission = await storeMission(company, { status: 'requested' });
+
+    await assignDriver(company.dispatcher, mission, company.driver);
+
+    const price = await readStoredDocument('missionPrices', mission.id);
+    expect(price).toMatchObject({ driverId: company.driver.id, priceCents: 18_750 });
+  });
+
+  test.each([
+    ['a removed driver', { role: 'driver', status: 'removed' }],
+    ['an admin who does not drive', { role: 'admin', canDrive: false }],
+  ] as const)('refuses %s as the driver', async (_description, membership) => {
+    const mission = await storeMission(company, { status: 'requested' });
+    const member = await createTestMember(company.logisticsOrg, membership);
+
+    const result = assignDriver(company.dispatcher, mission, member);
+
+    await expect(result).rejects.toMatchObject({ code: 'driver_unavailable' });
+  });
+
+  test('refuses the client’s admin as the caller', async () => {
+    const mission = await storeMission(company, { status: 'requested' });
+    const result = assignDriver(company.clientAdmin, mission, company.driver);
+    await expect(result).rejects.toMatchObject({ code: 'permission_denied' });
+  });
+
+  test('refuses one of two admins who assign at once', async () => {
+    const mission = await storeMission(company, { status: 'requested' });
+    const secondDispatcher = await createTestMember(company.logisticsOrg, { role: 'admin' });
+
+    const results = await Promise.allSettled([
+      assignDriver(company.dispatcher, mission, company.driver),
+      assignDriver(secondDispatcher, mission, secondDriver),
+    ]);
+
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { reason: { code: 'assignment_changed' } },
+    ]);
+  });
+});
+
+describe('decline', () => {
+  test('returns the mission to the dispatcher', async () => {
+    const mission = await storeMission(company, { status: 'assigned' });
+
+    await sendTransition(company.driver, mission, { action: 'decline' });
+
+    expect(await readStoredMission(mission)).toMatchObject({
+      status: 'requested',
+      driverId: null,
+      driverIds: [],
+      assignmentId: null,
+      flags: ['declined'],
+    });
+  });
+
+  test('removes the price', async () => {
+    const mission = await storeMission(company, { status: 'assigned' });
+
+    await sendTransition(company.driver, mission, { action: 'decline' });
+
+    expect(await readStoredDocument('missionPrices', mission.id)).toBeUndefined();
+  });
+
+  test('accepts a replay from the driver whom it removed', async () => {
+    const mission = await storeMission(company, { status: 'assigned' });
+    const command = { action: 'decline', commandId: randomUUID() } as const;
+    await sendTransition(company.driver, mission, command);
+
+    await expect(sendTransition(company.driver, mission, command)).resolves.toBeNull();
+  });
+});
+
+describe('reassign', () => {
+  test.each([
+    ['accepted', 'assigned'],
+    ['in_transit', 'in_transit'],
+  ] as const)('hands over a mission that is %s as %s', async (status, expectedStatus) => {
+    const mission = await storeMission(company, { status });
+
+    await reassignDriver(company.dispatcher, mission, secondDriver);
+
+    expect(await readStoredMission(mission)).toMatchObject({
+      status: expectedStatus,
+      driverId: secondDriver.id,
+      driverIds: [company.driver.id, secondDriver.id],
+    });
+  });
+
+  test('replaces the price', async () => {
+    const mission = await storeMission(company);
+
+    await reassignDriver(company.dispatcher, mission, secondDriver);
+
+    const price = await readStoredDocument('missionPrices', mission.id);
+    expect(price).toMatchObject({ driverId: secondDriver.id, priceCents: 9_000 });
+  });
+
+  test('records the actor, the reason and both drivers', async () => {
+    const mission = await storeMission(company);
+
+    await reassignDriver(company.dispatcher, mission, secondDriver);
+
+    expect(await readEvents(mission)).toMatchObject([
+      {
+        type: 'reassigned',
+        actorName: 'Nadia Benali',
+        reason: 'The driver is ill.',
+        previousDriverName: 'Tomas Verbeke',
+        driverName: 'Sanne Kuiper',
+      },
+    ]);
+  });
+
+  test('refuses the current driver as the replacement', async () => {
+    const mission = await storeMission(company);
+    const result = reassignDriver(company.dispatcher, mission, company.driver);
+    await expect(result).rejects.toMatchObject({ code: 'driver_already_assigned' });
+  });
+});

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import type { MissionRequest } from '../../../domain';
+import { buildMissionRequest } from '../../support/builders';
+import { storeDocuments } from '../../support/emulator/adminDatabase';
+import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
+import { readStoredMission } from './missionFixtures';
+
+let company: TestCompany;
+
+beforeAll(async () => {
+  company = await createTestCompany();
+});
+
+function buildInput(overrides: Partial<MissionRequest> = {}) {
+  const request = buildMissionRequest({ vehicleId: company.vehicle.id, ...overrides });
+  return { id: randomUUID(), request };
+}
+
+describe('createMission', () => {
+  test.each(['client', 'dispatcher'] as const)(
+    'stores a %s’s request for the vehicle’s organization',
+    async (role) => {
+      const input = buildInput();
+
+      await company[role].call('createMission', input);
+
+      expect(await readStoredMission(input)).toMatchObject({
+        ...input.request,
+        status: 'requested',
+        clientOrgId: company.clientOrg.id,
+        logisticsOrgId: company.logisticsOrg.id,
+        fleetId: company.fleet.id,
+        searchKeys: expect.arrayContaining(['gt482lm']),
+        createdBy: company[role].id,
+      });
+    },
+  );
+
+  test('numbers a company’s concurrent requests from KR-1001', async () => {
+    const { client, vehicle } = await createTestCompany();
+    const inputs = [buildInput({ vehicleId: vehicle.id }), buildInput({ vehicleId: vehicle.id })];
+
+    const results = await Promise.all(inputs.map((input) => client.call('createMission', input)));
+
+    expect(results.map(({ reference }) => reference).sort()).toEqual(['KR-1001', 'KR-1002']);
+  });
+
+  test('answers a replay with the same reference', async () => {
+    const input = buildInput();
+    const firstResult = await company.client.call('createMission', input);
+
+    expect(await company.client.call('createMission', input)).toEqual(firstResult);
+  });
+
+  test('refuses the id of another user’s mission', async () => {
+    const input = buildInput();
+    await company.client.call('createMission', input);
+
+    const result = company.clientAdmin.call('createMission', input);
+
+    await expect(result).rejects.toMatchObject({ code: 'permission_denied' });
+  });
+
+  test('refuses a driver', async () => {
+    const result = company.driver.call('createMission', buildInput());
+    await expect(result).rejects.toMatchObject({ code: 'permission_denied' });
+  });
+
+  test('refuses a deadline before the earliest pickup', async () => {
+    const result = company.client.call('createMission', buildInput({ deadline: Date.now() }));
+    await expect(result).rejects.toMatchObject({
+      code: 'invalid_input',
+      field: 'request.deadline',
+    });
+  });
+
+  test('refuses an archived vehicle', async () => {
+    const vehicle = { ...company.vehicle, id: randomUUID(), archivedAt: Date.now() };
+    await storeDocuments('vehicles', [vehicle]);
+
+    const result = company.client.call('createMission', buildInput({ vehicleId: vehicle.id }));
+
+    await expect(result).rejects.toMatchObject({ code: 'vehicle_archived' });
+  });
+});

@@ -1,0 +1,72 @@
+import { recordSignature } from '../../../dev/seed/missions/recordSignature';
+import type { Mission } from '../../../domain';
+import { readStoredDocuments } from '../../support/emulator/adminDatabase';
+import { advanceMission } from '../../support/emulator/advanceMission';
+import {
+  createTestCompany,
+  storeMission,
+  type TestCompany,
+} from '../../support/emulator/createTestCompany';
+import { createEventIds, readEvents } from './missionFixtures';
+
+const SIGNATURE = { signerName: 'Hugo Lefèvre', strokesSvg: 'M10 20L300 90', remarks: 'Dirty.' };
+
+let company: TestCompany;
+let mission: Mission;
+
+beforeAll(async () => {
+  company = await createTestCompany();
+});
+
+beforeEach(async () => {
+  mission = await storeMission(company, { status: 'delivered' });
+});
+
+function signDelivery(user = company.client, eventIds = createEventIds(mission)) {
+  return user.call('signDelivery', { ...eventIds, ...SIGNATURE });
+}
+
+describe('signDelivery', () => {
+  test('stores the client’s signature as the recipient’s', async () => {
+    await signDelivery();
+
+    expect(await readStoredDocuments('signatures', 'missionId', mission.id)).toMatchObject([
+      { ...SIGNATURE, role: 'recipient', ownerId: company.client.id },
+    ]);
+  });
+
+  test('lets the driver complete after adding only their own signature', async () => {
+    await signDelivery();
+
+    const result = advanceMission(company, 'completed', {
+      missionId: mission.id,
+      signatureRoles: ['driver'],
+    });
+
+    await expect(result).resolves.toMatchObject({ status: 'completed' });
+  });
+
+  test('records one event despite a replay', async () => {
+    const eventIds = createEventIds(mission);
+    await signDelivery(company.client, eventIds);
+
+    await signDelivery(company.client, eventIds);
+
+    expect(await readEvents(mission)).toMatchObject([{ type: 'signed_remotely' }]);
+  });
+
+  test('refuses once the recipient has signed on the driver’s phone', async () => {
+    await recordSignature({ driver: company.driver, mission }, 'recipient');
+    await expect(signDelivery()).rejects.toMatchObject({ code: 'delivery_already_signed' });
+  });
+
+  test('refuses a mission that is not delivered', async () => {
+    const missionInTransit = await storeMission(company, { status: 'in_transit' });
+    const result = signDelivery(company.client, createEventIds(missionInTransit));
+    await expect(result).rejects.toMatchObject({ code: 'status_changed' });
+  });
+
+  test.each(['driver', 'dispatcher'] as const)('refuses the %s', async (role) => {
+    await expect(signDelivery(company[role])).rejects.toMatchObject({ code: 'permission_denied' });
+  });
+});

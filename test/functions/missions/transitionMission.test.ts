@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+import { sendTransition } from '../../../dev/seed/missions/sendTransition';
+import { getInspectionId, HOUR_MS } from '../../../domain';
+import { readStoredDocument } from '../../support/emulator/adminDatabase';
+import { advanceMission } from '../../support/emulator/advanceMission';
+import {
+  createTestCompany,
+  storeMission,
+  type TestCompany,
+} from '../../support/emulator/createTestCompany';
+import {
+  createSecondDriver,
+  readEmailRecipients,
+  readStoredMission,
+  reassignDriver,
+} from './missionFixtures';
+
+let company: TestCompany;
+
+beforeAll(async () => {
+  company = await createTestCompany();
+});
+
+describe('transitionMission', () => {
+  test('records the actor and the device time', async () => {
+    const mission = await storeMission(company, { status: 'assigned' });
+    const occurredAt = Date.now() - HOUR_MS;
+
+    await sendTransition(company.driver, mission, { action: 'accept', occurredAt });
+
+    expect((await readStoredMission(mission)).statusHistory).toMatchObject([
+      { status: 'accepted', actorName: 'Tomas Verbeke', occurredAt },
+    ]);
+  });
+
+  test('locks both inspections by delivery', async () => {
+    const mission = await advanceMission(company, 'delivered', { shouldUploadPhotos: false });
+
+    expect(mission).toMatchObject({
+      departureInspectionId: getInspectionId(mission.id, 'departure', company.driver.id),
+      arrivalInspectionId: getInspectionId(mission.id, 'arrival', company.driver.id),
+    });
+  });
+
+  test.each(['client', 'dispatcher'] as const)('lets the %s cancel with a reason', async (role) => {
+    const mission = await storeMission(company);
+
+    await sendTransition(company[role], mission, { action: 'cancel', reason: 'Sold.' });
+
+    expect(await readStoredMission(mission)).toMatchObject({
+      status: 'cancelled',
+      cancelReason: 'Sold.',
+      endedAt: expect.any(Number),
+    });
+  });
+
+  test('removes the price of a cancelled mission', async () => {
+    const mission = await storeMission(company);
+
+    await sendTransition(company.client, mission, { action: 'cancel' });
+
+    expect(await readStoredDocument('missionPrices', mission.id)).toBeUndefined();
+  });
+
+  test.each([
+    ['accept', 'dispatcher', 'assigned', 'permission_denied'],
+    ['cancel', 'driver', 'accepted', 'permission_denied'],
+    ['cancel', 'client', 'picked_up', 'status_changed'],
+    ['cancel', 'client', 'completed', 'mission_completed'],
+    ['start', 'driver', 'accepted', 'status_changed'],
+    ['pick_up', 'driver', 'accepted', 'inspection_incomplete'],
+    ['complete', 'driver', 'delivered', 'signatures_missing'],
+  ] as const)('refuses %s by the %s in status %s with %s', async (action, role, status, code) => {
+    const mission = await storeMission(company, { status });
+    await expect(sendTransition(company[role], mission, { action })).rejects.toMatchObject({
+      code,
+    });
+  });
+
+  test('refuses complete with a retryable error while uploads are pending', async () => {
+    const result = advanceMission(company, 'completed', { shouldUploadPhotos: false });
+    await expect(result).rejects.toMatchObject({ code: 'uploads_pending', isRetryable: true });
+  });
+});
+
+describe('a command that is sent twice at once', () => {
+  async function acceptTwice() {
+    const mission = await storeMission(company, { status: 'assigned' });
+    const command = { action: 'accept', commandId: randomUUID() } as const;
+    await Promise.all([
+      sendTransition(company.driver, mission, command),
+      sendTransition(company.driver, mission, command),
+    ]);
+    return readStoredMission(mission);
+  }
+
+  test('makes one transition', async () => {
+    const mission = await acceptTwice();
+    expect(mission.statusHistory).toHaveLength(1);
+  });
+
+  test('logs one email for each recipient', async () => {
+    const mission = await acceptTwice();
+    const expectedRecipients = [company.client.email, company.clientAdmin.email].sort();
+    expect(await readEmailRecipients(mission, 'accepted')).toEqual(expectedRecipients);
+  });
+});
+
+describe('a command from a driver who was offline', () => {
+  test('flags a mission that was cancelled before the pickup arrived', async () => {
+    const mission = await storeMission(company, { status: 'cancelled' });
+
+    const result = sendTransition(company.driver, mission, { action: 'pick_up' });
+
+    await expect(result).rejects.toMatchObject({ code: 'mission_cancelled' });
+    expect(await readStoredMission(mission)).toMatchObject({
+      status: 'cancelled',
+      flags: ['transition_refused'],
+    });
+  });
+
+  test('flags a mission that was reassigned before the start arrived', async () => {
+    const mission = await storeMission(company, { status: 'picked_up' });
+    await reassignDriver(company.dispatcher, mission, await createSecondDriver(company));
+
+    const result = sendTransition(company.driver, mission, { action: 'start' });
+
+    await expect(result).rejects.toMatchObject({ code: 'mission_reassigned' });
+    expect(await readStoredMission(mission)).toMatchObject({
+      status: 'picked_up',
+      flags: ['transition_refused'],
+    });
+  });
+
+  test('sets no flag for a late accept, since the driver has no vehicle yet', async () => {
+    const mission = await storeMission(company, { status: 'cancelled' });
+
+    const result = sendTransition(company.driver, mission, { action: 'accept' });
+
+    await expect(result).rejects.toMatchObject({ code: 'mission_cancelled' });
+    expect((await readStoredMission(mission)).flags).toEqual([]);
+  });
+});
