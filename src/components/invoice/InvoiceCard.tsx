@@ -35,8 +35,8 @@ export function InvoiceCard({ invoice, title, subtitle }: InvoiceCardProps) {
         </Text>
       </View>
       <Divider />
-      <View className="flex-row items-center gap-3">
-        <Text variant="label" color="textSecondary" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="label" color="textSecondary">
           {describeLines(invoice)}
         </Text>
         <Text variant="heading">{formatMoney(invoice.totalCents, invoice.currency)}</Text>

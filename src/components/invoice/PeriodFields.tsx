@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import type { InvoicePeriod } from '../../../domain';
 import { fromCalendarDate, toCalendarDate } from '../../formatting/dates';
@@ -8,7 +9,7 @@ const PRESET_OPTIONS = toOptions(PERIOD_PRESET_LABELS);
 
 /** Edits `periodStart` and `periodEnd` of the form that a surrounding `FormProvider` holds. */
 export function PeriodFields() {
-  const { control } = useFormContext<InvoicePeriod>();
+  const { control, clearErrors } = useFormContext<InvoicePeriod>();
   const start = useController({ control, name: 'periodStart', rules: { deps: 'periodEnd' } });
   const end = useController({ control, name: 'periodEnd' });
   const presets = getPeriodPresets();
@@ -16,6 +17,9 @@ export function PeriodFields() {
     const { periodStart, periodEnd } = presets[value];
     return periodStart === start.field.value && periodEnd === end.field.value;
   });
+
+  // A refusal such as "Nothing to invoice" was about the previous dates.
+  useEffect(() => clearErrors('root'), [clearErrors, start.field.value, end.field.value]);
 
   return (
     <Section title="Period">

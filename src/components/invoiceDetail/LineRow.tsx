@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   formatMoney,
@@ -9,21 +10,25 @@ import {
 import { formatDay, fromCalendarDate } from '../../formatting/dates';
 import { EXPENSE_ICONS } from '../expense/expenseIcons';
 import { Thumbnail } from '../inspection/Thumbnail';
-import { Icon, IconTile, ListRow, Text, type IconName } from '../ui';
+import { IconTile, ListRow, Text } from '../ui';
 import { useInvoiceRole } from './useInvoiceRole';
 
 function ReceiptImage({ invoice, line }: { invoice: Invoice; line: ExpenseLine }) {
   const { receiptPhotoId: id, missionId, category } = line;
   if (useInvoiceRole(invoice) === null) return <IconTile icon={EXPENSE_ICONS[category]} />;
   // Assuming the upload saves a read for each row. A missing file shows a placeholder.
-  return <Thumbnail className="h-10 w-10" photo={{ id, missionId, uploadState: 'uploaded' }} />;
+  return (
+    <View aria-hidden>
+      <Thumbnail className="h-10 w-10" photo={{ id, missionId, uploadState: 'uploaded' }} />
+    </View>
+  );
 }
 
 interface LineRowProps {
   invoice: Invoice;
   line: InvoiceLine;
   /** Hints at what a press does. */
-  actionIcon?: IconName;
+  actionIcon?: ReactNode;
   onPress: () => void;
 }
 
@@ -45,7 +50,7 @@ export function LineRow({ invoice, line, actionIcon, onPress }: LineRowProps) {
               </Text>
             )}
           </View>
-          {actionIcon && <Icon name={actionIcon} />}
+          {actionIcon}
         </View>
       }
     />

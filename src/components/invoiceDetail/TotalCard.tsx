@@ -3,12 +3,15 @@ import { formatMoney, type Invoice } from '../../../domain';
 import { formatPeriod } from '../../formatting/formatPeriod';
 import { withOpacity } from '../../theme/colors';
 import { InvoiceStatusChip } from '../invoice/InvoiceStatusChip';
-import { GradientFill, Text } from '../ui';
+import { GradientFill, Text, type TextVariant } from '../ui';
 
 const GRADIENT = [withOpacity('brand', 0.22), withOpacity('primaryDark', 0.26)] as const;
 
-/** A longer total would wrap in the largest type size on a small phone. */
-const MAX_LARGE_TOTAL_LENGTH = 9;
+/** Returns the largest size at which `total` fits one line on a small phone with large text. */
+function getTotalVariant(total: string): TextVariant {
+  if (total.length <= 9) return 'amount';
+  return total.length <= 12 ? 'display' : 'title';
+}
 
 export function TotalCard({ invoice }: { invoice: Invoice }) {
   const total = formatMoney(invoice.totalCents, invoice.currency);
@@ -21,13 +24,7 @@ export function TotalCard({ invoice }: { invoice: Invoice }) {
         </Text>
         <InvoiceStatusChip status={invoice.status} />
       </View>
-      <Text
-        variant={total.length > MAX_LARGE_TOTAL_LENGTH ? 'display' : 'amount'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {total}
-      </Text>
+      <Text variant={getTotalVariant(total)}>{total}</Text>
       <Text variant="label" color="textSecondary">
         {`${formatPeriod(invoice)} · ${invoice.company.name}`}
       </Text>

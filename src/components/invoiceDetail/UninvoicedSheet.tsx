@@ -1,7 +1,7 @@
 import { formatCount, getLineId, type Invoice, type InvoiceLine } from '../../../domain';
 import { useCallable } from '../../hooks/data/useCallable';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { BottomSheet, Button, OfflineHint, useAction, useOverlays } from '../ui';
+import { BottomSheet, Button, Icon, OfflineHint, useAction, useOverlays } from '../ui';
 import { LineList } from './LineList';
 import { LineRow } from './LineRow';
 
@@ -45,7 +45,7 @@ export function UninvoicedSheet({ draft, lines, onClose }: UninvoicedSheetProps)
           <LineRow
             invoice={draft}
             line={line}
-            actionIcon="add-circle"
+            actionIcon={<Icon name="add-circle" size={28} color="accent" />}
             onPress={() => addition.run([line])}
           />
         )}

@@ -26,7 +26,12 @@ export function ExportInvoicesScreen() {
   });
 
   return (
-    <FormScreen title="Export as CSV" form={form} submitLabel="Share CSV file">
+    <FormScreen
+      title="Export as CSV"
+      form={form}
+      submitLabel="Share CSV file"
+      invalidMessage="Check the dates."
+    >
       <FormProvider {...form}>
         <PeriodFields />
       </FormProvider>

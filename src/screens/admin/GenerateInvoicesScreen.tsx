@@ -39,7 +39,12 @@ export function GenerateInvoicesScreen({ navigation }: ScreenProps<'GenerateInvo
   });
 
   return (
-    <FormScreen title="Generate invoices" form={form} submitLabel="Generate drafts">
+    <FormScreen
+      title="Generate invoices"
+      form={form}
+      submitLabel="Generate drafts"
+      invalidMessage="Check the dates."
+    >
       <Section title="Who to pay">
         <Controller
           control={form.control}

@@ -9,7 +9,7 @@ import { LineRow } from '../../components/invoiceDetail/LineRow';
 import { LineSheet } from '../../components/invoiceDetail/LineSheet';
 import { TotalCard } from '../../components/invoiceDetail/TotalCard';
 import { UninvoicedNotice } from '../../components/invoiceDetail/UninvoicedNotice';
-import { QueryScreen, Screen } from '../../components/ui';
+import { Icon, QueryScreen, Screen } from '../../components/ui';
 import { useDocument } from '../../hooks/data/useDocument';
 import type { ScreenProps } from '../../navigation/Stack';
 import { queryInvoice } from '../../store/queries/invoiceQueries';
@@ -36,7 +36,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }) {
           <LineRow
             invoice={invoice}
             line={line}
-            actionIcon={isDraft ? 'chevron-forward' : undefined}
+            actionIcon={isDraft && <Icon name="chevron-forward" />}
             onPress={() => setOpenedLine(line)}
           />
         )}

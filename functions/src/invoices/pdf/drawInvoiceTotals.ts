@@ -1,10 +1,9 @@
 import type { Invoice } from '../../../../domain';
 import { BRAND_COLORS } from '../../common/brand';
-import { getColumnBox, reserveSpace, type PdfDocument } from '../../pdf/pageLayout';
-import { drawText, type TextRun } from '../../pdf/pdfText';
+import { getColumnBox, type PdfDocument } from '../../pdf/pageLayout';
+import { drawHeading, drawText, type TextRun } from '../../pdf/pdfText';
 import { formatAmount } from './invoiceFormats';
 
-const TOP_GAP = 18;
 const PADDING = 8;
 const SUBTOTAL_HEIGHT = 20;
 const TOTAL_HEIGHT = 31;
@@ -23,8 +22,7 @@ export function drawInvoiceTotals(document: PdfDocument, invoice: Invoice): void
     drawText(document, [{ text: amount, style }], { ...box, align: 'right' });
   }
 
-  document.y += TOP_GAP;
-  reserveSpace(document, 2 * SUBTOTAL_HEIGHT + TOTAL_HEIGHT);
+  drawHeading(document, 'Summary', 2 * SUBTOTAL_HEIGHT + TOTAL_HEIGHT);
   const top = document.y;
   const totalTop = top + 2 * SUBTOTAL_HEIGHT;
 

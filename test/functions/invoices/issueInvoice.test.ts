@@ -1,0 +1,113 @@
+import { getInvoicePdfKey } from '../../../domain';
+import { adminFirestore, storeDocuments } from '../../support/emulator/adminDatabase';
+import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
+import { createTestMediaStore } from '../../support/emulator/createTestMediaStore';
+import { createSampleDraft, readInvoice } from '../../support/emulator/invoiceFixtures';
+import { extractPdfPages } from '../../support/extractPdfPages';
+
+let company: TestCompany;
+let invoiceId: string;
+beforeEach(async () => {
+  company = await createTestCompany();
+  ({ invoiceId } = await createSampleDraft(company));
+});
+
+function issueInvoice(id = invoiceId) {
+  return company.dispatcher.call('issueInvoice', { invoiceId: id });
+}
+
+function markInvoicePaid() {
+  return company.dispatcher.call('markInvoicePaid', { invoiceId });
+}
+
+function setDriverTaxId(taxId: string) {
+  return adminFirestore.doc(`users/${company.driver.id}`).update({ taxId });
+}
+
+async function downloadPdf(): Promise<Buffer> {
+  const { pdfKey } = await company.dispatcher.call('prepareInvoicePdf', { invoiceId });
+  const response = await fetch(await createTestMediaStore(company.dispatcher).getUrl(pdfKey));
+  return Buffer.from(await response.arrayBuffer());
+}
+
+describe('issueInvoice', () => {
+  it('gives invoices that are issued at once consecutive numbers', async () => {
+    const invoiceIds = [invoiceId, (await createSampleDraft(company)).invoiceId];
+
+    await Promise.all(invoiceIds.map(issueInvoice));
+
+    const invoices = await Promise.all(invoiceIds.map(readInvoice));
+    const numbers = invoices.map((invoice) => invoice.invoiceNumber);
+    expect(numbers.sort()).toEqual(['INV-0001', 'INV-0002']);
+  });
+
+  it('copies the details that both parties have at that moment', async () => {
+    await setDriverTaxId('BE0987654394');
+    await storeDocuments('organizations', [{ ...company.logisticsOrg, name: 'Nordvia NV' }]);
+
+    await issueInvoice();
+
+    expect(await readInvoice(invoiceId)).toMatchObject({
+      driver: { taxId: 'BE0987654394' },
+      company: { name: 'Nordvia NV' },
+    });
+  });
+
+  it('changes nothing on a replay', async () => {
+    await issueInvoice();
+    const issuedInvoice = await readInvoice(invoiceId);
+    await setDriverTaxId('BE0987654394');
+
+    await issueInvoice();
+
+    expect(await readInvoice(invoiceId)).toEqual(issuedInvoice);
+  });
+
+  it('stores the missing PDF under the same number when retried after a crash', async () => {
+    const numberedFields = { status: 'issued', invoiceNumber: 'INV-0007', issuedAt: Date.now() };
+    await adminFirestore.doc(`invoices/${invoiceId}`).update(numberedFields);
+
+    await issueInvoice();
+
+    expect(await readInvoice(invoiceId)).toMatchObject({
+      invoiceNumber: 'INV-0007',
+      pdfKey: getInvoicePdfKey(invoiceId),
+    });
+  });
+});
+
+describe('markInvoicePaid', () => {
+  it('refuses a draft', async () => {
+    await expect(markInvoicePaid()).rejects.toMatchObject({ code: 'invoice_not_issued' });
+  });
+
+  it('keeps the first payment time on a replay', async () => {
+    await issueInvoice();
+    await markInvoicePaid();
+    const { paidAt } = await readInvoice(invoiceId);
+
+    await markInvoicePaid();
+
+    expect(await readInvoice(invoiceId)).toMatchObject({ status: 'paid', paidAt });
+  });
+});
+
+describe('prepareInvoicePdf', () => {
+  it('serves the numbered PDF after a preview of the draft', async () => {
+    await downloadPdf();
+    await issueInvoice();
+
+    const [firstPage] = await extractPdfPages(await downloadPdf());
+
+    expect(firstPage).toContain('Invoice INV-0001');
+  });
+
+  it('serves the same bytes after the invoice is paid', async () => {
+    await issueInvoice();
+    const issuedPdf = await downloadPdf();
+
+    await markInvoicePaid();
+
+    expect((await downloadPdf()).equals(issuedPdf)).toBe(true);
+  });
+});
