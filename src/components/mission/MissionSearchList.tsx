@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMissionSearch } from '../../hooks/useMissionSearch';
 import {
   ALL_MISSIONS,
@@ -28,6 +29,7 @@ export function MissionSearchList({
   header,
   extraFilter,
 }: MissionSearchListProps) {
+  const isOffline = useIsOffline();
   const debouncedText = useDebouncedValue(filter.searchText);
   const appliedFilter = { ...filter, searchText: filter.searchText === '' ? '' : debouncedText };
   const result = useMissionSearch(appliedFilter);
@@ -47,7 +49,9 @@ export function MissionSearchList({
             onChangeText={(searchText) => onChangeFilter({ ...filter, searchText })}
           />
           {isSearching ? (
-            <SectionLabel title="Results from all transfers" />
+            <SectionLabel
+              title={isOffline ? 'Results on this phone' : 'Results from all transfers'}
+            />
           ) : (
             <View className="flex-row gap-2">
               <StatusFilterChip

@@ -29,7 +29,7 @@ export function TimeSection({ control }: { control: RequestControl }) {
   return (
     <Section title="When">
       <View className="flex-row flex-wrap gap-2">
-        <View className="min-w-[45%] grow">
+        <View className="min-w-[45%] max-w-full grow">
           <DateTimeField
             label="Earliest pickup"
             mode="datetime"
@@ -38,7 +38,7 @@ export function TimeSection({ control }: { control: RequestControl }) {
             onChange={changePickup}
           />
         </View>
-        <View className="min-w-[45%] grow">
+        <View className="min-w-[45%] max-w-full grow">
           <DateTimeField
             label="Deadline"
             icon="flag-outline"
