@@ -1,6 +1,6 @@
 import {
+  DAMAGE_ZONE_CENTERS,
   MINUTE_MS,
-  type Damage,
   type Inspection,
   type MissionStatus,
   type Photo,
@@ -50,7 +50,7 @@ export function buildEventFields(reason: string, occurredAt = Date.now()) {
   };
 }
 
-export function buildDamagePhoto(inspection: Inspection, overrides: Partial<Damage> = {}): Photo {
+export function buildDamagePhoto(inspection: Inspection): Photo {
   return buildPhoto({
     id: `${inspection.id}_damage`,
     inspectionId: inspection.id,
@@ -62,9 +62,7 @@ export function buildDamagePhoto(inspection: Inspection, overrides: Partial<Dama
       type: 'scratch',
       severity: 'minor',
       note: 'About 15 cm, paint only.',
-      x: 0.14,
-      y: 0.64,
-      ...overrides,
+      ...DAMAGE_ZONE_CENTERS.left_rear_door,
     },
   });
 }

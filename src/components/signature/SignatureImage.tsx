@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { SIGNATURE_VIEW_BOX, type Signature } from '../../../domain';
-import { colors } from '../../theme/colors';
+import { SignaturePath } from './SignaturePath';
 
 const { width, height } = SIGNATURE_VIEW_BOX;
 
@@ -16,14 +16,7 @@ export function SignatureImage({ signature }: { signature: Signature }) {
       style={{ aspectRatio: width / height }}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-        <Path
-          d={signature.strokesSvg}
-          fill="none"
-          stroke={colors.ink}
-          strokeWidth={7}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
+        <SignaturePath strokesSvg={signature.strokesSvg} strokeWidth={7} />
       </Svg>
     </View>
   );

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { getVehicleCondition, getVehicleName, INSPECTION_KIND_LABELS } from '../../../domain';
 import { ComparisonView } from '../../components/condition/ComparisonView';
 import { InspectionView } from '../../components/condition/InspectionView';
-import { ShareReportButton } from '../../components/mission/ShareReportButton';
 import { PlateBadge } from '../../components/mission/PlateBadge';
+import { ShareReportButton } from '../../components/mission/ShareReportButton';
 import { usePhotoViewer } from '../../components/photoViewer/usePhotoViewer';
 import {
   ActionBar,

@@ -1,4 +1,5 @@
 import { getRouteName, getVehicleName, hasStatus, type Mission } from '../../../domain';
+import { PlateBadge } from '../../components/mission/PlateBadge';
 import { ActionList } from '../../components/missionDetail/ActionList';
 import { CancelMissionButton } from '../../components/missionDetail/CancelMissionButton';
 import { CarrierSection } from '../../components/missionDetail/CarrierSection';
@@ -8,7 +9,6 @@ import { MissionTabs } from '../../components/missionDetail/MissionTabs';
 import { RouteSection } from '../../components/missionDetail/RouteSection';
 import { SignaturesSection } from '../../components/missionDetail/SignaturesSection';
 import { useDetailActions } from '../../components/missionDetail/useDetailActions';
-import { PlateBadge } from '../../components/mission/PlateBadge';
 import {
   ActionBar,
   Button,
