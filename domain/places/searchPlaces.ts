@@ -15,7 +15,7 @@ export interface PlaceSuggestion extends ListedPlace {
 
 const MAX_SUGGESTION_COUNT = 8;
 
-/** How many times larger a place must be to outrank one whose whole name was typed. */
+/** These multiply a place's position in the list when only part of its name was typed. */
 const PREFIX_PENALTY = 40;
 const LATER_WORD_PENALTY = 400;
 
@@ -83,8 +83,9 @@ export function searchPlaces(list: PlaceList, text: string): PlaceSuggestion[] {
   if (toPlaceKey(query) === '') return [];
 
   const nameMatches = findByPrefix(list, query.replace(LEADING_AIRPORT_WORD, '$1 Airport'));
-  if (nameMatches.length > 0)
+  if (nameMatches.length > 0) {
     return nameMatches.map((place) => ({ ...place, address: place.name }));
+  }
 
   const isRegionNamed = ({ region }: ListedPlace) =>
     toSearchKey(query).endsWith(toSearchKey(region));

@@ -84,6 +84,16 @@ test('the tiles recount when a mission changes', async () => {
   expect(await screen.findByRole('button', { name: 'Completed: 2' })).toBeOnTheScreen();
 });
 
+test('the user’s new request clears a filter that would hide it', async () => {
+  const { services } = await renderTransfers();
+  await pressControl('Completed: 1');
+  const newMission = buildMission({ id: 'new', reference: 'KR-1004', status: 'requested' });
+
+  act(() => services.database.storeDocuments({ missions: [newMission] }));
+
+  expect(await screen.findByText('KR-1004')).toBeOnTheScreen();
+});
+
 test('the fleet filter keeps that fleet’s transfers', async () => {
   await renderTransfers();
   await pressControl('All fleets');

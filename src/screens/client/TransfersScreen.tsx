@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import type { MissionStatus } from '../../../domain';
 import { MissionCountTiles } from '../../components/mission/MissionCountTiles';
 import { MissionSearchList } from '../../components/mission/MissionSearchList';
@@ -8,6 +7,7 @@ import { FleetFilterChip } from '../../components/vehicle/FleetFilterChip';
 import { useDocuments } from '../../hooks/data/useDocuments';
 import { useFleets } from '../../hooks/useFleets';
 import { useActiveRole } from '../../hooks/useSession';
+import { useTransferFilter } from '../../hooks/useTransferFilter';
 import {
   ACTIVE_MISSIONS,
   ALL_MISSIONS,
@@ -19,7 +19,7 @@ export function TransfersScreen() {
   const { membership } = useActiveRole();
   const latestMissions = useDocuments(queryMissions(membership, ALL_MISSIONS));
   const fleets = useFleets(membership.organizationId);
-  const [filter, setFilter] = useState(ACTIVE_MISSIONS);
+  const [filter, setFilter] = useTransferFilter(latestMissions.data);
   const openNewRequest = () => navigation.navigate('NewRequest');
 
   /** A tile counts every fleet, so it clears the other filters. A second tap undoes it. */
@@ -50,7 +50,6 @@ export function TransfersScreen() {
       <MissionSearchList
         filter={filter}
         onChangeFilter={setFilter}
-
         header={
           <MissionCountTiles
             lastChangedAt={latestMissions.data?.[0]?.updatedAt}
