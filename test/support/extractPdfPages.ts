@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { z } from 'zod';
 
-// unpdf is an ES module that Jest cannot load, so it runs in a child process.
+// unpdf imports an ES module that Jest cannot load, so it runs in a child process.
 const EXTRACTION_SCRIPT = `
   import { arrayBuffer } from 'node:stream/consumers';
   import { extractText } from 'unpdf';
