@@ -104,6 +104,7 @@ test('a mission run offline with a restart at every step completes after reconne
   await runInspection(page, '50125');
   await restartAtStep(page, 6);
   await signAsDriver(page);
+  await restartAtStep(page, 6);
   await signAsRecipient(page);
   await restartAtStep(page, 7);
   await pressButton(page, 'Add expense');

@@ -59,8 +59,12 @@ test('home', async ({ company, openApp }) => {
   await captureScreen(page, 'driver/decline');
   await pressButton(page, 'Close');
 
+  await openMission(page, 'Antwerp to Lille');
   await advanceMission(company, 'cancelled', { missionId: mission.id });
   await findText(page, 'This mission was cancelled.').waitFor();
+  await captureScreen(page, 'driver/mission-cancelled');
+
+  await pressButton(page, 'Back');
   await captureScreen(page, 'driver/home-cancelled');
 });
 
@@ -94,6 +98,7 @@ test('long text', async ({ company, openAppAs }) => {
   await captureScreen(page, 'driver/home-long');
 
   await openMission(page, `${locality} to`);
+  await page.getByLabel('Current position').waitFor();
   await captureScreen(page, 'driver/go-to-pickup-long');
 
   await pressButton(page, 'Contacts, expenses and problems');

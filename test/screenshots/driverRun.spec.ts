@@ -24,6 +24,7 @@ test('pickup', async ({ company, openAppAs }) => {
   await advanceMission(company, 'accepted');
   const page = await openAppAs(company.driver);
   await openMission(page);
+  await page.getByLabel('Current position').waitFor();
   await captureScreen(page, 'driver/go-to-pickup');
 
   await pressButton(page, 'Open in Waze');
@@ -58,6 +59,7 @@ test('arrival', async ({ company, openAppAs }) => {
   await advanceMission(company, 'in_transit', { hasDepartureDamage: true });
   const page = await openAppAs(company.driver);
   await openMission(page);
+  await page.getByLabel('Current position').waitFor();
   await captureScreen(page, 'driver/go-to-drop-off');
 
   await pressButton(page, 'I’m at the drop-off');
@@ -113,6 +115,11 @@ test('expenses and problems', async ({ company, openAppAs }) => {
   await chooseOption(page, /^PLN/);
   await pressButton(page, 'Save expense');
   await captureScreen(page, 'driver/expenses');
+
+  await pressButton(page, /^Fuel/);
+  await findButton(page, 'Delete expense').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'driver/expense-edit');
+  await pressButton(page, 'Close');
 
   await pressButton(page, 'Back');
   await openMissionAction(page, 'Report a problem');

@@ -41,7 +41,9 @@ export function CameraOverlay({ angle }: { angle: PhotoAngle }) {
           </View>
         )}
       </View>
-      <View className="flex-row items-center justify-center gap-2 p-4">
+      <View
+        className={`flex-row items-center gap-2 p-4 ${isSideways ? 'm-4 justify-end' : 'justify-center'}`}
+      >
         {!isSideways && (
           <View className="min-h-12 shrink flex-row items-center gap-2 rounded-full bg-background px-4 py-1">
             <Icon name="scan-outline" size={18} color="accent" />

@@ -14,11 +14,11 @@ import type { LocalFile } from '../../services/FileStore';
 import { addInspectionPhoto } from '../../sync/actions';
 import type { ColorName } from '../../theme/colors';
 import { SegmentBar } from '../driver/SegmentBar';
+import { useCloseScreen } from '../driver/useCloseScreen';
 import { toRefusalError } from '../driver/useDriverAction';
 import { Thumbnail } from '../inspection/Thumbnail';
 import { Button, Text, useOverlays } from '../ui';
 import { Camera } from './Camera';
-import { useCloseScreen } from '../driver/useCloseScreen';
 
 function RetakeButton({ photo, onPress }: { photo: Photo; onPress: () => void }) {
   return (

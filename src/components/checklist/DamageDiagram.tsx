@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { DiagramPosition } from '../../../domain';
 import { useAppDispatch } from '../../hooks/useStore';
 import { updateDraft } from '../../sync/actions';
-import { toDiagramMarker } from '../inspection/damageMarkers';
-import { getDamageDraftKey } from '../damage/useDamageForm';
+import { getDamageDraftKey } from '../driver/draftKeys';
 import { CarDiagram } from '../inspection/CarDiagram';
+import { toDiagramMarker } from '../inspection/damageMarkers';
 import type { Checklist } from './getChecklist';
 
 /** Shows the recorded damage. A tap starts a new one at that position. */

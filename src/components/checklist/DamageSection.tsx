@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable } from 'react-native';
 import { DAMAGE_ZONE_LABELS, describeDamage, type NumberedDamage } from '../../../domain';
-import { toDiagramMarker } from '../inspection/damageMarkers';
+import { getDamageDraftKey } from '../driver/draftKeys';
+import { useHasDraft } from '../driver/useHasDraft';
 import { DamageMarker } from '../inspection/DamageMarker';
+import { toDiagramMarker } from '../inspection/damageMarkers';
 import { usePhotoViewer } from '../photoViewer/usePhotoViewer';
 import { Icon, ListCard, ListRow, Pill, Text } from '../ui';
 import type { Checklist } from './getChecklist';
@@ -14,6 +16,7 @@ function OriginPill({ isNew }: { isNew: boolean }) {
 export function DamageSection({ checklist: { mission, kind, damages } }: { checklist: Checklist }) {
   const navigation = useNavigation();
   const openPhotos = usePhotoViewer();
+  const hasDraft = useHasDraft(getDamageDraftKey(mission.id, kind));
 
   function openDamage({ id: damageId, isNew, photos }: NumberedDamage) {
     const isLocked = kind === 'arrival' && !isNew;
@@ -42,9 +45,9 @@ export function DamageSection({ checklist: { mission, kind, damages } }: { check
         onPress={() => navigation.navigate('Damage', { missionId: mission.id, kind })}
         className="min-h-14 flex-row items-center justify-center gap-2 rounded-field border border-dashed border-outline bg-card active:opacity-70"
       >
-        <Icon name="add" color="accent" />
+        <Icon name={hasDraft ? 'create-outline' : 'add'} color="accent" />
         <Text variant="labelStrong" color="accent">
-          Add damage
+          {hasDraft ? 'Finish damage draft' : 'Add damage'}
         </Text>
       </Pressable>
     </>

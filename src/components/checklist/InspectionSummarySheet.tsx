@@ -4,7 +4,9 @@ import { getEnergyLevelLabel } from '../../../domain';
 import { formatKilometers } from '../../formatting/formatKilometers';
 import { useServices } from '../../hooks/useServices';
 import { transitionMission } from '../../sync/actions';
+import { getDamageDraftKey } from '../driver/draftKeys';
 import { useDriverAction } from '../driver/useDriverAction';
+import { useHasDraft } from '../driver/useHasDraft';
 import { PlateBadge } from '../mission/PlateBadge';
 import { BottomSheet, Button, ListCard, Notice, Text } from '../ui';
 import type { Checklist } from './getChecklist';
@@ -37,6 +39,7 @@ export function InspectionSummarySheet({ checklist, onClose }: InspectionSummary
   const { mission, kind, inspection, odometerKm, drivenKm, photos, damages } = checklist;
   const { action, confirmLabel, damageLabel } = INSPECTION_KINDS[kind];
   const damageCount = damages.filter(({ isNew }) => isNew === (kind === 'arrival')).length;
+  const hasDamageDraft = useHasDraft(getDamageDraftKey(mission.id, kind));
   const isLongDistance = checklist.odometerCheck === 'needs_confirmation';
   const distanceText = drivenKm === null ? null : formatKilometers(drivenKm);
 
@@ -62,6 +65,14 @@ export function InspectionSummarySheet({ checklist, onClose }: InspectionSummary
           icon="warning"
           title={`Did you really drive ${distanceText}?`}
           message="That’s unusually far. Check the odometer before you confirm."
+        />
+      )}
+      {hasDamageDraft && (
+        <Notice
+          color="warning"
+          icon="create"
+          title="One damage is still a draft"
+          message="It won’t be recorded unless you go back and save it."
         />
       )}
       <ListCard>

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { getErrorMessage, parseOdometerKm, type ErrorCode } from '../../../domain';
 import { formatKilometers } from '../../formatting/formatKilometers';
 import { useDraft } from '../../hooks/driver/useDraft';
-import { Text, TextField } from '../ui';
+import { Text } from '../ui';
+import { InlineLabelField } from '../ui/fields/InlineLabelField';
 import type { Checklist } from './getChecklist';
 
 const MAX_TEXT_LENGTH = 20;
@@ -39,10 +40,9 @@ export function OdometerField({ checklist, shouldShowErrors, onChange }: Odomete
   }
 
   return (
-    <TextField
+    <InlineLabelField
       label="Odometer"
-      isLabelHidden
-      placeholder="Odometer"
+      placeholder="Enter the reading"
       icon="speedometer-outline"
       inputMode="numeric"
       enterKeyHint="done"

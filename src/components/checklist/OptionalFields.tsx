@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { MAX_NOTE_LENGTH } from '../../../domain';
 import type { InspectionReadings } from '../../sync/actions/inspectionActions';
-import { ListCard, Section, SegmentedControl, Text, TextField, type ChoiceProps } from '../ui';
+import { ListCard, Section, SegmentedControl, Text, type ChoiceProps } from '../ui';
+import { InlineLabelField } from '../ui/fields/InlineLabelField';
 import type { Checklist } from './getChecklist';
 
 const KEY_OPTIONS = [0, 1, 2, 3, 4].map((count) => ({ value: count, label: String(count) }));
@@ -59,10 +60,9 @@ export function OptionalFields({
           />
         )}
       </ListCard>
-      <TextField
+      <InlineLabelField
         label="Notes"
-        isLabelHidden
-        placeholder="Notes on the vehicle’s condition"
+        placeholder="Anything else about its condition"
         icon="create-outline"
         multiline
         maxLength={MAX_NOTE_LENGTH}

@@ -9,9 +9,10 @@ import { deleteDamage } from '../../sync/actions';
 import { DraftPhotoList } from '../camera/DraftPhotoList';
 import { DeleteRecordButton } from '../driver/DeleteRecordButton';
 import { DraftScreen } from '../driver/DraftScreen';
-import { ChipGroup, FieldError, Section, SegmentedControl, TextField, toOptions } from '../ui';
-import { DamagePositionField } from './DamagePositionField';
 import { toDiagramMarker } from '../inspection/damageMarkers';
+import { ChipGroup, FieldError, Section, SegmentedControl, toOptions } from '../ui';
+import { InlineLabelField } from '../ui/fields/InlineLabelField';
+import { DamagePositionField } from './DamagePositionField';
 import { useDamageForm } from './useDamageForm';
 
 const TYPE_OPTIONS = toOptions(DAMAGE_TYPE_LABELS);
@@ -69,10 +70,9 @@ export function DamageForm({ missionId, kind, damageId, damages }: DamageFormPro
         />
         <FieldError message={form.getError('severity')} />
       </Section>
-      <TextField
+      <InlineLabelField
         label="Note"
-        isLabelHidden
-        placeholder="Note: size and exact position"
+        placeholder="Size and exact position"
         icon="create-outline"
         enterKeyHint="done"
         maxLength={MAX_NOTE_LENGTH}

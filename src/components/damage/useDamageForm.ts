@@ -1,4 +1,3 @@
-import { useCloseScreen } from '../driver/useCloseScreen';
 import {
   damageFormSchema,
   getDamageZone,
@@ -7,18 +6,11 @@ import {
 } from '../../../domain';
 import { useDraft } from '../../hooks/driver/useDraft';
 import { deletePhoto, saveDamage } from '../../sync/actions';
-import type { DraftKey } from '../../sync/outbox/draft';
+import { getDamageDraftKey } from '../driver/draftKeys';
+import { useCloseScreen } from '../driver/useCloseScreen';
 import { useDriverAction } from '../driver/useDriverAction';
 import { useValidation } from '../driver/useValidation';
 import { toLocalPhoto } from '../inspection/Thumbnail';
-
-export function getDamageDraftKey(
-  missionId: string,
-  kind: InspectionKind,
-  damageId = 'new',
-): DraftKey {
-  return { missionId, name: `damage/${kind}/${damageId}` };
-}
 
 /** Edits `damage`, or adds one if it is undefined. */
 export function useDamageForm(missionId: string, kind: InspectionKind, damage?: NumberedDamage) {

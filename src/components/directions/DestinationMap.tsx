@@ -7,7 +7,7 @@ import { createStopMarker } from '../map/createStopMarker';
 import { createVehicleMarker } from '../map/createVehicleMarker';
 import { Text } from '../ui';
 
-const MAP_INSETS = { top: 28, bottom: 24 };
+const MAP_INSETS = { top: 36, bottom: 24 };
 
 function describeDistance(distanceMeters: number): string {
   const distanceKm = distanceMeters / 1000;

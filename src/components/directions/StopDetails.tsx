@@ -5,6 +5,8 @@ import { ContactRow } from '../mission/ContactRow';
 import { MissionNotes } from '../missionRun/MissionNotes';
 import { ListCard, Text } from '../ui';
 
+const MAX_TITLE_LENGTH = 48;
+
 const STOP_KINDS = {
   pickup: { name: 'Pickup', timeField: 'earliestPickup', preposition: 'from' },
   drop: { name: 'Drop-off', timeField: 'deadline', preposition: 'by' },
@@ -21,11 +23,11 @@ export function StopDetails({ mission, kind }: { mission: Mission; kind: 'pickup
         <Text variant="overline" color="textMuted">
           {`${name} · ${formatRelativeDay(time)} ${preposition} ${formatTime(time)}`}
         </Text>
-        <Text variant="title" selectable>
+        <Text variant={stop.address.length > MAX_TITLE_LENGTH ? 'bodyStrong' : 'title'} selectable>
           {stop.address}
         </Text>
-        <Text variant="label" color="textMuted">
-          {`${mission.clientOrgName} · ${stop.locality}`}
+        <Text variant="label" color="textMuted" numberOfLines={2}>
+          {`${stop.locality} · ${mission.clientOrgName}`}
         </Text>
         {stop.precision === 'locality' && (
           <Text variant="label" color="warning">

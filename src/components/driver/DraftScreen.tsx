@@ -1,8 +1,8 @@
-import { useCloseScreen } from './useCloseScreen';
 import type { ReactNode } from 'react';
 import { ActionBar, Button, FieldError, NavHeader, Screen, useOverlays } from '../ui';
 import { SaveFailureNotice } from './SaveFailureNotice';
 import { SaveIndicator } from './SaveIndicator';
+import { useCloseScreen } from './useCloseScreen';
 
 interface DraftScreenProps {
   title: string;

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { EXPENSE_CATEGORY_LABELS, getRouteName } from '../../../domain';
 import { fromCalendarDate, toCalendarDate } from '../../formatting/dates';
 import { useNow } from '../../hooks/useNow';
@@ -10,7 +11,6 @@ import { CurrencyChip } from './CurrencyChip';
 import { EXPENSE_ICONS } from './expenseIcons';
 import { ReceiptField } from './ReceiptField';
 import { useExpenseForm, type ExpenseFormProps } from './useExpenseForm';
-import dayjs from 'dayjs';
 
 const MAX_AMOUNT_TEXT_LENGTH = 20;
 

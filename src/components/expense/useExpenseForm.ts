@@ -7,6 +7,7 @@ import {
 } from '../../../domain';
 import { useDraft } from '../../hooks/driver/useDraft';
 import { saveExpense } from '../../sync/actions';
+import { getExpenseDraftKey } from '../driver/draftKeys';
 import { useCloseScreen } from '../driver/useCloseScreen';
 import { useDriverAction } from '../driver/useDriverAction';
 import { useValidation } from '../driver/useValidation';
@@ -23,15 +24,12 @@ export interface ExpenseFormProps {
 export function useExpenseForm({ mission, photos, expense }: ExpenseFormProps, today: string) {
   const closeScreen = useCloseScreen();
   const runAction = useDriverAction();
-  const draft = useDraft(
-    { missionId: mission.id, name: `expense/${expense?.id ?? 'new'}` },
-    {
-      category: expense?.category ?? null,
-      amount: expense ? toAmountText(expense.amountCents) : '',
-      currency: expense?.currency ?? mission.currency,
-      spentAt: expense?.spentAt ?? today,
-    },
-  );
+  const draft = useDraft(getExpenseDraftKey(mission.id, expense?.id), {
+    category: expense?.category ?? null,
+    amount: expense ? toAmountText(expense.amountCents) : '',
+    currency: expense?.currency ?? mission.currency,
+    spentAt: expense?.spentAt ?? today,
+  });
   const newReceiptId = draft.photoIds.at(-1);
   const receipt = newReceiptId
     ? toLocalPhoto(mission.id, newReceiptId)

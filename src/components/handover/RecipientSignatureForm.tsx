@@ -14,7 +14,8 @@ import { formatStepCount, STEPS } from '../missionRun/missionSteps';
 import { Stepper } from '../missionRun/Stepper';
 import { SignaturePad } from '../signature/SignaturePad';
 import { SigningLayout } from '../signature/SigningLayout';
-import { ActionBar, Button, NavHeader, Screen, Text, TextField } from '../ui';
+import { ActionBar, Button, NavHeader, Screen, Text } from '../ui';
+import { InlineLabelField } from '../ui/fields/InlineLabelField';
 import { useSignatureForm } from './useSignatureForm';
 
 interface RecipientSignatureFormProps {
@@ -56,11 +57,9 @@ export function RecipientSignatureForm({ mission, records }: RecipientSignatureF
     >
       <SigningLayout pad={<SignaturePad {...padProps} />}>
         <ConditionSummary mission={mission} records={records} />
-        <TextField
+        <InlineLabelField
           ref={nameFieldRef}
           label="Your full name"
-          isLabelHidden
-          placeholder="Your full name"
           icon="person-outline"
           autoCapitalize="words"
           autoComplete="off"
@@ -71,10 +70,9 @@ export function RecipientSignatureForm({ mission, records }: RecipientSignatureF
           error={getError('signerName')}
           onChangeText={(signerName) => draft.setValues({ signerName })}
         />
-        <TextField
+        <InlineLabelField
           label="Remarks"
-          isLabelHidden
-          placeholder="Remarks (optional)"
+          placeholder="Optional"
           icon="chatbox-outline"
           enterKeyHint="done"
           maxLength={MAX_NOTE_LENGTH}

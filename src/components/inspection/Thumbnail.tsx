@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { Photo } from '../../../domain';
-import { PhotoImage } from './PhotoImage';
 import { Icon } from '../ui';
+import { PhotoImage } from './PhotoImage';
 
 const BADGES = {
   done: { icon: 'checkmark', color: 'ink', className: 'bg-success' },

@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useServices } from '../../hooks/useServices';
 import { transitionMission } from '../../sync/actions';
 import type { DriverMission } from '../../sync/missions/driverMissionSelectors';
+import { getExpenseDraftKey } from '../driver/draftKeys';
 import { useDriverAction } from '../driver/useDriverAction';
+import { useHasDraft } from '../driver/useHasDraft';
+import { AddExpenseButton } from '../expense/AddExpenseButton';
 import { OwnExpenseList } from '../expense/OwnExpenseList';
 import { SignatureList } from '../handover/SignatureList';
 import { ActionBar, Button, Notice, Screen, Section, useOverlays } from '../ui';
@@ -17,10 +20,11 @@ export function CompleteStep({ mission, records, expenses }: CompleteStepProps) 
   const { haptics } = useServices();
   const { confirm } = useOverlays();
   const runAction = useDriverAction();
+  const hasExpenseDraft = useHasDraft(getExpenseDraftKey(mission.id));
 
   async function completeMission() {
     const isConfirmed = await confirm({
-      title: 'Are all your expenses in?',
+      title: hasExpenseDraft ? 'One expense is still a draft' : 'Are all your expenses in?',
       message: 'You can’t add or change any after this, including your trip back.',
       confirmLabel: 'Yes, complete',
       cancelLabel: 'Not yet',
@@ -47,13 +51,7 @@ export function CompleteStep({ mission, records, expenses }: CompleteStepProps) 
       />
       <Section title="Expenses">
         <OwnExpenseList expenses={expenses} emptyState={null} />
-        <Button
-          label="Add expense"
-          icon="add"
-          variant="secondary"
-          size="small"
-          onPress={() => navigation.navigate('Expense', { missionId: mission.id })}
-        />
+        <AddExpenseButton missionId={mission.id} variant="secondary" size="small" />
       </Section>
       <Section title="Signatures">
         <SignatureList mission={mission} signatures={records.signatures} />

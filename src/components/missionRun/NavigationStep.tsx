@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import type { Mission } from '../../../domain';
 import { useTrackingStatus } from '../../hooks/driver/useTrackingStatus';
@@ -7,7 +8,7 @@ import { HandoffButtons } from '../directions/HandoffButtons';
 import { LocationNotice } from '../directions/LocationNotice';
 import { StopDetails } from '../directions/StopDetails';
 import { useDriverAction } from '../driver/useDriverAction';
-import { ActionBar, Button, Notice, Screen } from '../ui';
+import { ActionBar, Button, IconButton, Notice, Screen } from '../ui';
 import { STEPS } from './missionSteps';
 import { StepHeader } from './StepHeader';
 
@@ -17,6 +18,7 @@ const DESTINATIONS = {
 };
 
 export function NavigationStep({ mission, kind }: { mission: Mission; kind: 'pickup' | 'drop' }) {
+  const navigation = useNavigation();
   const runAction = useDriverAction();
   const trackingStatus = useTrackingStatus(mission.id);
   const { step, arrivalLabel } = DESTINATIONS[kind];
@@ -41,6 +43,13 @@ export function NavigationStep({ mission, kind }: { mission: Mission; kind: 'pic
     >
       <View className="-mb-7 min-h-44 flex-1 overflow-hidden">
         <DestinationMap kind={kind} place={mission[kind]} />
+        <View className="absolute bottom-10 right-4">
+          <IconButton
+            icon="receipt-outline"
+            label="Open expenses"
+            onPress={() => navigation.navigate('Expenses', { missionId: mission.id })}
+          />
+        </View>
       </View>
       <View className="shrink overflow-hidden rounded-t-sheet border border-b-0 border-border bg-sheet">
         <ScrollView contentContainerClassName="gap-3 p-4">

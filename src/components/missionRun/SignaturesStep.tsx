@@ -54,7 +54,7 @@ export function SignaturesStep({
         <StepIntro
           icon="create-outline"
           title="Now the recipient"
-          message="You can’t complete the mission until they’ve signed. They see the vehicle’s condition, not your fee."
+          message="You can’t complete the mission until they’ve signed. They don’t see your fee."
         />
       )}
       <SignatureList mission={mission} signatures={records.signatures} />

@@ -1,17 +1,20 @@
+import { View } from 'react-native';
 import type { Mission } from '../../../domain';
 import { useLocationPermission } from '../../hooks/driver/useLocationPermission';
+import { useNow } from '../../hooks/useNow';
 import { LocationNotice } from '../directions/LocationNotice';
-import { ActionBar, Button, Screen } from '../ui';
+import { RouteMap } from '../map/RouteMap';
+import { ActionBar, Button, PageTitle, Screen } from '../ui';
 import { UploadsBanner } from '../uploads/UploadsBanner';
 import { STEPS } from './missionSteps';
 import { StepHeader } from './StepHeader';
-import { StepIntro } from './StepIntro';
 import { useStartTransfer } from './useStartTransfer';
 import { VehicleRouteCard } from './VehicleRouteCard';
 
 export function StartTransferStep({ mission }: { mission: Mission }) {
   const startTransfer = useStartTransfer(mission.id);
   const { permission } = useLocationPermission();
+  const now = useNow();
 
   return (
     <Screen
@@ -22,13 +25,15 @@ export function StartTransferStep({ mission }: { mission: Mission }) {
         </ActionBar>
       }
     >
-      <StepIntro
-        icon="navigate"
+      <PageTitle
         title="Ready to drive"
-        message={`Once you start, ${mission.clientOrgName} and dispatch see your live position. Sharing stops when you finish the arrival inspection.`}
+        message={`${mission.clientOrgName} and dispatch see your position until you finish the arrival inspection.`}
       />
       {/* Starting asks for a permission that is still undetermined, so only a denial is a warning. */}
       <LocationNotice isBackgroundNeeded={permission?.background === 'denied'} />
+      <View className="min-h-44 grow overflow-hidden rounded-card border border-border bg-field">
+        <RouteMap mission={mission} tracks={[]} now={now} />
+      </View>
       <VehicleRouteCard mission={mission} />
       <UploadsBanner />
     </Screen>

@@ -4,6 +4,7 @@ import {
   PROBLEM_TYPE_LABELS,
   problemFormSchema,
   type Mission,
+  type MissionEvent,
   type ProblemType,
 } from '../../../domain';
 import { useDraft } from '../../hooks/driver/useDraft';
@@ -21,11 +22,12 @@ import {
   FieldError,
   ListCard,
   Section,
-  TextField,
   toOptions,
   useOverlays,
   type IconName,
 } from '../ui';
+import { InlineLabelField } from '../ui/fields/InlineLabelField';
+import { ReportedProblems } from './ReportedProblems';
 
 const PROBLEM_ICONS: Record<ProblemType, IconName> = {
   vehicle_not_ready: 'hourglass-outline',
@@ -39,7 +41,12 @@ const PROBLEM_OPTIONS = toOptions(PROBLEM_TYPE_LABELS).map((option) => ({
   icon: PROBLEM_ICONS[option.value],
 }));
 
-export function ProblemForm({ mission }: { mission: Mission }) {
+interface ProblemFormProps {
+  mission: Mission;
+  events: readonly MissionEvent[];
+}
+
+export function ProblemForm({ mission, events }: ProblemFormProps) {
   const { showSuccess } = useOverlays();
   const closeScreen = useCloseScreen();
   const runAction = useDriverAction();
@@ -75,9 +82,8 @@ export function ProblemForm({ mission }: { mission: Mission }) {
         />
         <FieldError message={getError('problemType')} />
       </Section>
-      <TextField
+      <InlineLabelField
         label="Note"
-        isLabelHidden
         placeholder="What should dispatch know?"
         icon="create-outline"
         multiline
@@ -102,6 +108,7 @@ export function ProblemForm({ mission }: { mission: Mission }) {
           />
         </ListCard>
       )}
+      <ReportedProblems events={events} />
     </DraftScreen>
   );
 }

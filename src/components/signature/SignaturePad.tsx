@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Line, Path } from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 import { appendStroke, SIGNATURE_VIEW_BOX } from '../../../domain';
 import { colors } from '../../theme/colors';
 import { FieldError, Text } from '../ui';
+import { SignaturePath } from './SignaturePath';
 import { useStrokeGesture } from './useStrokeGesture';
 
 const { width: VIEW_WIDTH, height: VIEW_HEIGHT } = SIGNATURE_VIEW_BOX;
@@ -56,14 +57,7 @@ export function SignaturePad({ value, onChange, error }: SignaturePadProps) {
           >
             <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}>
               <Line {...BASELINE} stroke={colors.textMuted} strokeWidth={2} strokeDasharray="8 8" />
-              <Path
-                d={appendStroke(value, activePoints)}
-                fill="none"
-                stroke={colors.ink}
-                strokeWidth={4.5}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-              />
+              <SignaturePath strokesSvg={appendStroke(value, activePoints)} strokeWidth={4.5} />
             </Svg>
           </View>
         </GestureDetector>

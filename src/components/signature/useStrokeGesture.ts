@@ -1,21 +1,29 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import type { StrokePoint } from '../../../domain';
 
+/** A fast stroke can end before React renders, so its points are collected outside the state. */
+function createPointBuffer() {
+  const points: StrokePoint[] = [];
+  return {
+    addPoint: (point: StrokePoint) => points.push(point),
+    copyPoints: () => [...points],
+    takePoints: () => points.splice(0),
+  };
+}
+
 /** Collects the points of one stroke, multiplied by `scale`. */
 export function useStrokeGesture(scale: number, onStrokeEnd: (points: StrokePoint[]) => void) {
-  // A fast stroke can end before React renders, so the handlers read the ref, not the state.
-  const pointsRef = useRef<StrokePoint[]>([]);
+  const [buffer] = useState(createPointBuffer);
   const [activePoints, setActivePoints] = useState<StrokePoint[]>([]);
 
   function addPoint({ x, y }: StrokePoint) {
-    pointsRef.current = [...pointsRef.current, { x: x * scale, y: y * scale }];
-    setActivePoints(pointsRef.current);
+    buffer.addPoint({ x: x * scale, y: y * scale });
+    setActivePoints(buffer.copyPoints());
   }
 
   function endStroke() {
-    onStrokeEnd(pointsRef.current);
-    pointsRef.current = [];
+    onStrokeEnd(buffer.takePoints());
     setActivePoints([]);
   }
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { getErrorMessage, getRouteName } from '../../../domain';
 import { formatShortDateTime } from '../../formatting/dates';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import type { QueueItem } from '../../sync/queue/selectQueueItems';
 import { Button, Icon, ListCard, Text } from '../ui';
 import { QueueItemImage } from './QueueItemImage';
@@ -22,9 +23,11 @@ function describeDelay({ state, errorCode }: QueueItem): string | null {
 }
 
 function UploadRow({ item }: { item: QueueItem }) {
-  const { icon, color, label } = STATE_APPEARANCES[item.state];
+  // The status card already says that the phone is offline, so the rows do not repeat it.
+  const isAwaitingConnection = useIsOffline() && item.errorCode === 'network';
+  const { icon, color, label } = STATE_APPEARANCES[isAwaitingConnection ? 'waiting' : item.state];
   const subject = item.context ?? (item.mission && getRouteName(item.mission));
-  const delay = describeDelay(item);
+  const delay = isAwaitingConnection ? null : describeDelay(item);
   return (
     <View accessible className="min-h-14 flex-row items-center gap-3 py-2">
       <QueueItemImage item={item} />

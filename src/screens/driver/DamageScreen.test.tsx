@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { InspectionKind } from '../../../domain';
 import { buildInspection, buildPhoto } from '../../../test/support/builders';
 import { addFormPhoto, readServerDocuments, renderStep } from '../../../test/support/driverScreens';
@@ -33,6 +33,15 @@ async function describeCrack() {
   await pressControl('Crack', 'radio');
   await pressControl('Severe', 'radio');
 }
+
+test('a tap on the checklist’s diagram starts damage in that zone', async () => {
+  await renderStep('departureInspection');
+  const diagram = await screen.findByLabelText('Car diagram');
+
+  fireEvent(diagram, 'responderRelease', { nativeEvent: { locationX: 30, locationY: 250 } });
+
+  expect(await screen.findByText('Left rear door')).toBeOnTheScreen();
+});
 
 test('damage needs a close-up', async () => {
   await renderStep('departureInspection');

@@ -39,7 +39,7 @@ test('closing the form keeps the draft', async () => {
   await fillField('Amount', '12,4');
   await pressControl('Close');
 
-  await pressControl('Add expense');
+  await pressControl('Finish expense draft');
 
   expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('12,4');
 });

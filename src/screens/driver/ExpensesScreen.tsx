@@ -2,11 +2,12 @@ import { View } from 'react-native';
 import { getRouteName } from '../../../domain';
 import { DriverMissionBoundary } from '../../components/driver/DriverMissionBoundary';
 import { SaveFailureNotice } from '../../components/driver/SaveFailureNotice';
+import { AddExpenseButton } from '../../components/expense/AddExpenseButton';
 import { OwnExpenseList } from '../../components/expense/OwnExpenseList';
-import { ActionBar, Button, EmptyState, Icon, NavHeader, Screen, Text } from '../../components/ui';
+import { ActionBar, EmptyState, Icon, NavHeader, Screen, Text } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/Stack';
 
-export function ExpensesScreen({ navigation, route }: ScreenProps<'Expenses'>) {
+export function ExpensesScreen({ route }: ScreenProps<'Expenses'>) {
   const { missionId } = route.params;
   return (
     <DriverMissionBoundary missionId={missionId} title="Expenses">
@@ -15,11 +16,7 @@ export function ExpensesScreen({ navigation, route }: ScreenProps<'Expenses'>) {
           header={<NavHeader title="Expenses" subtitle={getRouteName(mission)} />}
           footer={
             <ActionBar>
-              <Button
-                label="Add expense"
-                icon="add"
-                onPress={() => navigation.navigate('Expense', { missionId })}
-              />
+              <AddExpenseButton missionId={missionId} />
             </ActionBar>
           }
         >

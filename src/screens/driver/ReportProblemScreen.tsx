@@ -5,7 +5,7 @@ import type { ScreenProps } from '../../navigation/Stack';
 export function ReportProblemScreen({ route }: ScreenProps<'ReportProblem'>) {
   return (
     <DriverMissionBoundary missionId={route.params.missionId} title="Report a problem">
-      {({ mission }) => <ProblemForm mission={mission} />}
+      {({ mission, records }) => <ProblemForm mission={mission} events={records.events} />}
     </DriverMissionBoundary>
   );
 }

@@ -87,6 +87,17 @@ test('completing reminds the driver that expenses lock', async () => {
   expect(await screen.findByText(/including your trip back/)).toBeOnTheScreen();
 });
 
+test('completing warns about an expense that is still a draft', async () => {
+  await renderStep('complete');
+  await pressControl('Add expense');
+  await fillField('Amount', '24');
+  await pressControl('Close');
+
+  await pressControl('Complete mission');
+
+  expect(await screen.findByText('One expense is still a draft')).toBeOnTheScreen();
+});
+
 test('a mission finished later waits on Home', async () => {
   await renderStep('complete');
 

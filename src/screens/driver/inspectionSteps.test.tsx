@@ -92,3 +92,14 @@ test('the dispatcher’s correction of the departure reading counts', async () =
 
   expect(screen.getByText('125 km')).toBeOnTheScreen();
 });
+
+test('the summary warns about damage that is still a draft', async () => {
+  await renderArrival();
+  await pressControl('Add damage');
+  await pressControl('Dent', 'radio');
+  await pressControl('Close');
+
+  await pressControl('Complete inspection');
+
+  expect(screen.getByText('One damage is still a draft')).toBeOnTheScreen();
+});

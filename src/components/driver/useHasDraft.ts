@@ -1,0 +1,8 @@
+import { useAppSelector } from '../../hooks/useStore';
+import type { DraftKey } from '../../sync/outbox/draft';
+import { selectDraft } from '../../sync/outbox/outboxSelectors';
+
+/** Unlike `useDraft`, it does not re-render the caller while the draft is edited. */
+export function useHasDraft(draftKey: DraftKey): boolean {
+  return useAppSelector((state) => selectDraft(state, draftKey) !== undefined);
+}

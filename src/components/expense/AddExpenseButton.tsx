@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { getExpenseDraftKey } from '../driver/draftKeys';
+import { useHasDraft } from '../driver/useHasDraft';
+import { Button, type ButtonProps } from '../ui';
+
+interface AddExpenseButtonProps extends Pick<ButtonProps, 'variant' | 'size'> {
+  missionId: string;
+}
+
+export function AddExpenseButton({ missionId, ...buttonProps }: AddExpenseButtonProps) {
+  const navigation = useNavigation();
+  const hasDraft = useHasDraft(getExpenseDraftKey(missionId));
+  return (
+    <Button
+      label={hasDraft ? 'Finish expense draft' : 'Add expense'}
+      icon={hasDraft ? 'create-outline' : 'add'}
+      onPress={() => navigation.navigate('Expense', { missionId })}
+      {...buttonProps}
+    />
+  );
+}

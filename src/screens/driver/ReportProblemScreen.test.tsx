@@ -1,0 +1,24 @@
+import { screen } from '@testing-library/react-native';
+import { openMissionAction, renderStep, runInAct } from '../../../test/support/driverScreens';
+import { pressControl } from '../../../test/support/renderApp';
+
+test('a report needs a problem type', async () => {
+  await renderStep('pickupNavigation');
+  await openMissionAction('Report a problem');
+
+  await pressControl('Send report');
+
+  expect(screen.getByText('Choose what happened.')).toBeOnTheScreen();
+});
+
+test('a problem reported offline is listed when the form is opened again', async () => {
+  const services = await renderStep('pickupNavigation');
+  await runInAct(() => services.network.hasLink.setValue(false));
+  await openMissionAction('Report a problem');
+  await pressControl('Breakdown', 'radio');
+  await pressControl('Send report');
+
+  await openMissionAction('Report a problem');
+
+  expect(await screen.findByText('Already reported')).toBeOnTheScreen();
+});
