@@ -8,7 +8,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { CoreServices } from '../services/Services';
-import { subscriptionsSlice } from '../sync/missions/subscriptionsSlice';
+import { viewedMissionsSlice } from '../sync/missions/viewedMissionsSlice';
 import { outboxSlice } from '../sync/outbox/outboxSlice';
 import { saveSlice } from '../sync/outbox/saveSlice';
 import { attemptsSlice } from '../sync/queue/attemptsSlice';
@@ -32,7 +32,7 @@ const rootReducer = combineSlices(
   outboxSlice,
   saveSlice,
   sessionSlice,
-  subscriptionsSlice,
+  viewedMissionsSlice,
   trackingSlice,
 );
 

@@ -11,7 +11,7 @@ export function useDocuments<Name extends CollectionName>(
   query: DocumentQuery<Name> | null,
 ): QueryResult<DocumentOf<Name>[]> {
   const dispatch = useAppDispatch();
-  const { currentData } = api.useWatchDocumentsQuery(query ? { query, retryCount: 0 } : skipToken);
+  const { currentData } = api.useWatchDocumentsQuery(query ? query : skipToken);
   return {
     data: currentData?.documents as DocumentOf<Name>[] | undefined,
     error: currentData?.error,

@@ -4,9 +4,9 @@ import {
   selectDriverMission,
   type DriverMission,
 } from '../../sync/missions/driverMissionSelectors';
-import { retryFailedQueries } from '../../sync/missions/retryFailedQueries';
+import { retryFailedQueries } from '../../store/api/retryFailedQueries';
 import { selectWatchResult } from '../../sync/missions/snapshotSelectors';
-import { missionViewClosed, missionViewOpened } from '../../sync/missions/subscriptionsSlice';
+import { missionViewClosed, missionViewOpened } from '../../sync/missions/viewedMissionsSlice';
 import type { QueryResult } from '../data/QueryResult';
 import { useAppDispatch, useAppSelector } from '../useStore';
 import { useStableSelector } from './useStableSelector';

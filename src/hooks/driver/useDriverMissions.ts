@@ -2,7 +2,7 @@ import {
   selectDriverMissions,
   type DriverMissionSummary,
 } from '../../sync/missions/driverMissionSelectors';
-import { retryFailedQueries } from '../../sync/missions/retryFailedQueries';
+import { retryFailedQueries } from '../../store/api/retryFailedQueries';
 import { selectOpenMissionsResult } from '../../sync/missions/snapshotSelectors';
 import type { QueryResult } from '../data/QueryResult';
 import { useAppDispatch, useAppSelector } from '../useStore';

@@ -4,24 +4,19 @@ import type { CollectionQuery, DocumentQuery } from '../../services/Database';
 import { getApiContext, runRequest } from './apiContext';
 import { watchQuery, type WatchResult } from './watchQuery';
 
-export interface WatchRequest {
-  query: DocumentQuery;
-  retryCount: number;
-}
-
 /** Components use these endpoints through the typed hooks in `hooks/data/`. */
 export const api = createApi({
   baseQuery: fakeBaseQuery<AppErrorData>(),
   endpoints: (build) => ({
-    watchDocuments: build.query<WatchResult, WatchRequest>({
-      queryFn: async ({ query }, endpointApi) => {
+    watchDocuments: build.query<WatchResult, DocumentQuery>({
+      queryFn: async (query, endpointApi) => {
         const { extra, getState } = getApiContext(endpointApi);
         const { user } = getState().session;
         return {
           data: user ? { documents: await extra.queryCache.readResult(user.id, query) } : {},
         };
       },
-      onCacheEntryAdded: async ({ query }, entry) => {
+      onCacheEntryAdded: async (query, entry) => {
         let { data: result } = await entry.cacheDataLoaded;
         const unsubscribe = watchQuery(query, getApiContext(entry), (getNextResult) => {
           // Unchanged documents keep their identity, so their rows do not render again.

@@ -10,7 +10,7 @@ export function selectCachedDocument<Name extends CollectionName>(
 ): DocumentOf<Name> | undefined {
   return api.util
     .selectCachedArgsForQuery(state, 'watchDocuments')
-    .filter(({ query }) => query.collection === collection)
-    .flatMap((request) => api.endpoints.watchDocuments.select(request)(state).data?.documents ?? [])
+    .filter((query) => query.collection === collection)
+    .flatMap((query) => api.endpoints.watchDocuments.select(query)(state).data?.documents ?? [])
     .find((document) => document.id === id) as DocumentOf<Name> | undefined;
 }

@@ -14,9 +14,7 @@ export function startEvictionListener(startListening: AppStartListening): void {
       await delay(FIRST_EVICTION_DELAY_MS);
       while (!signal.aborted) {
         const { user } = getState().session;
-        const activeQueries = api.util
-          .selectCachedArgsForQuery(getState(), 'watchDocuments')
-          .map(({ query }) => query);
+        const activeQueries = api.util.selectCachedArgsForQuery(getState(), 'watchDocuments');
         if (user) await queryCache.evictResults(user.id, activeQueries);
         await delay(EVICTION_INTERVAL_MS);
       }

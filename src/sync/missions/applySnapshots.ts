@@ -19,7 +19,7 @@ import {
   selectServerRecord,
   selectWatchResult,
 } from './snapshotSelectors';
-import { selectViewedMissionIds } from './subscriptionsSlice';
+import { selectViewedMissionIds } from './viewedMissionsSlice';
 
 /** The list reports the open missions. Each other mission's own query reports what became of it. */
 function storeMissionSnapshots(): AppThunk {

@@ -10,7 +10,7 @@ import {
 import { captureUpdated, missionRemoved } from '../outbox/outboxSlice';
 import { getInterruption, type StoredMission } from '../outbox/storedMission';
 import { selectOpenMissions } from './snapshotSelectors';
-import { selectViewedMissionIds } from './subscriptionsSlice';
+import { selectViewedMissionIds } from './viewedMissionsSlice';
 
 function isFinished(stored: StoredMission, driverId: string): boolean {
   if (stored.isTracked) return false;

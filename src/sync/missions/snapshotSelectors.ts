@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { CollectionName, DocumentOf } from '../../../domain';
 import type { DocumentQuery } from '../../services/Database';
-import { api, type WatchRequest } from '../../store/api/api';
+import { api } from '../../store/api/api';
 import type { RootState } from '../../store/createStore';
 import { queryOpenDriverMissions } from '../../store/queries/driverQueries';
 import {
@@ -16,7 +16,7 @@ import {
 } from '../../store/queries/missionQueries';
 import type { RecordCollection } from '../outbox/command';
 import { selectOutbox, selectStoredMissions } from '../outbox/outboxSelectors';
-import { selectRetryCounts, selectViewedMissionIds } from './subscriptionsSlice';
+import { selectViewedMissionIds } from './viewedMissionsSlice';
 
 const RECORD_QUERIES = {
   expenses: queryExpenses,
@@ -42,31 +42,25 @@ const selectOpenMissionsQuery = createSelector(
 );
 
 /** Every subscription that the driver's missions need, by serialized query. */
-export const selectWatchRequests = createSelector(
-  [selectOpenMissionsQuery, selectStoredMissions, selectViewedMissionIds, selectRetryCounts],
-  (openMissionsQuery, storedMissions, viewedMissionIds, retryCounts) => {
+export const selectWatchedQueries = createSelector(
+  [selectOpenMissionsQuery, selectStoredMissions, selectViewedMissionIds],
+  (openMissionsQuery, storedMissions, viewedMissionIds) => {
     const missionIds = [...Object.keys(storedMissions), ...viewedMissionIds];
     const queries: DocumentQuery[] = missionIds.flatMap((missionId) =>
       MISSION_QUERIES.map((createQuery) => createQuery(missionId)),
     );
     if (openMissionsQuery) queries.push(openMissionsQuery);
-
-    return new Map<string, WatchRequest>(
-      queries.map((query) => {
-        const key = JSON.stringify(query);
-        return [key, { query, retryCount: retryCounts[key] ?? 0 }];
-      }),
-    );
+    return new Map(queries.map((query) => [JSON.stringify(query), query]));
   },
 );
 
 export const selectWatchResults = createSelector(
-  [selectWatchRequests, (state: RootState) => state.api],
-  (requests, apiState) =>
+  [selectWatchedQueries, (state: RootState) => state.api],
+  (queries, apiState) =>
     new Map(
-      Array.from(requests, ([key, request]) => [
+      Array.from(queries, ([key, query]) => [
         key,
-        api.endpoints.watchDocuments.select(request)({ api: apiState }).data,
+        api.endpoints.watchDocuments.select(query)({ api: apiState }).data,
       ]),
     ),
 );

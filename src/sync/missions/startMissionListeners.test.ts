@@ -15,7 +15,7 @@ import {
 } from '../../../test/support/driver/driverSteps';
 import { dismissMission, transitionMission } from '../actions';
 import { selectDriverMissions } from './driverMissionSelectors';
-import { missionViewOpened } from './subscriptionsSlice';
+import { missionViewOpened } from './viewedMissionsSlice';
 
 const OFFER = { missions: [buildMission({ status: 'assigned' })] };
 

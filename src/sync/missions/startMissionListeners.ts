@@ -8,8 +8,8 @@ import { retryRequested } from '../queue/attemptsSlice';
 import { startSerialListener } from '../startSerialListener';
 import { applySnapshots } from './applySnapshots';
 import { removeMission, selectRemovableMissionId } from './removeMission';
-import { retryFailedQueries } from './retryFailedQueries';
-import { selectWatchRequests, selectWatchResults } from './snapshotSelectors';
+import { retryFailedQueries } from '../../store/api/retryFailedQueries';
+import { selectWatchedQueries, selectWatchResults } from './snapshotSelectors';
 
 const selectAssignmentsKey = createSelector([selectStoredMissions], (storedMissions) =>
   Object.values(storedMissions)
@@ -19,24 +19,20 @@ const selectAssignmentsKey = createSelector([selectStoredMissions], (storedMissi
 
 /** Keeps every mission of the driver subscribed, on screen or not, so that it works offline. */
 export function startMissionListeners(startListening: AppStartListening): void {
-  const subscriptions = new Map<string, { retryCount: number; unsubscribe: () => void }>();
+  const subscriptions = new Map<string, { unsubscribe: () => void }>();
 
   startSerialListener(startListening, {
-    selectors: [selectWatchRequests],
+    selectors: [selectWatchedQueries],
     effect: ({ dispatch, getState }) => {
-      const requests = selectWatchRequests(getState());
-      for (const [key, { retryCount, unsubscribe }] of subscriptions) {
-        if (requests.get(key)?.retryCount === retryCount) continue;
+      const queries = selectWatchedQueries(getState());
+      for (const [key, subscription] of subscriptions) {
+        if (queries.has(key)) continue;
         subscriptions.delete(key);
-        unsubscribe();
+        subscription.unsubscribe();
       }
-      for (const [key, request] of requests) {
+      for (const [key, query] of queries) {
         if (subscriptions.has(key)) continue;
-        const subscription = dispatch(api.endpoints.watchDocuments.initiate(request));
-        subscriptions.set(key, {
-          retryCount: request.retryCount,
-          unsubscribe: () => subscription.unsubscribe(),
-        });
+        subscriptions.set(key, dispatch(api.endpoints.watchDocuments.initiate(query)));
       }
     },
   });

@@ -3,7 +3,7 @@ import { AppError } from '../../../domain';
 import type { CoreServices } from '../../../src/services/Services';
 
 export const REQUEST_FAULTS = ['dropped', 'reply_lost', 'duplicated', 'delayed'] as const;
-export type RequestFault = (typeof REQUEST_FAULTS)[number] | null;
+type RequestFault = (typeof REQUEST_FAULTS)[number] | null;
 
 type RemoteServices = Pick<CoreServices, 'database' | 'functions' | 'mediaStore'>;
 
