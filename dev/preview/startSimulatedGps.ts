@@ -7,7 +7,7 @@ import {
   selectDriverMissions,
   type DriverMissionSummary,
 } from '../../src/sync/missions/driverMissionSelectors';
-import { selectViewedMissionIds } from '../../src/sync/missions/subscriptionsSlice';
+import { selectViewedMissionIds } from '../../src/sync/missions/viewedMissionsSlice';
 import { createTrackStorage } from '../../src/tracking/createTrackStorage';
 import { devSettings } from './devSettings';
 import { simulatedFix } from './services/createFakeLocation';

@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { toAppErrorData, trackSchema, type LocationFix } from '../../domain';
+import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
+import { createTrackSender } from '../../src/tracking/createTrackSender';
+import { createTrackStorage } from '../../src/tracking/createTrackStorage';
+import { handleLocationFixes } from '../../src/tracking/handleLocationFixes';
+import { writeTrackingTarget } from '../../src/tracking/trackingTarget';
+import { readStoredDocuments } from '../../test/support/emulator/adminDatabase';
+import { createMemoryStorage } from '../../test/support/fakes/createMemoryStorage';
+import { createEmulatorClients } from '../emulators/createEmulatorClients';
+import { ScriptError } from '../scripts/support/ScriptError';
+import { TEST_LOGIN_PASSWORD, type TestLogin } from '../seed/testLogins';
+
+async function signIn({ email }: TestLogin) {
+  const services = createFirebaseServices(createEmulatorClients({ appName: 'simulator' }));
+  await services.auth.signIn({ email, password: TEST_LOGIN_PASSWORD }).catch((error: unknown) => {
+    const { code } = toAppErrorData(error);
+    throw new ScriptError(`Signing in as ${email} failed (${code}). Start "npm run dev" first.`);
+  });
+  return { ...services, createId: randomUUID, storage: createMemoryStorage() };
+}
+
+async function findMissionInTransit({ id, fullName }: TestLogin) {
+  const missions = await readStoredDocuments('missions', 'driverId', id);
+  const mission = missions.find(({ status }) => status === 'in_transit');
+  if (!mission) {
+    throw new ScriptError(
+      `${fullName} has no mission in transit. Restart "npm run dev" to get one.`,
+    );
+  }
+  const progressDocuments = await readStoredDocuments('missionProgress', 'missionId', mission.id);
+  return { mission, progress: progressDocuments.find(({ ownerId }) => ownerId === id) };
+}
+
+/** Acts as `driver`'s phone: fixes go through the app's background task and the security rules. */
+export async function connectSimulatedPhone(driver: TestLogin) {
+  const services = await signIn(driver);
+  const { mission, progress } = await findMissionInTransit(driver);
+
+  const trackKey = { userId: driver.id, missionId: mission.id };
+  const track = trackSchema.parse({ ...progress, lastRecordedPoint: progress?.lastPoint });
+  await createTrackStorage(services, trackKey).writeTrack(track);
+  await writeTrackingTarget(services.storage, { ...trackKey, trackingStatus: 'background' });
+
+  return {
+    mission,
+    position: track.lastPoint ?? mission.pickup,
+    reportFix: (fix: LocationFix) => handleLocationFixes(services, [fix]),
+    sendRemainingPoints: createTrackSender(services, trackKey).sendTrack,
+  };
+}
