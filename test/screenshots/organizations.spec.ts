@@ -95,7 +95,7 @@ test('manage', async ({ company, openAppAs }) => {
   await pressButton(page, /^Société/);
   await captureScreen(page, 'organizations/client-long');
 
-  await captureQueryStates(page, 'organizations/members', () => pressButton(page, 'Members'));
+  await captureQueryStates(page, 'organizations/members', () => pressButton(page, /^Members/));
   await findText(page, 'No members yet').waitFor();
   await captureScreen(page, 'organizations/members-empty');
 });

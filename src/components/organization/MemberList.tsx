@@ -47,7 +47,7 @@ export function MemberList({ result, kind, initialFilter, onPressMember }: Membe
     <EmptyState
       icon="people-outline"
       title={EMPTY_TITLES[filter]}
-      message="Invite people by email. Each gets a code to join."
+      message="Invite people, and each gets a code."
     />
   );
 

@@ -14,9 +14,24 @@ import {
 import type { ScreenProps } from '../../navigation/Stack';
 
 const LINKS = [
-  { routeName: 'OrganizationFleet', title: 'Fleet', icon: 'car-outline' },
-  { routeName: 'Members', title: 'Members', icon: 'people-outline' },
-  { routeName: 'SavedPlaces', title: 'Saved places', icon: 'bookmark-outline' },
+  {
+    routeName: 'OrganizationFleet',
+    title: 'Fleet',
+    subtitle: 'Vehicles to transfer',
+    icon: 'car-outline',
+  },
+  {
+    routeName: 'Members',
+    title: 'Members',
+    subtitle: 'Who can request and track',
+    icon: 'people-outline',
+  },
+  {
+    routeName: 'SavedPlaces',
+    title: 'Saved places',
+    subtitle: 'Usual pickups and drop-offs',
+    icon: 'bookmark-outline',
+  },
 ] as const;
 
 export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDetail'>) {
@@ -46,10 +61,10 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
           footer={footer}
         >
           <ListCard>
-            {LINKS.map(({ routeName, title, icon }) => (
+            {LINKS.map(({ routeName, icon, ...text }) => (
               <ListRow
                 key={routeName}
-                title={title}
+                {...text}
                 leading={<IconTile icon={icon} />}
                 onPress={() => navigation.navigate(routeName, { organizationId })}
               />

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { organizationDetailsSchema, type Organization } from '../../../domain';
 import { OrganizationBoundary } from '../../components/organization/OrganizationBoundary';
 import { OrganizationFields } from '../../components/organization/OrganizationFields';
-import { FormScreen, useAppForm, useOverlays } from '../../components/ui';
-import { useLatestDefaults } from '../../components/ui/forms/useLatestDefaults';
+import { FormScreen, useAppForm, useLatestDefaults, useOverlays } from '../../components/ui';
 import { useCallable } from '../../hooks/data/useCallable';
 import type { ScreenProps } from '../../navigation/Stack';
 

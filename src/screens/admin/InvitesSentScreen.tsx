@@ -4,7 +4,6 @@ import {
   ActionBar,
   Button,
   IconButton,
-  IconTile,
   ListCard,
   ListRow,
   NavHeader,
@@ -42,7 +41,6 @@ export function InvitesSentScreen({ navigation, route }: ScreenProps<'InvitesSen
                   key={invite.email}
                   title={invite.inviteCode}
                   subtitle={invite.email}
-                  leading={<IconTile icon="key-outline" />}
                   trailing={
                     <IconButton
                       icon="share-outline"

@@ -10,9 +10,9 @@ import {
   Section,
   Text,
   useAppForm,
+  useLatestDefaults,
   useOverlays,
 } from '../../components/ui';
-import { useLatestDefaults } from '../../components/ui/forms/useLatestDefaults';
 import { useAppDispatch } from '../../hooks/useStore';
 import { updateProfile } from '../../store/account/accountThunks';
 
