@@ -13,6 +13,7 @@ import type { LocationPermission } from '../services/LocationService';
 import { queryMissionProgress } from '../store/queries/missionQueries';
 import { signOut } from '../store/session/sessionThunks';
 import { handleLocationFixes } from './handleLocationFixes';
+import { fixReceived } from './trackingSlice';
 import { readTrackingTarget } from './trackingTarget';
 
 function createPhoneInTransit(): Promise<FakePhone> {
@@ -99,6 +100,15 @@ test('without the location permission the client learns that tracking is unavail
   await returnFromSettings(phone, { foreground: 'denied' });
 
   expect(getProgress(phone)?.trackingStatus).toBe('unavailable');
+});
+
+test('revoking the location permission clears the current position', async () => {
+  const phone = await createFakePhone();
+  phone.dispatch(fixReceived(buildFix()));
+
+  await returnFromSettings(phone, { foreground: 'denied' });
+
+  expect(phone.getState().tracking.currentPosition).toBeNull();
 });
 
 test('without the background permission foreground fixes are tracked', async () => {

@@ -34,6 +34,7 @@ export const trackingSlice = createSlice({
   reducers: {
     permissionChecked: (state, { payload }: PayloadAction<LocationPermission>) => {
       state.permission = payload;
+      if (payload.foreground !== 'granted') state.currentPosition = null;
     },
     targetChanged: (state, { payload }: PayloadAction<TrackingTarget | null>) => {
       state.target = payload;

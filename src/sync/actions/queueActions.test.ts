@@ -9,6 +9,7 @@ import {
 } from '../../../test/support/driver/createFakePhone';
 import { addExpense, startTransfer } from '../../../test/support/driver/driverSteps';
 import { queryExpenses, queryPhotos } from '../../store/queries/missionQueries';
+import { selectQueueCounts } from '../queue/selectQueueCounts';
 import { addInspectionPhoto, updateInspection } from './inspectionActions';
 import { transitionMission } from './missionActions';
 import { discardQueueItem, retryQueueItem } from './queueActions';
@@ -21,6 +22,16 @@ beforeEach(async () => {
 function getRefusedItem() {
   return phone.getQueueItems().find((item) => item.state === 'refused')!;
 }
+
+test('an expense that is refused with its receipt is one item', async () => {
+  await phone.runAction(addExpense(MISSION_ID));
+  phone.services.database.writeDocuments.mockRejectedValue(createError('permission_denied'));
+
+  await phone.setLink(true);
+
+  expect(phone.getQueueItems()).toMatchObject([{ title: 'Toll expense' }]);
+  expect(selectQueueCounts(phone.getState())).toMatchObject({ itemCount: 1, refusedCount: 1 });
+});
 
 describe('when one write of a batch is refused', () => {
   beforeEach(async () => {

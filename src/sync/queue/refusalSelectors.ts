@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type { ErrorCode } from '../../../domain';
 import type { RootState } from '../../store/createStore';
 import { queryExpenses } from '../../store/queries/missionQueries';
@@ -5,8 +6,8 @@ import { selectDriverMission } from '../missions/driverMissionSelectors';
 import { getLockReason } from '../missions/getLockReason';
 import { selectServerDocuments, selectServerRecord } from '../missions/snapshotSelectors';
 import type { Capture } from '../outbox/capture';
-import type { Command } from '../outbox/command';
-import { selectStoredMissions } from '../outbox/outboxSelectors';
+import { getWriteId, type Command } from '../outbox/command';
+import { selectStoredMissions, selectUnsentCommands } from '../outbox/outboxSelectors';
 
 /** Rules give no reason for a refusal, so this derives one from the server's snapshots. */
 export function selectCommandError(state: RootState, command: Command): ErrorCode | null {
@@ -35,3 +36,15 @@ export function selectCaptureError(state: RootState, capture: Capture): ErrorCod
   const lockReason = getLockReason({ collection: 'photos', document }, view.mission, view.expenses);
   return lockReason ? 'locked_file_missing' : 'file_missing';
 }
+
+/** The write ids of receipts that were refused with their expense, whose item covers both. */
+export const selectRefusedReceiptIds = createSelector([selectUnsentCommands], (commands) => {
+  const refused = commands.filter((command) => command.state === 'refused');
+  return refused
+    .flatMap((command) =>
+      command.type === 'write' && command.record.collection === 'expenses'
+        ? [getWriteId('photos', command.record.document.receiptPhotoId)]
+        : [],
+    )
+    .filter((receiptId) => refused.some((command) => command.id === receiptId));
+});

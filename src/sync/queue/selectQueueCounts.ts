@@ -2,21 +2,24 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Capture } from '../outbox/capture';
 import { getWriteId, type Command } from '../outbox/command';
 import { selectUnsentCaptures, selectUnsentCommands } from '../outbox/outboxSelectors';
+import { selectRefusedReceiptIds } from './refusalSelectors';
 
 /** A photo's document and its upload count as one item. */
-function countItems(commands: Command[], captures: Capture[]): number {
+function countItems(commands: Command[], captures: Capture[], excludedIds: string[]): number {
   const uploadIds = captures.map((capture) => getWriteId('photos', capture.id));
-  return new Set([...commands.map((command) => command.id), ...uploadIds]).size;
+  const itemIds = [...commands.map((command) => command.id), ...uploadIds];
+  return new Set(itemIds.filter((id) => !excludedIds.includes(id))).size;
 }
 
 export const selectQueueCounts = createSelector(
-  [selectUnsentCommands, selectUnsentCaptures],
-  (commands, captures) => ({
-    itemCount: countItems(commands, captures),
+  [selectUnsentCommands, selectUnsentCaptures, selectRefusedReceiptIds],
+  (commands, captures, refusedReceiptIds) => ({
+    itemCount: countItems(commands, captures, refusedReceiptIds),
     photoCount: captures.length,
     refusedCount: countItems(
       commands.filter((command) => command.state === 'refused'),
       captures.filter((capture) => capture.errorCode),
+      refusedReceiptIds,
     ),
   }),
 );

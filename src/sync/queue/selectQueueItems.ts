@@ -11,7 +11,11 @@ import {
 import type { Attempt } from './attemptsSlice';
 import { describeCommand, type QueueItemLabel } from './describeCommand';
 import { getNextCommands, isBlocked, isCompletion } from './getNextCommands';
-import { selectCaptureError, selectCommandError } from './refusalSelectors';
+import {
+  selectCaptureError,
+  selectCommandError,
+  selectRefusedReceiptIds,
+} from './refusalSelectors';
 
 interface QueueItemStatus {
   /** A `blocked` item waits for the driver to retry or discard a `refused` one. */
@@ -91,5 +95,6 @@ export function selectQueueItems(state: RootState): QueueItem[] {
     const isWriteRefused = write?.state === 'refused';
     itemsById.set(upload.id, isWriteRefused ? { ...write, photoId: capture.id } : upload);
   }
+  for (const receiptId of selectRefusedReceiptIds(state)) itemsById.delete(receiptId);
   return [...itemsById.values()].sort((first, second) => first.queuedAt - second.queuedAt);
 }

@@ -25,8 +25,8 @@ const scenarioArbitrary = fc.record({
     fc.oneof({ arbitrary: fc.constant(null), weight: 3 }, fc.constantFrom(...REQUEST_FAULTS)),
     { minLength: FAULTED_REQUEST_COUNT, maxLength: FAULTED_REQUEST_COUNT },
   ),
-  /** The client tries to cancel before the step with this index, if there is one. */
-  cancelIndex: fc.nat(2 * STEP_COUNT),
+  /** The client tries to cancel before the step with this index, if there is one. Step 0 accepts. */
+  cancelIndex: fc.integer({ min: 1, max: 2 * STEP_COUNT }),
 });
 type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
