@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
 import { expect, test } from '../support/browser/fixtures';
 import { fillField, findText, pickDate, pressButton } from '../support/browser/pageActions';
@@ -11,7 +12,11 @@ import {
   searchPlace,
   submitRequest,
 } from '../support/browser/requestActions';
-import { readStoredDocument, readStoredDocuments } from '../support/emulator/adminDatabase';
+import {
+  readStoredDocument,
+  readStoredDocuments,
+  storeDocuments,
+} from '../support/emulator/adminDatabase';
 import { storeMission, type TestCompany } from '../support/emulator/createTestCompany';
 import { storeSavedPlace } from '../support/emulator/storeSavedPlace';
 
@@ -121,8 +126,10 @@ test('a search finds a transfer beyond the first page of history', async ({
   openAppAs,
 }) => {
   await storeMission(company, { status: 'completed', reference: 'KR-0417', updatedAt: 0 });
-  await Promise.all(
-    Array.from({ length: 30 }, () => storeMission(company, { status: 'completed' })),
+  const recentMission = await storeMission(company, { status: 'completed' });
+  await storeDocuments(
+    'missions',
+    Array.from({ length: 30 }, () => ({ ...recentMission, id: randomUUID() })),
   );
   const page = await openAppAs(company.client);
 

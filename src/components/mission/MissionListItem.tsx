@@ -34,9 +34,7 @@ export const MissionListItem = memo(function MissionListItem({ mission }: { miss
   return (
     <StatusCard
       mission={mission}
-      caption={
-        appRole === 'client' ? mission.reference : `${mission.reference} · ${mission.clientOrgName}`
-      }
+      caption={appRole === 'dispatcher' ? mission.clientOrgName : mission.reference}
       onPress={() => navigation.navigate('MissionDetail', { missionId: mission.id })}
     />
   );
