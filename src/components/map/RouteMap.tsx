@@ -17,6 +17,8 @@ interface RouteMapProps extends Pick<MapViewProps, 'insets'> {
   /** One for each driver that the mission has had. */
   tracks: readonly MissionProgress[];
   now: number;
+  /** Markers that are not the mission's own. The map frames them too. */
+  otherMarkers?: readonly MapMarker[];
 }
 
 /** The polyline ends at the last recorded point, which can be older than `lastPoint`. */
@@ -34,7 +36,7 @@ function createEndpointMarkers({ pickup, drop }: Mission): MapMarker[] {
 }
 
 /** Fills its parent with the endpoints, the driven track, the remainder and the vehicle. */
-export function RouteMap({ mission, tracks, now, insets }: RouteMapProps) {
+export function RouteMap({ mission, tracks, now, insets, otherMarkers = [] }: RouteMapProps) {
   const { MapView } = useServices();
   const { pickup, drop } = mission;
   const position =
@@ -45,12 +47,15 @@ export function RouteMap({ mission, tracks, now, insets }: RouteMapProps) {
     lines.push({ id: 'remainder', pattern: 'dotted', points: [position ?? pickup, drop] });
   }
 
-  const markers = createEndpointMarkers(mission);
+  const markers = [...otherMarkers, ...createEndpointMarkers(mission)];
   if (position) {
     const isStale = isPositionStale(position.recordedAt, now);
     markers.push(createVehicleMarker({ position, destination: drop, isStale }));
   }
 
-  const focusPoints = [pickup, drop, ...lines.flatMap((line) => line.points)];
+  const focusPoints = [
+    ...markers.map((marker) => marker.coordinates),
+    ...lines.flatMap((line) => line.points),
+  ];
   return <MapView focusPoints={focusPoints} markers={markers} lines={lines} insets={insets} />;
 }

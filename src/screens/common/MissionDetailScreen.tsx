@@ -1,5 +1,6 @@
 import { getRouteName, getVehicleName, hasStatus, type Mission } from '../../../domain';
 import { PlateBadge } from '../../components/mission/PlateBadge';
+import { DispatcherActions } from '../../components/dispatch/DispatcherActions';
 import { ActionList } from '../../components/missionDetail/ActionList';
 import { CancelMissionButton } from '../../components/missionDetail/CancelMissionButton';
 import { CarrierSection } from '../../components/missionDetail/CarrierSection';
@@ -19,11 +20,13 @@ import {
 } from '../../components/ui';
 import { useDocument } from '../../hooks/data/useDocument';
 import { useMissionRecords } from '../../hooks/useMissionDetail';
+import { useActiveRole } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/Stack';
 import { queryMission } from '../../store/queries/missionQueries';
 
 /** The records have their own boundary, so a mission that a list has loaded opens at once. */
 function MissionDetailContent({ mission }: { mission: Mission }) {
+  const { appRole } = useActiveRole();
   const recordsResult = useMissionRecords(mission.id);
   const [mainAction, ...otherActions] = useDetailActions(mission, recordsResult.data);
 
@@ -48,6 +51,7 @@ function MissionDetailContent({ mission }: { mission: Mission }) {
       <QueryBoundary result={recordsResult} subject="the timeline">
         {(records) => (
           <>
+            {appRole === 'dispatcher' && <DispatcherActions mission={mission} records={records} />}
             <MissionTabs mission={mission} records={records} />
             {hasStatus(mission, ['delivered', 'completed']) && (
               <SignaturesSection mission={mission} records={records} />
