@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Invoice } from '../../domain';
 import { test } from '../support/browser/fixtures';
-import { generateInvoicesForThisMonth, markInvoicePaid } from '../support/browser/invoiceActions';
+import {
+  generateInvoicesForThisMonth,
+  markInvoicePaid,
+  openInvoice,
+} from '../support/browser/invoiceActions';
 import {
   answerDialog,
   chooseOption,
@@ -18,7 +22,7 @@ import { buildStop } from '../support/builders';
 import { storeDocuments } from '../support/emulator/adminDatabase';
 import { advanceMission } from '../support/emulator/advanceMission';
 import { createTestMember, type TestCompany } from '../support/emulator/createTestCompany';
-import { storeEndedMission } from '../support/emulator/invoiceFixtures';
+import { createSampleDraft, storeEndedMission } from '../support/emulator/invoiceFixtures';
 import {
   buildExpenseLine,
   buildFeeLines,
@@ -154,6 +158,17 @@ test('from draft to paid', async ({ company, openAppAs }) => {
   await setDevSettings(page, { isOffline: true });
   await findText(page, 'Paid on').scrollIntoViewIfNeeded();
   await captureScreen(page, 'invoices/detail-paid-offline');
+});
+
+// The detail opens with the list's copy of its invoice, so it has no loading state to capture.
+test('deleted draft', async ({ company, openAppAs }) => {
+  const { invoiceId } = await createSampleDraft(company);
+  const page = await openAppAs(company.dispatcher);
+  await openInvoice(page, /Tomas Verbeke/);
+
+  await company.dispatcher.call('deleteInvoice', { invoiceId });
+  await findText(page, 'This no longer exists.').waitFor();
+  await captureScreen(page, 'invoices/detail-error');
 });
 
 test('former driver', async ({ company, openApp }) => {

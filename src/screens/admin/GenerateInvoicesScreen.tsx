@@ -49,6 +49,7 @@ export function GenerateInvoicesScreen({ navigation }: ScreenProps<'GenerateInvo
         <Controller
           control={form.control}
           name="driver"
+          rules={{ onChange: () => form.clearErrors('root') }}
           render={({ field }) => <DriverField value={field.value} onChange={field.onChange} />}
         />
       </Section>
