@@ -1,6 +1,6 @@
 import { getRouteName, getVehicleName, hasStatus, type Mission } from '../../../domain';
-import { PlateBadge } from '../../components/mission/PlateBadge';
 import { DispatcherActions } from '../../components/dispatch/DispatcherActions';
+import { PlateBadge } from '../../components/mission/PlateBadge';
 import { ActionList } from '../../components/missionDetail/ActionList';
 import { CancelMissionButton } from '../../components/missionDetail/CancelMissionButton';
 import { CarrierSection } from '../../components/missionDetail/CarrierSection';
