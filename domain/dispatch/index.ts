@@ -1,2 +1,4 @@
+export * from './attention';
+export * from './driverLoad';
 export * from './estimateArrival';
 export * from './getTripProgress';

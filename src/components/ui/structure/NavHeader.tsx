@@ -13,24 +13,35 @@ interface NavHeaderProps {
   title: string;
   subtitle?: string;
   backAction?: keyof typeof BACK_BUTTONS;
+  /** Beside the title, or under it when both do not fit. */
+  badge?: ReactNode;
   trailing?: ReactNode;
 }
 
 /** The header of a stacked screen. */
-export function NavHeader({ title, subtitle, backAction = 'back', trailing }: NavHeaderProps) {
+export function NavHeader({
+  title,
+  subtitle,
+  backAction = 'back',
+  badge,
+  trailing,
+}: NavHeaderProps) {
   const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-3 px-4 py-2">
       <IconButton {...BACK_BUTTONS[backAction]} onPress={() => navigation.goBack()} />
-      <View className="flex-1">
-        <Text variant="heading" role="heading" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="label" color="textMuted" numberOfLines={1}>
-            {subtitle}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="max-w-full grow">
+          <Text variant="heading" role="heading" numberOfLines={2}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="label" color="textMuted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {badge}
       </View>
       {trailing}
     </View>

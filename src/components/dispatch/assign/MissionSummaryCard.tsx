@@ -1,0 +1,24 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { getVehicleName, type Mission } from '../../../../domain';
+import { PlateBadge } from '../../mission/PlateBadge';
+import { RouteSummary } from '../../mission/RouteSummary';
+import { Card, Text } from '../../ui';
+
+export const MissionSummaryCard = memo(function MissionSummaryCard({
+  mission,
+}: {
+  mission: Mission;
+}) {
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="bodyStrong" className="shrink">
+          {getVehicleName(mission.vehicle)}
+        </Text>
+        <PlateBadge vehicle={mission.vehicle} />
+      </View>
+      <RouteSummary mission={mission} />
+    </Card>
+  );
+});

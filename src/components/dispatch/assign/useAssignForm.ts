@@ -1,0 +1,58 @@
+import { useEffect } from 'react';
+import { z } from 'zod';
+import {
+  createParsedTextSchema,
+  parseAmountCents,
+  priceCentsSchema,
+  reasonSchema,
+  toAmountText,
+  type Mission,
+} from '../../../../domain';
+import { useCallable } from '../../../hooks/data/useCallable';
+import { useDocument } from '../../../hooks/data/useDocument';
+import { useServices } from '../../../hooks/useServices';
+import { queryMissionPrice } from '../../../store/queries/missionQueries';
+import { useAppForm, useOverlays } from '../../ui';
+
+const assignmentSchema = z.object({
+  driverId: z.string().nullable().pipe(z.string('Choose a driver.')),
+  priceCents: createParsedTextSchema(parseAmountCents).pipe(priceCentsSchema),
+  reason: z.string(),
+});
+const reassignmentSchema = assignmentSchema.extend({ reason: reasonSchema });
+
+export function useAssignForm(mission: Mission, onAssigned: () => void) {
+  const { createId } = useServices();
+  const { showSuccess } = useOverlays();
+  const transitionMission = useCallable('transitionMission');
+  const isReassignment = mission.driverId !== null;
+  const price = useDocument(isReassignment ? queryMissionPrice(mission.id) : null).data;
+
+  const form = useAppForm({
+    schema: isReassignment ? reassignmentSchema : assignmentSchema,
+    defaultValues: {
+      driverId: null,
+      priceCents: price ? toAmountText(price.priceCents) : '',
+      reason: '',
+    },
+    onSubmit: async (values) => {
+      await transitionMission({
+        ...values,
+        action: isReassignment ? 'reassign' : 'assign',
+        missionId: mission.id,
+        assignmentId: mission.assignmentId,
+        // New for each attempt: a replay would report success for a driver chosen since then.
+        commandId: createId(),
+        occurredAt: Date.now(),
+      });
+      showSuccess(`${mission.vehicle.plate} assigned`);
+      onAssigned();
+    },
+  });
+
+  // The sheet stays open when it moves on to the next request.
+  const { reset } = form;
+  useEffect(() => reset(), [reset, mission.id]);
+
+  return form;
+}

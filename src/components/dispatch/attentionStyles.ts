@@ -1,0 +1,15 @@
+import type { AttentionReason } from '../../../domain';
+import type { PillProps } from '../ui';
+
+export const ATTENTION_STYLES: Record<AttentionReason, Required<PillProps>> = {
+  problem_reported: { label: 'Problem reported', icon: 'warning', color: 'danger' },
+  transition_refused: { label: 'Check who has the car', icon: 'key', color: 'danger' },
+  driver_removed: { label: 'Driver has left', icon: 'person-remove', color: 'danger' },
+  late: { label: 'Late', icon: 'alarm', color: 'danger' },
+  declined: { label: 'Declined', icon: 'hand-left', color: 'warning' },
+  unassigned: { label: 'No driver', icon: 'time', color: 'warning' },
+  unaccepted: { label: 'No reply', icon: 'hourglass', color: 'warning' },
+  stale_position: { label: 'Position not updated', icon: 'navigate', color: 'danger' },
+  unsigned: { label: 'Not signed yet', icon: 'pencil', color: 'warning' },
+  email_failed: { label: 'Email not delivered', icon: 'mail', color: 'warning' },
+};

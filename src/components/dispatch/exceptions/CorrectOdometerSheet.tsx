@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+import {
+  createParsedTextSchema,
+  getOdometerKm,
+  INSPECTION_KIND_LABELS,
+  inspectionKindSchema,
+  parseOdometerKm,
+  reasonSchema,
+} from '../../../../domain';
+import { formatKilometers } from '../../../formatting/formatKilometers';
+import { useCallable } from '../../../hooks/data/useCallable';
+import type { MissionDetail } from '../../../hooks/useMissionDetail';
+import { useServices } from '../../../hooks/useServices';
+import {
+  FormSheet,
+  FormTextField,
+  SegmentedControl,
+  toOptions,
+  useAppForm,
+  useOverlays,
+} from '../../ui';
+
+const correctionSchema = z.object({
+  inspectionKind: inspectionKindSchema,
+  odometerKm: createParsedTextSchema(parseOdometerKm),
+  reason: reasonSchema,
+});
+
+export function CorrectOdometerSheet({
+  mission,
+  records,
+  onClose,
+}: MissionDetail & { onClose: () => void }) {
+  const { createId } = useServices();
+  const { showSuccess } = useOverlays();
+  const correctOdometer = useCallable('correctOdometer');
+  const [eventId] = useState(createId);
+  const form = useAppForm({
+    schema: correctionSchema,
+    defaultValues: { inspectionKind: 'departure', odometerKm: '', reason: '' },
+    onSubmit: async (correction) => {
+      await correctOdometer({ ...correction, missionId: mission.id, eventId });
+      onClose();
+      showSuccess('Odometer corrected');
+    },
+  });
+  const { value: kind, onChange } = useController({
+    control: form.control,
+    name: 'inspectionKind',
+  }).field;
+  const recordedKm = getOdometerKm(mission, records, kind) ?? 0;
+
+  return (
+    <FormSheet
+      form={form}
+      title="Correct odometer"
+      subtitle="The report shows both readings"
+      submitLabel="Save correction"
+      onClose={onClose}
+    >
+      {mission.arrivalInspectionId !== null && (
+        <SegmentedControl
+          label="Inspection"
+          options={toOptions(INSPECTION_KIND_LABELS)}
+          value={kind}
+          onChange={onChange}
+        />
+      )}
+      <FormTextField
+        form={form}
+        name="odometerKm"
+        nextName="reason"
+        label="Correct reading"
+        icon="speedometer-outline"
+        inputMode="numeric"
+        hint={`Recorded at ${kind}: ${formatKilometers(recordedKm)}`}
+      />
+      <FormTextField
+        form={form}
+        name="reason"
+        label="Reason"
+        placeholder="The dashboard photo shows…"
+        enterKeyHint="done"
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,68 @@
+import {
+  PROBLEM_TYPE_LABELS,
+  type Mission,
+  type MissionEvent,
+  type MissionFlag,
+} from '../../../../domain';
+import { useCallable } from '../../../hooks/data/useCallable';
+import { useDocuments } from '../../../hooks/data/useDocuments';
+import { queryFailedEmails } from '../../../store/queries/dispatchQueries';
+import { Button, Notice, useAction } from '../../ui';
+import { ATTENTION_STYLES } from '../attentionStyles';
+
+interface FlagNoticeProps {
+  mission: Mission;
+  events: readonly MissionEvent[];
+  flag: MissionFlag;
+}
+
+function describeFlag(
+  { mission, events, flag }: FlagNoticeProps,
+  failedAddresses: string[],
+): string {
+  switch (flag) {
+    case 'problem_reported':
+      return events
+        .filter((event) => event.type === 'problem_reported')
+        .map(({ problemType, reason }) =>
+          [PROBLEM_TYPE_LABELS[problemType], reason].filter(Boolean).join(': '),
+        )
+        .join('\n');
+    case 'declined': {
+      const decline = mission.statusHistory.findLast(({ action }) => action === 'decline');
+      return `${decline?.actorName ?? 'The driver'} turned it down. ${decline?.reason ?? ''}`.trim();
+    }
+    case 'driver_removed':
+      return 'The driver left your team after pickup. Choose a driver to take over.';
+    case 'transition_refused':
+      return 'A driver without signal carried on after this transfer was cancelled or reassigned. Call them.';
+    case 'email_failed':
+      return `A status email didn’t reach ${failedAddresses.join(', ') || 'its recipient'}.`;
+  }
+}
+
+export function FlagNotice(props: FlagNoticeProps) {
+  const { mission, flag } = props;
+  const { label, icon, color } = ATTENTION_STYLES[flag];
+  const failedEmails =
+    useDocuments(flag === 'email_failed' ? queryFailedEmails(mission) : null).data ?? [];
+  const clearMissionFlag = useCallable('clearMissionFlag');
+  const clearing = useAction(() => clearMissionFlag({ missionId: mission.id, flag }));
+  const message = describeFlag(props, [...new Set(failedEmails.map(({ toEmail }) => toEmail))]);
+  const isClearedByAssignment = flag === 'declined' || flag === 'driver_removed';
+
+  return (
+    <Notice title={label} icon={icon} color={color} message={message}>
+      {!isClearedByAssignment && (
+        <Button
+          label="Mark as handled"
+          accessibilityLabel={`Mark as handled: ${label}`}
+          variant="secondary"
+          size="small"
+          isLoading={clearing.isRunning}
+          onPress={clearing.run}
+        />
+      )}
+    </Notice>
+  );
+}

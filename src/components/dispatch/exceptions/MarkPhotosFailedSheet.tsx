@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+import { formatCount, PHOTO_ANGLE_LABELS, reasonSchema, type Photo } from '../../../../domain';
+import { formatDateTime } from '../../../formatting/dates';
+import { useCallable } from '../../../hooks/data/useCallable';
+import { useServices } from '../../../hooks/useServices';
+import {
+  FieldError,
+  FormSheet,
+  FormTextField,
+  ListCard,
+  Section,
+  SwitchRow,
+  Text,
+  useAppForm,
+  useOverlays,
+} from '../../ui';
+
+const failureSchema = z.object({
+  photoIds: z.array(z.string()).min(1, 'Choose at least one photo.'),
+  reason: reasonSchema,
+});
+
+interface MarkPhotosFailedSheetProps {
+  missionId: string;
+  pendingPhotos: readonly Photo[];
+  onClose: () => void;
+}
+
+export function MarkPhotosFailedSheet({
+  missionId,
+  pendingPhotos,
+  onClose,
+}: MarkPhotosFailedSheetProps) {
+  const { createId } = useServices();
+  const { showSuccess } = useOverlays();
+  const markPhotosFailed = useCallable('markPhotosFailed');
+  const [eventId] = useState(createId);
+  const form = useAppForm({
+    schema: failureSchema,
+    defaultValues: { photoIds: pendingPhotos.map(({ id }) => id), reason: '' },
+    onSubmit: async (values) => {
+      await markPhotosFailed({ ...values, missionId, eventId });
+      onClose();
+      showSuccess('Marked as failed');
+    },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'photoIds' });
+  const { value: photoIds, onChange } = field;
+
+  return (
+    <FormSheet
+      form={form}
+      title="Mark photos as failed"
+      submitLabel={`Mark ${formatCount(photoIds.length, 'photo')} as failed`}
+      submitVariant="danger"
+      onClose={onClose}
+    >
+      <Text color="textSecondary">
+        For photos that can never upload, such as after a lost phone. The transfer can then be
+        completed without them.
+      </Text>
+      <FormTextField
+        form={form}
+        name="reason"
+        label="Reason"
+        hint="Shown on the timeline and in the report."
+        enterKeyHint="done"
+      />
+      <Section title="Waiting to upload" count={pendingPhotos.length}>
+        <FieldError message={fieldState.error?.message} />
+        <ListCard>
+          {pendingPhotos.map(({ id, angle, takenAt }) => (
+            <SwitchRow
+              key={id}
+              title={PHOTO_ANGLE_LABELS[angle]}
+              subtitle={formatDateTime(takenAt)}
+              isOn={photoIds.includes(id)}
+              onChange={(isOn) =>
+                onChange(isOn ? [...photoIds, id] : photoIds.filter((otherId) => otherId !== id))
+              }
+            />
+          ))}
+        </ListCard>
+      </Section>
+    </FormSheet>
+  );
+}

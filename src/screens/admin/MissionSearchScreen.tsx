@@ -1,0 +1,14 @@
+import { useState } from 'react';
+import { MissionSearchList } from '../../components/mission/MissionSearchList';
+import { NavHeader, Screen } from '../../components/ui';
+import type { ScreenProps } from '../../navigation/Stack';
+import { ALL_MISSIONS } from '../../store/queries/missionListQueries';
+
+export function MissionSearchScreen({ route }: ScreenProps<'MissionSearch'>) {
+  const [filter, setFilter] = useState({ ...ALL_MISSIONS, status: route.params.status });
+  return (
+    <Screen header={<NavHeader title="All transfers" />} isScrollable={false}>
+      <MissionSearchList filter={filter} onChangeFilter={setFilter} />
+    </Screen>
+  );
+}
