@@ -2,9 +2,11 @@ import { registerRootComponent } from 'expo';
 import { App } from '../../src/App';
 import { createPreviewServices } from './createPreviewServices';
 import { DevTools } from './DevTools';
+import { blockExternalImages } from './services/blockExternalImages';
 import { blockRequestsWhileOffline } from './services/blockRequestsWhileOffline';
 import './preview.css';
 
+blockExternalImages();
 blockRequestsWhileOffline();
 
 void createPreviewServices().then((services) =>

@@ -12,7 +12,7 @@ import { createTrackStorage } from '../../src/tracking/createTrackStorage';
 import { devSettings } from './devSettings';
 import { simulatedFix } from './services/createFakeLocation';
 
-// Far faster than a car, so that the marker visibly moves, and still short of what is a jump.
+// Far faster than a car, so that the marker visibly moves, but within what `isReachable` accepts.
 const METERS_PER_FIX = 250;
 const REPORTED_SPEED_KMH = 110;
 const BEND_DEGREES = 25;

@@ -1,4 +1,3 @@
-import { AppError } from '../../../domain';
 import {
   createHttpMediaStore,
   type UploadFile,
@@ -9,6 +8,7 @@ import { injectFaults } from '../../fakes/injectFaults';
 import { UPLOAD_FAULT_PRESETS } from '../../fakes/uploadFaultPresets';
 import { devSettings } from '../devSettings';
 import { fetchBlob } from './fetchBlob';
+import { requireOnline } from './requireOnline';
 
 const uploadFile: UploadFile = async (file, url, options) => {
   const response = await fetch(url, {
@@ -28,9 +28,9 @@ export function createPreviewMediaStore(getIdToken: () => Promise<string>): Medi
   return {
     ...injectFaults(mediaStore, () => UPLOAD_FAULT_PRESETS[devSettings.getValue().uploads]),
     // Images load without `fetch`, so withholding their URLs is what keeps them offline.
-    getUrl: (key) =>
-      devSettings.getValue().isOffline
-        ? Promise.reject(new AppError('network', 'isOffline is set.'))
-        : mediaStore.getUrl(key),
+    getUrl: async (key) => {
+      requireOnline();
+      return mediaStore.getUrl(key);
+    },
   };
 }
