@@ -27,7 +27,7 @@ runScript(() =>
     if (entryPoint !== 'preview' && entryPoint !== 'phone') {
       throw new ScriptError('Usage: startDevelopment.ts preview|phone');
     }
-    console.log('Starting the emulators and Expo…');
+    console.log('Starting the emulators and Expo. The first start takes a minute or two…');
     const processes = await Promise.all([
       startSeededEmulators(addCleanup, entryPoint),
       startExpo(addCleanup, entryPoint),

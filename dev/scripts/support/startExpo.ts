@@ -1,3 +1,4 @@
+import { get } from 'node:http';
 import { requireFreePorts } from './requireFreePorts';
 import type { AddCleanup } from './runWithCleanup';
 import { startProcess, type BackgroundProcess } from './startProcess';
@@ -16,8 +17,14 @@ const EXPO_ARGS: Record<EntryPoint, string[]> = {
 async function bundlePreview(expo: BackgroundProcess): Promise<void> {
   const page = await (await fetch(PREVIEW_URL)).text();
   const bundlePath = /<script src="([^"]+)"/.exec(page)?.[1];
-  const response = await fetch(`${PREVIEW_URL}${bundlePath}`, { method: 'HEAD' });
-  if (!response.ok) throw expo.createError('The preview did not bundle.');
+  // `fetch` would time out after five minutes, which a first bundle can take on a busy machine.
+  const statusCode = await new Promise((resolve, reject) => {
+    get(`${PREVIEW_URL}${bundlePath}`, (response) => resolve(response.resume().statusCode)).on(
+      'error',
+      reject,
+    );
+  });
+  if (statusCode !== 200) throw expo.createError('The preview did not bundle.');
 }
 
 export async function startExpo(
