@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
+import { retryFailedQueries } from '../../store/api/retryFailedQueries';
 import { queryMission } from '../../store/queries/missionQueries';
 import {
   selectDriverMission,
   type DriverMission,
 } from '../../sync/missions/driverMissionSelectors';
-import { retryFailedQueries } from '../../store/api/retryFailedQueries';
 import { selectWatchResult } from '../../sync/missions/snapshotSelectors';
 import { missionViewClosed, missionViewOpened } from '../../sync/missions/viewedMissionsSlice';
 import type { QueryResult } from '../data/QueryResult';

@@ -1,8 +1,8 @@
+import { retryFailedQueries } from '../../store/api/retryFailedQueries';
 import {
   selectDriverMissions,
   type DriverMissionSummary,
 } from '../../sync/missions/driverMissionSelectors';
-import { retryFailedQueries } from '../../store/api/retryFailedQueries';
 import { selectOpenMissionsResult } from '../../sync/missions/snapshotSelectors';
 import type { QueryResult } from '../data/QueryResult';
 import { useAppDispatch, useAppSelector } from '../useStore';

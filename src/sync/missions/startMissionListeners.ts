@@ -1,5 +1,6 @@
 import { createSelector, isAnyOf } from '@reduxjs/toolkit';
 import { api } from '../../store/api/api';
+import { retryFailedQueries } from '../../store/api/retryFailedQueries';
 import { connectionRestored } from '../../store/connectivity/connectivitySlice';
 import type { AppStartListening } from '../../store/createStore';
 import { selectIsAuthenticated } from '../../store/session/sessionSlice';
@@ -8,7 +9,6 @@ import { retryRequested } from '../queue/attemptsSlice';
 import { startSerialListener } from '../startSerialListener';
 import { applySnapshots } from './applySnapshots';
 import { removeMission, selectRemovableMissionId } from './removeMission';
-import { retryFailedQueries } from '../../store/api/retryFailedQueries';
 import { selectWatchedQueries, selectWatchResults } from './snapshotSelectors';
 
 const selectAssignmentsKey = createSelector([selectStoredMissions], (storedMissions) =>
