@@ -2,7 +2,7 @@ import type { Damage } from './damage';
 import type { Inspection } from './inspection';
 import { REQUIRED_ANGLES, type Photo, type PhotoAngle } from './photo';
 
-export const ODOMETER_CONFIRMATION_KM = 2000;
+const ODOMETER_CONFIRMATION_KM = 2000;
 
 export const INSPECTION_ITEMS = [...REQUIRED_ANGLES, 'odometer', 'fuel'] as const;
 type InspectionItem = (typeof INSPECTION_ITEMS)[number];

@@ -7,6 +7,7 @@ import {
 } from '../support/browser/driverActions';
 import { test } from '../support/browser/fixtures';
 import {
+  answerDialog,
   findButton,
   findText,
   openTab,
@@ -147,6 +148,9 @@ test('uploads', async ({ company, openAppAs }) => {
   });
   const page = await openAppAs(company.driver);
   await openMission(page);
+  await findText(page, 'Both have signed').waitFor();
+  await captureScreen(page, 'driver/both-signed');
+
   await pressButton(page, 'Continue');
   await setDevSettings(page, { isOffline: true });
   await pressButton(page, 'Add expense');
@@ -172,6 +176,16 @@ test('uploads', async ({ company, openAppAs }) => {
 
   await advanceMission(company, 'completed', { missionId: signedMission.id, signatureRoles: [] });
   await setDevSettings(page, { isOffline: false, uploads: 'failing' });
-  await findButton(page, 'Discard').first().waitFor();
+  await findText(page, /its expenses are locked/).waitFor();
   await captureScreen(page, 'driver/uploads-refused');
+
+  await setDevSettings(page, { uploads: 'normal' });
+  await pressButton(page, 'Try again now');
+  for (const reason of [/its expenses are locked/, 'This mission is already completed.']) {
+    await findText(page, reason).waitFor();
+    await pressButton(page, 'Discard');
+    await answerDialog(page, 'Discard it');
+  }
+  await findText(page, 'Everything is sent').waitFor();
+  await captureScreen(page, 'driver/uploads-empty');
 });

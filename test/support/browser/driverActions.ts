@@ -50,7 +50,7 @@ export async function enterReadings(page: Page, odometerText: string): Promise<v
   await tapAt(page.getByRole('slider'), [0.72, 0.5]);
 }
 
-export async function confirmInspection(page: Page): Promise<void> {
+async function confirmInspection(page: Page): Promise<void> {
   await pressButton(page, 'Complete inspection');
   await pressButton(page, /^Confirm (pickup|arrival)$/);
 }
