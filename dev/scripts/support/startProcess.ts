@@ -15,6 +15,15 @@ interface ProcessOptions {
   env?: Record<string, string>;
 }
 
+function signalProcessGroup(groupId: number, signal: NodeJS.Signals): void {
+  try {
+    process.kill(-groupId, signal);
+  } catch (error) {
+    const isGroupEmpty = error instanceof Error && 'code' in error && error.code === 'ESRCH';
+    if (!isGroupEmpty) throw error;
+  }
+}
+
 export type BackgroundProcess = ReturnType<typeof startProcess>;
 
 export function startProcess({ name, command, args, env }: ProcessOptions) {
@@ -55,8 +64,11 @@ export function startProcess({ name, command, args, env }: ProcessOptions) {
       return readLog();
     },
     stop: async () => {
-      if (child.pid && isRunning()) process.kill(-child.pid, 'SIGINT');
+      if (!child.pid) return;
+      signalProcessGroup(child.pid, 'SIGINT');
       await exit;
+      // The Firebase CLI leaves a child behind if it stops while it reloads the functions.
+      signalProcessGroup(child.pid, 'SIGKILL');
     },
   };
 }
