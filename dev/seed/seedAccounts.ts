@@ -1,6 +1,6 @@
 import { getAuth } from 'firebase-admin/auth';
 import type { User } from '../../domain';
-import { adminApp, storeDocuments } from '../../test/support/emulator/adminDatabase';
+import { adminApp, storeDocuments } from '../emulators/adminDatabase';
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS, type TestLogin } from './testLogins';
 
 function createAccount({ id, email, fullName }: TestLogin) {

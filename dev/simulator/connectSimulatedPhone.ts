@@ -5,9 +5,9 @@ import { createTrackSender } from '../../src/tracking/createTrackSender';
 import { createTrackStorage } from '../../src/tracking/createTrackStorage';
 import { handleLocationFixes } from '../../src/tracking/handleLocationFixes';
 import { writeTrackingTarget } from '../../src/tracking/trackingTarget';
-import { readStoredDocuments } from '../../test/support/emulator/adminDatabase';
-import { createMemoryStorage } from '../../test/support/fakes/createMemoryStorage';
+import { readStoredDocuments } from '../emulators/adminDatabase';
 import { createEmulatorClients } from '../emulators/createEmulatorClients';
+import { createMemoryStorage } from '../fakes/createMemoryStorage';
 import { ScriptError } from '../scripts/support/ScriptError';
 import { TEST_LOGIN_PASSWORD, type TestLogin } from '../seed/testLogins';
 

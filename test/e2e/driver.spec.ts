@@ -1,3 +1,4 @@
+import { readStoredDocument, readStoredDocuments } from '../../dev/emulators/adminDatabase';
 import {
   addFormPhoto,
   completeMission,
@@ -19,7 +20,6 @@ import {
   pickDate,
   pressButton,
 } from '../support/browser/pageActions';
-import { readStoredDocument, readStoredDocuments } from '../support/emulator/adminDatabase';
 import { advanceMission } from '../support/emulator/advanceMission';
 import { storeMission } from '../support/emulator/createTestCompany';
 

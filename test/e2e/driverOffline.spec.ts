@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { readStoredDocument, readStoredDocuments } from '../../dev/emulators/adminDatabase';
 import {
   addFormPhoto,
   completeMission,
@@ -22,7 +23,6 @@ import {
   pressButton,
   setDevSettings,
 } from '../support/browser/pageActions';
-import { readStoredDocument, readStoredDocuments } from '../support/emulator/adminDatabase';
 import { storeMission } from '../support/emulator/createTestCompany';
 
 async function openMissionOffline(page: Page): Promise<void> {

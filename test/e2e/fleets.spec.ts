@@ -1,3 +1,4 @@
+import { adminFirestore } from '../../dev/emulators/adminDatabase';
 import { expect, test } from '../support/browser/fixtures';
 import {
   addVehicle,
@@ -15,7 +16,6 @@ import {
   pressButton,
 } from '../support/browser/pageActions';
 import { requestTransfer } from '../support/browser/requestActions';
-import { adminFirestore } from '../support/emulator/adminDatabase';
 
 test('acceptance 2: the admin of an empty client organization adds a fleet and a vehicle, and requests a transfer', async ({
   company,

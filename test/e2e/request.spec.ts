@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
+import {
+  readStoredDocument,
+  readStoredDocuments,
+  storeDocuments,
+} from '../../dev/emulators/adminDatabase';
 import { expect, test } from '../support/browser/fixtures';
 import { fillField, findText, pickDate, pressButton } from '../support/browser/pageActions';
 import {
@@ -12,11 +17,6 @@ import {
   searchPlace,
   submitRequest,
 } from '../support/browser/requestActions';
-import {
-  readStoredDocument,
-  readStoredDocuments,
-  storeDocuments,
-} from '../support/emulator/adminDatabase';
 import { storeMission, type TestCompany } from '../support/emulator/createTestCompany';
 import { storeSavedPlace } from '../support/emulator/storeSavedPlace';
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { adminFirestore } from '../../dev/emulators/adminDatabase';
 import {
   expenseOwnerFieldsSchema,
   photoOwnerFieldsSchema,
@@ -14,7 +15,6 @@ import {
   buildPhoto,
   buildSignature,
 } from '../support/builders';
-import { adminFirestore } from '../support/emulator/adminDatabase';
 import { storeMission, type TestCompany } from '../support/emulator/createTestCompany';
 import type { TestUser } from '../support/emulator/createTestUser';
 

@@ -1,7 +1,7 @@
+import { adminFirestore } from '../../dev/emulators/adminDatabase';
 import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH, type Profile } from '../../domain';
 import { queryUser } from '../../src/store/queries/sessionQueries';
 import { buildUser } from '../support/builders';
-import { adminFirestore } from '../support/emulator/adminDatabase';
 import { createTestUser, type TestUser } from '../support/emulator/createTestUser';
 import { tryWrite } from './ruleFixtures';
 

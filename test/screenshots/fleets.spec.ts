@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { storeDocuments } from '../../dev/emulators/adminDatabase';
 import type { Vehicle } from '../../domain';
 import { test } from '../support/browser/fixtures';
 import { chooseImportFile, openImport } from '../support/browser/fleetActions';
@@ -11,7 +12,6 @@ import {
   pressButton,
 } from '../support/browser/pageActions';
 import { buildVehicle } from '../support/builders';
-import { storeDocuments } from '../support/emulator/adminDatabase';
 import { storeMission } from '../support/emulator/createTestCompany';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';

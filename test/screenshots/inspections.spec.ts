@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { readStoredDocuments } from '../../dev/emulators/adminDatabase';
 import { drawSignature } from '../support/browser/driverActions';
 import { expect, test } from '../support/browser/fixtures';
 import { findViewerPhoto, openMissionDetail } from '../support/browser/missionDetailActions';
@@ -10,7 +11,6 @@ import {
   pressButton,
   setDevSettings,
 } from '../support/browser/pageActions';
-import { readStoredDocuments } from '../support/emulator/adminDatabase';
 import { advanceMission } from '../support/emulator/advanceMission';
 import { captureScreen } from './captureScreen';
 import { scrollToTop, storeLongText } from './missionDetailData';

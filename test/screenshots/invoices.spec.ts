@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { storeDocuments } from '../../dev/emulators/adminDatabase';
 import type { Invoice } from '../../domain';
 import { test } from '../support/browser/fixtures';
 import {
@@ -19,7 +20,6 @@ import {
   signIn,
 } from '../support/browser/pageActions';
 import { buildStop } from '../support/builders';
-import { storeDocuments } from '../support/emulator/adminDatabase';
 import { advanceMission } from '../support/emulator/advanceMission';
 import { createTestMember, type TestCompany } from '../support/emulator/createTestCompany';
 import { createSampleDraft, storeEndedMission } from '../support/emulator/invoiceFixtures';

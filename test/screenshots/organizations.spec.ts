@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { storeDocuments } from '../../dev/emulators/adminDatabase';
 import { DAY_MS, type Membership } from '../../domain';
 import { test } from '../support/browser/fixtures';
 import {
@@ -12,7 +13,6 @@ import {
   signIn,
 } from '../support/browser/pageActions';
 import { buildMembership, buildOrganization } from '../support/builders';
-import { storeDocuments } from '../support/emulator/adminDatabase';
 import type { TestCompany } from '../support/emulator/createTestCompany';
 import { createTestUser } from '../support/emulator/createTestUser';
 import { buildInvite } from '../support/organizationBuilders';

@@ -1,3 +1,4 @@
+import { storeDocuments } from '../../dev/emulators/adminDatabase';
 import { HOUR_MS, type Mission } from '../../domain';
 import { test } from '../support/browser/fixtures';
 import {
@@ -10,7 +11,6 @@ import {
   signIn,
 } from '../support/browser/pageActions';
 import { buildMissionProgress, buildStop, buildVehicle } from '../support/builders';
-import { storeDocuments } from '../support/emulator/adminDatabase';
 import { storeMission, type TestCompany } from '../support/emulator/createTestCompany';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';

@@ -1,9 +1,9 @@
+import { readStoredDocument, readStoredDocuments } from '../../dev/emulators/adminDatabase';
 import { sendTransition } from '../../dev/seed/missions/sendTransition';
 import type { Mission } from '../../domain';
 import { queryEndedDriverMissions } from '../../src/store/queries/driverQueries';
 import { dismissMission, transitionMission } from '../../src/sync/actions';
 import { addExpense, startTransfer } from '../support/driver/driverSteps';
-import { readStoredDocument, readStoredDocuments } from '../support/emulator/adminDatabase';
 import {
   createTestCompany,
   createTestMember,

@@ -1,7 +1,7 @@
+import { readStoredDocuments, storeDocuments } from '../../dev/emulators/adminDatabase';
 import { discardQueueItem, retryQueueItem, updateInspection } from '../../src/sync/actions';
 import { buildInspection } from '../support/builders';
 import { addExpense } from '../support/driver/driverSteps';
-import { readStoredDocuments, storeDocuments } from '../support/emulator/adminDatabase';
 import { createTestCompany, type TestCompany } from '../support/emulator/createTestCompany';
 import { createEmulatorPhone, type EmulatorPhone } from './support/createEmulatorPhone';
 

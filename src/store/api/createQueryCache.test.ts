@@ -1,5 +1,5 @@
+import { createMemoryStorage } from '../../../dev/fakes/createMemoryStorage';
 import { buildMission } from '../../../test/support/builders';
-import { createMemoryStorage } from '../../../test/support/fakes/createMemoryStorage';
 import { queryMission } from '../queries/missionQueries';
 import { createQueryCache } from './createQueryCache';
 

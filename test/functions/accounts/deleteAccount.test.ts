@@ -1,5 +1,5 @@
+import { readStoredDocument, readStoredDocuments } from '../../../dev/emulators/adminDatabase';
 import { queryMission } from '../../../src/store/queries/missionQueries';
-import { readStoredDocument, readStoredDocuments } from '../../support/emulator/adminDatabase';
 import {
   createTestCompany,
   createTestMember,

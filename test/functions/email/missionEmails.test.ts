@@ -1,11 +1,11 @@
-import { sendTransition } from '../../../dev/seed/missions/sendTransition';
-import { OPEN_STATUSES } from '../../../domain';
-import { buildStop } from '../../support/builders';
 import {
   adminFirestore,
   readStoredDocuments,
   storeDocuments,
-} from '../../support/emulator/adminDatabase';
+} from '../../../dev/emulators/adminDatabase';
+import { sendTransition } from '../../../dev/seed/missions/sendTransition';
+import { OPEN_STATUSES } from '../../../domain';
+import { buildStop } from '../../support/builders';
 import { advanceMission } from '../../support/emulator/advanceMission';
 import {
   createTestCompany,

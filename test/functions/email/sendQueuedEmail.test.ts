@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { GREYLISTED_EMAIL_DOMAIN, REJECTED_EMAIL_DOMAIN } from '../../../dev/mail/mailSettings';
-import type { EmailLog } from '../../../domain';
 import {
   adminFirestore,
   readStoredDocument,
   readStoredDocuments,
-} from '../../support/emulator/adminDatabase';
+} from '../../../dev/emulators/adminDatabase';
+import { GREYLISTED_EMAIL_DOMAIN, REJECTED_EMAIL_DOMAIN } from '../../../dev/mail/mailSettings';
+import { waitUntil } from '../../../dev/waitUntil';
+import type { EmailLog } from '../../../domain';
 import { advanceMission } from '../../support/emulator/advanceMission';
 import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
 import { readInbox } from '../../support/emulator/readInbox';
-import { waitUntil } from '../../support/waitUntil';
 
 let company: TestCompany;
 

@@ -1,4 +1,4 @@
-import { adminFirestore, readStoredDocuments } from '../../support/emulator/adminDatabase';
+import { adminFirestore, readStoredDocuments } from '../../../dev/emulators/adminDatabase';
 import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
 import {
   readInvoice,

@@ -1,5 +1,5 @@
+import { readStoredDocument } from '../../../dev/emulators/adminDatabase';
 import { getLineId } from '../../../domain';
-import { readStoredDocument } from '../../support/emulator/adminDatabase';
 import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
 import {
   createSampleDraft,

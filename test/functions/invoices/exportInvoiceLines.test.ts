@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
-import { storeDocuments } from '../../support/emulator/adminDatabase';
+import { storeDocuments } from '../../../dev/emulators/adminDatabase';
 import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
 import { buildFeeLine, buildInvoice } from '../../support/invoiceBuilders';
 

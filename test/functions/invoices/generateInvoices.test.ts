@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_INVOICE_LINE_COUNT } from '../../../domain';
-import { buildMissionPrice } from '../../support/builders';
 import {
   adminFirestore,
   readStoredDocument,
   storeDocuments,
-} from '../../support/emulator/adminDatabase';
+} from '../../../dev/emulators/adminDatabase';
+import { MAX_INVOICE_LINE_COUNT } from '../../../domain';
+import { buildMissionPrice } from '../../support/builders';
 import {
   createTestCompany,
   createTestMember,

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { storeDocuments } from '../../../dev/emulators/adminDatabase';
 import type { InvoiceStatus } from '../../../domain';
 import {
   queryBillableDrivers,
   queryInvoices,
   queryOwnInvoices,
 } from '../../../src/store/queries/invoiceQueries';
-import { storeDocuments } from '../../support/emulator/adminDatabase';
 import {
   createTestCallers,
   listAllowedCallers,

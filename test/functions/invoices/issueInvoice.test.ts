@@ -1,5 +1,5 @@
+import { adminFirestore, storeDocuments } from '../../../dev/emulators/adminDatabase';
 import { getInvoicePdfKey } from '../../../domain';
-import { adminFirestore, storeDocuments } from '../../support/emulator/adminDatabase';
 import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
 import { createTestMediaStore } from '../../support/emulator/createTestMediaStore';
 import { createSampleDraft, readInvoice } from '../../support/emulator/invoiceFixtures';

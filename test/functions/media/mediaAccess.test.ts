@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { storeDocuments } from '../../../dev/emulators/adminDatabase';
 import { createNodeMediaStore } from '../../../dev/emulators/createNodeMediaStore';
 import { getSamplePhotoFile } from '../../../dev/emulators/getSamplePhotoFile';
 import {
@@ -9,7 +10,6 @@ import {
   type Invoice,
   type Mission,
 } from '../../../domain';
-import { storeDocuments } from '../../support/emulator/adminDatabase';
 import {
   createTestCallers,
   listAllowedCallers,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { storeDocuments } from '../../../dev/emulators/adminDatabase';
 import { getFunctionsUrl } from '../../../dev/emulators/emulatorSettings';
 import {
   getSamplePhotoFile,
@@ -8,7 +9,6 @@ import {
 } from '../../../dev/emulators/getSamplePhotoFile';
 import { getPhotoKey, type Mission, type Photo } from '../../../domain';
 import { buildPhoto } from '../../support/builders';
-import { storeDocuments } from '../../support/emulator/adminDatabase';
 import { createTestMediaStore } from '../../support/emulator/createTestMediaStore';
 import type { TestUser } from '../../support/emulator/createTestUser';
 

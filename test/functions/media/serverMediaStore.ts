@@ -1,4 +1,4 @@
-import type * as AdminDatabase from '../../support/emulator/adminDatabase';
+import type * as AdminDatabase from '../../../dev/emulators/adminDatabase';
 
 // Runs the server's store in the test's process, over the connection that the tests already have.
 jest.mock('../../../functions/src/common/firestore', () => ({

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import sharp from 'sharp';
+import { readStoredDocument } from '../../../dev/emulators/adminDatabase';
 import { getSamplePhotoFile } from '../../../dev/emulators/getSamplePhotoFile';
 import { getConditionReportKey, getPhotoKey, type Mission, type Photo } from '../../../domain';
 import { buildPhoto } from '../../support/builders';
-import { readStoredDocument } from '../../support/emulator/adminDatabase';
 import {
   createTestCompany,
   storeMission,

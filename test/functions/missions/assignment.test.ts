@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { readStoredDocument } from '../../../dev/emulators/adminDatabase';
 import { sendTransition } from '../../../dev/seed/missions/sendTransition';
-import { readStoredDocument } from '../../support/emulator/adminDatabase';
 import {
   createTestCompany,
   createTestMember,

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { readStoredDocument, storeDocuments } from '../../../dev/emulators/adminDatabase';
 import { sendTransition } from '../../../dev/seed/missions/sendTransition';
 import type { Mission, Photo } from '../../../domain';
 import { buildInspection, buildPhoto, buildRequiredPhotos } from '../../support/builders';
-import { readStoredDocument, storeDocuments } from '../../support/emulator/adminDatabase';
 import { advanceMission } from '../../support/emulator/advanceMission';
 import {
   createTestCompany,

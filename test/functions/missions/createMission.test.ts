@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { storeDocuments } from '../../../dev/emulators/adminDatabase';
 import type { MissionRequest } from '../../../domain';
 import { buildMissionRequest } from '../../support/builders';
-import { storeDocuments } from '../../support/emulator/adminDatabase';
 import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
 import { readStoredMission } from './missionFixtures';
 

@@ -1,5 +1,5 @@
+import { readStoredDocuments } from '../../../dev/emulators/adminDatabase';
 import { STARTED_STATUSES, UNSTARTED_STATUSES, type MissionStatus } from '../../../domain';
-import { readStoredDocuments } from '../../support/emulator/adminDatabase';
 import { advanceMission } from '../../support/emulator/advanceMission';
 import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
 import { createEventIds, createSecondDriver, reassignDriver } from './missionFixtures';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { readStoredDocument, readStoredDocuments } from '../../../dev/emulators/adminDatabase';
 import { sendTransition } from '../../../dev/seed/missions/sendTransition';
 import type { Mission } from '../../../domain';
-import { readStoredDocument, readStoredDocuments } from '../../support/emulator/adminDatabase';
 import { createTestMember, type TestCompany } from '../../support/emulator/createTestCompany';
 import type { TestUser } from '../../support/emulator/createTestUser';
 

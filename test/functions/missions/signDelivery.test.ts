@@ -1,6 +1,6 @@
+import { readStoredDocuments } from '../../../dev/emulators/adminDatabase';
 import { recordSignature } from '../../../dev/seed/missions/recordSignature';
 import type { Mission } from '../../../domain';
-import { readStoredDocuments } from '../../support/emulator/adminDatabase';
 import { advanceMission } from '../../support/emulator/advanceMission';
 import {
   createTestCompany,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { readStoredDocument } from '../../../dev/emulators/adminDatabase';
 import { sendTransition } from '../../../dev/seed/missions/sendTransition';
 import { getInspectionId, HOUR_MS } from '../../../domain';
-import { readStoredDocument } from '../../support/emulator/adminDatabase';
 import { advanceMission } from '../../support/emulator/advanceMission';
 import {
   createTestCompany,

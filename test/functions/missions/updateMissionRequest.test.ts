@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { storeDocuments } from '../../../dev/emulators/adminDatabase';
 import { missionRequestSchema, type Mission, type MissionRequest } from '../../../domain';
-import { storeDocuments } from '../../support/emulator/adminDatabase';
 import {
   createTestCompany,
   storeMission,

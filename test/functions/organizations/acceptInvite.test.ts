@@ -1,5 +1,5 @@
+import { storeDocuments } from '../../../dev/emulators/adminDatabase';
 import { getMembershipId } from '../../../domain';
-import { storeDocuments } from '../../support/emulator/adminDatabase';
 import {
   createTestCompany,
   createTestMember,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { readStoredDocument } from '../../../dev/emulators/adminDatabase';
 import { queryClientOrganizations } from '../../../src/store/queries/organizationQueries';
-import { readStoredDocument } from '../../support/emulator/adminDatabase';
 import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
 import { createTestUser, type TestUser } from '../../support/emulator/createTestUser';
 import { getOutcomes, ORGANIZATION_DETAILS, readMembership } from './organizationFixtures';

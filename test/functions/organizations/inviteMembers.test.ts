@@ -1,6 +1,6 @@
+import { adminFirestore } from '../../../dev/emulators/adminDatabase';
 import { DAY_MS, getMembershipId, type Role } from '../../../domain';
 import { queryMembers } from '../../../src/store/queries/organizationQueries';
-import { adminFirestore } from '../../support/emulator/adminDatabase';
 import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
 import { createUniqueEmail } from '../../support/emulator/createTestUser';
 import { waitForEmail } from '../../support/emulator/readInbox';

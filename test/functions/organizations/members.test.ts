@@ -1,7 +1,7 @@
+import { readStoredDocument, storeDocuments } from '../../../dev/emulators/adminDatabase';
 import { getMembershipId, type MemberAccess } from '../../../domain';
 import { queryActiveDrivers } from '../../../src/store/queries/organizationQueries';
 import { queryOrganization } from '../../../src/store/queries/sessionQueries';
-import { readStoredDocument, storeDocuments } from '../../support/emulator/adminDatabase';
 import {
   createTestCompany,
   createTestMember,

@@ -1,4 +1,9 @@
 import {
+  readStoredDocument,
+  readStoredDocuments,
+  storeDocuments,
+} from '../../../dev/emulators/adminDatabase';
+import {
   getMembershipId,
   isInvite,
   organizationDetailsSchema,
@@ -7,11 +12,6 @@ import {
   type Role,
 } from '../../../domain';
 import { buildOrganization } from '../../support/builders';
-import {
-  readStoredDocument,
-  readStoredDocuments,
-  storeDocuments,
-} from '../../support/emulator/adminDatabase';
 import type { TestCompany } from '../../support/emulator/createTestCompany';
 
 export const ORGANIZATION_DETAILS = organizationDetailsSchema.parse(buildOrganization());

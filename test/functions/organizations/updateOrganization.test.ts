@@ -1,4 +1,4 @@
-import { readStoredDocument } from '../../support/emulator/adminDatabase';
+import { readStoredDocument } from '../../../dev/emulators/adminDatabase';
 import {
   createTestCompany,
   storeMission,

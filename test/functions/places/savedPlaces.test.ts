@@ -1,6 +1,6 @@
+import { readStoredDocument, storeDocuments } from '../../../dev/emulators/adminDatabase';
 import { MAX_SAVED_PLACE_COUNT } from '../../../domain';
 import { querySavedPlaces } from '../../../src/store/queries/placeQueries';
-import { readStoredDocument, storeDocuments } from '../../support/emulator/adminDatabase';
 import {
   createTestCallers,
   listAllowedCallers,

@@ -1,5 +1,5 @@
+import { readStoredDocuments } from '../../../dev/emulators/adminDatabase';
 import { getConditionReportKey, type Mission } from '../../../domain';
-import { readStoredDocuments } from '../../support/emulator/adminDatabase';
 import { advanceMission } from '../../support/emulator/advanceMission';
 import {
   createTestCompany,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { adminFirestore, readStoredDocument } from '../../../dev/emulators/adminDatabase';
 import { queryFleets } from '../../../src/store/queries/fleetQueries';
-import { adminFirestore, readStoredDocument } from '../../support/emulator/adminDatabase';
 import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
 
 let company: TestCompany;

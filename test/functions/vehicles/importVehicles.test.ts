@@ -1,5 +1,5 @@
+import { readStoredDocuments } from '../../../dev/emulators/adminDatabase';
 import { MAX_IMPORT_ROW_COUNT } from '../../../domain';
-import { readStoredDocuments } from '../../support/emulator/adminDatabase';
 import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
 
 let company: TestCompany;

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { readStoredDocument } from '../../../dev/emulators/adminDatabase';
 import {
   queryArchivedVehicles,
   queryVehicleMissions,
   queryVehicles,
 } from '../../../src/store/queries/fleetQueries';
-import { readStoredDocument } from '../../support/emulator/adminDatabase';
 import {
   createTestCompany,
   storeMission,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { storeDocuments } from '../../../dev/emulators/adminDatabase';
 import type { Membership, Mission, Organization } from '../../../domain';
 import {
   buildFleet,
@@ -8,7 +9,6 @@ import {
   buildOrganization,
   buildVehicle,
 } from '../builders';
-import { storeDocuments } from './adminDatabase';
 import { createTestUser, type TestUser } from './createTestUser';
 
 export type TestCompany = Awaited<ReturnType<typeof createTestCompany>>;

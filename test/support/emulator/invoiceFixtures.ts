@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { adminFirestore, readStoredDocument } from '../../../dev/emulators/adminDatabase';
+import { waitUntil } from '../../../dev/waitUntil';
 import {
   expenseOwnerFieldsSchema,
   type CallableInput,
@@ -7,8 +9,6 @@ import {
   type Mission,
 } from '../../../domain';
 import { buildExpense } from '../builders';
-import { waitUntil } from '../waitUntil';
-import { adminFirestore, readStoredDocument } from './adminDatabase';
 import { storeMission, type TestCompany } from './createTestCompany';
 
 export const BILLING_PERIOD = { periodStart: '2026-03-01', periodEnd: '2026-03-31' };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { storeDocuments } from '../../../dev/emulators/adminDatabase';
 import type { SavedPlace } from '../../../domain';
 import { buildSavedPlace } from '../buildSavedPlace';
-import { storeDocuments } from './adminDatabase';
 import type { TestCompany } from './createTestCompany';
 
 export function buildCompanyPlace(company: TestCompany, overrides: Partial<SavedPlace> = {}) {

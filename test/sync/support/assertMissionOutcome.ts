@@ -3,15 +3,15 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import {
+  adminFirestore,
+  readStoredDocument,
+  readStoredDocuments,
+} from '../../../dev/emulators/adminDatabase';
+import {
   getSamplePhotoFile,
   type SamplePhotoName,
 } from '../../../dev/emulators/getSamplePhotoFile';
 import type { Mission } from '../../../domain';
-import {
-  adminFirestore,
-  readStoredDocument,
-  readStoredDocuments,
-} from '../../support/emulator/adminDatabase';
 import { EXPECTED_PHOTOS, EXPECTED_RECORDS } from './missionScript';
 
 const DRIVER_ACTIONS = ['accept', 'pick_up', 'start', 'deliver', 'complete'];

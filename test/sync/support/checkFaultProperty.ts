@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import { readStoredDocuments } from '../../../dev/emulators/adminDatabase';
 import { toAppErrorData, type Mission } from '../../../domain';
-import { readStoredDocuments } from '../../support/emulator/adminDatabase';
 import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
 import { assertMissionOutcome } from './assertMissionOutcome';
 import { createEmulatorPhone, type EmulatorPhone } from './createEmulatorPhone';

@@ -1,7 +1,7 @@
+import { readStoredDocuments } from '../../../dev/emulators/adminDatabase';
 import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../../../dev/emulators/emulatorSettings';
-import { readStoredDocuments } from '../../support/emulator/adminDatabase';
+import { waitUntil } from '../../../dev/waitUntil';
 import { disconnectTestUsers } from '../../support/emulator/createTestUser';
-import { waitUntil } from '../../support/waitUntil';
 
 const EMULATOR_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}/emulator/v1`;
 

@@ -1,3 +1,4 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import { MINUTE_MS, SECOND_MS, type Mission } from '../../../domain';
 import type { CoreServices } from '../../../src/services/Services';
 import type { AppThunk } from '../../../src/store/createStore';
@@ -9,7 +10,6 @@ import { selectQueueItems } from '../../../src/sync/queue/selectQueueItems';
 import { launchDriverApp } from '../../support/driver/launchDriverApp';
 import { storeMission, type TestCompany } from '../../support/emulator/createTestCompany';
 import { createTestMediaStore } from '../../support/emulator/createTestMediaStore';
-import { waitUntil } from '../../support/waitUntil';
 import { createDeviceServices, type Disk } from './createDeviceServices';
 import { createFaultyNetwork } from './createFaultyNetwork';
 

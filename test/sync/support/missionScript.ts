@@ -2,6 +2,7 @@ import {
   getSamplePhotoFile,
   type SamplePhotoName,
 } from '../../../dev/emulators/getSamplePhotoFile';
+import { waitUntil } from '../../../dev/waitUntil';
 import { REQUIRED_ANGLES, type PhotoAngle } from '../../../domain';
 import type { AppThunk } from '../../../src/store/createStore';
 import {
@@ -22,7 +23,6 @@ import {
   inspectVehicle,
   reportBreakdown,
 } from '../../support/driver/driverSteps';
-import { waitUntil } from '../../support/waitUntil';
 
 const LEG_FIX_COUNT = 15;
 const MISTAKEN_AMOUNT_CENTS = 9900;

@@ -1,14 +1,14 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../../../dev/emulators/emulatorSettings';
-import { parseDocument, type CollectionName, type DocumentOf } from '../../../domain';
+import { parseDocument, type CollectionName, type DocumentOf } from '../../domain';
+import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from './emulatorSettings';
 
 process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}`;
 process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}`;
 process.env.METADATA_SERVER_DETECTION = 'none';
 
 /** Bypasses the rules, to arrange and inspect what the server stores. */
-export const adminApp = initializeApp({ projectId: PROJECT_ID }, 'test-admin');
+export const adminApp = initializeApp({ projectId: PROJECT_ID }, 'admin');
 export const adminFirestore = getFirestore(adminApp);
 
 export async function storeDocuments<Name extends CollectionName>(
