@@ -24,7 +24,7 @@ export default defineConfig({
   webServer: PREVIEW_URL
     ? undefined
     : {
-        command: `expo serve dev/preview --port ${EXPORTED_PREVIEW_PORT}`,
+        command: `expo serve dev/preview/dist --port ${EXPORTED_PREVIEW_PORT}`,
         cwd: __dirname,
         port: EXPORTED_PREVIEW_PORT,
       },

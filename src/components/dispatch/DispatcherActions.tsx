@@ -2,15 +2,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { canPerformAction, type Mission } from '../../../domain';
 import type { MissionDetail } from '../../hooks/useMissionDetail';
-import { Button } from '../ui';
+import { Button, type ButtonProps } from '../ui';
 import { AssignSheet } from './assign/AssignSheet';
 import { CorrectOdometerSheet } from './exceptions/CorrectOdometerSheet';
 import { FlagNotice } from './exceptions/FlagNotice';
 import { MarkPhotosFailedSheet } from './exceptions/MarkPhotosFailedSheet';
 
 type OpenSheet = { type: 'assign'; mission: Mission } | { type: 'odometer' | 'photos' };
-
-const BUTTON_PROPS = { variant: 'secondary', size: 'small', className: 'grow' } as const;
 
 /** What needs the dispatcher on one mission, and the actions that resolve it. */
 export function DispatcherActions({ mission, records }: MissionDetail) {
@@ -21,46 +19,45 @@ export function DispatcherActions({ mission, records }: MissionDetail) {
     .filter((photo) => photo.uploadState === 'pending')
     .sort((first, second) => first.takenAt - second.takenAt);
 
+  const buttons: ButtonProps[] = [];
+  if (canPerformAction(mission, 'assign', 'dispatcher')) {
+    buttons.push({
+      label: 'Assign a driver',
+      icon: 'person-add',
+      variant: 'success',
+      onPress: openAssignSheet,
+    });
+  }
+  if (canPerformAction(mission, 'reassign', 'dispatcher')) {
+    buttons.push({ label: 'Change driver', icon: 'swap-horizontal', onPress: openAssignSheet });
+  }
+  if (mission.departureInspectionId !== null) {
+    const onPress = () => setSheet({ type: 'odometer' });
+    buttons.push({ label: 'Correct odometer', icon: 'speedometer-outline', onPress });
+  }
+  if (pendingPhotos.length > 0) {
+    const onPress = () => setSheet({ type: 'photos' });
+    buttons.push({ label: 'Mark photos as failed', icon: 'cloud-offline-outline', onPress });
+  }
+
   return (
     <>
       {mission.flags.map((flag) => (
         <FlagNotice key={flag} mission={mission} events={records.events} flag={flag} />
       ))}
-      <View className="flex-row flex-wrap gap-2">
-        {canPerformAction(mission, 'assign', 'dispatcher') && (
-          <Button
-            {...BUTTON_PROPS}
-            variant="success"
-            label="Assign a driver"
-            icon="person-add"
-            onPress={openAssignSheet}
-          />
-        )}
-        {canPerformAction(mission, 'reassign', 'dispatcher') && (
-          <Button
-            {...BUTTON_PROPS}
-            label="Change driver"
-            icon="swap-horizontal"
-            onPress={openAssignSheet}
-          />
-        )}
-        {mission.departureInspectionId !== null && (
-          <Button
-            {...BUTTON_PROPS}
-            label="Correct odometer"
-            icon="speedometer-outline"
-            onPress={() => setSheet({ type: 'odometer' })}
-          />
-        )}
-        {pendingPhotos.length > 0 && (
-          <Button
-            {...BUTTON_PROPS}
-            label="Mark photos as failed"
-            icon="cloud-offline-outline"
-            onPress={() => setSheet({ type: 'photos' })}
-          />
-        )}
-      </View>
+      {buttons.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {buttons.map((button) => (
+            <Button
+              key={button.label}
+              variant="secondary"
+              size="small"
+              className="grow"
+              {...button}
+            />
+          ))}
+        </View>
+      )}
       {sheet?.type === 'assign' && (
         <AssignSheet mission={sheet.mission} onAssigned={closeSheet} onClose={closeSheet} />
       )}

@@ -7,6 +7,7 @@ import type { DriverMissionSummary } from '../../sync/missions/driverMissionSele
 import { useDriverAction } from '../driver/useDriverAction';
 import { PlateBadge } from '../mission/PlateBadge';
 import { RouteSummary } from '../mission/RouteSummary';
+import { StatusChip } from '../mission/StatusChip';
 import { Button, Card, Text, useOverlays } from '../ui';
 import { DeclineSheet } from './DeclineSheet';
 
@@ -29,8 +30,11 @@ export function OfferCard({ mission, price }: Pick<DriverMissionSummary, 'missio
         className="gap-3 active:opacity-70"
       >
         <View className="flex-row gap-3">
-          <View className="flex-1 items-start gap-1">
-            <PlateBadge vehicle={mission.vehicle} />
+          <View className="flex-1 gap-1">
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+              <PlateBadge vehicle={mission.vehicle} />
+              <StatusChip status={mission.status} />
+            </View>
             <Text variant="bodyStrong" numberOfLines={2}>
               {getVehicleName(mission.vehicle)}
             </Text>

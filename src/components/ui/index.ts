@@ -31,6 +31,7 @@ export * from './fields/DateTimeField';
 export * from './fields/EmailField';
 export * from './fields/FieldButton';
 export * from './fields/FieldError';
+export * from './fields/InlineLabelField';
 export * from './fields/PasswordField';
 export * from './fields/PhoneField';
 export * from './fields/PickerField';

@@ -51,6 +51,8 @@ export function Toast({ ref }: { ref: ToastRef }) {
       position="top"
       canRegisterAsDefault={false}
       autoHide={false}
+      // The library's hide animation clears a message that is shown while it runs.
+      animated={false}
       MessageComponent={renderMessage}
     />
   );
