@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import type { CollectionName, Mission, StrokePoint } from '../../domain';
 import { STEPS } from '../../src/components/missionRun/missionSteps';
@@ -13,6 +13,7 @@ import {
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 import type { DocumentsByCollection } from './fakes/createMemoryDatabase';
 import { MEMBERS, pressControl, renderApp } from './renderApp';
+import { runInAct } from './runInAct';
 
 const STATUS_BY_STEP = {
   pickupNavigation: 'accepted',
@@ -83,11 +84,6 @@ export async function drawStroke(points: StrokePoint[]): Promise<void> {
 
 export function tapLevelSlider(): Promise<void> {
   return runInAct(() => fireGestureHandler(getByGestureTestId('level-tap'), [{ x: 64 }]));
-}
-
-/** Runs `change` and waits for the renders that it causes. */
-export async function runInAct(change: () => void): Promise<void> {
-  await act(() => Promise.resolve(change()));
 }
 
 export function readServerDocuments<Name extends CollectionName>(

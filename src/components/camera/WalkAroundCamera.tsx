@@ -9,12 +9,12 @@ import {
   type InspectionKind,
   type Photo,
 } from '../../../domain';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { LocalFile } from '../../services/FileStore';
 import { addInspectionPhoto } from '../../sync/actions';
 import type { ColorName } from '../../theme/colors';
 import { SegmentBar } from '../driver/SegmentBar';
-import { useCloseScreen } from '../driver/useCloseScreen';
 import { toRefusalError } from '../driver/useDriverAction';
 import { Thumbnail } from '../inspection/Thumbnail';
 import { Button, Text, useOverlays } from '../ui';

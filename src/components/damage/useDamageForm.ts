@@ -5,9 +5,9 @@ import {
   type NumberedDamage,
 } from '../../../domain';
 import { useDraft } from '../../hooks/driver/useDraft';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { deletePhoto, saveDamage } from '../../sync/actions';
 import { getDamageDraftKey } from '../driver/draftKeys';
-import { useCloseScreen } from '../driver/useCloseScreen';
 import { useDriverAction } from '../driver/useDriverAction';
 import { useValidation } from '../driver/useValidation';
 import { toLocalPhoto } from '../inspection/Thumbnail';

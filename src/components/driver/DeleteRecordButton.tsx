@@ -1,6 +1,6 @@
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { DriverThunk } from '../../sync/actions/queueRecordChanges';
 import { Button, useOverlays } from '../ui';
-import { useCloseScreen } from './useCloseScreen';
 import { useDriverAction } from './useDriverAction';
 
 interface DeleteRecordButtonProps {

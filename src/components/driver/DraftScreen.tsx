@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { ActionBar, Button, FieldError, NavHeader, Screen, useOverlays } from '../ui';
 import { SaveFailureNotice } from './SaveFailureNotice';
 import { SaveIndicator } from './SaveIndicator';
-import { useCloseScreen } from './useCloseScreen';
 
 interface DraftScreenProps {
   title: string;

@@ -6,9 +6,9 @@ import {
   type Photo,
 } from '../../../domain';
 import { useDraft } from '../../hooks/driver/useDraft';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { saveExpense } from '../../sync/actions';
 import { getExpenseDraftKey } from '../driver/draftKeys';
-import { useCloseScreen } from '../driver/useCloseScreen';
 import { useDriverAction } from '../driver/useDriverAction';
 import { useValidation } from '../driver/useValidation';
 import { toLocalPhoto } from '../inspection/Thumbnail';

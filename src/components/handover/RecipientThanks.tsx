@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { getFirstName } from '../../../domain';
-import { useCloseScreen } from '../driver/useCloseScreen';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { StepIntro } from '../missionRun/StepIntro';
 import { ActionBar, Button, Screen } from '../ui';
 

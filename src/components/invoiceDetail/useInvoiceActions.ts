@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { formatMoney, getFirstName, type Invoice } from '../../../domain';
 import { useCallable } from '../../hooks/data/useCallable';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAction, useOverlays } from '../ui';
 
 /** The dispatcher's actions on a whole invoice. None can be undone, so each asks first. */
 export function useInvoiceActions({ id: invoiceId, driver, totalCents, currency }: Invoice) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { confirm, showSuccess } = useOverlays();
   const issueInvoice = useCallable('issueInvoice');
   const markInvoicePaid = useCallable('markInvoicePaid');
@@ -43,7 +43,7 @@ export function useInvoiceActions({ id: invoiceId, driver, totalCents, currency 
     });
     if (!isConfirmed) return;
     await deleteInvoice({ invoiceId });
-    navigation.goBack();
+    closeScreen();
     showSuccess('Draft deleted');
   });
 

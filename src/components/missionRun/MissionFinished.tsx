@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import type { Mission } from '../../../domain';
 import { useSyncQueue } from '../../hooks/driver/useSyncQueue';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { SaveFailureNotice } from '../driver/SaveFailureNotice';
-import { useCloseScreen } from '../driver/useCloseScreen';
 import { ShareReportButton } from '../mission/ShareReportButton';
 import { ActionBar, Button, NavHeader, Screen } from '../ui';
 import { UploadsBanner } from '../uploads/UploadsBanner';

@@ -1,9 +1,9 @@
 import type { Mission } from '../../../domain';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAppDispatch } from '../../hooks/useStore';
 import { dismissMission } from '../../sync/actions';
 import type { Interruption } from '../../sync/outbox/storedMission';
 import { InterruptionCard } from '../driver/InterruptionCard';
-import { useCloseScreen } from '../driver/useCloseScreen';
 import { NavHeader, Screen } from '../ui';
 import { UploadsBanner } from '../uploads/UploadsBanner';
 

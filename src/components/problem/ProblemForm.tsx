@@ -8,11 +8,11 @@ import {
   type ProblemType,
 } from '../../../domain';
 import { useDraft } from '../../hooks/driver/useDraft';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { reportProblem } from '../../sync/actions';
 import { DraftPhotoList } from '../camera/DraftPhotoList';
 import { DraftScreen } from '../driver/DraftScreen';
-import { useCloseScreen } from '../driver/useCloseScreen';
 import { useDriverAction } from '../driver/useDriverAction';
 import { useValidation } from '../driver/useValidation';
 import { toLocalPhoto } from '../inspection/Thumbnail';

@@ -1,4 +1,3 @@
-import { useServices } from '../../hooks/useServices';
 import { useOverlays } from '../ui';
 import { RequestForm, type RequestFormProps } from './RequestForm';
 import { useCreateRequest } from './useSubmitRequest';
@@ -8,7 +7,6 @@ interface NewRequestFormProps extends Omit<RequestFormProps, 'title' | 'submitLa
 }
 
 export function NewRequestForm({ onCreated, ...formProps }: NewRequestFormProps) {
-  const { haptics } = useServices();
   const { showSuccess } = useOverlays();
   const createRequest = useCreateRequest();
   return (
@@ -18,7 +16,6 @@ export function NewRequestForm({ onCreated, ...formProps }: NewRequestFormProps)
       submitLabel="Request transfer"
       onSubmit={async (request) => {
         const reference = await createRequest(request);
-        haptics.playFeedback('success');
         showSuccess(`Transfer ${reference} requested`);
         onCreated();
       }}

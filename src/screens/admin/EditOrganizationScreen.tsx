@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { organizationDetailsSchema, type Organization } from '../../../domain';
 import { OrganizationBoundary } from '../../components/organization/OrganizationBoundary';
 import { OrganizationFields } from '../../components/organization/OrganizationFields';
 import { FormScreen, useAppForm, useLatestDefaults, useOverlays } from '../../components/ui';
 import { useCallable } from '../../hooks/data/useCallable';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ScreenProps } from '../../navigation/Stack';
 
 function EditOrganizationForm({ organization }: { organization: Organization }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { showSuccess } = useOverlays();
   const updateOrganization = useCallable('updateOrganization');
   const form = useAppForm({
@@ -16,7 +16,7 @@ function EditOrganizationForm({ organization }: { organization: Organization }) 
     onSubmit: async (details) => {
       await updateOrganization({ ...details, id: organization.id });
       showSuccess('Details saved');
-      navigation.goBack();
+      closeScreen();
     },
   });
   useLatestDefaults(form, organization);

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { Controller, FormProvider } from 'react-hook-form';
 import { z } from 'zod';
 import {
@@ -12,15 +13,16 @@ import { PeriodFields } from '../../components/invoice/PeriodFields';
 import { getPeriodPresets } from '../../components/invoice/periodPresets';
 import { FormScreen, Notice, Section, useAppForm, useOverlays } from '../../components/ui';
 import { useCallable } from '../../hooks/data/useCallable';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useActiveRole } from '../../hooks/useSession';
-import type { ScreenProps } from '../../navigation/Stack';
 
 const formSchema = invoicePeriodSchema.safeExtend({
   driver: z.object({ id: z.string().nullable(), name: z.string() }),
 });
 
-export function GenerateInvoicesScreen({ navigation }: ScreenProps<'GenerateInvoices'>) {
+export function GenerateInvoicesScreen() {
   const { logisticsOrgId } = useActiveRole().membership;
+  const closeScreen = useCloseScreen();
   const { showSuccess } = useOverlays();
   const generateInvoices = useCallable('generateInvoices');
   const form = useAppForm({
@@ -32,8 +34,9 @@ export function GenerateInvoicesScreen({ navigation }: ScreenProps<'GenerateInvo
       const [invoiceId] = invoiceIds;
       if (!invoiceId) throw new AppError('nothing_to_invoice', 'invoiceIds is empty.');
 
-      if (invoiceIds.length === 1) navigation.replace('InvoiceDetail', { invoiceId });
-      else navigation.goBack();
+      if (invoiceIds.length === 1)
+        closeScreen(StackActions.replace('InvoiceDetail', { invoiceId }));
+      else closeScreen();
       showSuccess(`${formatCount(invoiceIds.length, 'draft')} ready to review`);
     },
   });

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import {
@@ -12,20 +12,21 @@ import { OrganizationBoundary } from '../../components/organization/Organization
 import { RoleField } from '../../components/organization/RoleField';
 import { EmailField, FormScreen, FormTextField, useAppForm } from '../../components/ui';
 import { useCallable } from '../../hooks/data/useCallable';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ScreenProps } from '../../navigation/Stack';
 
 const inviteFormSchema = z.object({ emails: emailListSchema, role: roleSchema });
 
 function InviteForm({ organization }: { organization: Organization }) {
   const { id: organizationId, name: organizationName, kind } = organization;
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const inviteMembers = useCallable('inviteMembers');
   const form = useAppForm({
     schema: inviteFormSchema,
     defaultValues: { emails: '', role: ROLES_BY_KIND[kind][0] },
     onSubmit: async (values) => {
       const result = await inviteMembers({ ...values, organizationId });
-      navigation.dispatch(StackActions.replace('InvitesSent', { ...result, organizationName }));
+      closeScreen(StackActions.replace('InvitesSent', { ...result, organizationName }));
     },
   });
   const role = useController({ control: form.control, name: 'role' }).field;

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { organizationDetailsSchema, type Organization } from '../../../domain';
 import { OrganizationBoundary } from '../../components/organization/OrganizationBoundary';
@@ -6,12 +6,13 @@ import { OrganizationFields } from '../../components/organization/OrganizationFi
 import { EMPTY_ORGANIZATION_FIELDS } from '../../components/organization/organizationForm';
 import { FormScreen, useAppForm } from '../../components/ui';
 import { useCallable } from '../../hooks/data/useCallable';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useServices } from '../../hooks/useServices';
 import { useActiveRole } from '../../hooks/useSession';
 
 function NewClientForm({ logisticsOrg }: { logisticsOrg: Organization }) {
   const { id: logisticsOrgId, timeZone, defaultCurrency } = logisticsOrg;
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const createOrganization = useCallable('createClientOrganization');
   const [id] = useState(useServices().createId);
   const form = useAppForm({
@@ -19,7 +20,7 @@ function NewClientForm({ logisticsOrg }: { logisticsOrg: Organization }) {
     defaultValues: { ...EMPTY_ORGANIZATION_FIELDS, timeZone, defaultCurrency },
     onSubmit: async (details) => {
       await createOrganization({ ...details, id, logisticsOrgId });
-      navigation.dispatch(StackActions.replace('ClientDetail', { organizationId: id }));
+      closeScreen(StackActions.replace('ClientDetail', { organizationId: id }));
     },
   });
 

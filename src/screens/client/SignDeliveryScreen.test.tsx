@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { AppError } from '../../../domain';
 import { buildSignature } from '../../../test/support/builders';
+import { drawStroke } from '../../../test/support/driverScreens';
 import { buildDeliveredDocuments } from '../../../test/support/missionDetailBuilders';
 import { openRoute } from '../../../test/support/openRoute';
 import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
@@ -17,13 +17,10 @@ async function signAndConfirm() {
   await pressControl('Review and sign');
   await fillField('Your full name', 'Élise Marchand');
   await fillField('Remarks', 'Left in bay 4.');
-  const stroke = [
+  await drawStroke([
     { x: 80, y: 200 },
     { x: 300, y: 90 },
-  ];
-  await act(() =>
-    Promise.resolve(fireGestureHandler(getByGestureTestId('signature-stroke'), stroke)),
-  );
+  ]);
   await pressControl('Confirm delivery');
 }
 

@@ -13,14 +13,16 @@ import {
   useOverlays,
 } from '../../components/ui';
 import { useCallable } from '../../hooks/data/useCallable';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useMissionDetail } from '../../hooks/useMissionDetail';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/Stack';
 
-export function SignDeliveryScreen({ navigation, route }: ScreenProps<'SignDelivery'>) {
+export function SignDeliveryScreen({ route }: ScreenProps<'SignDelivery'>) {
   const { missionId } = route.params;
   const result = useMissionDetail(missionId);
   const { createId } = useServices();
+  const closeScreen = useCloseScreen();
   const { showSuccess } = useOverlays();
   const signDelivery = useCallable('signDelivery');
   const [eventId] = useState(createId);
@@ -29,7 +31,7 @@ export function SignDeliveryScreen({ navigation, route }: ScreenProps<'SignDeliv
     defaultValues: { signerName: '', remarks: '', strokesSvg: '' },
     onSubmit: async (signature) => {
       await signDelivery({ missionId, eventId, ...signature });
-      navigation.goBack();
+      closeScreen();
       showSuccess('Delivery signed');
     },
   });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AppError, missionRequestSchema } from '../../../domain';
 import { buildMission } from '../../../test/support/builders';
 import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
+import { runInAct } from '../../../test/support/runInAct';
 
 const MISSION = buildMission({ status: 'requested', clientReference: 'PO-88' });
 
@@ -25,6 +26,18 @@ test('saving changes only the edited field', async () => {
     ...missionRequestSchema.parse(MISSION),
     notes: 'Gate code 4821',
   });
+});
+
+test('a reply that arrives after the form was closed leaves the transfer open', async () => {
+  const { functions } = await editNotes();
+  let sendReply = () => {};
+  functions.call.mockReturnValue(new Promise<void>((resolve) => (sendReply = resolve)));
+  await pressControl('Save changes');
+  await pressControl('Close');
+
+  await runInAct(sendReply);
+
+  expect(screen.getByRole('radio', { name: 'Timeline' })).toBeOnTheScreen();
 });
 
 test('a request that was accepted meanwhile says why it can’t be saved', async () => {

@@ -3,11 +3,13 @@ import { getCurrentRequest } from '../../components/request/requestValues';
 import { useUpdateRequest } from '../../components/request/useSubmitRequest';
 import { QueryScreen, useOverlays } from '../../components/ui';
 import { useDocument } from '../../hooks/data/useDocument';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ScreenProps } from '../../navigation/Stack';
 import { queryMission } from '../../store/queries/missionQueries';
 
-export function EditRequestScreen({ navigation, route }: ScreenProps<'EditRequest'>) {
+export function EditRequestScreen({ route }: ScreenProps<'EditRequest'>) {
   const { missionId } = route.params;
+  const closeScreen = useCloseScreen();
   const { showSuccess } = useOverlays();
   const result = useDocument(queryMission(missionId));
   const updateRequest = useUpdateRequest(missionId);
@@ -25,7 +27,7 @@ export function EditRequestScreen({ navigation, route }: ScreenProps<'EditReques
           onSubmit={async (request) => {
             await updateRequest(request);
             showSuccess('Request updated');
-            navigation.goBack();
+            closeScreen();
           }}
         />
       )}

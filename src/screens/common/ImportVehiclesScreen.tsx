@@ -4,14 +4,16 @@ import { ImportActionBar } from '../../components/vehicleImport/ImportActionBar'
 import { ImportInstructions } from '../../components/vehicleImport/ImportInstructions';
 import { ImportPreviewList } from '../../components/vehicleImport/ImportPreviewList';
 import { useVehicleImport } from '../../components/vehicleImport/useVehicleImport';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useFleets } from '../../hooks/useFleets';
 import type { ScreenProps } from '../../navigation/Stack';
 
-export function ImportVehiclesScreen({ navigation, route }: ScreenProps<'ImportVehicles'>) {
+export function ImportVehiclesScreen({ route }: ScreenProps<'ImportVehicles'>) {
   const { organizationId } = route.params;
+  const closeScreen = useCloseScreen();
   const fleets = useFleets(organizationId).data ?? [];
   const [chosenFleetId, setChosenFleetId] = useState<string>();
-  const vehicleImport = useVehicleImport(organizationId, () => navigation.goBack());
+  const vehicleImport = useVehicleImport(organizationId, closeScreen);
   const { file, fileSelection } = vehicleImport;
   const fleetId = chosenFleetId ?? fleets[0]?.id ?? null;
 

@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AppError, type Invoice } from '../../../domain';
 import { createFakeServices } from '../../../test/support/fakes/createFakeServices';
 import { buildFeeLine, buildFeeLines, buildInvoice } from '../../../test/support/invoiceBuilders';
 import { openRoute } from '../../../test/support/openRoute';
 import { MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
+import { runInAct } from '../../../test/support/runInAct';
 
 const ISSUED = { status: 'issued', pdfKey: 'invoices/invoice-1/invoice.pdf' } as const;
 const OLDER_LINE = buildFeeLine({ missionId: 'mission-0', date: '2026-12-18' });
@@ -84,7 +85,7 @@ test('a refused deletion shows the reason', async () => {
 test('issuing is disabled offline', async () => {
   const { network } = await openInvoice();
 
-  await act(() => Promise.resolve(network.hasLink.setValue(false)));
+  await runInAct(() => network.hasLink.setValue(false));
 
   expect(await screen.findByRole('button', { name: 'Issue invoice' })).toBeDisabled();
 });

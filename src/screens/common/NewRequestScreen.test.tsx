@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AppError, DAY_MS, HOUR_MS, type Mission } from '../../../domain';
 import { buildFleet, buildMission, buildStop, buildVehicle } from '../../../test/support/builders';
 import { buildSavedPlace } from '../../../test/support/buildSavedPlace';
 import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
+import { runInAct } from '../../../test/support/runInAct';
 
 const LILLE_CENTRE = buildStop({ precision: 'locality' });
 
@@ -35,13 +36,13 @@ async function openFilledForm(mission?: Partial<Mission>) {
 
 async function pickTime(label: string, timestamp: number) {
   await pressControl(new RegExp(`^${label}:`));
-  await act(() =>
-    Promise.resolve(fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(timestamp))),
+  await runInAct(() =>
+    fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(timestamp)),
   );
 }
 
 async function tapMap(lat: number, lng: number) {
-  await act(() => Promise.resolve(fireEvent(screen.getByTestId('map'), 'press', { lat, lng })));
+  await runInAct(() => fireEvent(screen.getByTestId('map'), 'press', { lat, lng }));
 }
 
 async function searchPickup(text: string) {

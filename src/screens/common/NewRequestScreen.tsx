@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import type { Organization } from '../../../domain';
 import { ClientPicker } from '../../components/request/ClientPicker';
@@ -6,6 +6,7 @@ import { NewRequestForm } from '../../components/request/NewRequestForm';
 import { createBlankRequest, createRepeatRequest } from '../../components/request/requestValues';
 import { QueryScreen } from '../../components/ui';
 import { useDocument } from '../../hooks/data/useDocument';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useActiveRole } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/Stack';
 import { queryVehicle } from '../../store/queries/fleetQueries';
@@ -13,7 +14,7 @@ import { queryMission } from '../../store/queries/missionQueries';
 
 /** Ends on the list, where the new transfer shows, rather than on the one that it repeats. */
 function RepeatRequest({ sourceMissionId }: { sourceMissionId: string }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const result = useDocument(queryMission(sourceMissionId));
   return (
     <QueryScreen title="New request" subject="this transfer" result={result}>
@@ -23,7 +24,7 @@ function RepeatRequest({ sourceMissionId }: { sourceMissionId: string }) {
           organizationId={mission.clientOrgId}
           initialRequest={createRepeatRequest(mission)}
           initialVehicle={mission.vehicle}
-          onCreated={() => navigation.dispatch(StackActions.popToTop())}
+          onCreated={() => closeScreen(StackActions.popToTop())}
         />
       )}
     </QueryScreen>
@@ -31,7 +32,7 @@ function RepeatRequest({ sourceMissionId }: { sourceMissionId: string }) {
 }
 
 function VehicleRequest({ vehicleId }: { vehicleId: string }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const result = useDocument(queryVehicle(vehicleId));
   return (
     <QueryScreen title="New request" subject="this vehicle" result={result}>
@@ -40,7 +41,7 @@ function VehicleRequest({ vehicleId }: { vehicleId: string }) {
           organizationId={vehicle.organizationId}
           initialRequest={createBlankRequest(vehicle.id)}
           initialVehicle={vehicle}
-          onCreated={() => navigation.goBack()}
+          onCreated={closeScreen}
         />
       )}
     </QueryScreen>
@@ -48,7 +49,7 @@ function VehicleRequest({ vehicleId }: { vehicleId: string }) {
 }
 
 function BlankRequest() {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { appRole, membership } = useActiveRole();
   const [client, setClient] = useState<Organization | null>(null);
   if (appRole === 'dispatcher' && !client) return <ClientPicker onSelect={setClient} />;
@@ -57,7 +58,7 @@ function BlankRequest() {
       subtitle={client ? `For ${client.name}` : undefined}
       organizationId={client?.id ?? membership.organizationId}
       initialRequest={createBlankRequest()}
-      onCreated={() => navigation.goBack()}
+      onCreated={closeScreen}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { profileDetailsSchema, type User } from '../../../domain';
 import { useProfile } from '../../components/account/useProfile';
 import { TaxIdField } from '../../components/organization/TaxIdField';
@@ -13,11 +12,12 @@ import {
   useLatestDefaults,
   useOverlays,
 } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAppDispatch } from '../../hooks/useStore';
 import { updateProfile } from '../../store/account/accountThunks';
 
 function ProfileForm({ user }: { user: User }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const dispatch = useAppDispatch();
   const { showSuccess } = useOverlays();
   const form = useAppForm({
@@ -26,7 +26,7 @@ function ProfileForm({ user }: { user: User }) {
     onSubmit: async (details) => {
       await dispatch(updateProfile(user.id, details));
       showSuccess('Profile saved');
-      navigation.goBack();
+      closeScreen();
     },
   });
   useLatestDefaults(form, user);

@@ -6,6 +6,7 @@ import { DeletePlaceButton } from '../../components/place/DeletePlaceButton';
 import { PlaceField } from '../../components/place/PlaceField';
 import { FormScreen, FormTextField, useAppForm, useOverlays } from '../../components/ui';
 import { useCallable } from '../../hooks/data/useCallable';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/Stack';
 
@@ -18,6 +19,7 @@ const savedPlaceFormSchema = contactSchema.extend({
 export function SavedPlaceScreen({ navigation, route }: ScreenProps<'SavedPlace'>) {
   const { organizationId, place } = route.params;
   const { createId } = useServices();
+  const closeScreen = useCloseScreen();
   const { showSuccess } = useOverlays();
   const [id] = useState(() => place?.id ?? createId());
   const savePlace = useCallable('savePlace');
@@ -32,15 +34,15 @@ export function SavedPlaceScreen({ navigation, route }: ScreenProps<'SavedPlace'
     onSubmit: async ({ name, location, ...contact }) => {
       await savePlace({ id, organizationId, name, stop: { ...location, ...contact } });
       showSuccess('Place saved');
-      navigation.goBack();
+      closeScreen();
     },
   });
 
   // The screen closes one render after the reset, when the form no longer asks about its edits.
   const [isDeleted, setIsDeleted] = useState(false);
   useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
+    if (isDeleted) closeScreen();
+  }, [closeScreen, isDeleted]);
 
   function closeDeletedPlace() {
     form.reset();

@@ -1,6 +1,7 @@
 import { FormScreen, QueryScreen, useOverlays } from '../../components/ui';
 import { useVehicleForm, type VehicleFormOptions } from '../../components/vehicle/useVehicleForm';
 import { VehicleFields } from '../../components/vehicle/VehicleFields';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useFleets } from '../../hooks/useFleets';
 import type { ScreenProps } from '../../navigation/Stack';
 
@@ -13,14 +14,15 @@ function VehicleForm({ title, ...options }: VehicleFormOptions & { title: string
   );
 }
 
-export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleForm'>) {
+export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>) {
+  const closeScreen = useCloseScreen();
   const { showSuccess } = useOverlays();
   const result = useFleets(route.params.organizationId);
   const title = route.params.vehicle ? 'Edit vehicle' : 'New vehicle';
 
   function closeForm() {
     showSuccess('Vehicle saved');
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -1,6 +1,6 @@
 import { Camera } from '../../components/camera/Camera';
-import { useCloseScreen } from '../../components/driver/useCloseScreen';
 import { toRefusalError } from '../../components/driver/useDriverAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/Stack';
 import type { LocalFile } from '../../services/FileStore';

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildMission, buildMissionPrice } from '../../../test/support/builders';
-import { renderStep, runInAct } from '../../../test/support/driverScreens';
+import { renderStep } from '../../../test/support/driverScreens';
 import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
+import { runInAct } from '../../../test/support/runInAct';
 
 async function renderOffer() {
   const { services } = await renderApp({

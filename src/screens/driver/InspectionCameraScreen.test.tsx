@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { getErrorMessage } from '../../../domain';
-import { renderStep, runInAct } from '../../../test/support/driverScreens';
+import { renderStep } from '../../../test/support/driverScreens';
 import { createFakeServices } from '../../../test/support/fakes/createFakeServices';
 import { pressControl } from '../../../test/support/renderApp';
+import { runInAct } from '../../../test/support/runInAct';
 import type { PermissionStatus } from '../../services/deviceServices';
 
 async function renderCamera(permission: PermissionStatus = 'granted') {

@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildMission, buildStop } from '../../../test/support/builders';
-import { openMissionAction, renderStep, runInAct } from '../../../test/support/driverScreens';
+import { openMissionAction, renderStep } from '../../../test/support/driverScreens';
 import { createFakeServices } from '../../../test/support/fakes/createFakeServices';
 import { pressControl } from '../../../test/support/renderApp';
+import { runInAct } from '../../../test/support/runInAct';
 import type { LocationPermission } from '../../services/LocationService';
 
 const FULL_PERMISSION = { foreground: 'granted', background: 'granted', isPrecise: true } as const;
