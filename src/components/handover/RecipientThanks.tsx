@@ -1,16 +1,19 @@
 import { View } from 'react-native';
 import { getFirstName } from '../../../domain';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { StepIntro } from '../missionRun/StepIntro';
 import { ActionBar, Button, Screen } from '../ui';
 
-export function RecipientThanks({ signerName }: { signerName: string }) {
-  const closeScreen = useCloseScreen();
+interface RecipientThanksProps {
+  signerName: string;
+  onPressDriver: () => void;
+}
+
+export function RecipientThanks({ signerName, onPressDriver }: RecipientThanksProps) {
   return (
     <Screen
       footer={
         <ActionBar>
-          <Button label="I’m the driver" variant="secondary" onPress={closeScreen} />
+          <Button label="I’m the driver" variant="secondary" onPress={onPressDriver} />
         </ActionBar>
       }
     >

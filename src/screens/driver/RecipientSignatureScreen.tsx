@@ -1,33 +1,42 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { findSignature } from '../../../domain';
+import { DriverMissionBoundary } from '../../components/driver/DriverMissionBoundary';
 import { RecipientSignatureForm } from '../../components/handover/RecipientSignatureForm';
 import { RecipientThanks } from '../../components/handover/RecipientThanks';
-import { QueryScreen, useOverlays } from '../../components/ui';
-import { useDriverMission } from '../../hooks/driver/useDriverMission';
+import { useOverlays } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/Stack';
+
+const DRIVER_CONFIRMATION = {
+  title: 'Hand the phone back',
+  message: 'The rest of the app is for the driver.',
+  confirmLabel: 'I’m the driver',
+  cancelLabel: 'Stay here',
+};
 
 /** The recipient holds the phone, so nothing here links to a screen that shows the driver's fee. */
 export function RecipientSignatureScreen({ navigation, route }: ScreenProps<'RecipientSignature'>) {
+  const { missionId } = route.params;
   const { confirm } = useOverlays();
-  const result = useDriverMission(route.params.missionId);
-  const signature =
-    result.data && findSignature(result.data.mission, result.data.records.signatures, 'recipient');
 
-  usePreventRemove(!signature, ({ data }) => {
-    void confirm({
-      title: 'Hand the phone back',
-      message: 'The rest of the app is for the driver.',
-      confirmLabel: 'I’m the driver',
-      cancelLabel: 'Keep signing',
-    }).then((isDriver) => {
-      if (isDriver) navigation.dispatch(data.action);
-    });
-  });
+  /** Only the driver's own button dispatches `POP_TO`. Both back buttons dispatch `GO_BACK`. */
+  async function leaveIfDriver(action: NavigationAction) {
+    const isDriver = action.type === 'POP_TO' || (await confirm(DRIVER_CONFIRMATION));
+    if (isDriver) navigation.dispatch(action);
+  }
+  usePreventRemove(true, ({ data }) => void leaveIfDriver(data.action));
 
-  if (signature) return <RecipientThanks signerName={signature.signerName} />;
   return (
-    <QueryScreen title="Review and sign" subject="this mission" result={result}>
-      {({ mission, records }) => <RecipientSignatureForm mission={mission} records={records} />}
-    </QueryScreen>
+    <DriverMissionBoundary missionId={missionId} title="Review and sign">
+      {({ mission, records }) => {
+        const signature = findSignature(mission, records.signatures, 'recipient');
+        if (!signature) return <RecipientSignatureForm mission={mission} records={records} />;
+        return (
+          <RecipientThanks
+            signerName={signature.signerName}
+            onPressDriver={() => navigation.popTo('MissionRun', { missionId })}
+          />
+        );
+      }}
+    </DriverMissionBoundary>
   );
 }

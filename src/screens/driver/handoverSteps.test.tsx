@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { buildSignature } from '../../../test/support/builders';
 import { drawStroke, readServerDocuments, renderStep } from '../../../test/support/driverScreens';
 import { fillField, pressControl } from '../../../test/support/renderApp';
@@ -15,6 +16,13 @@ async function renderRecipientForm() {
   const services = await renderAfterDriverSigned();
   await pressControl('Hand to recipient');
   return services;
+}
+
+async function renderRecipientThanks() {
+  await renderRecipientForm();
+  await fillField('Your full name', 'Lotte Claes');
+  await drawStroke(VERTICAL_STROKE);
+  await pressControl('Confirm delivery');
 }
 
 test('a dot is refused as a signature', async () => {
@@ -64,6 +72,24 @@ test('leaving the recipient’s screen asks for the driver', async () => {
   await pressControl('Back');
 
   expect(await screen.findByText('Hand the phone back')).toBeOnTheScreen();
+});
+
+test('the hardware back button asks for the driver after the recipient has signed', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderRecipientThanks();
+  const pressHardwareBack = addBackListener.mock.lastCall![1] as () => void;
+
+  await runInAct(pressHardwareBack);
+
+  expect(screen.getByText('Hand the phone back')).toBeOnTheScreen();
+});
+
+test('the driver continues from the thank-you screen with one tap', async () => {
+  await renderRecipientThanks();
+
+  await pressControl('I’m the driver');
+
+  expect(await screen.findByText('Step 7 of 7')).toBeOnTheScreen();
 });
 
 test('a client’s remote signature counts as the recipient’s', async () => {
