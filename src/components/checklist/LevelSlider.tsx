@@ -6,6 +6,8 @@ import { GradientFill } from '../ui';
 
 const STEP_PERCENT = 5;
 const THUMB_SIZE_PX = 28;
+/** A touch that leaves this range horizontally drags the thumb. Vertically, it scrolls the screen. */
+const TOUCH_SLOP_PX: [number, number] = [-8, 8];
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface LevelSliderProps {
@@ -26,11 +28,15 @@ export function LevelSlider({ label, percent, onChange }: LevelSliderProps) {
     if (newPercent !== percent) onChange(newPercent);
   }
 
-  const seekTo = ({ x }: { x: number }) =>
+  const moveThumb = ({ x }: { x: number }) =>
     setPercent(((x - THUMB_SIZE_PX / 2) / trackWidthPx) * 100);
   const gesture = Gesture.Race(
-    Gesture.Pan().activeOffsetX([-4, 4]).runOnJS(true).onUpdate(seekTo),
-    Gesture.Tap().withTestId('level-tap').runOnJS(true).onEnd(seekTo),
+    Gesture.Pan()
+      .activeOffsetX(TOUCH_SLOP_PX)
+      .failOffsetY(TOUCH_SLOP_PX)
+      .runOnJS(true)
+      .onUpdate(moveThumb),
+    Gesture.Tap().withTestId('level-tap').runOnJS(true).onEnd(moveThumb),
   );
 
   return (

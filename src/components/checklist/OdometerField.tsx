@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { getErrorMessage, parseOdometerKm, type ErrorCode } from '../../../domain';
 import { formatKilometers } from '../../formatting/formatKilometers';
 import { useDraft } from '../../hooks/driver/useDraft';
-import { Text } from '../ui';
-import { InlineLabelField } from '../ui/fields/InlineLabelField';
+import { InlineLabelField, Text } from '../ui';
 import type { Checklist } from './getChecklist';
 
 const MAX_TEXT_LENGTH = 20;

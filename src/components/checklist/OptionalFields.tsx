@@ -1,8 +1,14 @@
 import { View } from 'react-native';
 import { MAX_NOTE_LENGTH } from '../../../domain';
 import type { InspectionReadings } from '../../sync/actions/inspectionActions';
-import { ListCard, Section, SegmentedControl, Text, type ChoiceProps } from '../ui';
-import { InlineLabelField } from '../ui/fields/InlineLabelField';
+import {
+  InlineLabelField,
+  ListCard,
+  Section,
+  SegmentedControl,
+  Text,
+  type ChoiceProps,
+} from '../ui';
 import type { Checklist } from './getChecklist';
 
 const KEY_OPTIONS = [0, 1, 2, 3, 4].map((count) => ({ value: count, label: String(count) }));

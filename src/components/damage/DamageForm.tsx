@@ -10,8 +10,14 @@ import { DraftPhotoList } from '../camera/DraftPhotoList';
 import { DeleteRecordButton } from '../driver/DeleteRecordButton';
 import { DraftScreen } from '../driver/DraftScreen';
 import { toDiagramMarker } from '../inspection/damageMarkers';
-import { ChipGroup, FieldError, Section, SegmentedControl, toOptions } from '../ui';
-import { InlineLabelField } from '../ui/fields/InlineLabelField';
+import {
+  ChipGroup,
+  FieldError,
+  InlineLabelField,
+  Section,
+  SegmentedControl,
+  toOptions,
+} from '../ui';
 import { DamagePositionField } from './DamagePositionField';
 import { useDamageForm } from './useDamageForm';
 

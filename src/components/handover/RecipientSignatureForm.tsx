@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { View, type TextInput } from 'react-native';
+import { Keyboard, View, type TextInput } from 'react-native';
 import {
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
@@ -14,8 +14,7 @@ import { formatStepCount, STEPS } from '../missionRun/missionSteps';
 import { Stepper } from '../missionRun/Stepper';
 import { SignaturePad } from '../signature/SignaturePad';
 import { SigningLayout } from '../signature/SigningLayout';
-import { ActionBar, Button, NavHeader, Screen, Text } from '../ui';
-import { InlineLabelField } from '../ui/fields/InlineLabelField';
+import { ActionBar, Button, InlineLabelField, NavHeader, Screen, Text } from '../ui';
 import { useSignatureForm } from './useSignatureForm';
 
 interface RecipientSignatureFormProps {
@@ -28,10 +27,15 @@ export function RecipientSignatureForm({ mission, records }: RecipientSignatureF
   const { draft, getError, padProps, submitForm } = useSignatureForm(mission.id, 'recipient');
   const nameFieldRef = useRef<TextInput>(null);
 
+  /** The name field can be scrolled out of view, and the keyboard covers the pad. */
+  function revealFirstError() {
+    if (draft.values.signerName.trim() === '') nameFieldRef.current?.focus();
+    else Keyboard.dismiss();
+  }
+
   function confirmDelivery() {
     if (submitForm()) runAction(setMissionStep(mission.id, STEPS.complete));
-    // On a small phone the field can be scrolled out of view, and focus brings it back.
-    else if (draft.values.signerName.trim() === '') nameFieldRef.current?.focus();
+    else revealFirstError();
   }
 
   return (

@@ -60,7 +60,11 @@ export function PhotoImage(props: PhotoImageProps) {
   const localFile = useLocalPhotoFile(photo.id);
   const isOffline = useIsOffline();
 
-  if (localFile) return <Image {...getImageProps(size)} source={{ uri: localFile.uri }} />;
+  if (localFile) {
+    return (
+      <Image {...getImageProps(size)} source={{ uri: localFile.uri }} recyclingKey={photo.id} />
+    );
+  }
   if (photo.uploadState !== 'uploaded') {
     return <PhotoPlaceholder reason={photo.uploadState} hasCaption={hasCaption} />;
   }

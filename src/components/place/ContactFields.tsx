@@ -4,6 +4,7 @@ import { FormTextField, PhoneField, type AppForm } from '../ui';
 
 type Contact = Pick<Stop, 'contactName' | 'contactPhone'>;
 
+/** Autofill is off, because it would offer the user's own name and number. */
 export function ContactFields<Input extends Contact, Output>({
   form,
 }: {
@@ -21,13 +22,15 @@ export function ContactFields<Input extends Contact, Output>({
         label="Contact name"
         icon="person-outline"
         autoCapitalize="words"
-        autoComplete="name"
+        autoComplete="off"
+        autoCorrect={false}
       />
       <FormTextField
         form={form}
         name={phonePath}
         label="Contact phone"
         Field={PhoneField}
+        autoComplete="off"
         enterKeyHint="done"
       />
     </>

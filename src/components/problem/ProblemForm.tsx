@@ -20,13 +20,13 @@ import { ContactRow } from '../mission/ContactRow';
 import {
   ChipGroup,
   FieldError,
+  InlineLabelField,
   ListCard,
   Section,
   toOptions,
   useOverlays,
   type IconName,
 } from '../ui';
-import { InlineLabelField } from '../ui/fields/InlineLabelField';
 import { ReportedProblems } from './ReportedProblems';
 
 const PROBLEM_ICONS: Record<ProblemType, IconName> = {

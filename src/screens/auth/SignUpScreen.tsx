@@ -29,6 +29,7 @@ export function SignUpScreen() {
         icon="person-outline"
         autoCapitalize="words"
         autoComplete="name"
+        autoCorrect={false}
       />
       <FormTextField
         form={form}

@@ -7,6 +7,7 @@ import { SigningLayout } from '../../components/signature/SigningLayout';
 import {
   FormScreen,
   FormTextField,
+  InlineLabelField,
   QueryScreen,
   Text,
   useAppForm,
@@ -63,18 +64,18 @@ export function SignDeliveryScreen({ route }: ScreenProps<'SignDelivery'>) {
               name="signerName"
               nextName="remarks"
               label="Your full name"
-              placeholder="Your full name"
-              isLabelHidden
+              Field={InlineLabelField}
               icon="person-outline"
               autoComplete="name"
+              autoCorrect={false}
               autoCapitalize="words"
             />
             <FormTextField
               form={form}
               name="remarks"
               label="Remarks"
-              placeholder="Remarks (optional)"
-              isLabelHidden
+              placeholder="Optional"
+              Field={InlineLabelField}
               icon="chatbox-outline"
               enterKeyHint="done"
             />

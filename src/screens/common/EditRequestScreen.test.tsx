@@ -31,7 +31,7 @@ test('saving changes only the edited field', async () => {
 test('a reply that arrives after the form was closed leaves the transfer open', async () => {
   const { functions } = await editNotes();
   let sendReply = () => {};
-  functions.call.mockReturnValue(new Promise<void>((resolve) => (sendReply = resolve)));
+  functions.call.mockReturnValue(new Promise((resolve) => (sendReply = () => resolve(null))));
   await pressControl('Save changes');
   await pressControl('Close');
 

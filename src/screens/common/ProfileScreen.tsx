@@ -41,6 +41,7 @@ function ProfileForm({ user }: { user: User }) {
         icon="person-outline"
         autoCapitalize="words"
         autoComplete="name"
+        autoCorrect={false}
       />
       <FormTextField
         form={form}
