@@ -47,7 +47,7 @@ test('vehicle list and detail', async ({ company, openAppAs }) => {
 
   await pressButton(page, 'Back');
   await fillField(page, 'Search by plate', 'zz');
-  await findText(page, 'No matching vehicle').waitFor();
+  await findText(page, 'No matching vehicles').waitFor();
   await captureScreen(page, 'fleets/list-no-match');
 });
 

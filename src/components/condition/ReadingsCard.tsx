@@ -21,8 +21,7 @@ export function ReadingsCard({ inspection, vehicle }: ReadingsCardProps) {
       {completedAt !== null && <DetailRow label="Finished" value={formatDateTime(completedAt)} />}
       {enteredOdometerKm !== null && enteredOdometerKm !== odometerKm && (
         <Text variant="label" color="warning">
-          The dispatcher corrected the odometer. The driver entered{' '}
-          {formatKilometers(enteredOdometerKm)}.
+          Dispatch corrected the odometer. The driver entered {formatKilometers(enteredOdometerKm)}.
         </Text>
       )}
       {notes !== '' && (

@@ -45,7 +45,7 @@ export function DraftScreen(props: DraftScreenProps) {
       }
       footer={
         <ActionBar>
-          {hasErrors && <FieldError message="Check the items marked in red." />}
+          {hasErrors && <FieldError message="Check the fields marked in red." />}
           <Button label={submitLabel} onPress={onSubmit} />
         </ActionBar>
       }

@@ -30,7 +30,7 @@ export function HomeSectionList({ summaries }: { summaries: readonly DriverMissi
     return (
       <EmptyState
         title="No missions right now"
-        message="When dispatch offers you a transfer, it appears here and you get an email."
+        message="When dispatch offers you a mission, it appears here and you get an email."
       />
     );
   }

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { toSearchKey } from '../../../domain';
-import { sortByName } from '../../formatting/sortByName';
+import { searchByName } from '../../formatting/searchByName';
 import { useDocuments } from '../../hooks/data/useDocuments';
 import { useActiveRole } from '../../hooks/useSession';
 import { queryBillableDrivers } from '../../store/queries/invoiceQueries';
@@ -32,8 +31,7 @@ export function DriverChoiceSheet({ value, onChange, onClose }: DriverChoiceShee
   const { logisticsOrgId } = useActiveRole().membership;
   const result = useDocuments(queryBillableDrivers(logisticsOrgId));
   const [searchText, setSearchText] = useState('');
-  const searchKey = toSearchKey(searchText);
-  const matches = result.data?.filter(({ fullName }) => toSearchKey(fullName).includes(searchKey));
+  const matches = result.data && searchByName(result.data, searchText, ({ fullName }) => fullName);
 
   function chooseDriver(driver: DriverChoice) {
     onClose();
@@ -43,7 +41,7 @@ export function DriverChoiceSheet({ value, onChange, onClose }: DriverChoiceShee
   return (
     <BottomSheet title="Driver" isScrollable={false} onClose={onClose}>
       <QueryList
-        result={{ ...result, data: matches && sortByName(matches, (driver) => driver.fullName) }}
+        result={{ ...result, data: matches }}
         subject="drivers"
         header={
           <>
@@ -58,11 +56,19 @@ export function DriverChoiceSheet({ value, onChange, onClose }: DriverChoiceShee
           </>
         }
         emptyState={
-          <EmptyState
-            icon="people-outline"
-            title="No drivers found"
-            message={searchKey ? 'Try another name.' : 'Invite drivers from the Manage tab.'}
-          />
+          searchText ? (
+            <EmptyState
+              icon="search-outline"
+              title="No matching drivers"
+              message="Try another name."
+            />
+          ) : (
+            <EmptyState
+              icon="people-outline"
+              title="No drivers yet"
+              message="Invite drivers in the Manage tab."
+            />
+          )
         }
         renderItem={({ userId, fullName, status }) => (
           <RadioCard

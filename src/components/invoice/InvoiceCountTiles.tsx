@@ -1,10 +1,15 @@
 import { View } from 'react-native';
 import type { Invoice, InvoiceStatus } from '../../../domain';
-import { useDocumentCount } from '../../hooks/data/useDocumentCount';
 import { useActiveRole } from '../../hooks/useSession';
-import { INVOICE_COUNT_LIMIT, queryInvoiceCount } from '../../store/queries/invoiceQueries';
-import { StatTile } from '../ui';
+import { queryInvoiceCount } from '../../store/queries/invoiceQueries';
+import { CountTile } from '../ui';
 import { INVOICE_STATUS_STYLES } from './InvoiceStatusChip';
+
+const TILES = [
+  { status: 'draft', label: 'Drafts' },
+  { status: 'issued', label: 'To pay' },
+  { status: 'paid', label: 'Paid' },
+] as const;
 
 interface InvoiceCountTilesProps {
   driverId: string | null;
@@ -13,32 +18,21 @@ interface InvoiceCountTilesProps {
   onSelect: (status: InvoiceStatus) => void;
 }
 
-function CountTile({
-  status,
-  label,
-  ...tiles
-}: InvoiceCountTilesProps & { status: InvoiceStatus; label: string }) {
+export function InvoiceCountTiles({ driverId, listedInvoices, onSelect }: InvoiceCountTilesProps) {
   const { logisticsOrgId } = useActiveRole().membership;
-  const query = queryInvoiceCount(logisticsOrgId, { status, driverId: tiles.driverId });
-  const count = useDocumentCount(query, tiles.listedInvoices);
-  const { color, icon } = INVOICE_STATUS_STYLES[status];
-  return (
-    <StatTile
-      label={label}
-      value={count === INVOICE_COUNT_LIMIT ? `${count - 1}+` : count}
-      icon={`${icon}-outline`}
-      color={color}
-      onPress={() => tiles.onSelect(status)}
-    />
-  );
-}
-
-export function InvoiceCountTiles(props: InvoiceCountTilesProps) {
   return (
     <View className="flex-row flex-wrap gap-2">
-      <CountTile status="draft" label="Drafts" {...props} />
-      <CountTile status="issued" label="To pay" {...props} />
-      <CountTile status="paid" label="Paid" {...props} />
+      {TILES.map(({ status, label }) => (
+        <CountTile
+          key={status}
+          label={label}
+          icon={`${INVOICE_STATUS_STYLES[status].icon}-outline`}
+          color={INVOICE_STATUS_STYLES[status].color}
+          query={queryInvoiceCount(logisticsOrgId, { status, driverId })}
+          refreshKey={listedInvoices}
+          onPress={() => onSelect(status)}
+        />
+      ))}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { useDriverAction } from '../driver/useDriverAction';
 import { useHasDraft } from '../driver/useHasDraft';
 import { AddExpenseButton } from '../expense/AddExpenseButton';
 import { OwnExpenseList } from '../expense/OwnExpenseList';
-import { SignatureList } from '../handover/SignatureList';
+import { SignatureList } from '../signature/SignatureList';
 import { ActionBar, Button, Notice, Screen, Section, useOverlays } from '../ui';
 import { UploadsBanner } from '../uploads/UploadsBanner';
 import { STEPS } from './missionSteps';

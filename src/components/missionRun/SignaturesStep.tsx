@@ -3,7 +3,7 @@ import { findSignature, type Mission, type MissionRecords } from '../../../domai
 import { setMissionStep } from '../../sync/actions';
 import { useDriverAction } from '../driver/useDriverAction';
 import { DriverSignatureForm } from '../handover/DriverSignatureForm';
-import { SignatureList } from '../handover/SignatureList';
+import { SignatureList } from '../signature/SignatureList';
 import { ActionBar, Button, Notice, Screen } from '../ui';
 import { STEPS } from './missionSteps';
 import { StepHeader } from './StepHeader';

@@ -42,7 +42,11 @@ export function MemberList({ result, kind, initialFilter, onPressMember }: Membe
     </>
   );
   const emptyState = searchText ? (
-    <EmptyState icon="search-outline" title="Nobody found" message="Try another name or filter." />
+    <EmptyState
+      icon="search-outline"
+      title="No matching members"
+      message="Try another name or filter."
+    />
   ) : (
     <EmptyState
       icon="people-outline"

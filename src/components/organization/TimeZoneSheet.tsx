@@ -49,7 +49,7 @@ export function TimeZoneSheet({ value, onChange, onClose }: TimeZoneSheetProps) 
         ListEmptyComponent={
           <EmptyState
             icon="search-outline"
-            title="No time zone found"
+            title="No matching time zones"
             message="Try your country or its capital."
           />
         }

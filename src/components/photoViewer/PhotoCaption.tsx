@@ -3,19 +3,8 @@ import { DAMAGE_ZONE_LABELS, describeDamage, type Photo } from '../../../domain'
 import { formatDate, formatTime } from '../../formatting/dates';
 import { useDocument } from '../../hooks/data/useDocument';
 import { queryMission } from '../../store/queries/missionQueries';
-import { Icon, Notice, Text, type IconName } from '../ui';
+import { IconText, Notice } from '../ui';
 import { describePhotoLocation } from './describePhotoLocation';
-
-function CaptionLine({ icon, text }: { icon: IconName; text: string }) {
-  return (
-    <View className="flex-row items-center gap-2.5 px-1">
-      <Icon name={icon} size={18} />
-      <Text variant="label" color="textSecondary" className="flex-1">
-        {text}
-      </Text>
-    </View>
-  );
-}
 
 export function PhotoCaption({ photo }: { photo: Photo }) {
   const mission = useDocument(queryMission(photo.missionId)).data;
@@ -32,8 +21,8 @@ export function PhotoCaption({ photo }: { photo: Photo }) {
           />
         </ScrollView>
       )}
-      <CaptionLine icon="time-outline" text={`${formatDate(takenAt)}, ${formatTime(takenAt)}`} />
-      <CaptionLine icon="location-outline" text={describePhotoLocation(photo, mission)} />
+      <IconText icon="time-outline" text={`${formatDate(takenAt)}, ${formatTime(takenAt)}`} />
+      <IconText icon="location-outline" text={describePhotoLocation(photo, mission)} />
     </View>
   );
 }

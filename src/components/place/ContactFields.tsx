@@ -1,6 +1,6 @@
 import type { Path } from 'react-hook-form';
 import type { Stop } from '../../../domain';
-import { FormTextField, PhoneField, type AppForm } from '../ui';
+import { FormTextField, NameField, PhoneField, type AppForm } from '../ui';
 
 type Contact = Pick<Stop, 'contactName' | 'contactPhone'>;
 
@@ -20,10 +20,8 @@ export function ContactFields<Input extends Contact, Output>({
         name={namePath}
         nextName={phonePath}
         label="Contact name"
-        icon="person-outline"
-        autoCapitalize="words"
+        Field={NameField}
         autoComplete="off"
-        autoCorrect={false}
       />
       <FormTextField
         form={form}

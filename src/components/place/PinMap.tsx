@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Coordinates } from '../../../domain';
 import { useServices } from '../../hooks/useServices';
 import type { MapMarker } from '../../services/MapViewProps';
-import { FieldError, Icon, Text } from '../ui';
+import { FieldError, Icon, IconText } from '../ui';
 import type { Pin } from './placeDraft';
 
 const TOWN_RADIUS_METERS = 3000;
@@ -16,17 +16,17 @@ const EUROPE_CORNERS: Coordinates[] = [
 const CAPTIONS = {
   none: {
     icon: 'hand-left-outline',
-    color: 'textMuted',
+    iconColor: 'textMuted',
     text: 'Zoom in and tap the map to drop a pin.',
   },
   locality: {
     icon: 'information-circle-outline',
-    color: 'textMuted',
+    iconColor: 'textMuted',
     text: 'The driver navigates to the address below. For an exact spot, tap the map.',
   },
   exact: {
     icon: 'checkmark-circle',
-    color: 'success',
+    iconColor: 'success',
     text: 'The driver navigates to this pin. Tap the map to move it.',
   },
 } as const;
@@ -78,16 +78,7 @@ export function PinMap({ pin, error, onPress }: PinMapProps) {
           onPress={onPress}
         />
       </View>
-      {error ? (
-        <FieldError message={error} />
-      ) : (
-        <View className="flex-row gap-2">
-          <Icon name={caption.icon} color={caption.color} />
-          <Text variant="label" color="textSecondary" className="flex-1">
-            {caption.text}
-          </Text>
-        </View>
-      )}
+      {error ? <FieldError message={error} /> : <IconText {...caption} />}
     </View>
   );
 }

@@ -1,28 +1,18 @@
 import { useState } from 'react';
-import { toSearchKey, type Organization } from '../../../domain';
-import { sortByName } from '../../formatting/sortByName';
+import type { Organization } from '../../../domain';
+import { searchByName } from '../../formatting/searchByName';
 import { useDocuments } from '../../hooks/data/useDocuments';
 import { useActiveRole } from '../../hooks/useSession';
 import { queryClientOrganizations } from '../../store/queries/organizationQueries';
-import {
-  Avatar,
-  EmptyState,
-  ListCard,
-  ListRow,
-  NavHeader,
-  QueryList,
-  Screen,
-  SearchField,
-} from '../ui';
+import { ClientRow } from '../organization/ClientRow';
+import { EmptyState, NavHeader, QueryList, Screen, SearchField } from '../ui';
 
 /** A dispatcher's first step in a request: the client that it is for. */
 export function ClientPicker({ onSelect }: { onSelect: (client: Organization) => void }) {
   const { logisticsOrgId } = useActiveRole().membership;
   const result = useDocuments(queryClientOrganizations(logisticsOrgId));
   const [searchText, setSearchText] = useState('');
-  const matches = result.data?.filter(({ name }) =>
-    toSearchKey(name).includes(toSearchKey(searchText)),
-  );
+  const matches = result.data && searchByName(result.data, searchText, ({ name }) => name);
 
   return (
     <Screen
@@ -32,7 +22,7 @@ export function ClientPicker({ onSelect }: { onSelect: (client: Organization) =>
       isScrollable={false}
     >
       <QueryList
-        result={{ ...result, data: matches && sortByName(matches, ({ name }) => name) }}
+        result={{ ...result, data: matches }}
         subject="clients"
         header={
           <SearchField label="Search clients" value={searchText} onChangeText={setSearchText} />
@@ -52,16 +42,7 @@ export function ClientPicker({ onSelect }: { onSelect: (client: Organization) =>
             />
           )
         }
-        renderItem={(client) => (
-          <ListCard>
-            <ListRow
-              title={client.name}
-              subtitle={client.address ?? undefined}
-              leading={<Avatar name={client.name} />}
-              onPress={() => onSelect(client)}
-            />
-          </ListCard>
-        )}
+        renderItem={(client) => <ClientRow client={client} onPress={() => onSelect(client)} />}
       />
     </Screen>
   );

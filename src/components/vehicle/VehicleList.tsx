@@ -47,7 +47,7 @@ export function VehicleList({ organizationId, actions, onSelect }: VehicleListPr
         ) : (
           <EmptyState
             icon="search-outline"
-            title="No matching vehicle"
+            title="No matching vehicles"
             message="Type the plate from its start. Spaces and dashes don’t matter."
           />
         )

@@ -1,36 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { toSearchKey, type Organization } from '../../../domain';
 import { IdentityCard } from '../../components/account/IdentityCard';
+import { ClientRow } from '../../components/organization/ClientRow';
 import { TeamSection } from '../../components/organization/TeamSection';
 import {
   ActionBar,
   AppHeader,
-  Avatar,
   Button,
   EmptyState,
   IconTile,
-  ListCard,
-  ListRow,
   QueryList,
   Screen,
   SearchField,
   SectionLabel,
 } from '../../components/ui';
-import { sortByName } from '../../formatting/sortByName';
+import { searchByName } from '../../formatting/searchByName';
 import { combineResults } from '../../hooks/data/QueryResult';
 import { useDocuments } from '../../hooks/data/useDocuments';
 import { useActiveRole } from '../../hooks/useSession';
 import { queryClientOrganizations, queryMembers } from '../../store/queries/organizationQueries';
 
 const MIN_SEARCHABLE_COUNT = 8;
-
-function searchClients(clients: Organization[], searchText: string): Organization[] {
-  const searchKey = toSearchKey(searchText);
-  const matches = clients.filter((client) => toSearchKey(client.name).includes(searchKey));
-  return sortByName(matches, (client) => client.name);
-}
 
 export function ManageScreen() {
   const navigation = useNavigation();
@@ -61,7 +52,7 @@ export function ManageScreen() {
     </View>
   );
   const emptyState = searchText ? (
-    <EmptyState icon="search-outline" title="No client found" message="Try another name." />
+    <EmptyState icon="search-outline" title="No matching clients" message="Try another name." />
   ) : (
     <EmptyState
       icon="business-outline"
@@ -81,19 +72,18 @@ export function ManageScreen() {
       }
     >
       <QueryList
-        result={{ ...queryState, data: data && searchClients(data.clients, searchText) }}
+        result={{
+          ...queryState,
+          data: data && searchByName(data.clients, searchText, ({ name }) => name),
+        }}
         subject="clients"
         header={header}
         emptyState={emptyState}
         renderItem={(client) => (
-          <ListCard>
-            <ListRow
-              title={client.name}
-              subtitle={client.address ?? undefined}
-              leading={<Avatar name={client.name} color="periwinkle" />}
-              onPress={() => navigation.navigate('ClientDetail', { organizationId: client.id })}
-            />
-          </ListCard>
+          <ClientRow
+            client={client}
+            onPress={() => navigation.navigate('ClientDetail', { organizationId: client.id })}
+          />
         )}
       />
     </Screen>

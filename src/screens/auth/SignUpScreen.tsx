@@ -3,6 +3,7 @@ import {
   EmailField,
   FormScreen,
   FormTextField,
+  NameField,
   PageTitle,
   PasswordField,
   useAppForm,
@@ -26,10 +27,7 @@ export function SignUpScreen() {
         name="fullName"
         nextName="email"
         label="Full name"
-        icon="person-outline"
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
+        Field={NameField}
       />
       <FormTextField
         form={form}

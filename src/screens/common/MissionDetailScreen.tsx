@@ -8,8 +8,8 @@ import { DetailsSection } from '../../components/missionDetail/DetailsSection';
 import { MapCard } from '../../components/missionDetail/MapCard';
 import { MissionTabs } from '../../components/missionDetail/MissionTabs';
 import { RouteSection } from '../../components/missionDetail/RouteSection';
-import { SignaturesSection } from '../../components/missionDetail/SignaturesSection';
 import { useDetailActions } from '../../components/missionDetail/useDetailActions';
+import { SignatureList } from '../../components/signature/SignatureList';
 import {
   ActionBar,
   Button,
@@ -17,6 +17,7 @@ import {
   QueryBoundary,
   QueryScreen,
   Screen,
+  Section,
 } from '../../components/ui';
 import { useDocument } from '../../hooks/data/useDocument';
 import { useMissionRecords } from '../../hooks/useMissionDetail';
@@ -54,7 +55,9 @@ function MissionDetailContent({ mission }: { mission: Mission }) {
             {appRole === 'dispatcher' && <DispatcherActions mission={mission} records={records} />}
             <MissionTabs mission={mission} records={records} />
             {hasStatus(mission, ['delivered', 'completed']) && (
-              <SignaturesSection mission={mission} records={records} />
+              <Section title="Signatures">
+                <SignatureList mission={mission} signatures={records.signatures} />
+              </Section>
             )}
           </>
         )}

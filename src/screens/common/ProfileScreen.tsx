@@ -4,6 +4,7 @@ import { TaxIdField } from '../../components/organization/TaxIdField';
 import {
   FormScreen,
   FormTextField,
+  NameField,
   PhoneField,
   QueryScreen,
   Section,
@@ -38,10 +39,7 @@ function ProfileForm({ user }: { user: User }) {
         name="fullName"
         nextName="phone"
         label="Full name"
-        icon="person-outline"
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
+        Field={NameField}
       />
       <FormTextField
         form={form}

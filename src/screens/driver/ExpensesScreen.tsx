@@ -1,10 +1,9 @@
-import { View } from 'react-native';
 import { getRouteName } from '../../../domain';
 import { DriverMissionBoundary } from '../../components/driver/DriverMissionBoundary';
 import { SaveFailureNotice } from '../../components/driver/SaveFailureNotice';
 import { AddExpenseButton } from '../../components/expense/AddExpenseButton';
 import { OwnExpenseList } from '../../components/expense/OwnExpenseList';
-import { ActionBar, EmptyState, Icon, NavHeader, Screen, Text } from '../../components/ui';
+import { ActionBar, EmptyState, IconText, NavHeader, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/Stack';
 
 export function ExpensesScreen({ route }: ScreenProps<'Expenses'>) {
@@ -31,12 +30,10 @@ export function ExpensesScreen({ route }: ScreenProps<'Expenses'>) {
               />
             }
           />
-          <View className="flex-row gap-2 px-1">
-            <Icon name="lock-open-outline" size={18} />
-            <Text variant="label" color="textMuted" className="flex-1">
-              You can edit expenses until the mission is completed.
-            </Text>
-          </View>
+          <IconText
+            icon="lock-open-outline"
+            text="You can edit expenses until the mission is completed."
+          />
         </Screen>
       )}
     </DriverMissionBoundary>

@@ -3,7 +3,7 @@ import type { IdQuery, ListQuery, QueryFilter } from '../../services/Database';
 
 const PAGE_SIZE = 20;
 const MAX_DRIVER_COUNT = 1000;
-export const INVOICE_COUNT_LIMIT = 1000;
+const INVOICE_COUNT_LIMIT = 1000;
 
 /** `null` matches every value. */
 export interface InvoiceFilter {

@@ -27,7 +27,7 @@ export const ACTIVE_MISSIONS: MissionFilter = { ...ALL_MISSIONS, status: 'active
 const PAGE_SIZE = 25;
 
 /** Firestore bills one read for each 1,000 counted documents. */
-export const MISSION_COUNT_LIMIT = 1000;
+const MISSION_COUNT_LIMIT = 1000;
 
 /** Returns `null` while `searchText` is too short to search by. */
 export function getSearchKey({ searchText }: MissionFilter): string | null {

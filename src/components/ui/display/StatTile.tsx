@@ -3,7 +3,7 @@ import { getTintStyle, type ColorName } from '../../../theme/colors';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-interface StatTileProps {
+export interface StatTileProps {
   label: string;
   /** `undefined` while the count is unknown. */
   value: number | string | undefined;

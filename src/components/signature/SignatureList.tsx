@@ -1,9 +1,8 @@
 import { View } from 'react-native';
-import { findSignature, type Signature } from '../../../domain';
+import { findSignature, type Mission, type Signature } from '../../../domain';
 import { formatShortDateTime } from '../../formatting/dates';
-import type { MissionDetail } from '../../hooks/useMissionDetail';
-import { SignatureImage } from '../signature/SignatureImage';
-import { ListCard, ListRow, Notice, Pill, Section } from '../ui';
+import { ListCard, ListRow, Notice, Pill } from '../ui';
+import { SignatureImage } from './SignatureImage';
 
 function SignatureRow({ label, signature }: { label: string; signature: Signature | undefined }) {
   if (!signature) {
@@ -34,16 +33,16 @@ function SignatureRow({ label, signature }: { label: string; signature: Signatur
   );
 }
 
-export function SignaturesSection({ mission, records: { signatures } }: MissionDetail) {
+interface SignatureListProps {
+  mission: Mission;
+  signatures: readonly Signature[];
+}
+
+export function SignatureList({ mission, signatures }: SignatureListProps) {
   return (
-    <Section title="Signatures">
-      <ListCard>
-        <SignatureRow label="Driver" signature={findSignature(mission, signatures, 'driver')} />
-        <SignatureRow
-          label="Recipient"
-          signature={findSignature(mission, signatures, 'recipient')}
-        />
-      </ListCard>
-    </Section>
+    <ListCard>
+      <SignatureRow label="Driver" signature={findSignature(mission, signatures, 'driver')} />
+      <SignatureRow label="Recipient" signature={findSignature(mission, signatures, 'recipient')} />
+    </ListCard>
   );
 }
