@@ -1,5 +1,7 @@
 import { startEmulators } from '../emulators/startEmulators';
+import { OTHER_ACCOUNTS } from '../seed/samples/accounts';
 import { seedEmulators } from '../seed/seedEmulators';
+import { driveInRealTime } from '../simulator/driveInRealTime';
 import { printWelcome } from './support/printWelcome';
 import { runScript } from './support/runScript';
 import { runWithCleanup, type AddCleanup } from './support/runWithCleanup';
@@ -35,6 +37,9 @@ runScript(() =>
     // The watcher starts last, because its first build restarts the functions.
     processes.push(watchFunctions(addCleanup));
     printWelcome(entryPoint);
-    return Promise.race(processes.map(({ rejectOnExit }) => rejectOnExit()));
+    return Promise.race([
+      driveInRealTime(OTHER_ACCOUNTS.ines),
+      ...processes.map(({ rejectOnExit }) => rejectOnExit()),
+    ]);
   }),
 );

@@ -1,11 +1,14 @@
 export const TEST_LOGIN_PASSWORD = 'keyroute-dev';
 
-export interface TestLogin {
+export interface SampleAccount {
   /** Fixed, so that a browser's stored session is still valid after the emulators restart. */
   id: string;
   email: string;
   fullName: string;
   phone: string | null;
+}
+
+interface TestLogin extends SampleAccount {
   description: string;
 }
 
@@ -15,7 +18,7 @@ export const TEST_LOGINS = {
     email: 'elise@belvoie.example',
     fullName: 'Élise Marchand',
     phone: '+33 6 39 98 12 40',
-    description: 'Client admin, Belvoie Rental and others',
+    description: 'Client, Belvoie Rental',
   },
   nadia: {
     id: 'user-nadia',
@@ -29,7 +32,7 @@ export const TEST_LOGINS = {
     email: 'tomas@nordvia.example',
     fullName: 'Tomas Verbeke',
     phone: '+32 470 00 21 84',
-    description: 'Driver, Nordvia Transfers',
+    description: 'Driver with an offer and invoices',
   },
   jonas: {
     id: 'user-jonas',
@@ -43,14 +46,14 @@ export const TEST_LOGINS = {
     email: 'sanne@nordvia.example',
     fullName: 'Sanne Kuiper',
     phone: '+31 6 0000 4718',
-    description: 'Driver, Nordvia Transfers',
+    description: 'Driver waiting for a signature',
   },
   matteo: {
     id: 'user-matteo',
     email: 'matteo@nordvia.example',
     fullName: 'Matteo Bellini',
     phone: '+33 6 39 98 63 09',
-    description: 'Driver, Nordvia Transfers',
+    description: 'Driver who reported a problem',
   },
   katrin: {
     id: 'user-katrin',
@@ -64,6 +67,6 @@ export const TEST_LOGINS = {
     email: 'robin@mail.example',
     fullName: 'Robin Aerts',
     phone: null,
-    description: 'New user with no membership',
+    description: 'New user with an invite in the inbox',
   },
 } satisfies Record<string, TestLogin>;

@@ -1,26 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { toAppErrorData, trackSchema, type LocationFix } from '../../domain';
-import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
 import { createTrackSender } from '../../src/tracking/createTrackSender';
 import { createTrackStorage } from '../../src/tracking/createTrackStorage';
 import { handleLocationFixes } from '../../src/tracking/handleLocationFixes';
 import { writeTrackingTarget } from '../../src/tracking/trackingTarget';
 import { readStoredDocuments } from '../emulators/adminDatabase';
-import { createEmulatorClients } from '../emulators/createEmulatorClients';
 import { createMemoryStorage } from '../fakes/createMemoryStorage';
 import { ScriptError } from '../scripts/support/ScriptError';
-import { TEST_LOGIN_PASSWORD, type TestLogin } from '../seed/testLogins';
+import { signInOnce } from '../seed/signInOnce';
+import type { SampleAccount } from '../seed/testLogins';
 
-async function signIn({ email }: TestLogin) {
-  const services = createFirebaseServices(createEmulatorClients({ appName: 'simulator' }));
-  await services.auth.signIn({ email, password: TEST_LOGIN_PASSWORD }).catch((error: unknown) => {
+async function createPhoneServices(driver: SampleAccount) {
+  const user = await signInOnce(driver).catch((error: unknown) => {
     const { code } = toAppErrorData(error);
-    throw new ScriptError(`Signing in as ${email} failed (${code}). Start "npm run dev" first.`);
+    throw new ScriptError(
+      `Signing in as ${driver.email} failed (${code}). Start "npm run dev" first.`,
+    );
   });
-  return { ...services, createId: randomUUID, storage: createMemoryStorage() };
+  return { ...user, createId: randomUUID, storage: createMemoryStorage() };
 }
 
-async function findMissionInTransit({ id, fullName }: TestLogin) {
+async function findMissionInTransit({ id, fullName }: SampleAccount) {
   const missions = await readStoredDocuments('missions', 'driverId', id);
   const mission = missions.find(({ status }) => status === 'in_transit');
   if (!mission) {
@@ -33,8 +33,8 @@ async function findMissionInTransit({ id, fullName }: TestLogin) {
 }
 
 /** Acts as `driver`'s phone: fixes go through the app's background task and the security rules. */
-export async function connectSimulatedPhone(driver: TestLogin) {
-  const services = await signIn(driver);
+export async function connectSimulatedPhone(driver: SampleAccount) {
+  const services = await createPhoneServices(driver);
   const { mission, progress } = await findMissionInTransit(driver);
 
   const trackKey = { userId: driver.id, missionId: mission.id };

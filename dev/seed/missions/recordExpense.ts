@@ -6,14 +6,14 @@ import { getOwnerFields, recordPhotos, type RecordContext } from './recordPhotos
 export type SampleExpense = Pick<Expense, 'category' | 'amountCents'> &
   Partial<Pick<Expense, 'currency' | 'spentAt'>>;
 
-/** Writes an expense with the sample receipt, dated today in the mission's currency by default. */
+/** Writes an expense with the sample receipt, in the mission's currency by default. */
 export async function recordExpense(context: RecordContext, sample: SampleExpense): Promise<void> {
   const expense = {
     ...getOwnerFields(context),
     id: randomUUID(),
     receiptPhotoId: randomUUID(),
     currency: context.mission.currency,
-    spentAt: dayjs().format('YYYY-MM-DD'),
+    spentAt: dayjs(context.occurredAt).format('YYYY-MM-DD'),
     ...sample,
   };
   await context.driver.database.writeDocuments([

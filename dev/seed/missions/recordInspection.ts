@@ -3,6 +3,7 @@ import {
   CHECKLIST_ANGLES,
   getDistanceMeters,
   getInspectionId,
+  SECOND_MS,
   type Damage,
   type Inspection,
   type InspectionKind,
@@ -10,8 +11,9 @@ import {
 } from '../../../domain';
 import { getOwnerFields, recordPhotos, type RecordContext, type SamplePhoto } from './recordPhotos';
 
-const DEPARTURE_READINGS = { odometerKm: 50_000, fuelPercent: 75 };
-const ARRIVAL_FUEL_PERCENT = 60;
+const DEFAULT_DEPARTURE_KM = 50_000;
+const FUEL_PERCENT: Record<InspectionKind, number> = { departure: 75, arrival: 60 };
+const PHOTO_INTERVAL_MS = 20 * SECOND_MS;
 const ROAD_KM_PER_STRAIGHT_METER = 0.0011;
 
 /** The arrival damage is the scratch that the `left_scratched` sample shows. */
@@ -34,31 +36,39 @@ const SAMPLE_DAMAGE: Record<InspectionKind, Omit<Damage, 'id'>> = {
   },
 };
 
-function getArrivalReadings({ pickup, drop }: Mission) {
+export interface OdometerPlan {
+  departureKm: number;
+  drivenKm: number;
+}
+
+interface InspectionOptions {
+  hasDamage?: boolean;
+  odometer?: OdometerPlan;
+}
+
+function getDefaultOdometer({ pickup, drop }: Mission): OdometerPlan {
   const drivenKm = Math.round(getDistanceMeters(pickup, drop) * ROAD_KM_PER_STRAIGHT_METER);
-  return {
-    odometerKm: DEPARTURE_READINGS.odometerKm + drivenKm,
-    fuelPercent: ARRIVAL_FUEL_PERCENT,
-  };
+  return { departureKm: DEFAULT_DEPARTURE_KM, drivenKm };
 }
 
 /** Writes a complete inspection with a sample photo for each angle. */
 export async function recordInspection(
   context: RecordContext,
   kind: InspectionKind,
-  hasDamage = false,
+  { hasDamage = false, odometer = getDefaultOdometer(context.mission) }: InspectionOptions = {},
 ): Promise<void> {
-  const { driver, mission } = context;
+  const { driver, mission, occurredAt = Date.now() } = context;
   const inspection: Inspection = {
     ...getOwnerFields(context),
-    ...(kind === 'departure' ? DEPARTURE_READINGS : getArrivalReadings(mission)),
     id: getInspectionId(mission.id, kind, driver.id),
     kind,
+    odometerKm: odometer.departureKm + (kind === 'arrival' ? odometer.drivenKm : 0),
+    fuelPercent: FUEL_PERCENT[kind],
     keyCount: 2,
     hasPapers: true,
     hasChargingCable: mission.vehicle.energyType === 'electric' ? true : null,
     notes: '',
-    completedAt: Date.now(),
+    completedAt: occurredAt,
   };
   await driver.database.writeDocuments([
     { collection: 'inspections', id: inspection.id, fields: inspection },
@@ -75,5 +85,9 @@ export async function recordInspection(
     const damage = { id: randomUUID(), ...SAMPLE_DAMAGE[kind] };
     photos.push({ ...commonFields, angle: 'damage', sample: 'damage', damage });
   }
-  await recordPhotos(context, photos);
+  const firstTakenAt = occurredAt - photos.length * PHOTO_INTERVAL_MS;
+  await recordPhotos(
+    context,
+    photos.map((photo, index) => ({ ...photo, takenAt: firstTakenAt + index * PHOTO_INTERVAL_MS })),
+  );
 }

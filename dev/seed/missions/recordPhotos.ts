@@ -9,6 +9,8 @@ export interface RecordContext {
   mission: Mission;
   /** When false, photos stay `pending`, as if their files were still on the phone. */
   shouldUploadPhotos?: boolean;
+  /** The device time of the records. The default is the current time. */
+  occurredAt?: number;
 }
 
 export type SamplePhoto = Partial<Photo> & Pick<Photo, 'angle'> & { sample: SamplePhotoName };
@@ -19,14 +21,14 @@ export function getOwnerFields({ driver, mission }: RecordContext) {
 
 /** Writes the photo documents as the driver, then uploads a sample file for each. */
 export async function recordPhotos(context: RecordContext, samples: readonly SamplePhoto[]) {
-  const { driver, shouldUploadPhotos = true } = context;
+  const { driver, shouldUploadPhotos = true, occurredAt = Date.now() } = context;
   const photos = samples.map((sample) => ({
     ...getOwnerFields(context),
     id: randomUUID(),
     inspectionId: null,
     expenseId: null,
     missionEventId: null,
-    takenAt: Date.now(),
+    takenAt: occurredAt,
     lat: null,
     lng: null,
     damage: null,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Mission, MissionRequest, MissionStatus, SignatureRole } from '../../../domain';
 import { recordExpense, type SampleExpense } from './recordExpense';
-import { recordInspection } from './recordInspection';
+import { recordInspection, type OdometerPlan } from './recordInspection';
 import { recordSignature } from './recordSignature';
 import { readMission, sendTransition, type SignedInUser } from './sendTransition';
 
@@ -16,7 +16,10 @@ export interface MissionUsers {
 export interface MissionPlan {
   /** Where to stop. `cancelled` cancels at once. */
   status: MissionStatus;
+  /** The device time of the driver's records and transitions. The default is the current time. */
+  occurredAt?: number;
   priceCents?: number;
+  odometer?: OdometerPlan;
   hasDepartureDamage?: boolean;
   hasNewDamage?: boolean;
   /** Recorded when the transfer starts. */
@@ -30,8 +33,9 @@ export interface MissionPlan {
 
 async function runNextStep(users: MissionUsers, mission: Mission, plan: MissionPlan) {
   const { requester, dispatcher, driver } = users;
-  const { priceCents = DEFAULT_PRICE_CENTS, expenses = [], shouldUploadPhotos } = plan;
-  const context = { driver, mission, shouldUploadPhotos };
+  const { priceCents = DEFAULT_PRICE_CENTS, expenses = [], odometer } = plan;
+  const { shouldUploadPhotos, occurredAt = Date.now() } = plan;
+  const context = { driver, mission, shouldUploadPhotos, occurredAt };
   if (plan.status === 'cancelled') {
     const reason = 'The vehicle is no longer needed there.';
     return sendTransition(requester, mission, { action: 'cancel', reason });
@@ -45,19 +49,22 @@ async function runNextStep(users: MissionUsers, mission: Mission, plan: MissionP
         priceCents,
       });
     case 'assigned':
-      return sendTransition(driver, mission, { action: 'accept' });
+      return sendTransition(driver, mission, { action: 'accept', occurredAt });
     case 'accepted':
-      await recordInspection(context, 'departure', plan.hasDepartureDamage);
-      return sendTransition(driver, mission, { action: 'pick_up' });
+      await recordInspection(context, 'departure', {
+        hasDamage: plan.hasDepartureDamage,
+        odometer,
+      });
+      return sendTransition(driver, mission, { action: 'pick_up', occurredAt });
     case 'picked_up':
       for (const expense of expenses) await recordExpense(context, expense);
-      return sendTransition(driver, mission, { action: 'start' });
+      return sendTransition(driver, mission, { action: 'start', occurredAt });
     case 'in_transit':
-      await recordInspection(context, 'arrival', plan.hasNewDamage);
-      return sendTransition(driver, mission, { action: 'deliver' });
+      await recordInspection(context, 'arrival', { hasDamage: plan.hasNewDamage, odometer });
+      return sendTransition(driver, mission, { action: 'deliver', occurredAt });
     case 'delivered':
       await recordSignatures(driver, mission, { signatureRoles: ['driver', 'recipient'], ...plan });
-      return sendTransition(driver, mission, { action: 'complete' });
+      return sendTransition(driver, mission, { action: 'complete', occurredAt });
     default:
       throw new Error(`Mission ${mission.id} ended before it reached status "${plan.status}".`);
   }
@@ -65,7 +72,11 @@ async function runNextStep(users: MissionUsers, mission: Mission, plan: MissionP
 
 async function recordSignatures(driver: SignedInUser, mission: Mission, plan: MissionPlan) {
   for (const role of plan.signatureRoles ?? []) {
-    await recordSignature({ driver, mission }, role, plan.recipientRemarks);
+    await recordSignature(
+      { driver, mission, occurredAt: plan.occurredAt },
+      role,
+      plan.recipientRemarks,
+    );
   }
 }
 

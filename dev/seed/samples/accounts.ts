@@ -1,0 +1,35 @@
+import type { Profile } from '../../../domain';
+import { TEST_LOGINS, type SampleAccount } from '../testLogins';
+
+/** Accounts that take part in the sample week, but that the dev menu does not list. */
+export const OTHER_ACCOUNTS = {
+  ines: {
+    id: 'user-ines',
+    email: 'ines@nordvia.example',
+    fullName: 'Inès Carpentier',
+    phone: '+33 6 39 98 55 72',
+  },
+  hugo: {
+    id: 'user-hugo',
+    email: 'hugo@delcourt.example',
+    fullName: 'Hugo Delcourt',
+    phone: '+32 470 00 36 90',
+  },
+} satisfies Record<string, SampleAccount>;
+
+/** By user id. */
+export const BILLING_DETAILS: Record<string, Partial<Profile>> = {
+  [TEST_LOGINS.tomas.id]: {
+    billingName: 'Verbeke Convoy',
+    billingAddress: 'Vlasakkerstraat 9, 8500 Kortrijk',
+    taxId: 'BE 0999.204.718',
+  },
+  [TEST_LOGINS.sanne.id]: {
+    billingAddress: 'Touwslagerij 31, 4811 Breda',
+    taxId: 'NL 0099.47.180.B01',
+  },
+  [TEST_LOGINS.jonas.id]: {
+    billingAddress: 'Tuchmacherweg 5, 52062 Aachen',
+    taxId: 'DE 999 392 042',
+  },
+};

@@ -1,0 +1,44 @@
+import type { Dayjs } from 'dayjs';
+import { adminFirestore } from '../emulators/adminDatabase';
+import { waitUntil } from '../waitUntil';
+import { backdateInvoice } from './backdate';
+import { COMPANIES } from './samples/organizations';
+import { getTimeOnDay } from './samples/sampleTimes';
+import { signInOnce } from './signInOnce';
+import { TEST_LOGINS } from './testLogins';
+
+/** Days are offsets from today. The other drivers' missions are left to invoice. */
+const SAMPLE_INVOICES = [
+  { driver: TEST_LOGINS.tomas, firstDay: -11, lastDay: -5, status: 'paid' },
+  { driver: TEST_LOGINS.tomas, firstDay: -4, lastDay: -2, status: 'issued' },
+  { driver: TEST_LOGINS.sanne, firstDay: -8, lastDay: -2, status: 'draft' },
+] as const;
+
+/** An expense is billable only after the `registerExpense` trigger has run. */
+async function areExpensesRegistered(): Promise<boolean> {
+  const expenses = await adminFirestore.collection('expenses').get();
+  return expenses.docs.every((expense) => 'invoiceId' in expense.data());
+}
+
+export async function seedInvoices(now: Dayjs): Promise<void> {
+  await waitUntil(areExpensesRegistered);
+  const { functions } = await signInOnce(COMPANIES.nordvia.dispatcher);
+  const formatDay = (dayOffset: number) => now.add(dayOffset, 'day').format('YYYY-MM-DD');
+
+  for (const { driver, firstDay, lastDay, status } of SAMPLE_INVOICES) {
+    const { invoiceIds } = await functions.call('generateInvoices', {
+      logisticsOrgId: COMPANIES.nordvia.fields.id,
+      driverId: driver.id,
+      periodStart: formatDay(firstDay),
+      periodEnd: formatDay(lastDay),
+    });
+    const createdAt = getTimeOnDay(now, lastDay + 1, '09:30');
+    const issuedAt = status === 'draft' ? null : createdAt;
+    const paidAt = status === 'paid' ? getTimeOnDay(now, lastDay + 3, '11:00') : null;
+    for (const invoiceId of invoiceIds) {
+      if (issuedAt) await functions.call('issueInvoice', { invoiceId });
+      if (paidAt) await functions.call('markInvoicePaid', { invoiceId });
+      await backdateInvoice(invoiceId, { createdAt, issuedAt, paidAt });
+    }
+  }
+}

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '../../domain';
+import { backdateEvent, backdateLastChange } from './backdate';
+import { recordPhotos } from './missions/recordPhotos';
+import { recordTrack } from './missions/recordTrack';
+import { continueMission, type MissionUsers } from './missions/runMission';
+import { readMission, sendTransition } from './missions/sendTransition';
+import { getMissionSchedule, toMissionRequest, type SampleMission } from './samples/sampleMission';
+import { signInOnce } from './signInOnce';
+import { planTrip } from './trips/planTrip';
+
+const DECLINE_DELAY_MS = 12 * MINUTE_MS;
+const PROBLEM_DELAY_MS = 5 * MINUTE_MS;
+
+interface MissionRun {
+  id: string;
+  sample: SampleMission;
+  users: MissionUsers;
+}
+
+async function requestMission(sample: SampleMission): Promise<MissionRun> {
+  const { client } = sample.vehicle.fleet;
+  const users = {
+    requester: await signInOnce(client.requester),
+    dispatcher: await signInOnce(client.dispatcher),
+    // A sample without a driver never reaches a step that uses one.
+    driver: await signInOnce(sample.driver ?? client.dispatcher),
+  };
+  const id = randomUUID();
+  await users.requester.functions.call('createMission', { id, request: toMissionRequest(sample) });
+  await backdateLastChange(await readMission(users.requester, id), sample.requestedAt);
+  return { id, sample, users };
+}
+
+async function declineOffer({ id, users }: MissionRun, reason: string): Promise<void> {
+  const offer = await readMission(users.driver, id);
+  await sendTransition(users.driver, offer, { action: 'decline', reason });
+  const declinedMission = await readMission(users.dispatcher, id);
+  await backdateLastChange(declinedMission, offer.updatedAt + DECLINE_DELAY_MS);
+}
+
+async function reportVehicleNotReady({ id, sample, users }: MissionRun, note: string) {
+  const { driver } = users;
+  const eventId = randomUUID();
+  const occurredAt = sample.earliestPickup + PROBLEM_DELAY_MS;
+  const problemType = 'vehicle_not_ready';
+  await driver.functions.call('reportProblem', {
+    missionId: id,
+    eventId,
+    problemType,
+    note,
+    occurredAt,
+  });
+  await backdateEvent(eventId, occurredAt);
+  const context = { driver, mission: await readMission(driver, id), occurredAt };
+  await recordPhotos(context, [{ missionEventId: eventId, angle: 'problem', sample: 'dashboard' }]);
+}
+
+async function runSchedule(run: MissionRun): Promise<void> {
+  const { id, sample, users } = run;
+  const odometer = {
+    departureKm: sample.vehicle.odometerKm,
+    drivenKm: planTrip(sample).distanceKm,
+  };
+  for (const { status, occurredAt } of getMissionSchedule(sample)) {
+    const mission = await continueMission(users, id, { ...sample, status, occurredAt, odometer });
+    await backdateLastChange(mission, occurredAt);
+    if (status === sample.status) await recordTrack({ driver: users.driver, mission });
+  }
+  if (sample.declineReason) await declineOffer(run, sample.declineReason);
+  if (sample.problemNote) await reportVehicleNotReady(run, sample.problemNote);
+}
+
+/** `samples` must be sorted by `requestedAt`, because references follow the order of creation. */
+export async function seedMissions(samples: readonly SampleMission[]): Promise<void> {
+  const runs: MissionRun[] = [];
+  for (const sample of samples) runs.push(await requestMission(sample));
+  await Promise.all(runs.map(runSchedule));
+}

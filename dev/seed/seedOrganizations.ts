@@ -1,0 +1,34 @@
+import type { Role } from '../../domain';
+import { CLIENTS, COMPANIES, type SampleOrganization } from './samples/organizations';
+import { signInOnce } from './signInOnce';
+import { TEST_LOGINS, type SampleAccount } from './testLogins';
+
+async function sendInvite(organization: SampleOrganization, account: SampleAccount, role: Role) {
+  const { functions } = await signInOnce(organization.dispatcher);
+  const organizationId = organization.fields.id;
+  return functions.call('inviteMembers', { organizationId, emails: [account.email], role });
+}
+
+async function addMembers(organization: SampleOrganization): Promise<void> {
+  for (const { account, role } of organization.members) {
+    const { invites } = await sendInvite(organization, account, role);
+    const { functions } = await signInOnce(account);
+    for (const { inviteCode } of invites) await functions.call('acceptInvite', { inviteCode });
+  }
+}
+
+export async function seedOrganizations(): Promise<void> {
+  for (const { dispatcher, fields } of Object.values(COMPANIES)) {
+    const { functions } = await signInOnce(dispatcher);
+    await functions.call('createLogisticsOrganization', fields);
+  }
+  for (const { dispatcher, fields } of Object.values(CLIENTS)) {
+    const { functions } = await signInOnce(dispatcher);
+    await functions.call('createClientOrganization', fields);
+  }
+  await Promise.all(Object.values({ ...COMPANIES, ...CLIENTS }).map(addMembers));
+}
+
+export async function seedPendingInvite(): Promise<void> {
+  await sendInvite(CLIENTS.belvoie, TEST_LOGINS.robin, 'client');
+}
