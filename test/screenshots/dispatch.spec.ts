@@ -160,6 +160,7 @@ test('exceptions', async ({ company, openAppAs }) => {
   const page = await openAppAs(company.dispatcher);
   await pressButton(page, /Problem reported/);
   await findButton(page, 'Change driver').waitFor();
+  await page.getByLabel('Pickup: Lille').waitFor();
   await captureScreen(page, 'dispatch/detail-problem');
 
   const sheets = {

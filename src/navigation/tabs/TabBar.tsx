@@ -20,7 +20,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-border bg-sheet px-2"
+      className="flex-row border-t border-border bg-sheet"
       style={{ paddingBottom: insets.bottom }}
     >
       {state.routes.map((route, index) => {
