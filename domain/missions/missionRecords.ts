@@ -58,6 +58,10 @@ export function findSignature(
     .findLast((signature) => role === 'recipient' || signature.ownerId === mission.driverId);
 }
 
+export function isAwaitingRecipient(mission: Mission, { signatures }: MissionRecords): boolean {
+  return mission.status === 'delivered' && !findSignature(mission, signatures, 'recipient');
+}
+
 /** Returns the photos that `completed` waits for: the current driver's pending ones. */
 export function getBlockingPhotos(mission: Mission, photos: readonly Photo[]): Photo[] {
   return photos.filter(

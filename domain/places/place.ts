@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createRequiredTextSchema, idSchema, MAX_ADDRESS_LENGTH, phoneSchema } from '../common';
+import {
+  createRequiredTextSchema,
+  idSchema,
+  MAX_ADDRESS_LENGTH,
+  phoneSchema,
+  toSearchKey,
+} from '../common';
 import { coordinatesSchema } from './coordinates';
 
 export const placeSchema = coordinatesSchema.extend({
@@ -11,6 +17,12 @@ export const placeSchema = coordinatesSchema.extend({
 });
 export type Place = z.infer<typeof placeSchema>;
 
+/** Appends `locality`, unless `address` already ends with it. */
+export function getFullAddress({ address, locality }: Place): string {
+  const hasLocality = toSearchKey(address).endsWith(toSearchKey(locality));
+  return hasLocality ? address : `${address}, ${locality}`;
+}
+
 export const contactSchema = z.object({
   contactName: createRequiredTextSchema('Enter the contact’s name.'),
   contactPhone: phoneSchema,
@@ -18,6 +30,9 @@ export const contactSchema = z.object({
 
 export const stopSchema = placeSchema.extend(contactSchema.shape);
 export type Stop = z.infer<typeof stopSchema>;
+
+export const STOP_KIND_LABELS = { pickup: 'Pickup', drop: 'Drop-off' };
+export type StopKind = keyof typeof STOP_KIND_LABELS;
 
 /** For each organization. The app loads all of them, to search on the phone. */
 export const MAX_SAVED_PLACE_COUNT = 300;

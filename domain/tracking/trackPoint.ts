@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { idSchema, MINUTE_MS, ownedDocumentSchema, timestampSchema } from '../common';
 import { coordinatesSchema } from '../places/coordinates';
+import { STEP_COUNT } from './missionStep';
 
-export const STEP_COUNT = 7;
 export const MAX_ROUTE_POLYLINE_LENGTH = 10_000;
 const POSITION_MAX_AGE_MS = 5 * MINUTE_MS;
 

@@ -68,6 +68,11 @@ export function getVehicleName(vehicle: Pick<VehicleDetails, 'make' | 'model'>):
   return `${vehicle.make} ${vehicle.model}`;
 }
 
+/** A vehicle whose `energyType` is unknown may be electric. */
+export function canHaveChargingCable({ energyType }: Pick<VehicleDetails, 'energyType'>): boolean {
+  return energyType !== 'petrol' && energyType !== 'diesel';
+}
+
 export function getEnergyLevelLabel(vehicle: Pick<VehicleDetails, 'energyType'>): string {
   return vehicle.energyType === 'electric' ? 'Battery' : 'Fuel';
 }

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import type { CollectionName, Mission, StrokePoint } from '../../domain';
-import { STEPS } from '../../src/components/missionRun/missionSteps';
+import { STEPS, type CollectionName, type Mission, type StrokePoint } from '../../domain';
 import {
   buildInspection,
   buildMission,

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { MAX_NOTE_LENGTH } from '../../../domain';
+import { canHaveChargingCable, MAX_NOTE_LENGTH } from '../../../domain';
 import type { InspectionReadings } from '../../sync/actions/inspectionActions';
 import {
   InlineLabelField,
@@ -39,9 +39,6 @@ export function OptionalFields({
   checklist: { mission, inspection },
   onChange,
 }: OptionalFieldsProps) {
-  const { energyType } = mission.vehicle;
-  const canHaveCable = energyType !== 'petrol' && energyType !== 'diesel';
-
   return (
     <Section title="Optional">
       <ListCard>
@@ -52,12 +49,12 @@ export function OptionalFields({
           onChange={(keyCount) => onChange({ keyCount })}
         />
         <ChoiceRow
-          label="Vehicle papers"
+          label="Papers"
           options={PRESENCE_OPTIONS}
           value={inspection?.hasPapers ?? null}
           onChange={(hasPapers) => onChange({ hasPapers })}
         />
-        {canHaveCable && (
+        {canHaveChargingCable(mission.vehicle) && (
           <ChoiceRow
             label="Charging cable"
             options={PRESENCE_OPTIONS}

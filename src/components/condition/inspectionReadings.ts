@@ -25,7 +25,7 @@ export function getGaugeReadings(
 export function getEquipmentReadings(inspection: InspectionDetails): Reading[] {
   return [
     { label: 'Keys', value: inspection.keyCount?.toString() ?? null },
-    { label: 'Vehicle papers', value: describePresence(inspection.hasPapers) },
+    { label: 'Papers', value: describePresence(inspection.hasPapers) },
     { label: 'Charging cable', value: describePresence(inspection.hasChargingCable) },
   ];
 }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { getDistanceMeters, type Place } from '../../../domain';
+import { getDistanceMeters, type Place, type StopKind } from '../../../domain';
 import { formatKilometers } from '../../formatting/formatKilometers';
 import { useCurrentPosition } from '../../hooks/driver/useCurrentPosition';
 import { useServices } from '../../hooks/useServices';
@@ -15,7 +15,7 @@ function describeDistance(distanceMeters: number): string {
 }
 
 /** Fills its parent. It owns the position, so that a new fix re-renders only the map. */
-export function DestinationMap({ kind, place }: { kind: 'pickup' | 'drop'; place: Place }) {
+export function DestinationMap({ kind, place }: { kind: StopKind; place: Place }) {
   const { MapView } = useServices();
   const position = useCurrentPosition();
   const stopMarker = createStopMarker(kind, place);

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { Mission } from '../../../domain';
+import { STOP_KIND_LABELS, type Mission, type StopKind } from '../../../domain';
 import { formatRelativeDay, formatTime } from '../../formatting/dates';
 import { ContactRow } from '../mission/ContactRow';
 import { MissionNotes } from '../missionRun/MissionNotes';
@@ -7,13 +7,14 @@ import { ListCard, Text } from '../ui';
 
 const MAX_TITLE_LENGTH = 48;
 
-const STOP_KINDS = {
-  pickup: { name: 'Pickup', timeField: 'earliestPickup', preposition: 'from' },
-  drop: { name: 'Drop-off', timeField: 'deadline', preposition: 'by' },
+const STOP_TIMES = {
+  pickup: { timeField: 'earliestPickup', preposition: 'from' },
+  drop: { timeField: 'deadline', preposition: 'by' },
 } as const;
 
-export function StopDetails({ mission, kind }: { mission: Mission; kind: 'pickup' | 'drop' }) {
-  const { name, timeField, preposition } = STOP_KINDS[kind];
+export function StopDetails({ mission, kind }: { mission: Mission; kind: StopKind }) {
+  const name = STOP_KIND_LABELS[kind];
+  const { timeField, preposition } = STOP_TIMES[kind];
   const stop = mission[kind];
   const time = mission[timeField];
 

@@ -1,5 +1,5 @@
 import type { PlatformOSType } from 'react-native';
-import { toSearchKey, type Place } from '../../../domain';
+import { getFullAddress, type Place } from '../../../domain';
 
 export interface NavigationLinks {
   /** Uses the app's own scheme, because only that fails when the app is missing. */
@@ -14,10 +14,9 @@ export interface NavigationApp {
 }
 
 /** A town's coordinates would lead to its centre, so such a place is handed over as text. */
-function encodeDestination({ precision, lat, lng, address, locality }: Place): string {
-  if (precision === 'exact') return `${lat},${lng}`;
-  const hasLocality = toSearchKey(address).endsWith(toSearchKey(locality));
-  return encodeURIComponent(hasLocality ? address : `${address}, ${locality}`);
+function encodeDestination(place: Place): string {
+  if (place.precision === 'exact') return `${place.lat},${place.lng}`;
+  return encodeURIComponent(getFullAddress(place));
 }
 
 function getStoreUrl(os: PlatformOSType, appIds: { ios: string; android: string }): string {

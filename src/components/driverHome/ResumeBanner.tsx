@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { getVehicleName } from '../../../domain';
 import type { DriverMissionSummary } from '../../sync/missions/driverMissionSelectors';
 import { gradients } from '../../theme/colors';
-import { formatStepCount, getStepTitle } from '../missionRun/missionSteps';
+import { formatStepCount, getStepTitle } from '../missionRun/stepLabels';
 import { GradientFill, Icon, Text } from '../ui';
 
 export function ResumeBanner({ summary }: { summary: DriverMissionSummary }) {

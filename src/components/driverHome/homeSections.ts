@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
+import { STEPS } from '../../../domain';
 import type { DriverMissionSummary } from '../../sync/missions/driverMissionSelectors';
-import { STEPS } from '../missionRun/missionSteps';
 
 /** In display order. */
 const SECTION_TITLES = [

@@ -1,7 +1,6 @@
-import type { Mission, MissionRecords } from '../../../domain';
+import { STEPS, type Mission, type MissionRecords } from '../../../domain';
 import { useActiveRole } from '../../hooks/useSession';
 import { ConditionSummary } from '../inspection/ConditionSummary';
-import { STEPS } from '../missionRun/missionSteps';
 import { StepHeader } from '../missionRun/StepHeader';
 import { SignaturePad } from '../signature/SignaturePad';
 import { SigningLayout } from '../signature/SigningLayout';

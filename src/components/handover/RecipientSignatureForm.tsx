@@ -3,6 +3,7 @@ import { Keyboard, View, type TextInput } from 'react-native';
 import {
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
+  STEPS,
   type Mission,
   type MissionRecords,
 } from '../../../domain';
@@ -10,7 +11,7 @@ import { setMissionStep } from '../../sync/actions';
 import { SaveIndicator } from '../driver/SaveIndicator';
 import { useDriverAction } from '../driver/useDriverAction';
 import { ConditionSummary } from '../inspection/ConditionSummary';
-import { formatStepCount, STEPS } from '../missionRun/missionSteps';
+import { formatStepCount } from '../missionRun/stepLabels';
 import { Stepper } from '../missionRun/Stepper';
 import { SignaturePad } from '../signature/SignaturePad';
 import { SigningLayout } from '../signature/SigningLayout';

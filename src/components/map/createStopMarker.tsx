@@ -1,25 +1,24 @@
 import { View } from 'react-native';
-import type { Place } from '../../../domain';
+import { STOP_KIND_LABELS, type Place, type StopKind } from '../../../domain';
 import type { MapMarker } from '../../services/MapViewProps';
 import { Text } from '../ui';
 
-const STOP_KINDS = {
-  pickup: { name: 'Pickup', className: 'rounded-full border-4 border-accent bg-background' },
-  drop: { name: 'Drop-off', className: 'rounded-plate border-2 border-background bg-text' },
+const SYMBOL_CLASSES = {
+  pickup: 'rounded-full border-4 border-accent bg-background',
+  drop: 'rounded-plate border-2 border-background bg-text',
 };
 
 /** `labelSide` is where the town's name goes: choose the side that faces away from the route. */
 export function createStopMarker(
-  kind: keyof typeof STOP_KINDS,
+  kind: StopKind,
   place: Place,
   labelSide: 'above' | 'below' = 'above',
 ): MapMarker {
-  const { name, className } = STOP_KINDS[kind];
   const directionClass = labelSide === 'above' ? 'flex-col' : 'flex-col-reverse';
   return {
     id: `${kind}/${place.locality}/${labelSide}`,
     coordinates: { lat: place.lat, lng: place.lng },
-    accessibilityLabel: `${name}: ${place.locality}`,
+    accessibilityLabel: `${STOP_KIND_LABELS[kind]}: ${place.locality}`,
     content: (
       <View className={`items-center gap-1 ${directionClass}`}>
         <View className="h-6 max-w-[120px] justify-center rounded-plate border border-borderStrong bg-background px-2">
@@ -27,7 +26,7 @@ export function createStopMarker(
             {place.locality}
           </Text>
         </View>
-        <View className={`h-[18px] w-[18px] ${className}`} />
+        <View className={`h-[18px] w-[18px] ${SYMBOL_CLASSES[kind]}`} />
         {/* As high as the label, which keeps the symbol centred on the coordinates. */}
         <View className="h-6" />
       </View>

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { getStatusTime, type Mission } from '../../../domain';
+import { getStatusTime, type Mission, type StopKind } from '../../../domain';
 import { formatRelativeDay, formatShortDateTime, formatTime } from '../../formatting/dates';
 import type { ColorName } from '../../theme/colors';
 import { Text } from '../ui';
@@ -25,15 +25,7 @@ function describeDropTime(mission: Mission): StopTime {
   return { text: `By ${formatShortDateTime(mission.deadline, pickupTime)}` };
 }
 
-function StopLine({
-  kind,
-  locality,
-  time,
-}: {
-  kind: 'pickup' | 'drop';
-  locality: string;
-  time: StopTime;
-}) {
+function StopLine({ kind, locality, time }: { kind: StopKind; locality: string; time: StopTime }) {
   return (
     <View className="flex-row items-center gap-3">
       <StopMarker kind={kind} />

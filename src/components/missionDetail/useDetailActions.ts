@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   canEditRequest,
-  findSignature,
   getFirstName,
   hasStatus,
+  isAwaitingRecipient,
   OPEN_STATUSES,
   STARTED_STATUSES,
   type Mission,
@@ -19,10 +19,6 @@ export interface DetailAction {
   icon: IconName;
   isLoading?: boolean;
   onPress: () => void;
-}
-
-function isAwaitingRecipient(mission: Mission, { signatures }: MissionRecords): boolean {
-  return mission.status === 'delivered' && !findSignature(mission, signatures, 'recipient');
 }
 
 /** Returns what the user's role can do with the mission, most important first. */

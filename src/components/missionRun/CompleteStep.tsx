@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { STEPS } from '../../../domain';
 import { useServices } from '../../hooks/useServices';
 import { transitionMission } from '../../sync/actions';
 import type { DriverMission } from '../../sync/missions/driverMissionSelectors';
@@ -10,7 +11,6 @@ import { OwnExpenseList } from '../expense/OwnExpenseList';
 import { SignatureList } from '../signature/SignatureList';
 import { ActionBar, Button, Notice, Screen, Section, useOverlays } from '../ui';
 import { UploadsBanner } from '../uploads/UploadsBanner';
-import { STEPS } from './missionSteps';
 import { StepHeader } from './StepHeader';
 
 type CompleteStepProps = Pick<DriverMission, 'mission' | 'records' | 'expenses'>;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import type { InspectionKind, Mission, MissionRecords } from '../../../domain';
+import { STEPS, type InspectionKind, type Mission, type MissionRecords } from '../../../domain';
 import { usePositionWatch } from '../../hooks/driver/usePositionWatch';
 import { useServices } from '../../hooks/useServices';
 import { updateInspection } from '../../sync/actions';
@@ -17,7 +17,6 @@ import { OptionalFields } from '../checklist/OptionalFields';
 import { PhotoChecklist } from '../checklist/PhotoChecklist';
 import { useDriverAction } from '../driver/useDriverAction';
 import { ActionBar, Button, FieldError, Screen } from '../ui';
-import { STEPS } from './missionSteps';
 import { StepHeader } from './StepHeader';
 
 interface InspectionStepProps {

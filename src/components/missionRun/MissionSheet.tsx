@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getRouteName, getVehicleName, type Mission } from '../../../domain';
+import { getRouteName, getVehicleName, STEPS, type Mission } from '../../../domain';
 import { useQueueCounts } from '../../hooks/driver/useQueueCounts';
 import { setMissionStep } from '../../sync/actions';
 import { useDriverAction } from '../driver/useDriverAction';
@@ -7,7 +7,6 @@ import { ContactRow } from '../mission/ContactRow';
 import { BottomSheet, IconTile, ListCard, ListRow } from '../ui';
 import { describeUnsentWork } from '../uploads/describeUnsentWork';
 import { MissionNotes } from './MissionNotes';
-import { STEPS } from './missionSteps';
 
 interface MissionSheetProps {
   mission: Mission;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
-import type { Mission } from '../../../domain';
+import { STEPS, type Mission, type StopKind } from '../../../domain';
 import { useTrackingStatus } from '../../hooks/driver/useTrackingStatus';
 import { setMissionStep } from '../../sync/actions';
 import { DestinationMap } from '../directions/DestinationMap';
@@ -9,7 +9,6 @@ import { LocationNotice } from '../directions/LocationNotice';
 import { StopDetails } from '../directions/StopDetails';
 import { useDriverAction } from '../driver/useDriverAction';
 import { ActionBar, Button, IconButton, Notice, Screen } from '../ui';
-import { STEPS } from './missionSteps';
 import { StepHeader } from './StepHeader';
 
 const DESTINATIONS = {
@@ -17,7 +16,7 @@ const DESTINATIONS = {
   drop: { step: STEPS.dropNavigation, arrivalLabel: 'I’m at the drop-off' },
 };
 
-export function NavigationStep({ mission, kind }: { mission: Mission; kind: 'pickup' | 'drop' }) {
+export function NavigationStep({ mission, kind }: { mission: Mission; kind: StopKind }) {
   const navigation = useNavigation();
   const runAction = useDriverAction();
   const trackingStatus = useTrackingStatus(mission.id);

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { findSignature, type Mission, type MissionRecords } from '../../../domain';
+import { findSignature, STEPS, type Mission, type MissionRecords } from '../../../domain';
 import { setMissionStep } from '../../sync/actions';
 import { useDriverAction } from '../driver/useDriverAction';
 import { DriverSignatureForm } from '../handover/DriverSignatureForm';
 import { SignatureList } from '../signature/SignatureList';
 import { ActionBar, Button, Notice, Screen } from '../ui';
-import { STEPS } from './missionSteps';
 import { StepHeader } from './StepHeader';
 import { StepIntro } from './StepIntro';
 

@@ -1,12 +1,11 @@
 import { View } from 'react-native';
-import type { Mission } from '../../../domain';
+import { STEPS, type Mission } from '../../../domain';
 import { useLocationPermission } from '../../hooks/driver/useLocationPermission';
 import { useNow } from '../../hooks/useNow';
 import { LocationNotice } from '../directions/LocationNotice';
 import { RouteMap } from '../map/RouteMap';
 import { ActionBar, Button, PageTitle, Screen } from '../ui';
 import { UploadsBanner } from '../uploads/UploadsBanner';
-import { STEPS } from './missionSteps';
 import { StepHeader } from './StepHeader';
 import { useStartTransfer } from './useStartTransfer';
 import { VehicleRouteCard } from './VehicleRouteCard';

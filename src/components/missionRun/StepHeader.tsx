@@ -6,7 +6,7 @@ import { SaveIndicator } from '../driver/SaveIndicator';
 import { PlateBadge } from '../mission/PlateBadge';
 import { IconButton, NavHeader, Text } from '../ui';
 import { MissionSheet } from './MissionSheet';
-import { formatStepCount, getStepTitle } from './missionSteps';
+import { formatStepCount, getStepTitle } from './stepLabels';
 import { Stepper } from './Stepper';
 
 export function StepHeader({ mission, step }: { mission: Mission; step: number }) {

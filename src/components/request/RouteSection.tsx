@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { STOP_KIND_LABELS, type StopKind } from '../../../domain';
 import { StopMarker } from '../mission/StopMarker';
 import { hasPlace } from '../place/emptyStop';
 import { usePlaceListPreload } from '../place/usePlaceListPreload';
@@ -8,9 +9,7 @@ import type { RequestControl } from './RequestControl';
 import { SetPinButton } from './SetPinButton';
 import { StopField, type StopFieldProps } from './StopField';
 
-const STOP_LABELS = { pickup: 'Pickup', drop: 'Drop-off' };
-
-function useStopField(control: RequestControl, kind: keyof typeof STOP_LABELS) {
+function useStopField(control: RequestControl, kind: StopKind) {
   // The distance rule reports on the drop-off, whichever end changes.
   const { field, fieldState } = useController({
     control,
@@ -18,7 +17,7 @@ function useStopField(control: RequestControl, kind: keyof typeof STOP_LABELS) {
     rules: { deps: 'request.drop' },
   });
   const props: StopFieldProps = {
-    label: STOP_LABELS[kind],
+    label: STOP_KIND_LABELS[kind],
     stop: field.value,
     isInvalid: fieldState.invalid,
     onChange: field.onChange,

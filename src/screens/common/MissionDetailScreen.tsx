@@ -7,7 +7,7 @@ import { CarrierSection } from '../../components/missionDetail/CarrierSection';
 import { DetailsSection } from '../../components/missionDetail/DetailsSection';
 import { MapCard } from '../../components/missionDetail/MapCard';
 import { MissionTabs } from '../../components/missionDetail/MissionTabs';
-import { RouteSection } from '../../components/missionDetail/RouteSection';
+import { StopsSection } from '../../components/missionDetail/StopsSection';
 import { useDetailActions } from '../../components/missionDetail/useDetailActions';
 import { SignatureList } from '../../components/signature/SignatureList';
 import {
@@ -62,7 +62,7 @@ function MissionDetailContent({ mission }: { mission: Mission }) {
           </>
         )}
       </QueryBoundary>
-      <RouteSection mission={mission} />
+      <StopsSection mission={mission} />
       <CarrierSection mission={mission} />
       <DetailsSection mission={mission} />
       <ActionList actions={otherActions} />

@@ -1,10 +1,10 @@
+import { STEPS } from '../../../domain';
 import { DriverMissionBoundary } from '../../components/driver/DriverMissionBoundary';
 import { OfferCard } from '../../components/driverHome/OfferCard';
 import { CompleteStep } from '../../components/missionRun/CompleteStep';
 import { InspectionStep } from '../../components/missionRun/InspectionStep';
 import { MissionFinished } from '../../components/missionRun/MissionFinished';
 import { MissionInterrupted } from '../../components/missionRun/MissionInterrupted';
-import { STEPS } from '../../components/missionRun/missionSteps';
 import { NavigationStep } from '../../components/missionRun/NavigationStep';
 import { SignaturesStep } from '../../components/missionRun/SignaturesStep';
 import { StartTransferStep } from '../../components/missionRun/StartTransferStep';

@@ -1,15 +1,5 @@
 import { STEP_COUNT } from '../../../domain';
 
-export const STEPS = {
-  pickupNavigation: 1,
-  departureInspection: 2,
-  startTransfer: 3,
-  dropNavigation: 4,
-  arrivalInspection: 5,
-  signatures: 6,
-  complete: 7,
-} as const;
-
 const STEP_TITLES = [
   'Go to pickup',
   'Departure inspection',

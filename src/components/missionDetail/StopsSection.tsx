@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import type { Mission } from '../../../domain';
+import { getFullAddress, type Mission, type StopKind } from '../../../domain';
 import { formatDateTime } from '../../formatting/dates';
 import { ContactRow } from '../mission/ContactRow';
 import { StopMarker } from '../mission/StopMarker';
 import { ListCard, Section, Text } from '../ui';
 
-function StopDetails({ mission, kind }: { mission: Mission; kind: 'pickup' | 'drop' }) {
-  const { address, locality, contactName, contactPhone } = mission[kind];
+function StopRow({ mission, kind }: { mission: Mission; kind: StopKind }) {
+  const stop = mission[kind];
   const caption =
     kind === 'pickup'
       ? `Pickup from ${formatDateTime(mission.earliestPickup)}`
@@ -20,19 +20,23 @@ function StopDetails({ mission, kind }: { mission: Mission; kind: 'pickup' | 'dr
         </Text>
       </View>
       <Text variant="bodyStrong" selectable>
-        {address.includes(locality) ? address : `${address}, ${locality}`}
+        {getFullAddress(stop)}
       </Text>
-      <ContactRow name={contactName} description={contactPhone} phone={contactPhone} />
+      <ContactRow
+        name={stop.contactName}
+        description={stop.contactPhone}
+        phone={stop.contactPhone}
+      />
     </View>
   );
 }
 
-export function RouteSection({ mission }: { mission: Mission }) {
+export function StopsSection({ mission }: { mission: Mission }) {
   return (
     <Section title="Route">
       <ListCard>
-        <StopDetails mission={mission} kind="pickup" />
-        <StopDetails mission={mission} kind="drop" />
+        <StopRow mission={mission} kind="pickup" />
+        <StopRow mission={mission} kind="drop" />
         {mission.notes !== '' && (
           <View className="gap-1 py-4">
             <Text variant="label" color="textMuted">
