@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { useCameraPermission } from '../../hooks/driver/useCameraPermission';
 import { usePositionWatch } from '../../hooks/driver/usePositionWatch';
 import { useServices } from '../../hooks/useServices';
 import { CAMERA_DENIED_TEXT } from './CameraDeniedNotice';
 import { CameraPrompt } from './CameraPrompt';
-import { useCameraPermission } from './useCameraPermission';
 import { Viewfinder, type ViewfinderProps } from './Viewfinder';
 
 /** A full-screen camera, with its permission and failure states. */

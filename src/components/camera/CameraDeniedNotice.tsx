@@ -1,6 +1,6 @@
+import { useCameraPermission } from '../../hooks/driver/useCameraPermission';
 import { useServices } from '../../hooks/useServices';
 import { Button, Notice } from '../ui';
-import { useCameraPermission } from './useCameraPermission';
 
 export const CAMERA_DENIED_TEXT = {
   title: 'Enable camera in Settings',

@@ -15,7 +15,7 @@ import type { LocalFile } from '../../services/FileStore';
 import { addInspectionPhoto } from '../../sync/actions';
 import type { ColorName } from '../../theme/colors';
 import { SegmentBar } from '../driver/SegmentBar';
-import { toRefusalError } from '../driver/useDriverAction';
+import { toRefusalError } from '../driver/toRefusalError';
 import { Thumbnail } from '../inspection/Thumbnail';
 import { Button, Text, useOverlays } from '../ui';
 import { Camera } from './Camera';

@@ -4,7 +4,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { updateDraft } from '../../sync/actions';
 import { getDamageDraftKey } from '../driver/draftKeys';
 import { CarDiagram } from '../inspection/CarDiagram';
-import { toDiagramMarker } from '../inspection/damageMarkers';
+import { toDiagramMarker } from '../inspection/toDiagramMarker';
 import type { Checklist } from './getChecklist';
 
 /** Shows the recorded damage. A tap starts a new one at that position. */

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable } from 'react-native';
 import { DAMAGE_ZONE_LABELS, describeDamage, type NumberedDamage } from '../../../domain';
+import { useHasDraft } from '../../hooks/driver/useHasDraft';
 import { getDamageDraftKey } from '../driver/draftKeys';
-import { useHasDraft } from '../driver/useHasDraft';
 import { DamageMarker } from '../inspection/DamageMarker';
-import { toDiagramMarker } from '../inspection/damageMarkers';
+import { toDiagramMarker } from '../inspection/toDiagramMarker';
 import { usePhotoViewer } from '../photoViewer/usePhotoViewer';
 import { Icon, ListCard, ListRow, Pill, Text } from '../ui';
 import type { Checklist } from './getChecklist';

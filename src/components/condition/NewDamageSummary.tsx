@@ -7,7 +7,7 @@ import {
 } from '../../../domain';
 import { getTintStyle } from '../../theme/colors';
 import { CarDiagram } from '../inspection/CarDiagram';
-import { toDiagramMarker } from '../inspection/damageMarkers';
+import { toDiagramMarker } from '../inspection/toDiagramMarker';
 import { Text } from '../ui';
 
 function summarizeDamages(newDamages: readonly NumberedDamage[]) {

@@ -9,7 +9,7 @@ import { deleteDamage } from '../../sync/actions';
 import { DraftPhotoList } from '../camera/DraftPhotoList';
 import { DeleteRecordButton } from '../driver/DeleteRecordButton';
 import { DraftScreen } from '../driver/DraftScreen';
-import { toDiagramMarker } from '../inspection/damageMarkers';
+import { toDiagramMarker } from '../inspection/toDiagramMarker';
 import {
   ChipGroup,
   FieldError,

@@ -5,11 +5,11 @@ import {
   type NumberedDamage,
 } from '../../../domain';
 import { useDraft } from '../../hooks/driver/useDraft';
+import { useDraftValidation } from '../../hooks/driver/useDraftValidation';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { deletePhoto, saveDamage } from '../../sync/actions';
 import { getDamageDraftKey } from '../driver/draftKeys';
 import { useDriverAction } from '../driver/useDriverAction';
-import { useValidation } from '../driver/useValidation';
 import { toLocalPhoto } from '../inspection/Thumbnail';
 
 /** Edits `damage`, or adds one if it is undefined. */
@@ -28,7 +28,7 @@ export function useDamageForm(missionId: string, kind: InspectionKind, damage?: 
     ...(damage?.photos ?? []).filter((photo) => !removedPhotoIds.includes(photo.id)),
     ...draft.photoIds.map((photoId) => toLocalPhoto(missionId, photoId)),
   ];
-  const validation = useValidation(damageFormSchema, {
+  const validation = useDraftValidation(damageFormSchema, {
     ...draft.values,
     photoCount: photos.length,
   });

@@ -1,11 +1,7 @@
-import { AppError, type ErrorCode } from '../../../domain';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { DriverThunk } from '../../sync/actions/queueRecordChanges';
 import { useOverlays } from '../ui';
-
-export function toRefusalError(errorCode: ErrorCode): AppError {
-  return new AppError(errorCode, 'The local queue refused the action.');
-}
+import { toRefusalError } from './toRefusalError';
 
 /** Returns a function that dispatches a driver's action, shows a refusal, and returns success. */
 export function useDriverAction() {

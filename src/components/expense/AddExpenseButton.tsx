@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { useHasDraft } from '../../hooks/driver/useHasDraft';
 import { getExpenseDraftKey } from '../driver/draftKeys';
-import { useHasDraft } from '../driver/useHasDraft';
 import { Button, type ButtonProps } from '../ui';
 
 interface AddExpenseButtonProps extends Pick<ButtonProps, 'variant' | 'size'> {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Expense } from '../../../domain';
 import { useSession } from '../../hooks/useSession';
-import { toRefusalError } from '../driver/useDriverAction';
+import { toRefusalError } from '../driver/toRefusalError';
 import { useOverlays } from '../ui';
 import { ExpenseList } from './ExpenseList';
 

@@ -4,7 +4,7 @@ import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
 import { addDraftPhoto } from '../../sync/actions';
 import type { DraftKey } from '../../sync/outbox/draft';
-import { toRefusalError } from '../driver/useDriverAction';
+import { toRefusalError } from '../driver/toRefusalError';
 import { Thumbnail, type PhotoReference } from '../inspection/Thumbnail';
 import { Button, Card, FieldError, Icon, Text, useAction } from '../ui';
 

@@ -6,11 +6,11 @@ import {
   type Photo,
 } from '../../../domain';
 import { useDraft } from '../../hooks/driver/useDraft';
+import { useDraftValidation } from '../../hooks/driver/useDraftValidation';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { saveExpense } from '../../sync/actions';
 import { getExpenseDraftKey } from '../driver/draftKeys';
 import { useDriverAction } from '../driver/useDriverAction';
-import { useValidation } from '../driver/useValidation';
 import { toLocalPhoto } from '../inspection/Thumbnail';
 
 export interface ExpenseFormProps {
@@ -35,7 +35,7 @@ export function useExpenseForm({ mission, photos, expense }: ExpenseFormProps, t
     ? toLocalPhoto(mission.id, newReceiptId)
     : photos.find((photo) => photo.id === expense?.receiptPhotoId);
   const hasReceipt = receipt !== undefined;
-  const validation = useValidation(expenseFormSchema, { ...draft.values, hasReceipt });
+  const validation = useDraftValidation(expenseFormSchema, { ...draft.values, hasReceipt });
 
   /** Stores the date too, so that a draft finished tomorrow keeps today's. */
   function setValues(changes: Partial<typeof draft.values>) {

@@ -1,9 +1,9 @@
 import { signatureFormSchema, type SignatureRole } from '../../../domain';
 import { useDraft } from '../../hooks/driver/useDraft';
+import { useDraftValidation } from '../../hooks/driver/useDraftValidation';
 import { useServices } from '../../hooks/useServices';
 import { saveSignature } from '../../sync/actions';
 import { useDriverAction } from '../driver/useDriverAction';
-import { useValidation } from '../driver/useValidation';
 
 export function useSignatureForm(missionId: string, role: SignatureRole, signerName = '') {
   const { haptics } = useServices();
@@ -12,7 +12,7 @@ export function useSignatureForm(missionId: string, role: SignatureRole, signerN
     { missionId, name: `signature/${role}` },
     { signerName, strokesSvg: '', remarks: '' },
   );
-  const { validate, getError } = useValidation(signatureFormSchema, draft.values);
+  const { validate, getError } = useDraftValidation(signatureFormSchema, draft.values);
 
   /** Returns whether the signature was saved. */
   function submitForm(): boolean {

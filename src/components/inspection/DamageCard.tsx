@@ -4,8 +4,8 @@ import { usePhotoViewer } from '../photoViewer/usePhotoViewer';
 import { ListCard, ListRow } from '../ui';
 import { CarDiagram } from './CarDiagram';
 import { DamageMarker } from './DamageMarker';
-import { toDiagramMarker } from './damageMarkers';
 import { Thumbnail } from './Thumbnail';
+import { toDiagramMarker } from './toDiagramMarker';
 
 function DamageRow({ damage }: { damage: NumberedDamage }) {
   const openPhotos = usePhotoViewer();

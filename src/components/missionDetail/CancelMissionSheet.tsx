@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { z } from 'zod';
 import { getRouteName, reasonSchema, type Mission } from '../../../domain';
 import { useCallable } from '../../hooks/data/useCallable';
-import { useServices } from '../../hooks/useServices';
+import { useStableId } from '../../hooks/useStableId';
 import { FormSheet, FormTextField, Text, useAppForm, useOverlays } from '../ui';
 
 const cancellationSchema = z.object({ reason: reasonSchema });
@@ -13,10 +12,9 @@ interface CancelMissionSheetProps {
 }
 
 export function CancelMissionSheet({ mission, onClose }: CancelMissionSheetProps) {
-  const { createId } = useServices();
   const { showSuccess } = useOverlays();
   const transitionMission = useCallable('transitionMission');
-  const [commandId] = useState(createId);
+  const commandId = useStableId();
   const form = useAppForm({
     schema: cancellationSchema,
     defaultValues: { reason: '' },

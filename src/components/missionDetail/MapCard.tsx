@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
-import { getErrorMessage, SECOND_MS, type Mission } from '../../../domain';
+import { getErrorMessage, type Mission } from '../../../domain';
 import { useDocuments } from '../../hooks/data/useDocuments';
 import { useNow } from '../../hooks/useNow';
 import { queryMissionProgress } from '../../store/queries/missionQueries';
@@ -8,8 +8,6 @@ import { colors, withOpacity } from '../../theme/colors';
 import { RouteMap } from '../map/RouteMap';
 import { ErrorState } from '../ui';
 import { TripSummary } from './TripSummary';
-
-const STALENESS_CHECK_INTERVAL_MS = 15 * SECOND_MS;
 
 /** The map fades into the header at the top, and the summary overlaps it at the bottom. */
 const MAP_INSETS = { top: 16, bottom: 28 };
@@ -19,7 +17,7 @@ const FADE_STYLE = { height: 28, pointerEvents: 'none' } as const;
 /** The only subscriber to the position, so that an update re-renders this card and not the screen. */
 export function MapCard({ mission }: { mission: Mission }) {
   const { data: tracks, error, retry } = useDocuments(queryMissionProgress(mission.id));
-  const now = useNow(STALENESS_CHECK_INTERVAL_MS);
+  const now = useNow();
 
   return (
     <View className="-mx-4 -mt-1">

@@ -13,7 +13,7 @@ interface Punctuality {
   color: ColorName;
 }
 
-export interface TripHeadline {
+interface TripHeadline {
   label: string;
   timestamp: number;
   punctuality?: Punctuality;

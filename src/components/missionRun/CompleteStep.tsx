@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { STEPS } from '../../../domain';
+import { useHasDraft } from '../../hooks/driver/useHasDraft';
 import { useServices } from '../../hooks/useServices';
 import { transitionMission } from '../../sync/actions';
 import type { DriverMission } from '../../sync/missions/driverMissionSelectors';
 import { getExpenseDraftKey } from '../driver/draftKeys';
 import { useDriverAction } from '../driver/useDriverAction';
-import { useHasDraft } from '../driver/useHasDraft';
 import { AddExpenseButton } from '../expense/AddExpenseButton';
 import { OwnExpenseList } from '../expense/OwnExpenseList';
 import { SignatureList } from '../signature/SignatureList';

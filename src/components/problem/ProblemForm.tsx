@@ -8,13 +8,13 @@ import {
   type ProblemType,
 } from '../../../domain';
 import { useDraft } from '../../hooks/driver/useDraft';
+import { useDraftValidation } from '../../hooks/driver/useDraftValidation';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { reportProblem } from '../../sync/actions';
 import { DraftPhotoList } from '../camera/DraftPhotoList';
 import { DraftScreen } from '../driver/DraftScreen';
 import { useDriverAction } from '../driver/useDriverAction';
-import { useValidation } from '../driver/useValidation';
 import { toLocalPhoto } from '../inspection/Thumbnail';
 import { ContactRow } from '../mission/ContactRow';
 import {
@@ -55,7 +55,7 @@ export function ProblemForm({ mission, events }: ProblemFormProps) {
     { missionId: mission.id, name: 'problem' },
     { problemType: null, note: '' },
   );
-  const { validate, getError, hasErrors } = useValidation(problemFormSchema, draft.values);
+  const { validate, getError, hasErrors } = useDraftValidation(problemFormSchema, draft.values);
 
   function submitReport() {
     const report = validate();

@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { contactSchema, savedPlaceSchema, type Stop } from '../../../domain';
 import { useCallable } from '../../hooks/data/useCallable';
-import { useServices } from '../../hooks/useServices';
+import { useStableId } from '../../hooks/useStableId';
 import { ContactFields } from '../place/ContactFields';
 import { FormSheet, FormTextField, IconTile, ListCard, SwitchRow, useAppForm } from '../ui';
 
@@ -30,7 +29,7 @@ export function ContactSheet({
   onConfirm,
   onClose,
 }: ContactSheetProps) {
-  const [placeId] = useState(useServices().createId);
+  const placeId = useStableId();
   const savePlace = useCallable('savePlace');
   const form = useAppForm({
     schema: contactFormSchema,

@@ -1,6 +1,6 @@
 import { useOverlays } from '../ui';
 import { RequestForm, type RequestFormProps } from './RequestForm';
-import { useCreateRequest } from './useSubmitRequest';
+import { useCreateRequest } from './useCreateRequest';
 
 interface NewRequestFormProps extends Omit<RequestFormProps, 'title' | 'submitLabel' | 'onSubmit'> {
   onCreated: () => void;

@@ -1,5 +1,6 @@
 import type { Fleet } from '../../../domain';
 import { FilterChip } from '../ui';
+import { toFleetOptions } from './toFleetOptions';
 
 const ALL_FLEETS = { value: null, label: 'All fleets' };
 
@@ -15,7 +16,7 @@ export function FleetFilterChip({ fleets, fleetId, onChange }: FleetFilterChipPr
       label="Fleet"
       summary={fleets.find(({ id }) => id === fleetId)?.name ?? ALL_FLEETS.label}
       isFiltering={fleetId !== null}
-      options={[ALL_FLEETS, ...fleets.map(({ id, name }) => ({ value: id, label: name }))]}
+      options={[ALL_FLEETS, ...toFleetOptions(fleets)]}
       value={fleetId}
       onChange={onChange}
     />

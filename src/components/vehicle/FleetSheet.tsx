@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { fleetSchema, type Fleet } from '../../../domain';
 import { useCallable } from '../../hooks/data/useCallable';
-import { useServices } from '../../hooks/useServices';
+import { useStableId } from '../../hooks/useStableId';
 import { Button, FormSheet, FormTextField, useAction, useAppForm, useOverlays } from '../ui';
 
 const fleetFormSchema = fleetSchema.pick({ name: true });
@@ -14,11 +13,10 @@ interface FleetSheetProps {
 }
 
 export function FleetSheet({ organizationId, fleet, onClose }: FleetSheetProps) {
-  const { createId } = useServices();
   const { confirm } = useOverlays();
   const saveFleet = useCallable('saveFleet');
   const deleteFleet = useCallable('deleteFleet');
-  const [id] = useState(() => fleet?.id ?? createId());
+  const id = useStableId(fleet?.id);
 
   const form = useAppForm({
     schema: fleetFormSchema,

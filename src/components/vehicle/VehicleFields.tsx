@@ -2,6 +2,7 @@ import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { ENERGY_TYPE_LABELS, type Fleet } from '../../../domain';
 import { FormTextField, SelectField, Text, toOptions } from '../ui';
+import { toFleetOptions } from './toFleetOptions';
 import { FIRST_FLEET_NAME, type useVehicleForm } from './useVehicleForm';
 
 const CODE_INPUT = {
@@ -61,7 +62,7 @@ export function VehicleFields({ form, fleets }: VehicleFieldsProps) {
             <SelectField
               label="Fleet"
               icon="albums-outline"
-              options={fleets.map(({ id, name }) => ({ value: id, label: name }))}
+              options={toFleetOptions(fleets)}
               value={field.value}
               onChange={field.onChange}
             />

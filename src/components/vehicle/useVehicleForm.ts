@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import {
   idSchema,
   toSearchKey,
@@ -8,8 +7,8 @@ import {
 } from '../../../domain';
 import { useCallable } from '../../hooks/data/useCallable';
 import { useFleetOwner } from '../../hooks/useFleets';
-import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { useStableId } from '../../hooks/useStableId';
 import { useAppForm } from '../ui';
 
 export const FIRST_FLEET_NAME = 'Main fleet';
@@ -26,13 +25,12 @@ export interface VehicleFormOptions {
 
 /** An organization without fleets gets its first one together with the vehicle. */
 export function useVehicleForm({ organizationId, fleets, vehicle, onSaved }: VehicleFormOptions) {
-  const { createId } = useServices();
   const { user } = useSession();
   const owner = useFleetOwner(organizationId);
   const saveFleet = useCallable('saveFleet');
   const saveVehicle = useCallable('saveVehicle');
-  const [id] = useState(() => vehicle?.id ?? createId());
-  const [defaultFleetId] = useState(() => vehicle?.fleetId ?? fleets[0]?.id ?? createId());
+  const id = useStableId(vehicle?.id);
+  const defaultFleetId = useStableId(vehicle?.fleetId ?? fleets[0]?.id);
 
   return useAppForm({
     schema: vehicleFormSchema,

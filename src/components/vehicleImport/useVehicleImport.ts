@@ -4,7 +4,7 @@ import { useCallable } from '../../hooks/data/useCallable';
 import { useServices } from '../../hooks/useServices';
 import { useAction, useOverlays } from '../ui';
 
-export interface PreviewedFile extends ImportPreview {
+interface PreviewedFile extends ImportPreview {
   fileName: string;
 }
 

@@ -1,5 +1,4 @@
 import { StackActions } from '@react-navigation/native';
-import { useState } from 'react';
 import { organizationDetailsSchema, type Organization } from '../../../domain';
 import { OrganizationBoundary } from '../../components/organization/OrganizationBoundary';
 import { OrganizationFields } from '../../components/organization/OrganizationFields';
@@ -7,14 +6,14 @@ import { EMPTY_ORGANIZATION_FIELDS } from '../../components/organization/organiz
 import { FormScreen, useAppForm } from '../../components/ui';
 import { useCallable } from '../../hooks/data/useCallable';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useServices } from '../../hooks/useServices';
 import { useActiveRole } from '../../hooks/useSession';
+import { useStableId } from '../../hooks/useStableId';
 
 function NewClientForm({ logisticsOrg }: { logisticsOrg: Organization }) {
   const { id: logisticsOrgId, timeZone, defaultCurrency } = logisticsOrg;
   const closeScreen = useCloseScreen();
   const createOrganization = useCallable('createClientOrganization');
-  const [id] = useState(useServices().createId);
+  const id = useStableId();
   const form = useAppForm({
     schema: organizationDetailsSchema,
     defaultValues: { ...EMPTY_ORGANIZATION_FIELDS, timeZone, defaultCurrency },

@@ -6,7 +6,7 @@ import { getLocalCurrency } from '../../components/organization/timeZones';
 import { useSelectRole } from '../../components/organization/useSelectRole';
 import { FormScreen, IconTile, ListCard, SwitchRow, useAppForm } from '../../components/ui';
 import { useCallable } from '../../hooks/data/useCallable';
-import { useServices } from '../../hooks/useServices';
+import { useStableId } from '../../hooks/useStableId';
 
 function getDefaultValues() {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
@@ -16,7 +16,7 @@ function getDefaultValues() {
 export function SetUpCompanyScreen() {
   const createOrganization = useCallable('createLogisticsOrganization');
   const selectRole = useSelectRole();
-  const [id] = useState(useServices().createId);
+  const id = useStableId();
   const [defaultValues] = useState(getDefaultValues);
   const [canDrive, setCanDrive] = useState(false);
   const form = useAppForm({

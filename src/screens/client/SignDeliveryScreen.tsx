@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { getRouteName, signatureFormSchema } from '../../../domain';
 import { ConditionSummary } from '../../components/inspection/ConditionSummary';
@@ -16,17 +15,16 @@ import {
 import { useCallable } from '../../hooks/data/useCallable';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useMissionDetail } from '../../hooks/useMissionDetail';
-import { useServices } from '../../hooks/useServices';
+import { useStableId } from '../../hooks/useStableId';
 import type { ScreenProps } from '../../navigation/Stack';
 
 export function SignDeliveryScreen({ route }: ScreenProps<'SignDelivery'>) {
   const { missionId } = route.params;
   const result = useMissionDetail(missionId);
-  const { createId } = useServices();
   const closeScreen = useCloseScreen();
   const { showSuccess } = useOverlays();
   const signDelivery = useCallable('signDelivery');
-  const [eventId] = useState(createId);
+  const eventId = useStableId();
   const form = useAppForm({
     schema: signatureFormSchema,
     defaultValues: { signerName: '', remarks: '', strokesSvg: '' },

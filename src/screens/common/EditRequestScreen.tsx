@@ -1,6 +1,6 @@
 import { RequestForm } from '../../components/request/RequestForm';
 import { getCurrentRequest } from '../../components/request/requestValues';
-import { useUpdateRequest } from '../../components/request/useSubmitRequest';
+import { useUpdateRequest } from '../../components/request/useUpdateRequest';
 import { QueryScreen, useOverlays } from '../../components/ui';
 import { useDocument } from '../../hooks/data/useDocument';
 import { useCloseScreen } from '../../hooks/useCloseScreen';

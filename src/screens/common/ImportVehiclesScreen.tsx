@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { NavHeader, PickerField, Screen, SelectField } from '../../components/ui';
+import { toFleetOptions } from '../../components/vehicle/toFleetOptions';
 import { ImportActionBar } from '../../components/vehicleImport/ImportActionBar';
 import { ImportInstructions } from '../../components/vehicleImport/ImportInstructions';
 import { ImportPreviewList } from '../../components/vehicleImport/ImportPreviewList';
@@ -40,7 +41,7 @@ export function ImportVehiclesScreen({ route }: ScreenProps<'ImportVehicles'>) {
                 <SelectField
                   label="Into fleet"
                   icon="albums-outline"
-                  options={fleets.map(({ id, name }) => ({ value: id, label: name }))}
+                  options={toFleetOptions(fleets)}
                   value={fleetId}
                   onChange={setChosenFleetId}
                 />

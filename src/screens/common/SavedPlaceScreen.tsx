@@ -7,7 +7,7 @@ import { PlaceField } from '../../components/place/PlaceField';
 import { FormScreen, FormTextField, useAppForm, useOverlays } from '../../components/ui';
 import { useCallable } from '../../hooks/data/useCallable';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useServices } from '../../hooks/useServices';
+import { useStableId } from '../../hooks/useStableId';
 import type { ScreenProps } from '../../navigation/Stack';
 
 const savedPlaceFormSchema = contactSchema.extend({
@@ -18,10 +18,9 @@ const savedPlaceFormSchema = contactSchema.extend({
 /** Adds a saved place, or edits `route.params.place`. */
 export function SavedPlaceScreen({ navigation, route }: ScreenProps<'SavedPlace'>) {
   const { organizationId, place } = route.params;
-  const { createId } = useServices();
   const closeScreen = useCloseScreen();
   const { showSuccess } = useOverlays();
-  const [id] = useState(() => place?.id ?? createId());
+  const id = useStableId(place?.id);
   const savePlace = useCallable('savePlace');
   const form = useAppForm({
     schema: savedPlaceFormSchema,

@@ -1,5 +1,5 @@
 import { Camera } from '../../components/camera/Camera';
-import { toRefusalError } from '../../components/driver/useDriverAction';
+import { toRefusalError } from '../../components/driver/toRefusalError';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/Stack';

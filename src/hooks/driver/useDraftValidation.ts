@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { z } from 'zod';
-import { useServices } from '../../hooks/useServices';
+import { useServices } from '../useServices';
 
 /** Validates an autosaved draft. Errors appear after the first `validate`, then follow `values`. */
-export function useValidation<Output extends object>(
+export function useDraftValidation<Output extends object>(
   schema: z.ZodType<Output>,
   values: Record<keyof Output, unknown>,
 ) {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '../../hooks/useServices';
 import type { PermissionStatus } from '../../services/deviceServices';
+import { useServices } from '../useServices';
 
 /** `status` is `null` until it has been read. It is read again on each return to the app. */
 export function useCameraPermission() {

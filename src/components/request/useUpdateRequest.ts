@@ -1,0 +1,17 @@
+import { useRef } from 'react';
+import type { MissionRequest } from '../../../domain';
+import { useCallable } from '../../hooks/data/useCallable';
+import { useServices } from '../../hooks/useServices';
+
+/** Returns a function that edits a request. Sending the same values twice in a row is a replay. */
+export function useUpdateRequest(missionId: string) {
+  const { createId } = useServices();
+  const updateMissionRequest = useCallable('updateMissionRequest');
+  const lastAttempt = useRef<{ json: string; eventId: string }>(null);
+
+  return async (request: MissionRequest): Promise<void> => {
+    const json = JSON.stringify(request);
+    if (lastAttempt.current?.json !== json) lastAttempt.current = { json, eventId: createId() };
+    await updateMissionRequest({ missionId, eventId: lastAttempt.current.eventId, request });
+  };
+}
