@@ -3,7 +3,7 @@ import type { Mission } from '../../domain';
 import { ACTIVE_MISSIONS } from '../store/queries/missionListQueries';
 import { useSession } from './useSession';
 
-/** Holds the list's filter, and resets it when the user requests a transfer that it could hide. */
+/** Holds the list's filter, and resets it when the user requests a transfer, which it might hide. */
 export function useTransferFilter(latestMissions: readonly Mission[] = []) {
   const { user } = useSession();
   const [filter, setFilter] = useState(ACTIVE_MISSIONS);

@@ -33,7 +33,7 @@ function findActiveRole(memberships: Membership[], selection: RoleSelection): Ac
 }
 
 /** A change of `key` discards the navigation history, which belongs to one organization and role. */
-function getHome({ activeRole, memberships }: Session) {
+function getHomeRoute({ activeRole, memberships }: Session) {
   if (activeRole) {
     const { membership, appRole } = activeRole;
     return { key: `${membership.id}/${appRole}`, component: TABS_BY_ROLE[appRole] };
@@ -62,7 +62,7 @@ export function SignedInNavigator({ user, selection }: SignedInNavigatorProps) {
   );
   if (!session) return <LoadingSessionScreen result={result} />;
 
-  const home = getHome(session);
+  const home = getHomeRoute(session);
   return (
     <SessionContext value={session}>
       <StackContainer key={home.key}>

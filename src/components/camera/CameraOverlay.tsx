@@ -15,8 +15,8 @@ const CORNER_CLASSES = [
 ];
 
 function getFrameStyle(area: { width: number; height: number }, isSideways: boolean) {
-  const [length, breadth] = isSideways ? [area.height, area.width] : [area.width, area.height];
-  const width = Math.min(length, breadth * OUTLINE_ASPECT_RATIO) - FRAME_MARGIN_PX;
+  const [maxWidth, maxHeight] = isSideways ? [area.height, area.width] : [area.width, area.height];
+  const width = Math.min(maxWidth, maxHeight * OUTLINE_ASPECT_RATIO) - FRAME_MARGIN_PX;
   return { width: Math.max(width, 0), transform: [{ rotate: isSideways ? '90deg' : '0deg' }] };
 }
 

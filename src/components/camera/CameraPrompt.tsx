@@ -8,7 +8,7 @@ interface CameraPromptProps {
   onPress: () => void;
 }
 
-/** Takes the viewfinder's place while the camera cannot run. */
+/** Replaces the viewfinder while the camera cannot run. */
 export function CameraPrompt({ title, message, actionLabel, onPress }: CameraPromptProps) {
   return (
     <Screen

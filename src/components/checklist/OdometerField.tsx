@@ -27,9 +27,9 @@ export function OdometerField({ checklist, shouldShowErrors, onChange }: Odomete
     { missionId: mission.id, name: `odometer/${kind}` },
     { text: odometerKm?.toString() ?? '' },
   );
-  const [hasLeftField, setHasLeftField] = useState(false);
+  const [isTouched, setIsTouched] = useState(false);
   const { text } = draft.values;
-  const isErrorVisible = shouldShowErrors || (hasLeftField && text !== '');
+  const isErrorVisible = shouldShowErrors || (isTouched && text !== '');
   const errorCode = isErrorVisible ? findOdometerError(text, checklist) : null;
 
   function changeText(newText: string) {
@@ -48,7 +48,7 @@ export function OdometerField({ checklist, shouldShowErrors, onChange }: Odomete
       maxLength={MAX_TEXT_LENGTH}
       value={text}
       onChangeText={changeText}
-      onBlur={() => setHasLeftField(true)}
+      onBlur={() => setIsTouched(true)}
       trailing={<Text color="textMuted">km</Text>}
       hint={departureKm === null ? undefined : `At departure: ${formatKilometers(departureKm)}`}
       error={errorCode ? getErrorMessage(errorCode) : undefined}

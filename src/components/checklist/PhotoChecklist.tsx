@@ -36,7 +36,7 @@ export function PhotoChecklist({ checklist, shouldShowErrors }: PhotoChecklistPr
         layout={layout}
         angle={angle}
         photo={photo}
-        isRequiredNow={shouldShowErrors && angle !== 'interior'}
+        shouldFlagIfEmpty={shouldShowErrors && angle !== 'interior'}
         onPress={() => (photo ? setReviewedAngle(angle) : openCamera(angle))}
       />
     );

@@ -17,15 +17,14 @@ interface PhotoSlotProps {
   layout: keyof typeof LAYOUTS;
   angle: ChecklistAngle;
   photo: Photo | undefined;
-  /** Highlights the slot while it is empty. */
-  isRequiredNow: boolean;
+  shouldFlagIfEmpty: boolean;
   onPress: () => void;
 }
 
-export function PhotoSlot({ layout, angle, photo, isRequiredNow, onPress }: PhotoSlotProps) {
+export function PhotoSlot({ layout, angle, photo, shouldFlagIfEmpty, onPress }: PhotoSlotProps) {
   const { slotClass, frameClass, textVariant } = LAYOUTS[layout];
   const label = PHOTO_ANGLE_LABELS[angle];
-  const isMissing = isRequiredNow && !photo;
+  const isMissing = shouldFlagIfEmpty && !photo;
   const emptyStatus = isMissing ? 'missing' : 'not taken';
   const emptyClass = isMissing ? 'border-danger bg-danger/10' : 'border-outline bg-field';
 

@@ -14,7 +14,7 @@ interface DraftScreenProps {
   children: ReactNode;
 }
 
-/** A form that saves as it is filled in, so closing it loses nothing and asks nothing. */
+/** A form that saves as it is filled in, so it closes without a discard prompt. */
 export function DraftScreen(props: DraftScreenProps) {
   const { title, subtitle, draft, hasErrors, submitLabel, onSubmit, children } = props;
   const closeScreen = useCloseScreen();

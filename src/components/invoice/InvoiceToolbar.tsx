@@ -17,7 +17,7 @@ interface InvoiceToolbarProps {
   onChangeDriver: (driver: DriverChoice) => void;
 }
 
-/** The dispatcher's two filters, and the way to the export. */
+/** The dispatcher's status and driver filters, and the export button. */
 export function InvoiceToolbar({
   status,
   driver,

@@ -27,7 +27,7 @@ function ReceiptLink({ photoId, onLeave }: { photoId: string; onLeave: () => voi
   );
 }
 
-/** Leads to the records behind `line`. `onLeave` runs first, to close the surrounding sheet. */
+/** Links to the mission and receipt of `line`. `onLeave` runs first, to close the surrounding sheet. */
 export function LineLinks({ line, onLeave }: { line: InvoiceLine; onLeave: () => void }) {
   const navigation = useNavigation();
   return (

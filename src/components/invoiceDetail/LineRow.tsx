@@ -16,7 +16,7 @@ import { useInvoiceRole } from './useInvoiceRole';
 function ReceiptImage({ invoice, line }: { invoice: Invoice; line: ExpenseLine }) {
   const { receiptPhotoId: id, missionId, category } = line;
   if (useInvoiceRole(invoice) === null) return <IconTile icon={EXPENSE_ICONS[category]} />;
-  // Assuming the upload saves a read for each row. A missing file shows a placeholder.
+  // Assuming `uploaded` avoids one read per row. A missing file shows a placeholder.
   return (
     <View aria-hidden>
       <Thumbnail className="h-10 w-10" photo={{ id, missionId, uploadState: 'uploaded' }} />

@@ -27,7 +27,7 @@ export function createStopMarker(
           </Text>
         </View>
         <View className={`h-[18px] w-[18px] ${SYMBOL_CLASSES[kind]}`} />
-        {/* As high as the label, which keeps the symbol centred on the coordinates. */}
+        {/* A spacer of the label's height keeps the symbol centred on the coordinates. */}
         <View className="h-6" />
       </View>
     ),

@@ -4,7 +4,7 @@ import { useActiveRole } from '../../hooks/useSession';
 import { Button } from '../ui';
 import { CancelMissionSheet } from './CancelMissionSheet';
 
-/** An open sheet outlives the button, so a pickup meanwhile shows as a refusal in the sheet. */
+/** The sheet stays open if the status changes, so that it can show the server's refusal. */
 export function CancelMissionButton({ mission }: { mission: Mission }) {
   const { appRole } = useActiveRole();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

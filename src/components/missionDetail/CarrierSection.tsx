@@ -5,7 +5,7 @@ import { queryMissionPrice } from '../../store/queries/missionQueries';
 import { ContactRow } from '../mission/ContactRow';
 import { IconTile, ListCard, ListRow, Section, Text } from '../ui';
 
-/** The driver, their fee and the dispatch office, less whichever of them the user is. */
+/** Lists the driver, their fee and the dispatch office. It omits the user's own contact row. */
 export function CarrierSection({ mission }: { mission: Mission }) {
   const { appRole, membership } = useActiveRole();
   const isDispatcher = appRole === 'dispatcher';

@@ -26,10 +26,10 @@ export function InspectionPreviewCard({
   onPress,
 }: InspectionPreviewCardProps) {
   const damageCount = getDamageRecords(inspection.photos).length;
-  const facts = getGaugeReadings(inspection, vehicle).flatMap(({ label, value }) =>
+  const summaryParts = getGaugeReadings(inspection, vehicle).flatMap(({ label, value }) =>
     value === null ? [] : `${label} ${value}`,
   );
-  if (damageCount > 0) facts.push(formatCount(damageCount, 'damage'));
+  if (damageCount > 0) summaryParts.push(formatCount(damageCount, 'damage'));
 
   return (
     <Card onPress={onPress}>
@@ -42,7 +42,7 @@ export function InspectionPreviewCard({
           <Icon name="chevron-forward" />
         </View>
         <Text variant="label" color="textMuted">
-          {facts.join(' · ')}
+          {summaryParts.join(' · ')}
         </Text>
       </View>
       <View className="-mx-1 flex-row">

@@ -30,10 +30,15 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-test('a tracked trip shows its distance and an estimate that is labelled as one', async () => {
+test('a tracked trip shows the distance driven', async () => {
   await openTrip([buildMissionProgress()]);
 
   expect(screen.getByText('79 km driven')).toBeOnTheScreen();
+});
+
+test('the arrival time is labelled as an estimate', async () => {
+  await openTrip([buildMissionProgress()]);
+
   expect(screen.getByText('Estimated arrival')).toBeOnTheScreen();
 });
 

@@ -17,7 +17,7 @@ test.each([
   expect(headline.punctuality?.text).toBe(expected);
 });
 
-test('without an estimate, the headline gives the deadline and no verdict', () => {
+test('without an estimate, the headline gives the deadline and no punctuality', () => {
   expect(getTripHeadline(inTransit, null, NOW)).toEqual({ label: 'Due by', timestamp: DEADLINE });
 });
 

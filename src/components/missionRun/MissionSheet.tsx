@@ -22,10 +22,10 @@ export function MissionSheet({ mission, step, onClose }: MissionSheetProps) {
   const { id: missionId, pickup, drop, reference, clientReference } = mission;
   const isInspecting = step === STEPS.departureInspection || step === STEPS.arrivalInspection;
 
-  const closeBefore = (action: () => void) => () => {
+  function closeAndRun(action: () => void) {
     onClose();
     action();
-  };
+  }
 
   return (
     <BottomSheet
@@ -39,25 +39,25 @@ export function MissionSheet({ mission, step, onClose }: MissionSheetProps) {
         <ListRow
           title="Expenses"
           leading={<IconTile icon="receipt-outline" />}
-          onPress={closeBefore(() => navigation.navigate('Expenses', { missionId }))}
+          onPress={() => closeAndRun(() => navigation.navigate('Expenses', { missionId }))}
         />
         <ListRow
           title="Report a problem"
           leading={<IconTile icon="warning-outline" color="warning" />}
-          onPress={closeBefore(() => navigation.navigate('ReportProblem', { missionId }))}
+          onPress={() => closeAndRun(() => navigation.navigate('ReportProblem', { missionId }))}
         />
         {queueCounts.itemCount > 0 && (
           <ListRow
             title={describeUnsentWork(queueCounts)}
             leading={<IconTile icon="cloud-upload-outline" />}
-            onPress={closeBefore(() => navigation.navigate('Uploads'))}
+            onPress={() => closeAndRun(() => navigation.navigate('Uploads'))}
           />
         )}
         {isInspecting && (
           <ListRow
             title="Back to navigation"
             leading={<IconTile icon="navigate-outline" />}
-            onPress={closeBefore(() => runAction(setMissionStep(missionId, step - 1)))}
+            onPress={() => closeAndRun(() => runAction(setMissionStep(missionId, step - 1)))}
           />
         )}
       </ListCard>

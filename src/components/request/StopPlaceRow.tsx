@@ -14,8 +14,9 @@ export interface StopRowProps {
 
 function describePlace({ label, stop, isInvalid }: StopRowProps) {
   if (hasPlace(stop)) return { text: stop.address, color: 'text' } as const;
-  if (isInvalid)
+  if (isInvalid) {
     return { text: `Choose the ${label.toLowerCase()} address.`, color: 'danger' } as const;
+  }
   return { text: 'Search for a place', color: 'textSecondary' } as const;
 }
 

@@ -11,18 +11,18 @@ export function TimeSection({ control }: { control: RequestControl }) {
     rules: { deps: 'request.deadline' },
   });
   const { field: deadline, fieldState } = useController({ control, name: 'request.deadline' });
-  const [isDeadlineChosen, setIsDeadlineChosen] = useState(false);
+  const [isDeadlineEdited, setIsDeadlineEdited] = useState(false);
 
-  /** As in a calendar, a pickup that passes an untouched deadline takes the deadline along. */
+  /** A `timestamp` at or after an unedited deadline shifts the deadline by the same offset. */
   function changePickup(timestamp: number) {
-    if (!isDeadlineChosen && timestamp >= deadline.value) {
+    if (!isDeadlineEdited && timestamp >= deadline.value) {
       deadline.onChange(timestamp + deadline.value - pickup.value);
     }
     pickup.onChange(timestamp);
   }
 
   function changeDeadline(timestamp: number) {
-    setIsDeadlineChosen(true);
+    setIsDeadlineEdited(true);
     deadline.onChange(timestamp);
   }
 

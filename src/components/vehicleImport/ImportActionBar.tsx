@@ -14,7 +14,7 @@ export function ImportActionBar({
   organizationId,
   fleetId,
   file,
-  newCount,
+  newVehicleCount,
   fileSelection,
   submission,
 }: ImportActionBarProps) {
@@ -22,14 +22,14 @@ export function ImportActionBar({
   const [isCreatingFleet, setIsCreatingFleet] = useState(false);
 
   function getNextAction(): ButtonProps {
-    if (newCount === 0) {
+    if (newVehicleCount === 0) {
       return { label: file ? 'Choose another file' : 'Choose a file', onPress: fileSelection.run };
     }
     if (fleetId === null) {
       return { label: 'Create a fleet for them', onPress: () => setIsCreatingFleet(true) };
     }
     return {
-      label: `Import ${formatCount(newCount, 'vehicle')}`,
+      label: `Import ${formatCount(newVehicleCount, 'vehicle')}`,
       onPress: () => submission.run(fleetId),
     };
   }

@@ -54,9 +54,9 @@ export function ImportPreviewList({
   header: ReactNode;
 }) {
   const groups = useMemo(() => groupRows(preview), [preview]);
-  const [chosenName, setChosenName] = useState<GroupName>();
-  const firstFilledName = (['errors', 'ready'] as const).find((name) => groups[name].length > 0);
-  const groupName = chosenName ?? firstFilledName ?? 'duplicates';
+  const [selectedName, setSelectedName] = useState<GroupName>();
+  const defaultName = (['errors', 'ready'] as const).find((name) => groups[name].length > 0);
+  const groupName = selectedName ?? defaultName ?? 'duplicates';
   const { title, icon, color } = GROUPS[groupName];
 
   return (
@@ -76,7 +76,7 @@ export function ImportPreviewList({
                 key={name}
                 {...GROUPS[name]}
                 value={groups[name].length}
-                onPress={() => setChosenName(name)}
+                onPress={() => setSelectedName(name)}
               />
             ))}
           </View>

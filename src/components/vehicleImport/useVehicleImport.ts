@@ -38,5 +38,5 @@ export function useVehicleImport(organizationId: string, onImported: () => void)
     onImported();
   });
 
-  return { file, newCount: newVehicles.length, fileSelection, submission };
+  return { file, newVehicleCount: newVehicles.length, fileSelection, submission };
 }

@@ -48,16 +48,26 @@ test('an empty form asks for the name and the signature', async () => {
   expect(screen.getByText('Sign in the box with your finger.')).toBeOnTheScreen();
 });
 
-test('a refusal shows its reason and keeps the signature', async () => {
-  const { services } = await openDelivery();
-  services.functions.call.mockRejectedValue(
-    new AppError('delivery_already_signed', 'A recipient signature exists.'),
-  );
+describe('a refusal', () => {
+  async function submitRefusedSignature() {
+    const { services } = await openDelivery();
+    services.functions.call.mockRejectedValue(
+      new AppError('delivery_already_signed', 'A recipient signature exists.'),
+    );
+    await signAndConfirm();
+  }
 
-  await signAndConfirm();
+  test('shows its reason', async () => {
+    await submitRefusedSignature();
 
-  expect(await screen.findByText(/^Someone has already signed/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Signature pad, signed')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Someone has already signed/)).toBeOnTheScreen();
+  });
+
+  test('keeps the signature', async () => {
+    await submitRefusedSignature();
+
+    expect(screen.getByLabelText('Signature pad, signed')).toBeOnTheScreen();
+  });
 });
 
 test('signing is no longer offered once a recipient has signed', async () => {

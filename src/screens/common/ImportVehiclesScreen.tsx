@@ -13,10 +13,10 @@ export function ImportVehiclesScreen({ route }: ScreenProps<'ImportVehicles'>) {
   const { organizationId } = route.params;
   const closeScreen = useCloseScreen();
   const fleets = useFleets(organizationId).data ?? [];
-  const [chosenFleetId, setChosenFleetId] = useState<string>();
+  const [selectedFleetId, setSelectedFleetId] = useState<string>();
   const vehicleImport = useVehicleImport(organizationId, closeScreen);
   const { file, fileSelection } = vehicleImport;
-  const fleetId = chosenFleetId ?? fleets[0]?.id ?? null;
+  const fleetId = selectedFleetId ?? fleets[0]?.id ?? null;
 
   return (
     <Screen
@@ -43,7 +43,7 @@ export function ImportVehiclesScreen({ route }: ScreenProps<'ImportVehicles'>) {
                   icon="albums-outline"
                   options={toFleetOptions(fleets)}
                   value={fleetId}
-                  onChange={setChosenFleetId}
+                  onChange={setSelectedFleetId}
                 />
               )}
             </>

@@ -1,6 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AppError, DAY_MS, HOUR_MS, type Mission } from '../../../domain';
-import { buildFleet, buildMission, buildStop, buildVehicle } from '../../../test/support/builders';
+import {
+  buildFleet,
+  buildMission,
+  buildOrganization,
+  buildStop,
+  buildVehicle,
+} from '../../../test/support/builders';
 import { buildSavedPlace } from '../../../test/support/buildSavedPlace';
 import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
 import { runInAct } from '../../../test/support/runInAct';
@@ -84,7 +90,7 @@ describe('validation', () => {
     expect(screen.getByText(/This deadline has already passed/)).toBeOnTheScreen();
   });
 
-  test('a later pickup takes the default deadline along', async () => {
+  test('a later pickup shifts the default deadline', async () => {
     const { functions } = await openFilledForm();
     const earliestPickup = Date.now() + 10 * DAY_MS;
     await pickTime('Earliest pickup', earliestPickup);
@@ -160,6 +166,39 @@ describe('choosing a place', () => {
     await tapMap(50.94, 6.96);
 
     expect(screen.getByLabelText('Town')).toHaveDisplayValue('Deutz');
+  });
+});
+
+describe('a dispatcher’s request', () => {
+  async function openClientPicker() {
+    const client = buildOrganization({ id: 'client-2', name: 'Étoile Motors', kind: 'client' });
+    const vehicle = buildVehicle({
+      id: 'vehicle-2',
+      organizationId: client.id,
+      plate: 'GW-930-TA',
+    });
+    await renderApp({
+      signedInAs: MEMBERS.dispatcher,
+      documents: { organizations: [client], vehicles: [buildVehicle(), vehicle] },
+    });
+    await pressControl('New request');
+  }
+
+  test('the client search ignores accents', async () => {
+    await openClientPicker();
+
+    await fillField('Search clients', 'etoile');
+
+    expect(await screen.findByText(/Motors|Rental/)).toHaveTextContent('Étoile Motors');
+  });
+
+  test('the form offers only the chosen client’s vehicles', async () => {
+    await openClientPicker();
+    await pressControl(/Étoile Motors/);
+
+    await pressControl(/Choose a vehicle/);
+
+    expect(await screen.findByText(/GT-482-LM|GW-930-TA/)).toHaveTextContent('GW-930-TA');
   });
 });
 
