@@ -13,7 +13,7 @@ export type NewStatusChange = Omit<StatusChange, 'driverName'>;
 const NO_ASSIGNMENT = { assignmentId: null, driverId: null, driverName: null, driverPhone: null };
 
 /** These flags ask for a driver, so an assignment or the mission's end clears them. */
-const DRIVER_NEEDED_FLAGS: readonly MissionFlag[] = ['declined', 'driver_removed'];
+export const DRIVER_NEEDED_FLAGS: readonly MissionFlag[] = ['declined', 'driver_removed'];
 
 /**
  * `endedAt` selects the invoice period. The device time counts, so that a mission completed offline

@@ -3,11 +3,11 @@ import type { Mission } from '../../../domain';
 import { useSyncQueue } from '../../hooks/driver/useSyncQueue';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { SaveFailureNotice } from '../driver/SaveFailureNotice';
+import { MissionSummaryCard } from '../mission/MissionSummaryCard';
 import { ShareReportButton } from '../mission/ShareReportButton';
 import { ActionBar, Button, NavHeader, Screen } from '../ui';
 import { UploadsBanner } from '../uploads/UploadsBanner';
 import { StepIntro } from './StepIntro';
-import { VehicleRouteCard } from './VehicleRouteCard';
 
 const SENT_TEXT = {
   title: 'Mission completed',
@@ -39,7 +39,7 @@ export function MissionFinished({ mission }: { mission: Mission }) {
           color="success"
           {...(hasUnsentWork ? UNSENT_TEXT : SENT_TEXT)}
         />
-        <VehicleRouteCard mission={mission} />
+        <MissionSummaryCard mission={mission} />
         {hasUnsentWork ? (
           <UploadsBanner />
         ) : (

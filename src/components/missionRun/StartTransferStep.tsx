@@ -4,11 +4,11 @@ import { useLocationPermission } from '../../hooks/driver/useLocationPermission'
 import { useNow } from '../../hooks/useNow';
 import { LocationNotice } from '../directions/LocationNotice';
 import { RouteMap } from '../map/RouteMap';
+import { MissionSummaryCard } from '../mission/MissionSummaryCard';
 import { ActionBar, Button, PageTitle, Screen } from '../ui';
 import { UploadsBanner } from '../uploads/UploadsBanner';
 import { StepHeader } from './StepHeader';
 import { useStartTransfer } from './useStartTransfer';
-import { VehicleRouteCard } from './VehicleRouteCard';
 
 export function StartTransferStep({ mission }: { mission: Mission }) {
   const startTransfer = useStartTransfer(mission.id);
@@ -33,7 +33,7 @@ export function StartTransferStep({ mission }: { mission: Mission }) {
       <View className="min-h-44 grow overflow-hidden rounded-card border border-border bg-field">
         <RouteMap mission={mission} tracks={[]} now={now} />
       </View>
-      <VehicleRouteCard mission={mission} />
+      <MissionSummaryCard mission={mission} />
       <UploadsBanner />
     </Screen>
   );

@@ -90,7 +90,7 @@ test('the sheet names a driver’s overlapping mission', async () => {
   expect(await screen.findByText(/Busy · 1 open mission\sLille to Antwerp/)).toBeOnTheScreen();
 });
 
-test('the sheet sends the assignment that the dispatcher saw, and shows the refusal', async () => {
+test('the sheet sends the assignment that the dispatcher saw', async () => {
   const { database, functions } = await renderBoard([URGENT_REQUEST]);
   await fillAssignment();
   act(() =>
@@ -98,7 +98,6 @@ test('the sheet sends the assignment that the dispatcher saw, and shows the refu
       missions: [buildMission({ id: 'urgent', status: 'assigned', driverId: 'driver-2' })],
     }),
   );
-  functions.call.mockRejectedValue(new AppError('assignment_changed', 'Stale assignmentId.'));
 
   await pressControl(/^Assign Tomas for/);
 
@@ -106,6 +105,15 @@ test('the sheet sends the assignment that the dispatcher saw, and shows the refu
     'transitionMission',
     expect.objectContaining({ assignmentId: null }),
   );
+});
+
+test('a refused assignment shows the reason', async () => {
+  const { functions } = await renderBoard([URGENT_REQUEST]);
+  functions.call.mockRejectedValue(new AppError('assignment_changed', 'Stale assignmentId.'));
+  await fillAssignment();
+
+  await pressControl(/^Assign Tomas for/);
+
   expect(await screen.findByText(/Someone else has just changed/)).toBeOnTheScreen();
 });
 

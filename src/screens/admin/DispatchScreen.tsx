@@ -3,15 +3,18 @@ import { canPerformAction, type Mission } from '../../../domain';
 import { AssignSheet } from '../../components/dispatch/assign/AssignSheet';
 import { Board } from '../../components/dispatch/board/Board';
 import { ActionBar, AppHeader, Button, Screen } from '../../components/ui';
-import { useOpenMissions } from '../../hooks/useDispatchData';
+import { useOpenMissions } from '../../hooks/dispatch/useOpenMissions';
 
 export function DispatchScreen() {
   const requests = (useOpenMissions().data ?? []).filter((mission) =>
     canPerformAction(mission, 'assign', 'dispatcher'),
   );
   const [missionToAssign, setMissionToAssign] = useState<Mission>();
-  const openNextRequest = () =>
-    setMissionToAssign(requests.find(({ id }) => id !== missionToAssign?.id));
+
+  /** The sheet stays closed if the user closed it before the reply. */
+  function openNextRequest() {
+    setMissionToAssign((current) => current && requests.find(({ id }) => id !== current.id));
+  }
 
   return (
     <Screen
@@ -20,7 +23,11 @@ export function DispatchScreen() {
       footer={
         requests.length > 0 && (
           <ActionBar variant="plain">
-            <Button label="Assign next request" icon="person-add" onPress={openNextRequest} />
+            <Button
+              label="Assign next request"
+              icon="person-add"
+              onPress={() => setMissionToAssign(requests[0])}
+            />
           </ActionBar>
         )
       }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { TransitOverview } from '../../components/dispatch/map/TransitOverview';
 import { AppHeader, EmptyState, QueryBoundary, Screen } from '../../components/ui';
-import { useOpenMissions } from '../../hooks/useDispatchData';
+import { useOpenMissions } from '../../hooks/dispatch/useOpenMissions';
 
 export function LiveMapScreen() {
   const result = useOpenMissions();

@@ -8,8 +8,10 @@ import {
   type Membership,
   type Mission,
 } from '../../../../domain';
-import { useActiveDrivers, useOpenMissions } from '../../../hooks/useDispatchData';
+import { useActiveDrivers } from '../../../hooks/dispatch/useActiveDrivers';
+import { useOpenMissions } from '../../../hooks/dispatch/useOpenMissions';
 import { useNow } from '../../../hooks/useNow';
+import { MissionSummaryCard } from '../../mission/MissionSummaryCard';
 import {
   AmountField,
   FieldError,
@@ -19,8 +21,7 @@ import {
   Section,
   Text,
 } from '../../ui';
-import { DriverChoice } from './DriverChoice';
-import { MissionSummaryCard } from './MissionSummaryCard';
+import { DriverRadioGroup } from './DriverRadioGroup';
 import { useAssignForm } from './useAssignForm';
 
 function getSubmitLabel(
@@ -86,7 +87,7 @@ export function AssignSheet({ mission, onAssigned, onClose }: AssignSheetProps) 
               render={({ field, fieldState }) => (
                 <>
                   <FieldError message={fieldState.error?.message} />
-                  <DriverChoice
+                  <DriverRadioGroup
                     key={mission.id}
                     loads={loads}
                     driverId={field.value}
@@ -101,6 +102,7 @@ export function AssignSheet({ mission, onAssigned, onClose }: AssignSheetProps) 
       <FormTextField
         form={form}
         name="priceCents"
+        nextName={driverName === null ? undefined : 'reason'}
         label="Price"
         icon="pricetag-outline"
         hint="The driver sees this as their fee. Expenses are extra."

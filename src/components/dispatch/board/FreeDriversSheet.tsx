@@ -18,7 +18,7 @@ export function FreeDriversSheet({ result, onClose }: FreeDriversSheetProps) {
           <EmptyState
             icon="people-outline"
             title="Nobody is free"
-            message="You can invite more drivers in Manage."
+            message="You can invite more drivers in the Manage tab."
           />
         }
         renderItem={({ fullName, email, phone }) => (

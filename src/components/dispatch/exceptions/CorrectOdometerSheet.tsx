@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import {
@@ -12,7 +11,7 @@ import {
 import { formatKilometers } from '../../../formatting/formatKilometers';
 import { useCallable } from '../../../hooks/data/useCallable';
 import type { MissionDetail } from '../../../hooks/useMissionDetail';
-import { useServices } from '../../../hooks/useServices';
+import { useStableId } from '../../../hooks/useStableId';
 import {
   FormSheet,
   FormTextField,
@@ -33,10 +32,9 @@ export function CorrectOdometerSheet({
   records,
   onClose,
 }: MissionDetail & { onClose: () => void }) {
-  const { createId } = useServices();
   const { showSuccess } = useOverlays();
   const correctOdometer = useCallable('correctOdometer');
-  const [eventId] = useState(createId);
+  const eventId = useStableId();
   const form = useAppForm({
     schema: correctionSchema,
     defaultValues: { inspectionKind: 'departure', odometerKm: '', reason: '' },

@@ -1,4 +1,5 @@
 import {
+  DRIVER_NEEDED_FLAGS,
   PROBLEM_TYPE_LABELS,
   type Mission,
   type MissionEvent,
@@ -49,7 +50,7 @@ export function FlagNotice(props: FlagNoticeProps) {
   const clearMissionFlag = useCallable('clearMissionFlag');
   const clearing = useAction(() => clearMissionFlag({ missionId: mission.id, flag }));
   const message = describeFlag(props, [...new Set(failedEmails.map(({ toEmail }) => toEmail))]);
-  const isClearedByAssignment = flag === 'declined' || flag === 'driver_removed';
+  const isClearedByAssignment = DRIVER_NEEDED_FLAGS.includes(flag);
 
   return (
     <Notice title={label} icon={icon} color={color} message={message}>

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { formatCount, PHOTO_ANGLE_LABELS, reasonSchema, type Photo } from '../../../../domain';
 import { formatDateTime } from '../../../formatting/dates';
 import { useCallable } from '../../../hooks/data/useCallable';
-import { useServices } from '../../../hooks/useServices';
+import { useStableId } from '../../../hooks/useStableId';
 import {
   FieldError,
   FormSheet,
@@ -33,10 +32,9 @@ export function MarkPhotosFailedSheet({
   pendingPhotos,
   onClose,
 }: MarkPhotosFailedSheetProps) {
-  const { createId } = useServices();
   const { showSuccess } = useOverlays();
   const markPhotosFailed = useCallable('markPhotosFailed');
-  const [eventId] = useState(createId);
+  const eventId = useStableId();
   const form = useAppForm({
     schema: failureSchema,
     defaultValues: { photoIds: pendingPhotos.map(({ id }) => id), reason: '' },

@@ -1,6 +1,6 @@
 import { getTripProgress, isPositionStale, type Mission } from '../../../../domain';
 import { useMergedDocuments } from '../../../hooks/data/useMergedDocuments';
-import { useQueriesByStatus } from '../../../hooks/useDispatchData';
+import { useQueriesByStatus } from '../../../hooks/dispatch/useQueriesByStatus';
 import { useNow } from '../../../hooks/useNow';
 import type { MapMarker } from '../../../services/MapViewProps';
 import { queryMissionProgress } from '../../../store/queries/missionQueries';

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { getVehicleName, type Mission } from '../../../../domain';
-import { PlateBadge } from '../../mission/PlateBadge';
-import { RouteSummary } from '../../mission/RouteSummary';
-import { Card, Text } from '../../ui';
+import { getVehicleName, type Mission } from '../../../domain';
+import { Card, Text } from '../ui';
+import { PlateBadge } from './PlateBadge';
+import { RouteSummary } from './RouteSummary';
 
 export const MissionSummaryCard = memo(function MissionSummaryCard({
   mission,

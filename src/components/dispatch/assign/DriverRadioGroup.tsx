@@ -25,13 +25,13 @@ function describeLoad({ missions, overlaps, hasDeclined }: DriverLoad): {
   return { subtitle: [`Busy · ${load}`, ...overlapLines].join('\n'), subtitleColor: 'warning' };
 }
 
-interface DriverChoiceProps {
+interface DriverRadioGroupProps {
   loads: readonly DriverLoad[];
   driverId: string | null;
   onChange: (driverId: string | null) => void;
 }
 
-export function DriverChoice({ loads, driverId, onChange }: DriverChoiceProps) {
+export function DriverRadioGroup({ loads, driverId, onChange }: DriverRadioGroupProps) {
   const [searchText, setSearchText] = useState('');
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const searchKey = toSearchKey(searchText);
@@ -42,7 +42,7 @@ export function DriverChoice({ loads, driverId, onChange }: DriverChoiceProps) {
       <EmptyState
         icon="people-outline"
         title="No driver to choose"
-        message="Invite drivers to your team in Manage."
+        message="Invite drivers in the Manage tab."
       />
     );
   }
