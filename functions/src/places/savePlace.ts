@@ -1,8 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError, MAX_SAVED_PLACE_COUNT } from '../../../domain';
-import { requireMemberOrDispatcher } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
-import { findDocument, firestore, getCollection, requireDocument } from '../common/firestore';
+import { findDocument, firestore, getCollection } from '../common/firestore';
+import { requireClientOrganization } from '../common/requireClientOrganization';
 
 async function assertBelowLimit(organizationId: string, transaction: Transaction): Promise<void> {
   const places = getCollection('savedPlaces').where('organizationId', '==', organizationId);
@@ -17,11 +17,7 @@ async function assertBelowLimit(organizationId: string, transaction: Transaction
 /** Creates the place `input.id` of a client organization, or replaces it. */
 export const savePlace = defineCallable('savePlace', (input, { userId }) =>
   firestore.runTransaction(async (transaction) => {
-    const organization = await requireDocument('organizations', input.organizationId, transaction);
-    await requireMemberOrDispatcher(organization, userId, transaction);
-    if (organization.kind !== 'client') {
-      throw new AppError('permission_denied', `Organization ${organization.id} is not a client.`);
-    }
+    const organization = await requireClientOrganization(input.organizationId, userId, transaction);
 
     const existingPlace = await findDocument('savedPlaces', input.id, transaction);
     if (existingPlace && existingPlace.organizationId !== organization.id) {

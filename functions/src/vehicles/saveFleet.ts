@@ -1,19 +1,13 @@
 import { AppError } from '../../../domain';
-import { requireAdminOrDispatcher, requireMemberOrDispatcher } from '../common/authorization';
+import { requireAdminOrDispatcher } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
-import {
-  findDocument,
-  firestore,
-  getCollection,
-  listDocuments,
-  requireDocument,
-} from '../common/firestore';
+import { findDocument, firestore, getCollection, listDocuments } from '../common/firestore';
+import { requireClientOrganization } from '../common/requireClientOrganization';
 
 /** Creates or renames a fleet. Any member may create the first one, which a first request needs. */
 export const saveFleet = defineCallable('saveFleet', ({ id, organizationId, name }, { userId }) =>
   firestore.runTransaction(async (transaction) => {
-    const organization = await requireDocument('organizations', organizationId, transaction);
-    await requireMemberOrDispatcher(organization, userId, transaction);
+    const organization = await requireClientOrganization(organizationId, userId, transaction);
 
     const existing = await findDocument('fleets', id, transaction);
     if (existing && existing.organizationId !== organizationId) {
