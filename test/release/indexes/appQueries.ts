@@ -1,0 +1,93 @@
+import type { DocumentQuery } from '../../../src/services/Database';
+import * as dispatch from '../../../src/store/queries/dispatchQueries';
+import * as driver from '../../../src/store/queries/driverQueries';
+import * as fleet from '../../../src/store/queries/fleetQueries';
+import * as invoice from '../../../src/store/queries/invoiceQueries';
+import * as missionList from '../../../src/store/queries/missionListQueries';
+import * as mission from '../../../src/store/queries/missionQueries';
+import * as organization from '../../../src/store/queries/organizationQueries';
+import * as place from '../../../src/store/queries/placeQueries';
+import * as session from '../../../src/store/queries/sessionQueries';
+import type { QueryShape } from './queryShape';
+
+const ID = 'id';
+const OWNER = { id: ID, organizationId: ID, logisticsOrgId: ID };
+
+const MISSION_OWNERS = [
+  { organizationId: ID, organizationKind: 'client' },
+  { organizationId: ID, organizationKind: 'logistics' },
+] as const;
+
+const MISSION_FILTERS = (['all', 'active', 'completed'] as const).flatMap((status) =>
+  [null, ID].flatMap((fleetId) =>
+    ['', 'lille'].map((searchText) => ({ status, fleetId, searchText })),
+  ),
+);
+const VEHICLE_FILTERS = [null, ID].flatMap((fleetId) =>
+  ['', 'gt4'].map((searchText) => ({ fleetId, searchText })),
+);
+const INVOICE_FILTERS = ([null, 'paid'] as const).flatMap((status) =>
+  [null, ID].map((driverId) => ({ status, driverId })),
+);
+
+/** The result of each function in `src/store/queries`, for every combination of its filters. */
+export const APP_QUERIES: Record<string, DocumentQuery[]> = {
+  queryOpenMissions: [dispatch.queryOpenMissions(ID)],
+  queryFlaggedMissions: [dispatch.queryFlaggedMissions(ID)],
+  queryFailedEmails: [dispatch.queryFailedEmails(OWNER)],
+
+  queryOpenDriverMissions: [driver.queryOpenDriverMissions(ID, ID)],
+  queryEndedDriverMissions: [driver.queryEndedDriverMissions(ID, ID)],
+
+  queryFleets: [fleet.queryFleets(OWNER)],
+  queryVehicle: [fleet.queryVehicle(ID)],
+  queryVehicles: VEHICLE_FILTERS.map((filter) => fleet.queryVehicles(OWNER, filter)),
+  queryArchivedVehicles: [fleet.queryArchivedVehicles(OWNER)],
+  queryVehicleMissions: [fleet.queryVehicleMissions(OWNER, ID)],
+
+  queryInvoice: [invoice.queryInvoice(ID)],
+  queryInvoices: INVOICE_FILTERS.map((filter) => invoice.queryInvoices(ID, filter)),
+  queryInvoiceCount: INVOICE_FILTERS.map((filter) => invoice.queryInvoiceCount(ID, filter)),
+  queryOwnInvoices: [invoice.queryOwnInvoices(ID)],
+  queryBillableDrivers: [invoice.queryBillableDrivers(ID)],
+  queryReceiptPhoto: [invoice.queryReceiptPhoto(ID)],
+
+  queryMissions: MISSION_OWNERS.flatMap((owner) =>
+    MISSION_FILTERS.map((filter) => missionList.queryMissions(owner, filter)),
+  ),
+  queryMissionCount: MISSION_OWNERS.map((owner) =>
+    missionList.queryMissionCount(owner, 'requested'),
+  ),
+
+  queryMission: [mission.queryMission(ID)],
+  queryMissionPrice: [mission.queryMissionPrice(ID)],
+  queryInspections: [mission.queryInspections(ID)],
+  queryPhotos: [mission.queryPhotos(ID)],
+  queryExpenses: [mission.queryExpenses(ID)],
+  querySignatures: [mission.querySignatures(ID)],
+  queryMissionEvents: [mission.queryMissionEvents(ID)],
+  queryMissionProgress: [mission.queryMissionProgress(ID)],
+
+  queryClientOrganizations: [organization.queryClientOrganizations(ID)],
+  queryMembers: [organization.queryMembers(OWNER)],
+  queryActiveDrivers: [organization.queryActiveDrivers(ID)],
+
+  querySavedPlaces: [place.querySavedPlaces(ID, ID)],
+
+  queryUser: [session.queryUser(ID)],
+  queryUserMemberships: [session.queryUserMemberships(ID)],
+  queryOrganization: [session.queryOrganization(ID)],
+};
+
+export function listAppQueries(): QueryShape[] {
+  return Object.entries(APP_QUERIES).flatMap(([origin, queries]) =>
+    queries
+      .filter((query) => 'filters' in query)
+      .map(({ collection, filters, orderBy }) => ({
+        origin,
+        collection,
+        filters: filters.map(([field, operator]) => ({ field, operator })),
+        orders: orderBy ? [{ field: orderBy[0], direction: orderBy[1] }] : [],
+      })),
+  );
+}
