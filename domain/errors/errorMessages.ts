@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { commonErrors } from '../common/commonErrors';
 import { inspectionErrors } from '../inspections/inspectionErrors';
 import { invoiceErrors } from '../invoices/invoiceErrors';
@@ -22,9 +23,9 @@ const errorMessages = {
 
 export type ErrorCode = keyof typeof errorMessages;
 
-export function isErrorCode(value: unknown): value is ErrorCode {
-  return typeof value === 'string' && Object.hasOwn(errorMessages, value);
-}
+export const errorCodeSchema = z.custom<ErrorCode>(
+  (value) => typeof value === 'string' && Object.hasOwn(errorMessages, value),
+);
 
 /** Returns the text that the user sees for `code`. */
 export function getErrorMessage(code: ErrorCode): string {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, positionSchema, trackSchema, type Position, type Track } from '../../domain';
 import type { CoreServices } from '../services/Services';
 import { getUserStorageKey } from '../store/storageKeys';
-import { parseStoredValue } from '../sync/parseStoredValue';
+import { parseJson } from '../services/parseJson';
 import type { TrackKey } from './trackingTarget';
 
 const CHUNK_POINT_COUNT = 50;
@@ -29,7 +29,7 @@ export function createTrackStorage(
   }
 
   async function readValue<Value>(name: string, schema: z.ZodType<Value>) {
-    return parseStoredValue(schema, await storage.getItem(getKey(name)));
+    return parseJson(schema, await storage.getItem(getKey(name)));
   }
 
   function writeValue(name: string, value: unknown): Promise<void> {
@@ -39,7 +39,7 @@ export function createTrackStorage(
   /** Omits a chunk that fails to parse. */
   async function readChunks(keys: readonly string[]) {
     return (await storage.multiGet(keys)).flatMap(([key, json]) => {
-      const points = parseStoredValue(chunkSchema, json);
+      const points = parseJson(chunkSchema, json);
       return points ? [{ key, points }] : [];
     });
   }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../../domain';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { SESSION_STORAGE_KEY } from '../store/storageKeys';
-import { parseStoredValue } from '../sync/parseStoredValue';
+import { parseJson } from '../services/parseJson';
 
 /** Not under a user's id, because the background task learns the user from it. */
 const TARGET_STORAGE_KEY = `${SESSION_STORAGE_KEY}/tracking`;
@@ -18,7 +18,7 @@ export type TrackingTarget = z.infer<typeof trackingTargetSchema>;
 export type TrackKey = Pick<TrackingTarget, 'userId' | 'missionId'>;
 
 export async function readTrackingTarget(storage: KeyValueStorage) {
-  return parseStoredValue(trackingTargetSchema, await storage.getItem(TARGET_STORAGE_KEY));
+  return parseJson(trackingTargetSchema, await storage.getItem(TARGET_STORAGE_KEY));
 }
 
 export function writeTrackingTarget(storage: KeyValueStorage, target: TrackingTarget) {

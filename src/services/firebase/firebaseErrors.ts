@@ -1,7 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import { FunctionsError } from 'firebase/functions';
 import { z } from 'zod';
-import { AppError, isErrorCode, type ErrorCode } from '../../../domain';
+import { AppError, errorCodeSchema, type ErrorCode } from '../../../domain';
 import { runWithTimeout } from '../runWithTimeout';
 
 const ERROR_CODES: Record<string, ErrorCode> = {
@@ -36,7 +36,7 @@ const ERROR_FIELDS: Partial<Record<ErrorCode, string>> = {
 };
 
 const refusalSchema = z.object({
-  code: z.custom<ErrorCode>(isErrorCode),
+  code: errorCodeSchema,
   field: z.string().optional(),
 });
 

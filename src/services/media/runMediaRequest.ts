@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { AppError, isErrorCode, type ErrorCode } from '../../../domain';
+import { AppError, errorCodeSchema, type ErrorCode } from '../../../domain';
+import { parseJson } from '../parseJson';
 import { runWithTimeout } from '../runWithTimeout';
 
 export interface HttpResponse {
@@ -7,7 +8,7 @@ export interface HttpResponse {
   body: string;
 }
 
-const errorBodySchema = z.object({ code: z.custom<ErrorCode>(isErrorCode) });
+const errorBodySchema = z.object({ code: errorCodeSchema });
 
 /** For a response that the media function did not write. Any other status maps to `server`. */
 const ERROR_CODE_BY_STATUS: Record<number, ErrorCode> = {
@@ -15,14 +16,6 @@ const ERROR_CODE_BY_STATUS: Record<number, ErrorCode> = {
   200: 'network',
   413: 'media_too_large',
 };
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 /** Runs `request` with a timeout. Rejects with an `AppError` unless the body fits `bodySchema`. */
 export async function runMediaRequest<Body>(
@@ -34,10 +27,9 @@ export async function runMediaRequest<Body>(
     throw cause instanceof AppError ? cause : new AppError('network', String(cause), { cause });
   });
 
-  const json = parseJson(body);
-  const result = bodySchema.safeParse(json);
-  if (status === 200 && result.success) return result.data;
+  const result = parseJson(bodySchema, body);
+  if (status === 200 && result !== undefined) return result;
 
-  const code = errorBodySchema.safeParse(json).data?.code ?? ERROR_CODE_BY_STATUS[status];
+  const code = parseJson(errorBodySchema, body)?.code ?? ERROR_CODE_BY_STATUS[status];
   throw new AppError(code ?? 'server', `The media request failed with HTTP status ${status}.`);
 }

@@ -64,3 +64,10 @@ test('eviction keeps the result of an active query, although it is the oldest', 
 
   expect(await cache.readResult('user-1', QUERY)).toEqual(MISSIONS);
 });
+
+test('a truncated entry does not stop eviction', async () => {
+  const { cache, storage } = await createFilledCache();
+  storage.values.forEach((json, key) => storage.values.set(key, json.slice(0, 50)));
+
+  await expect(cache.evictResults('user-1', [])).resolves.toBeUndefined();
+});

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { parseDocument, type CollectionName, type DocumentOf } from '../../../domain';
 import type { DocumentQuery } from '../../services/Database';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
+import { parseJson } from '../../services/parseJson';
 import { getUserStorageKey } from '../storageKeys';
 
 /** Android cannot read back a row of about 2 MB. */
@@ -61,9 +62,11 @@ export function createQueryCache(storage: KeyValueStorage) {
       const activeKeys = new Set(activeQueries.map((query) => getEntryKey(userId, query)));
       const inactiveKeys = (await getEntryKeys(userId)).filter((key) => !activeKeys.has(key));
       const newestFirst = (await storage.multiGet(inactiveKeys))
-        .flatMap(([key, json]) =>
-          json ? [{ key, length: json.length, ...entrySchema.parse(JSON.parse(json)) }] : [],
-        )
+        .map(([key, json]) => ({
+          key,
+          length: json?.length ?? 0,
+          savedAt: parseJson(entrySchema, json)?.savedAt ?? 0,
+        }))
         .sort((first, second) => second.savedAt - first.savedAt);
 
       let totalLength = 0;

@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { parseJson } from '../../services/parseJson';
 import type { AppStartListening } from '../createStore';
 import { appStarted, appStopped } from '../lifecycle';
 import { SESSION_STORAGE_KEY } from '../storageKeys';
@@ -16,7 +17,7 @@ export function startSessionListeners(startListening: AppStartListening): void {
     actionCreator: appStarted,
     effect: async (_action, { dispatch, take, extra: { auth, storage } }) => {
       const json = await storage.getItem(SESSION_STORAGE_KEY);
-      dispatch(sessionRestored(json ? storedSessionSchema.parse(JSON.parse(json)) : null));
+      dispatch(sessionRestored(parseJson(storedSessionSchema, json) ?? null));
 
       const unsubscribe = auth.watchUserId((userId) => dispatch(authUserChanged(userId)));
       await take(appStopped.match).finally(unsubscribe);

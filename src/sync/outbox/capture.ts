@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { photoOwnerFieldsSchema } from '../../../domain';
-import { errorCodeSchema } from './command';
+import { errorCodeSchema, photoOwnerFieldsSchema } from '../../../domain';
 
 /** A photo file on this phone. Its `id` is that of the photo document. */
 export const captureSchema = photoOwnerFieldsSchema

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import {
+  errorCodeSchema,
   expenseOwnerFieldsSchema,
   idSchema,
   inspectionSchema,
-  isErrorCode,
   missionActionSchema,
   missionProgressSchema,
   ownedDocumentSchema,
@@ -13,8 +13,6 @@ import {
   timestampSchema,
   type ErrorCode,
 } from '../../../domain';
-
-export const errorCodeSchema = z.custom<ErrorCode>(isErrorCode);
 
 const stepSchema = ownedDocumentSchema.extend({
   currentStep: missionProgressSchema.shape.currentStep,

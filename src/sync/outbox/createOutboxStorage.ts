@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { getUserStorageKey } from '../../store/storageKeys';
-import { parseStoredValue } from '../parseStoredValue';
+import { parseJson } from '../../services/parseJson';
 import { captureSchema } from './capture';
 import { commandSchema, sortCommands } from './command';
 import { draftSchema } from './draft';
@@ -44,7 +44,7 @@ export function createOutboxStorage(storage: KeyValueStorage) {
         const keys = allKeys.filter((key) => key.startsWith(prefix));
         const entries: Record<string, Entry> = {};
         for (const [key, json] of await storage.multiGet(keys)) {
-          const entry = parseStoredValue(schema, json);
+          const entry = parseJson(schema, json);
           if (entry) entries[key.slice(prefix.length)] = entry;
           else unreadableCount += 1;
         }
