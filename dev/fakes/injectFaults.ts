@@ -10,11 +10,11 @@ export interface UploadFaults {
 export function injectFaults(mediaStore: MediaStore, getFaults: () => UploadFaults): MediaStore {
   return {
     ...mediaStore,
-    put: async (key, file) => {
+    put: async (key, file, signal) => {
       const { shouldFail, delayMs } = getFaults();
       if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
       if (shouldFail) throw new AppError('server', `Injected failure for the upload of ${key}.`);
-      await mediaStore.put(key, file);
+      await mediaStore.put(key, file, signal);
     },
   };
 }

@@ -29,6 +29,14 @@ afterEach(() => {
 });
 
 describe('put', () => {
+  it('aborts the upload with the caller’s signal', async () => {
+    const { store, uploadFile } = createStore();
+
+    await store.put(KEY, FILE, AbortSignal.abort());
+
+    expect(uploadFile.mock.lastCall?.[2].signal.aborted).toBe(true);
+  });
+
   it('sends the file as a JPEG with the ID token', async () => {
     const { store, uploadFile } = createStore();
 

@@ -5,7 +5,7 @@ import type { MediaStore } from '../MediaStore';
 import { createMediaTokenCache } from './createMediaTokenCache';
 import { runMediaRequest, type HttpResponse } from './runMediaRequest';
 
-/** Enough for three photos that share 100 kbit/s. */
+/** At 100 kbit/s, this is enough for one photo of 1.4 MB. */
 export const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Sends `file` as the body of a POST, and resolves for every HTTP status. */
@@ -53,11 +53,16 @@ export function createHttpMediaStore({
   });
 
   return {
-    put: async (key, file) => {
+    put: async (key, file, callerSignal) => {
       const idToken = await getIdToken();
       const headers = { Authorization: `Bearer ${idToken}`, 'Content-Type': 'image/jpeg' };
       await runMediaRequest(
-        (signal) => uploadFile(file, `${filesUrl}/${key}`, { headers, signal }),
+        (timeoutSignal) => {
+          const signal = callerSignal
+            ? AbortSignal.any([timeoutSignal, callerSignal])
+            : timeoutSignal;
+          return uploadFile(file, `${filesUrl}/${key}`, { headers, signal });
+        },
         createConfirmationSchema(key),
         UPLOAD_TIMEOUT_MS,
       );

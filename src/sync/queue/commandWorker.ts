@@ -30,7 +30,7 @@ const selectCommandTasks = createSelector(
 );
 
 export const commandWorker: Worker<CommandTask> = {
-  concurrency: Infinity,
+  selectConcurrency: () => Infinity,
   selectTasks: (state) => (selectCanSend(state) ? selectCommandTasks(state) : []),
   runTask: (task) => sendCommands(task.commands),
 };

@@ -43,7 +43,7 @@ export function deleteCapture({ id }: Capture): AppThunk<Promise<void>> {
 
 /** Resizes new captures and deletes discarded ones. One at a time bounds the memory of decoding. */
 export const fileWorker: Worker<Capture> = {
-  concurrency: 1,
+  selectConcurrency: () => 1,
   selectTasks: selectFileTasks,
   runTask: (capture) => (capture.state === 'raw' ? resizeCapture(capture) : deleteCapture(capture)),
 };

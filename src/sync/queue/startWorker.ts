@@ -1,5 +1,10 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import { MINUTE_MS, SECOND_MS, toAppErrorData } from '../../../domain';
-import { requestFailed } from '../../store/connectivity/connectivitySlice';
+import {
+  connectionRestored,
+  linkChanged,
+  requestFailed,
+} from '../../store/connectivity/connectivitySlice';
 import type { AppStartListening, AppThunk, RootState } from '../../store/createStore';
 import { selectSaveState } from '../outbox/outboxSelectors';
 import {
@@ -13,23 +18,29 @@ import {
 const FIRST_RETRY_DELAYS_MS = [5 * SECOND_MS, 30 * SECOND_MS];
 const MAX_RETRY_DELAY_MS = 2 * MINUTE_MS;
 
+const isConnectionChange = isAnyOf(connectionRestored, linkChanged);
+
 export interface Worker<Task extends { id: string }> {
-  concurrency: number;
+  selectConcurrency: (state: RootState) => number;
   /** The tasks that are due, in order. Tasks that share an `id` never run concurrently. */
   selectTasks: (state: RootState) => readonly Task[];
-  /** Must take the task out of `selectTasks`, or reject to have it retried. */
-  runTask: (task: Task) => AppThunk<Promise<void>>;
+  /**
+   * Must take the task out of `selectTasks`, or reject to have it retried. `signal` aborts when the
+   * connection that the task started on is gone.
+   */
+  runTask: (task: Task, signal: AbortSignal) => AppThunk<Promise<void>>;
 }
 
 export function startWorker<Task extends { id: string }>(
   startListening: AppStartListening,
-  { concurrency, selectTasks, runTask }: Worker<Task>,
+  { selectConcurrency, selectTasks, runTask }: Worker<Task>,
 ): void {
   let runningCount = 0;
 
   function findNextTask(state: RootState): Task | undefined {
     // Work is saved before it is sent. If saving fails, sending is the only way to keep it.
-    if (runningCount >= concurrency || selectSaveState(state) === 'saving') return undefined;
+    if (selectSaveState(state) === 'saving') return undefined;
+    if (runningCount >= selectConcurrency(state)) return undefined;
     return selectTasks(state).find(({ id }) => (state.attempts[id]?.phase ?? 'idle') === 'idle');
   }
 
@@ -38,12 +49,26 @@ export function startWorker<Task extends { id: string }>(
     effect: async (_action, { dispatch, getState, take }) => {
       const task = findNextTask(getState());
       if (!task) return;
+
+      // A saturated link can fail probes again and again, so only a link change aborts a retry.
+      const isRetry = task.id in getState().attempts;
+      const controller = new AbortController();
+      const abortTask = () => controller.abort();
+      take(isRetry ? linkChanged.match : isConnectionChange).then(abortTask, abortTask);
+
       runningCount += 1;
       dispatch(attemptStarted(task.id));
-      const error = await dispatch(runTask(task)).then(() => null, toAppErrorData);
+      const error = await dispatch(runTask(task, controller.signal)).then(
+        () => null,
+        toAppErrorData,
+      );
       runningCount -= 1;
       if (!error) {
         dispatch(attemptSettled(task.id));
+        return;
+      }
+      if (controller.signal.aborted) {
+        dispatch(backoffEnded(task.id));
         return;
       }
 

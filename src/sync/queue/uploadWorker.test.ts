@@ -8,6 +8,8 @@ import {
   MISSION_ID,
 } from '../../../test/support/driver/createFakePhone';
 import { inspectVehicle } from '../../../test/support/driver/driverSteps';
+import type { MediaStore } from '../../services/MediaStore';
+import { connectionRestored } from '../../store/connectivity/connectivitySlice';
 import { addInspectionPhoto, retryRequested } from '../actions';
 
 const takePhoto = addInspectionPhoto(MISSION_ID, 'departure', 'left', getSamplePhotoFile('left'));
@@ -90,4 +92,55 @@ test('"Try again now" retries a failed upload at once', async () => {
   await advanceTime();
 
   expect(phone.services.mediaStore.files.size).toBe(1);
+});
+
+test('every photo gets through a link that is too slow for concurrent uploads', async () => {
+  const phone = await createOfflinePhone();
+  await phone.runAction(inspectVehicle(MISSION_ID, 'departure'));
+  const startTimes: number[] = [];
+  phone.services.mediaStore.put.mockImplementation(async () => {
+    const startedAt = Date.now();
+    startTimes.push(startedAt);
+    await new Promise((resolve) => setTimeout(resolve, MINUTE_MS));
+    const overlapping = startTimes.filter((time) => Math.abs(time - startedAt) < MINUTE_MS);
+    if (overlapping.length > 1) throw createError('timeout');
+  });
+
+  await phone.setLink(true);
+  await advanceTime(15 * MINUTE_MS);
+
+  expect(phone.getQueueItems()).toEqual([]);
+});
+
+describe('an upload that hangs', () => {
+  const hangUntilAborted: MediaStore['put'] = (_key, _file, signal) =>
+    new Promise((_resolve, reject) => {
+      signal?.addEventListener('abort', () => reject(createError('network')));
+    });
+
+  async function startHangingUpload() {
+    const phone = await createFakePhone();
+    phone.services.mediaStore.put.mockImplementation(hangUntilAborted);
+    await phone.runAction(takePhoto);
+    return phone;
+  }
+
+  test('restarts each time the link returns', async () => {
+    const phone = await startHangingUpload();
+
+    for (const hasLink of [false, true, false, true]) await phone.setLink(hasLink);
+
+    expect(phone.services.mediaStore.put).toHaveBeenCalledTimes(3);
+  });
+
+  test('restarts only once on a link whose traffic keeps stalling', async () => {
+    const phone = await startHangingUpload();
+
+    for (let count = 0; count < 3; count += 1) {
+      phone.dispatch(connectionRestored());
+      await advanceTime();
+    }
+
+    expect(phone.services.mediaStore.put).toHaveBeenCalledTimes(2);
+  });
 });

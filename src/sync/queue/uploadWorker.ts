@@ -6,6 +6,14 @@ import { captureUpdated } from '../outbox/outboxSlice';
 import { getRefusalCode } from './getRefusalCode';
 import type { Worker } from './startWorker';
 
+const MAX_CONCURRENCY = 3;
+
+/** Concurrent uploads on a slow link all time out, so after a failure they run one at a time. */
+function selectConcurrency(state: RootState): number {
+  const hasFailure = selectUnsentCaptures(state).some(({ id }) => state.attempts[id]?.failureCount);
+  return hasFailure ? 1 : MAX_CONCURRENCY;
+}
+
 function selectUploadableCaptures(state: RootState): Capture[] {
   // Uploads saturate the link, so after an outage the position goes first.
   if (!selectCanSend(state) || state.tracking.isPositionPending) return [];
@@ -14,14 +22,14 @@ function selectUploadableCaptures(state: RootState): Capture[] {
   );
 }
 
-function uploadCapture(capture: Capture): AppThunk<Promise<void>> {
+function uploadCapture(capture: Capture, signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, getState, { fileStore, mediaStore }) => {
     const fileName = getResizedFileName(capture.id);
     try {
       if (!(await fileStore.hasFile(fileName))) {
         throw new AppError('file_missing', `fileName ${fileName} is not in the file store.`);
       }
-      await mediaStore.put(getPhotoKey(capture), fileStore.getFile(fileName));
+      await mediaStore.put(getPhotoKey(capture), fileStore.getFile(fileName), signal);
       dispatch(captureUpdated({ id: capture.id, state: 'uploaded' }));
     } catch (error) {
       const errorCode = getRefusalCode(error, getState());
@@ -32,7 +40,7 @@ function uploadCapture(capture: Capture): AppThunk<Promise<void>> {
 }
 
 export const uploadWorker: Worker<Capture> = {
-  concurrency: 3,
+  selectConcurrency,
   selectTasks: selectUploadableCaptures,
   runTask: uploadCapture,
 };
