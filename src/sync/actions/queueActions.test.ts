@@ -7,7 +7,12 @@ import {
   refuseWrites,
   type FakePhone,
 } from '../../../test/support/driver/createFakePhone';
-import { addExpense, startTransfer } from '../../../test/support/driver/driverSteps';
+import {
+  addExpense,
+  finishTransfer,
+  startTransfer,
+} from '../../../test/support/driver/driverSteps';
+import { buildCorrectionEvent } from '../../../test/support/missionBuilders';
 import { queryExpenses, queryPhotos } from '../../store/queries/missionQueries';
 import { selectQueueCounts } from '../queue/selectQueueCounts';
 import { addInspectionPhoto, updateInspection } from './inspectionActions';
@@ -21,6 +26,12 @@ beforeEach(async () => {
 
 function getRefusedItem() {
   return phone.getQueueItems().find((item) => item.state === 'refused')!;
+}
+
+async function markRefusedPhotoFailed(): Promise<void> {
+  const [photo] = phone.server.runQuery({ collection: 'photos', id: getRefusedItem().photoId! });
+  phone.server.storeDocuments({ photos: [{ ...photo!, uploadState: 'failed' }] });
+  await advanceTime();
 }
 
 test('an expense that is refused with its receipt is one item', async () => {
@@ -143,11 +154,46 @@ describe('when the file of a photo is missing', () => {
   test('the error clears when a dispatcher marks the photo as failed', async () => {
     await phone.runAction(startTransfer(MISSION_ID));
     await loseOneFile();
-    const [photo] = phone.server.runQuery({ collection: 'photos', id: getRefusedItem().photoId! });
 
-    phone.server.storeDocuments({ photos: [{ ...photo!, uploadState: 'failed' }] });
-    await advanceTime();
+    await markRefusedPhotoFailed();
 
     expect(phone.getQueueItems()).toEqual([]);
+  });
+});
+
+test('a photo that a dispatcher marks as failed stays on the phone that has its file', async () => {
+  phone.services.imageProcessor.resizeImage.mockRejectedValue(createError('storage_failed'));
+  await phone.runAction(addExpense(MISSION_ID));
+  await phone.setLink(true);
+
+  await markRefusedPhotoFailed();
+
+  expect(phone.services.fileStore.files.size).toBe(1);
+});
+
+describe('when deliver is refused because a dispatcher raised the departure odometer', () => {
+  beforeEach(async () => {
+    await phone.runAction(startTransfer(MISSION_ID));
+    await phone.runAction(finishTransfer(MISSION_ID));
+    phone.server.storeDocuments({ missionEvents: [buildCorrectionEvent({ odometerKm: 60_000 })] });
+    phone.services.functions.call
+      .mockResolvedValueOnce(null)
+      .mockResolvedValueOnce(null)
+      .mockRejectedValueOnce(createError('odometer_below_departure'));
+    await phone.setLink(true);
+  });
+
+  test('the phone checks the arrival reading against the correction', async () => {
+    const errorCode = await phone.runAction(transitionMission(MISSION_ID, 'deliver'));
+
+    expect(errorCode).toBe('odometer_below_departure');
+  });
+
+  test('a new arrival reading completes the mission', async () => {
+    await phone.runAction(updateInspection(MISSION_ID, 'arrival', { odometerKm: 60_125 }));
+
+    await phone.runAction(transitionMission(MISSION_ID, 'deliver'));
+
+    expect(phone.getSentActions()).toEqual(['pick_up', 'start', 'deliver', 'deliver', 'complete']);
   });
 });

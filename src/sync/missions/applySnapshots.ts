@@ -51,13 +51,16 @@ function storeMissionSnapshots(): AppThunk {
   };
 }
 
-/** A failed upload needs no action once the server has the photo or a dispatcher marked it failed. */
+/** Drops a failed upload once the server has the photo, or its lost file is marked as failed. */
 function resolveFailedUploads(): AppThunk {
   return (dispatch, getState) => {
     for (const { id, missionId, errorCode } of selectUnsentCaptures(getState())) {
+      if (!errorCode) continue;
       const photos = selectServerDocuments(getState(), queryPhotos(missionId));
-      const isSettled = photos.some((photo) => photo.id === id && photo.uploadState !== 'pending');
-      if (errorCode && isSettled) dispatch(captureUpdated({ id, state: 'discarded' }));
+      const uploadState = photos.find((photo) => photo.id === id)?.uploadState;
+      const isLost = uploadState === 'failed' && errorCode === 'file_missing';
+      if (uploadState === 'uploaded' || isLost)
+        dispatch(captureUpdated({ id, state: 'discarded' }));
     }
   };
 }
