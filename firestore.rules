@@ -448,11 +448,22 @@ service cloud.firestore {
         return progress.get('lastPoint', null) == null ? 0 : progress.lastPoint.recordedAt;
       }
 
+      function isInFuture(time) {
+        return time > (request.time + duration.value(5, 'm')).toMillis();
+      }
+
+      // Time moves back only when a phone's clock was ahead and has been corrected.
+      function canReplaceLastPoint(storedTime, newTime) {
+        return newTime >= storedTime
+          || (newTime > 0 && isInFuture(storedTime) && !isInFuture(newTime));
+      }
+
       allow read: if canReadRecord();
       allow create: if isOwnerOf(request.resource.data) && isValidProgress(request.resource.data);
       allow update: if canEditRecord(request.resource.data)
         && isValidProgress(request.resource.data)
-        && getLastPointTime(request.resource.data) >= getLastPointTime(resource.data);
+        && canReplaceLastPoint(
+          getLastPointTime(resource.data), getLastPointTime(request.resource.data));
     }
   }
 }

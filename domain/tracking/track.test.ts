@@ -32,6 +32,22 @@ test('a distant fix after a long tunnel is accepted', () => {
   expect(advanceTrack(EMPTY_TRACK, fixes).recordedPositions).toHaveLength(2);
 });
 
+test('a repeated batch of fixes is ignored', () => {
+  const fixes = buildFixes(10);
+
+  const result = advanceTrack(EMPTY_TRACK, [...fixes, ...fixes]);
+
+  expect(result).toEqual(advanceTrack(EMPTY_TRACK, fixes));
+});
+
+test('tracking continues after a clock that was an hour ahead is corrected', () => {
+  const fixes = buildFixes(10, 1);
+
+  const { track } = advanceTrack(EMPTY_TRACK, [buildFix({ seconds: 3600 }), ...fixes]);
+
+  expect(track.lastPoint?.recordedAt).toBe(fixes.at(-1)?.recordedAt);
+});
+
 describe('when the first fix was 50 km off', () => {
   const fixes = buildFixes(10, 1);
   const { track } = advanceTrack(EMPTY_TRACK, [buildFix({ meters: -50_000 }), ...fixes]);

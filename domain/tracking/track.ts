@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MINUTE_MS } from '../common/durations';
 import { getDistanceMeters, type Coordinates } from '../places/coordinates';
 import { isReachable, parseFix, shouldRecordTrackPoint } from './fixFilter';
 import { appendToRoute, decodeRoute, encodeRoute } from './route';
@@ -6,6 +7,8 @@ import { positionSchema, type LocationFix, type Position } from './trackPoint';
 
 /** This many consecutive outliers that agree with each other prove that `lastPoint` was wrong. */
 const RECOVERY_OUTLIER_COUNT = 5;
+/** A fix that precedes `lastPoint` by more than this is not late: the clock has been set back. */
+const MAX_FIX_DELAY_MS = 10 * MINUTE_MS;
 
 /** What the phone keeps of a trip. Its size is bounded, however long the trip. */
 export const trackSchema = z.object({
@@ -46,7 +49,10 @@ function addOutlier(track: DecodedTrack, position: Position): DecodedTrack {
 function addPosition(track: DecodedTrack, position: Position): DecodedTrack {
   const { lastPoint } = track;
   if (!lastPoint) return acceptPosition(track, position);
-  if (position.recordedAt <= lastPoint.recordedAt) return track;
+
+  const delayMs = lastPoint.recordedAt - position.recordedAt;
+  if (delayMs > MAX_FIX_DELAY_MS) return addOutlier(track, position);
+  if (delayMs >= 0) return track;
   return isReachable(lastPoint, position)
     ? acceptPosition(track, position)
     : addOutlier(track, position);

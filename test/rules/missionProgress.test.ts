@@ -1,5 +1,6 @@
 import {
   getMissionProgressId,
+  HOUR_MS,
   MAX_ROUTE_POLYLINE_LENGTH,
   STEP_COUNT,
   type Position,
@@ -55,6 +56,15 @@ it.each([
   await storeFields('missionProgress', { ...ids, ...TRACKING_FIELDS });
 
   expect(await tryWriteProgress({ lastPoint })).toBe(expectedOutcome);
+});
+
+it('lets a corrected clock replace a last point that lies in the future', async () => {
+  const futurePoint = { ...LAST_POINT, recordedAt: Date.now() + HOUR_MS };
+  await storeFields('missionProgress', { ...ids, lastPoint: futurePoint });
+
+  const outcome = await tryWriteProgress({ lastPoint: { ...LAST_POINT, recordedAt: Date.now() } });
+
+  expect(outcome).toBe('allowed');
 });
 
 it.each([
