@@ -9,6 +9,7 @@ import {
 } from '../common';
 import { inspectionKindSchema, odometerKmSchema } from '../inspections/inspection';
 import { signatureSchema } from '../inspections/signature';
+import { signatureFormSchema } from '../inspections/signatureStrokes';
 import { missionActionSchema, missionFlagSchema, priceCentsSchema } from './mission';
 import { problemTypeSchema } from './missionEvent';
 import { missionRequestSchema } from './missionRequest';
@@ -85,9 +86,8 @@ export const missionCallables = {
   },
   signDelivery: {
     input: eventInputSchema.extend({
-      signerName: createRequiredTextSchema('Enter your full name.'),
-      strokesSvg: signatureSchema.shape.strokesSvg,
-      remarks: createTextSchema(MAX_NOTE_LENGTH),
+      ...signatureFormSchema.shape,
+      strokesSvg: signatureSchema.shape.strokesSvg.pipe(signatureFormSchema.shape.strokesSvg),
     }),
     output: z.null(),
   },

@@ -44,18 +44,32 @@ export function getOdometerKm(
 }
 
 /**
- * Returns the signature that counts for `role`. The driver's must be the current driver's; the
- * recipient's is the newest, whether a driver collected it or the client signed remotely.
+ * Returns the recipients' signatures by precedence: the client's remote one, which no driver can
+ * alter, then the one that the current driver collected, then those of replaced drivers.
  */
+export function getRecipientSignatures(
+  mission: Mission,
+  signatures: readonly Signature[],
+): Signature[] {
+  function getRank({ ownerId }: Signature): number {
+    if (ownerId === mission.driverId) return 1;
+    return mission.driverIds.includes(ownerId) ? 2 : 0;
+  }
+  return signatures
+    .filter((signature) => signature.role === 'recipient')
+    .sort((first, second) => getRank(first) - getRank(second));
+}
+
+/** Returns the signature that counts for `role`. The driver's must be the current driver's. */
 export function findSignature(
   mission: Mission,
   signatures: readonly Signature[],
   role: SignatureRole,
 ): Signature | undefined {
-  return signatures
-    .filter((signature) => signature.role === role)
-    .sort((first, second) => first.signedAt - second.signedAt)
-    .findLast((signature) => role === 'recipient' || signature.ownerId === mission.driverId);
+  if (role === 'recipient') return getRecipientSignatures(mission, signatures)[0];
+  return signatures.find(
+    (signature) => signature.role === role && signature.ownerId === mission.driverId,
+  );
 }
 
 export function isAwaitingRecipient(mission: Mission, { signatures }: MissionRecords): boolean {

@@ -6,6 +6,7 @@ import {
   getEventPhotos,
   getLockedInspectionId,
   getMissionHistory,
+  getRecipientSignatures,
   getVehicleCondition,
   INSPECTION_KIND_LABELS,
   inspectionKindSchema,
@@ -76,6 +77,8 @@ export function createConditionReport(mission: Mission, records: MissionRecords,
       driver: findSignature(mission, records.signatures, 'driver'),
       recipient: findSignature(mission, records.signatures, 'recipient'),
     },
+    // A client can sign remotely while the driver's phone, offline, holds another signature.
+    otherSignatures: getRecipientSignatures(mission, records.signatures).slice(1),
     history: getMissionHistory(mission, records.events),
   };
 }

@@ -69,6 +69,14 @@ describe('renderConditionReport', () => {
     );
   });
 
+  test('prints the remarks of both a remote and an in-person recipient', async () => {
+    const signatures = [
+      buildSignature({ role: 'recipient', ownerId: 'client-1', remarks: 'Two days late.' }),
+      buildSignature({ role: 'recipient', remarks: 'Cracked mirror.' }),
+    ];
+    expect(await renderText({ signatures })).toMatch(/Two days late\..*Cracked mirror\./s);
+  });
+
   test('shows a corrected odometer with its original value', async () => {
     const events = [buildCorrectionEvent({ odometerKm: 49_990 })];
     expect(await renderText({ events })).toContain('49,990 km\nCorrected from 50,000 km');

@@ -60,6 +60,12 @@ describe('signDelivery', () => {
     await expect(signDelivery()).rejects.toMatchObject({ code: 'delivery_already_signed' });
   });
 
+  test('refuses a single dot', async () => {
+    const input = { ...createEventIds(mission), ...SIGNATURE, strokesSvg: 'M10 20L10 20' };
+    const result = company.client.call('signDelivery', input);
+    await expect(result).rejects.toMatchObject({ code: 'invalid_input', field: 'strokesSvg' });
+  });
+
   test('refuses a mission that is not delivered', async () => {
     const missionInTransit = await storeMission(company, { status: 'in_transit' });
     const result = signDelivery(company.client, createEventIds(missionInTransit));

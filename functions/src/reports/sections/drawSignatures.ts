@@ -51,4 +51,7 @@ export function drawSignatures(document: PdfDocument, report: ConditionReport): 
     ROLES.map((role) => getCaption(report, role)),
   );
   for (const role of ROLES) drawNote(document, `${role}’s remarks`, signatures[role]?.remarks);
+  for (const { signerName, remarks } of report.otherSignatures) {
+    drawNote(document, `Remarks of ${signerName}, who also signed`, remarks);
+  }
 }
