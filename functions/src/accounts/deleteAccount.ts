@@ -1,5 +1,5 @@
 import type { Membership } from '../../../domain';
-import { defineCallable, type Caller } from '../common/defineCallable';
+import { defineCallable } from '../common/defineCallable';
 import { firestore, getCollection, listDocuments } from '../common/firestore';
 import { draftOutstandingInvoices } from '../invoices/draftOutstandingInvoices';
 import { releaseDriverMissions } from '../missions/releaseDriverMissions';
@@ -18,17 +18,11 @@ function leaveOrganizations(userId: string): Promise<Membership[]> {
   });
 }
 
-function deleteUserDocuments({ userId, email }: Caller): Promise<void> {
-  const invitesQuery = getCollection('memberships')
-    .where('email', '==', email)
-    .where('status', '==', 'invited');
-
+/** Leaves pending invites alone, because nothing proves that the user owns their email address. */
+function deleteUserDocuments(userId: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
-    const [memberships, invites] = await Promise.all([
-      transaction.get(queryMemberships(userId)),
-      transaction.get(invitesQuery),
-    ]);
-    for (const { ref } of [...memberships.docs, ...invites.docs]) transaction.delete(ref);
+    const memberships = await transaction.get(queryMemberships(userId));
+    for (const { ref } of memberships.docs) transaction.delete(ref);
     transaction.delete(getCollection('users').doc(userId));
   });
 }
@@ -44,5 +38,5 @@ export const deleteAccount = defineCallable('deleteAccount', async (_input, call
     await releaseDriverMissions({ logisticsOrgId, driverId: userId, actor: { userId, fullName } });
     await draftOutstandingInvoices({ logisticsOrgId, driverId: userId });
   }
-  await deleteUserDocuments(caller);
+  await deleteUserDocuments(userId);
 });

@@ -6,6 +6,7 @@ import {
   storeMission,
   type TestCompany,
 } from '../../support/emulator/createTestCompany';
+import { createTestUser } from '../../support/emulator/createTestUser';
 import { createInvite, getOutcomes, readMembership } from '../organizations/organizationFixtures';
 
 let company: TestCompany;
@@ -19,13 +20,21 @@ test('deletes the profile', async () => {
   expect(await readStoredDocument('users', company.client.id)).toBeUndefined();
 });
 
-test('deletes the memberships and pending invites', async () => {
+test('deletes the memberships', async () => {
   const { client } = company;
-  await createInvite(company, client.email);
 
   await client.call('deleteAccount', {});
 
   expect(await readStoredDocuments('memberships', 'email', client.email)).toEqual([]);
+});
+
+test('keeps the invites to its address, which anyone can register', async () => {
+  const stranger = await createTestUser();
+  await createInvite(company, stranger.email);
+
+  await stranger.call('deleteAccount', {});
+
+  expect(await readStoredDocuments('memberships', 'email', stranger.email)).toHaveLength(1);
 });
 
 test('returns a driver’s unstarted mission to requested', async () => {
