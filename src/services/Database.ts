@@ -40,11 +40,15 @@ export interface DocumentWrite {
 }
 
 export interface Database {
-  /** Reports only results that the server confirmed, so it stays silent while offline. */
+  /**
+   * Reports only results that the server confirmed. After `onDisconnect`, the last result may be
+   * out of date until the next one.
+   */
   watchDocuments: <Name extends CollectionName>(
     query: DocumentQuery<Name>,
     onResult: (documents: DocumentOf<Name>[]) => void,
     onError: (error: AppError) => void,
+    onDisconnect?: () => void,
   ) => Unsubscribe;
   getDocument: <Name extends CollectionName>(
     query: IdQuery<Name>,

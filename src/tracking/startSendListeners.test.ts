@@ -2,6 +2,8 @@ import { SECOND_MS } from '../../domain';
 import { buildFixes } from '../../test/support/driver/buildFixes';
 import {
   advanceTime,
+  createError,
+  createFakePhone,
   createOfflinePhone,
   MISSION_ID,
   type FakePhone,
@@ -52,6 +54,23 @@ test('uploads wait for the position after a reconnection', async () => {
   await phone.setLink(true);
 
   expect(phone.services.mediaStore.put).not.toHaveBeenCalled();
+});
+
+test('uploads that an outage interrupted also wait for the position', async () => {
+  const phone = await createFakePhone();
+  const { mediaStore, network } = phone.services;
+  mediaStore.put.mockImplementationOnce(() => {
+    network.hasLink.setValue(false);
+    return Promise.reject(createError('network'));
+  });
+  await phone.runAction(startTransfer(MISSION_ID));
+  await handleLocationFixes(phone.services, buildFixes(3));
+  hangWrites(phone, isPosition);
+  mediaStore.put.mockClear();
+
+  await phone.setLink(true);
+
+  expect(mediaStore.put).not.toHaveBeenCalled();
 });
 
 test('points that remain when tracking stops are sent after a restart', async () => {

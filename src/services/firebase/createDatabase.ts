@@ -48,10 +48,13 @@ function watchSnapshots(
 
 export function createDatabase({ firestore, liteFirestore }: FirebaseClients): Database {
   return {
-    watchDocuments: (query, onResult, onError) => {
+    watchDocuments: (query, onResult, onError, onDisconnect) => {
       const handleError = (error: unknown) => onError(toAppError(error));
       const handleChange = (snapshots: DocumentSnapshot[], metadata: SnapshotMetadata) => {
-        if (metadata.fromCache) return;
+        if (metadata.fromCache) {
+          onDisconnect?.();
+          return;
+        }
         try {
           onResult(snapshots.map((snapshot) => parseDocument(query.collection, snapshot.data())));
         } catch (error) {

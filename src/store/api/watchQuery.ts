@@ -12,7 +12,7 @@ import { requestFailed } from '../connectivity/connectivitySlice';
 import { selectIsAuthenticated } from '../session/sessionSlice';
 import type { ApiContext } from './apiContext';
 
-const FIRST_RESULT_TIMEOUT_MS = 8 * SECOND_MS;
+const RESULT_TIMEOUT_MS = 8 * SECOND_MS;
 
 export interface WatchResult {
   /** Absent until the query cache or the server provides a result. */
@@ -31,7 +31,11 @@ export function watchQuery(
   let unsubscribe: Unsubscribe = () => {};
   if (!user) return unsubscribe;
 
-  const timer = setTimeout(() => dispatch(requestFailed()), FIRST_RESULT_TIMEOUT_MS);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const startResultTimer = () => {
+    clearTimeout(timer);
+    timer = setTimeout(() => dispatch(requestFailed()), RESULT_TIMEOUT_MS);
+  };
 
   const handleResult = (documents: DocumentOf<CollectionName>[]) => {
     clearTimeout(timer);
@@ -52,10 +56,11 @@ export function watchQuery(
   const resubscribe = () => {
     queryRetries.delete(resubscribe);
     updateResult(({ documents }) => ({ documents }));
-    unsubscribe = database.watchDocuments(query, handleResult, handleError);
+    unsubscribe = database.watchDocuments(query, handleResult, handleError, startResultTimer);
   };
 
-  unsubscribe = database.watchDocuments(query, handleResult, handleError);
+  startResultTimer();
+  unsubscribe = database.watchDocuments(query, handleResult, handleError, startResultTimer);
   return () => {
     clearTimeout(timer);
     queryRetries.delete(resubscribe);

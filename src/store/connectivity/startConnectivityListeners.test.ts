@@ -1,6 +1,8 @@
 import { AppError } from '../../../domain';
 import { createFakeCoreServices } from '../../../test/support/fakes/createFakeCoreServices';
+import { api } from '../api/api';
 import { createStore } from '../createStore';
+import { queryMission } from '../queries/missionQueries';
 import { signedIn } from '../session/sessionSlice';
 import { requestFailed, selectIsOffline } from './connectivitySlice';
 
@@ -40,6 +42,20 @@ test('a link that passes no traffic sets the app offline', async () => {
 
   store.dispatch(requestFailed());
   await jest.advanceTimersByTimeAsync(0);
+
+  expect(selectIsOffline(store.getState())).toBe(true);
+});
+
+test('a listener that loses its connection sets the app offline', async () => {
+  const { probe, services, store } = await startStore();
+  const watchDocuments = jest.spyOn(services.database, 'watchDocuments');
+  void store.dispatch(api.endpoints.watchDocuments.initiate(queryMission('mission-1')));
+  await jest.advanceTimersByTimeAsync(0);
+  const [, , , onDisconnect] = watchDocuments.mock.lastCall!;
+  probe.mockRejectedValue(TIMEOUT_ERROR);
+
+  onDisconnect?.();
+  await jest.advanceTimersByTimeAsync(10_000);
 
   expect(selectIsOffline(store.getState())).toBe(true);
 });

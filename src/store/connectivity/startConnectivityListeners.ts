@@ -28,8 +28,9 @@ export function startConnectivityListeners(startListening: AppStartListening): v
     effect: async (_action, { dispatch, getState, take, extra: { network } }) => {
       const unsubscribe = network.watchLink((hasLink) => {
         if (hasLink === getState().connectivity.hasLink) return;
-        dispatch(linkChanged(hasLink));
         dispatch(hasLink ? connectionRestored() : connectionLost(Date.now()));
+        // This releases the queues, so it follows the action that puts the position ahead of them.
+        dispatch(linkChanged(hasLink));
       });
       await take(appStopped.match).finally(unsubscribe);
     },
