@@ -9,6 +9,7 @@ import { clipboard } from './services/device/clipboard';
 import { documentPicker } from './services/device/documentPicker';
 import { fileStore } from './services/device/fileStore';
 import { haptics } from './services/device/haptics';
+import { imageCache } from './services/device/imageCache';
 import { imageProcessor } from './services/device/imageProcessor';
 import { links } from './services/device/links';
 import { location } from './services/device/location';
@@ -36,6 +37,7 @@ export function createPhoneServices(clients: FirebaseClients, functionsUrl: stri
     fileStore,
     functions,
     haptics,
+    imageCache,
     imageProcessor,
     links,
     location,

@@ -36,6 +36,7 @@ export async function createPreviewServices(): Promise<Services> {
     fileStore: await openBrowserFileStore(),
     functions,
     haptics: { playFeedback: () => {} },
+    imageCache: { findFile: () => Promise.resolve(null) },
     imageProcessor,
     links: fakeLinks,
     location: createFakeLocation((fixes) => handleLocationFixes(services, fixes)),

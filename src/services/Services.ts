@@ -7,6 +7,7 @@ import type {
   AppStateService,
   ClipboardService,
   HapticsService,
+  ImageCache,
   LinkService,
   NetworkService,
 } from './deviceServices';
@@ -39,6 +40,7 @@ export interface Services extends CoreServices {
   clipboard: ClipboardService;
   documentPicker: DocumentPicker;
   haptics: HapticsService;
+  imageCache: ImageCache;
   links: LinkService;
   sharing: SharingService;
   CameraView: ComponentType<CameraViewProps>;

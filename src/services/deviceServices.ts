@@ -1,3 +1,5 @@
+import type { LocalFile } from './FileStore';
+
 export type Unsubscribe = () => void;
 
 /** `undetermined` means that the system will still prompt; `denied`, that only Settings can grant. */
@@ -24,4 +26,9 @@ export interface ClipboardService {
 
 export interface HapticsService {
   playFeedback: (type: 'selection' | 'impact' | 'success' | 'error') => void;
+}
+
+export interface ImageCache {
+  /** Resolves to the file of an image that was displayed under `cacheKey`, or `null`. */
+  findFile: (cacheKey: string) => Promise<LocalFile | null>;
 }

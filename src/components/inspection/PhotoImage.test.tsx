@@ -31,11 +31,25 @@ test('a failed download shows a placeholder', async () => {
   expect(await screen.findByLabelText('Couldn’t load this photo')).toBeOnTheScreen();
 });
 
-test('a photo that was unavailable offline loads on reconnection', async () => {
+function createOfflineServices() {
   const services = createFakeServices();
   services.network.hasLink.setValue(false);
   const getUrl = jest.spyOn(services.mediaStore, 'getUrl');
   getUrl.mockRejectedValue(new AppError('network', 'The request failed.'));
+  return { services, getUrl };
+}
+
+test('a photo that was viewed before shows after an offline start', async () => {
+  const { services } = createOfflineServices();
+  services.imageCache.findFile.mockResolvedValue({ uri: 'file:///cache/thumbnail' });
+
+  await renderWithProviders(thumbnail, services);
+
+  expect((await findImage()).props.source).toEqual({ uri: 'file:///cache/thumbnail' });
+});
+
+test('a photo that was unavailable offline loads on reconnection', async () => {
+  const { services, getUrl } = createOfflineServices();
   await renderWithProviders(thumbnail, services);
   await screen.findByLabelText('Not available offline');
   getUrl.mockRestore();

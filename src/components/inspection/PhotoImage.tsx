@@ -1,9 +1,11 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { getPhotoKey, type Photo, type PhotoSize } from '../../../domain';
 import { useLocalPhotoFile } from '../../hooks/driver/useLocalPhotoFile';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useServices } from '../../hooks/useServices';
+import type { LocalFile } from '../../services/FileStore';
 import { api } from '../../store/api/api';
 import { colors } from '../../theme/colors';
 import { PhotoPlaceholder } from './PhotoPlaceholder';
@@ -25,6 +27,17 @@ function getImageProps(size: PhotoSize): ImageProps {
   };
 }
 
+/** Shows a photo that was viewed before, without the URL that only the server can issue. */
+function CachedPhotoImage({ photo, size, hasCaption = false }: PhotoImageProps) {
+  const { imageCache } = useServices();
+  const cacheKey = getPhotoKey(photo, size);
+  const [file, setFile] = useState<LocalFile | null>();
+  useEffect(() => void imageCache.findFile(cacheKey).then(setFile), [cacheKey, imageCache]);
+
+  if (file === null) return <PhotoPlaceholder reason="offline" hasCaption={hasCaption} />;
+  return file && <Image {...getImageProps(size)} source={file} />;
+}
+
 function RemotePhotoImage({ photo, size, hasCaption = false }: PhotoImageProps) {
   const isOffline = useIsOffline();
   const cacheKey = getPhotoKey(photo, size);
@@ -34,8 +47,11 @@ function RemotePhotoImage({ photo, size, hasCaption = false }: PhotoImageProps) 
   const [isLoaded, setIsLoaded] = useState(false);
   const [failedUri, setFailedUri] = useState<string>();
 
+  if (isOffline && (!uri || uri === failedUri)) {
+    return <CachedPhotoImage photo={photo} size={size} hasCaption={hasCaption} />;
+  }
   if (uri ? uri === failedUri : isError) {
-    return <PhotoPlaceholder reason={isOffline ? 'offline' : 'error'} hasCaption={hasCaption} />;
+    return <PhotoPlaceholder reason="error" hasCaption={hasCaption} />;
   }
   return (
     <>

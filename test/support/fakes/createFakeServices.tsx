@@ -42,6 +42,7 @@ export function createFakeServices() {
     clipboard: { getText: jest.fn().mockResolvedValue('') },
     documentPicker: { pickDocument: jest.fn().mockResolvedValue(null) },
     haptics: { playFeedback: jest.fn() },
+    imageCache: { findFile: jest.fn().mockResolvedValue(null) },
     links: {
       openUrl: jest.fn().mockResolvedValue(true),
       openSettings: jest.fn().mockResolvedValue(undefined),
