@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
 import { SheetModal } from './SheetModal';
+import { SheetScrollView } from './SheetScrollView';
 
 export interface BottomSheetProps {
   title: string;
@@ -45,12 +46,7 @@ export function BottomSheet({
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
         {isScrollable ? (
-          <ScrollView
-            contentContainerClassName="gap-4 px-4 pb-4"
-            keyboardShouldPersistTaps="handled"
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}

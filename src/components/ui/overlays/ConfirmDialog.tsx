@@ -1,11 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { Button } from '../controls/Button';
 import { Text } from '../display/Text';
-import type { Confirmation } from './OverlayContext';
-
-export interface ConfirmDialogProps extends Confirmation {
-  onAnswer: (isConfirmed: boolean) => void;
-}
+import type { OpenDialog } from './OverlayContext';
 
 export function ConfirmDialog({
   title,
@@ -14,7 +10,7 @@ export function ConfirmDialog({
   cancelLabel = 'Cancel',
   isDestructive = false,
   onAnswer,
-}: ConfirmDialogProps) {
+}: OpenDialog) {
   return (
     <View
       role="alertdialog"

@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode, type RefObject } from 'react';
+import { createContext, use, type RefObject } from 'react';
 import type FlashMessage from 'react-native-flash-message';
 
 export interface Confirmation {
@@ -12,6 +12,12 @@ export interface Confirmation {
 /** A sheet is a native window of its own, identified by the toast that it hosts. */
 export type ToastRef = RefObject<FlashMessage | null>;
 
+export interface OpenDialog extends Confirmation {
+  onAnswer: (isConfirmed: boolean) => void;
+  /** The sheet that must render the dialog, if one is open. */
+  hostRef?: ToastRef;
+}
+
 interface Overlays {
   /** Resolves to whether the user confirmed. */
   confirm: (confirmation: Confirmation) => Promise<boolean>;
@@ -23,10 +29,7 @@ interface Overlays {
 
 export const OverlayContext = createContext<Overlays | null>(null);
 
-/** The open dialog, and the sheet that must draw it. */
-export const DialogContext = createContext<{ dialog: ReactNode; hostRef?: ToastRef }>({
-  dialog: null,
-});
+export const DialogContext = createContext<OpenDialog | null>(null);
 
 export function useOverlays(): Overlays {
   const overlays = use(OverlayContext);

@@ -1,10 +1,16 @@
-import { useMemo, useRef, useState, type PropsWithChildren } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type PropsWithChildren } from 'react';
 import { Keyboard, Modal } from 'react-native';
 import type FlashMessage from 'react-native-flash-message';
 import { getErrorMessage, toAppErrorData } from '../../../../domain';
 import { useServices } from '../../../hooks/useServices';
-import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
-import { DialogContext, OverlayContext, type Confirmation, type ToastRef } from './OverlayContext';
+import { ConfirmDialog } from './ConfirmDialog';
+import {
+  DialogContext,
+  OverlayContext,
+  type Confirmation,
+  type OpenDialog,
+  type ToastRef,
+} from './OverlayContext';
 import { Toast } from './Toast';
 
 /**
@@ -15,18 +21,21 @@ export function OverlayProvider({ children }: PropsWithChildren) {
   const { haptics } = useServices();
   const rootToastRef = useRef<FlashMessage>(null);
   const sheetToastRefs = useRef<ToastRef[]>([]);
-  const [request, setRequest] = useState<ConfirmDialogProps & { hostRef?: ToastRef }>();
+  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const rootDialog = dialog?.hostRef ? null : dialog;
+  // The modal unmounts one render later than its dialog, so consecutive dialogs share it.
+  const previousRootDialog = useDeferredValue(rootDialog);
 
   const overlays = useMemo(
     () => ({
       confirm: (confirmation: Confirmation) =>
         new Promise<boolean>((resolve) => {
           const onAnswer = (isConfirmed: boolean) => {
-            setRequest(undefined);
+            setDialog(null);
             resolve(isConfirmed);
           };
           Keyboard.dismiss();
-          setRequest({ ...confirmation, onAnswer, hostRef: sheetToastRefs.current.at(-1) });
+          setDialog({ ...confirmation, onAnswer, hostRef: sheetToastRefs.current.at(-1) });
         }),
       showError: (error: unknown) => {
         const toastRef = sheetToastRefs.current.at(-1) ?? rootToastRef;
@@ -48,19 +57,18 @@ export function OverlayProvider({ children }: PropsWithChildren) {
     [haptics],
   );
 
-  const dialog = request && <ConfirmDialog {...request} />;
   return (
     <OverlayContext value={overlays}>
-      <DialogContext value={{ dialog, hostRef: request?.hostRef }}>{children}</DialogContext>
-      {request && !request.hostRef && (
+      <DialogContext value={dialog}>{children}</DialogContext>
+      {(rootDialog ?? previousRootDialog) && (
         <Modal
           transparent
           statusBarTranslucent
           navigationBarTranslucent
-          aria-label={request.title}
-          onRequestClose={() => request.onAnswer(false)}
+          aria-label={rootDialog?.title}
+          onRequestClose={() => rootDialog?.onAnswer(false)}
         >
-          {dialog}
+          {rootDialog && <ConfirmDialog {...rootDialog} />}
         </Modal>
       )}
       <Toast ref={rootToastRef} />

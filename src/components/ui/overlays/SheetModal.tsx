@@ -1,58 +1,81 @@
-import { use, useEffect, useRef, type PropsWithChildren } from 'react';
-import { Modal, Pressable } from 'react-native';
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type Dispatch,
+  type SetStateAction,
+} from 'react';
+import { Modal } from 'react-native';
 import type FlashMessage from 'react-native-flash-message';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConfirmDialog } from './ConfirmDialog';
 import { DialogContext, useOverlays } from './OverlayContext';
+import { SheetLayer, type SheetProps } from './SheetLayer';
 import { Toast } from './Toast';
 
-type SheetModalProps = PropsWithChildren<{
-  label: string;
-  isFullHeight: boolean;
-  onClose: () => void;
-}>;
+type SheetsById = Record<string, SheetProps>;
+type SetSheets = Dispatch<SetStateAction<SheetsById>>;
 
-/** The window behind a sheet: scrim, entrance, keyboard avoidance, and its dialogs and toasts. */
-export function SheetModal({ label, isFullHeight, onClose, children }: SheetModalProps) {
-  const { top } = useSafeAreaInsets();
+const NestedSheetsContext = createContext<SetSheets | null>(null);
+
+/** Renders `sheet`, the sheets nested in it, and their dialogs and toasts. */
+function SheetHost({ sheet }: { sheet: SheetProps }) {
   const { registerSheet } = useOverlays();
-  const { dialog, hostRef } = use(DialogContext);
   const toastRef = useRef<FlashMessage>(null);
   useEffect(() => registerSheet(toastRef), [registerSheet]);
+  const openDialog = use(DialogContext);
+  const dialog = openDialog?.hostRef === toastRef ? openDialog : null;
 
-  const offsetY = useSharedValue(64);
-  const entranceStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
-  useEffect(() => offsetY.set(withTiming(0, { duration: 180 })), [offsetY]);
+  const [nestedSheets, setNestedSheets] = useState<SheetsById>({});
+  const topSheet = Object.values(nestedSheets).at(-1) ?? sheet;
 
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
+      aria-label={topSheet.label}
+      onRequestClose={dialog ? () => dialog.onAnswer(false) : topSheet.onClose}
     >
       <GestureHandlerRootView style={{ flex: 1 }}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          className="absolute inset-0 bg-scrim/70"
-          onPress={onClose}
-        />
-        <KeyboardAvoidingView
-          behavior="padding"
-          pointerEvents="box-none"
-          style={{ flex: 1, justifyContent: 'flex-end', paddingTop: top + 16 }}
-        >
-          <Animated.View style={[{ flexShrink: 1, flexGrow: isFullHeight ? 1 : 0 }, entranceStyle]}>
-            {children}
-          </Animated.View>
-        </KeyboardAvoidingView>
-        {hostRef === toastRef && dialog}
+        <NestedSheetsContext value={setNestedSheets}>
+          {Object.entries({ root: sheet, ...nestedSheets }).map(([id, layerSheet]) => (
+            <SheetLayer key={id} sheet={layerSheet} isCovered={layerSheet !== topSheet} />
+          ))}
+        </NestedSheetsContext>
+        {dialog && <ConfirmDialog {...dialog} />}
         <Toast ref={toastRef} />
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+function SheetPortal({ sheet, setSheets }: { sheet: SheetProps; setSheets: SetSheets }) {
+  const id = useId();
+  useLayoutEffect(
+    () => setSheets((sheets) => ({ ...sheets, [id]: sheet })),
+    [id, sheet, setSheets],
+  );
+  useLayoutEffect(
+    () => () => setSheets(({ [id]: _closedSheet, ...openSheets }) => openSheets),
+    [id, setSheets],
+  );
+  return null;
+}
+
+/**
+ * Nested sheets share one native modal. If two stacked modals unmount in the same commit, iOS can
+ * dismiss only the inner one, and the outer one then blocks the app.
+ */
+export function SheetModal(sheet: SheetProps) {
+  const setSheets = use(NestedSheetsContext);
+  return setSheets ? (
+    <SheetPortal sheet={sheet} setSheets={setSheets} />
+  ) : (
+    <SheetHost sheet={sheet} />
   );
 }

@@ -8,27 +8,32 @@ import { OfflineBanner } from '../feedback/OfflineBanner';
 const CONTENT_STYLE = { flexGrow: 1, gap: 16, padding: 16, paddingTop: 4 };
 
 /** Room under the focused field for its error message. */
-const FOCUSED_FIELD_MARGIN = 56;
+export const FOCUSED_FIELD_MARGIN = 56;
 
 interface ScreenProps {
   header?: ReactNode;
-  /** Pinned to the bottom, and above the keyboard. */
+  /** Pinned to the bottom. It follows the keyboard, except on a tab, where it would cover results. */
   footer?: ReactNode;
   /** Pass `false` for content that scrolls itself, which then also sets its own padding. */
   isScrollable?: boolean;
   children: ReactNode;
 }
 
+function useHasTabBar(): boolean {
+  return use(BottomTabBarHeightContext) !== undefined;
+}
+
 /** Returns the home indicator's height, or 0 where the tab bar already covers it. */
 export function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
-  return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  return useHasTabBar() ? 0 : bottom;
 }
 
 /** Owns every screen's safe area, scrolling, keyboard avoidance and offline banner. */
 export function Screen({ header, footer, isScrollable = true, children }: ScreenProps) {
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const hasTabBar = useHasTabBar();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -52,6 +57,7 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
       )}
       {footer ? (
         <KeyboardStickyView
+          enabled={!hasTabBar}
           offset={{ opened: bottomInset }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >
