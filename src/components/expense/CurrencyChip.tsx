@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { CurrencySheet } from '../organization/CurrencySheet';
 import { Chip } from '../ui';
 
@@ -16,7 +17,10 @@ export function CurrencyChip(props: CurrencyChipProps) {
         aria-label={`Currency: ${props.value}`}
         trailingIcon="chevron-down"
         isSelected={false}
-        onPress={() => setIsOpen(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
       />
       {isOpen && <CurrencySheet {...props} onClose={() => setIsOpen(false)} />}
     </>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { OptionSheet } from '../overlays/OptionSheet';
 import { Chip } from './Chip';
 import type { ChoiceProps } from './Option';
@@ -18,7 +19,10 @@ export function FilterChip<Value>({ summary, isFiltering, ...choice }: FilterChi
         label={summary}
         trailingIcon="chevron-down"
         isSelected={isFiltering}
-        onPress={() => setIsOpen(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
       />
       {isOpen && <OptionSheet {...choice} onClose={() => setIsOpen(false)} />}
     </>

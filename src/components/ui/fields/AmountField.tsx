@@ -1,6 +1,16 @@
 import { TextField, type TextFieldProps } from './TextField';
 
+const PLACEHOLDER = (0).toLocaleString(undefined, { minimumFractionDigits: 2 });
+
 /** Holds the text as typed. `parseAmountCents` reads it. */
 export function AmountField(props: TextFieldProps) {
-  return <TextField size="large" inputMode="decimal" placeholder="0.00" {...props} />;
+  return (
+    <TextField
+      size="large"
+      inputMode="decimal"
+      enterKeyHint="done"
+      placeholder={PLACEHOLDER}
+      {...props}
+    />
+  );
 }

@@ -16,6 +16,7 @@ export function PhoneField(props: TextFieldProps) {
       Input={PhoneInput}
       icon="call-outline"
       inputMode="tel"
+      enterKeyHint="done"
       autoComplete="tel"
       placeholder=""
       {...props}

@@ -7,6 +7,7 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { getErrorMessage, toAppErrorData } from '../../../../domain';
 import { useServices } from '../../../hooks/useServices';
@@ -50,7 +51,10 @@ export function useAppForm<Input extends FieldValues, Output>({
   }
 
   async function submit() {
-    if (!isSubmitting) await form.handleSubmit(submitValues, playErrorFeedback)();
+    if (isSubmitting) return;
+    // The keyboard could cover an error. An invalid text field is focused again.
+    Keyboard.dismiss();
+    await form.handleSubmit(submitValues, playErrorFeedback)();
   }
 
   return { ...form, submit };
