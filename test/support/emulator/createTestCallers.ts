@@ -7,7 +7,12 @@ import { createTestUser, type TestUser } from './createTestUser';
 export type TestCallers = Awaited<ReturnType<typeof createTestCallers>>;
 export type CallerKind = keyof TestCallers['users'];
 
-const REFUSAL_CODES: readonly ErrorCode[] = ['permission_denied', 'unauthenticated'];
+const REFUSAL_CODES: readonly ErrorCode[] = [
+  'permission_denied',
+  'unauthenticated',
+  'invite_invalid',
+  'mission_reassigned',
+];
 
 async function createSignedOutUser(): Promise<TestUser> {
   const user = await createTestUser();
@@ -41,7 +46,7 @@ export async function createTestCallers() {
     nonMember: await createTestUser(),
     signedOut: await createSignedOutUser(),
   };
-  return { company, users };
+  return { company, otherCompany, users };
 }
 
 /** Stores a mission of `driver` that `removedDriver` and `replacedDriver` had before. */

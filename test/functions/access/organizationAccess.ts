@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { storeDocuments } from '../../../dev/emulators/adminDatabase';
+import type { CallableInput, CallableName, Organization } from '../../../domain';
+import type { organizationCallables } from '../../../domain/organizations/organizationCallables';
+import { buildMembership } from '../../support/builders';
+import type { CallerKind } from '../../support/emulator/createTestCallers';
+import { createUniqueEmail } from '../../support/emulator/createTestUser';
+import { buildInvite } from '../../support/organizationBuilders';
+import { ORGANIZATION_DETAILS } from '../organizations/organizationFixtures';
+import { CLIENT_ORG_ADMINS, type AccessCase, type AccessTable } from './accessCase';
+
+const SIGNED_IN_CALLERS: CallerKind[] = [
+  'dispatcher',
+  'driver',
+  'replacedDriver',
+  'unassignedDriver',
+  'client',
+  'clientAdmin',
+  'siblingClientAdmin',
+  'removedDispatcher',
+  'removedDriver',
+  'removedClientAdmin',
+  'otherDispatcher',
+  'otherDriver',
+  'otherClient',
+  'otherClientAdmin',
+  'nonMember',
+];
+
+/** A dispatcher manages both kinds of organization, and a client's admin only their own. */
+function createManagementCases<Name extends CallableName>(
+  arrangeInput: (organization: Organization) => CallableInput<Name> | Promise<CallableInput<Name>>,
+): [AccessCase<Name>, AccessCase<Name>] {
+  return [
+    {
+      subject: 'for a logistics organization',
+      allowed: ['dispatcher'],
+      arrangeInput: ({ company }) => arrangeInput(company.logisticsOrg),
+    },
+    {
+      subject: 'for a client organization',
+      allowed: CLIENT_ORG_ADMINS,
+      arrangeInput: ({ company }) => arrangeInput(company.clientOrg),
+    },
+  ];
+}
+
+function getAdminFields({ id, kind, logisticsOrgId }: Organization) {
+  return { organizationId: id, organizationKind: kind, logisticsOrgId, role: 'admin' } as const;
+}
+
+async function storeAdmin(organization: Organization) {
+  const membership = buildMembership({ ...getAdminFields(organization), userId: randomUUID() });
+  await storeDocuments('memberships', [membership]);
+  return { membershipId: membership.id };
+}
+
+async function storeInvite(organization: Organization, email = createUniqueEmail()) {
+  const invite = buildInvite({ ...getAdminFields(organization), id: randomUUID(), email });
+  await storeDocuments('memberships', [invite]);
+  return { inviteId: invite.id, inviteCode: invite.inviteCode };
+}
+
+export const ORGANIZATION_ACCESS: AccessTable<typeof organizationCallables> = {
+  createLogisticsOrganization: [
+    {
+      subject: 'with a new id',
+      allowed: SIGNED_IN_CALLERS,
+      arrangeInput: () => ({ ...ORGANIZATION_DETAILS, id: randomUUID() }),
+      shouldIsolateCallers: true,
+    },
+  ],
+  createClientOrganization: [
+    {
+      subject: 'with a new id',
+      allowed: ['dispatcher'],
+      arrangeInput: ({ company }) => ({
+        ...ORGANIZATION_DETAILS,
+        id: randomUUID(),
+        logisticsOrgId: company.logisticsOrg.id,
+      }),
+    },
+  ],
+  updateOrganization: createManagementCases(({ id }) => ({ ...ORGANIZATION_DETAILS, id })),
+  inviteMembers: createManagementCases(({ id }) => ({
+    organizationId: id,
+    emails: [createUniqueEmail()],
+    role: 'admin',
+  })),
+  resendInvite: createManagementCases(storeInvite),
+  revokeInvite: createManagementCases(storeInvite),
+  acceptInvite: [
+    {
+      subject: 'with the code of an invite to nonMember',
+      allowed: ['nonMember'],
+      arrangeInput: ({ company, users }) =>
+        storeInvite(company.logisticsOrg, users.nonMember.email),
+      shouldIsolateCallers: true,
+    },
+  ],
+  updateMember: createManagementCases(async (organization) => ({
+    ...(await storeAdmin(organization)),
+    role: 'admin',
+    canDrive: true,
+  })),
+  removeMember: createManagementCases(storeAdmin),
+  deleteAccount: [
+    {
+      subject: 'for the caller’s own account',
+      allowed: SIGNED_IN_CALLERS,
+      arrangeInput: async ({ company, otherCompany }) => {
+        // An organization's last admin cannot leave it.
+        await Promise.all([company.logisticsOrg, otherCompany.logisticsOrg].map(storeAdmin));
+        return {};
+      },
+      shouldIsolateCallers: true,
+    },
+  ],
+};

@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { storeDocuments } from '../../../dev/emulators/adminDatabase';
+import type { MissionStatus } from '../../../domain';
+import { buildInspection, buildRequiredPhotos, buildSignature } from '../../support/builders';
+import { storeReassignedMission, type TestCallers } from '../../support/emulator/createTestCallers';
+
+/** Stores a reassigned mission with the records that satisfy every transition's preconditions. */
+export async function storeRecordedMission(callers: TestCallers, status: MissionStatus) {
+  const ids = { missionId: randomUUID(), ownerId: callers.users.driver.id };
+  const departure = buildInspection({ ...ids, kind: 'departure' });
+  const arrival = buildInspection({ ...ids, kind: 'arrival' });
+  const photos = [departure, arrival].flatMap((inspection) =>
+    buildRequiredPhotos(inspection, { uploadState: 'uploaded', sha256: '0'.repeat(64) }),
+  );
+  await Promise.all([
+    storeDocuments('inspections', [departure, arrival]),
+    storeDocuments('photos', photos),
+    storeDocuments('signatures', [
+      buildSignature({ ...ids, role: 'driver' }),
+      buildSignature({ ...ids, role: 'recipient' }),
+    ]),
+  ]);
+  return storeReassignedMission(callers, {
+    id: ids.missionId,
+    status,
+    departureInspectionId: status === 'accepted' ? null : departure.id,
+    arrivalInspectionId: status === 'delivered' ? arrival.id : null,
+  });
+}
