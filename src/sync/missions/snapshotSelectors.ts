@@ -25,7 +25,7 @@ const RECORD_QUERIES = {
   photos: queryPhotos,
   signatures: querySignatures,
 };
-const MISSION_QUERIES = [
+export const MISSION_QUERIES = [
   queryMission,
   queryMissionPrice,
   queryMissionEvents,
