@@ -6,6 +6,7 @@ import {
   setDevSettings,
   signIn,
 } from '../support/browser/pageActions';
+import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
 
 test('sign in', async ({ openApp }) => {
@@ -19,6 +20,11 @@ test('sign in', async ({ openApp }) => {
 
   await setDevSettings(page, { isOffline: true });
   await captureScreen(page, 'auth/sign-in-offline');
+});
+
+test('loading the session', async ({ company, openApp }) => {
+  const page = await openApp();
+  await captureQueryStates(page, 'auth/session', () => signIn(page, company.client));
 });
 
 test('sign up', async ({ openApp }) => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { storeDocuments } from '../../dev/emulators/adminDatabase';
 import {
   DAY_MS,
   encodeRoute,
@@ -19,7 +20,6 @@ import {
   signIn,
 } from '../support/browser/pageActions';
 import { buildMission, buildMissionProgress, buildStop } from '../support/builders';
-import { storeDocuments } from '../../dev/emulators/adminDatabase';
 import { advanceMission } from '../support/emulator/advanceMission';
 import {
   createTestMember,
@@ -122,6 +122,11 @@ test('empty board and map', async ({ company, openApp }) => {
   await captureQueryStates(page, 'dispatch/board', () => pressButton(page, /Assign drivers/));
   await findText(page, 'No open transfers').waitFor();
   await captureScreen(page, 'dispatch/board-empty');
+
+  await captureQueryStates(page, 'dispatch/search', () => pressButton(page, 'Search'));
+  await findText(page, 'No matching transfers').waitFor();
+  await captureScreen(page, 'dispatch/search-empty');
+  await pressButton(page, 'Back');
 
   await openTab(page, 'Map');
   await captureScreen(page, 'dispatch/map-empty');

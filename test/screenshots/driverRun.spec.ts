@@ -123,6 +123,9 @@ test('expenses and problems', async ({ company, openAppAs }) => {
 
   await pressButton(page, 'Back');
   await openMissionAction(page, 'Report a problem');
+  await pressButton(page, 'Send report');
+  await captureScreen(page, 'driver/problem-validation');
+
   await chooseOption(page, 'Vehicle not ready');
   await fillField(page, 'Note', 'Still in the workshop. They say 40 minutes.');
   await addFormPhoto(page);
@@ -146,6 +149,10 @@ test('handover', async ({ company, openAppAs }) => {
   await fillField(page, 'Your full name', 'Lotte Claes');
   await drawSignature(page);
   await captureScreen(page, 'driver/recipient-signature');
+
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'driver/recipient-leaving');
+  await answerDialog(page, 'Stay here');
 
   await pressButton(page, 'Confirm delivery');
   await captureScreen(page, 'driver/recipient-thanks');

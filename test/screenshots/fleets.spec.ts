@@ -10,6 +10,7 @@ import {
   findText,
   openTab,
   pressButton,
+  setDevSettings,
 } from '../support/browser/pageActions';
 import { buildVehicle } from '../support/builders';
 import { storeMission } from '../support/emulator/createTestCompany';
@@ -82,6 +83,10 @@ test('fleets and archive', async ({ company, openAppAs }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Lille branch');
   await captureScreen(page, 'fleets/fleet-sheet');
+
+  await fillField(page, 'Fleet name', '');
+  await pressButton(page, 'Save fleet');
+  await captureScreen(page, 'fleets/fleet-sheet-validation');
 });
 
 test('import', async ({ company, openAppAs }) => {
@@ -107,4 +112,6 @@ test('import', async ({ company, openAppAs }) => {
 
   await pressButton(page, 'New: 2');
   await captureScreen(page, 'fleets/import-preview');
+  await setDevSettings(page, { isOffline: true });
+  await captureScreen(page, 'fleets/import-offline');
 });

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { readStoredDocuments } from '../../dev/emulators/adminDatabase';
+import { readStoredDocuments, storeDocuments } from '../../dev/emulators/adminDatabase';
+import type { Mission } from '../../domain';
 import { drawSignature } from '../support/browser/driverActions';
 import { expect, test } from '../support/browser/fixtures';
 import { findViewerPhoto, openMissionDetail } from '../support/browser/missionDetailActions';
 import {
   chooseOption,
   fillField,
+  findButton,
   findText,
   pressButton,
   setDevSettings,
@@ -19,6 +21,18 @@ async function captureWithPhotos(page: Page, name: string): Promise<void> {
   const spinners = page.locator('[role=progressbar][aria-hidden]').filter({ visible: true });
   await expect(spinners).toHaveCount(0);
   await captureScreen(page, name);
+}
+
+/** These screens open on data that the detail has loaded, so only a loss of access reloads it. */
+async function captureAccessLoss(page: Page, name: string, mission: Mission): Promise<void> {
+  await storeDocuments('missions', [{ ...mission, clientOrgId: randomUUID() }]);
+  await findButton(page, 'Try again').waitFor();
+  await captureScreen(page, `${name}-error`);
+
+  await setDevSettings(page, { reads: 'pending' });
+  await pressButton(page, 'Try again');
+  await page.getByRole('progressbar', { name: /^Loading/ }).waitFor();
+  await captureScreen(page, `${name}-loading`);
 }
 
 test('inspections with damage', async ({ company, openAppAs }) => {
@@ -72,6 +86,8 @@ test('an inspection whose photos have not arrived', async ({ company, openAppAs 
   await captureScreen(page, 'inspections/arrival-empty');
   await chooseOption(page, 'Compare');
   await captureScreen(page, 'inspections/compare-empty');
+
+  await captureAccessLoss(page, 'inspections/inspections', mission);
 });
 
 test('remote signing', async ({ company, openAppAs }) => {
@@ -93,4 +109,7 @@ test('remote signing', async ({ company, openAppAs }) => {
   await captureScreen(page, 'detail/sign');
   await setDevSettings(page, { isOffline: true });
   await captureScreen(page, 'detail/sign-offline');
+
+  await setDevSettings(page, { isOffline: false });
+  await captureAccessLoss(page, 'detail/sign', mission);
 });

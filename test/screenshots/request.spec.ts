@@ -66,6 +66,25 @@ test('new request', async ({ company, openAppAs }) => {
   await captureScreen(page, 'request/rule-errors-offline');
 });
 
+test('vehicle picker and contact', async ({ company, openAppAs }) => {
+  const page = await openAppAs(company.client);
+  await pressButton(page, 'New request');
+  await captureQueryStates(page, 'request/vehicles', () => pressButton(page, /^Choose a vehicle/));
+  await findText(page, company.vehicle.plate).waitFor();
+  await captureScreen(page, 'request/vehicles');
+
+  await pressButton(page, 'Add a new vehicle');
+  await fillField(page, 'Plate', 'HB-207-RC');
+  await fillField(page, 'Make', 'Renault');
+  await fillField(page, 'Model', 'Clio');
+  await captureScreen(page, 'request/new-vehicle');
+
+  await pressButton(page, 'Save vehicle');
+  await pressButton(page, /^Pickup contact:/);
+  await pressButton(page, 'Use this contact');
+  await captureScreen(page, 'request/contact-validation');
+});
+
 test('place search', async ({ company, openAppAs }) => {
   const page = await openAppAs(company.client);
   await pressButton(page, 'New request');
