@@ -19,7 +19,7 @@ export function OfflineBanner() {
         Offline
       </Text>
       <Text variant="caption" color="textSecondary" className="flex-1">
-        Using what’s saved on this phone
+        Showing saved data
       </Text>
     </View>
   );
