@@ -1,15 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { getRouteName, getVehicleName, type Mission } from '../../../domain';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectHasDrafts } from '../../sync/outbox/outboxSelectors';
 import type { Interruption } from '../../sync/outbox/storedMission';
 import { ContactRow } from '../mission/ContactRow';
 import { PlateBadge } from '../mission/PlateBadge';
-import { Button, Card, Divider, Pill, Text } from '../ui';
+import { Button, Card, Divider, Pill, Text, useOverlays } from '../ui';
 
 const INTERRUPTION_TEXTS: Record<Interruption, { label: string; message: string }> = {
   cancelled: { label: 'Cancelled', message: 'This mission was cancelled.' },
   reassigned: { label: 'Reassigned', message: 'This mission is no longer assigned to you.' },
   removed: { label: 'Withdrawn', message: 'You no longer have access to this mission.' },
+};
+
+const DISCARD_CONFIRMATION = {
+  title: 'Discard what you haven’t saved?',
+  message: 'You left a form unfinished on this mission. Dismissing deletes it and its photos.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep it',
+  isDestructive: true,
 };
 
 interface InterruptionCardProps {
@@ -20,10 +30,16 @@ interface InterruptionCardProps {
 
 export function InterruptionCard({ mission, interruption, onDismiss }: InterruptionCardProps) {
   const navigation = useNavigation();
+  const { confirm } = useOverlays();
+  const hasDrafts = useAppSelector((state) => selectHasDrafts(state, mission.id));
   const { label, message } = INTERRUPTION_TEXTS[interruption];
   const reason =
     mission.cancelReason ??
     mission.statusHistory.findLast(({ action }) => action === 'reassign')?.reason;
+
+  async function dismissIfConfirmed() {
+    if (!hasDrafts || (await confirm(DISCARD_CONFIRMATION))) onDismiss();
+  }
 
   return (
     <Card accentColor="danger">
@@ -64,7 +80,7 @@ export function InterruptionCard({ mission, interruption, onDismiss }: Interrupt
           variant="secondary"
           size="small"
           className="flex-1"
-          onPress={onDismiss}
+          onPress={dismissIfConfirmed}
         />
       </View>
     </Card>

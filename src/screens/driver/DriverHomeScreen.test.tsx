@@ -3,6 +3,7 @@ import { buildMission, buildMissionPrice } from '../../../test/support/builders'
 import { renderStep } from '../../../test/support/driverScreens';
 import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
 import { runInAct } from '../../../test/support/runInAct';
+import { updateDraft } from '../../sync/actions';
 
 async function renderOffer() {
   const { services } = await renderApp({
@@ -82,6 +83,20 @@ test('dismissing a cancelled mission removes it', async () => {
   await pressControl('Dismiss');
 
   expect(await screen.findByText('No missions right now')).toBeOnTheScreen();
+});
+
+test('dismissing a mission with an unfinished form asks first', async () => {
+  const documents = { missions: [buildMission()] };
+  const { services, store } = await renderApp({ signedInAs: MEMBERS.driver, documents });
+  await screen.findByText('Lille to Antwerp');
+  await runInAct(() => {
+    store.dispatch(updateDraft({ missionId: 'mission-1', name: 'expense' }, { amount: '6.50' }));
+    services.database.storeDocuments({ missions: [buildMission({ status: 'cancelled' })] });
+  });
+
+  await pressControl('Dismiss');
+
+  expect(await screen.findByText('Discard what you haven’t saved?')).toBeOnTheScreen();
 });
 
 test('History lists an ended mission', async () => {

@@ -50,6 +50,10 @@ export function selectDraft(state: RootState, draftKey: DraftKey) {
   return selectOutbox(state).drafts[getDraftId(draftKey)];
 }
 
+export function selectHasDrafts(state: RootState, missionId: string): boolean {
+  return Object.values(selectOutbox(state).drafts).some((draft) => draft.missionId === missionId);
+}
+
 /** Every command, in queue order. */
 export const selectCommands = createSelector([selectCommandsById], sortCommands);
 
