@@ -45,6 +45,18 @@ test('removing a draft’s photo deletes its file', async () => {
   expect(phone.services.fileStore.files.size).toBe(0);
 });
 
+test('a draft that outlives its submission cannot delete the submitted photo', async () => {
+  const [photoId] = selectDraft(phone.getState(), DRAFT_KEY)!.photoIds;
+  await phone.setLink(false);
+  jest.spyOn(phone.services.storage, 'removeItem').mockReturnValueOnce(new Promise(() => {}));
+  await phone.runAction(reportProblem(DRAFT_KEY, { problemType: 'breakdown', note: 'Flat tyre' }));
+  await phone.restartApp();
+
+  await phone.runAction(removeDraftPhoto(DRAFT_KEY, photoId!));
+
+  expect(phone.services.fileStore.files.size).toBe(1);
+});
+
 test('a problem reported offline shows at once, with the draft’s photo', async () => {
   await phone.setLink(false);
 

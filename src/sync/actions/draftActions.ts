@@ -38,12 +38,20 @@ export function addDraftPhoto(
   };
 }
 
+/** Keeps a photo that a record uses, which a draft still lists if the app was killed on saving. */
+function discardUnusedCapture(id: string): AppThunk {
+  return (dispatch, getState) => {
+    const isUsed = getWriteId('photos', id) in selectCommandsById(getState());
+    if (!isUsed) dispatch(captureUpdated({ id, state: 'discarded' }));
+  };
+}
+
 export function removeDraftPhoto(draftKey: DraftKey, photoId: string): AppThunk {
   return (dispatch, getState) => {
     const photoIds = selectDraft(getState(), draftKey)?.photoIds;
     if (!photoIds?.includes(photoId)) return;
     dispatch(editDraft(draftKey, () => ({ photoIds: photoIds.filter((id) => id !== photoId) })));
-    dispatch(captureUpdated({ id: photoId, state: 'discarded' }));
+    dispatch(discardUnusedCapture(photoId));
   };
 }
 
@@ -52,10 +60,7 @@ export function discardDraft(draftKey: DraftKey): AppThunk {
   return (dispatch, getState) => {
     const photoIds = selectDraft(getState(), draftKey)?.photoIds ?? [];
     dispatch(draftRemoved(draftKey));
-    for (const id of photoIds) {
-      const isCommitted = getWriteId('photos', id) in selectCommandsById(getState());
-      if (!isCommitted) dispatch(captureUpdated({ id, state: 'discarded' }));
-    }
+    for (const photoId of photoIds) dispatch(discardUnusedCapture(photoId));
   };
 }
 
