@@ -26,7 +26,7 @@ export const CURRENCY_NAMES = {
 
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/, 'Choose a currency.');
 
-export interface Money {
+interface Money {
   amountCents: number;
   currency: string;
 }

@@ -12,13 +12,13 @@ export interface StrokePoint {
 const SIMPLIFY_TOLERANCE = 0.4;
 const MIN_STROKE_EXTENT = 24;
 
-function formatCoordinate(value: number, maximum: number): number {
+function normalizeCoordinate(value: number, maximum: number): number {
   return Math.round(Math.min(Math.max(value, 0), maximum) * 10) / 10;
 }
 
 function formatPoint({ x, y }: StrokePoint): string {
   const { width, height } = SIGNATURE_VIEW_BOX;
-  return `${formatCoordinate(x, width)} ${formatCoordinate(y, height)}`;
+  return `${normalizeCoordinate(x, width)} ${normalizeCoordinate(y, height)}`;
 }
 
 /** Returns `strokesSvg` with one more stroke, or unchanged if that would exceed the size limit. */

@@ -23,7 +23,7 @@ type Precondition = (mission: Mission, records: MissionRecords) => ErrorCode | n
 /** `system` is the server, acting on a driver's removal. */
 export type MissionActor = AppRole | 'system';
 
-export interface Transition {
+interface Transition {
   action: MissionAction;
   from: readonly MissionStatus[];
   /** `null` keeps the status. */

@@ -1,4 +1,4 @@
-export interface PickedDocument {
+interface PickedDocument {
   fileName: string;
   sizeBytes: number;
   readBase64: () => Promise<string>;

@@ -2,6 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import {
   AppError,
   getMembershipId,
+  isDispatcher,
   type AppRole,
   type Membership,
   type Mission,
@@ -28,9 +29,11 @@ export async function requireDispatcher(
   transaction?: Transaction,
 ): Promise<Membership> {
   const membership = await findActiveMembership(logisticsOrgId, userId, transaction);
-  if (membership?.role === 'admin' && membership.organizationKind === 'logistics')
-    return membership;
-  throw new AppError('permission_denied', `User ${userId} lacks the required role.`);
+  if (membership && isDispatcher(membership)) return membership;
+  throw new AppError(
+    'permission_denied',
+    `User ${userId} is not a dispatcher of ${logisticsOrgId}.`,
+  );
 }
 
 /** Accepts any member of `organization`, or a dispatcher of its logistics organization. */

@@ -17,7 +17,7 @@ import {
 } from '../../../domain';
 import { region } from './region';
 
-export interface Caller {
+interface Caller {
   userId: string;
   email: string;
   /** When the caller last entered their password. */

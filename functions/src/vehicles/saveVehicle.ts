@@ -19,7 +19,7 @@ import {
 import { buildVehicleDocument } from './buildVehicleDocument';
 import { requireFleetManager } from './requireFleetManager';
 
-async function rejectDuplicate(transaction: Transaction, vehicle: Vehicle): Promise<void> {
+async function assertVehicleUnique(transaction: Transaction, vehicle: Vehicle): Promise<void> {
   const vehicles = getCollection('vehicles').where('organizationId', '==', vehicle.organizationId);
   const matches = await Promise.all([
     listDocuments(vehicles.where('plateSearchKey', '==', vehicle.plateSearchKey), transaction),
@@ -68,7 +68,7 @@ export const saveVehicle = defineCallable(
       if (createdBy !== userId) await requireFleetManager(fleet, userId, transaction);
 
       const vehicle = { ...buildVehicleDocument({ id, details, fleet, createdBy }), archivedAt };
-      await rejectDuplicate(transaction, vehicle);
+      await assertVehicleUnique(transaction, vehicle);
       if (existing) await updateUnstartedMissions(transaction, vehicle);
       transaction.set(getCollection('vehicles').doc(id), vehicle);
     }),

@@ -23,7 +23,7 @@ const HEADING_PATTERNS: [VehicleField, RegExp][] = [
 ];
 
 /** Ignores what people put around a heading: `Vehicle plate no. (required)` is `plate`. */
-export function findHeadingField(cell: unknown): VehicleField | undefined {
+function findHeadingField(cell: unknown): VehicleField | undefined {
   if (typeof cell !== 'string') return undefined;
   const [heading = ''] = cell.split('(', 1);
   const key = toSearchKey(heading).replace(

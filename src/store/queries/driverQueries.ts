@@ -1,17 +1,20 @@
 import { ENDED_STATUSES, OPEN_STATUSES } from '../../../domain';
 import type { ListQuery } from '../../services/Database';
 
+function filterByDriver(logisticsOrgId: string, driverId: string) {
+  return [
+    ['logisticsOrgId', '==', logisticsOrgId],
+    ['driverId', '==', driverId],
+  ] as const;
+}
+
 export function queryOpenDriverMissions(
   logisticsOrgId: string,
   driverId: string,
 ): ListQuery<'missions'> {
   return {
     collection: 'missions',
-    filters: [
-      ['logisticsOrgId', '==', logisticsOrgId],
-      ['driverId', '==', driverId],
-      ['status', 'in', OPEN_STATUSES],
-    ],
+    filters: [...filterByDriver(logisticsOrgId, driverId), ['status', 'in', OPEN_STATUSES]],
     orderBy: ['earliestPickup', 'asc'],
     limit: 100,
   };
@@ -23,11 +26,7 @@ export function queryEndedDriverMissions(
 ): ListQuery<'missions'> {
   return {
     collection: 'missions',
-    filters: [
-      ['logisticsOrgId', '==', logisticsOrgId],
-      ['driverId', '==', driverId],
-      ['status', 'in', ENDED_STATUSES],
-    ],
+    filters: [...filterByDriver(logisticsOrgId, driverId), ['status', 'in', ENDED_STATUSES]],
     orderBy: ['endedAt', 'desc'],
     limit: 20,
   };

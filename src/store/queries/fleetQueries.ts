@@ -4,7 +4,7 @@ import type { IdQuery, ListQuery, QueryFilter } from '../../services/Database';
 /** A client organization, with the logistics organization that the read rules also check. */
 export type FleetOwner = Pick<Fleet, 'organizationId' | 'logisticsOrgId'>;
 
-export interface VehicleFilter {
+interface VehicleFilter {
   searchText: string;
   fleetId: string | null;
 }

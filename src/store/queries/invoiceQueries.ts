@@ -6,7 +6,7 @@ const MAX_DRIVER_COUNT = 1000;
 const INVOICE_COUNT_LIMIT = 1000;
 
 /** `null` matches every value. */
-export interface InvoiceFilter {
+interface InvoiceFilter {
   status: InvoiceStatus | null;
   driverId: string | null;
 }

@@ -48,9 +48,9 @@ export function removeMission(missionId: string): AppThunk<Promise<void>> {
     for (const draft of Object.values(drafts)) {
       if (draft.missionId === missionId) dispatch(discardDraft(draft));
     }
-    for (const { id, state, ...capture } of Object.values(captures)) {
-      const isUploaded = capture.missionId === missionId && state === 'uploaded';
-      if (isUploaded) dispatch(captureUpdated({ id, state: 'discarded' }));
+    for (const capture of Object.values(captures)) {
+      const isUploaded = capture.missionId === missionId && capture.state === 'uploaded';
+      if (isUploaded) dispatch(captureUpdated({ id: capture.id, state: 'discarded' }));
     }
     dispatch(missionRemoved(missionId));
     await createTrackStorage(services, { userId, missionId }).deleteTrack();

@@ -10,7 +10,9 @@ const MAX_CONCURRENCY = 3;
 
 /** Concurrent uploads on a slow link all time out, so after a failure they run one at a time. */
 function selectConcurrency(state: RootState): number {
-  const hasFailure = selectUnsentCaptures(state).some(({ id }) => state.attempts[id]?.failureCount);
+  const hasFailure = selectUnsentCaptures(state).some(
+    ({ id }) => (state.attempts[id]?.failureCount ?? 0) > 0,
+  );
   return hasFailure ? 1 : MAX_CONCURRENCY;
 }
 

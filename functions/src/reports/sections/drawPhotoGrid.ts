@@ -1,4 +1,4 @@
-import type { Photo } from '../../../../domain';
+import { formatCoordinates, type Photo } from '../../../../domain';
 import { BRAND_COLORS } from '../../common/brand';
 import { formatDateTime } from '../../common/formatDateTime';
 import { getColumnBox, reserveSpace, type PdfDocument } from '../../pdf/pageLayout';
@@ -21,8 +21,7 @@ function getCaption({ label, photo }: PhotoSlot, timeZone: string): TextRun[] {
   const title: TextRun = { text: label, style: 'strong' };
   if (!photo) return [title];
   const { lat, lng, takenAt } = photo;
-  const position =
-    lat === null || lng === null ? 'No position' : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+  const position = lat === null || lng === null ? 'No position' : formatCoordinates({ lat, lng });
   return [title, { text: `${formatDateTime(takenAt, timeZone)} · ${position}`, style: 'caption' }];
 }
 
