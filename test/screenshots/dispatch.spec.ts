@@ -124,7 +124,7 @@ test('empty board and map', async ({ company, openApp }) => {
   await captureScreen(page, 'dispatch/board-empty');
 
   await captureQueryStates(page, 'dispatch/search', () => pressButton(page, 'Search'));
-  await findText(page, 'No matching transfers').waitFor();
+  await findText(page, 'No transfers yet').waitFor();
   await captureScreen(page, 'dispatch/search-empty');
   await pressButton(page, 'Back');
 

@@ -1,10 +1,9 @@
 import { getEnergyLevelLabel, PHOTO_ANGLE_LABELS } from '../../../domain';
-import { formatKilometers } from '../../formatting/formatKilometers';
 import type { Checklist } from './getChecklist';
 
 /** Names the first thing that stops the inspection from completing, or `undefined` if none does. */
 export function describeBlocker(checklist: Checklist): string | undefined {
-  const { mission, missingItems, odometerCheck, departureKm } = checklist;
+  const { mission, missingItems, odometerCheck } = checklist;
   const missingAngles = missingItems.filter((item) => item !== 'odometer' && item !== 'fuel');
   const [firstAngle] = missingAngles;
 
@@ -13,9 +12,7 @@ export function describeBlocker(checklist: Checklist): string | undefined {
     return `Take the ${PHOTO_ANGLE_LABELS[firstAngle].toLowerCase()} photo to continue.`;
   }
   if (missingItems.includes('odometer')) return 'Enter the odometer to continue.';
-  if (odometerCheck === 'below_departure' && departureKm !== null) {
-    return `The odometer must be ${formatKilometers(departureKm)} or more.`;
-  }
+  if (odometerCheck === 'below_departure') return 'Check the odometer to continue.';
   if (missingItems.includes('fuel')) {
     return `Set the ${getEnergyLevelLabel(mission.vehicle).toLowerCase()} level to continue.`;
   }

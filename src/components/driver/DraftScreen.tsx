@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { ActionBar, Button, FieldError, NavHeader, Screen, useOverlays } from '../ui';
+import {
+  ActionBar,
+  Button,
+  FieldError,
+  INVALID_FORM_MESSAGE,
+  NavHeader,
+  Screen,
+  useOverlays,
+} from '../ui';
 import { SaveFailureNotice } from './SaveFailureNotice';
 import { SaveIndicator } from './SaveIndicator';
 
@@ -45,7 +53,7 @@ export function DraftScreen(props: DraftScreenProps) {
       }
       footer={
         <ActionBar>
-          {hasErrors && <FieldError message="Check the fields marked in red." />}
+          {hasErrors && <FieldError message={INVALID_FORM_MESSAGE} />}
           <Button label={submitLabel} onPress={onSubmit} />
         </ActionBar>
       }

@@ -29,18 +29,16 @@ export function OfferCard({ mission, price }: Pick<DriverMissionSummary, 'missio
         onPress={() => navigation.navigate('MissionDetail', { missionId: mission.id })}
         className="gap-3 active:opacity-70"
       >
-        <View className="flex-row gap-3">
-          <View className="flex-1 gap-1">
-            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-              <PlateBadge vehicle={mission.vehicle} />
-              <StatusChip status={mission.status} />
-            </View>
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {getVehicleName(mission.vehicle)}
-            </Text>
-          </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <PlateBadge vehicle={mission.vehicle} />
+          <StatusChip status={mission.status} />
+        </View>
+        <View className="-mt-1 flex-row items-center gap-3">
+          <Text variant="bodyStrong" className="flex-1" numberOfLines={2}>
+            {getVehicleName(mission.vehicle)}
+          </Text>
           {price && (
-            <View className="-mt-1 items-end">
+            <View className="items-end">
               <Text variant="display">{formatMoneyShort(price.priceCents, price.currency)}</Text>
               <Text variant="caption" color="textMuted">
                 Your fee

@@ -29,6 +29,9 @@ interface NoMatchingMissionsProps {
 }
 
 export function NoMatchingMissions({ filter, onShowAll }: NoMatchingMissionsProps) {
+  if (filter.status === 'all' && filter.fleetId === null && !getSearchKey(filter)) {
+    return <EmptyState title="No transfers yet" message="Each new request appears here." />;
+  }
   return (
     <EmptyState {...describeEmptyResult(filter)}>
       <Button label="Show all transfers" variant="secondary" size="small" onPress={onShowAll} />

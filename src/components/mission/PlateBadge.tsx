@@ -14,7 +14,7 @@ export function PlateBadge({
           <Text variant="captionStrong">{vehicle.plateCountry}</Text>
         </View>
       )}
-      <Text variant="plate" color="ink" className="shrink self-center px-2" numberOfLines={1}>
+      <Text variant="plate" color="ink" className="shrink self-center px-2">
         {vehicle.plate}
       </Text>
     </View>

@@ -31,7 +31,7 @@ export function RequestForm({
   });
 
   return (
-    <FormScreen form={form} invalidMessage="Check the fields marked in red." {...screen}>
+    <FormScreen form={form} hasErrorSummary {...screen}>
       <VehicleSection
         control={form.control}
         organizationId={organizationId}

@@ -26,12 +26,7 @@ export function ExportInvoicesScreen() {
   });
 
   return (
-    <FormScreen
-      title="Export as CSV"
-      form={form}
-      submitLabel="Share CSV file"
-      invalidMessage="Check the dates."
-    >
+    <FormScreen title="Export as CSV" form={form} submitLabel="Share CSV file" hasErrorSummary>
       <FormProvider {...form}>
         <PeriodFields />
       </FormProvider>

@@ -42,12 +42,7 @@ export function GenerateInvoicesScreen() {
   });
 
   return (
-    <FormScreen
-      title="Generate invoices"
-      form={form}
-      submitLabel="Generate drafts"
-      invalidMessage="Check the dates."
-    >
+    <FormScreen title="Generate invoices" form={form} submitLabel="Generate drafts" hasErrorSummary>
       <Section title="Who to pay">
         <Controller
           control={form.control}

@@ -74,7 +74,7 @@ export function AssignSheet({ mission, onAssigned, onClose }: AssignSheetProps) 
           : `${mission.clientOrgName} · ${mission.reference}`
       }
       submitLabel={getSubmitLabel(driver, priceText, currency)}
-      invalidMessage="Check the fields marked in red."
+      hasErrorSummary
       onClose={onClose}
     >
       <MissionSummaryCard mission={mission} />

@@ -2,6 +2,9 @@ import { View } from 'react-native';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
+/** Shown beside a form's submit button, for an invalid field that may be off screen. */
+export const INVALID_FORM_MESSAGE = 'Check the marked fields.';
+
 export function FieldError({ message }: { message: string | undefined }) {
   if (!message) return null;
   return (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { Button, type ButtonProps } from '../controls/Button';
 import { OfflineHint } from '../feedback/OfflineHint';
-import { FieldError } from '../fields/FieldError';
+import { FieldError, INVALID_FORM_MESSAGE } from '../fields/FieldError';
 import type { AppForm } from './useAppForm';
 
 export interface SubmitButtonProps<Input extends FieldValues, Output> {
@@ -11,8 +11,8 @@ export interface SubmitButtonProps<Input extends FieldValues, Output> {
   submitLabel: string;
   submitVariant?: ButtonProps['variant'];
   canSubmitOffline?: boolean;
-  /** Shown while any field is invalid, for a form so long that the field may be off screen. */
-  invalidMessage?: string;
+  /** For a form so long that an invalid field may be off screen. */
+  hasErrorSummary?: boolean;
 }
 
 export function SubmitButton<Input extends FieldValues, Output>({
@@ -20,14 +20,15 @@ export function SubmitButton<Input extends FieldValues, Output>({
   submitLabel,
   submitVariant,
   canSubmitOffline = false,
-  invalidMessage,
+  hasErrorSummary = false,
 }: SubmitButtonProps<Input, Output>) {
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const hasErrors = Object.keys(errors).length > 0;
+  const summary = hasErrorSummary ? INVALID_FORM_MESSAGE : undefined;
   const isBlocked = useIsOffline() && !canSubmitOffline;
   return (
     <View className="gap-3">
-      {hasErrors && <FieldError message={errors.root?.message ?? invalidMessage} />}
+      {hasErrors && <FieldError message={errors.root?.message ?? summary} />}
       {isBlocked && <OfflineHint />}
       <Button
         label={submitLabel}
