@@ -1,6 +1,6 @@
 import { startEmulators } from '../emulators/startEmulators';
-import { OTHER_ACCOUNTS } from '../seed/samples/accounts';
 import { seedEmulators } from '../seed/seedEmulators';
+import { TEST_LOGINS } from '../seed/testLogins';
 import { driveInRealTime } from '../simulator/driveInRealTime';
 import { printWelcome } from './support/printWelcome';
 import { runScript } from './support/runScript';
@@ -38,7 +38,7 @@ runScript(() =>
     processes.push(watchFunctions(addCleanup));
     printWelcome(entryPoint);
     return Promise.race([
-      driveInRealTime(OTHER_ACCOUNTS.ines),
+      driveInRealTime(TEST_LOGINS.ines),
       ...processes.map(({ rejectOnExit }) => rejectOnExit()),
     ]);
   }),

@@ -1,15 +1,15 @@
 import { getAuth } from 'firebase-admin/auth';
 import type { User } from '../../domain';
 import { adminApp, storeDocuments } from '../emulators/adminDatabase';
-import { BILLING_DETAILS, OTHER_ACCOUNTS } from './samples/accounts';
-import { TEST_LOGIN_PASSWORD, TEST_LOGINS, type SampleAccount } from './testLogins';
+import { BILLING_DETAILS } from './samples/billingDetails';
+import { TEST_LOGIN_PASSWORD, TEST_LOGINS, type TestLogin } from './testLogins';
 
-function createAccount({ id, email, fullName }: SampleAccount) {
+function createAccount({ id, email, fullName }: TestLogin) {
   const account = { uid: id, email, displayName: fullName, password: TEST_LOGIN_PASSWORD };
   return getAuth(adminApp).createUser(account);
 }
 
-function buildProfile({ id, email, fullName, phone }: SampleAccount): User {
+function buildProfile({ id, email, fullName, phone }: TestLogin): User {
   return {
     id,
     email,
@@ -25,7 +25,7 @@ function buildProfile({ id, email, fullName, phone }: SampleAccount): User {
 }
 
 export async function seedAccounts(): Promise<void> {
-  const accounts = Object.values({ ...TEST_LOGINS, ...OTHER_ACCOUNTS });
-  await Promise.all(accounts.map(createAccount));
-  await storeDocuments('users', accounts.map(buildProfile));
+  const logins = Object.values(TEST_LOGINS);
+  await Promise.all(logins.map(createAccount));
+  await storeDocuments('users', logins.map(buildProfile));
 }

@@ -1,18 +1,18 @@
 import type { Role } from '../../domain';
 import { CLIENTS, COMPANIES, type SampleOrganization } from './samples/organizations';
 import { signInOnce } from './signInOnce';
-import { TEST_LOGINS, type SampleAccount } from './testLogins';
+import { TEST_LOGINS, type TestLogin } from './testLogins';
 
-async function sendInvite(organization: SampleOrganization, account: SampleAccount, role: Role) {
+async function sendInvite(organization: SampleOrganization, login: TestLogin, role: Role) {
   const { functions } = await signInOnce(organization.dispatcher);
   const organizationId = organization.fields.id;
-  return functions.call('inviteMembers', { organizationId, emails: [account.email], role });
+  return functions.call('inviteMembers', { organizationId, emails: [login.email], role });
 }
 
 async function addMembers(organization: SampleOrganization): Promise<void> {
-  for (const { account, role } of organization.members) {
-    const { invites } = await sendInvite(organization, account, role);
-    const { functions } = await signInOnce(account);
+  for (const { login, role } of organization.members) {
+    const { invites } = await sendInvite(organization, login, role);
+    const { functions } = await signInOnce(login);
     for (const { inviteCode } of invites) await functions.call('acceptInvite', { inviteCode });
   }
 }

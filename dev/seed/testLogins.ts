@@ -1,14 +1,11 @@
 export const TEST_LOGIN_PASSWORD = 'keyroute-dev';
 
-export interface SampleAccount {
+export interface TestLogin {
   /** Fixed, so that a browser's stored session is still valid after the emulators restart. */
   id: string;
   email: string;
   fullName: string;
   phone: string | null;
-}
-
-interface TestLogin extends SampleAccount {
   description: string;
 }
 
@@ -54,6 +51,20 @@ export const TEST_LOGINS = {
     fullName: 'Matteo Bellini',
     phone: '+33 6 39 98 63 09',
     description: 'Driver who reported a problem',
+  },
+  ines: {
+    id: 'user-ines',
+    email: 'ines@nordvia.example',
+    fullName: 'Inès Carpentier',
+    phone: '+33 6 39 98 55 72',
+    description: 'Driver whose trip advances by itself',
+  },
+  hugo: {
+    id: 'user-hugo',
+    email: 'hugo@delcourt.example',
+    fullName: 'Hugo Delcourt',
+    phone: '+32 470 00 36 90',
+    description: 'Client, Delcourt Motors',
   },
   katrin: {
     id: 'user-katrin',

@@ -8,9 +8,9 @@ import { readStoredDocuments } from '../emulators/adminDatabase';
 import { createMemoryStorage } from '../fakes/createMemoryStorage';
 import { ScriptError } from '../scripts/support/ScriptError';
 import { signInOnce } from '../seed/signInOnce';
-import type { SampleAccount } from '../seed/testLogins';
+import type { TestLogin } from '../seed/testLogins';
 
-async function createPhoneServices(driver: SampleAccount) {
+async function createPhoneServices(driver: TestLogin) {
   const user = await signInOnce(driver).catch((error: unknown) => {
     const { code } = toAppErrorData(error);
     throw new ScriptError(
@@ -20,7 +20,7 @@ async function createPhoneServices(driver: SampleAccount) {
   return { ...user, createId: randomUUID, storage: createMemoryStorage() };
 }
 
-async function findMissionInTransit({ id, fullName }: SampleAccount) {
+async function findMissionInTransit({ id, fullName }: TestLogin) {
   const missions = await readStoredDocuments('missions', 'driverId', id);
   const mission = missions.find(({ status }) => status === 'in_transit');
   if (!mission) {
@@ -33,7 +33,7 @@ async function findMissionInTransit({ id, fullName }: SampleAccount) {
 }
 
 /** Acts as `driver`'s phone: fixes go through the app's background task and the security rules. */
-export async function connectSimulatedPhone(driver: SampleAccount) {
+export async function connectSimulatedPhone(driver: TestLogin) {
   const services = await createPhoneServices(driver);
   const { mission, progress } = await findMissionInTransit(driver);
 

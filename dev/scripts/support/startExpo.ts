@@ -36,8 +36,14 @@ export async function startExpo(
     name: 'expo',
     command: 'expo',
     args: ['start', ...EXPO_ARGS[entryPoint], '--port', String(EXPO_PORT)],
-    // Without these, Expo needs the internet for its version check and its DevTools download.
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    env: {
+      // Without these, Expo needs the internet for its version check and its DevTools download.
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      // Lazy bundling would leave the first map blank for several seconds.
+      EXPO_NO_METRO_LAZY: '1',
+    },
   });
   addCleanup(expo.stop);
   await expo.waitForOutput('Waiting on');

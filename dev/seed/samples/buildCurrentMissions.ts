@@ -1,6 +1,5 @@
 import type { Dayjs } from 'dayjs';
 import { TEST_LOGINS } from '../testLogins';
-import { OTHER_ACCOUNTS } from './accounts';
 import type { SampleMission } from './sampleMission';
 import { getQuarterHour, getTimeOnDay } from './sampleTimes';
 import { STOPS } from './stops';
@@ -15,7 +14,7 @@ export function buildCurrentMissions(now: Dayjs): SampleMission[] {
       pickup: STOPS.rotterdam,
       drop: STOPS.ghent,
       requestedAt: getTimeOnDay(now, -2, '09:14'),
-      earliestPickup: getQuarterHour(now, -150),
+      earliestPickup: getQuarterHour(now, -180),
       notes: 'If the desk is closed, leave the keys in the key box.',
       driver: TEST_LOGINS.sanne,
       priceCents: 12_500,
@@ -30,7 +29,7 @@ export function buildCurrentMissions(now: Dayjs): SampleMission[] {
       earliestPickup: getQuarterHour(now, -45),
       notes: 'Keys at the front desk. Car in bay 12.',
       clientReference: 'PO 48260',
-      driver: OTHER_ACCOUNTS.ines,
+      driver: TEST_LOGINS.ines,
       priceCents: 10_000,
       hasDepartureDamage: true,
       expenses: [{ category: 'fuel', amountCents: 2_000 }],

@@ -1,23 +1,21 @@
 import type { OrganizationDetails, Role, Stop } from '../../../domain';
-import { TEST_LOGINS, type SampleAccount } from '../testLogins';
-import { OTHER_ACCOUNTS } from './accounts';
+import { TEST_LOGINS, type TestLogin } from '../testLogins';
 import { STOPS } from './stops';
 
 export interface SampleOrganization<ExtraFields = unknown> {
   fields: OrganizationDetails & { id: string } & ExtraFields;
   /** Creates the organization and invites `members`. */
-  dispatcher: SampleAccount;
-  members: { account: SampleAccount; role: Role }[];
+  dispatcher: TestLogin;
+  members: { login: TestLogin; role: Role }[];
 }
 
 export interface SampleClient extends SampleOrganization<{ logisticsOrgId: string }> {
-  requester: SampleAccount;
+  requester: TestLogin;
   /** By name. */
   savedPlaces: Record<string, Stop>;
 }
 
-const { elise, nadia, tomas, jonas, sanne, matteo, katrin } = TEST_LOGINS;
-const { ines, hugo } = OTHER_ACCOUNTS;
+const { elise, nadia, tomas, jonas, sanne, matteo, ines, hugo, katrin } = TEST_LOGINS;
 
 export const COMPANIES = {
   nordvia: {
@@ -32,7 +30,7 @@ export const COMPANIES = {
       canDrive: false,
     },
     dispatcher: nadia,
-    members: [tomas, jonas, sanne, matteo, ines].map((account) => ({ account, role: 'driver' })),
+    members: [tomas, jonas, sanne, matteo, ines].map((login) => ({ login, role: 'driver' })),
   },
   rheinlauf: {
     fields: {
@@ -63,7 +61,7 @@ export const CLIENTS = {
       defaultCurrency: 'EUR',
     },
     dispatcher: nadia,
-    members: [{ account: elise, role: 'admin' }],
+    members: [{ login: elise, role: 'admin' }],
     requester: elise,
     savedPlaces: {
       'Lille branch': STOPS.lille,
@@ -85,7 +83,7 @@ export const CLIENTS = {
       defaultCurrency: 'EUR',
     },
     dispatcher: nadia,
-    members: [{ account: hugo, role: 'admin' }],
+    members: [{ login: hugo, role: 'admin' }],
     requester: hugo,
     savedPlaces: { 'Bruges showroom': STOPS.bruges, 'Liège workshop': STOPS.liege },
   },
@@ -101,7 +99,7 @@ export const CLIENTS = {
       defaultCurrency: 'EUR',
     },
     dispatcher: katrin,
-    members: [{ account: elise, role: 'admin' }],
+    members: [{ login: elise, role: 'admin' }],
     requester: elise,
     savedPlaces: { 'Cologne branch': STOPS.cologne, 'Frankfurt branch': STOPS.frankfurt },
   },

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS, type MissionRequest, type MissionStatus } from '../../../domain';
 import type { MissionPlan } from '../missions/runMission';
-import type { SampleAccount } from '../testLogins';
+import type { TestLogin } from '../testLogins';
 import { planTrip } from '../trips/planTrip';
 import type { SampleVehicle } from './vehicles';
 
@@ -11,7 +11,7 @@ export interface SampleMission
     Partial<Pick<MissionRequest, 'notes' | 'clientReference'>> {
   vehicle: SampleVehicle;
   requestedAt: number;
-  driver?: SampleAccount;
+  driver?: TestLogin;
   /** Makes the driver decline an `assigned` mission. */
   declineReason?: string;
   /** Makes the driver report, at the pickup, that the vehicle is not ready. */

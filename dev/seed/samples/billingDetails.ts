@@ -1,21 +1,5 @@
 import type { Profile } from '../../../domain';
-import { TEST_LOGINS, type SampleAccount } from '../testLogins';
-
-/** Accounts that take part in the sample week, but that the dev menu does not list. */
-export const OTHER_ACCOUNTS = {
-  ines: {
-    id: 'user-ines',
-    email: 'ines@nordvia.example',
-    fullName: 'Inès Carpentier',
-    phone: '+33 6 39 98 55 72',
-  },
-  hugo: {
-    id: 'user-hugo',
-    email: 'hugo@delcourt.example',
-    fullName: 'Hugo Delcourt',
-    phone: '+32 470 00 36 90',
-  },
-} satisfies Record<string, SampleAccount>;
+import { TEST_LOGINS } from '../testLogins';
 
 /** By user id. */
 export const BILLING_DETAILS: Record<string, Partial<Profile>> = {
