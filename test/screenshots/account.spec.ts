@@ -123,3 +123,29 @@ test('delete account', async ({ company, openAppAs }) => {
   await findText(page, 'Delete your account?').waitFor();
   await captureScreen(page, 'account/delete-confirmation');
 });
+
+test('expired session', async ({ company, openAppAs }) => {
+  const page = await openAppAs(company.driver);
+  await findText(page, 'No missions right now').waitFor();
+  await page.evaluate(() => {
+    const authKeys = Object.keys(localStorage).filter((key) => key.startsWith('firebase:authUser'));
+    for (const key of authKeys) localStorage.removeItem(key);
+  });
+  await page.reload();
+  await findText(page, 'Your session has expired').waitFor();
+  await captureScreen(page, 'account/session-expired');
+});
+
+test('render error', async ({ company, openAppAs }) => {
+  const page = await openAppAs(company.dispatcher);
+  await findButton(page, 'Drivers free: 1').waitFor();
+  // The next tab formats its counts while it renders.
+  await page.evaluate(() => {
+    Number.prototype.toLocaleString = () => {
+      throw new Error('Injected render failure.');
+    };
+  });
+  await openTab(page, 'Manage');
+  await findText(page, 'Something went wrong').waitFor();
+  await captureScreen(page, 'account/crash');
+});

@@ -30,6 +30,8 @@ function waitForLayout(page: Page): Promise<void> {
 
 /** Writes `screenshots/<variant>/<name>.png` for each variant, and checks accessibility. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+  // The preview's map is empty until its data has loaded.
+  await expect(page.locator('[data-testid=map]:empty:visible')).toHaveCount(0);
   for (const { directory, fontScale, ...viewport } of VARIANTS) {
     await page.addStyleTag({ content: getFontScaleCss(fontScale) });
     await page.setViewportSize(viewport);

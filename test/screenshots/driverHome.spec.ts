@@ -167,6 +167,7 @@ test('uploads', async ({ company, openAppAs }) => {
   await captureScreen(page, 'driver/storage-full');
 
   await setDevSettings(page, { isStorageFull: false });
+  await findText(page, 'Not saved').waitFor({ state: 'hidden' });
   await takeInspectionPhotos(page);
   await pressButton(page, 'Back');
   await captureScreen(page, 'driver/home-uploads-waiting');

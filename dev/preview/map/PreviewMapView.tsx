@@ -17,6 +17,7 @@ export function PreviewMapView(props: MapViewProps) {
 
   return (
     <View
+      testID="map"
       style={[StyleSheet.absoluteFill, { overflow: 'hidden', backgroundColor: mapColors.land }]}
       onLayout={handleLayout}
     >

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getErrorMessage } from '../../../domain';
 import { renderStep } from '../../../test/support/driverScreens';
 import { createFakeServices } from '../../../test/support/fakes/createFakeServices';
@@ -80,4 +80,14 @@ test('the camera starts on return from Settings', async () => {
   await runInAct(services.appState.enterForeground);
 
   expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+});
+
+test('a camera that fails to start can be tried again', async () => {
+  await renderCamera();
+  fireEvent(await screen.findByTestId('camera'), 'error');
+  await screen.findByText('The camera didn’t start');
+
+  await pressControl('Try again');
+
+  expect(screen.getByTestId('camera')).toBeOnTheScreen();
 });

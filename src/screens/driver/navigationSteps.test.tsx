@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { buildMission, buildStop } from '../../../test/support/builders';
 import { openMissionAction, renderStep } from '../../../test/support/driverScreens';
 import { createFakeServices } from '../../../test/support/fakes/createFakeServices';
+import { buildStatusHistory } from '../../../test/support/missionDetailBuilders';
 import { pressControl } from '../../../test/support/renderApp';
 import { runInAct } from '../../../test/support/runInAct';
 import type { LocationPermission } from '../../services/LocationService';
@@ -110,4 +111,17 @@ test('starting a second transfer asks before it takes over tracking', async () =
   await pressControl('Start transfer');
 
   expect(await screen.findByText('KR-1002 is still in transit')).toBeOnTheScreen();
+});
+
+test('the earlier of two transfers in transit says that it is not tracked', async () => {
+  const laterMission = buildMission({
+    id: 'mission-2',
+    status: 'in_transit',
+    statusHistory: buildStatusHistory('in_transit', Date.now()),
+    pickup: buildStop({ locality: 'Ghent' }),
+  });
+
+  await renderStep('dropNavigation', { documents: { missions: [laterMission] } });
+
+  expect(await screen.findByText('This mission isn’t being tracked')).toBeOnTheScreen();
 });

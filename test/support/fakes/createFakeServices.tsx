@@ -5,12 +5,12 @@ import type { DateTimePickerProps } from '../../../src/services/DateTimePickerPr
 import type { MapViewProps } from '../../../src/services/MapViewProps';
 import { createFakeCoreServices } from './createFakeCoreServices';
 
-function FakeCameraView({ ref, angle, isTorchOn, onReady }: CameraViewProps) {
+function FakeCameraView({ ref, angle, isTorchOn, onReady, onError }: CameraViewProps) {
   useImperativeHandle(ref, () => ({
     takePicture: () => Promise.resolve({ uri: `file:///cache/${angle}.jpg` }),
   }));
   useEffect(() => onReady(), [onReady]);
-  return <View testID="camera" {...{ isTorchOn }} />;
+  return <View testID="camera" {...{ isTorchOn, onError }} />;
 }
 
 /** A test chooses a date with `fireEvent(getByTestId('date-picker'), 'confirm', date)`. */
