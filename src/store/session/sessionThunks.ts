@@ -53,7 +53,6 @@ export function signOut(): AppThunk<Promise<void>> {
     const { user } = getState().session;
     dispatch(signedOut());
     dispatch(api.util.resetApiState());
-    await auth.signOut();
-    if (user) await queryCache.clearUser(user.id);
+    await Promise.all([auth.signOut(), user && queryCache.clearUser(user.id)]);
   };
 }

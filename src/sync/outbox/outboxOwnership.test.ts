@@ -6,6 +6,7 @@ import {
 } from '../../../test/support/driver/createFakePhone';
 import { addExpense } from '../../../test/support/driver/driverSteps';
 import { signOut } from '../../store/session/sessionThunks';
+import { SESSION_STORAGE_KEY } from '../../store/storageKeys';
 import { deleteLocalWork } from '../actions';
 import { selectDriverMissions } from '../missions/driverMissionSelectors';
 import { selectQueueCounts } from '../queue/selectQueueCounts';
@@ -20,6 +21,16 @@ test('sign-out deletes the stored copy of a mission without local work', async (
   await phone.runAction(signOut());
 
   expect(getOutboxKeys(phone)).toEqual([]);
+});
+
+test('sign-out deletes the cached queries without waiting for Firebase', async () => {
+  const phone = await createOfflinePhone();
+  phone.services.auth.signOut.mockReturnValue(new Promise(() => {}));
+
+  void phone.dispatch(signOut());
+  await advanceTime();
+
+  expect(await phone.services.storage.getAllKeys()).toEqual([SESSION_STORAGE_KEY]);
 });
 
 describe('with 3 photos queued', () => {
