@@ -77,6 +77,11 @@ describe('renderConditionReport', () => {
     expect(await renderText({ signatures })).toMatch(/Two days late\..*Cracked mirror\./s);
   });
 
+  test('adds the server’s time to an event whose device time differs', async () => {
+    const events = [buildProblemEvent({ recordedAt: Date.UTC(2027, 0, 11, 9) })];
+    expect(await renderText({ events })).toContain('Received 11 Jan 2027');
+  });
+
   test('shows a corrected odometer with its original value', async () => {
     const events = [buildCorrectionEvent({ odometerKm: 49_990 })];
     expect(await renderText({ events })).toContain('49,990 km\nCorrected from 50,000 km');
