@@ -1,6 +1,7 @@
 import type { NavigationProp } from '@react-navigation/native';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { RouteParams } from '../../src/navigation/Stack';
+import { runInAct } from './runInAct';
 
 /** Opens a stacked screen of the signed-in app directly, whichever tabs the role has. */
 export async function openRoute<Name extends keyof RouteParams>(
@@ -12,5 +13,5 @@ export async function openRoute<Name extends keyof RouteParams>(
     ({ props }) => props.route?.name === 'Home' && 'navigation' in props,
   );
   const navigation: NavigationProp<Record<string, object | undefined>> = home.props.navigation;
-  await act(() => Promise.resolve(navigation.navigate<string>(name, params)));
+  await runInAct(() => navigation.navigate<string>(name, params));
 }

@@ -9,6 +9,7 @@ import { SESSION_STORAGE_KEY } from '../../src/store/storageKeys';
 import { buildMembership, buildOrganization, buildUser } from './builders';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 import type { DocumentsByCollection } from './fakes/createMemoryDatabase';
+import { runInAct } from './runInAct';
 
 const CLIENT_FIELDS = {
   userId: 'client-1',
@@ -87,10 +88,10 @@ export function renderApp({
 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   const control = await screen.findByRole(role, { name });
-  await act(() => Promise.resolve(void fireEvent.press(control)));
+  await runInAct(() => void fireEvent.press(control));
 }
 
 export async function fillField(label: string | RegExp, text: string): Promise<void> {
   const field = await screen.findByLabelText(label);
-  await act(() => Promise.resolve(void fireEvent.changeText(field, text)));
+  await runInAct(() => void fireEvent.changeText(field, text));
 }

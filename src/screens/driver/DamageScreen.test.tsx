@@ -1,28 +1,17 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { InspectionKind } from '../../../domain';
-import { buildInspection, buildPhoto } from '../../../test/support/builders';
+import { buildInspection } from '../../../test/support/builders';
 import { addFormPhoto, readServerDocuments, renderStep } from '../../../test/support/driverScreens';
+import { buildDamagePhoto } from '../../../test/support/missionDetailBuilders';
 import { pressControl } from '../../../test/support/renderApp';
 
-/** Opens the inspection of `kind` on a mission with a dent that was recorded at departure. */
-function renderWithDent(kind: InspectionKind) {
-  const inspection = buildInspection();
-  const closeUp = buildPhoto({
-    id: 'close-up-1',
-    angle: 'damage',
-    inspectionId: inspection.id,
-    damage: {
-      id: 'dent-1',
-      zone: 'roof',
-      type: 'dent',
-      severity: 'minor',
-      note: '',
-      x: 0.5,
-      y: 0.6,
-    },
-  });
+const DEPARTURE = buildInspection();
+const CLOSE_UP = buildDamagePhoto(DEPARTURE);
+
+/** Opens the inspection of `kind` on a mission with a scratch that was recorded at departure. */
+function renderWithScratch(kind: InspectionKind) {
   return renderStep(`${kind}Inspection`, {
-    documents: { inspections: [inspection], photos: [closeUp] },
+    documents: { inspections: [DEPARTURE], photos: [CLOSE_UP] },
   });
 }
 
@@ -53,13 +42,15 @@ test('damage needs a close-up', async () => {
 });
 
 test('the departure damage is shown at arrival', async () => {
-  await renderWithDent('arrival');
+  await renderWithScratch('arrival');
 
-  expect(await screen.findByRole('button', { name: /Minor dent/ })).toHaveTextContent(/At pickup/);
+  expect(await screen.findByRole('button', { name: /Minor scratch/ })).toHaveTextContent(
+    /At pickup/,
+  );
 });
 
 test('damage added at arrival is marked new', async () => {
-  await renderWithDent('arrival');
+  await renderWithScratch('arrival');
   await describeCrack();
   await addFormPhoto();
 
@@ -69,18 +60,18 @@ test('damage added at arrival is marked new', async () => {
 });
 
 test('an edit changes the listed damage', async () => {
-  await renderWithDent('departure');
-  await pressControl(/Minor dent/);
+  await renderWithScratch('departure');
+  await pressControl(/Minor scratch/);
   await pressControl('Moderate', 'radio');
 
   await pressControl('Save damage');
 
-  expect(await screen.findByText('Moderate dent')).toBeOnTheScreen();
+  expect(await screen.findByText('Moderate scratch')).toBeOnTheScreen();
 });
 
 test('replacing the only close-up keeps the damage', async () => {
-  const services = await renderWithDent('departure');
-  await pressControl(/Minor dent/);
+  const services = await renderWithScratch('departure');
+  await pressControl(/Minor scratch/);
   await pressControl('Remove photo 1');
   await pressControl('Remove');
   await addFormPhoto();
@@ -89,14 +80,14 @@ test('replacing the only close-up keeps the damage', async () => {
 
   await waitFor(() =>
     expect(readServerDocuments(services, 'photos')).toMatchObject([
-      { id: expect.not.stringMatching('close-up-1'), damage: { id: 'dent-1' } },
+      { id: expect.not.stringMatching(CLOSE_UP.id), damage: { id: CLOSE_UP.damage!.id } },
     ]),
   );
 });
 
 test('deleting damage deletes its close-ups', async () => {
-  const services = await renderWithDent('departure');
-  await pressControl(/Minor dent/);
+  const services = await renderWithScratch('departure');
+  await pressControl(/Minor scratch/);
   await pressControl('Delete damage');
 
   await pressControl('Delete');
