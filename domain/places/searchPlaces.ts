@@ -23,7 +23,7 @@ const LATER_WORD_PENALTY = 400;
 const LEADING_AIRPORT_WORD =
   /^(?:a[eé]roporto?|aeropuerto|airport|flughafen|luchthaven) (?:d[ei] |d['’])?(.+)/i;
 
-function toListedPlaces(list: PlaceList, entries: SearchEntry[]): ListedPlace[] {
+function toListedPlaces(list: PlaceList, entries: { placeIndex: number }[]): ListedPlace[] {
   const placeIndexes = [...new Set(entries.map(({ placeIndex }) => placeIndex))];
   return placeIndexes.slice(0, MAX_SUGGESTION_COUNT).map((index) => getListedPlace(list, index));
 }
@@ -38,7 +38,8 @@ function findByPrefix(list: PlaceList, text: string): ListedPlace[] {
   }
   const entries = list.searchEntries
     .filter(({ key }) => key.startsWith(prefix) || key.includes(wordPrefix))
-    .sort((first, second) => getRank(first) - getRank(second));
+    .map((entry) => ({ placeIndex: entry.placeIndex, rank: getRank(entry) }))
+    .sort((first, second) => first.rank - second.rank);
   return toListedPlaces(list, entries);
 }
 

@@ -36,7 +36,7 @@ export default function OfflineMap({
     onTap: (pixel) => onPress?.(toCoordinates(viewport, pixel)),
   });
 
-  useLayoutEffect(() => {
+  function drawMap() {
     const context = canvasRef.current?.getContext('2d');
     if (!context) return;
     context.reset();
@@ -47,6 +47,12 @@ export default function OfflineMap({
     const markerPixels = markers.map(({ coordinates }) => toPixel(coordinates));
     drawTownLabels(context, viewport, markerPixels, insets);
     for (const line of lines ?? []) drawLine(context, viewport, line);
+  }
+
+  // Several renders in one frame draw the map once.
+  useLayoutEffect(() => {
+    const frameId = requestAnimationFrame(drawMap);
+    return () => cancelAnimationFrame(frameId);
   });
 
   return (

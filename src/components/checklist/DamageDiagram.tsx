@@ -8,7 +8,11 @@ import { toDiagramMarker } from '../inspection/toDiagramMarker';
 import type { Checklist } from './getChecklist';
 
 /** Shows the recorded damage. A tap starts a new one at that position. */
-export function DamageDiagram({ checklist: { mission, kind, damages } }: { checklist: Checklist }) {
+export function DamageDiagram({
+  mission,
+  kind,
+  damages,
+}: Pick<Checklist, 'mission' | 'kind' | 'damages'>) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
 

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { EXTERIOR_ANGLES, findAnglePhoto, type ChecklistAngle } from '../../../domain';
+import { isDeepEqual } from '../../store/isDeepEqual';
 import { Text } from '../ui';
 import { DamageDiagram } from './DamageDiagram';
 import type { Checklist } from './getChecklist';
@@ -11,14 +12,19 @@ import { PhotoSlot } from './PhotoSlot';
 const LEFT_ANGLES = ['front_left', 'left', 'rear_left'] as const;
 const RIGHT_ANGLES = ['front_right', 'right', 'rear_right'] as const;
 
-interface PhotoChecklistProps {
-  checklist: Checklist;
+interface PhotoChecklistProps extends Pick<Checklist, 'mission' | 'kind' | 'photos' | 'damages'> {
   shouldShowErrors: boolean;
 }
 
-export function PhotoChecklist({ checklist, shouldShowErrors }: PhotoChecklistProps) {
+/** Memoized by content, because each keystroke rebuilds the inspection's records. */
+export const PhotoChecklist = memo(function PhotoChecklist({
+  mission,
+  kind,
+  photos,
+  damages,
+  shouldShowErrors,
+}: PhotoChecklistProps) {
   const navigation = useNavigation();
-  const { mission, kind, photos } = checklist;
   const [reviewedAngle, setReviewedAngle] = useState<ChecklistAngle | null>(null);
   const reviewedPhoto = reviewedAngle && findAnglePhoto(photos, reviewedAngle);
   const takenCount = EXTERIOR_ANGLES.filter((angle) => findAnglePhoto(photos, angle)).length;
@@ -53,7 +59,7 @@ export function PhotoChecklist({ checklist, shouldShowErrors }: PhotoChecklistPr
         </View>
         <View className="w-24 gap-1.5">
           {renderSlot('front')}
-          <DamageDiagram checklist={checklist} />
+          <DamageDiagram mission={mission} kind={kind} damages={damages} />
           {renderSlot('rear')}
         </View>
         <View className="justify-between py-8">
@@ -73,4 +79,4 @@ export function PhotoChecklist({ checklist, shouldShowErrors }: PhotoChecklistPr
       )}
     </View>
   );
-}
+}, isDeepEqual);

@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Photo } from '../../../domain';
+import { isDeepEqual } from '../../store/isDeepEqual';
 import { Icon } from '../ui';
 import { PhotoImage } from './PhotoImage';
 
@@ -22,7 +24,11 @@ interface ThumbnailProps {
   className?: string;
 }
 
-export function Thumbnail({ photo, badge, className = 'h-10 w-14' }: ThumbnailProps) {
+export const Thumbnail = memo(function Thumbnail({
+  photo,
+  badge,
+  className = 'h-10 w-14',
+}: ThumbnailProps) {
   return (
     <View className={className}>
       <View className="flex-1 overflow-hidden rounded-thumbnail bg-raised">
@@ -37,4 +43,4 @@ export function Thumbnail({ photo, badge, className = 'h-10 w-14' }: ThumbnailPr
       )}
     </View>
   );
-}
+}, isDeepEqual);

@@ -16,7 +16,7 @@ import { OdometerField } from '../checklist/OdometerField';
 import { OptionalFields } from '../checklist/OptionalFields';
 import { PhotoChecklist } from '../checklist/PhotoChecklist';
 import { useDriverAction } from '../driver/useDriverAction';
-import { ActionBar, Button, FieldError, Screen } from '../ui';
+import { ActionBar, Button, DeferredMount, FieldError, Screen } from '../ui';
 import { StepHeader } from './StepHeader';
 
 interface InspectionStepProps {
@@ -73,7 +73,13 @@ export function InspectionStep({ mission, records, kind }: InspectionStepProps) 
     >
       <CameraDeniedNotice />
       <View className="gap-2">
-        <PhotoChecklist {...fieldProps} />
+        <PhotoChecklist
+          mission={mission}
+          kind={kind}
+          photos={checklist.photos}
+          damages={checklist.damages}
+          shouldShowErrors={shouldShowErrors}
+        />
         <OdometerField {...fieldProps} onChange={(odometerKm) => saveReadings({ odometerKm })} />
         <EnergyLevelField
           {...fieldProps}
@@ -81,7 +87,9 @@ export function InspectionStep({ mission, records, kind }: InspectionStepProps) 
         />
         <DamageSection checklist={checklist} />
       </View>
-      <OptionalFields checklist={checklist} onChange={saveReadings} />
+      <DeferredMount>
+        <OptionalFields checklist={checklist} onChange={saveReadings} />
+      </DeferredMount>
       {isSummaryOpen && (
         <InspectionSummarySheet checklist={checklist} onClose={() => setIsSummaryOpen(false)} />
       )}

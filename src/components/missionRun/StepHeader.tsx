@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import type { Mission } from '../../../domain';
+import { isDeepEqual } from '../../store/isDeepEqual';
 import { SaveFailureNotice } from '../driver/SaveFailureNotice';
 import { SaveIndicator } from '../driver/SaveIndicator';
 import { PlateBadge } from '../mission/PlateBadge';
@@ -9,7 +10,13 @@ import { MissionSheet } from './MissionSheet';
 import { formatStepCount, getStepTitle } from './stepLabels';
 import { Stepper } from './Stepper';
 
-export function StepHeader({ mission, step }: { mission: Mission; step: number }) {
+export const StepHeader = memo(function StepHeader({
+  mission,
+  step,
+}: {
+  mission: Mission;
+  step: number;
+}) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -40,4 +47,4 @@ export function StepHeader({ mission, step }: { mission: Mission; step: number }
       )}
     </>
   );
-}
+}, isDeepEqual);

@@ -54,6 +54,7 @@ export * from './structure/ActionBar';
 export * from './structure/AppHeader';
 export * from './structure/BrandHeader';
 export * from './structure/Card';
+export * from './structure/DeferredMount';
 export * from './structure/Divider';
 export * from './structure/ListCard';
 export * from './structure/ListRow';

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { colors, type ColorName } from '../../../theme/colors';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -9,6 +10,6 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({ name, size = 20, color = 'textMuted' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'textMuted' }: IconProps) {
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { colors, type ColorName } from '../../../theme/colors';
 import { MAX_FONT_SCALE } from '../../../theme/typeScale';
@@ -24,7 +25,12 @@ interface TextProps extends Omit<NativeTextProps, 'style'> {
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', color = 'text', className = '', ...props }: TextProps) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'text',
+  className = '',
+  ...props
+}: TextProps) {
   return (
     <NativeText
       className={`${VARIANT_CLASSES[variant]} ${className}`}
@@ -33,4 +39,4 @@ export function Text({ variant = 'body', color = 'text', className = '', ...prop
       {...props}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { useActiveRole } from '../../../hooks/useSession';
 import { Avatar } from '../display/Avatar';
@@ -8,7 +9,7 @@ import { Text } from '../display/Text';
 import { SessionExpiredNotice } from '../feedback/SessionExpiredNotice';
 
 /** The header of a tab: its title, the organization switcher and the profile button. */
-export function AppHeader({ title }: { title: string }) {
+export const AppHeader = memo(function AppHeader({ title }: { title: string }) {
   const navigation = useNavigation();
   const { membership } = useActiveRole();
   return (
@@ -41,4 +42,4 @@ export function AppHeader({ title }: { title: string }) {
       <SessionExpiredNotice />
     </View>
   );
-}
+});
