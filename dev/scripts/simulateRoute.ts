@@ -37,9 +37,7 @@ runScript(async () => {
   const steps = planDrive(points, shouldShift ? position : undefined);
   console.log(`Driving ${mission.reference}, ${getRouteName(mission)}, at ${speedFactor}× speed.`);
   if (shouldShift) console.log('The track is shifted to start at the vehicle’s position.');
-  console.log(
-    `To watch, open it as a member of ${mission.clientOrgName} and zoom in on the marker.`,
-  );
+  console.log(`To watch, open it as a member of ${mission.clientOrgName}.`);
 
   for (const [index, { durationMs, ...point }] of steps.entries()) {
     await setTimeout(durationMs / speedFactor);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE_MS } from '../../domain';
+import { getMissionProgressId, MINUTE_MS } from '../../domain';
 import { backdateEvent, backdateLastChange } from './backdate';
 import { recordPhotos } from './missions/recordPhotos';
 import { recordTrack } from './missions/recordTrack';
@@ -10,7 +10,7 @@ import { signInOnce } from './signInOnce';
 import { planTrip } from './trips/planTrip';
 
 const DECLINE_DELAY_MS = 12 * MINUTE_MS;
-const PROBLEM_DELAY_MS = 5 * MINUTE_MS;
+const BREAKDOWN_DELAY_MS = 15 * MINUTE_MS;
 
 interface MissionRun {
   id: string;
@@ -32,6 +32,15 @@ async function requestMission(sample: SampleMission): Promise<MissionRun> {
   return { id, sample, users };
 }
 
+async function recordCurrentStep(
+  { id: missionId, users: { driver } }: MissionRun,
+  currentStep: number,
+) {
+  const id = getMissionProgressId(missionId, driver.id);
+  const fields = { id, missionId, ownerId: driver.id, currentStep };
+  await driver.database.writeDocuments([{ collection: 'missionProgress', id, fields }]);
+}
+
 async function declineOffer({ id, users }: MissionRun, reason: string): Promise<void> {
   const offer = await readMission(users.driver, id);
   await sendTransition(users.driver, offer, { action: 'decline', reason });
@@ -39,11 +48,11 @@ async function declineOffer({ id, users }: MissionRun, reason: string): Promise<
   await backdateLastChange(declinedMission, offer.updatedAt + DECLINE_DELAY_MS);
 }
 
-async function reportVehicleNotReady({ id, sample, users }: MissionRun, note: string) {
+async function reportBreakdown({ id, sample, users }: MissionRun, note: string) {
   const { driver } = users;
   const eventId = randomUUID();
-  const occurredAt = sample.earliestPickup + PROBLEM_DELAY_MS;
-  const problemType = 'vehicle_not_ready';
+  const occurredAt = sample.earliestPickup + BREAKDOWN_DELAY_MS;
+  const problemType = 'breakdown';
   await driver.functions.call('reportProblem', {
     missionId: id,
     eventId,
@@ -67,8 +76,9 @@ async function runSchedule(run: MissionRun): Promise<void> {
     await backdateLastChange(mission, occurredAt);
     if (status === sample.status) await recordTrack({ driver: users.driver, mission });
   }
+  if (sample.currentStep) await recordCurrentStep(run, sample.currentStep);
   if (sample.declineReason) await declineOffer(run, sample.declineReason);
-  if (sample.problemNote) await reportVehicleNotReady(run, sample.problemNote);
+  if (sample.breakdownNote) await reportBreakdown(run, sample.breakdownNote);
 }
 
 /** `samples` must be sorted by `requestedAt`, because references follow the order of creation. */

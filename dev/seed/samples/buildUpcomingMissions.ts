@@ -26,7 +26,7 @@ export function buildUpcomingMissions(now: Dayjs): SampleMission[] {
       earliestPickup: getTimeOnDay(now, 1, '10:00'),
       driver: TEST_LOGINS.jonas,
       priceCents: 9_500,
-      declineReason: 'I won’t be back from Cologne in time.',
+      declineReason: 'I’m not available that morning.',
     },
     {
       status: 'accepted',

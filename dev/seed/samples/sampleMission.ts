@@ -12,10 +12,12 @@ export interface SampleMission
   vehicle: SampleVehicle;
   requestedAt: number;
   driver?: TestLogin;
+  /** The step that the driver has opened, if it is past the first one of `status`. */
+  currentStep?: number;
   /** Makes the driver decline an `assigned` mission. */
   declineReason?: string;
-  /** Makes the driver report, at the pickup, that the vehicle is not ready. */
-  problemNote?: string;
+  /** Makes the driver report a breakdown just after the pickup. */
+  breakdownNote?: string;
 }
 
 interface ScheduledStep {

@@ -2,7 +2,9 @@ import { getDistanceMeters, HOUR_MS, type LocationFix, type Mission } from '../.
 import { interpolatePoint, smoothPath, type Point } from '../smoothPath';
 import { getRoadWaypoints } from './getRoadWaypoints';
 
-const SPEED_KMH = 85;
+const MAX_URBAN_TRIP_KM = 20;
+const URBAN_SPEED_KMH = 25;
+const HIGHWAY_SPEED_KMH = 85;
 
 const toCoordinates = ([lat, lng]: Point) => ({ lat, lng });
 
@@ -18,18 +20,19 @@ export function planTrip({ pickup, drop }: Pick<Mission, 'pickup' | 'drop'>) {
     totalKm += getDistanceMeters(toCoordinates(from), toCoordinates(to)) / 1000;
     return { from, to, startKm, endKm: totalKm };
   });
+  const speedKmh = totalKm > MAX_URBAN_TRIP_KM ? HIGHWAY_SPEED_KMH : URBAN_SPEED_KMH;
 
   function getFix(startedAt: number, recordedAt: number): LocationFix {
-    const drivenKm = ((recordedAt - startedAt) / HOUR_MS) * SPEED_KMH;
+    const drivenKm = ((recordedAt - startedAt) / HOUR_MS) * speedKmh;
     const segment = segments.find(({ endKm }) => endKm > drivenKm);
     const commonFields = { accuracyMeters: null, recordedAt };
     if (!segment) return { ...commonFields, lat: drop.lat, lng: drop.lng, speedKmh: 0 };
 
     const { from, to, startKm, endKm } = segment;
     const point = interpolatePoint(from, to, (drivenKm - startKm) / (endKm - startKm));
-    return { ...commonFields, ...toCoordinates(point), speedKmh: SPEED_KMH };
+    return { ...commonFields, ...toCoordinates(point), speedKmh };
   }
 
-  const durationMs = Math.round((totalKm / SPEED_KMH) * HOUR_MS);
+  const durationMs = Math.round((totalKm / speedKmh) * HOUR_MS);
   return { distanceKm: Math.round(totalKm), durationMs, getFix };
 }
