@@ -40,6 +40,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which doubles the run on a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     createNodeProject('node', {
