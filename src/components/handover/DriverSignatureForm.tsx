@@ -1,10 +1,9 @@
-import { STEPS, type Mission, type MissionRecords } from '../../../domain';
+import type { Mission, MissionRecords } from '../../../domain';
 import { useActiveRole } from '../../hooks/useSession';
 import { ConditionSummary } from '../inspection/ConditionSummary';
-import { StepHeader } from '../missionRun/StepHeader';
 import { SignaturePad } from '../signature/SignaturePad';
 import { SigningLayout } from '../signature/SigningLayout';
-import { ActionBar, Button, Screen, Text } from '../ui';
+import { ActionBar, Button, ScreenBody, Text } from '../ui';
 import { useSignatureForm } from './useSignatureForm';
 
 interface DriverSignatureFormProps {
@@ -17,8 +16,7 @@ export function DriverSignatureForm({ mission, records }: DriverSignatureFormPro
   const form = useSignatureForm(mission.id, 'driver', membership.fullName);
 
   return (
-    <Screen
-      header={<StepHeader mission={mission} step={STEPS.signatures} />}
+    <ScreenBody
       isScrollable={false}
       footer={
         <ActionBar>
@@ -35,6 +33,6 @@ export function DriverSignatureForm({ mission, records }: DriverSignatureFormPro
         </Text>
         <ConditionSummary mission={mission} records={records} />
       </SigningLayout>
-    </Screen>
+    </ScreenBody>
   );
 }

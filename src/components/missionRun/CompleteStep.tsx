@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { STEPS } from '../../../domain';
 import { useHasDraft } from '../../hooks/driver/useHasDraft';
 import { useServices } from '../../hooks/useServices';
 import { transitionMission } from '../../sync/actions';
@@ -9,9 +8,8 @@ import { useDriverAction } from '../driver/useDriverAction';
 import { AddExpenseButton } from '../expense/AddExpenseButton';
 import { OwnExpenseList } from '../expense/OwnExpenseList';
 import { SignatureList } from '../signature/SignatureList';
-import { ActionBar, Button, Notice, Screen, Section, useOverlays } from '../ui';
+import { ActionBar, Button, Notice, ScreenBody, Section, useOverlays } from '../ui';
 import { UploadsBanner } from '../uploads/UploadsBanner';
-import { StepHeader } from './StepHeader';
 
 type CompleteStepProps = Pick<DriverMission, 'mission' | 'records' | 'expenses'>;
 
@@ -34,8 +32,7 @@ export function CompleteStep({ mission, records, expenses }: CompleteStepProps) 
   }
 
   return (
-    <Screen
-      header={<StepHeader mission={mission} step={STEPS.complete} />}
+    <ScreenBody
       footer={
         <ActionBar>
           <Button label="Complete mission" onPress={completeMission} />
@@ -57,6 +54,6 @@ export function CompleteStep({ mission, records, expenses }: CompleteStepProps) 
         <SignatureList mission={mission} signatures={records.signatures} />
       </Section>
       <UploadsBanner />
-    </Screen>
+    </ScreenBody>
   );
 }

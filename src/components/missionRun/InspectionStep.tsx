@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { STEPS, type InspectionKind, type Mission, type MissionRecords } from '../../../domain';
+import type { InspectionKind, Mission, MissionRecords } from '../../../domain';
 import { usePositionWatch } from '../../hooks/driver/usePositionWatch';
 import { useServices } from '../../hooks/useServices';
 import { updateInspection } from '../../sync/actions';
@@ -16,8 +16,7 @@ import { OdometerField } from '../checklist/OdometerField';
 import { OptionalFields } from '../checklist/OptionalFields';
 import { PhotoChecklist } from '../checklist/PhotoChecklist';
 import { useDriverAction } from '../driver/useDriverAction';
-import { ActionBar, Button, DeferredMount, FieldError, Screen } from '../ui';
-import { StepHeader } from './StepHeader';
+import { ActionBar, Button, DeferredMount, FieldError, ScreenBody } from '../ui';
 
 interface InspectionStepProps {
   mission: Mission;
@@ -54,8 +53,7 @@ export function InspectionStep({ mission, records, kind }: InspectionStepProps) 
   }
 
   return (
-    <Screen
-      header={<StepHeader mission={mission} step={STEPS[`${kind}Inspection`]} />}
+    <ScreenBody
       footer={
         <ActionBar>
           {shouldShowErrors && (
@@ -93,6 +91,6 @@ export function InspectionStep({ mission, records, kind }: InspectionStepProps) 
       {isSummaryOpen && (
         <InspectionSummarySheet checklist={checklist} onClose={() => setIsSummaryOpen(false)} />
       )}
-    </Screen>
+    </ScreenBody>
   );
 }

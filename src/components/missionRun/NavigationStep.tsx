@@ -8,8 +8,7 @@ import { HandoffButtons } from '../directions/HandoffButtons';
 import { LocationNotice } from '../directions/LocationNotice';
 import { StopDetails } from '../directions/StopDetails';
 import { useDriverAction } from '../driver/useDriverAction';
-import { ActionBar, Button, IconButton, Notice, Screen } from '../ui';
-import { StepHeader } from './StepHeader';
+import { ActionBar, Button, IconButton, Notice, ScreenBody } from '../ui';
 
 const DESTINATIONS = {
   pickup: { step: STEPS.pickupNavigation, arrivalLabel: 'I’m at the pickup' },
@@ -23,8 +22,7 @@ export function NavigationStep({ mission, kind }: { mission: Mission; kind: Stop
   const { step, arrivalLabel } = DESTINATIONS[kind];
 
   return (
-    <Screen
-      header={<StepHeader mission={mission} step={step} />}
+    <ScreenBody
       isScrollable={false}
       footer={
         <ActionBar>
@@ -64,6 +62,6 @@ export function NavigationStep({ mission, kind }: { mission: Mission; kind: Stop
           <StopDetails mission={mission} kind={kind} />
         </ScrollView>
       </View>
-    </Screen>
+    </ScreenBody>
   );
 }

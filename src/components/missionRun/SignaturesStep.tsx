@@ -4,8 +4,7 @@ import { setMissionStep } from '../../sync/actions';
 import { useDriverAction } from '../driver/useDriverAction';
 import { DriverSignatureForm } from '../handover/DriverSignatureForm';
 import { SignatureList } from '../signature/SignatureList';
-import { ActionBar, Button, Notice, Screen } from '../ui';
-import { StepHeader } from './StepHeader';
+import { ActionBar, Button, Notice, ScreenBody } from '../ui';
 import { StepIntro } from './StepIntro';
 
 export function SignaturesStep({
@@ -24,8 +23,7 @@ export function SignaturesStep({
 
   const recipientSignature = findSignature(mission, records.signatures, 'recipient');
   return (
-    <Screen
-      header={<StepHeader mission={mission} step={STEPS.signatures} />}
+    <ScreenBody
       footer={
         <ActionBar>
           {recipientSignature ? (
@@ -72,6 +70,6 @@ export function SignaturesStep({
           />
         </Notice>
       )}
-    </Screen>
+    </ScreenBody>
   );
 }

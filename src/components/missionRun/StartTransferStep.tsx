@@ -1,13 +1,12 @@
 import { View } from 'react-native';
-import { STEPS, type Mission } from '../../../domain';
+import type { Mission } from '../../../domain';
 import { useLocationPermission } from '../../hooks/driver/useLocationPermission';
 import { useNow } from '../../hooks/useNow';
 import { LocationNotice } from '../directions/LocationNotice';
 import { RouteMap } from '../map/RouteMap';
 import { MissionSummaryCard } from '../mission/MissionSummaryCard';
-import { ActionBar, Button, PageTitle, Screen } from '../ui';
+import { ActionBar, Button, PageTitle, ScreenBody } from '../ui';
 import { UploadsBanner } from '../uploads/UploadsBanner';
-import { StepHeader } from './StepHeader';
 import { useStartTransfer } from './useStartTransfer';
 
 export function StartTransferStep({ mission }: { mission: Mission }) {
@@ -16,8 +15,7 @@ export function StartTransferStep({ mission }: { mission: Mission }) {
   const now = useNow();
 
   return (
-    <Screen
-      header={<StepHeader mission={mission} step={STEPS.startTransfer} />}
+    <ScreenBody
       footer={
         <ActionBar>
           <Button label="Start transfer" icon="navigate" onPress={startTransfer.run} />
@@ -35,6 +33,6 @@ export function StartTransferStep({ mission }: { mission: Mission }) {
       </View>
       <MissionSummaryCard mission={mission} />
       <UploadsBanner />
-    </Screen>
+    </ScreenBody>
   );
 }

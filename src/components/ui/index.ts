@@ -63,6 +63,7 @@ export * from './structure/PageTitle';
 export * from './structure/QueryList';
 export * from './structure/QueryScreen';
 export * from './structure/Screen';
+export * from './structure/ScreenFrame';
 export * from './structure/Section';
 export * from './structure/SectionLabel';
 export { useOverlays } from './overlays/OverlayContext';

@@ -13,6 +13,7 @@ import { SignatureList } from '../../components/signature/SignatureList';
 import {
   ActionBar,
   Button,
+  DeferredMount,
   NavHeader,
   QueryBoundary,
   QueryScreen,
@@ -62,11 +63,13 @@ function MissionDetailContent({ mission }: { mission: Mission }) {
           </>
         )}
       </QueryBoundary>
-      <StopsSection mission={mission} />
-      <CarrierSection mission={mission} />
-      <DetailsSection mission={mission} />
-      <ActionList actions={otherActions} />
-      <CancelMissionButton mission={mission} />
+      <DeferredMount>
+        <StopsSection mission={mission} />
+        <CarrierSection mission={mission} />
+        <DetailsSection mission={mission} />
+        <ActionList actions={otherActions} />
+        <CancelMissionButton mission={mission} />
+      </DeferredMount>
     </Screen>
   );
 }

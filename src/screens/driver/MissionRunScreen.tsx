@@ -8,23 +8,12 @@ import { MissionInterrupted } from '../../components/missionRun/MissionInterrupt
 import { NavigationStep } from '../../components/missionRun/NavigationStep';
 import { SignaturesStep } from '../../components/missionRun/SignaturesStep';
 import { StartTransferStep } from '../../components/missionRun/StartTransferStep';
-import { NavHeader, Screen } from '../../components/ui';
+import { StepHeader } from '../../components/missionRun/StepHeader';
+import { NavHeader, Screen, ScreenFrame } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/Stack';
 import type { DriverMission } from '../../sync/missions/driverMissionSelectors';
 
-function renderCurrentStep(driverMission: DriverMission) {
-  const { mission, records, expenses, price, currentStep, interruption } = driverMission;
-  if (interruption) return <MissionInterrupted mission={mission} interruption={interruption} />;
-  if (mission.status === 'completed') return <MissionFinished mission={mission} />;
-  // Dispatch can take a mission away and offer it again while this screen is open.
-  if (mission.status === 'assigned') {
-    return (
-      <Screen header={<NavHeader title="New offer" />}>
-        <OfferCard mission={mission} price={price} />
-      </Screen>
-    );
-  }
-
+function renderCurrentStep({ mission, records, expenses, currentStep }: DriverMission) {
   switch (currentStep) {
     case STEPS.departureInspection:
       return <InspectionStep mission={mission} records={records} kind="departure" />;
@@ -43,10 +32,31 @@ function renderCurrentStep(driverMission: DriverMission) {
   }
 }
 
+function renderMission(driverMission: DriverMission) {
+  const { mission, price, currentStep, interruption } = driverMission;
+  if (interruption) return <MissionInterrupted mission={mission} interruption={interruption} />;
+  if (mission.status === 'completed') return <MissionFinished mission={mission} />;
+  // Dispatch can take a mission away and offer it again while this screen is open.
+  if (mission.status === 'assigned') {
+    return (
+      <Screen header={<NavHeader title="New offer" />}>
+        <OfferCard mission={mission} price={price} />
+      </Screen>
+    );
+  }
+
+  const step = Math.max(currentStep, STEPS.pickupNavigation);
+  return (
+    <ScreenFrame header={<StepHeader mission={mission} step={step} />}>
+      {renderCurrentStep(driverMission)}
+    </ScreenFrame>
+  );
+}
+
 export function MissionRunScreen({ route }: ScreenProps<'MissionRun'>) {
   return (
     <DriverMissionBoundary missionId={route.params.missionId} title="Mission">
-      {renderCurrentStep}
+      {renderMission}
     </DriverMissionBoundary>
   );
 }

@@ -3,15 +3,14 @@ import { use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OfflineBanner } from '../feedback/OfflineBanner';
+import { ScreenFrame } from './ScreenFrame';
 
 const CONTENT_STYLE = { flexGrow: 1, gap: 16, padding: 16, paddingTop: 4 };
 
 /** Room under the focused field for its error message. */
 export const FOCUSED_FIELD_MARGIN = 56;
 
-interface ScreenProps {
-  header?: ReactNode;
+interface ScreenBodyProps {
   /** Pinned to the bottom. It follows the keyboard, except on a tab, where it would cover results. */
   footer?: ReactNode;
   /** Pass `false` for content that scrolls itself, which then also sets its own padding. */
@@ -29,20 +28,13 @@ export function useBottomInset(): number {
   return useHasTabBar() ? 0 : bottom;
 }
 
-/** Owns every screen's safe area, scrolling, keyboard avoidance and offline banner. */
-export function Screen({ header, footer, isScrollable = true, children }: ScreenProps) {
-  const { top } = useSafeAreaInsets();
+export function ScreenBody({ footer, isScrollable = true, children }: ScreenBodyProps) {
   const bottomInset = useBottomInset();
   const hasTabBar = useHasTabBar();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <View
-      className="flex-1 bg-background"
-      style={{ paddingTop: top, paddingBottom: footer ? 0 : bottomInset }}
-    >
-      {header}
-      <OfflineBanner />
+    <View className="flex-1" style={{ paddingBottom: footer ? 0 : bottomInset }}>
       {isScrollable ? (
         <KeyboardAwareScrollView
           style={{ flex: 1 }}
@@ -65,5 +57,14 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
         </KeyboardStickyView>
       ) : null}
     </View>
+  );
+}
+
+/** Owns every screen's safe area, scrolling, keyboard avoidance and offline banner. */
+export function Screen({ header, ...bodyProps }: ScreenBodyProps & { header?: ReactNode }) {
+  return (
+    <ScreenFrame header={header}>
+      <ScreenBody {...bodyProps} />
+    </ScreenFrame>
   );
 }
