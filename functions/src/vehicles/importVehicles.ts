@@ -48,5 +48,5 @@ export const importVehicles = defineCallable(
     await writeVehicles(newVehicles);
     return { importedCount: newVehicles.length };
   },
-  { memory: '512MiB' },
+  { memory: '512MiB', concurrency: 4 },
 );

@@ -18,5 +18,5 @@ export const previewVehicleImport = defineCallable(
     if (vehicles.length === 0) return { rows: [], errors };
     return { rows: markDuplicates(vehicles, await listVehicleIdentities(organizationId)), errors };
   },
-  { memory: '1GiB' },
+  { memory: '1GiB', concurrency: 4 },
 );
