@@ -1,17 +1,22 @@
 import { getConditionReportKey, type Mission } from '../../../domain';
 import { useCallable } from '../../hooks/data/useCallable';
 import { useServices } from '../../hooks/useServices';
+import { useActiveRole } from '../../hooks/useSession';
 import { useAction } from '../ui';
 
-/** Returns the props of a control. The report exists once the departure inspection is locked. */
-export function useShareReport(mission: Pick<Mission, 'id' | 'reference'>) {
+/** Returns the props of a control, or `null` before the pickup and for a replaced driver. */
+export function useShareReport(mission: Mission) {
   const { mediaStore, sharing } = useServices();
+  const { appRole, membership } = useActiveRole();
   const prepareConditionReport = useCallable('prepareConditionReport');
   const { run, isRunning } = useAction(async () => {
     await prepareConditionReport({ missionId: mission.id });
     const url = await mediaStore.getUrl(getConditionReportKey(mission.id));
     await sharing.sharePdf(url, `condition-report-${mission.reference}.pdf`);
   });
+
+  const isReplacedDriver = appRole === 'driver' && mission.driverId !== membership.userId;
+  if (mission.departureInspectionId === null || isReplacedDriver) return null;
   return {
     label: 'Share condition report',
     icon: 'share-outline',

@@ -51,7 +51,7 @@ export function useDetailActions(mission: Mission, records: MissionRecords | und
     const onPress = () => navigation.navigate('EditRequest', { missionId });
     actions.push({ label: 'Edit request', icon: 'create-outline', onPress });
   }
-  if (mission.departureInspectionId) actions.push(shareReport);
+  if (shareReport) actions.push(shareReport);
   if (!isDriver) {
     actions.push(
       {

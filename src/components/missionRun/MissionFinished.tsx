@@ -4,7 +4,7 @@ import { useSyncQueue } from '../../hooks/driver/useSyncQueue';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { SaveFailureNotice } from '../driver/SaveFailureNotice';
 import { MissionSummaryCard } from '../mission/MissionSummaryCard';
-import { ShareReportButton } from '../mission/ShareReportButton';
+import { useShareReport } from '../mission/useShareReport';
 import { ActionBar, Button, NavHeader, Screen } from '../ui';
 import { UploadsBanner } from '../uploads/UploadsBanner';
 import { StepIntro } from './StepIntro';
@@ -21,6 +21,7 @@ const UNSENT_TEXT = {
 
 export function MissionFinished({ mission }: { mission: Mission }) {
   const closeScreen = useCloseScreen();
+  const shareReport = useShareReport(mission);
   const hasUnsentWork = useSyncQueue().items.some((item) => item.mission?.id === mission.id);
 
   return (
@@ -43,7 +44,7 @@ export function MissionFinished({ mission }: { mission: Mission }) {
         {hasUnsentWork ? (
           <UploadsBanner />
         ) : (
-          <ShareReportButton mission={mission} variant="secondary" size="small" />
+          shareReport && <Button {...shareReport} variant="secondary" size="small" />
         )}
       </View>
     </Screen>

@@ -1,9 +1,14 @@
 import { useState } from 'react';
-import { getVehicleCondition, getVehicleName, INSPECTION_KIND_LABELS } from '../../../domain';
+import {
+  getVehicleCondition,
+  getVehicleName,
+  INSPECTION_KIND_LABELS,
+  type InspectionKind,
+} from '../../../domain';
 import { ComparisonView } from '../../components/condition/ComparisonView';
 import { InspectionView } from '../../components/condition/InspectionView';
 import { PlateBadge } from '../../components/mission/PlateBadge';
-import { ShareReportButton } from '../../components/mission/ShareReportButton';
+import { useShareReport } from '../../components/mission/useShareReport';
 import { usePhotoViewer } from '../../components/photoViewer/usePhotoViewer';
 import {
   ActionBar,
@@ -14,60 +19,55 @@ import {
   SegmentedControl,
   toOptions,
 } from '../../components/ui';
-import { useMissionDetail } from '../../hooks/useMissionDetail';
+import { useMissionDetail, type MissionDetail } from '../../hooks/useMissionDetail';
 import type { ScreenProps } from '../../navigation/Stack';
 
 const TAB_OPTIONS = toOptions({ ...INSPECTION_KIND_LABELS, compare: 'Compare' });
 
-export function InspectionsScreen({ route }: ScreenProps<'Inspections'>) {
-  const result = useMissionDetail(route.params.missionId);
-  const [tab, setTab] = useState(route.params.initialTab);
+interface InspectionTabsProps extends MissionDetail {
+  initialTab: InspectionKind | 'compare';
+}
+
+function InspectionTabs({ mission, records, initialTab }: InspectionTabsProps) {
+  const [tab, setTab] = useState(initialTab);
   const openPhotos = usePhotoViewer();
+  const shareReport = useShareReport(mission);
+  const { vehicle } = mission;
+  const condition = getVehicleCondition(mission, records);
+  const newDamagePhotos = condition.damages.flatMap(({ isNew, photos }) => (isNew ? photos : []));
+  const mainAction =
+    tab === 'compare' && newDamagePhotos.length > 0 ? (
+      <Button label="View new damage" icon="search" onPress={() => openPhotos(newDamagePhotos)} />
+    ) : (
+      shareReport && <Button {...shareReport} />
+    );
 
   return (
-    <QueryScreen title="Inspections" subject="the inspections" result={result}>
-      {({ mission, records }) => {
-        const { vehicle } = mission;
-        const condition = getVehicleCondition(mission, records);
-        const newDamagePhotos = condition.damages.flatMap(({ isNew, photos }) =>
-          isNew ? photos : [],
-        );
-        const mainAction =
-          tab === 'compare' && newDamagePhotos.length > 0 ? (
-            <Button
-              label="View new damage"
-              icon="search"
-              onPress={() => openPhotos(newDamagePhotos)}
-            />
-          ) : (
-            <ShareReportButton mission={mission} />
-          );
+    <Screen
+      header={
+        <NavHeader
+          title="Inspections"
+          subtitle={getVehicleName(vehicle)}
+          badge={<PlateBadge vehicle={vehicle} />}
+        />
+      }
+      footer={mainAction && <ActionBar>{mainAction}</ActionBar>}
+    >
+      <SegmentedControl label="Inspection" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+      {tab === 'compare' ? (
+        <ComparisonView condition={condition} vehicle={vehicle} />
+      ) : (
+        <InspectionView kind={tab} condition={condition} vehicle={vehicle} />
+      )}
+    </Screen>
+  );
+}
 
-        return (
-          <Screen
-            header={
-              <NavHeader
-                title="Inspections"
-                subtitle={getVehicleName(vehicle)}
-                badge={<PlateBadge vehicle={vehicle} />}
-              />
-            }
-            footer={condition.departure?.isLocked && <ActionBar>{mainAction}</ActionBar>}
-          >
-            <SegmentedControl
-              label="Inspection"
-              options={TAB_OPTIONS}
-              value={tab}
-              onChange={setTab}
-            />
-            {tab === 'compare' ? (
-              <ComparisonView condition={condition} vehicle={vehicle} />
-            ) : (
-              <InspectionView kind={tab} condition={condition} vehicle={vehicle} />
-            )}
-          </Screen>
-        );
-      }}
+export function InspectionsScreen({ route }: ScreenProps<'Inspections'>) {
+  const result = useMissionDetail(route.params.missionId);
+  return (
+    <QueryScreen title="Inspections" subject="the inspections" result={result}>
+      {(detail) => <InspectionTabs {...detail} initialTab={route.params.initialTab} />}
     </QueryScreen>
   );
 }

@@ -135,6 +135,18 @@ describe('actions', () => {
     );
   });
 
+  test('a replaced driver is not offered the report', async () => {
+    const mission = buildMission({
+      status: 'picked_up',
+      driverId: 'driver-2',
+      departureInspectionId: 'inspection-1',
+    });
+
+    await openDetail({ missions: [mission] }, MEMBERS.driver);
+
+    expect(hasButton('Share condition report')).toBe(false);
+  });
+
   test('a report that cannot be prepared shows the reason', async () => {
     const { services } = await openDetail(buildDeliveredDocuments());
     services.functions.call.mockRejectedValue(new AppError('network', 'The request failed.'));
