@@ -4,6 +4,7 @@ import {
   listAllowedCallers,
   type TestCallers,
 } from '../../support/emulator/createTestCallers';
+import { disableClientEmails } from '../../support/emulator/disableClientEmails';
 import type { AccessCase, AccessTable } from './accessCase';
 import { INVOICE_ACCESS } from './invoiceAccess';
 import { MISSION_ACCESS } from './missionAccess';
@@ -22,6 +23,7 @@ const ACCESS_TABLE: AccessTable<typeof callables> = {
 let sharedCallers: TestCallers;
 beforeAll(async () => {
   sharedCallers = await createTestCallers();
+  await disableClientEmails(sharedCallers.company);
 });
 
 test('the table has every callable', () => {
