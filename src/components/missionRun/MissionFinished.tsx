@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import type { Mission } from '../../../domain';
-import { useSyncQueue } from '../../hooks/driver/useSyncQueue';
+import { useQueueItems } from '../../hooks/driver/useQueueItems';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { SaveFailureNotice } from '../driver/SaveFailureNotice';
 import { MissionSummaryCard } from '../mission/MissionSummaryCard';
@@ -22,7 +22,7 @@ const UNSENT_TEXT = {
 export function MissionFinished({ mission }: { mission: Mission }) {
   const closeScreen = useCloseScreen();
   const shareReport = useShareReport(mission);
-  const hasUnsentWork = useSyncQueue().items.some((item) => item.mission?.id === mission.id);
+  const hasUnsentWork = useQueueItems().some((item) => item.mission?.id === mission.id);
 
   return (
     <Screen

@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildMission, buildMissionPrice } from '../../../test/support/builders';
 import { renderStep } from '../../../test/support/driverScreens';
+import { createFakeServices } from '../../../test/support/fakes/createFakeServices';
 import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
 import { runInAct } from '../../../test/support/runInAct';
+import { getUserStorageKey } from '../../store/storageKeys';
 import { updateDraft } from '../../sync/actions';
 
 async function renderOffer() {
@@ -106,4 +108,14 @@ test('History lists an ended mission', async () => {
   await pressControl('History', 'tab');
 
   expect(await screen.findByText('Completed')).toBeOnTheScreen();
+});
+
+test('a stored entry that cannot be parsed is reported', async () => {
+  const services = createFakeServices();
+  const key = getUserStorageKey('driver-1', 'outbox', 'commands', 'unreadable');
+  services.storage.values.set(key, '{"type":"unknown"}');
+
+  await renderApp({ signedInAs: MEMBERS.driver, services });
+
+  expect(await screen.findByText('1 saved item can’t be read')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { HomeSectionList } from '../../components/driverHome/HomeSectionList';
 import { findMissionToResume } from '../../components/driverHome/homeSections';
 import { ResumeBanner } from '../../components/driverHome/ResumeBanner';
 import { ActionBar, AppHeader, QueryBoundary, Screen } from '../../components/ui';
+import { UnreadableItemsNotice } from '../../components/uploads/UnreadableItemsNotice';
 import { UploadsBanner } from '../../components/uploads/UploadsBanner';
 import { useDriverMissions } from '../../hooks/driver/useDriverMissions';
 
@@ -22,6 +23,7 @@ export function DriverHomeScreen() {
       }
     >
       <SaveFailureNotice />
+      <UnreadableItemsNotice />
       <UploadsBanner />
       <QueryBoundary result={result} subject="your missions">
         {(summaries) => <HomeSectionList summaries={summaries} />}

@@ -1,24 +1,16 @@
-import { formatCount } from '../../../domain';
 import { SaveFailureNotice } from '../../components/driver/SaveFailureNotice';
-import {
-  ActionBar,
-  Button,
-  EmptyState,
-  NavHeader,
-  Notice,
-  Screen,
-  Section,
-} from '../../components/ui';
+import { ActionBar, Button, EmptyState, NavHeader, Screen, Section } from '../../components/ui';
 import { RefusedItemCard } from '../../components/uploads/RefusedItemCard';
+import { UnreadableItemsNotice } from '../../components/uploads/UnreadableItemsNotice';
 import { UploadStatusCard } from '../../components/uploads/UploadStatusCard';
 import { WaitingItemList } from '../../components/uploads/WaitingItemList';
-import { useSyncQueue } from '../../hooks/driver/useSyncQueue';
+import { useQueueItems } from '../../hooks/driver/useQueueItems';
 import { useAppDispatch } from '../../hooks/useStore';
 import { retryRequested } from '../../sync/actions';
 
 export function UploadsScreen() {
   const dispatch = useAppDispatch();
-  const { items, unreadableCount } = useSyncQueue();
+  const items = useQueueItems();
   const refusedItems = items.filter((item) => item.state === 'refused');
   const waitingItems = items.filter((item) => item.state !== 'refused');
 
@@ -38,14 +30,7 @@ export function UploadsScreen() {
       }
     >
       <SaveFailureNotice />
-      {unreadableCount > 0 && (
-        <Notice
-          color="warning"
-          icon="warning"
-          title={`${formatCount(unreadableCount, 'saved item')} can’t be read`}
-          message="Nothing has been deleted. Update Keyroute, and tell dispatch if this stays."
-        />
-      )}
+      <UnreadableItemsNotice />
       {items.length > 0 ? (
         <UploadStatusCard />
       ) : (
