@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { Vehicle } from '../../../domain';
 import { useFleets } from '../../hooks/useFleets';
 import { BottomSheet, Button, FormSheet } from '../ui';
@@ -37,7 +38,10 @@ export function VehiclePickerSheet({ organizationId, onSelect, onClose }: Vehicl
           icon="add"
           variant="secondary"
           isDisabled={!fleets}
-          onPress={() => setIsAdding(true)}
+          onPress={() => {
+            Keyboard.dismiss();
+            setIsAdding(true);
+          }}
         />
       }
     >
