@@ -41,7 +41,7 @@ function renderMessage(message: InboxMessage): string {
     return `<a download="${name}" href="${url}">Download ${name}</a>`;
   });
   return `<header><h2>${escapeHtml(message.subject)}</h2>${renderEnvelope(message)}${links.join(' ')}</header>
-    <iframe title="Message" sandbox srcdoc="${escapeHtml(message.html)}"></iframe>`;
+    <iframe title="Message" sandbox="allow-forms" srcdoc="${escapeHtml(message.html)}"></iframe>`;
 }
 
 export function renderInboxPage(view: InboxView): string {
@@ -53,7 +53,7 @@ export function renderInboxPage(view: InboxView): string {
     <nav>
       <header>
         <h1>Keyroute dev inbox</h1>
-        <small>Every email that the local functions send stops here.</small>
+        <small>Every email from the emulators stops here.</small>
         <form><input type="search" name="to" aria-label="Filter by recipient" placeholder="Filter by recipient" value="${escapeHtml(view.recipientFilter)}"></form>
       </header>
       ${view.messages.map((message) => renderListItem(message, view)).join('')}

@@ -1,3 +1,4 @@
+import { INBOX_URL } from '../../dev/mail/mailSettings';
 import { expect, test } from '../support/browser/fixtures';
 import {
   fillField,
@@ -33,6 +34,24 @@ test('signing up opens the invite screen', async ({ openApp }) => {
   await pressButton(page, 'Create account');
 
   await expect(findText(page, 'Ask your admin for an invite')).toBeVisible();
+});
+
+test('a reset link sets a new password', async ({ openApp }) => {
+  const { email, auth } = await createTestUser();
+  const password = 'another-password-7';
+  const page = await openApp();
+  await pressButton(page, 'Forgot password?');
+  await fillField(page, 'Email', email);
+  await pressButton(page, 'Send reset link');
+  await findText(page, 'Check your inbox').waitFor();
+  await page.goto(`${INBOX_URL}/?to=${email}`);
+  const message = page.frameLocator('iframe');
+  await message.getByLabel('New password').fill(password);
+
+  await message.getByRole('button').click();
+  await message.getByText('successfully updated').waitFor();
+
+  await expect(auth.signIn({ email, password })).resolves.toMatchObject({ email });
 });
 
 test('a stored session opens offline', async ({ company, openAppAs }) => {
