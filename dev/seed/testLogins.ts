@@ -71,7 +71,7 @@ export const TEST_LOGINS = {
     email: 'katrin@rheinlauf.example',
     fullName: 'Katrin Vogel',
     phone: '+49 171 3920077',
-    description: 'Dispatcher and driver, Rheinlauf Logistik',
+    description: 'Dispatcher and driver, Rheinlauf',
   },
   robin: {
     id: 'user-robin',
