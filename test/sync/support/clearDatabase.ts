@@ -1,7 +1,7 @@
-import { readStoredDocuments } from '../../../dev/emulators/adminDatabase';
 import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../../../dev/emulators/emulatorSettings';
 import { waitUntil } from '../../../dev/waitUntil';
 import { disconnectTestUsers } from '../../support/emulator/createTestUser';
+import { waitForEmailDelivery } from '../../support/emulator/waitForEmailDelivery';
 
 const EMULATOR_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}/emulator/v1`;
 
@@ -9,9 +9,8 @@ const EMULATOR_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}/emulat
 export async function clearDatabase(): Promise<void> {
   await disconnectTestUsers();
   // The email trigger crashes its worker if its document disappears.
-  await waitUntil(
-    async () => (await readStoredDocuments('emailLogs', 'state', 'queued')).length === 0,
-  );
+  await waitForEmailDelivery();
   const url = `${EMULATOR_URL}/projects/${PROJECT_ID}/databases/(default)/documents`;
-  await fetch(url, { method: 'DELETE' });
+  // The emulator aborts the deletion when it notifies a listener that has disconnected.
+  await waitUntil(async () => (await fetch(url, { method: 'DELETE' })).ok);
 }
