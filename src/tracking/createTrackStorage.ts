@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { idSchema, positionSchema, trackSchema, type Position, type Track } from '../../domain';
+import { parseJson } from '../services/parseJson';
 import type { CoreServices } from '../services/Services';
 import { getUserStorageKey } from '../store/storageKeys';
-import { parseJson } from '../services/parseJson';
 import type { TrackKey } from './trackingTarget';
 
 const CHUNK_POINT_COUNT = 50;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { idSchema } from '../../domain';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
-import { SESSION_STORAGE_KEY } from '../store/storageKeys';
 import { parseJson } from '../services/parseJson';
+import { SESSION_STORAGE_KEY } from '../store/storageKeys';
 
 /** Not under a user's id, because the background task learns the user from it. */
 const TARGET_STORAGE_KEY = `${SESSION_STORAGE_KEY}/tracking`;

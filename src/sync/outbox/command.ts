@@ -11,7 +11,6 @@ import {
   problemTypeSchema,
   signatureSchema,
   timestampSchema,
-  type ErrorCode,
 } from '../../../domain';
 
 const stepSchema = ownedDocumentSchema.extend({

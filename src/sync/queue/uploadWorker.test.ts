@@ -94,7 +94,7 @@ test('"Try again now" retries a failed upload at once', async () => {
   expect(phone.services.mediaStore.files.size).toBe(1);
 });
 
-test('every photo gets through a link that is too slow for concurrent uploads', async () => {
+test('every photo uploads over a link that is too slow for concurrent uploads', async () => {
   const phone = await createOfflinePhone();
   await phone.runAction(inspectVehicle(MISSION_ID, 'departure'));
   const startTimes: number[] = [];

@@ -29,12 +29,12 @@ test('deletes the memberships', async () => {
 });
 
 test('keeps the invites to its address, which anyone can register', async () => {
-  const stranger = await createTestUser();
-  await createInvite(company, stranger.email);
+  const invitee = await createTestUser();
+  await createInvite(company, invitee.email);
 
-  await stranger.call('deleteAccount', {});
+  await invitee.call('deleteAccount', {});
 
-  expect(await readStoredDocuments('memberships', 'email', stranger.email)).toHaveLength(1);
+  expect(await readStoredDocuments('memberships', 'email', invitee.email)).toHaveLength(1);
 });
 
 test('returns a driver’s unstarted mission to requested', async () => {
