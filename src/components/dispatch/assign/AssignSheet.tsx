@@ -118,7 +118,7 @@ export function AssignSheet({ mission, onAssigned, onClose }: AssignSheetProps) 
           form={form}
           name="reason"
           label="Reason"
-          hint="Shown on the timeline. Existing photos and expenses are kept."
+          hint="The client sees this too. Existing photos and expenses are kept."
           enterKeyHint="done"
         />
       )}
