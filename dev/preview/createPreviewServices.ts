@@ -1,13 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { browserLocalPersistence } from 'firebase/auth';
 import { clipboard } from '../../src/services/device/clipboard';
-import { imageProcessor } from '../../src/services/device/imageProcessor';
 import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
 import type { Services } from '../../src/services/Services';
 import { handleLocationFixes } from '../../src/tracking/handleLocationFixes';
 import { createEmulatorClients } from '../emulators/createEmulatorClients';
 import { PreviewMapView } from './map/PreviewMapView';
 import { browserDocumentPicker } from './services/browserDocumentPicker';
+import { browserImageProcessor } from './services/browserImageProcessor';
 import { browserStorage } from './services/browserStorage';
 import { createFakeLocation } from './services/createFakeLocation';
 import { createPreviewMediaStore } from './services/createPreviewMediaStore';
@@ -37,7 +37,7 @@ export async function createPreviewServices(): Promise<Services> {
     functions,
     haptics: { playFeedback: () => {} },
     imageCache: { findFile: () => Promise.resolve(null) },
-    imageProcessor,
+    imageProcessor: browserImageProcessor,
     links: fakeLinks,
     location: createFakeLocation((fixes) => handleLocationFixes(services, fixes)),
     mediaStore: createPreviewMediaStore(auth.getIdToken),
