@@ -28,8 +28,12 @@ function loadDevSettings(): DevSettings {
 /** The state of the simulated phone, which the dev menu and the browser tests set. */
 export const devSettings = createObservable(loadDevSettings());
 
+export function reloadDevSettings(): void {
+  devSettings.setValue(loadDevSettings());
+}
+
 window.addEventListener('storage', (event) => {
-  if (event.key === STORAGE_KEY) devSettings.setValue(loadDevSettings());
+  if (event.key === STORAGE_KEY) reloadDevSettings();
 });
 
 export function updateDevSettings(changes: Partial<DevSettings>): void {

@@ -1,11 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../../src/App';
+import { clearPreviousRun } from './clearPreviousRun';
 import { createPreviewServices } from './createPreviewServices';
 import { DevTools } from './DevTools';
 import { blockExternalImages } from './services/blockExternalImages';
 import { blockRequestsWhileOffline } from './services/blockRequestsWhileOffline';
 import './preview.css';
 
+clearPreviousRun();
 blockExternalImages();
 blockRequestsWhileOffline();
 

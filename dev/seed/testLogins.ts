@@ -1,7 +1,6 @@
 export const TEST_LOGIN_PASSWORD = 'keyroute-dev';
 
 export interface TestLogin {
-  /** Fixed, so that a browser's stored session is still valid after the emulators restart. */
   id: string;
   email: string;
   fullName: string;

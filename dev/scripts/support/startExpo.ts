@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { get } from 'node:http';
 import { requireFreePorts } from './requireFreePorts';
 import type { AddCleanup } from './runWithCleanup';
@@ -43,6 +44,7 @@ export async function startExpo(
       EXPO_UNSTABLE_HEADLESS: '1',
       // Lazy bundling would leave the first map blank for several seconds.
       EXPO_NO_METRO_LAZY: '1',
+      EXPO_PUBLIC_DEV_RUN_ID: randomUUID(),
     },
   });
   addCleanup(expo.stop);
