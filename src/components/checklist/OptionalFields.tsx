@@ -24,6 +24,7 @@ function ChoiceRow<Value>({ onChange, ...choice }: ChoiceProps<Value | null>) {
       <Text variant="labelStrong">{choice.label}</Text>
       <SegmentedControl
         {...choice}
+        isCompact
         onChange={(value) => onChange(value === choice.value ? null : value)}
       />
     </View>

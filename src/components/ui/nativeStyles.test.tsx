@@ -12,6 +12,7 @@ import { Button, Card, Chip, IconButton, RadioCard, SegmentedControl, Text } fro
 
 const nativeStyles = compileNativeStyles(Platform.OS);
 const classNames = findClassNames('src');
+const options = [{ value: 'week', label: 'Week' }];
 const onPress = () => {};
 
 beforeAll(async () => {
@@ -68,8 +69,6 @@ describe('Text', () => {
 });
 
 describe('touch targets', () => {
-  const options = [{ value: 'week', label: 'Week' }];
-
   test.each([
     ['Button', { minHeight: 56 }, () => <Button label="Week" onPress={onPress} />],
     [
@@ -110,6 +109,14 @@ describe('Button', () => {
 
     expect(screen.root).toHaveStyle({ opacity: expect.closeTo(0.7) });
   });
+});
+
+test('a compact SegmentedControl has no growing segment, which Yoga would stretch', () => {
+  render(
+    <SegmentedControl isCompact label="Period" options={options} value="week" onChange={onPress} />,
+  );
+
+  expect(screen.getByRole('radio')).toHaveStyle({ flexGrow: 0 });
 });
 
 describe('Card', () => {

@@ -2,7 +2,19 @@ import { Pressable, View } from 'react-native';
 import { Text } from '../display/Text';
 import type { ChoiceProps } from './Option';
 
-export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  /** For a control beside a label. On a phone, a row with growing children takes the full width. */
+  isCompact?: boolean;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  isCompact = false,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const growClass = isCompact ? 'grow-0' : 'grow';
   return (
     <View
       role="radiogroup"
@@ -19,7 +31,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-12 min-w-12 shrink grow items-center justify-center rounded-field border px-2 active:opacity-70 ${stateClass}`}
+            className={`min-h-12 min-w-12 shrink items-center justify-center rounded-field border px-2 active:opacity-70 ${growClass} ${stateClass}`}
           >
             <Text variant="labelStrong" color={isSelected ? 'text' : 'textSecondary'}>
               {option.label}
