@@ -31,6 +31,7 @@ export function OdometerField({ checklist, shouldShowErrors, onChange }: Odomete
   const { text } = draft.values;
   const isErrorVisible = shouldShowErrors || (isTouched && text !== '');
   const errorCode = isErrorVisible ? findOdometerError(text, checklist) : null;
+  const hint = departureKm === null ? '' : `At departure: ${formatKilometers(departureKm)}`;
 
   function changeText(newText: string) {
     const reading = parseOdometerKm(newText);
@@ -50,8 +51,8 @@ export function OdometerField({ checklist, shouldShowErrors, onChange }: Odomete
       onChangeText={changeText}
       onBlur={() => setIsTouched(true)}
       trailing={<Text color="textMuted">km</Text>}
-      hint={departureKm === null ? undefined : `At departure: ${formatKilometers(departureKm)}`}
-      error={errorCode ? getErrorMessage(errorCode) : undefined}
+      hint={hint}
+      error={errorCode ? `${getErrorMessage(errorCode)}\n${hint}`.trim() : undefined}
     />
   );
 }
