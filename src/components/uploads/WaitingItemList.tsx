@@ -24,7 +24,7 @@ function describeDelay({ state, errorCode }: QueueItem): string | null {
 
 function UploadRow({ item }: { item: QueueItem }) {
   // The status card already says that the phone is offline, so the rows do not repeat it.
-  const isAwaitingConnection = useIsOffline() && item.errorCode === 'network';
+  const isAwaitingConnection = useIsOffline() && item.state === 'retrying';
   const { icon, color, label } = STATE_APPEARANCES[isAwaitingConnection ? 'waiting' : item.state];
   const subject = item.context ?? (item.mission && getRouteName(item.mission));
   const delay = isAwaitingConnection ? null : describeDelay(item);
