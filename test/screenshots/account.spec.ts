@@ -136,16 +136,13 @@ test('expired session', async ({ company, openAppAs }) => {
   await captureScreen(page, 'account/session-expired');
 });
 
-test('render error', async ({ company, openAppAs }) => {
-  const page = await openAppAs(company.dispatcher);
-  await findButton(page, 'Drivers free: 1').waitFor();
-  // The next tab formats its counts while it renders.
-  await page.evaluate(() => {
-    Number.prototype.toLocaleString = () => {
-      throw new Error('Injected render failure.');
-    };
-  });
-  await openTab(page, 'Manage');
+test('render error', async ({ openApp }) => {
+  const page = await openApp();
+  await signIn(page, await createTestUser('Élise Marchand'));
+  await findButton(page, 'Set up a transport company').waitFor();
+  // The company form reads the device's time zone while it renders.
+  await page.evaluate(() => Reflect.deleteProperty(Intl, 'DateTimeFormat'));
+  await pressButton(page, 'Set up a transport company');
   await findText(page, 'Something went wrong').waitFor();
   await captureScreen(page, 'account/crash');
 });

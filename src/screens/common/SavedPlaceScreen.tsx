@@ -16,7 +16,7 @@ const savedPlaceFormSchema = contactSchema.extend({
 });
 
 /** Adds a saved place, or edits `route.params.place`. */
-export function SavedPlaceScreen({ navigation, route }: ScreenProps<'SavedPlace'>) {
+export function SavedPlaceScreen({ route }: ScreenProps<'SavedPlace'>) {
   const { organizationId, place } = route.params;
   const closeScreen = useCloseScreen();
   const { showSuccess } = useOverlays();
