@@ -22,5 +22,3 @@ export function createObservable<Value>(initialValue: Value) {
     },
   };
 }
-
-export type Observable<Value> = ReturnType<typeof createObservable<Value>>;

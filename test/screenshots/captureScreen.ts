@@ -11,12 +11,11 @@ const VARIANTS = [
 
 /** Imitates the phone's text size setting by overriding the type scale's classes. */
 function getFontScaleCss(fontScale: number): string {
-  return Object.entries(typeScale)
-    .map(
-      ([name, { size, lineHeight }]) =>
-        `body .text-${name} { font-size: ${size * fontScale}px; line-height: ${lineHeight * fontScale}px }`,
-    )
-    .join('\n');
+  const textRules = Object.entries(typeScale).map(
+    ([name, { size, lineHeight }]) =>
+      `body .text-${name} { font-size: ${size * fontScale}px; line-height: ${lineHeight * fontScale}px }`,
+  );
+  return [...textRules, `input, textarea { zoom: ${fontScale} }`].join('\n');
 }
 
 /** A resize takes a few frames to pass through `onLayout` handlers, and may load other images. */
