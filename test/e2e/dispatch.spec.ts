@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readStoredDocument, readStoredDocuments } from '../../dev/emulators/adminDatabase';
 import {
   assignNextRequest,
   fillAssignment,
@@ -8,7 +9,6 @@ import { completeMission, openMission } from '../support/browser/driverActions';
 import { expect, test } from '../support/browser/fixtures';
 import { fillField, findText, pressButton } from '../support/browser/pageActions';
 import { fillRequest, submitRequest } from '../support/browser/requestActions';
-import { readStoredDocument, readStoredDocuments } from '../../dev/emulators/adminDatabase';
 import { advanceMission } from '../support/emulator/advanceMission';
 import { createTestMember, storeMission } from '../support/emulator/createTestCompany';
 
