@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -31,7 +31,12 @@ export function MissionSearchList({
 }: MissionSearchListProps) {
   const isOffline = useIsOffline();
   const debouncedText = useDebouncedValue(filter.searchText);
-  const appliedFilter = { ...filter, searchText: filter.searchText === '' ? '' : debouncedText };
+  // The chip shows a new filter at once, without waiting for a screenful of cards to render.
+  const deferredFilter = useDeferredValue(filter);
+  const appliedFilter = {
+    ...deferredFilter,
+    searchText: filter.searchText === '' ? '' : debouncedText,
+  };
   const result = useMissionSearch(appliedFilter);
   const isSearching = getSearchKey(appliedFilter) !== null;
 
