@@ -30,16 +30,16 @@ runScript(() =>
       throw new ScriptError('Usage: startDevelopment.ts preview|phone');
     }
     console.log('Starting the emulators and Expo. The first start takes a minute or two…');
+    // The watcher starts first, because its first build would restart running functions.
+    const watcher = watchFunctions(addCleanup);
     const processes = await Promise.all([
       startSeededEmulators(addCleanup, entryPoint),
       startExpo(addCleanup, entryPoint),
     ]);
-    // The watcher starts last, because its first build restarts the functions.
-    processes.push(watchFunctions(addCleanup));
     printWelcome(entryPoint);
     return Promise.race([
       driveInRealTime(TEST_LOGINS.ines),
-      ...processes.map(({ rejectOnExit }) => rejectOnExit()),
+      ...[watcher, ...processes].map(({ rejectOnExit }) => rejectOnExit()),
     ]);
   }),
 );
