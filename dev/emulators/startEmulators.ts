@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import firebaseConfig from '../../firebase.json';
 import { INBOX_PORT } from '../mail/mailSettings';
 import { startMailSink } from '../mail/startMailSink';
@@ -11,6 +12,11 @@ import { startProcess, type BackgroundProcess } from '../scripts/support/startPr
 import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID, SMTP_PORT } from './emulatorSettings';
 
 const LAN_CONFIG_PATH = 'firebase.lan.json';
+const CLI_ENV = {
+  METADATA_SERVER_DETECTION: 'none',
+  NO_UPDATE_NOTIFIER: '1',
+  NODE_OPTIONS: `--require ${JSON.stringify(join(__dirname, 'disableKeepAlive.js'))}`,
+};
 
 export interface EmulatorOptions {
   /** Gives each concurrent request its own process, as race tests need. It is much slower. */
@@ -53,8 +59,7 @@ export async function startEmulators(
   if (isOpenToLan) args.push('--config', writeLanConfig(addCleanup));
   // The debugging mode runs every function in one warm process.
   if (!isParallel) args.push('--inspect-functions');
-  const env = { METADATA_SERVER_DETECTION: 'none', NO_UPDATE_NOTIFIER: '1' };
-  const emulators = startProcess({ name: 'emulators', command: 'firebase', args, env });
+  const emulators = startProcess({ name: 'emulators', command: 'firebase', args, env: CLI_ENV });
   addCleanup(emulators.stop);
 
   // The CLI reports that it is ready even when the functions failed to load.
