@@ -20,6 +20,11 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
 
 const FIREBASE = { regex: '^@?firebase', message: 'Only src/services/firebase imports Firebase.' };
 const REACT = { regex: '^(react|expo)', message: 'This layer runs without React or Expo.' };
+const INTERRUPTIBLE_RENDER = {
+  selector: 'CallExpression[callee.name=/^(useDeferredValue|useTransition|startTransition)$/]',
+  message:
+    'FlashList passes undefined to renderItem if a render that changes its data is interrupted.',
+};
 
 function restrictImports(files, patterns, ignores = []) {
   return {
@@ -95,6 +100,12 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['src/**'],
+    // Neither changes the data of a mounted list.
+    ignores: ['**/DeferredMount.tsx', '**/OverlayProvider.tsx'],
+    rules: { 'no-restricted-syntax': ['error', INTERRUPTIBLE_RENDER] },
   },
   restrictImports(['src/**'], [FIREBASE], ['src/services/firebase/**']),
   restrictImports(['domain/**', 'src/{sync,tracking}/**'], [FIREBASE, REACT]),

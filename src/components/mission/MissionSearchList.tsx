@@ -1,5 +1,6 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { Mission } from '../../../domain';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMissionSearch } from '../../hooks/useMissionSearch';
@@ -22,6 +23,8 @@ interface MissionSearchListProps {
   extraFilter?: ReactNode;
 }
 
+const renderMission = (mission: Mission) => <MissionListItem mission={mission} />;
+
 /** The active organization's missions, with search and filters. It fills its parent. */
 export function MissionSearchList({
   filter,
@@ -32,9 +35,9 @@ export function MissionSearchList({
   const isOffline = useIsOffline();
   const debouncedText = useDebouncedValue(filter.searchText);
   // The chip shows a new filter at once, without waiting for a screenful of cards to render.
-  const deferredFilter = useDeferredValue(filter);
+  const delayedFilter = useDebouncedValue(filter, 0);
   const appliedFilter = {
-    ...deferredFilter,
+    ...delayedFilter,
     searchText: filter.searchText === '' ? '' : debouncedText,
   };
   const result = useMissionSearch(appliedFilter);
@@ -71,7 +74,7 @@ export function MissionSearchList({
       emptyState={
         <NoMatchingMissions filter={appliedFilter} onShowAll={() => onChangeFilter(ALL_MISSIONS)} />
       }
-      renderItem={(mission) => <MissionListItem mission={mission} />}
+      renderItem={renderMission}
     />
   );
 }

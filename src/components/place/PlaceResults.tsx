@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import {
   isCoordinateText,
   searchPlaces,
@@ -36,8 +35,7 @@ export interface PlaceResultsProps {
   onSelectCandidate: (place: Place) => void;
 }
 
-/** Memoized, so that a keystroke is drawn before its deferred `text` is searched. */
-export const PlaceResults = memo(function PlaceResults({
+export function PlaceResults({
   text,
   savedPlaces = [],
   onSelectSaved,
@@ -84,4 +82,4 @@ export const PlaceResults = memo(function PlaceResults({
       )}
     </>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { isCoordinateText, MAX_PLACE_TEXT_LENGTH } from '../../../domain';
 import { useServices } from '../../hooks/useServices';
@@ -17,7 +17,6 @@ interface PlaceSearchProps extends Omit<PlaceResultsProps, 'text'> {
 export function PlaceSearch({ onOpenMap, header, footer, ...resultProps }: PlaceSearchProps) {
   const { clipboard } = useServices();
   const [text, setText] = useState('');
-  const deferredText = useDeferredValue(text);
   const paste = useAction(async () => {
     const clipboardText = await clipboard.getText();
     setText(clipboardText.slice(0, MAX_PLACE_TEXT_LENGTH));
@@ -58,9 +57,9 @@ export function PlaceSearch({ onOpenMap, header, footer, ...resultProps }: Place
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       >
-        {deferredText === '' && header}
-        <PlaceResults text={deferredText} {...resultProps} />
-        {deferredText === '' && footer}
+        {text === '' && header}
+        <PlaceResults text={text} {...resultProps} />
+        {text === '' && footer}
       </ScrollView>
     </>
   );

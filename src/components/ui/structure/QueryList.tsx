@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import type { QueryResult } from '../../../hooks/data/QueryResult';
 import type { PagedResult } from '../../../hooks/data/usePagedDocuments';
@@ -30,12 +30,17 @@ export function QueryList<Item extends { id: string }>({
   renderItem,
   getItemType,
 }: QueryListProps<Item>) {
+  const renderRow = useCallback(
+    ({ item }: { item: Item }) => <View className="pb-2">{renderItem(item)}</View>,
+    [renderItem],
+  );
+
   return (
     <FlashList
       data={result.data ?? []}
       keyExtractor={(item) => item.id}
       getItemType={getItemType}
-      renderItem={({ item }) => <View className="pb-2">{renderItem(item)}</View>}
+      renderItem={renderRow}
       ListHeaderComponent={header && <View className="gap-2 pb-3">{header}</View>}
       ListEmptyComponent={
         <QueryBoundary result={result} subject={subject}>
