@@ -19,7 +19,8 @@ export interface SearchEntry {
 
 /** Parallel columns in order of descending importance. Only a search's results become objects. */
 export interface PlaceList {
-  searchEntries: SearchEntry[];
+  /** An entry is listed under the first character of each word of its key. */
+  entriesByInitial: Map<string, SearchEntry[]>;
   nameRows: string[];
   detailRows: string[];
   positions: [lat: number, lng: number][];
@@ -51,21 +52,39 @@ export function toPlaceKey(name: string): string {
   return toPlaceKeys(name).trim();
 }
 
-export function decodePlaceList(encodedList: EncodedPlaceList): PlaceList {
-  const names = decodeURIComponent(encodedList.names);
-  const searchEntries: SearchEntry[] = [];
+function indexEntries(names: string): PlaceList['entriesByInitial'] {
+  const entriesByInitial: PlaceList['entriesByInitial'] = new Map();
+
+  function addEntry(entry: SearchEntry) {
+    for (const word of entry.key.split(' ')) {
+      const entries = entriesByInitial.get(word.charAt(0));
+      if (!entries) entriesByInitial.set(word.charAt(0), [entry]);
+      else if (entries.at(-1) !== entry) entries.push(entry);
+    }
+  }
+
   toPlaceKeys(names)
     .split('\n')
     .forEach((row, placeIndex) => {
-      for (const key of row.split(';')) searchEntries.push({ key, placeIndex });
+      for (const key of row.split(';')) addEntry({ key, placeIndex });
     });
+  return entriesByInitial;
+}
+
+export function decodePlaceList(encodedList: EncodedPlaceList): PlaceList {
+  const names = decodeURIComponent(encodedList.names);
   return {
-    searchEntries,
+    entriesByInitial: indexEntries(names),
     nameRows: names.split('\n'),
     detailRows: decodeURIComponent(encodedList.details).split('\n'),
     positions: polyline.decode(encodedList.positions, encodedList.positionDecimals),
     regionNames: encodedList.regionNames,
   };
+}
+
+/** Returns the entries that have a word with the same first character as `key`. */
+export function getCandidateEntries(list: PlaceList, key: string): SearchEntry[] {
+  return list.entriesByInitial.get(key.charAt(0)) ?? [];
 }
 
 export function getListedPlace(list: PlaceList, placeIndex: number): ListedPlace {

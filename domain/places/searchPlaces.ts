@@ -1,6 +1,7 @@
 import { MAX_ADDRESS_LENGTH, toSearchKey } from '../common';
 import { getTownKeys, splitAddress } from './addressParts';
 import {
+  getCandidateEntries,
   getListedPlace,
   toPlaceKey,
   type ListedPlace,
@@ -36,7 +37,7 @@ function findByPrefix(list: PlaceList, text: string): ListedPlace[] {
     if (key === prefix) return placeIndex + 1;
     return (placeIndex + 1) * (key.startsWith(prefix) ? PREFIX_PENALTY : LATER_WORD_PENALTY);
   }
-  const entries = list.searchEntries
+  const entries = getCandidateEntries(list, prefix)
     .filter(({ key }) => key.startsWith(prefix) || key.includes(wordPrefix))
     .map((entry) => ({ placeIndex: entry.placeIndex, rank: getRank(entry) }))
     .sort((first, second) => first.rank - second.rank);
@@ -45,15 +46,14 @@ function findByPrefix(list: PlaceList, text: string): ListedPlace[] {
 
 /** Finds the places named by one of `keys`, in the order of `keys`. */
 function findInAddress(list: PlaceList, address: string, keys: string[]): PlaceSuggestion[] {
-  const keySet = new Set(keys);
   // In an address, `STR` is Stuttgart's airport, but `Str.` is a street.
   function isLowerCaseAirportCode({ key, placeIndex }: SearchEntry): boolean {
     const code = key.toUpperCase();
     return getListedPlace(list, placeIndex).airportCode === code && !address.includes(code);
   }
-  const entries = list.searchEntries
-    .filter((entry) => keySet.has(entry.key) && !isLowerCaseAirportCode(entry))
-    .sort((first, second) => keys.indexOf(first.key) - keys.indexOf(second.key));
+  const entries = keys
+    .flatMap((key) => getCandidateEntries(list, key).filter((entry) => entry.key === key))
+    .filter((entry) => !isLowerCaseAirportCode(entry));
   return toListedPlaces(list, entries).map((place) => ({ ...place, address }));
 }
 
