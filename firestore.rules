@@ -188,6 +188,10 @@ service cloud.firestore {
         && (isDispatcherOf(getMission(missionId)) || isDriverOf(getMission(missionId)));
     }
 
+    match /declineReasons/{declineReasonId} {
+      allow read: if isDispatcherOf(resource.data);
+    }
+
     match /invoices/{invoiceId} {
       allow read: if isDispatcherOf(resource.data);
       // Needs no membership: a driver keeps their invoices after leaving.

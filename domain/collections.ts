@@ -4,6 +4,7 @@ import { inspectionSchema } from './inspections/inspection';
 import { photoSchema } from './inspections/photo';
 import { signatureSchema } from './inspections/signature';
 import { invoiceSchema } from './invoices/invoice';
+import { declineReasonSchema } from './missions/declineReason';
 import { emailLogSchema } from './missions/emailLog';
 import { missionPriceSchema, missionSchema } from './missions/mission';
 import { missionEventSchema } from './missions/missionEvent';
@@ -15,6 +16,7 @@ import { missionProgressSchema, trackPointSchema } from './tracking/trackPoint';
 import { fleetSchema, vehicleSchema } from './vehicles/vehicle';
 
 const collectionSchemas = {
+  declineReasons: declineReasonSchema,
   emailLogs: emailLogSchema,
   expenses: expenseSchema,
   fleets: fleetSchema,

@@ -52,8 +52,6 @@ export function getMissionHistory(
       id: change.commandId,
       kind: change.action,
       title: getChangeTitle(change),
-      // Clients read the history, and a reason for declining may name the driver's pay.
-      reason: change.action === 'decline' ? null : change.reason,
     }));
   const eventEntries = events.map((event) => ({
     ...event,

@@ -19,6 +19,7 @@ const EDITABLE_RECORD: Access = { ...CREATE_ONLY_RECORD, update: ['driver'], del
 
 /** Access to the documents of `buildSampleDocuments`. The type requires every collection. */
 export const ACCESS_TABLE: Record<CollectionName, Access> = {
+  declineReasons: { read: ['dispatcher'] },
   emailLogs: { read: ['dispatcher'] },
   expenses: EDITABLE_RECORD,
   fleets: { read: CLIENT_DATA_READERS },

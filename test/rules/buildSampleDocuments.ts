@@ -18,6 +18,13 @@ export function buildSampleDocuments(
   const ownerIds = { missionId, ownerId: driverId };
   const clientOrgIds = { organizationId: mission.clientOrgId, logisticsOrgId };
 
+  const declineReason = {
+    id: randomUUID(),
+    logisticsOrgId,
+    missionId,
+    commandId: randomUUID(),
+    text: '€120 is too low.',
+  };
   const emailLog: EmailLog = {
     id: randomUUID(),
     logisticsOrgId,
@@ -57,6 +64,7 @@ export function buildSampleDocuments(
   const price = buildMissionPrice({ id: missionId, logisticsOrgId, driverId });
 
   return {
+    declineReasons: [declineReason, { text: 'Too far' }],
     emailLogs: [emailLog, { attemptCount: 2 }],
     expenses: [recordBuilders.expenses(ownerIds), { amountCents: 2500 }],
     fleets: [company.fleet, { name: 'Ghent branch' }],

@@ -44,6 +44,7 @@ function getFilters() {
 type FilterName = keyof ReturnType<typeof getFilters>;
 
 it.each<[CollectionName, FilterName[], CallerKind[]]>([
+  ['declineReasons', ['logisticsOrg'], ['dispatcher']],
   ['emailLogs', ['logisticsOrg'], ['dispatcher']],
   ['fleets', ['logisticsOrg'], ['dispatcher']],
   ['fleets', ['logisticsOrg', 'organization'], CLIENT_DATA_READERS],

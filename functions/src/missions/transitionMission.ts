@@ -19,6 +19,7 @@ import { createAssignment } from './createAssignment';
 import { flagMission } from './flagMission';
 import { readMissionRecords } from './readMissionRecords';
 import { requireMissionRole } from './requireMissionRole';
+import { storeDeclineReason } from './storeDeclineReason';
 import { storeTransition } from './storeTransition';
 
 type Command = ParsedCallableInput<'transitionMission'>;
@@ -64,7 +65,7 @@ async function runCommand(
     status: transition.to ?? mission.status,
     actorId: userId,
     actorName: actor.fullName,
-    reason: command.reason,
+    reason: action === 'decline' ? null : command.reason,
     occurredAt: command.occurredAt,
     recordedAt: Date.now(),
   };
@@ -72,6 +73,7 @@ async function runCommand(
     'driverId' in command
       ? await createAssignment(transaction, mission, change, command)
       : undefined;
+  if (action === 'decline') storeDeclineReason(transaction, mission, command);
   await storeTransition(transaction, mission, applyStatusChange(mission, change, assignment));
   return null;
 }

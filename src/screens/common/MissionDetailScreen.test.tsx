@@ -8,6 +8,7 @@ import {
   buildSignature,
 } from '../../../test/support/builders';
 import type { DocumentsByCollection } from '../../../test/support/fakes/createMemoryDatabase';
+import { buildStatusChange } from '../../../test/support/missionBuilders';
 import {
   buildDeliveredDocuments,
   buildEventFields,
@@ -38,6 +39,27 @@ describe('content', () => {
     );
 
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+  });
+
+  test('the dispatcher sees why the driver declined', async () => {
+    const decline = buildStatusChange({ action: 'decline', status: 'requested' });
+    const mission = buildMission({
+      status: 'requested',
+      flags: ['declined'],
+      statusHistory: [decline],
+    });
+    const { id: missionId, logisticsOrgId } = mission;
+    const reason = {
+      id: 'reason-1',
+      logisticsOrgId,
+      missionId,
+      commandId: decline.commandId,
+      text: 'Fee too low',
+    };
+
+    await openDetail({ missions: [mission], declineReasons: [reason] }, MEMBERS.dispatcher);
+
+    expect(await screen.findByText(/turned it down\. Fee too low/)).toBeOnTheScreen();
   });
 
   test('a problem’s photo opens from the timeline', async () => {

@@ -28,6 +28,21 @@ export function queryFlaggedMissions(logisticsOrgId: string): ListQuery<'mission
   };
 }
 
+export function queryDeclineReason(
+  mission: Pick<Mission, 'id' | 'logisticsOrgId'>,
+  commandId: string,
+): ListQuery<'declineReasons'> {
+  return {
+    collection: 'declineReasons',
+    filters: [
+      ['logisticsOrgId', '==', mission.logisticsOrgId],
+      ['missionId', '==', mission.id],
+      ['commandId', '==', commandId],
+    ],
+    limit: 1,
+  };
+}
+
 export function queryFailedEmails(
   mission: Pick<Mission, 'id' | 'logisticsOrgId'>,
 ): ListQuery<'emailLogs'> {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readStoredDocument } from '../../../dev/emulators/adminDatabase';
 import { sendTransition } from '../../../dev/seed/missions/sendTransition';
+import { queryDeclineReason } from '../../../src/store/queries/dispatchQueries';
 import {
   createTestCompany,
   createTestMember,
@@ -102,6 +103,24 @@ describe('decline', () => {
     await sendTransition(company.driver, mission, { action: 'decline' });
 
     expect(await readStoredDocument('missionPrices', mission.id)).toBeUndefined();
+  });
+
+  test('keeps the reason, which may name the driver’s pay, off the mission', async () => {
+    const mission = await storeMission(company, { status: 'assigned' });
+
+    await sendTransition(company.driver, mission, { action: 'decline', reason: 'Fee too low' });
+
+    expect(JSON.stringify(await readStoredMission(mission))).not.toContain('Fee too low');
+  });
+
+  test('stores the reason for the dispatcher', async () => {
+    const mission = await storeMission(company, { status: 'assigned' });
+    const command = { action: 'decline', commandId: randomUUID(), reason: 'Fee too low' } as const;
+
+    await sendTransition(company.driver, mission, command);
+
+    const query = queryDeclineReason(mission, command.commandId);
+    expect(await company.dispatcher.readDocuments(query)).toMatchObject([{ text: 'Fee too low' }]);
   });
 
   test('accepts a replay from the driver whom it removed', async () => {

@@ -34,6 +34,7 @@ const INVOICE_FILTERS = ([null, 'paid'] as const).flatMap((status) =>
 export const APP_QUERIES: Record<string, DocumentQuery[]> = {
   queryOpenMissions: [dispatch.queryOpenMissions(ID)],
   queryFlaggedMissions: [dispatch.queryFlaggedMissions(ID)],
+  queryDeclineReason: [dispatch.queryDeclineReason(OWNER, ID)],
   queryFailedEmails: [dispatch.queryFailedEmails(OWNER)],
 
   queryOpenDriverMissions: [driver.queryOpenDriverMissions(ID, ID)],

@@ -7,7 +7,7 @@ import {
 } from '../../../../domain';
 import { useCallable } from '../../../hooks/data/useCallable';
 import { useDocuments } from '../../../hooks/data/useDocuments';
-import { queryFailedEmails } from '../../../store/queries/dispatchQueries';
+import { queryDeclineReason, queryFailedEmails } from '../../../store/queries/dispatchQueries';
 import { Button, Notice, useAction } from '../../ui';
 import { ATTENTION_STYLES } from '../attentionStyles';
 
@@ -17,10 +17,15 @@ interface FlagNoticeProps {
   flag: MissionFlag;
 }
 
-function describeFlag(
-  { mission, events, flag }: FlagNoticeProps,
-  failedAddresses: string[],
-): string {
+function useFlagMessage({ mission, events, flag }: FlagNoticeProps): string {
+  const decline = mission.statusHistory.findLast(({ action }) => action === 'decline');
+  const declineReason = useDocuments(
+    flag === 'declined' && decline ? queryDeclineReason(mission, decline.commandId) : null,
+  ).data?.[0];
+  const failedEmails =
+    useDocuments(flag === 'email_failed' ? queryFailedEmails(mission) : null).data ?? [];
+  const failedAddresses = [...new Set(failedEmails.map(({ toEmail }) => toEmail))];
+
   switch (flag) {
     case 'problem_reported':
       return events
@@ -29,10 +34,8 @@ function describeFlag(
           [PROBLEM_TYPE_LABELS[problemType], reason].filter(Boolean).join(': '),
         )
         .join('\n');
-    case 'declined': {
-      const decline = mission.statusHistory.findLast(({ action }) => action === 'decline');
-      return `${decline?.actorName ?? 'The driver'} turned it down. ${decline?.reason ?? ''}`.trim();
-    }
+    case 'declined':
+      return `${decline?.actorName ?? 'The driver'} turned it down. ${declineReason?.text ?? ''}`.trim();
     case 'driver_removed':
       return 'The driver left your team after pickup. Choose a driver to take over.';
     case 'transition_refused':
@@ -45,11 +48,9 @@ function describeFlag(
 export function FlagNotice(props: FlagNoticeProps) {
   const { mission, flag } = props;
   const { label, icon, color } = ATTENTION_STYLES[flag];
-  const failedEmails =
-    useDocuments(flag === 'email_failed' ? queryFailedEmails(mission) : null).data ?? [];
   const clearMissionFlag = useCallable('clearMissionFlag');
   const clearing = useAction(() => clearMissionFlag({ missionId: mission.id, flag }));
-  const message = describeFlag(props, [...new Set(failedEmails.map(({ toEmail }) => toEmail))]);
+  const message = useFlagMessage(props);
   const isClearedByAssignment = DRIVER_NEEDED_FLAGS.includes(flag);
 
   return (
