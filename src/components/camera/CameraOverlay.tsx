@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import type { PhotoAngle } from '../../../domain';
 import { CarOutline, Icon, IconButton, Text } from '../ui';
@@ -21,7 +21,7 @@ function getFrameStyle(area: { width: number; height: number }, isSideways: bool
 }
 
 /** The screen stays in portrait, so a button turns the outline for a phone that is held sideways. */
-export function CameraOverlay({ angle }: { angle: PhotoAngle }) {
+export const CameraOverlay = memo(function CameraOverlay({ angle }: { angle: PhotoAngle }) {
   const { hint, outline } = ANGLE_GUIDES[angle];
   const [area, setArea] = useState({ width: 0, height: 0 });
   const [isSideways, setIsSideways] = useState(false);
@@ -62,4 +62,4 @@ export function CameraOverlay({ angle }: { angle: PhotoAngle }) {
       </View>
     </View>
   );
-}
+});

@@ -1,21 +1,26 @@
+import { memo } from 'react';
 import { View } from 'react-native';
-import { getEnergyLevelLabel } from '../../../domain';
+import { getEnergyLevelLabel, type Mission } from '../../../domain';
 import { useServices } from '../../hooks/useServices';
+import type { InspectionReadings } from '../../sync/actions/inspectionActions';
 import { Icon, Text } from '../ui';
-import type { Checklist } from './getChecklist';
 import { LevelSlider } from './LevelSlider';
 
 interface EnergyLevelFieldProps {
-  checklist: Checklist;
+  vehicle: Mission['vehicle'];
+  percent: number | null;
   shouldShowErrors: boolean;
-  onChange: (fuelPercent: number) => void;
+  onChange: (readings: Partial<InspectionReadings>) => void;
 }
 
-export function EnergyLevelField({ checklist, shouldShowErrors, onChange }: EnergyLevelFieldProps) {
+export const EnergyLevelField = memo(function EnergyLevelField({
+  vehicle,
+  percent,
+  shouldShowErrors,
+  onChange,
+}: EnergyLevelFieldProps) {
   const { haptics } = useServices();
-  const { vehicle } = checklist.mission;
   const label = getEnergyLevelLabel(vehicle);
-  const percent = checklist.inspection?.fuelPercent ?? null;
   const isMissing = shouldShowErrors && percent === null;
 
   return (
@@ -38,9 +43,9 @@ export function EnergyLevelField({ checklist, shouldShowErrors, onChange }: Ener
         percent={percent}
         onChange={(fuelPercent) => {
           haptics.playFeedback('selection');
-          onChange(fuelPercent);
+          onChange({ fuelPercent });
         }}
       />
     </View>
   );
-}
+});

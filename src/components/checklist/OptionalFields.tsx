@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { View } from 'react-native';
-import { canHaveChargingCable, MAX_NOTE_LENGTH } from '../../../domain';
+import { canHaveChargingCable, MAX_NOTE_LENGTH, type Mission } from '../../../domain';
 import type { InspectionReadings } from '../../sync/actions/inspectionActions';
 import {
   InlineLabelField,
@@ -9,7 +10,6 @@ import {
   Text,
   type ChoiceProps,
 } from '../ui';
-import type { Checklist } from './getChecklist';
 
 const KEY_OPTIONS = [0, 1, 2, 3, 4].map((count) => ({ value: count, label: String(count) }));
 const PRESENCE_OPTIONS = [
@@ -31,13 +31,19 @@ function ChoiceRow<Value>({ onChange, ...choice }: ChoiceProps<Value | null>) {
   );
 }
 
-interface OptionalFieldsProps {
-  checklist: Checklist;
+interface OptionalFieldsProps extends Partial<
+  Pick<InspectionReadings, 'keyCount' | 'hasPapers' | 'hasChargingCable' | 'notes'>
+> {
+  vehicle: Mission['vehicle'];
   onChange: (readings: Partial<InspectionReadings>) => void;
 }
 
-export function OptionalFields({
-  checklist: { mission, inspection },
+export const OptionalFields = memo(function OptionalFields({
+  vehicle,
+  keyCount = null,
+  hasPapers = null,
+  hasChargingCable = null,
+  notes = '',
   onChange,
 }: OptionalFieldsProps) {
   return (
@@ -46,21 +52,21 @@ export function OptionalFields({
         <ChoiceRow
           label="Keys"
           options={KEY_OPTIONS}
-          value={inspection?.keyCount ?? null}
-          onChange={(keyCount) => onChange({ keyCount })}
+          value={keyCount}
+          onChange={(value) => onChange({ keyCount: value })}
         />
         <ChoiceRow
           label="Papers"
           options={PRESENCE_OPTIONS}
-          value={inspection?.hasPapers ?? null}
-          onChange={(hasPapers) => onChange({ hasPapers })}
+          value={hasPapers}
+          onChange={(value) => onChange({ hasPapers: value })}
         />
-        {canHaveChargingCable(mission.vehicle) && (
+        {canHaveChargingCable(vehicle) && (
           <ChoiceRow
             label="Charging cable"
             options={PRESENCE_OPTIONS}
-            value={inspection?.hasChargingCable ?? null}
-            onChange={(hasChargingCable) => onChange({ hasChargingCable })}
+            value={hasChargingCable}
+            onChange={(value) => onChange({ hasChargingCable: value })}
           />
         )}
       </ListCard>
@@ -70,9 +76,9 @@ export function OptionalFields({
         icon="create-outline"
         multiline
         maxLength={MAX_NOTE_LENGTH}
-        value={inspection?.notes ?? ''}
-        onChangeText={(notes) => onChange({ notes })}
+        value={notes}
+        onChangeText={(text) => onChange({ notes: text })}
       />
     </Section>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { DriverThunk } from '../../sync/actions/queueRecordChanges';
 import { useOverlays } from '../ui';
@@ -7,9 +8,12 @@ import { toRefusalError } from './toRefusalError';
 export function useDriverAction() {
   const dispatch = useAppDispatch();
   const { showError } = useOverlays();
-  return (action: DriverThunk): boolean => {
-    const errorCode = dispatch(action);
-    if (errorCode) showError(toRefusalError(errorCode));
-    return errorCode === null;
-  };
+  return useCallback(
+    (action: DriverThunk): boolean => {
+      const errorCode = dispatch(action);
+      if (errorCode) showError(toRefusalError(errorCode));
+      return errorCode === null;
+    },
+    [dispatch, showError],
+  );
 }

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatMoneyShort, getRouteName, getVehicleName } from '../../../domain';
 import { formatDay, formatShortDateTime, formatTime } from '../../formatting/dates';
-import { isDeepEqual } from '../../store/isDeepEqual';
 import type { DriverMissionSummary } from '../../sync/missions/driverMissionSelectors';
 import { Text } from '../ui';
 
@@ -11,12 +9,7 @@ interface ScheduleRowProps extends Pick<DriverMissionSummary, 'mission' | 'price
   isOverdue: boolean;
 }
 
-/** Memoized, because the schedule stays mounted under a running mission. */
-export const ScheduleRow = memo(function ScheduleRow({
-  mission,
-  price,
-  isOverdue,
-}: ScheduleRowProps) {
+export function ScheduleRow({ mission, price, isOverdue }: ScheduleRowProps) {
   const navigation = useNavigation();
   const borderClass = isOverdue ? 'border-danger/50' : 'border-border';
   return (
@@ -52,4 +45,4 @@ export const ScheduleRow = memo(function ScheduleRow({
       </View>
     </Pressable>
   );
-}, isDeepEqual);
+}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { InspectionKind, Mission, MissionRecords } from '../../../domain';
 import { usePositionWatch } from '../../hooks/driver/usePositionWatch';
@@ -35,11 +35,13 @@ export function InspectionStep({ mission, records, kind }: InspectionStepProps) 
 
   const checklist = getChecklist(mission, records, kind);
   const blocker = describeBlocker(checklist);
-  const fieldProps = { checklist, shouldShowErrors };
+  const { inspection } = checklist;
 
-  function saveReadings(readings: Partial<InspectionReadings>) {
-    runAction(updateInspection(mission.id, kind, readings));
-  }
+  const saveReadings = useCallback(
+    (readings: Partial<InspectionReadings>) =>
+      runAction(updateInspection(mission.id, kind, readings)),
+    [kind, mission.id, runAction],
+  );
 
   function startPhotos() {
     navigation.navigate('InspectionCamera', { missionId: mission.id, kind, firstAngle: 'front' });
@@ -61,7 +63,7 @@ export function InspectionStep({ mission, records, kind }: InspectionStepProps) 
               <FieldError message={blocker} />
             </View>
           )}
-          {checklist.inspection ? (
+          {inspection ? (
             <Button label="Complete inspection" onPress={reviewInspection} />
           ) : (
             <Button label="Take photos" icon="camera" onPress={startPhotos} />
@@ -78,15 +80,28 @@ export function InspectionStep({ mission, records, kind }: InspectionStepProps) 
           damages={checklist.damages}
           shouldShowErrors={shouldShowErrors}
         />
-        <OdometerField {...fieldProps} onChange={(odometerKm) => saveReadings({ odometerKm })} />
+        <OdometerField
+          checklist={checklist}
+          shouldShowErrors={shouldShowErrors}
+          onChange={(odometerKm) => saveReadings({ odometerKm })}
+        />
         <EnergyLevelField
-          {...fieldProps}
-          onChange={(fuelPercent) => saveReadings({ fuelPercent })}
+          vehicle={mission.vehicle}
+          percent={inspection?.fuelPercent ?? null}
+          shouldShowErrors={shouldShowErrors}
+          onChange={saveReadings}
         />
         <DamageSection checklist={checklist} />
       </View>
       <DeferredMount>
-        <OptionalFields checklist={checklist} onChange={saveReadings} />
+        <OptionalFields
+          vehicle={mission.vehicle}
+          keyCount={inspection?.keyCount}
+          hasPapers={inspection?.hasPapers}
+          hasChargingCable={inspection?.hasChargingCable}
+          notes={inspection?.notes}
+          onChange={saveReadings}
+        />
       </DeferredMount>
       {isSummaryOpen && (
         <InspectionSummarySheet checklist={checklist} onClose={() => setIsSummaryOpen(false)} />

@@ -1,7 +1,6 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import type { Mission } from '../../../domain';
-import { isDeepEqual } from '../../store/isDeepEqual';
 import { SaveFailureNotice } from '../driver/SaveFailureNotice';
 import { SaveIndicator } from '../driver/SaveIndicator';
 import { PlateBadge } from '../mission/PlateBadge';
@@ -47,4 +46,4 @@ export const StepHeader = memo(function StepHeader({
       )}
     </>
   );
-}, isDeepEqual);
+});

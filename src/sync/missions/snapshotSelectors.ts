@@ -3,6 +3,7 @@ import type { CollectionName, DocumentOf } from '../../../domain';
 import type { DocumentQuery } from '../../services/Database';
 import { api } from '../../store/api/api';
 import type { RootState } from '../../store/createStore';
+import { isDeepEqual } from '../../store/isDeepEqual';
 import { queryOpenDriverMissions } from '../../store/queries/driverQueries';
 import {
   queryExpenses,
@@ -41,11 +42,16 @@ const selectOpenMissionsQuery = createSelector(
       : null,
 );
 
+const selectWatchedMissionIds = createSelector(
+  [selectStoredMissions, selectViewedMissionIds],
+  (storedMissions, viewedMissionIds) => [...Object.keys(storedMissions), ...viewedMissionIds],
+  { memoizeOptions: { resultEqualityCheck: isDeepEqual } },
+);
+
 /** Every subscription that the driver's missions need, by serialized query. */
 export const selectWatchedQueries = createSelector(
-  [selectOpenMissionsQuery, selectStoredMissions, selectViewedMissionIds],
-  (openMissionsQuery, storedMissions, viewedMissionIds) => {
-    const missionIds = [...Object.keys(storedMissions), ...viewedMissionIds];
+  [selectOpenMissionsQuery, selectWatchedMissionIds],
+  (openMissionsQuery, missionIds) => {
     const queries: DocumentQuery[] = missionIds.flatMap((missionId) =>
       MISSION_QUERIES.map((createQuery) => createQuery(missionId)),
     );
@@ -54,15 +60,17 @@ export const selectWatchedQueries = createSelector(
   },
 );
 
+const selectResultSelectors = createSelector([selectWatchedQueries], (queries) =>
+  Array.from(queries, ([key, query]) => ({
+    key,
+    selectResult: api.endpoints.watchDocuments.select(query),
+  })),
+);
+
 export const selectWatchResults = createSelector(
-  [selectWatchedQueries, (state: RootState) => state.api],
-  (queries, apiState) =>
-    new Map(
-      Array.from(queries, ([key, query]) => [
-        key,
-        api.endpoints.watchDocuments.select(query)({ api: apiState }).data,
-      ]),
-    ),
+  [selectResultSelectors, (state: RootState) => state.api],
+  (selectors, apiState) =>
+    new Map(selectors.map(({ key, selectResult }) => [key, selectResult({ api: apiState }).data])),
 );
 
 export function selectWatchResult(state: RootState, query: DocumentQuery | null) {
