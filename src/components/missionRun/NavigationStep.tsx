@@ -8,7 +8,7 @@ import { HandoffButtons } from '../directions/HandoffButtons';
 import { LocationNotice } from '../directions/LocationNotice';
 import { StopDetails } from '../directions/StopDetails';
 import { useDriverAction } from '../driver/useDriverAction';
-import { ActionBar, Button, IconButton, Notice, ScreenBody } from '../ui';
+import { ActionBar, Button, DeferredMount, IconButton, Notice, ScreenBody } from '../ui';
 
 const DESTINATIONS = {
   pickup: { step: STEPS.pickupNavigation, arrivalLabel: 'I’m at the pickup' },
@@ -39,7 +39,9 @@ export function NavigationStep({ mission, kind }: { mission: Mission; kind: Stop
       }
     >
       <View className="-mb-7 min-h-44 flex-1 overflow-hidden">
-        <DestinationMap kind={kind} place={mission[kind]} />
+        <DeferredMount>
+          <DestinationMap kind={kind} place={mission[kind]} />
+        </DeferredMount>
         <View className="absolute bottom-10 right-4">
           <IconButton
             icon="receipt-outline"

@@ -5,7 +5,7 @@ import { useNow } from '../../hooks/useNow';
 import { LocationNotice } from '../directions/LocationNotice';
 import { RouteMap } from '../map/RouteMap';
 import { MissionSummaryCard } from '../mission/MissionSummaryCard';
-import { ActionBar, Button, PageTitle, ScreenBody } from '../ui';
+import { ActionBar, Button, DeferredMount, PageTitle, ScreenBody } from '../ui';
 import { UploadsBanner } from '../uploads/UploadsBanner';
 import { useStartTransfer } from './useStartTransfer';
 
@@ -29,7 +29,9 @@ export function StartTransferStep({ mission }: { mission: Mission }) {
       {/* Starting asks for a permission that is still undetermined, so only a denial is a warning. */}
       <LocationNotice isBackgroundNeeded={permission?.background === 'denied'} />
       <View className="min-h-44 grow overflow-hidden rounded-card border border-border bg-field">
-        <RouteMap mission={mission} tracks={[]} now={now} />
+        <DeferredMount>
+          <RouteMap mission={mission} tracks={[]} now={now} />
+        </DeferredMount>
       </View>
       <MissionSummaryCard mission={mission} />
       <UploadsBanner />

@@ -1,7 +1,8 @@
-import { useDeferredValue, type PropsWithChildren } from 'react';
+import { startTransition, useEffect, useState, type PropsWithChildren } from 'react';
 
-/** Mounts `children` in a background render, so that off-screen content doesn't delay a paint. */
+/** Mounts `children` in a background render once their parent is shown, so they delay no paint. */
 export function DeferredMount({ children }: PropsWithChildren) {
-  const isMounted = useDeferredValue(true, false);
+  const [isMounted, setIsMounted] = useState(false);
+  useEffect(() => startTransition(() => setIsMounted(true)), []);
   return isMounted ? children : null;
 }
