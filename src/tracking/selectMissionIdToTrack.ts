@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getStatusTime, type Mission } from '../../domain';
+import type { RootState } from '../store/createStore';
 import { selectSession } from '../store/session/sessionSlice';
 import { applyLocalTransitions } from '../sync/missions/applyLocalTransitions';
 import {
@@ -31,3 +32,8 @@ export const selectMissionIdToTrack = createSelector(
     return missionsInTransit.at(-1)?.id ?? null;
   },
 );
+
+export function selectTrackedMission(state: RootState): Mission | undefined {
+  const missionId = selectMissionIdToTrack(state);
+  return missionId ? selectStoredMissions(state)[missionId]?.mission : undefined;
+}

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { VehicleDetails } from '../../../domain';
 import { Text } from '../ui';
 
-export function PlateBadge({
+export const PlateBadge = memo(function PlateBadge({
   vehicle,
 }: {
   vehicle: Pick<VehicleDetails, 'plate' | 'plateCountry'>;
@@ -19,4 +20,4 @@ export function PlateBadge({
       </Text>
     </View>
   );
-}
+});

@@ -5,12 +5,11 @@ import { useNow } from '../../hooks/useNow';
 import { LocationNotice } from '../directions/LocationNotice';
 import { RouteMap } from '../map/RouteMap';
 import { MissionSummaryCard } from '../mission/MissionSummaryCard';
-import { ActionBar, Button, DeferredMount, PageTitle, ScreenBody } from '../ui';
+import { ActionBar, DeferredMount, PageTitle, ScreenBody } from '../ui';
 import { UploadsBanner } from '../uploads/UploadsBanner';
-import { useStartTransfer } from './useStartTransfer';
+import { StartTransferButton } from './StartTransferButton';
 
 export function StartTransferStep({ mission }: { mission: Mission }) {
-  const startTransfer = useStartTransfer(mission.id);
   const { permission } = useLocationPermission();
   const now = useNow();
 
@@ -18,7 +17,7 @@ export function StartTransferStep({ mission }: { mission: Mission }) {
     <ScreenBody
       footer={
         <ActionBar>
-          <Button label="Start transfer" icon="navigate" onPress={startTransfer.run} />
+          <StartTransferButton missionId={mission.id} />
         </ActionBar>
       }
     >

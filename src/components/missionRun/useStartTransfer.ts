@@ -1,7 +1,8 @@
 import { getRouteName } from '../../../domain';
-import { useDriverMissions } from '../../hooks/driver/useDriverMissions';
 import { useLocationPermission } from '../../hooks/driver/useLocationPermission';
+import { useAppSelector } from '../../hooks/useStore';
 import { transitionMission } from '../../sync/actions';
+import { selectTrackedMission } from '../../tracking/selectMissionIdToTrack';
 import { useDriverAction } from '../driver/useDriverAction';
 import { useAction, useOverlays } from '../ui';
 
@@ -10,9 +11,7 @@ export function useStartTransfer(missionId: string) {
   const { confirm } = useOverlays();
   const runAction = useDriverAction();
   const { permission, requestPermission } = useLocationPermission();
-  const missionInTransit = useDriverMissions().data?.find(
-    ({ mission, interruption }) => mission.status === 'in_transit' && !interruption,
-  )?.mission;
+  const missionInTransit = useAppSelector(selectTrackedMission);
 
   async function confirmTrackingSwitch(): Promise<boolean> {
     if (!missionInTransit) return true;

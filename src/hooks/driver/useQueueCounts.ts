@@ -1,7 +1,6 @@
-import { shallowEqual } from 'react-redux';
 import { selectQueueCounts } from '../../sync/queue/selectQueueCounts';
-import { useAppSelector } from '../useStore';
+import { useStableSelector } from './useStableSelector';
 
 export function useQueueCounts() {
-  return useAppSelector(selectQueueCounts, shallowEqual);
+  return useStableSelector(selectQueueCounts);
 }
