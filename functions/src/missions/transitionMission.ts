@@ -65,6 +65,7 @@ async function runCommand(
     status: transition.to ?? mission.status,
     actorId: userId,
     actorName: actor.fullName,
+    // Clients read `statusHistory`, so a decline's reason goes to `declineReasons`.
     reason: action === 'decline' ? null : command.reason,
     occurredAt: command.occurredAt,
     recordedAt: Date.now(),

@@ -42,6 +42,7 @@ const selectOpenMissionsQuery = createSelector(
       : null,
 );
 
+/** Keeps its identity while a mission changes, so that the queries below are not rebuilt. */
 const selectWatchedMissionIds = createSelector(
   [selectStoredMissions, selectViewedMissionIds],
   (storedMissions, viewedMissionIds) => [...Object.keys(storedMissions), ...viewedMissionIds],
