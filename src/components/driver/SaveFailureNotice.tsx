@@ -1,9 +1,9 @@
 import { getErrorMessage } from '../../../domain';
-import { useSaveState } from '../../hooks/driver/useSaveState';
+import { useHasSaveFailed } from '../../hooks/driver/useSaveState';
 import { Notice } from '../ui';
 
 export function SaveFailureNotice() {
-  if (useSaveState() !== 'failed') return null;
+  if (!useHasSaveFailed()) return null;
   return (
     <Notice
       color="danger"

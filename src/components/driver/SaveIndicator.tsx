@@ -1,11 +1,9 @@
 import { View } from 'react-native';
-import { useSaveState } from '../../hooks/driver/useSaveState';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedSaveState } from '../../hooks/driver/useSaveState';
 import { Icon, Text } from '../ui';
 
-/** The state is debounced, so that the few milliseconds of each write do not flicker. */
 export function SaveIndicator({ savedLabel = 'Saved' }: { savedLabel?: string }) {
-  const saveState = useDebouncedValue(useSaveState());
+  const saveState = useDebouncedSaveState();
   const appearances = {
     saved: { icon: 'checkmark-circle', color: 'success', label: savedLabel },
     saving: { icon: 'sync', color: 'textMuted', label: 'Saving' },

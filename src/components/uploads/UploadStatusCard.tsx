@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { formatShortDateTime } from '../../formatting/dates';
 import { useQueueCounts } from '../../hooks/driver/useQueueCounts';
-import { useSaveState } from '../../hooks/driver/useSaveState';
+import { useHasSaveFailed } from '../../hooks/driver/useSaveState';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectOfflineSince } from '../../store/connectivity/connectivitySlice';
 import { getTintStyle } from '../../theme/colors';
@@ -27,7 +27,7 @@ function getConnectionStatus(offlineSince: number | null) {
 
 export function UploadStatusCard() {
   const counts = useQueueCounts();
-  const isSaved = useSaveState() !== 'failed';
+  const isSaved = !useHasSaveFailed();
   const { color, icon, label, message } = getConnectionStatus(useAppSelector(selectOfflineSince));
   return (
     <View className="gap-2 rounded-card border p-4" style={getTintStyle(color)}>
