@@ -12,10 +12,12 @@ import { useStableSelector } from './useStableSelector';
 export function useDriverMissions(): QueryResult<DriverMissionSummary[]> {
   const dispatch = useAppDispatch();
   const missions = useStableSelector(selectDriverMissions);
-  const result = useAppSelector(selectOpenMissionsResult);
+  // Selecting the whole result would re-render a covered screen on each snapshot.
+  const isLoaded = useAppSelector((state) => Boolean(selectOpenMissionsResult(state)?.documents));
+  const error = useAppSelector((state) => selectOpenMissionsResult(state)?.error);
   return {
-    data: missions.length > 0 || result?.documents ? missions : undefined,
-    error: result?.error,
+    data: missions.length > 0 || isLoaded ? missions : undefined,
+    error,
     retry: () => dispatch(retryFailedQueries()),
   };
 }
