@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import type { MapViewProps } from '../../../src/services/MapViewProps';
 import { drawBasemap } from './drawBasemap';
 import { drawLine } from './drawLine';
@@ -36,7 +36,8 @@ export default function OfflineMap({
     onTap: (pixel) => onPress?.(toCoordinates(viewport, pixel)),
   });
 
-  function drawMap() {
+  const markerPixels = markers.map(({ coordinates }) => toPixel(coordinates));
+  const drawMap = useEffectEvent(() => {
     const context = canvasRef.current?.getContext('2d');
     if (!context) return;
     context.reset();
@@ -44,16 +45,16 @@ export default function OfflineMap({
     context.save();
     drawBasemap(context, viewport);
     context.restore();
-    const markerPixels = markers.map(({ coordinates }) => toPixel(coordinates));
     drawTownLabels(context, viewport, markerPixels, insets);
     for (const line of lines ?? []) drawLine(context, viewport, line);
-  }
-
-  // Several renders in one frame draw the map once.
-  useLayoutEffect(() => {
-    const frameId = requestAnimationFrame(drawMap);
-    return () => cancelAnimationFrame(frameId);
   });
+
+  // Drawing blocks the page, so it runs at most once a frame, and only if the picture has changed.
+  const pictureKey = JSON.stringify([viewport, markerPixels, insets, lines]);
+  useLayoutEffect(() => {
+    const frameId = requestAnimationFrame(() => drawMap());
+    return () => cancelAnimationFrame(frameId);
+  }, [pictureKey]);
 
   return (
     <>
