@@ -22,6 +22,7 @@ function getFrameStyle(area: { width: number; height: number }, isSideways: bool
 
 /** The screen stays in portrait, so a button turns the outline for a phone that is held sideways. */
 export const CameraOverlay = memo(function CameraOverlay({ angle }: { angle: PhotoAngle }) {
+  'use memo';
   const { hint, outline } = ANGLE_GUIDES[angle];
   const [area, setArea] = useState({ width: 0, height: 0 });
   const [isSideways, setIsSideways] = useState(false);

@@ -16,6 +16,7 @@ function describeDistance(distanceMeters: number): string {
 
 /** Fills its parent. It owns the position, so that a new fix re-renders only the map. */
 export function DestinationMap({ kind, place }: { kind: StopKind; place: Place }) {
+  'use memo';
   const { MapView } = useServices();
   const position = useCurrentPosition();
   const stopMarker = createStopMarker(kind, place);

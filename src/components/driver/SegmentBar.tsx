@@ -3,6 +3,7 @@ import { colors, type ColorName } from '../../theme/colors';
 
 /** Decorative: the text above it states the same progress. */
 export function SegmentBar({ segmentColors }: { segmentColors: readonly ColorName[] }) {
+  'use memo';
   return (
     <View aria-hidden className="flex-row gap-1">
       {segmentColors.map((color, index) => (

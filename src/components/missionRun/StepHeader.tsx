@@ -16,6 +16,7 @@ export const StepHeader = memo(function StepHeader({
   mission: Mission;
   step: number;
 }) {
+  'use memo';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
