@@ -32,8 +32,8 @@ export function formatDay(timestamp: number): string {
 }
 
 /** `Today`, `Tomorrow`, `Yesterday` or `14 Jan`. */
-export function formatRelativeDay(timestamp: number): string {
-  const dayOffset = dayjs(timestamp).startOf('day').diff(dayjs().startOf('day'), 'day');
+export function formatRelativeDay(timestamp: number, now = Date.now()): string {
+  const dayOffset = dayjs(timestamp).startOf('day').diff(dayjs(now).startOf('day'), 'day');
   return DAY_NAMES_BY_OFFSET[dayOffset] ?? formatDay(timestamp);
 }
 

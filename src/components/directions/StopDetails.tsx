@@ -1,6 +1,7 @@
 import { View } from 'react-native';
-import { STOP_KIND_LABELS, type Mission, type StopKind } from '../../../domain';
+import { MINUTE_MS, STOP_KIND_LABELS, type Mission, type StopKind } from '../../../domain';
 import { formatRelativeDay, formatTime } from '../../formatting/dates';
+import { useNow } from '../../hooks/useNow';
 import { ContactRow } from '../mission/ContactRow';
 import { MissionNotes } from '../missionRun/MissionNotes';
 import { ListCard, Text } from '../ui';
@@ -13,6 +14,8 @@ const STOP_TIMES = {
 } as const;
 
 export function StopDetails({ mission, kind }: { mission: Mission; kind: StopKind }) {
+  'use memo';
+  const now = useNow(MINUTE_MS);
   const name = STOP_KIND_LABELS[kind];
   const { timeField, preposition } = STOP_TIMES[kind];
   const stop = mission[kind];
@@ -22,7 +25,7 @@ export function StopDetails({ mission, kind }: { mission: Mission; kind: StopKin
     <>
       <View className="gap-1">
         <Text variant="overline" color="textMuted">
-          {`${name} · ${formatRelativeDay(time)} ${preposition} ${formatTime(time)}`}
+          {`${name} · ${formatRelativeDay(time, now)} ${preposition} ${formatTime(time)}`}
         </Text>
         <Text variant={stop.address.length > MAX_TITLE_LENGTH ? 'bodyStrong' : 'title'} selectable>
           {stop.address}

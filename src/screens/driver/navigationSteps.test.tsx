@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { MINUTE_MS } from '../../../domain';
 import { buildMission, buildStop } from '../../../test/support/builders';
 import { openMissionAction, renderStep } from '../../../test/support/driverScreens';
 import { createFakeServices } from '../../../test/support/fakes/createFakeServices';
@@ -15,6 +16,21 @@ function createServicesWith(permission: Partial<LocationPermission>) {
   services.location.permission.setValue({ ...FULL_PERMISSION, ...permission });
   return services;
 }
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+test('a deadline of tomorrow becomes today at midnight', async () => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 12, 23, 59) });
+  const deadline = new Date(2027, 0, 13, 6).getTime();
+  await renderStep('dropNavigation', { mission: { deadline } });
+  expect(screen.getByText(/^Drop-off · Tomorrow by/)).toBeOnTheScreen();
+
+  await act(() => jest.advanceTimersByTimeAsync(2 * MINUTE_MS));
+
+  expect(screen.getByText(/^Drop-off · Today by/)).toBeOnTheScreen();
+});
 
 test('Google Maps opens with the drop-off in the scheme of the system', async () => {
   const services = await renderStep('dropNavigation');
