@@ -103,8 +103,8 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**'],
-    // Neither changes the data of a mounted list.
-    ignores: ['**/DeferredMount.tsx', '**/OverlayProvider.tsx'],
+    // None of these changes the data of a mounted list.
+    ignores: ['**/DeferredMount.tsx', '**/OverlayProvider.tsx', '**/StepBodies.tsx'],
     rules: { 'no-restricted-syntax': ['error', INTERRUPTIBLE_RENDER] },
   },
   restrictImports(['src/**'], [FIREBASE], ['src/services/firebase/**']),

@@ -44,7 +44,9 @@ export function InspectionSummarySheet({ checklist, onClose }: InspectionSummary
   const distanceText = drivenKm === null ? null : formatKilometers(drivenKm);
 
   function lockInspection() {
-    if (runAction(transitionMission(mission.id, action))) haptics.playFeedback('success');
+    if (!runAction(transitionMission(mission.id, action))) return;
+    haptics.playFeedback('success');
+    onClose();
   }
 
   return (

@@ -1,22 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import type { InspectionKind, Mission, MissionRecords } from '../../../domain';
 import { usePositionWatch } from '../../hooks/driver/usePositionWatch';
-import { useServices } from '../../hooks/useServices';
 import { updateInspection } from '../../sync/actions';
 import type { InspectionReadings } from '../../sync/actions/inspectionActions';
 import { CameraDeniedNotice } from '../camera/CameraDeniedNotice';
 import { DamageSection } from '../checklist/DamageSection';
-import { describeBlocker } from '../checklist/describeBlocker';
 import { EnergyLevelField } from '../checklist/EnergyLevelField';
 import { getChecklist } from '../checklist/getChecklist';
-import { InspectionSummarySheet } from '../checklist/InspectionSummarySheet';
+import { InspectionActionBar } from '../checklist/InspectionActionBar';
 import { OdometerField } from '../checklist/OdometerField';
 import { OptionalFields } from '../checklist/OptionalFields';
 import { PhotoChecklist } from '../checklist/PhotoChecklist';
 import { useDriverAction } from '../driver/useDriverAction';
-import { ActionBar, Button, DeferredMount, FieldError, ScreenBody } from '../ui';
+import { ScreenBody } from '../ui';
+import { ActiveStepOnly } from './ActiveStepOnly';
 
 interface InspectionStepProps {
   mission: Mission;
@@ -24,51 +22,32 @@ interface InspectionStepProps {
   kind: InspectionKind;
 }
 
+/** Starts the GPS before the camera opens, so that the first photo has a position. */
+function PositionWatch() {
+  usePositionWatch();
+  return null;
+}
+
 export function InspectionStep({ mission, records, kind }: InspectionStepProps) {
-  const navigation = useNavigation();
-  const { haptics } = useServices();
+  'use memo';
   const runAction = useDriverAction();
   const [shouldShowErrors, setShouldShowErrors] = useState(false);
-  const [isSummaryOpen, setIsSummaryOpen] = useState(false);
-  // Starting here gives the first photo a position.
-  usePositionWatch();
 
   const checklist = getChecklist(mission, records, kind);
-  const blocker = describeBlocker(checklist);
   const { inspection } = checklist;
 
-  const saveReadings = useCallback(
-    (readings: Partial<InspectionReadings>) =>
-      runAction(updateInspection(mission.id, kind, readings)),
-    [kind, mission.id, runAction],
-  );
-
-  function startPhotos() {
-    navigation.navigate('InspectionCamera', { missionId: mission.id, kind, firstAngle: 'front' });
-  }
-
-  function reviewInspection() {
-    Keyboard.dismiss();
-    setShouldShowErrors(true);
-    if (blocker) haptics.playFeedback('error');
-    else setIsSummaryOpen(true);
+  function saveReadings(readings: Partial<InspectionReadings>) {
+    runAction(updateInspection(mission.id, kind, readings));
   }
 
   return (
     <ScreenBody
       footer={
-        <ActionBar>
-          {shouldShowErrors && (
-            <View className="items-center">
-              <FieldError message={blocker} />
-            </View>
-          )}
-          {inspection ? (
-            <Button label="Complete inspection" onPress={reviewInspection} />
-          ) : (
-            <Button label="Take photos" icon="camera" onPress={startPhotos} />
-          )}
-        </ActionBar>
+        <InspectionActionBar
+          checklist={checklist}
+          shouldShowErrors={shouldShowErrors}
+          onReview={() => setShouldShowErrors(true)}
+        />
       }
     >
       <CameraDeniedNotice />
@@ -93,7 +72,8 @@ export function InspectionStep({ mission, records, kind }: InspectionStepProps) 
         />
         <DamageSection checklist={checklist} />
       </View>
-      <DeferredMount>
+      <ActiveStepOnly>
+        <PositionWatch />
         <OptionalFields
           vehicle={mission.vehicle}
           keyCount={inspection?.keyCount}
@@ -102,10 +82,7 @@ export function InspectionStep({ mission, records, kind }: InspectionStepProps) 
           notes={inspection?.notes}
           onChange={saveReadings}
         />
-      </DeferredMount>
-      {isSummaryOpen && (
-        <InspectionSummarySheet checklist={checklist} onClose={() => setIsSummaryOpen(false)} />
-      )}
+      </ActiveStepOnly>
     </ScreenBody>
   );
 }

@@ -8,7 +8,8 @@ import { HandoffButtons } from '../directions/HandoffButtons';
 import { LocationNotice } from '../directions/LocationNotice';
 import { StopDetails } from '../directions/StopDetails';
 import { useDriverAction } from '../driver/useDriverAction';
-import { ActionBar, Button, DeferredMount, IconButton, Notice, ScreenBody } from '../ui';
+import { ActionBar, Button, IconButton, Notice, ScreenBody } from '../ui';
+import { ActiveStepOnly } from './ActiveStepOnly';
 
 const DESTINATIONS = {
   pickup: { step: STEPS.pickupNavigation, arrivalLabel: 'I’m at the pickup' },
@@ -16,6 +17,7 @@ const DESTINATIONS = {
 };
 
 export function NavigationStep({ mission, kind }: { mission: Mission; kind: StopKind }) {
+  'use memo';
   const navigation = useNavigation();
   const runAction = useDriverAction();
   const trackingStatus = useTrackingStatus(mission.id);
@@ -39,9 +41,9 @@ export function NavigationStep({ mission, kind }: { mission: Mission; kind: Stop
       }
     >
       <View className="-mb-7 min-h-44 flex-1 overflow-hidden">
-        <DeferredMount>
+        <ActiveStepOnly>
           <DestinationMap kind={kind} place={mission[kind]} />
-        </DeferredMount>
+        </ActiveStepOnly>
         <View className="absolute bottom-10 right-4">
           <IconButton
             icon="receipt-outline"

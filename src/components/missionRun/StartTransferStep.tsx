@@ -5,11 +5,13 @@ import { useNow } from '../../hooks/useNow';
 import { LocationNotice } from '../directions/LocationNotice';
 import { RouteMap } from '../map/RouteMap';
 import { MissionSummaryCard } from '../mission/MissionSummaryCard';
-import { ActionBar, DeferredMount, PageTitle, ScreenBody } from '../ui';
+import { ActionBar, PageTitle, ScreenBody } from '../ui';
 import { UploadsBanner } from '../uploads/UploadsBanner';
+import { ActiveStepOnly } from './ActiveStepOnly';
 import { StartTransferButton } from './StartTransferButton';
 
 export function StartTransferStep({ mission }: { mission: Mission }) {
+  'use memo';
   const { permission } = useLocationPermission();
   const now = useNow();
 
@@ -28,9 +30,9 @@ export function StartTransferStep({ mission }: { mission: Mission }) {
       {/* Starting asks for a permission that is still undetermined, so only a denial is a warning. */}
       <LocationNotice isBackgroundNeeded={permission?.background === 'denied'} />
       <View className="min-h-44 grow overflow-hidden rounded-card border border-border bg-field">
-        <DeferredMount>
+        <ActiveStepOnly>
           <RouteMap mission={mission} tracks={[]} now={now} />
-        </DeferredMount>
+        </ActiveStepOnly>
       </View>
       <MissionSummaryCard mission={mission} />
       <UploadsBanner />

@@ -1,19 +1,32 @@
-import { Activity } from 'react';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { STEP_COUNT } from '../../../domain';
+import { STEPS } from '../../../domain';
 import { StepBody, type StepBodyProps } from './StepBody';
+import { StepLayer } from './StepLayer';
 
 /**
- * Shows the body of `step`, and renders the next one in the background, so that advancing only has
- * to reveal it. A hidden body runs no effects, so it starts no GPS and mounts no map.
+ * Keeps the next step mounted and laid out, so that advancing only has to reveal it. The rest
+ * follows that paint: the previous step unmounts, and the new one gets its new props and its map.
  */
-export function StepBodies({ step: currentStep, ...missionProps }: StepBodyProps) {
-  const steps = currentStep < STEP_COUNT ? [currentStep, currentStep + 1] : [currentStep];
-  return steps.map((step) => (
-    <Activity key={step} mode={step === currentStep ? 'visible' : 'hidden'}>
-      <View className="flex-1" aria-hidden={step !== currentStep}>
-        <StepBody step={step} {...missionProps} />
-      </View>
-    </Activity>
-  ));
+export function StepBodies(props: StepBodyProps) {
+  const deferredProps = useDeferredValue(props);
+  // The current step once it has been painted, and until then the previous one.
+  const activeStep = useDeferredValue<number | null>(props.step, null);
+  const mountedSteps = Object.values(STEPS).filter((step) =>
+    [props.step, activeStep, deferredProps.step + 1].includes(step),
+  );
+
+  return (
+    <View className="flex-1">
+      {mountedSteps.map((step) => {
+        const isActive = step === activeStep;
+        const bodyProps = isActive && step === props.step ? props : deferredProps;
+        return (
+          <StepLayer key={step} step={step} currentStep={props.step} isActive={isActive}>
+            <StepBody {...bodyProps} step={step} />
+          </StepLayer>
+        );
+      })}
+    </View>
+  );
 }

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderStep } from '../../../test/support/driverScreens';
 import { createFakeServices } from '../../../test/support/fakes/createFakeServices';
+import { pressControl } from '../../../test/support/renderApp';
 
 const WITH_HIDDEN = { includeHiddenElements: true };
 
@@ -8,6 +9,14 @@ test('the next step is rendered ahead, and hidden', async () => {
   await renderStep('departureInspection');
 
   expect(await screen.findByText('Ready to drive', WITH_HIDDEN)).not.toBeVisible();
+});
+
+test('the next step takes no touches', async () => {
+  const services = await renderStep('startTransfer');
+
+  await userEvent.press(await screen.findByText('Open in Waze', WITH_HIDDEN));
+
+  expect(services.links.openUrl).not.toHaveBeenCalled();
 });
 
 test('the next step mounts no map until it is shown', async () => {
@@ -25,4 +34,30 @@ test('the next step starts no position watch until it is shown', async () => {
   await screen.findByText('I’m at the drop-off', WITH_HIDDEN);
 
   expect(watchFixes).not.toHaveBeenCalled();
+});
+
+test('a step mounts its map once it is shown', async () => {
+  await renderStep('startTransfer');
+
+  await pressControl('Start transfer');
+
+  expect(await screen.findByText('Step 4 of 7')).toBeOnTheScreen();
+  expect(await screen.findByTestId('map')).toBeVisible();
+});
+
+test('an inspection starts the position watch before the camera opens', async () => {
+  const services = createFakeServices();
+  const watchFixes = jest.spyOn(services.location, 'watchFixes');
+
+  await renderStep('departureInspection', { services });
+
+  await waitFor(() => expect(watchFixes).toHaveBeenCalled());
+});
+
+test('the previous step unmounts', async () => {
+  await renderStep('pickupNavigation');
+
+  await pressControl('I’m at the pickup');
+
+  expect(screen.queryByText('I’m at the pickup', WITH_HIDDEN)).toBeNull();
 });
