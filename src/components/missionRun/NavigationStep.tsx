@@ -54,7 +54,7 @@ export function NavigationStep({ mission, kind }: { mission: Mission; kind: Stop
       </View>
       <View className="shrink overflow-hidden rounded-t-sheet border border-b-0 border-border bg-sheet">
         <ScrollView contentContainerClassName="gap-3 p-4">
-          {kind === 'drop' && trackingStatus === 'off' && (
+          {mission.status === 'in_transit' && trackingStatus === 'off' && (
             <Notice
               color="warning"
               icon="location"
