@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import type { Mission } from '../../../domain';
 import { SaveFailureNotice } from '../driver/SaveFailureNotice';
 import { SaveIndicator } from '../driver/SaveIndicator';
@@ -18,6 +18,13 @@ export const StepHeader = memo(function StepHeader({
 }) {
   'use memo';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openSheet() {
+    // The sheet can go back a step, which hides this step's fields without unmounting them.
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
   return (
     <>
       <NavHeader
@@ -27,7 +34,7 @@ export const StepHeader = memo(function StepHeader({
           <IconButton
             icon="ellipsis-horizontal"
             label="Contacts, expenses and problems"
-            onPress={() => setIsSheetOpen(true)}
+            onPress={openSheet}
           />
         }
       />

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { renderStep } from '../../../test/support/driverScreens';
+import { Keyboard } from 'react-native';
+import { openMissionAction, renderStep } from '../../../test/support/driverScreens';
 import { createFakeServices } from '../../../test/support/fakes/createFakeServices';
 import { pressControl } from '../../../test/support/renderApp';
 
@@ -60,4 +61,22 @@ test('the previous step unmounts', async () => {
   await pressControl('I’m at the pickup');
 
   expect(screen.queryByText('I’m at the pickup', WITH_HIDDEN)).toBeNull();
+});
+
+test('going back hides the inspection', async () => {
+  await renderStep('departureInspection');
+
+  await openMissionAction('Back to navigation');
+
+  expect(screen.getByText('I’m at the pickup')).toBeVisible();
+  expect(screen.getByText('Take photos', WITH_HIDDEN)).not.toBeVisible();
+});
+
+test('going back dismisses the keyboard of the hidden inspection', async () => {
+  await renderStep('departureInspection');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await openMissionAction('Back to navigation');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
