@@ -7,6 +7,7 @@ interface PlaceSuggestionRowProps {
 }
 
 export function PlaceSuggestionRow({ suggestion, onPress }: PlaceSuggestionRowProps) {
+  'use memo';
   const { address, name, region, airportCode } = suggestion;
   const location = address === name ? region : `${name}, ${region}`;
   return (

@@ -3,6 +3,7 @@ import { useOverlays } from '../overlays/OverlayContext';
 
 /** Wraps a button's asynchronous action: it ignores taps while running, and shows a failure. */
 export function useAction<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
+  'use memo';
   const { showError } = useOverlays();
   const [isRunning, setIsRunning] = useState(false);
 

@@ -4,6 +4,8 @@ import type { ColorName } from '../../../theme/colors';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
+const ROW_CLASS = 'min-h-16 flex-row items-center gap-3 py-2.5';
+
 export interface ListRowProps {
   title: string;
   titleColor?: ColorName;
@@ -25,7 +27,7 @@ export function ListRow({
   trailing = onPress && <Icon name="chevron-forward" />,
 }: ListRowProps) {
   const content = (
-    <View className="min-h-16 flex-row items-center gap-3 py-2.5">
+    <>
       {leading}
       <View className="flex-1">
         <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
@@ -38,11 +40,11 @@ export function ListRow({
         ) : null}
       </View>
       {trailing}
-    </View>
+    </>
   );
-  if (!onPress) return content;
+  if (!onPress) return <View className={ROW_CLASS}>{content}</View>;
   return (
-    <Pressable role="button" onPress={() => onPress()} className="active:opacity-70">
+    <Pressable role="button" onPress={() => onPress()} className={`${ROW_CLASS} active:opacity-70`}>
       {content}
     </Pressable>
   );
