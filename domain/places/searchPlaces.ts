@@ -29,33 +29,19 @@ function toListedPlaces(list: PlaceList, entries: { placeIndex: number }[]): Lis
   return placeIndexes.slice(0, MAX_SUGGESTION_COUNT).map((index) => getListedPlace(list, index));
 }
 
-/** `entries` are in order of importance, so the scan stops once it has enough places. */
-function findFirstPlaceIndexes(entries: SearchEntry[], isMatch: (key: string) => boolean) {
-  const placeIndexes = new Set<number>();
-  for (const { key, placeIndex } of entries) {
-    if (isMatch(key)) placeIndexes.add(placeIndex);
-    if (placeIndexes.size === MAX_SUGGESTION_COUNT) break;
-  }
-  return [...placeIndexes];
-}
-
 /** Finds the places with a name, or a word of a name, that starts with `text`. */
 function findByPrefix(list: PlaceList, text: string): ListedPlace[] {
   const prefix = toPlaceKey(text);
   const wordPrefix = ` ${prefix}`;
-  function rankMatches(penalty: number, isMatch: (key: string) => boolean) {
-    const placeIndexes = findFirstPlaceIndexes(getCandidateEntries(list, prefix), isMatch);
-    return placeIndexes.map((placeIndex) => ({ placeIndex, rank: (placeIndex + 1) * penalty }));
+  function getRank({ key, placeIndex }: SearchEntry): number {
+    if (key === prefix) return placeIndex + 1;
+    return (placeIndex + 1) * (key.startsWith(prefix) ? PREFIX_PENALTY : LATER_WORD_PENALTY);
   }
-  const matches = [
-    ...rankMatches(LATER_WORD_PENALTY, (key) => key.includes(wordPrefix)),
-    ...rankMatches(PREFIX_PENALTY, (key) => key.startsWith(prefix)),
-    ...rankMatches(1, (key) => key === prefix),
-  ];
-  return toListedPlaces(
-    list,
-    matches.sort((first, second) => first.rank - second.rank),
-  );
+  const entries = getCandidateEntries(list, prefix)
+    .filter(({ key }) => key.startsWith(prefix) || key.includes(wordPrefix))
+    .map((entry) => ({ placeIndex: entry.placeIndex, rank: getRank(entry) }))
+    .sort((first, second) => first.rank - second.rank);
+  return toListedPlaces(list, entries);
 }
 
 /** Finds the places named by one of `keys`, in the order of `keys`. */
