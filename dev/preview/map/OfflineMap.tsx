@@ -49,12 +49,12 @@ export default function OfflineMap({
     for (const line of lines ?? []) drawLine(context, viewport, line);
   });
 
-  // Drawing blocks the page, so it runs at most once a frame, and only if the picture has changed.
-  const pictureKey = JSON.stringify([viewport, markerPixels, insets, lines]);
+  // Drawing blocks the main thread, so it runs at most once a frame, and only when its inputs change.
+  const drawInputsKey = JSON.stringify([viewport, markerPixels, insets, lines]);
   useLayoutEffect(() => {
     const frameId = requestAnimationFrame(() => drawMap());
     return () => cancelAnimationFrame(frameId);
-  }, [pictureKey]);
+  }, [drawInputsKey]);
 
   return (
     <>

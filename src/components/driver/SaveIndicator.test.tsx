@@ -3,7 +3,7 @@ import { renderStep } from '../../../test/support/driverScreens';
 import { fillField } from '../../../test/support/renderApp';
 import * as saveStateHooks from '../../hooks/driver/useSaveState';
 
-test('a write that does not finish shows as "Saving"', async () => {
+test('a pending write shows as "Saving"', async () => {
   const services = await renderStep('departureInspection');
   jest.spyOn(services.storage, 'setItem').mockReturnValue(new Promise(() => {}));
 
@@ -22,7 +22,7 @@ test('a failed write shows as "Not saved"', async () => {
   expect(screen.getByText('Not saved yet: keep Keyroute open')).toBeOnTheScreen();
 });
 
-test('a quick write does not re-render the indicator', async () => {
+test('a write shorter than the debounce delay does not re-render the indicator', async () => {
   // The indicator calls this hook on each of its renders.
   const indicatorHook = jest.spyOn(saveStateHooks, 'useDebouncedSaveState');
   await renderStep('departureInspection');

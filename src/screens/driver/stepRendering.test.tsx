@@ -12,7 +12,7 @@ test('the next step is rendered ahead, and hidden', async () => {
   expect(await screen.findByText('Ready to drive', WITH_HIDDEN)).not.toBeVisible();
 });
 
-test('the next step takes no touches', async () => {
+test('the next step receives no touch events', async () => {
   const services = await renderStep('startTransfer');
 
   await userEvent.press(await screen.findByText('Open in Waze', WITH_HIDDEN));
