@@ -38,6 +38,11 @@ test('a large city outranks a village whose whole name is its prefix', () => {
   expect(findFirst('par')?.name).toBe('Paris');
 });
 
+test('an exact name is found although many larger places start with it', () => {
+  const names = searchPlaces(getPlaceList(), 'as').map(({ name }) => name);
+  expect(names).toContain('As');
+});
+
 test('towns of one name are told apart by their country', () => {
   const suggestions = searchPlaces(getPlaceList(), 'lille').filter(({ name }) => name === 'Lille');
 

@@ -14,7 +14,7 @@ export interface PlaceSuggestion extends ListedPlace {
   address: string;
 }
 
-const MAX_SUGGESTION_COUNT = 8;
+export const MAX_SUGGESTION_COUNT = 8;
 
 /** These multiply a place's position in the list when only part of its name was typed. */
 const PREFIX_PENALTY = 40;
@@ -29,16 +29,35 @@ function toListedPlaces(list: PlaceList, entries: { placeIndex: number }[]): Lis
   return placeIndexes.slice(0, MAX_SUGGESTION_COUNT).map((index) => getListedPlace(list, index));
 }
 
+/**
+ * One letter matches thousands of entries. They are in order of importance, so once enough places
+ * start with `prefix`, only an exact match can still outrank them.
+ */
+function findLeadingMatches(entries: SearchEntry[], prefix: string): SearchEntry[] {
+  const wordPrefix = ` ${prefix}`;
+  const prefixedPlaceIndexes = new Set<number>();
+  const matches: SearchEntry[] = [];
+  for (const entry of entries) {
+    if (prefixedPlaceIndexes.size === MAX_SUGGESTION_COUNT) {
+      if (entry.key === prefix) matches.push(entry);
+    } else if (entry.key.startsWith(prefix)) {
+      prefixedPlaceIndexes.add(entry.placeIndex);
+      matches.push(entry);
+    } else if (entry.key.includes(wordPrefix)) {
+      matches.push(entry);
+    }
+  }
+  return matches;
+}
+
 /** Finds the places with a name, or a word of a name, that starts with `text`. */
 function findByPrefix(list: PlaceList, text: string): ListedPlace[] {
   const prefix = toPlaceKey(text);
-  const wordPrefix = ` ${prefix}`;
   function getRank({ key, placeIndex }: SearchEntry): number {
     if (key === prefix) return placeIndex + 1;
     return (placeIndex + 1) * (key.startsWith(prefix) ? PREFIX_PENALTY : LATER_WORD_PENALTY);
   }
-  const entries = getCandidateEntries(list, prefix)
-    .filter(({ key }) => key.startsWith(prefix) || key.includes(wordPrefix))
+  const entries = findLeadingMatches(getCandidateEntries(list, prefix), prefix)
     .map((entry) => ({ placeIndex: entry.placeIndex, rank: getRank(entry) }))
     .sort((first, second) => first.rank - second.rank);
   return toListedPlaces(list, entries);
