@@ -6,10 +6,10 @@ import {
   type SavedPlace,
   type Stop,
 } from '../../../domain';
-import { EmptyState, ListCard, Section, Text } from '../ui';
+import { DeferredMount, EmptyState, ListCard, Section } from '../ui';
 import { CoordinatesResult } from './CoordinatesResult';
 import { getPlaceList } from './getPlaceList';
-import { PlaceSuggestionRow } from './PlaceSuggestionRow';
+import { PlaceSuggestionList } from './PlaceSuggestionList';
 import { SavedPlaceRow } from './SavedPlaceRow';
 
 const MAX_SAVED_ROW_COUNT = 20;
@@ -41,16 +41,16 @@ export function PlaceResults({
   onSelectSaved,
   onSelectCandidate,
 }: PlaceResultsProps) {
+  'use memo';
   if (isCoordinateText(text)) return <CoordinatesResult text={text} onSelect={onSelectCandidate} />;
 
   const savedMatches = searchSavedPlaces(savedPlaces, text).slice(0, MAX_SAVED_ROW_COUNT);
   const suggestions = searchPlaces(getPlaceList(), text);
-  if (savedMatches.length === 0 && suggestions.length === 0) {
-    return <EmptyState {...(text.trim() === '' ? SEARCH_PROMPT : NO_MATCH)} />;
-  }
+  const isEmpty = savedMatches.length === 0 && suggestions.length === 0;
 
   return (
     <>
+      {isEmpty && <EmptyState {...(text.trim() === '' ? SEARCH_PROMPT : NO_MATCH)} />}
       {savedMatches.length > 0 && (
         <Section title="Saved places">
           <ListCard>
@@ -64,22 +64,12 @@ export function PlaceResults({
           </ListCard>
         </Section>
       )}
-      {suggestions.length > 0 && (
-        <Section title="Search results">
-          <ListCard>
-            {suggestions.map((suggestion, index) => (
-              <PlaceSuggestionRow
-                key={index}
-                suggestion={suggestion}
-                onPress={() => onSelectCandidate({ ...suggestion, precision: 'locality' })}
-              />
-            ))}
-          </ListCard>
-          <Text variant="caption" color="textMuted" className="text-center">
-            Place data from GeoNames (CC BY) and OurAirports
-          </Text>
-        </Section>
-      )}
+      <DeferredMount isUrgent={suggestions.length > 0}>
+        <PlaceSuggestionList
+          suggestions={suggestions}
+          onSelect={(suggestion) => onSelectCandidate({ ...suggestion, precision: 'locality' })}
+        />
+      </DeferredMount>
     </>
   );
 }

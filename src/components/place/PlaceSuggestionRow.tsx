@@ -3,10 +3,10 @@ import { IconTile, ListRow } from '../ui';
 
 interface PlaceSuggestionRowProps {
   suggestion: PlaceSuggestion;
-  onPress: () => void;
+  onSelect: (suggestion: PlaceSuggestion) => void;
 }
 
-export function PlaceSuggestionRow({ suggestion, onPress }: PlaceSuggestionRowProps) {
+export function PlaceSuggestionRow({ suggestion, onSelect }: PlaceSuggestionRowProps) {
   'use memo';
   const { address, name, region, airportCode } = suggestion;
   const location = address === name ? region : `${name}, ${region}`;
@@ -16,7 +16,7 @@ export function PlaceSuggestionRow({ suggestion, onPress }: PlaceSuggestionRowPr
       subtitle={airportCode ? `${airportCode} · ${location}` : location}
       leading={<IconTile icon={airportCode ? 'airplane' : 'location'} />}
       trailing={null}
-      onPress={onPress}
+      onPress={() => onSelect(suggestion)}
     />
   );
 }

@@ -24,8 +24,10 @@ export function ListRow({
   subtitleColor = 'textMuted',
   leading,
   onPress,
-  trailing = onPress && <Icon name="chevron-forward" />,
+  trailing,
 }: ListRowProps) {
+  'use memo';
+  const defaultTrailing = onPress && <Icon name="chevron-forward" />;
   const content = (
     <>
       {leading}
@@ -39,7 +41,7 @@ export function ListRow({
           </Text>
         ) : null}
       </View>
-      {trailing}
+      {trailing === undefined ? defaultTrailing : trailing}
     </>
   );
   if (!onPress) return <View className={ROW_CLASS}>{content}</View>;
