@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { View } from 'react-native';
 import type { Mission } from '../../../domain';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -16,7 +16,7 @@ import { StatusFilterChip } from './StatusFilterChip';
 
 interface MissionSearchListProps {
   filter: MissionFilter;
-  onChangeFilter: (filter: MissionFilter) => void;
+  onChangeFilter: Dispatch<SetStateAction<MissionFilter>>;
   /** Drawn above the search field. A search hides it, to keep the results above the keyboard. */
   header?: ReactNode;
   /** Drawn beside the status filter. */
@@ -32,6 +32,7 @@ export function MissionSearchList({
   header,
   extraFilter,
 }: MissionSearchListProps) {
+  'use memo';
   const isOffline = useIsOffline();
   const debouncedText = useDebouncedValue(filter.searchText);
   // The chip shows a new filter at once, without waiting for a screenful of cards to render.
@@ -54,7 +55,7 @@ export function MissionSearchList({
             label="Search transfers"
             placeholder="Plate, reference, model or town"
             value={filter.searchText}
-            onChangeText={(searchText) => onChangeFilter({ ...filter, searchText })}
+            onChangeText={(searchText) => onChangeFilter((current) => ({ ...current, searchText }))}
           />
           {isSearching ? (
             <SectionLabel
@@ -64,7 +65,7 @@ export function MissionSearchList({
             <View className="flex-row gap-2">
               <StatusFilterChip
                 value={filter.status}
-                onChange={(status) => onChangeFilter({ ...filter, status })}
+                onChange={(status) => onChangeFilter((current) => ({ ...current, status }))}
               />
               {extraFilter}
             </View>

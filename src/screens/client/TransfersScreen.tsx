@@ -15,6 +15,7 @@ import {
 } from '../../store/queries/missionListQueries';
 
 export function TransfersScreen() {
+  'use memo';
   const navigation = useNavigation();
   const { membership } = useActiveRole();
   const latestMissions = useDocuments(queryMissions(membership, ALL_MISSIONS));
@@ -24,7 +25,9 @@ export function TransfersScreen() {
 
   /** A tile counts every fleet, so it clears the other filters. A second tap undoes it. */
   function toggleStatus(status: MissionStatus) {
-    setFilter(filter.status === status ? ACTIVE_MISSIONS : { ...ALL_MISSIONS, status });
+    setFilter((current) =>
+      current.status === status ? ACTIVE_MISSIONS : { ...ALL_MISSIONS, status },
+    );
   }
 
   if (latestMissions.data?.length === 0) {
@@ -60,7 +63,7 @@ export function TransfersScreen() {
           <FleetFilterChip
             fleets={fleets.data ?? []}
             fleetId={filter.fleetId}
-            onChange={(fleetId) => setFilter({ ...filter, fleetId })}
+            onChange={(fleetId) => setFilter((current) => ({ ...current, fleetId }))}
           />
         }
       />

@@ -29,6 +29,7 @@ export function useBottomInset(): number {
 }
 
 export function ScreenBody({ footer, isScrollable = true, children }: ScreenBodyProps) {
+  'use memo';
   const bottomInset = useBottomInset();
   const hasTabBar = useHasTabBar();
   const [footerHeight, setFooterHeight] = useState(0);
