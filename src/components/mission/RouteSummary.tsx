@@ -1,6 +1,7 @@
 import { View } from 'react-native';
-import { getStatusTime, type Mission, type StopKind } from '../../../domain';
+import { getStatusTime, MINUTE_MS, type Mission, type StopKind } from '../../../domain';
 import { formatRelativeDay, formatShortDateTime, formatTime } from '../../formatting/dates';
+import { useNow } from '../../hooks/useNow';
 import type { ColorName } from '../../theme/colors';
 import { Text } from '../ui';
 import { StopMarker } from './StopMarker';
@@ -10,11 +11,11 @@ export interface StopTime {
   color?: ColorName;
 }
 
-function describePickupTime(mission: Mission): StopTime {
+function describePickupTime(mission: Mission, now: number): StopTime {
   const leftAt = getStatusTime(mission, 'in_transit');
-  if (leftAt !== null) return { text: `Left ${formatShortDateTime(leftAt)}` };
+  if (leftAt !== null) return { text: `Left ${formatShortDateTime(leftAt, now)}` };
   const { earliestPickup } = mission;
-  return { text: `${formatRelativeDay(earliestPickup)} from ${formatTime(earliestPickup)}` };
+  return { text: `${formatRelativeDay(earliestPickup, now)} from ${formatTime(earliestPickup)}` };
 }
 
 /** Omits the day when it is the one on the pickup line above. */
@@ -50,12 +51,13 @@ interface RouteSummaryProps {
 }
 
 export function RouteSummary({ mission, dropTime = describeDropTime(mission) }: RouteSummaryProps) {
+  const now = useNow(MINUTE_MS);
   return (
     <View>
       <StopLine
         kind="pickup"
         locality={mission.pickup.locality}
-        time={describePickupTime(mission)}
+        time={describePickupTime(mission, now)}
       />
       <View className="-my-0.5 ml-[5px] h-3 w-0.5 rounded-full bg-borderStrong" />
       <StopLine kind="drop" locality={mission.drop.locality} time={dropTime} />

@@ -32,6 +32,17 @@ test('a deadline of tomorrow becomes today at midnight', async () => {
   expect(screen.getByText(/^Drop-off · Today by/)).toBeOnTheScreen();
 });
 
+test('a pickup time of tomorrow becomes today at midnight', async () => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 12, 23, 59) });
+  const earliestPickup = new Date(2027, 0, 13, 6).getTime();
+  await renderStep('startTransfer', { mission: { earliestPickup } });
+  expect(screen.getByText(/^Tomorrow from/)).toBeOnTheScreen();
+
+  await act(() => jest.advanceTimersByTimeAsync(2 * MINUTE_MS));
+
+  expect(screen.getByText(/^Today from/)).toBeOnTheScreen();
+});
+
 test('Google Maps opens with the drop-off in the scheme of the system', async () => {
   const services = await renderStep('dropNavigation');
   const expectedPrefix = Platform.OS === 'ios' ? 'comgooglemaps://?daddr' : 'google.navigation:q';
