@@ -8,9 +8,14 @@ import { getViewportBounds, hasOverlap, type Bounds } from './mapBounds';
 import { mapColors } from './mapColors';
 import { createProjection, type Viewport } from './mapViewport';
 
+/** Keeps a unit path within a pixel at the largest scale. */
+const UNIT_PATH_DIGITS = 7;
+
 interface Shape {
   geometry: Geometry;
   bounds: Bounds;
+  /** The outline at a scale of 1, once it has been visible. */
+  unitPath?: Path2D;
 }
 
 function toShape(geometry: Geometry): Shape {
@@ -29,32 +34,50 @@ const borderShapes = mesh(world, world.objects.countries, (a, b) => a !== b).coo
   (coordinates) => toShape({ type: 'LineString', coordinates }),
 );
 
-function traceShapes(context: CanvasRenderingContext2D, viewport: Viewport, shapes: Shape[]): void {
+function findVisibleShapes(shapes: Shape[], viewport: Viewport): Shape[] {
+  const visibleBounds = getViewportBounds(viewport);
+  return shapes.filter(({ bounds }) => hasOverlap(bounds, visibleBounds));
+}
+
+function projectToUnitPath(geometry: Geometry): Path2D {
+  const projection = createProjection({ scale: 1, origin: [0, 0] });
+  return new Path2D(geoPath(projection).digits(UNIT_PATH_DIGITS)(geometry) ?? undefined);
+}
+
+/** Projecting a country takes longer than a frame, so it is done once, and the result is scaled. */
+function createLandPath(viewport: Viewport): Path2D {
+  const transform = new DOMMatrix().translate(...viewport.origin).scale(viewport.scale);
+  const path = new Path2D();
+  for (const shape of findVisibleShapes(landShapes, viewport)) {
+    shape.unitPath ??= projectToUnitPath(shape.geometry);
+    path.addPath(shape.unitPath, transform);
+  }
+  return path;
+}
+
+function traceBorders(context: CanvasRenderingContext2D, viewport: Viewport): void {
   const projection = createProjection(viewport).clipExtent([
     [0, 0],
     [viewport.width, viewport.height],
   ]);
   const traceGeometry = geoPath(projection, context);
-  const visibleBounds = getViewportBounds(viewport);
   context.beginPath();
-  for (const { geometry, bounds } of shapes) {
-    if (hasOverlap(bounds, visibleBounds)) traceGeometry(geometry);
-  }
+  for (const { geometry } of findVisibleShapes(borderShapes, viewport)) traceGeometry(geometry);
 }
 
 export function drawBasemap(context: CanvasRenderingContext2D, viewport: Viewport): void {
   context.fillStyle = mapColors.water;
   context.fillRect(0, 0, viewport.width, viewport.height);
 
-  traceShapes(context, viewport, landShapes);
+  const landPath = createLandPath(viewport);
   context.fillStyle = mapColors.land;
-  context.fill();
-  context.clip();
+  context.fill(landPath);
+  context.clip(landPath);
 
   if (viewport.scale >= MIN_STREET_SCALE) drawStreets(context, viewport);
   else drawRoads(context, viewport);
 
-  traceShapes(context, viewport, borderShapes);
+  traceBorders(context, viewport);
   context.strokeStyle = mapColors.border;
   context.lineWidth = 1;
   context.setLineDash([3, 3]);

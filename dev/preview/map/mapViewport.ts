@@ -24,7 +24,7 @@ const EUROPE_CORNERS = [
   { lat: 54, lng: 12 },
 ];
 
-export function createProjection({ scale, origin }: Viewport) {
+export function createProjection({ scale, origin }: Pick<Viewport, 'scale' | 'origin'>) {
   return geoMercator().scale(scale).translate(origin).precision(0);
 }
 
