@@ -20,10 +20,16 @@ export function StepBodies(props: StepBodyProps) {
     <View className="flex-1">
       {mountedSteps.map((step) => {
         const isActive = step === activeStep;
-        const bodyProps = isActive && step === props.step ? props : deferredProps;
+        // The driver's input changes the records. The mission changes when the server answers.
+        const { records, expenses } = isActive && step === props.step ? props : deferredProps;
         return (
           <StepLayer key={step} step={step} currentStep={props.step} isActive={isActive}>
-            <StepBody {...bodyProps} step={step} />
+            <StepBody
+              step={step}
+              mission={deferredProps.mission}
+              records={records}
+              expenses={expenses}
+            />
           </StepLayer>
         );
       })}

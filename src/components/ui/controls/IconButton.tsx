@@ -11,6 +11,7 @@ interface IconButtonProps {
 }
 
 export function IconButton({ icon, label, onPress, color }: IconButtonProps) {
+  'use memo';
   return (
     <Pressable
       role="button"
