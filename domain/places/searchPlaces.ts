@@ -30,8 +30,8 @@ function toListedPlaces(list: PlaceList, entries: { placeIndex: number }[]): Lis
 }
 
 /**
- * One letter matches thousands of entries. They are in order of importance, so once enough places
- * start with `prefix`, only an exact match can still outrank them.
+ * One letter matches thousands of entries. `entries` are in order of importance, so after
+ * `MAX_SUGGESTION_COUNT` places that start with `prefix`, only an exact match can outrank them.
  */
 function findLeadingMatches(entries: SearchEntry[], prefix: string): SearchEntry[] {
   const wordPrefix = ` ${prefix}`;

@@ -20,7 +20,7 @@ export function StepBodies(props: StepBodyProps) {
     <View className="flex-1">
       {mountedSteps.map((step) => {
         const isActive = step === activeStep;
-        // The driver's input changes the records. The mission changes when the server answers.
+        // Input changes `records` and `expenses`, so only they are urgent. `mission` is deferred.
         const { records, expenses } = isActive && step === props.step ? props : deferredProps;
         return (
           <StepLayer key={step} step={step} currentStep={props.step} isActive={isActive}>

@@ -8,7 +8,7 @@ function createList(text: string, onSelect = jest.fn()) {
   return <PlaceSuggestionList suggestions={suggestions} onSelect={onSelect} />;
 }
 
-test('a narrower search hides the rows that it no longer needs', () => {
+test('fewer suggestions hide the unused rows', () => {
   render(createList('S'));
   expect(screen.getAllByRole('button')).toHaveLength(8);
 
