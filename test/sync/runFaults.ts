@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { withEmulators } from '../../dev/emulators/withEmulators';
 import { runScript } from '../../dev/scripts/support/runScript';
 import { ScriptError } from '../../dev/scripts/support/ScriptError';
+import { clearDatabase } from '../support/emulator/clearDatabase';
 import { checkFaultProperty } from './support/checkFaultProperty';
-import { clearDatabase } from './support/clearDatabase';
 
 const optionsSchema = z.object({
   runs: z.coerce.number().int().min(1).default(200),

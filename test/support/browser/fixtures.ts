@@ -1,4 +1,5 @@
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
+import { clearDatabase } from '../emulator/clearDatabase';
 import { createTestCompany, type TestCompany } from '../emulator/createTestCompany';
 import { disconnectTestUsers } from '../emulator/createTestUser';
 import { pressButton, setDevSettings, signIn } from './pageActions';
@@ -30,6 +31,8 @@ export const test = baseTest.extend<Fixtures>({
     });
     await Promise.all(contexts.map((context) => context.close()));
     await disconnectTestUsers();
+    // With `PREVIEW_URL`, the database is that of `npm run dev` and holds the developer's data.
+    if (!process.env.PREVIEW_URL) await clearDatabase();
     expect(pageErrors).toEqual([]);
   },
 

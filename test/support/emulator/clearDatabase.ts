@@ -1,11 +1,11 @@
 import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../../../dev/emulators/emulatorSettings';
 import { waitUntil } from '../../../dev/waitUntil';
-import { disconnectTestUsers } from '../../support/emulator/createTestUser';
-import { waitForEmailDelivery } from '../../support/emulator/waitForEmailDelivery';
+import { disconnectTestUsers } from './createTestUser';
+import { waitForEmailDelivery } from './waitForEmailDelivery';
 
 const EMULATOR_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}/emulator/v1`;
 
-/** The emulator slows down as its collections grow, so a long run clears it between missions. */
+/** The emulator slows down with every document, and with the queries of every closed page. */
 export async function clearDatabase(): Promise<void> {
   await disconnectTestUsers();
   // The email trigger crashes its worker if its document disappears.
