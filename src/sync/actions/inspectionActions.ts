@@ -38,17 +38,26 @@ function selectInspection(state: RootState, missionId: string, kind: InspectionK
   return inspections?.find((inspection) => inspection.id === id);
 }
 
-/** Creates the inspection if the driver has not started it yet. */
+/** The change creates the inspection if the driver has not started it yet. */
+export function createInspectionChange(
+  state: RootState,
+  missionId: string,
+  kind: InspectionKind,
+  readings: Partial<InspectionReadings>,
+): RecordChange {
+  const id = selectInspectionId(state, missionId, kind);
+  const inspection = selectInspection(state, missionId, kind) ?? EMPTY_READINGS;
+  return { collection: 'inspections', fields: { ...inspection, ...readings, id, kind } };
+}
+
 export function updateInspection(
   missionId: string,
   kind: InspectionKind,
   readings: Partial<InspectionReadings>,
 ): DriverThunk {
   return (dispatch, getState) => {
-    const id = selectInspectionId(getState(), missionId, kind);
-    const inspection = selectInspection(getState(), missionId, kind) ?? EMPTY_READINGS;
-    const fields = { ...inspection, ...readings, id, kind };
-    return dispatch(queueRecordChanges(missionId, [{ collection: 'inspections', fields }]));
+    const change = createInspectionChange(getState(), missionId, kind, readings);
+    return dispatch(queueRecordChanges(missionId, [change]));
   };
 }
 

@@ -1,5 +1,6 @@
 import { buildMission } from '../../../test/support/builders';
 import {
+  createError,
   createFakePhone,
   createOfflinePhone,
   MISSION_ID,
@@ -59,6 +60,19 @@ test('a transition stores the next step on the server', async () => {
 
   const progress = phone.server.runQuery(queryMissionProgress(MISSION_ID));
   expect(progress).toMatchObject([{ currentStep: 4 }]);
+});
+
+test('repeating a refused transition returns to the step that the driver had reached', async () => {
+  const phone = await createOfflinePhone();
+  await phone.runAction(startTransfer(MISSION_ID));
+  await phone.runAction(setMissionStep(MISSION_ID, 5));
+  phone.services.functions.call.mockRejectedValueOnce(createError('inspection_incomplete'));
+  await phone.setLink(true);
+
+  await phone.runAction(transitionMission(MISSION_ID, 'pick_up'));
+
+  expect(phone.getSentActions()).toEqual(['pick_up', 'pick_up', 'start']);
+  expect(phone.getMission().currentStep).toBe(5);
 });
 
 test('the step survives an offline restart', async () => {

@@ -1,9 +1,4 @@
-import {
-  checkPreconditions,
-  findTransition,
-  getMissionProgressId,
-  type ErrorCode,
-} from '../../../domain';
+import { checkPreconditions, findTransition, type ErrorCode } from '../../../domain';
 import type { AppThunk } from '../../store/createStore';
 import {
   selectDriverMission,
@@ -12,21 +7,14 @@ import {
   type DriverMission,
 } from '../missions/driverMissionSelectors';
 import type { DriverAction } from '../outbox/command';
-import { selectDriverId, selectStoredMissions } from '../outbox/outboxSelectors';
-import {
-  commandDiscarded,
-  commandRetried,
-  commandsQueued,
-  storedMissionUpdated,
-} from '../outbox/outboxSlice';
-import { updateInspection } from './inspectionActions';
+import { selectStoredMissions } from '../outbox/outboxSelectors';
+import { commandDiscarded, storedMissionUpdated } from '../outbox/outboxSlice';
 import { queueRecordChanges, type DriverThunk } from './queueRecordChanges';
+import { createStepChange, queueTransition, retryTransition } from './queueTransition';
 
-export function setMissionStep(missionId: string, currentStep: number): DriverThunk {
-  return (dispatch, getState) => {
-    const fields = { id: getMissionProgressId(missionId, selectDriverId(getState())), currentStep };
-    return dispatch(queueRecordChanges(missionId, [{ collection: 'missionProgress', fields }]));
-  };
+export function setMissionStep(missionId: string, step: number): DriverThunk {
+  return (dispatch, getState) =>
+    dispatch(queueRecordChanges(missionId, [createStepChange(getState(), missionId, step)]));
 }
 
 function checkTransition(view: DriverMission, action: DriverAction): ErrorCode | null {
@@ -59,20 +47,19 @@ export function transitionMission(
     const errorCode = checkTransition(view, action);
     if (errorCode) return errorCode;
 
-    const queuedAt = Date.now();
     if (action === 'accept') dispatch(storedMissionUpdated({ id: missionId, isPinned: true }));
     if (action === 'decline') dispatch(storedMissionUpdated({ id: missionId, isPinned: false }));
-    if (action === 'pick_up' || action === 'deliver') {
-      const kind = action === 'pick_up' ? 'departure' : 'arrival';
-      dispatch(updateInspection(missionId, kind, { completedAt: queuedAt }));
-    }
-    const command = { id: createId(), missionId, action, assignmentId, reason, queuedAt };
-    if (earlier) dispatch(commandRetried({ id: earlier.id }));
-    else dispatch(commandsQueued([{ ...command, type: 'transition' }]));
+    if (earlier) return dispatch(retryTransition(earlier));
 
-    const nextStep = selectMissionSummary(getState(), missionId)?.currentStep ?? 0;
-    if (nextStep > view.currentStep) dispatch(setMissionStep(missionId, nextStep));
-    return null;
+    const command = {
+      id: createId(),
+      missionId,
+      action,
+      assignmentId,
+      reason,
+      queuedAt: Date.now(),
+    };
+    return dispatch(queueTransition(view, { ...command, type: 'transition' }));
   };
 }
 

@@ -16,7 +16,7 @@ import { commandsQueued } from '../outbox/outboxSlice';
 /** A driver's action. It returns why it was refused, or `null`, and never waits for the network. */
 export type DriverThunk = AppThunk<ErrorCode | null>;
 
-/** A record without the fields that `queueRecordChanges` assigns. */
+/** A record without the fields that `createWriteCommands` assigns. */
 export type RecordChange<Variant = OwnedRecord> = Variant extends OwnedRecord
   ? {
       collection: Variant['collection'];
@@ -37,27 +37,38 @@ function selectRevision(
   );
 }
 
-/** Queues all of `changes` in one action, or none if any is invalid, locked or another driver's. */
+/** Returns a command for each of `changes`, or why one is invalid, locked or another driver's. */
+export function createWriteCommands(
+  state: RootState,
+  missionId: string,
+  changes: RecordChange[],
+): CommandInput[] | ErrorCode {
+  const view = selectDriverMission(state, missionId);
+  if (!view) return 'not_found';
+  const ownerId = selectOutbox(state).userId;
+
+  const commands: CommandInput[] = [];
+  for (const { collection, fields, isDeletion = false } of changes) {
+    const revision = selectRevision(state, collection, { id: fields.id, missionId }) + 1;
+    const document = { missionId, ownerId, ...fields, revision };
+    const record = recordSchema.safeParse({ collection, document }).data;
+    if (!record) return 'invalid_input';
+    if (record.document.ownerId !== ownerId) return 'permission_denied';
+    const lockReason = getLockReason(record, view.mission, view.expenses);
+    if (lockReason) return lockReason;
+
+    const id = getWriteId(collection, fields.id);
+    commands.push({ type: 'write', id, missionId, record, isDeletion, queuedAt: Date.now() });
+  }
+  return commands;
+}
+
+/** Queues all of `changes` in one action, or none. */
 export function queueRecordChanges(missionId: string, changes: RecordChange[]): DriverThunk {
   return (dispatch, getState) => {
-    const view = selectDriverMission(getState(), missionId);
-    if (!view) return 'not_found';
-    const ownerId = selectOutbox(getState()).userId;
-
-    const commands: CommandInput[] = [];
-    for (const { collection, fields, isDeletion = false } of changes) {
-      const revision = selectRevision(getState(), collection, { id: fields.id, missionId }) + 1;
-      const document = { missionId, ownerId, ...fields, revision };
-      const record = recordSchema.safeParse({ collection, document }).data;
-      if (!record) return 'invalid_input';
-      if (record.document.ownerId !== ownerId) return 'permission_denied';
-      const lockReason = getLockReason(record, view.mission, view.expenses);
-      if (lockReason) return lockReason;
-
-      const id = getWriteId(collection, fields.id);
-      commands.push({ type: 'write', id, missionId, record, isDeletion, queuedAt: Date.now() });
-    }
-    dispatch(commandsQueued(commands));
+    const writes = createWriteCommands(getState(), missionId, changes);
+    if (!Array.isArray(writes)) return writes;
+    dispatch(commandsQueued(writes));
     return null;
   };
 }
