@@ -1,20 +1,25 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useOverlays } from '../overlays/OverlayContext';
 
 /** Wraps a button's asynchronous action: it ignores taps while running, and shows a failure. */
 export function useAction<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
   'use memo';
   const { showError } = useOverlays();
+  const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
   async function run(...args: Args): Promise<void> {
-    if (isRunning) return;
-    setIsRunning(true);
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    // An action that settles within the current task causes no render.
+    const timer = setTimeout(() => setIsRunning(true));
     try {
       await action(...args);
     } catch (error) {
       showError(error);
     }
+    clearTimeout(timer);
+    isRunningRef.current = false;
     setIsRunning(false);
   }
 
