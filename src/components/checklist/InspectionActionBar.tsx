@@ -25,6 +25,7 @@ export function InspectionActionBar({
   const { haptics } = useServices();
   const [isSummaryOpen, setIsSummaryOpen] = useState(false);
   const { mission, kind, inspection } = checklist;
+  const isStarted = inspection !== null;
   const blocker = describeBlocker(checklist);
 
   function startPhotos() {
@@ -46,7 +47,7 @@ export function InspectionActionBar({
             <FieldError message={blocker} />
           </View>
         )}
-        {inspection ? (
+        {isStarted ? (
           <Button label="Complete inspection" onPress={reviewInspection} />
         ) : (
           <Button label="Take photos" icon="camera" onPress={startPhotos} />
