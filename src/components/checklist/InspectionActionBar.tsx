@@ -25,6 +25,7 @@ export function InspectionActionBar({
   const { haptics } = useServices();
   const [isSummaryOpen, setIsSummaryOpen] = useState(false);
   const { mission, kind, inspection } = checklist;
+  // `inspection` changes with each keystroke, so the memoized button depends on this instead.
   const isStarted = inspection !== null;
   const blocker = describeBlocker(checklist);
 

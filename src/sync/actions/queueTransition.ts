@@ -32,7 +32,7 @@ export function createStepChange(
 }
 
 /** Returns the change to the inspection that `action` completes, if it completes one. */
-function createCompletionChanges(
+function createCompletedInspectionChanges(
   state: RootState,
   missionId: string,
   action: DriverAction,
@@ -53,7 +53,7 @@ function createNextStepChanges(
   return nextStep > currentStep ? [createStepChange(state, mission.id, nextStep)] : [];
 }
 
-/** Queues `transition` and its writes in one action, since each action recomputes the mission. */
+/** Queues `transition` and its writes in one dispatch, since each dispatch recomputes the mission. */
 export function queueTransition(
   view: DriverMission,
   transition: CommandInput<TransitionCommand>,
@@ -61,9 +61,9 @@ export function queueTransition(
   return (dispatch, getState) => {
     const state = getState();
     const { missionId, action, queuedAt } = transition;
-    const completionChanges = createCompletionChanges(state, missionId, action, queuedAt);
-    const completionWrites = createWriteCommands(state, missionId, completionChanges);
-    if (!Array.isArray(completionWrites)) return completionWrites;
+    const inspectionChanges = createCompletedInspectionChanges(state, missionId, action, queuedAt);
+    const inspectionWrites = createWriteCommands(state, missionId, inspectionChanges);
+    if (!Array.isArray(inspectionWrites)) return inspectionWrites;
     const stepWrites = createWriteCommands(
       state,
       missionId,
@@ -71,15 +71,15 @@ export function queueTransition(
     );
     if (!Array.isArray(stepWrites)) return stepWrites;
 
-    dispatch(commandsQueued([...completionWrites, transition, ...stepWrites]));
+    dispatch(commandsQueued([...inspectionWrites, transition, ...stepWrites]));
     return null;
   };
 }
 
-/** Leaves the saved step alone, because the driver can have passed it before the refusal. */
+/** Does not write `currentStep`, because the driver can have passed it before the refusal. */
 export function retryTransition({ id, missionId, action }: TransitionCommand): DriverThunk {
   return (dispatch, getState) => {
-    const changes = createCompletionChanges(getState(), missionId, action, Date.now());
+    const changes = createCompletedInspectionChanges(getState(), missionId, action, Date.now());
     dispatch(queueRecordChanges(missionId, changes));
     dispatch(commandRetried({ id }));
     return null;

@@ -10,7 +10,7 @@ import { waitForEmailDelivery } from './waitForEmailDelivery';
 
 const EMULATOR_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}/emulator/v1`;
 
-/** The emulator serves one request at a time, so a new one's response follows the earlier ones'. */
+/** The Functions emulator runs requests sequentially, so this one resolves after all pending ones. */
 async function waitForPendingRequests(): Promise<void> {
   await fetch(`${getFunctionsUrl()}/handleMediaRequest`, { method: 'OPTIONS' });
 }
