@@ -1,8 +1,5 @@
-import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import type { MapViewProps } from '../../../src/services/MapViewProps';
-import { drawBasemap } from './drawBasemap';
-import { drawLine } from './drawLine';
-import { drawTownLabels } from './drawTownLabels';
 import {
   createPixelConverter,
   frameViewport,
@@ -12,10 +9,11 @@ import {
 } from './mapViewport';
 import { PreviewMapMarker } from './PreviewMapMarker';
 import { useMapGestures } from './useMapGestures';
+import { useMapImage } from './useMapImage';
 
 type OfflineMapProps = MapViewProps & { size: Size };
 
-export default function OfflineMap({
+export function OfflineMap({
   size,
   focusPoints,
   markers,
@@ -28,7 +26,6 @@ export default function OfflineMap({
   const viewport = movedViewport
     ? { ...movedViewport, ...size }
     : frameViewport(size, focusPoints, insets);
-  const toPixel = createPixelConverter(viewport);
   const gestureHandlers = useMapGestures({
     canvasRef,
     viewport,
@@ -36,26 +33,22 @@ export default function OfflineMap({
     onTap: (pixel) => onPress?.(toCoordinates(viewport, pixel)),
   });
 
-  const markerPixels = markers.map(({ coordinates }) => toPixel(coordinates));
-  const drawMap = useEffectEvent(() => {
-    const context = canvasRef.current?.getContext('2d');
-    if (!context) return;
-    context.reset();
-    context.scale(devicePixelRatio, devicePixelRatio);
-    context.save();
-    drawBasemap(context, viewport);
-    context.restore();
-    drawTownLabels(context, viewport, markerPixels, insets);
-    for (const line of lines ?? []) drawLine(context, viewport, line);
+  const markerPixels = markers
+    .map(({ coordinates }) => coordinates)
+    .map(createPixelConverter(viewport));
+  const image = useMapImage({
+    viewport,
+    pixelRatio: devicePixelRatio,
+    markerPixels,
+    insets,
+    lines,
   });
-
-  // Drawing blocks the main thread, so it runs at most once a frame, and only when its inputs change.
-  const drawInputsKey = JSON.stringify([viewport, markerPixels, insets, lines]);
   useLayoutEffect(() => {
-    const frameId = requestAnimationFrame(() => drawMap());
-    return () => cancelAnimationFrame(frameId);
-  }, [drawInputsKey]);
+    if (image) canvasRef.current?.getContext('2d')?.drawImage(image.bitmap, 0, 0);
+  }, [image]);
 
+  // Markers use the image's viewport, so that they stay aligned with it during a drag.
+  const toImagePixel = createPixelConverter(image?.scene.viewport ?? viewport);
   return (
     <>
       <canvas
@@ -63,12 +56,17 @@ export default function OfflineMap({
         className="map-canvas"
         role="img"
         aria-label="Map"
-        width={size.width * devicePixelRatio}
-        height={size.height * devicePixelRatio}
+        aria-hidden={!image}
+        width={image?.bitmap.width}
+        height={image?.bitmap.height}
         {...gestureHandlers}
       />
       {markers.map((marker) => (
-        <PreviewMapMarker key={marker.id} marker={marker} pixel={toPixel(marker.coordinates)} />
+        <PreviewMapMarker
+          key={marker.id}
+          marker={marker}
+          pixel={toImagePixel(marker.coordinates)}
+        />
       ))}
     </>
   );

@@ -1,11 +1,9 @@
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { MapViewProps } from '../../../src/services/MapViewProps';
 import { mapColors } from './mapColors';
 import type { Size } from './mapViewport';
-
-// The geographic data is several megabytes, so it loads when the first map shows.
-const OfflineMap = lazy(() => import('./OfflineMap'));
+import { OfflineMap } from './OfflineMap';
 
 export function PreviewMapView(props: MapViewProps) {
   const [size, setSize] = useState<Size>();
@@ -21,7 +19,7 @@ export function PreviewMapView(props: MapViewProps) {
       style={[StyleSheet.absoluteFill, { overflow: 'hidden', backgroundColor: mapColors.land }]}
       onLayout={handleLayout}
     >
-      <Suspense>{size && <OfflineMap {...props} size={size} />}</Suspense>
+      {size && <OfflineMap {...props} size={size} />}
     </View>
   );
 }

@@ -55,7 +55,7 @@ function createLandPath(viewport: Viewport): Path2D {
   return path;
 }
 
-function traceBorders(context: CanvasRenderingContext2D, viewport: Viewport): void {
+function traceBorders(context: OffscreenCanvasRenderingContext2D, viewport: Viewport): void {
   const projection = createProjection(viewport).clipExtent([
     [0, 0],
     [viewport.width, viewport.height],
@@ -65,7 +65,7 @@ function traceBorders(context: CanvasRenderingContext2D, viewport: Viewport): vo
   for (const { geometry } of findVisibleShapes(borderShapes, viewport)) traceGeometry(geometry);
 }
 
-export function drawBasemap(context: CanvasRenderingContext2D, viewport: Viewport): void {
+export function drawBasemap(context: OffscreenCanvasRenderingContext2D, viewport: Viewport): void {
   context.fillStyle = mapColors.water;
   context.fillRect(0, 0, viewport.width, viewport.height);
 

@@ -10,7 +10,11 @@ const STROKES = {
   dotted: [{ color: colors.textSecondary, width: 3.5, opacity: 1, dashes: [0, 9] }],
 };
 
-export function drawLine(context: CanvasRenderingContext2D, viewport: Viewport, line: MapLine) {
+export function drawLine(
+  context: OffscreenCanvasRenderingContext2D,
+  viewport: Viewport,
+  line: MapLine,
+) {
   context.beginPath();
   for (const pixel of line.points.map(createPixelConverter(viewport))) context.lineTo(...pixel);
   context.lineCap = 'round';

@@ -28,7 +28,11 @@ function isDirectLink(from: Pixel, to: Pixel, junctions: Pixel[]): boolean {
   return length < MAX_LENGTH_PX && !junctions.some(isBetween);
 }
 
-function traceRoad(context: CanvasRenderingContext2D, [fromX, fromY]: Pixel, [toX, toY]: Pixel) {
+function traceRoad(
+  context: OffscreenCanvasRenderingContext2D,
+  [fromX, fromY]: Pixel,
+  [toX, toY]: Pixel,
+) {
   const controlX = (fromX + toX) / 2 + (toY - fromY) * BEND_RATIO;
   const controlY = (fromY + toY) / 2 - (toX - fromX) * BEND_RATIO;
   context.moveTo(fromX, fromY);
@@ -36,7 +40,7 @@ function traceRoad(context: CanvasRenderingContext2D, [fromX, fromY]: Pixel, [to
 }
 
 /** The preview has no road data, so it draws schematic roads between neighbouring towns. */
-export function drawRoads(context: CanvasRenderingContext2D, viewport: Viewport): void {
+export function drawRoads(context: OffscreenCanvasRenderingContext2D, viewport: Viewport): void {
   const junctions = findJunctions(viewport);
   context.beginPath();
   for (const [index, from] of junctions.entries()) {

@@ -43,7 +43,7 @@ function addPolyline(path: Path2D, start: Pixel, ...rest: Pixel[]): void {
 }
 
 /** The preview has no street data, so it draws a schematic grid that moves with the map. */
-export function drawStreets(context: CanvasRenderingContext2D, viewport: Viewport): void {
+export function drawStreets(context: OffscreenCanvasRenderingContext2D, viewport: Viewport): void {
   const { columns, rows, getCorner } = createGrid(viewport);
   const [parks, streets, avenues] = [new Path2D(), new Path2D(), new Path2D()];
 

@@ -17,7 +17,7 @@ function getBox([x, y]: Pixel, halfWidth: number, halfHeight: number): Bounds {
 
 /** Labels the largest towns whose names fit clear of each other, the markers and the insets. */
 export function drawTownLabels(
-  context: CanvasRenderingContext2D,
+  context: OffscreenCanvasRenderingContext2D,
   viewport: Viewport,
   markerPixels: Pixel[],
   insets = { top: 0, bottom: 0 },
