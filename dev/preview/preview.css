@@ -67,7 +67,8 @@ body:has(.dev-bar) {
 }
 
 .fake-camera-backdrop {
-  @apply absolute h-full w-full scale-125 object-cover;
+  @apply absolute h-full w-full object-cover;
+  transform: scale(1.25);
   filter: blur(32px) brightness(0.6);
 }
 
