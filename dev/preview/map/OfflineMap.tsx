@@ -36,7 +36,7 @@ export function OfflineMap({
   const markerPixels = markers
     .map(({ coordinates }) => coordinates)
     .map(createPixelConverter(viewport));
-  const image = useMapImage({
+  const { image, isStale } = useMapImage({
     viewport,
     pixelRatio: devicePixelRatio,
     markerPixels,
@@ -56,7 +56,7 @@ export function OfflineMap({
         className="map-canvas"
         role="img"
         aria-label="Map"
-        aria-hidden={!image}
+        aria-busy={isStale}
         width={image?.bitmap.width}
         height={image?.bitmap.height}
         {...gestureHandlers}

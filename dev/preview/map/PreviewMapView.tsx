@@ -9,8 +9,9 @@ export function PreviewMapView(props: MapViewProps) {
   const [size, setSize] = useState<Size>();
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const { width, height } = layout;
     // A screen that another one covers measures zero.
-    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+    if (width > 0 && height > 0) setSize({ width, height });
   }
 
   return (

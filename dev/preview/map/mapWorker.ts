@@ -12,7 +12,8 @@ fonts.add(labelFont);
 
 function drawScene({ viewport, pixelRatio, markerPixels, insets, lines = [] }: MapScene) {
   const canvas = new OffscreenCanvas(viewport.width * pixelRatio, viewport.height * pixelRatio);
-  const context = canvas.getContext('2d')!;
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('OffscreenCanvas returned no 2d context.');
   context.scale(pixelRatio, pixelRatio);
   context.save();
   drawBasemap(context, viewport);
@@ -22,8 +23,9 @@ function drawScene({ viewport, pixelRatio, markerPixels, insets, lines = [] }: M
   return canvas.transferToImageBitmap();
 }
 
-addEventListener('message', async ({ data: scene, ports: [replyPort] }: MessageEvent<MapScene>) => {
-  await labelFont.load();
-  const bitmap = drawScene(scene);
-  replyPort?.postMessage(bitmap, [bitmap]);
+addEventListener('message', ({ data: scene, ports: [replyPort] }: MessageEvent<MapScene>) => {
+  void labelFont.load().then(() => {
+    const bitmap = drawScene(scene);
+    replyPort?.postMessage(bitmap, [bitmap]);
+  });
 });

@@ -26,18 +26,19 @@ function requestBitmap(scene: MapScene): Promise<ImageBitmap> {
  * Returns the newest image, which can lag behind `scene`. Like a phone's map, it is drawn outside
  * the app's thread. One request runs at a time, so a drag builds no backlog.
  */
-export function useMapImage(scene: MapScene): MapImage | undefined {
+export function useMapImage(scene: MapScene) {
   const [image, setImage] = useState<MapImage>();
   const isPendingRef = useRef(false);
+  const isStale = !isDeepEqual(image?.scene, scene);
 
   useEffect(() => {
-    if (isPendingRef.current || isDeepEqual(image?.scene, scene)) return;
+    if (!isStale || isPendingRef.current) return;
     isPendingRef.current = true;
     void requestBitmap(scene).then((bitmap) => {
       isPendingRef.current = false;
       setImage({ scene, bitmap });
     });
-  }, [image, scene]);
+  }, [image, isStale, scene]);
 
-  return image;
+  return { image, isStale };
 }
