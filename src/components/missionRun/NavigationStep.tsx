@@ -22,6 +22,9 @@ export function NavigationStep({ mission, kind }: { mission: Mission; kind: Stop
   const runAction = useDriverAction();
   const trackingStatus = useTrackingStatus(mission.id);
   const { step, arrivalLabel } = DESTINATIONS[kind];
+  // The drop step is mounted before the start, so its buttons do not change when it is revealed.
+  const isBeforeStart = kind === 'drop' && mission.status !== 'in_transit';
+  const isHandoffDisabled = isBeforeStart || trackingStatus === 'starting';
 
   return (
     <ScreenBody
@@ -30,7 +33,7 @@ export function NavigationStep({ mission, kind }: { mission: Mission; kind: Stop
         <ActionBar>
           <HandoffButtons
             place={mission[kind]}
-            isDisabled={trackingStatus === 'starting'}
+            isDisabled={isHandoffDisabled}
             onHandoff={() => runAction(setMissionStep(mission.id, step))}
           />
           <Button

@@ -15,9 +15,15 @@ test('the next step is rendered ahead, and hidden', async () => {
 test('the next step receives no touch events', async () => {
   const services = await renderStep('startTransfer');
 
-  await userEvent.press(await screen.findByText('Open in Waze', WITH_HIDDEN));
+  await userEvent.press(await screen.findByLabelText('Call Lotte Claes', WITH_HIDDEN));
 
   expect(services.links.openUrl).not.toHaveBeenCalled();
+});
+
+test('the drop step’s hand-off is disabled before the transfer starts', async () => {
+  await renderStep('startTransfer');
+
+  expect(await screen.findByLabelText('Open in Waze', WITH_HIDDEN)).toBeDisabled();
 });
 
 test('the next step mounts no map until it is shown', async () => {
