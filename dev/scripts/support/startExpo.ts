@@ -42,8 +42,6 @@ export async function startExpo(
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
-      // Lazy bundling would leave the first map blank for several seconds.
-      EXPO_NO_METRO_LAZY: '1',
       EXPO_PUBLIC_DEV_RUN_ID: randomUUID(),
     },
   });
