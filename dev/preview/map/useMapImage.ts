@@ -24,7 +24,8 @@ function requestBitmap(scene: MapScene): Promise<ImageBitmap> {
 
 /**
  * Returns the newest image, which can lag behind `scene`. Like a phone's map, it is drawn outside
- * the app's thread. One request runs at a time, so a drag builds no backlog.
+ * the app's thread. One request runs at a time, and its result triggers the next if `scene` has
+ * changed, so a drag queues no requests.
  */
 export function useMapImage(scene: MapScene) {
   const [image, setImage] = useState<MapImage>();

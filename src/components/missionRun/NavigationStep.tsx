@@ -22,7 +22,7 @@ export function NavigationStep({ mission, kind }: { mission: Mission; kind: Stop
   const runAction = useDriverAction();
   const trackingStatus = useTrackingStatus(mission.id);
   const { step, arrivalLabel } = DESTINATIONS[kind];
-  // The drop step is mounted before the start, so its buttons do not change when it is revealed.
+  // Disabling the hidden drop step's buttons early saves a re-render when the transfer starts.
   const isBeforeStart = kind === 'drop' && mission.status !== 'in_transit';
   const isHandoffDisabled = isBeforeStart || trackingStatus === 'starting';
 
