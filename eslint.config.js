@@ -4,20 +4,57 @@ const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
-// A directory imports only from its own layer and the layers below it.
+// The layer table of docs/architecture.md. A row imports only from the rows below it.
 const LAYERS = [
   ['./dev', './test', './bench'],
+  ['./src/App.tsx', './src/AppProviders.tsx', './src/registerPhoneApp.tsx'],
+  ['./src/navigation'],
   ['./src/screens'],
-  ['./src/components', './src/hooks'],
-  ['./src/store', './src/sync', './src/tracking'],
+  ['./src/components'],
+  ['./src/hooks'],
+  ['./src/createStore.ts'],
+  ['./src/tracking'],
+  ['./src/sync'],
+  ['./src/store'],
   ['./src/services'],
+  ['./src/formatting', './src/theme'],
   ['./domain'],
 ];
-const layerZones = LAYERS.slice(1).map((target, index) => ({
-  target,
-  from: LAYERS.slice(0, index + 1).flat(),
-}));
 
+// The same rule between the subjects of src/components.
+const SUBJECTS = [
+  'dispatch',
+  'invoice',
+  'driver',
+  'request',
+  'fleet',
+  'account',
+  'organization',
+  'mission',
+  'inspection',
+  'ui',
+].map((subject) => [`./src/components/${subject}`]);
+
+// Any layer may import the `RootState` and route types. UPWARD_TYPES forbids their values.
+const STORE_MODULE = './src/createStore.ts';
+const ROUTE_TYPES = { './src/navigation': ['./Stack.ts'] };
+
+function createZones(layers) {
+  return layers.flatMap((target, index) =>
+    layers
+      .slice(0, index)
+      .flat()
+      .filter((from) => from !== STORE_MODULE)
+      .map((from) => ({ target, from, except: ROUTE_TYPES[from] ?? [] })),
+  );
+}
+
+const UPWARD_TYPES = {
+  regex: '^@/src/(createStore|navigation/Stack)$',
+  allowTypeImports: true,
+  message: 'A lower layer imports only types from this module.',
+};
+const DEEP_RELATIVE = { regex: '^\\.\\./\\.\\./', message: 'Use the @/ alias.' };
 const FIREBASE = { regex: '^@?firebase', message: 'Only src/services/firebase imports Firebase.' };
 const REACT = { regex: '^(react|expo)', message: 'This layer runs without React or Expo.' };
 const INTERRUPTIBLE_RENDER = {
@@ -30,7 +67,12 @@ function restrictImports(files, patterns, ignores = []) {
   return {
     files,
     ignores: [...TEST_FILES, ...ignores],
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [DEEP_RELATIVE, ...patterns] },
+      ],
+    },
   };
 }
 
@@ -51,6 +93,7 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescriptEslint.configs.recommendedTypeChecked],
+    settings: { 'import/internal-regex': '^@/', 'import/resolver': { typescript: true } },
     languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
@@ -67,7 +110,14 @@ module.exports = defineConfig([
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       // Redux Toolkit types its listener API as methods, and intends it to be destructured.
       '@typescript-eslint/unbound-method': 'off',
-      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'import/no-duplicates': ['error', { 'prefer-inline': true }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling', 'index'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'no-nested-ternary': 'error',
     },
   },
@@ -92,7 +142,8 @@ module.exports = defineConfig([
         'error',
         {
           zones: [
-            ...layerZones,
+            ...createZones(LAYERS),
+            ...createZones(SUBJECTS),
             { target: ['./index.ts', './src', './functions'], from: LAYERS[0] },
             { target: ['./domain', './functions'], from: './src' },
             { target: ['./domain', './src'], from: './functions' },
@@ -107,6 +158,7 @@ module.exports = defineConfig([
     ignores: ['**/DeferredMount.tsx', '**/OverlayProvider.tsx', '**/StepBodies.tsx'],
     rules: { 'no-restricted-syntax': ['error', INTERRUPTIBLE_RENDER] },
   },
-  restrictImports(['src/**'], [FIREBASE], ['src/services/firebase/**']),
-  restrictImports(['domain/**', 'src/{sync,tracking}/**'], [FIREBASE, REACT]),
+  restrictImports(['**/*.{ts,tsx}'], []),
+  restrictImports(['src/**'], [FIREBASE, UPWARD_TYPES], ['src/services/firebase/**']),
+  restrictImports(['domain/**', 'src/{sync,tracking}/**'], [FIREBASE, REACT, UPWARD_TYPES]),
 ]);

@@ -14,10 +14,14 @@ const esModulePackages = [
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${esModulePackages.join('|')})`];
 
+// Jest does not read `paths` from tsconfig.json.
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
 function createNodeProject(displayName, options) {
   return {
     displayName,
     testEnvironment: 'node',
+    moduleNameMapper,
     transform: {
       '\\.m?[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
     },
@@ -34,6 +38,7 @@ function createPhoneProject(platform) {
     testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx', '<rootDir>/src/services/device/**/*.test.ts'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns,
+    moduleNameMapper,
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhoneTests.ts'],
   };

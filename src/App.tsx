@@ -1,11 +1,11 @@
-import '../global.css';
+import '@/global.css';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type PropsWithChildren } from 'react';
 import { AppProviders } from './AppProviders';
+import { createStore } from './createStore';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/Services';
-import { createStore } from './store/createStore';
 import { fontAssets } from './theme/fontAssets';
 
 export function App({ services, children }: PropsWithChildren<{ services: Services }>) {

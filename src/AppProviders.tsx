@@ -5,10 +5,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { OverlayProvider } from './components/ui';
+import type { AppStore } from './createStore';
 import { ServicesContext } from './hooks/useServices';
 import { CrashScreen } from './screens/common/CrashScreen';
 import type { Services } from './services/Services';
-import type { AppStore } from './store/createStore';
 import { colors } from './theme/colors';
 
 type AppProvidersProps = PropsWithChildren<{ services: Services; store: AppStore }>;

@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { parseDocument, type CollectionName, type DocumentOf } from '../../domain';
+import { parseDocument, type CollectionName, type DocumentOf } from '@/domain';
 import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from './emulatorSettings';
 
 process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}`;

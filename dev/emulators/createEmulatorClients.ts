@@ -6,7 +6,7 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import {
   createFirebaseClients,
   type FirebaseClients,
-} from '../../src/services/firebase/createFirebaseClients';
+} from '@/src/services/firebase/createFirebaseClients';
 import {
   EMULATOR_PORTS,
   LOOPBACK_HOST,

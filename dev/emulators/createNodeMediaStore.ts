@@ -1,10 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import {
-  createHttpMediaStore,
-  type UploadFile,
-} from '../../src/services/media/createHttpMediaStore';
-import type { MediaStore } from '../../src/services/MediaStore';
+import type { MediaStore } from '@/src/services/backendServices';
+import { createHttpMediaStore, type UploadFile } from '@/src/services/media/createHttpMediaStore';
 import { getFunctionsUrl } from './emulatorSettings';
 
 const uploadFile: UploadFile = async (file, url, options) => {

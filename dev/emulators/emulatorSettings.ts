@@ -1,4 +1,4 @@
-import firebaseConfig from '../../firebase.json';
+import firebaseConfig from '@/firebase.json';
 
 export const PROJECT_ID = 'demo-keyroute';
 export const LOOPBACK_HOST = '127.0.0.1';

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import type { PhotoAngle } from '../../domain';
-import type { LocalFile } from '../../src/services/FileStore';
+import type { PhotoAngle } from '@/domain';
+import type { LocalFile } from '@/src/services/storageServices';
 
 export type SamplePhotoName = Exclude<PhotoAngle, 'problem'> | 'left_scratched';
 

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import firebaseConfig from '../../firebase.json';
+import firebaseConfig from '@/firebase.json';
 import { INBOX_PORT } from '../mail/mailSettings';
 import { startMailSink } from '../mail/startMailSink';
 import { requireFreePorts } from '../scripts/support/requireFreePorts';

@@ -1,5 +1,5 @@
-import type { LocalFile } from '../../src/services/FileStore';
-import type { MediaStore } from '../../src/services/MediaStore';
+import type { MediaStore } from '@/src/services/backendServices';
+import type { LocalFile } from '@/src/services/storageServices';
 
 export function createMemoryMediaStore(): MediaStore & { files: Map<string, LocalFile> } {
   const files = new Map<string, LocalFile>();

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
+import type { KeyValueStorage } from '@/src/services/storageServices';
 
 export function createMemoryStorage(): KeyValueStorage & { values: Map<string, string> } {
   const values = new Map<string, string>();

@@ -1,5 +1,5 @@
-import { AppError } from '../../domain';
-import type { MediaStore } from '../../src/services/MediaStore';
+import { AppError } from '@/domain';
+import type { MediaStore } from '@/src/services/backendServices';
 
 export interface UploadFaults {
   shouldFail: boolean;

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../../domain';
+import { SECOND_MS } from '@/domain';
 import type { UploadFaults } from './injectFaults';
 
 export const UPLOAD_FAULT_PRESETS: Record<'normal' | 'slow' | 'failing', UploadFaults> = {

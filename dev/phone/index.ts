@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
 import { registerDevMenuItems } from 'expo-dev-client';
-import { createPhoneServices } from '../../src/createPhoneServices';
-import { registerPhoneApp } from '../../src/registerPhoneApp';
-import { phoneAuthPersistence } from '../../src/services/firebase/phoneAuthPersistence';
+import { createPhoneServices } from '@/src/createPhoneServices';
+import { registerPhoneApp } from '@/src/registerPhoneApp';
+import { phoneAuthPersistence } from '@/src/services/firebase/phoneAuthPersistence';
 import { createEmulatorClients } from '../emulators/createEmulatorClients';
 import { getFunctionsUrl } from '../emulators/emulatorSettings';
 import { injectFaults } from '../fakes/injectFaults';

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
-import { useOverlays } from '../../src/components/ui';
-import { useServices } from '../../src/hooks/useServices';
-import type { RootState } from '../../src/store/createStore';
+import { useOverlays } from '@/src/components/ui';
+import type { RootState } from '@/src/createStore';
+import { useServices } from '@/src/hooks/useServices';
 import { useDevSettings } from './devSettings';
 import { DevMenu } from './menu/DevMenu';
 import { previewNotice } from './services/previewNotice';

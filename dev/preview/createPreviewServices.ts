@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { browserLocalPersistence } from 'firebase/auth';
-import { clipboard } from '../../src/services/device/clipboard';
-import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
-import type { Services } from '../../src/services/Services';
-import { handleLocationFixes } from '../../src/tracking/handleLocationFixes';
+import { clipboard } from '@/src/services/device/systemServices';
+import { createFirebaseServices } from '@/src/services/firebase/createFirebaseServices';
+import type { Services } from '@/src/services/Services';
+import { handleLocationFixes } from '@/src/tracking/handleLocationFixes';
 import { createEmulatorClients } from '../emulators/createEmulatorClients';
 import { PreviewMapView } from './map/PreviewMapView';
 import { browserDocumentPicker } from './services/browserDocumentPicker';

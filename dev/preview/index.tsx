@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { App } from '../../src/App';
+import { App } from '@/src/App';
 import { clearPreviousRun } from './clearPreviousRun';
 import { createPreviewServices } from './createPreviewServices';
 import { DevTools } from './DevTools';

@@ -1,14 +1,14 @@
 import { computeDestinationPoint, getGreatCircleBearing } from 'geolib';
-import { getDistanceMeters, SECOND_MS, type Coordinates } from '../../domain';
-import type { Unsubscribe } from '../../src/services/deviceServices';
-import type { CoreServices } from '../../src/services/Services';
-import type { RootState } from '../../src/store/createStore';
+import { getDistanceMeters, SECOND_MS, type Coordinates } from '@/domain';
+import type { RootState } from '@/src/createStore';
+import type { Unsubscribe } from '@/src/services/deviceServices';
+import type { CoreServices } from '@/src/services/Services';
 import {
   selectDriverMissions,
   type DriverMissionSummary,
-} from '../../src/sync/missions/driverMissionSelectors';
-import { selectViewedMissionIds } from '../../src/sync/missions/viewedMissionsSlice';
-import { createTrackStorage } from '../../src/tracking/createTrackStorage';
+} from '@/src/sync/missions/driverMissionSelectors';
+import { selectViewedMissionIds } from '@/src/sync/missions/viewedMissionsSlice';
+import { createTrackStorage } from '@/src/sync/track/createTrackStorage';
 import { devSettings } from './devSettings';
 import { simulatedFix } from './services/createFakeLocation';
 

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
-import { getRouteName } from '../../domain';
+import { getRouteName } from '@/domain';
 import { TEST_LOGINS } from '../seed/testLogins';
 import { connectSimulatedPhone } from '../simulator/connectSimulatedPhone';
 import { parseGpx } from '../simulator/parseGpx';

@@ -1,4 +1,4 @@
-import type { Invoice, Mission } from '../../domain';
+import type { Invoice, Mission } from '@/domain';
 import { adminFirestore } from '../emulators/adminDatabase';
 
 // The functions stamp documents with the current time, so only the admin SDK can date them earlier.

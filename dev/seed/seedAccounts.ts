@@ -1,5 +1,5 @@
 import { getAuth } from 'firebase-admin/auth';
-import type { User } from '../../domain';
+import type { User } from '@/domain';
 import { adminApp, storeDocuments } from '../emulators/adminDatabase';
 import { BILLING_DETAILS } from './samples/billingDetails';
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS, type TestLogin } from './testLogins';

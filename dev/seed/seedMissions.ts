@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getMissionProgressId, MINUTE_MS } from '../../domain';
+import { getMissionProgressId, MINUTE_MS } from '@/domain';
 import { backdateEvent, backdateLastChange } from './backdate';
 import { recordPhotos } from './missions/recordPhotos';
 import { recordTrack } from './missions/recordTrack';

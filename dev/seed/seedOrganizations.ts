@@ -1,4 +1,4 @@
-import type { Role } from '../../domain';
+import type { Role } from '@/domain';
 import { CLIENTS, COMPANIES, type SampleOrganization } from './samples/organizations';
 import { signInOnce } from './signInOnce';
 import { TEST_LOGINS, type TestLogin } from './testLogins';

@@ -1,4 +1,4 @@
-import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
+import { createFirebaseServices } from '@/src/services/firebase/createFirebaseServices';
 import { createEmulatorClients } from '../emulators/createEmulatorClients';
 import type { SignedInUser } from './missions/sendTransition';
 import { TEST_LOGIN_PASSWORD, type TestLogin } from './testLogins';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { toAppErrorData, trackSchema, type LocationFix } from '../../domain';
-import { createTrackSender } from '../../src/tracking/createTrackSender';
-import { createTrackStorage } from '../../src/tracking/createTrackStorage';
-import { handleLocationFixes } from '../../src/tracking/handleLocationFixes';
-import { writeTrackingTarget } from '../../src/tracking/trackingTarget';
+import { toAppErrorData, trackSchema, type LocationFix } from '@/domain';
+import { createTrackSender } from '@/src/sync/track/createTrackSender';
+import { createTrackStorage } from '@/src/sync/track/createTrackStorage';
+import { writeTrackingTarget } from '@/src/sync/track/trackingTarget';
+import { handleLocationFixes } from '@/src/tracking/handleLocationFixes';
 import { readStoredDocuments } from '../emulators/adminDatabase';
 import { createMemoryStorage } from '../fakes/createMemoryStorage';
 import { ScriptError } from '../scripts/support/ScriptError';

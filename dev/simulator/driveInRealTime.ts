@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { getStatusTime, SECOND_MS } from '../../domain';
+import { getStatusTime, SECOND_MS } from '@/domain';
 import type { TestLogin } from '../seed/testLogins';
 import { planTrip } from '../seed/trips/planTrip';
 import { connectSimulatedPhone } from './connectSimulatedPhone';

@@ -1,6 +1,6 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { z } from 'zod';
-import { coordinatesSchema, type Coordinates } from '../../domain';
+import { coordinatesSchema, type Coordinates } from '@/domain';
 import { ScriptError } from '../scripts/support/ScriptError';
 
 export interface GpxPoint extends Coordinates {

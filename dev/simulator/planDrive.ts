@@ -1,5 +1,5 @@
 import { convertSpeed } from 'geolib';
-import { getDistanceMeters, SECOND_MS, type Coordinates } from '../../domain';
+import { getDistanceMeters, SECOND_MS, type Coordinates } from '@/domain';
 import type { GpxPoint } from './parseGpx';
 
 const DEFAULT_METERS_PER_SECOND = 15;

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { calendarDateSchema, currencySchema, idSchema, ownedDocumentSchema } from '../common';
+import {
+  calendarDateSchema,
+  createParsedTextSchema,
+  currencySchema,
+  idSchema,
+  ownedDocumentSchema,
+  parseAmountCents,
+} from '../common';
 
 export const MAX_EXPENSE_CENTS = 1_000_000;
 
@@ -33,3 +40,12 @@ export const expenseSchema = expenseOwnerFieldsSchema.extend({
   invoiceId: idSchema.nullable().default(null),
 });
 export type Expense = z.infer<typeof expenseSchema>;
+
+export const expenseFormSchema = expenseOwnerFieldsSchema
+  .pick({ category: true, currency: true, spentAt: true })
+  .extend({
+    amount: createParsedTextSchema(parseAmountCents).pipe(
+      expenseOwnerFieldsSchema.shape.amountCents,
+    ),
+    hasReceipt: z.literal(true, 'Add a photo of the receipt.'),
+  });

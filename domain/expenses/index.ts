@@ -1,2 +1,1 @@
 export * from './expense';
-export * from './expenseForm';

@@ -45,3 +45,13 @@ export const missionEventSchema = z.discriminatedUnion('type', [
   baseEventSchema.extend({ type: z.literal('signed_remotely') }),
 ]);
 export type MissionEvent = z.infer<typeof missionEventSchema>;
+
+/** Stored apart from the mission, which clients read, because it may name the driver's pay. */
+export const declineReasonSchema = z.object({
+  id: idSchema,
+  logisticsOrgId: idSchema,
+  missionId: idSchema,
+  /** Identifies the decline in the mission's `statusHistory`. */
+  commandId: idSchema,
+  text: z.string(),
+});

@@ -1,4 +1,4 @@
-import { getPlaceList } from '../../src/components/place/getPlaceList';
+import { getPlaceList } from '../../src/components/request/place/placeList';
 import { findNearestTown } from './findNearestTown';
 
 test('a spot nearer to a suburb’s centre than to its own city’s is still in the city', () => {

@@ -4,4 +4,3 @@ export * from './parseCoordinates';
 export * from './place';
 export * from './placeList';
 export * from './searchPlaces';
-export * from './searchSavedPlaces';

@@ -1,5 +1,6 @@
-import { getPlaceList } from '../../src/components/place/getPlaceList';
-import { searchPlaces } from './searchPlaces';
+import { getPlaceList } from '../../src/components/request/place/placeList';
+import { buildSavedPlace } from '../../test/support/buildSavedPlace';
+import { searchPlaces, searchSavedPlaces } from './searchPlaces';
 
 function findFirst(text: string) {
   return searchPlaces(getPlaceList(), text)[0];
@@ -87,4 +88,17 @@ test('an address pasted on several lines becomes one line', () => {
 
 test.each(['', ' - ', '18 rue des Tisserands', 'zzqx', '(*[\\'])('%j finds nothing', (text) => {
   expect(searchPlaces(getPlaceList(), text)).toEqual([]);
+});
+
+const PLACES = [buildSavedPlace({ name: 'Dépôt Nord' })];
+
+test.each(['', 'depot', 'tisserands', 'delorme', 'lille, nord'])(
+  '%j matches the saved place',
+  (text) => {
+    expect(searchSavedPlaces(PLACES, text)).toEqual(PLACES);
+  },
+);
+
+test('every typed word must match', () => {
+  expect(searchSavedPlaces(PLACES, 'depot sud')).toEqual([]);
 });

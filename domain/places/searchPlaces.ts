@@ -1,5 +1,5 @@
 import { MAX_ADDRESS_LENGTH, toSearchKey } from '../common';
-import { getTownKeys, splitAddress } from './addressParts';
+import type { SavedPlace } from './place';
 import {
   getCandidateEntries,
   getListedPlace,
@@ -76,6 +76,42 @@ function findInAddress(list: PlaceList, address: string, keys: string[]): PlaceS
   return toListedPlaces(list, entries).map((place) => ({ ...place, address }));
 }
 
+/** Punctuation, or a word with a digit: a house number or a postcode. */
+const PART_SEPARATOR = /[,;\n]| [-–] |[^\s,;]*\d[^\s,;]*/;
+const TEXT_AFTER_POSTCODE = /\d{4} \D.*/;
+const MAX_NAME_WORD_COUNT = 5;
+
+/** Common words in street names that are also the names of towns. */
+const STREET_WORDS = ['rue', 'street', 'place', 'plaza', 'van'];
+
+/** `18 rue des Tisserands, 59000 Lille` gives `rue des Tisserands` and `Lille`. */
+function splitAddress(address: string): string[] {
+  return address
+    .split(PART_SEPARATOR)
+    .map((part) => part.trim())
+    .filter((part) => toPlaceKey(part) !== '');
+}
+
+/** Returns the key of each run of words in `part`: later runs first, then longer ones. */
+function getPhraseKeys(part: string): string[] {
+  const words = toPlaceKey(part).split(' ');
+  const keys: string[] = [];
+  for (let end = words.length; end > 0; end--) {
+    for (let start = Math.max(0, end - MAX_NAME_WORD_COUNT); start < end; start++) {
+      keys.push(words.slice(start, end).join(' '));
+    }
+  }
+  const streetKeys = STREET_WORDS.map(toPlaceKey);
+  return keys.filter((key) => !streetKeys.includes(key));
+}
+
+/** Returns the keys that may name the town of `address`, the likeliest first. */
+function getTownKeys(address: string): string[] {
+  // What precedes a postcode is the street, which is often named after another town.
+  const townText = TEXT_AFTER_POSTCODE.exec(address)?.[0] ?? address;
+  return splitAddress(townText).reverse().flatMap(getPhraseKeys);
+}
+
 /** Completes the town of an address that is still being typed: `…, 59000 Lil`. */
 function completeAddress(list: PlaceList, address: string): PlaceSuggestion[] {
   const lastPart = splitAddress(address).slice(1).at(-1);
@@ -111,4 +147,14 @@ export function searchPlaces(list: PlaceList, text: string): PlaceSuggestion[] {
     toSearchKey(query).endsWith(toSearchKey(region));
   const suggestions = searchAddress(list, query);
   return suggestions.some(isRegionNamed) ? suggestions.filter(isRegionNamed) : suggestions;
+}
+
+/** Keeps the places whose name, address or contact has a word that starts with each word of `text`. */
+export function searchSavedPlaces(places: readonly SavedPlace[], text: string): SavedPlace[] {
+  const toWords = (phrase: string) => phrase.split(/[^\p{L}\p{M}\p{N}]+/u).map(toPlaceKey);
+  const prefixes = toWords(text);
+  return places.filter(({ name, stop }) => {
+    const words = toWords([name, stop.address, stop.locality, stop.contactName].join(' '));
+    return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
+  });
 }

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, type InvoicePeriod } from '@/domain';
 
 // All of these use the device's locale and time zone. Creating a format is slow, so each is shared.
 const timeFormat = new Intl.DateTimeFormat(undefined, { hour: '2-digit', minute: '2-digit' });
@@ -63,4 +63,16 @@ export function toCalendarDate(timestamp: number): string {
 /** Returns local noon of `calendarDate`, which formats as that date in every time zone. */
 export function fromCalendarDate(calendarDate: string): number {
   return dayjs(calendarDate).hour(12).valueOf();
+}
+
+const monthFormat = new Intl.DateTimeFormat(undefined, { month: 'long', year: 'numeric' });
+
+/** `January 2027` for a whole month, and else `11 Jan – 17 Jan 2027`. */
+export function formatPeriod({ periodStart, periodEnd }: InvoicePeriod): string {
+  const start = fromCalendarDate(periodStart);
+  const end = fromCalendarDate(periodEnd);
+  if (start === end) return formatDate(start);
+
+  const isWholeMonth = dayjs(start).date() === 1 && dayjs(start).endOf('month').isSame(end, 'day');
+  return isWholeMonth ? monthFormat.format(start) : `${formatDay(start)} – ${formatDate(end)}`;
 }

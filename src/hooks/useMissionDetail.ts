@@ -1,14 +1,13 @@
-import type { Mission, MissionRecords } from '../../domain';
+import type { Mission, MissionRecords } from '@/domain';
 import {
   queryInspections,
   queryMission,
   queryMissionEvents,
   queryPhotos,
   querySignatures,
-} from '../store/queries/missionQueries';
+} from '@/src/store/queries/missionQueries';
+import { useDocument, useDocuments } from './data/documentHooks';
 import { combineResults, type QueryResult } from './data/QueryResult';
-import { useDocument } from './data/useDocument';
-import { useDocuments } from './data/useDocuments';
 
 export interface MissionDetail {
   mission: Mission;

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { SECOND_MS } from '../../domain';
+import { SECOND_MS } from '@/domain';
 
 /** Returns the current time, and re-renders the caller every `intervalMs`. */
 export function useNow(intervalMs = 15 * SECOND_MS): number {

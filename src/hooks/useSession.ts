@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
-import type { AppRole, Membership } from '../../domain';
-import type { AuthUser } from '../services/AuthService';
+import type { AppRole, Membership } from '@/domain';
+import type { AuthUser } from '@/src/services/backendServices';
 
 export interface ActiveRole {
   membership: Membership;

@@ -1,5 +1,5 @@
-import { useAppSelector } from '../hooks/useStore';
-import { selectSession } from '../store/session/sessionSlice';
+import { useAppSelector } from '@/src/hooks/useStore';
+import { selectSession } from '@/src/store/session/sessionSlice';
 import { authRoutes } from './routes/authRoutes';
 import { SignedInNavigator } from './SignedInNavigator';
 import { StackContainer } from './StackContainer';

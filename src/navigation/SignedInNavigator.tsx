@@ -1,13 +1,21 @@
 import { useMemo } from 'react';
-import { getAppRoles, type Membership } from '../../domain';
-import { useDocuments } from '../hooks/data/useDocuments';
-import { SessionContext, type ActiveRole, type Session } from '../hooks/useSession';
-import { JoinOrganizationScreen } from '../screens/auth/JoinOrganizationScreen';
-import { LoadingSessionScreen } from '../screens/auth/LoadingSessionScreen';
-import { OrganizationPickerScreen } from '../screens/auth/OrganizationPickerScreen';
-import type { AuthUser } from '../services/AuthService';
-import { queryUserMemberships } from '../store/queries/sessionQueries';
-import type { RoleSelection } from '../store/session/sessionSlice';
+import { getAppRoles, type Membership } from '@/domain';
+import { useDocuments } from '@/src/hooks/data/documentHooks';
+import { SessionContext, type ActiveRole, type Session } from '@/src/hooks/useSession';
+import { DispatchScreen } from '@/src/screens/admin/DispatchScreen';
+import { LiveMapScreen } from '@/src/screens/admin/LiveMapScreen';
+import { ManageScreen } from '@/src/screens/admin/ManageScreen';
+import { JoinOrganizationScreen } from '@/src/screens/auth/JoinOrganizationScreen';
+import { LoadingSessionScreen } from '@/src/screens/auth/LoadingSessionScreen';
+import { OrganizationPickerScreen } from '@/src/screens/auth/OrganizationPickerScreen';
+import { FleetScreen } from '@/src/screens/client/FleetScreen';
+import { TransfersScreen } from '@/src/screens/client/TransfersScreen';
+import { InvoicesScreen } from '@/src/screens/common/InvoicesScreen';
+import { DriverHomeScreen } from '@/src/screens/driver/DriverHomeScreen';
+import { HistoryScreen } from '@/src/screens/driver/HistoryScreen';
+import type { AuthUser } from '@/src/services/backendServices';
+import { queryUserMemberships } from '@/src/store/queries/sessionQueries';
+import type { RoleSelection } from '@/src/store/session/sessionSlice';
 import { dispatchRoutes } from './routes/dispatchRoutes';
 import { driverRoutes } from './routes/driverRoutes';
 import { fleetRoutes } from './routes/fleetRoutes';
@@ -17,9 +25,32 @@ import { organizationRoutes } from './routes/organizationRoutes';
 import { requestRoutes } from './routes/requestRoutes';
 import { Stack } from './Stack';
 import { StackContainer } from './StackContainer';
-import { AdminTabs } from './tabs/AdminTabs';
-import { ClientTabs } from './tabs/ClientTabs';
-import { DriverTabs } from './tabs/DriverTabs';
+import { RoleTabs } from './tabs/RoleTabs';
+
+function ClientTabs() {
+  return <RoleTabs screens={{ Transfers: TransfersScreen, Fleet: FleetScreen }} />;
+}
+
+function DriverTabs() {
+  return (
+    <RoleTabs
+      screens={{ Missions: DriverHomeScreen, History: HistoryScreen, Invoices: InvoicesScreen }}
+    />
+  );
+}
+
+function AdminTabs() {
+  return (
+    <RoleTabs
+      screens={{
+        Dispatch: DispatchScreen,
+        Map: LiveMapScreen,
+        Invoices: InvoicesScreen,
+        Manage: ManageScreen,
+      }}
+    />
+  );
+}
 
 const TABS_BY_ROLE = { client: ClientTabs, driver: DriverTabs, dispatcher: AdminTabs };
 

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
-import { navigationTheme } from '../theme/navigationTheme';
+import { navigationTheme } from '@/src/theme/navigationTheme';
 import { Stack } from './Stack';
 
 /** Starts at the first route among `children`. */

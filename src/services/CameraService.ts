@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
-import type { PhotoAngle } from '../../domain';
+import type { PhotoAngle } from '@/domain';
 import type { PermissionStatus } from './deviceServices';
-import type { LocalFile } from './FileStore';
+import type { LocalFile } from './storageServices';
 
 export interface CameraService {
   getPermission: () => Promise<PermissionStatus>;

@@ -1,4 +1,4 @@
-import type { AppError, CollectionName, DocumentOf } from '../../domain';
+import type { AppError, CollectionName, DocumentOf } from '@/domain';
 import type { Unsubscribe } from './deviceServices';
 
 type FieldName<Name extends CollectionName> = keyof DocumentOf<Name> & string;

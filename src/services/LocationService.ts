@@ -1,4 +1,4 @@
-import type { LocationFix } from '../../domain';
+import type { LocationFix } from '@/domain';
 import type { PermissionStatus, Unsubscribe } from './deviceServices';
 
 export interface LocationPermission {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Coordinates } from '../../domain';
+import type { Coordinates } from '@/domain';
 
 export interface MapMarker {
   /** Must change when `content` does, because the native map draws each marker's content once. */

@@ -1,23 +1,21 @@
 import type { ComponentType } from 'react';
-import type { AuthService } from './AuthService';
+import type { AuthService, FunctionClient, MediaStore } from './backendServices';
 import type { CameraService, CameraViewProps, ImageProcessor } from './CameraService';
 import type { Database } from './Database';
-import type { DateTimePickerProps } from './DateTimePickerProps';
 import type {
   AppStateService,
   ClipboardService,
+  DateTimePickerProps,
+  DocumentPicker,
   HapticsService,
   ImageCache,
   LinkService,
   NetworkService,
+  SharingService,
 } from './deviceServices';
-import type { DocumentPicker, SharingService } from './documentServices';
-import type { FileStore } from './FileStore';
-import type { FunctionClient } from './FunctionClient';
-import type { KeyValueStorage } from './KeyValueStorage';
 import type { LocationService } from './LocationService';
 import type { MapViewProps } from './MapViewProps';
-import type { MediaStore } from './MediaStore';
+import type { FileStore, KeyValueStorage } from './storageServices';
 
 /** What the store, the queues and tracking need. None of it renders. */
 export interface CoreServices {

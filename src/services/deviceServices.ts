@@ -1,4 +1,4 @@
-import type { LocalFile } from './FileStore';
+import type { LocalFile } from './storageServices';
 
 export type Unsubscribe = () => void;
 
@@ -31,4 +31,34 @@ export interface HapticsService {
 export interface ImageCache {
   /** Resolves to the file of an image that was displayed under `cacheKey`, or `null`. */
   findFile: (cacheKey: string) => Promise<LocalFile | null>;
+}
+
+interface PickedDocument {
+  fileName: string;
+  sizeBytes: number;
+  readBase64: () => Promise<string>;
+}
+
+export interface DocumentPicker {
+  /** Resolves to `null` if the user cancels. */
+  pickDocument: () => Promise<PickedDocument | null>;
+}
+
+export interface SharingService {
+  shareText: (text: string) => Promise<void>;
+  shareCsv: (csv: string, fileName: string) => Promise<void>;
+  /** Downloads the PDF at `url` and opens the share sheet. */
+  sharePdf: (url: string, fileName: string) => Promise<void>;
+  printPdf: (url: string, fileName: string) => Promise<void>;
+}
+
+/** The picker presents itself when it mounts, and calls exactly one of its two callbacks. */
+export interface DateTimePickerProps {
+  title: string;
+  mode: 'date' | 'datetime';
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
 }

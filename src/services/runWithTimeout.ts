@@ -1,4 +1,4 @@
-import { AppError, SECOND_MS } from '../../domain';
+import { AppError, SECOND_MS } from '@/domain';
 
 export const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 

@@ -1,6 +1,6 @@
 import type { ListenerEffectAPI, UnknownAction } from '@reduxjs/toolkit';
-import type { StoreExtra } from '../store/api/apiContext';
-import type { AppDispatch, AppStartListening, RootState } from '../store/createStore';
+import type { AppDispatch, AppStartListening, RootState } from '@/src/createStore';
+import type { StoreExtra } from '@/src/store/api/apiContext';
 
 export type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, StoreExtra>;
 

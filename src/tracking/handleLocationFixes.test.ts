@@ -1,10 +1,10 @@
-import { encodeRoute, SECOND_MS } from '../../domain';
-import { buildFixes } from '../../test/support/driver/buildFixes';
-import { advanceTime, createError } from '../../test/support/driver/createFakePhone';
-import { createFakeCoreServices } from '../../test/support/fakes/createFakeCoreServices';
-import { queryMissionProgress } from '../store/queries/missionQueries';
+import { encodeRoute, SECOND_MS } from '@/domain';
+import { queryMissionProgress } from '@/src/store/queries/missionQueries';
+import { writeTrackingTarget } from '@/src/sync/track/trackingTarget';
+import { buildFixes } from '@/test/support/driver/buildFixes';
+import { advanceTime, createError } from '@/test/support/driver/createFakePhone';
+import { createFakeCoreServices } from '@/test/support/fakes/createFakeCoreServices';
 import { handleLocationFixes } from './handleLocationFixes';
-import { writeTrackingTarget } from './trackingTarget';
 
 /** The services of a background task that runs without the app. */
 async function createTaskServices() {

@@ -1,7 +1,20 @@
-import type { LocationFix } from '../../domain';
-import { createTrackSender, type TrackingServices } from './createTrackSender';
-import { recordFixes } from './recordFixes';
-import { readTrackingTarget } from './trackingTarget';
+import { advanceTrack, trackSchema, type LocationFix } from '@/domain';
+import type { CoreServices } from '@/src/services/Services';
+import { createTrackSender, type TrackingServices } from '@/src/sync/track/createTrackSender';
+import { createTrackStorage } from '@/src/sync/track/createTrackStorage';
+import { readTrackingTarget, type TrackKey } from '@/src/sync/track/trackingTarget';
+
+export async function recordFixes(
+  services: Pick<CoreServices, 'createId' | 'storage'>,
+  trackKey: TrackKey,
+  fixes: readonly LocationFix[],
+): Promise<void> {
+  const trackStorage = createTrackStorage(services, trackKey);
+  const storedTrack = (await trackStorage.readTrack()) ?? trackSchema.parse({});
+  const { track, recordedPositions } = advanceTrack(storedTrack, fixes);
+  await trackStorage.appendPoints(recordedPositions);
+  await trackStorage.writeTrack(track);
+}
 
 /** The body of the background task. It needs no store, because the app may not be mounted. */
 export async function handleLocationFixes(

@@ -1,5 +1,5 @@
-import type { LocationPermission } from '../services/LocationService';
-import type { AppThunk } from '../store/createStore';
+import type { AppThunk } from '@/src/createStore';
+import type { LocationPermission } from '@/src/services/LocationService';
 import { permissionChecked } from './trackingSlice';
 
 /** Each check also restarts tracking, in case the system has stopped it. */

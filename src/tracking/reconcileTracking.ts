@@ -1,20 +1,20 @@
-import { SECOND_MS, trackSchema } from '../../domain';
-import type { LocationService } from '../services/LocationService';
-import type { AppThunk, RootState } from '../store/createStore';
-import { queryMissionProgress } from '../store/queries/missionQueries';
-import { selectServerDocuments, selectWatchResult } from '../sync/missions/snapshotSelectors';
-import { selectDriverId, selectStoredMissions } from '../sync/outbox/outboxSelectors';
-import { commandsQueued, storedMissionUpdated } from '../sync/outbox/outboxSlice';
-import type { ListenerApi } from '../sync/startSerialListener';
-import { createTrackStorage } from './createTrackStorage';
-import { selectMissionIdToTrack } from './selectMissionIdToTrack';
-import { targetChanged, trackStorageFailed } from './trackingSlice';
+import { SECOND_MS, trackSchema } from '@/domain';
+import type { AppThunk, RootState } from '@/src/createStore';
+import type { LocationService } from '@/src/services/LocationService';
+import { queryMissionProgress } from '@/src/store/queries/missionQueries';
+import { selectServerDocuments, selectWatchResult } from '@/src/sync/missions/snapshotSelectors';
+import { selectDriverId, selectStoredMissions } from '@/src/sync/outbox/outboxSelectors';
+import { commandsQueued, storedMissionUpdated } from '@/src/sync/outbox/outboxSlice';
+import type { ListenerApi } from '@/src/sync/startSerialListener';
+import { createTrackStorage } from '@/src/sync/track/createTrackStorage';
 import {
   removeTrackingTarget,
   writeTrackingTarget,
   type TrackingTarget,
   type TrackKey,
-} from './trackingTarget';
+} from '@/src/sync/track/trackingTarget';
+import { selectMissionIdToTrack } from './selectMissionIdToTrack';
+import { targetChanged, trackStorageFailed } from './trackingSlice';
 
 const PROGRESS_TIMEOUT_MS = 2 * SECOND_MS;
 

@@ -1,14 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getStatusTime, type Mission } from '../../domain';
-import type { RootState } from '../store/createStore';
-import { selectSession } from '../store/session/sessionSlice';
-import { applyLocalTransitions } from '../sync/missions/applyLocalTransitions';
+import { getStatusTime, type Mission } from '@/domain';
+import type { RootState } from '@/src/createStore';
+import { selectSession } from '@/src/store/session/sessionSlice';
+import { applyLocalTransitions } from '@/src/sync/missions/applyLocalTransitions';
 import {
   selectCommands,
   selectIsOutboxRestored,
   selectStoredMissions,
-} from '../sync/outbox/outboxSelectors';
-import { getInterruption } from '../sync/outbox/storedMission';
+} from '@/src/sync/outbox/outboxSelectors';
+import { getInterruption } from '@/src/sync/outbox/storedMission';
 
 function getStartTime(mission: Mission): number {
   return getStatusTime(mission, 'in_transit') ?? 0;

@@ -1,7 +1,7 @@
-import type { LocationFix } from '../../domain';
-import type { AppStartListening, RootState } from '../store/createStore';
-import { startSerialListener } from '../sync/startSerialListener';
-import { recordFixes } from './recordFixes';
+import type { LocationFix } from '@/domain';
+import type { AppStartListening, RootState } from '@/src/createStore';
+import { startSerialListener } from '@/src/sync/startSerialListener';
+import { recordFixes } from './handleLocationFixes';
 import { fixReceived, permissionChecked, trackStorageFailed } from './trackingSlice';
 
 function selectIsRecordingInForeground({ tracking }: RootState): boolean {

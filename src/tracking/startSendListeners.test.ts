@@ -1,5 +1,6 @@
-import { SECOND_MS } from '../../domain';
-import { buildFixes } from '../../test/support/driver/buildFixes';
+import { SECOND_MS } from '@/domain';
+import type { DocumentWrite } from '@/src/services/Database';
+import { buildFixes } from '@/test/support/driver/buildFixes';
 import {
   advanceTime,
   createError,
@@ -7,9 +8,8 @@ import {
   createOfflinePhone,
   MISSION_ID,
   type FakePhone,
-} from '../../test/support/driver/createFakePhone';
-import { finishTransfer, startTransfer } from '../../test/support/driver/driverSteps';
-import type { DocumentWrite } from '../services/Database';
+} from '@/test/support/driver/createFakePhone';
+import { finishTransfer, startTransfer } from '@/test/support/driver/driverSteps';
 import { handleLocationFixes } from './handleLocationFixes';
 
 async function driveOffline(pointCount: number): Promise<FakePhone> {

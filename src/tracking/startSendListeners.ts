@@ -1,16 +1,16 @@
-import { SECOND_MS } from '../../domain';
-import { connectionRestored, requestFailed } from '../store/connectivity/connectivitySlice';
-import type { AppStartListening, AppThunk, RootState } from '../store/createStore';
+import { SECOND_MS } from '@/domain';
+import type { AppStartListening, AppThunk, RootState } from '@/src/createStore';
+import { connectionRestored, requestFailed } from '@/src/store/connectivity/connectivitySlice';
 import {
   selectCanSend,
   selectDriverId,
   selectStoredMissions,
   selectUnsentCommands,
-} from '../sync/outbox/outboxSelectors';
-import { createTrackSender } from './createTrackSender';
-import { createTrackStorage } from './createTrackStorage';
+} from '@/src/sync/outbox/outboxSelectors';
+import { createTrackSender } from '@/src/sync/track/createTrackSender';
+import { createTrackStorage } from '@/src/sync/track/createTrackStorage';
+import type { TrackKey } from '@/src/sync/track/trackingTarget';
 import { positionSendSettled, targetChanged, trackStorageFailed } from './trackingSlice';
-import type { TrackKey } from './trackingTarget';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 

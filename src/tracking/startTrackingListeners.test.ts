@@ -1,20 +1,20 @@
-import { SECOND_MS } from '../../domain';
-import { buildMission, buildMissionProgress } from '../../test/support/builders';
-import { buildFix, buildFixes } from '../../test/support/driver/buildFixes';
+import { SECOND_MS } from '@/domain';
+import type { LocationPermission } from '@/src/services/LocationService';
+import { queryMissionProgress } from '@/src/store/queries/missionQueries';
+import { signOut } from '@/src/store/session/sessionThunks';
+import { readTrackingTarget } from '@/src/sync/track/trackingTarget';
+import { buildMission, buildMissionProgress } from '@/test/support/builders';
+import { buildFix, buildFixes } from '@/test/support/driver/buildFixes';
 import {
   advanceTime,
   createFakePhone,
   createOfflinePhone,
   MISSION_ID,
   type FakePhone,
-} from '../../test/support/driver/createFakePhone';
-import { finishTransfer, startTransfer } from '../../test/support/driver/driverSteps';
-import type { LocationPermission } from '../services/LocationService';
-import { queryMissionProgress } from '../store/queries/missionQueries';
-import { signOut } from '../store/session/sessionThunks';
+} from '@/test/support/driver/createFakePhone';
+import { finishTransfer, startTransfer } from '@/test/support/driver/driverSteps';
 import { handleLocationFixes } from './handleLocationFixes';
 import { fixReceived } from './trackingSlice';
-import { readTrackingTarget } from './trackingTarget';
 
 function createPhoneInTransit(): Promise<FakePhone> {
   return createFakePhone({ missions: [buildMission({ status: 'in_transit' })] });

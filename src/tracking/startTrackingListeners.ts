@@ -1,6 +1,6 @@
-import type { AppStartListening } from '../store/createStore';
-import { appStarted, appStopped } from '../store/lifecycle';
-import { startSerialListener } from '../sync/startSerialListener';
+import type { AppStartListening } from '@/src/createStore';
+import { appStarted, appStopped } from '@/src/store/lifecycle';
+import { startSerialListener } from '@/src/sync/startSerialListener';
 import { checkLocationPermission } from './permissionThunks';
 import { reconcileTracking } from './reconcileTracking';
 import { selectMissionIdToTrack } from './selectMissionIdToTrack';

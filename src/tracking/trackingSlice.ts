@@ -1,9 +1,9 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { parseFix, type LocationFix, type Position } from '../../domain';
-import type { LocationPermission } from '../services/LocationService';
-import { connectionRestored } from '../store/connectivity/connectivitySlice';
-import { outboxRestored } from '../sync/outbox/outboxSlice';
-import type { TrackingTarget } from './trackingTarget';
+import { parseFix, type LocationFix, type Position } from '@/domain';
+import type { LocationPermission } from '@/src/services/LocationService';
+import { connectionRestored } from '@/src/store/connectivity/connectivitySlice';
+import { outboxRestored } from '@/src/sync/outbox/outboxSlice';
+import type { TrackingTarget } from '@/src/sync/track/trackingTarget';
 
 interface TrackingState {
   /** `null` until it has been read. */

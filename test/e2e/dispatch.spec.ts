@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readStoredDocument, readStoredDocuments } from '../../dev/emulators/adminDatabase';
+import { readStoredDocument, readStoredDocuments } from '@/dev/emulators/adminDatabase';
 import {
   assignNextRequest,
   fillAssignment,

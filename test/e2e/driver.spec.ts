@@ -1,4 +1,4 @@
-import { readStoredDocument, readStoredDocuments } from '../../dev/emulators/adminDatabase';
+import { readStoredDocument, readStoredDocuments } from '@/dev/emulators/adminDatabase';
 import {
   addFormPhoto,
   completeMission,

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { readStoredDocument, readStoredDocuments } from '../../dev/emulators/adminDatabase';
+import { readStoredDocument, readStoredDocuments } from '@/dev/emulators/adminDatabase';
 import {
   addFormPhoto,
   completeMission,

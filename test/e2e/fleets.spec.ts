@@ -1,4 +1,4 @@
-import { adminFirestore } from '../../dev/emulators/adminDatabase';
+import { adminFirestore } from '@/dev/emulators/adminDatabase';
 import { expect, test } from '../support/browser/fixtures';
 import {
   addVehicle,

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { getDistanceMeters, SECOND_MS, type Coordinates } from '../../domain';
+import { getDistanceMeters, SECOND_MS, type Coordinates } from '@/domain';
 import { drawSignature } from '../support/browser/driverActions';
 import { expect, test } from '../support/browser/fixtures';
 import {

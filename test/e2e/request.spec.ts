@@ -4,7 +4,7 @@ import {
   readStoredDocument,
   readStoredDocuments,
   storeDocuments,
-} from '../../dev/emulators/adminDatabase';
+} from '@/dev/emulators/adminDatabase';
 import { expect, test } from '../support/browser/fixtures';
 import { fillField, findText, pickDate, pressButton } from '../support/browser/pageActions';
 import {

@@ -1,4 +1,4 @@
-import { INBOX_URL } from '../../dev/mail/mailSettings';
+import { INBOX_URL } from '@/dev/mail/mailSettings';
 import { expect, test } from '../support/browser/fixtures';
 import {
   fillField,

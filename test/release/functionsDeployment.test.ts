@@ -2,8 +2,8 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import type { Metafile } from 'esbuild';
-import { callables } from '../../domain';
-import { dependencies } from '../../functions/package.json';
+import { callables } from '@/domain';
+import { dependencies } from '@/functions/package.json';
 import {
   buildImportGraph,
   getPackageName,

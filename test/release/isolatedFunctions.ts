@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { copyFileSync, mkdirSync, readFileSync, symlinkSync } from 'node:fs';
 import { dirname, extname, join, resolve } from 'node:path';
 import { z } from 'zod';
-import { dependencies } from '../../functions/package.json';
+import { dependencies } from '@/functions/package.json';
 
 const endpointSchema = z.object({
   region: z.unknown().optional(),

@@ -1,4 +1,4 @@
-import { dependencies } from '../../package.json';
+import { dependencies } from '@/package.json';
 import { buildImportGraph, getPackageName, listPackageSpecifiers } from './importGraph';
 
 const DEVELOPMENT_FILE_PATTERN = /^(dev|test|bench)\/|\.test\.tsx?$/;

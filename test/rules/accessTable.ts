@@ -1,4 +1,4 @@
-import type { CollectionName } from '../../domain';
+import type { CollectionName } from '@/domain';
 import type { CallerKind } from '../support/emulator/createTestCallers';
 
 /** Who may perform each operation. An operation that is left out is open to nobody. */

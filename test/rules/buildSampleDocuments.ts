@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { CollectionName, EmailLog, Mission, MissionEvent, SavedPlace } from '../../domain';
+import type { CollectionName, EmailLog, Mission, MissionEvent, SavedPlace } from '@/domain';
 import { buildMembership, buildMissionPrice, buildStop, buildUser } from '../support/builders';
 import type { TestCompany } from '../support/emulator/createTestCompany';
 import { buildInvoice } from '../support/invoiceBuilders';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { adminFirestore } from '../../dev/emulators/adminDatabase';
-import type { CollectionName } from '../../domain';
+import { adminFirestore } from '@/dev/emulators/adminDatabase';
+import type { CollectionName } from '@/domain';
 import {
   createTestCallers,
   listAllowedCallers,

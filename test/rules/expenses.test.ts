@@ -1,4 +1,4 @@
-import { MAX_EXPENSE_CENTS } from '../../domain';
+import { MAX_EXPENSE_CENTS } from '@/domain';
 import { createTestCompany, type TestCompany } from '../support/emulator/createTestCompany';
 import {
   recordBuilders,

@@ -4,7 +4,7 @@ import {
   MAX_NOTE_LENGTH,
   MAX_ODOMETER_KM,
   type Inspection,
-} from '../../domain';
+} from '@/domain';
 import { buildInspection } from '../support/builders';
 import { createTestCompany, type TestCompany } from '../support/emulator/createTestCompany';
 import { storeFields, storeOwnMission, tryDelete, tryWrite, type OwnerIds } from './ruleFixtures';

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '../../dev/emulators/adminDatabase';
-import type { InvoiceStatus } from '../../domain';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import type { InvoiceStatus } from '@/domain';
 import {
   queryBillableDrivers,
   queryInvoices,
   queryOwnInvoices,
-} from '../../src/store/queries/invoiceQueries';
+} from '@/src/store/queries/invoiceQueries';
 import {
   createTestCompany,
   createTestMember,

@@ -1,10 +1,10 @@
-import type { Mission } from '../../domain';
+import type { Mission } from '@/domain';
 import {
   ACTIVE_MISSIONS,
   ALL_MISSIONS,
   queryMissionCount,
   queryMissions,
-} from '../../src/store/queries/missionListQueries';
+} from '@/src/store/queries/missionListQueries';
 import {
   createTestCompany,
   storeMission,

@@ -4,7 +4,7 @@ import {
   MAX_ROUTE_POLYLINE_LENGTH,
   STEP_COUNT,
   type Position,
-} from '../../domain';
+} from '@/domain';
 import { createTestCompany, type TestCompany } from '../support/emulator/createTestCompany';
 import { storeFields, storeOwnMission, tryWrite, type Fields } from './ruleFixtures';
 

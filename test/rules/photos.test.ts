@@ -4,7 +4,7 @@ import {
   MAX_NOTE_LENGTH,
   PHOTO_ANGLE_LABELS,
   type Damage,
-} from '../../domain';
+} from '@/domain';
 import { createTestCompany, type TestCompany } from '../support/emulator/createTestCompany';
 import {
   getOutcome,

@@ -1,4 +1,4 @@
-import type { CollectionName, Mission } from '../../domain';
+import type { CollectionName, Mission } from '@/domain';
 import {
   queryExpenses,
   queryInspections,
@@ -6,8 +6,8 @@ import {
   queryMissionProgress,
   queryPhotos,
   querySignatures,
-} from '../../src/store/queries/missionQueries';
-import { queryUserMemberships } from '../../src/store/queries/sessionQueries';
+} from '@/src/store/queries/missionQueries';
+import { queryUserMemberships } from '@/src/store/queries/sessionQueries';
 import {
   createTestCallers,
   listAllowedCallers,

@@ -1,4 +1,4 @@
-import type { MissionStatus } from '../../domain';
+import type { MissionStatus } from '@/domain';
 import {
   createTestCallers,
   listAllowedCallers,

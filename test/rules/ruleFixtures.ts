@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { adminFirestore } from '../../dev/emulators/adminDatabase';
+import { adminFirestore } from '@/dev/emulators/adminDatabase';
 import {
   expenseOwnerFieldsSchema,
   photoOwnerFieldsSchema,
@@ -7,7 +7,7 @@ import {
   type CollectionName,
   type Mission,
   type TrackPoint,
-} from '../../domain';
+} from '@/domain';
 import {
   buildExpense,
   buildInspection,

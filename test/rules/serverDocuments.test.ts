@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '../../dev/emulators/adminDatabase';
-import type { IdQuery } from '../../src/services/Database';
-import { queryMission, queryMissionPrice } from '../../src/store/queries/missionQueries';
-import { queryOrganization } from '../../src/store/queries/sessionQueries';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import type { IdQuery } from '@/src/services/Database';
+import { queryMission, queryMissionPrice } from '@/src/store/queries/missionQueries';
+import { queryOrganization } from '@/src/store/queries/sessionQueries';
 import { buildMembership } from '../support/builders';
 import {
   createTestCallers,

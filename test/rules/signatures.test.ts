@@ -4,7 +4,7 @@ import {
   MAX_NOTE_LENGTH,
   MAX_STROKES_SVG_LENGTH,
   type Signature,
-} from '../../domain';
+} from '@/domain';
 import { buildSignature } from '../support/builders';
 import { createTestCompany, type TestCompany } from '../support/emulator/createTestCompany';
 import { storeFields, storeOwnMission, tryDelete, tryWrite } from './ruleFixtures';

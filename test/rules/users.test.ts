@@ -1,6 +1,6 @@
-import { adminFirestore } from '../../dev/emulators/adminDatabase';
-import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH, type Profile } from '../../domain';
-import { queryUser } from '../../src/store/queries/sessionQueries';
+import { adminFirestore } from '@/dev/emulators/adminDatabase';
+import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH, type Profile } from '@/domain';
+import { queryUser } from '@/src/store/queries/sessionQueries';
 import { buildUser } from '../support/builders';
 import { createTestUser, type TestUser } from '../support/emulator/createTestUser';
 import { tryWrite } from './ruleFixtures';

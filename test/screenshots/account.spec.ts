@@ -1,4 +1,4 @@
-import { getMembershipId } from '../../domain';
+import { getMembershipId } from '@/domain';
 import { test } from '../support/browser/fixtures';
 import { setUpCompany } from '../support/browser/organizationActions';
 import {

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { typeScale } from '../../src/theme/typeScale';
+import { typeScale } from '@/src/theme/typeScale';
 import { findAccessibilityProblems } from '../support/browser/findAccessibilityProblems';
 
 const UNDRAWN_MAP_SELECTOR = '[data-testid=map]:not(:has(canvas[aria-busy=false]))';

@@ -1,13 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '../../dev/emulators/adminDatabase';
-import {
-  DAY_MS,
-  encodeRoute,
-  HOUR_MS,
-  MINUTE_MS,
-  type Coordinates,
-  type Mission,
-} from '../../domain';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import { DAY_MS, encodeRoute, HOUR_MS, MINUTE_MS, type Coordinates, type Mission } from '@/domain';
 import { fillAssignment } from '../support/browser/dispatchActions';
 import { test } from '../support/browser/fixtures';
 import {

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, type Mission } from '../../domain';
+import { DAY_MS, HOUR_MS, type Mission } from '@/domain';
 import {
   completeMission,
   fillExpenseForm,

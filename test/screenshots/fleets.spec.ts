@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '../../dev/emulators/adminDatabase';
-import type { Vehicle } from '../../domain';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import type { Vehicle } from '@/domain';
 import { test } from '../support/browser/fixtures';
 import { chooseImportFile, openImport } from '../support/browser/fleetActions';
 import {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { readStoredDocuments, storeDocuments } from '../../dev/emulators/adminDatabase';
-import type { Mission } from '../../domain';
+import { readStoredDocuments, storeDocuments } from '@/dev/emulators/adminDatabase';
+import type { Mission } from '@/domain';
 import { drawSignature } from '../support/browser/driverActions';
 import { expect, test } from '../support/browser/fixtures';
 import { findViewerPhoto, openMissionDetail } from '../support/browser/missionDetailActions';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '../../dev/emulators/adminDatabase';
-import type { Invoice } from '../../domain';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import type { Invoice } from '@/domain';
 import { test } from '../support/browser/fixtures';
 import {
   generateInvoicesForThisMonth,

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../../domain';
+import { HOUR_MS, MINUTE_MS } from '@/domain';
 import { test } from '../support/browser/fixtures';
 import { openMissionDetail } from '../support/browser/missionDetailActions';
 import {

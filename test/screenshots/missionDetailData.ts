@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Locator } from '@playwright/test';
-import { storeDocuments } from '../../dev/emulators/adminDatabase';
-import { recordPhotos } from '../../dev/seed/missions/recordPhotos';
-import { encodeRoute, type Mission, type MissionProgress } from '../../domain';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import { recordPhotos } from '@/dev/seed/missions/recordPhotos';
+import { encodeRoute, type Mission, type MissionProgress } from '@/domain';
 import { buildMissionProgress } from '../support/builders';
 import type { TestCompany } from '../support/emulator/createTestCompany';
 import { buildStatusHistory } from '../support/missionDetailBuilders';

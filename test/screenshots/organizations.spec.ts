@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '../../dev/emulators/adminDatabase';
-import { DAY_MS, type Membership } from '../../domain';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import { DAY_MS, type Membership } from '@/domain';
 import { test } from '../support/browser/fixtures';
 import {
   answerDialog,

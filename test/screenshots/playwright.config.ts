@@ -1,4 +1,4 @@
 import { defineConfig } from '@playwright/test';
-import baseConfig from '../../playwright.config';
+import baseConfig from '@/playwright.config';
 
 export default defineConfig({ ...baseConfig, testDir: '.', timeout: 600_000 });

@@ -1,5 +1,5 @@
-import { storeDocuments } from '../../dev/emulators/adminDatabase';
-import { HOUR_MS, type Mission } from '../../domain';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import { HOUR_MS, type Mission } from '@/domain';
 import { test } from '../support/browser/fixtures';
 import {
   chooseOption,

@@ -1,4 +1,4 @@
-import type { SavedPlace } from '../../domain';
+import type { SavedPlace } from '@/domain';
 import { buildStop } from './builders';
 
 export function buildSavedPlace(overrides: Partial<SavedPlace> = {}): SavedPlace {

@@ -22,7 +22,7 @@ import {
   type Stop,
   type User,
   type Vehicle,
-} from '../../domain';
+} from '@/domain';
 
 // The defaults describe one world: mission-1 of client-org, which driver-1 of logistics-org drives.
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { STEPS, type CollectionName, type Mission, type StrokePoint } from '../../domain';
+import { STEPS, type CollectionName, type Mission, type StrokePoint } from '@/domain';
 import {
   buildInspection,
   buildMission,

@@ -4,7 +4,7 @@ import {
   type FeeLine,
   type Invoice,
   type InvoiceParty,
-} from '../../domain';
+} from '@/domain';
 
 const LINE_DEFAULTS = {
   missionId: 'mission-1',

@@ -1,4 +1,4 @@
-import type { MissionEvent, MissionRecords, StatusChange } from '../../domain';
+import type { MissionEvent, MissionRecords, StatusChange } from '@/domain';
 import { buildInspection, buildRequiredPhotos, buildSignature } from './builders';
 
 type EventOf<Type extends MissionEvent['type']> = Extract<MissionEvent, { type: Type }>;

@@ -5,7 +5,7 @@ import {
   type MissionStatus,
   type Photo,
   type StatusChange,
-} from '../../domain';
+} from '@/domain';
 import { buildInspection, buildMission, buildPhoto, buildRequiredPhotos } from './builders';
 
 const STATUS_INTERVAL_MS = 20 * MINUTE_MS;

@@ -1,6 +1,6 @@
 import type { NavigationProp } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
-import type { RouteParams } from '../../src/navigation/Stack';
+import type { RouteParams } from '@/src/navigation/Stack';
 import { runInAct } from './runInAct';
 
 /** Opens a stacked screen of the signed-in app directly, whichever tabs the role has. */

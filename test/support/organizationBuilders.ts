@@ -1,4 +1,4 @@
-import { DAY_MS, type Invite } from '../../domain';
+import { DAY_MS, type Invite } from '@/domain';
 import { buildMembership } from './builders';
 
 export function buildInvite(overrides: Partial<Invite> = {}): Invite {

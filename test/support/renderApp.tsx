@@ -1,11 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { getAppRoles, type Membership } from '../../domain';
-import { AppProviders } from '../../src/AppProviders';
-import { RootNavigator } from '../../src/navigation/RootNavigator';
-import { createStore, type AppStore } from '../../src/store/createStore';
-import { appStopped } from '../../src/store/lifecycle';
-import { SESSION_STORAGE_KEY } from '../../src/store/storageKeys';
+import { getAppRoles, type Membership } from '@/domain';
+import { AppProviders } from '@/src/AppProviders';
+import { createStore, type AppStore } from '@/src/createStore';
+import { RootNavigator } from '@/src/navigation/RootNavigator';
+import { appStopped } from '@/src/store/lifecycle';
+import { SESSION_STORAGE_KEY } from '@/src/store/storageKeys';
 import { buildMembership, buildOrganization, buildUser } from './builders';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 import type { DocumentsByCollection } from './fakes/createMemoryDatabase';

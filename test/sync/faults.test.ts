@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../domain';
+import { MINUTE_MS } from '@/domain';
 import { checkFaultProperty, runScenario } from './support/checkFaultProperty';
 
 jest.setTimeout(5 * MINUTE_MS);

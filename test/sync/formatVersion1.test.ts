@@ -1,7 +1,7 @@
-import { readStoredDocument, readStoredDocuments } from '../../dev/emulators/adminDatabase';
-import { getSamplePhotoFile, type SamplePhotoName } from '../../dev/emulators/getSamplePhotoFile';
-import type { Mission } from '../../domain';
-import { selectDraft, selectOutbox } from '../../src/sync/outbox/outboxSelectors';
+import { readStoredDocument, readStoredDocuments } from '@/dev/emulators/adminDatabase';
+import { getSamplePhotoFile, type SamplePhotoName } from '@/dev/emulators/getSamplePhotoFile';
+import type { Mission } from '@/domain';
+import { selectDraft, selectOutbox } from '@/src/sync/outbox/outboxSelectors';
 import fixture from '../fixtures/v1/driverPhone.json';
 import { createTestCompany, storeMission } from '../support/emulator/createTestCompany';
 import { createDeviceServices } from './support/createDeviceServices';

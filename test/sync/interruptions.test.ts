@@ -1,8 +1,8 @@
-import { readStoredDocument, readStoredDocuments } from '../../dev/emulators/adminDatabase';
-import { sendTransition } from '../../dev/seed/missions/sendTransition';
-import type { Mission } from '../../domain';
-import { queryEndedDriverMissions } from '../../src/store/queries/driverQueries';
-import { dismissMission, transitionMission } from '../../src/sync/actions';
+import { readStoredDocument, readStoredDocuments } from '@/dev/emulators/adminDatabase';
+import { sendTransition } from '@/dev/seed/missions/sendTransition';
+import type { Mission } from '@/domain';
+import { queryEndedDriverMissions } from '@/src/store/queries/driverQueries';
+import { dismissMission, transitionMission } from '@/src/sync/actions';
 import { addExpense, startTransfer } from '../support/driver/driverSteps';
 import {
   createTestCompany,

@@ -1,5 +1,5 @@
-import { readStoredDocuments, storeDocuments } from '../../dev/emulators/adminDatabase';
-import { discardQueueItem, retryQueueItem, updateInspection } from '../../src/sync/actions';
+import { readStoredDocuments, storeDocuments } from '@/dev/emulators/adminDatabase';
+import { discardQueueItem, retryQueueItem, updateInspection } from '@/src/sync/actions';
 import { buildInspection } from '../support/builders';
 import { addExpense } from '../support/driver/driverSteps';
 import { createTestCompany, type TestCompany } from '../support/emulator/createTestCompany';

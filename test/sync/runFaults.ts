@@ -1,9 +1,9 @@
 import { parseArgs } from 'node:util';
 import { setLogLevel } from 'firebase/app';
 import { z } from 'zod';
-import { withEmulators } from '../../dev/emulators/withEmulators';
-import { runScript } from '../../dev/scripts/support/runScript';
-import { ScriptError } from '../../dev/scripts/support/ScriptError';
+import { withEmulators } from '@/dev/emulators/withEmulators';
+import { runScript } from '@/dev/scripts/support/runScript';
+import { ScriptError } from '@/dev/scripts/support/ScriptError';
 import { clearDatabase } from '../support/emulator/clearDatabase';
 import { checkFaultProperty } from './support/checkFaultProperty';
 

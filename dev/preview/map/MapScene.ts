@@ -1,4 +1,4 @@
-import type { MapViewProps } from '../../../src/services/MapViewProps';
+import type { MapViewProps } from '@/src/services/MapViewProps';
 import type { Pixel, Viewport } from './mapViewport';
 
 /** Everything that a map's image depends on. */

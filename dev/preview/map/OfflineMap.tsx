@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import type { MapViewProps } from '../../../src/services/MapViewProps';
+import type { MapViewProps } from '@/src/services/MapViewProps';
 import {
   createPixelConverter,
   frameViewport,

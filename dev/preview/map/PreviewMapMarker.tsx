@@ -1,5 +1,5 @@
 import { Pressable, View } from 'react-native';
-import type { MapMarker } from '../../../src/services/MapViewProps';
+import type { MapMarker } from '@/src/services/MapViewProps';
 import type { Pixel } from './mapViewport';
 
 export function PreviewMapMarker({ marker, pixel }: { marker: MapMarker; pixel: Pixel }) {

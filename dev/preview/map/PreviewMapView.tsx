@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import type { MapViewProps } from '../../../src/services/MapViewProps';
+import type { MapViewProps } from '@/src/services/MapViewProps';
 import { mapColors } from './mapColors';
 import type { Size } from './mapViewport';
 import { OfflineMap } from './OfflineMap';

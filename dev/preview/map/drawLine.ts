@@ -1,5 +1,5 @@
-import type { MapLine } from '../../../src/services/MapViewProps';
-import { colors } from '../../../src/theme/colors';
+import type { MapLine } from '@/src/services/MapViewProps';
+import { colors } from '@/src/theme/colors';
 import { createPixelConverter, type Viewport } from './mapViewport';
 
 const STROKES = {

@@ -1,4 +1,4 @@
-import { colors } from '../../../src/theme/colors';
+import { colors } from '@/src/theme/colors';
 import { getViewportBounds, hasOverlap, type Bounds } from './mapBounds';
 import { mapColors } from './mapColors';
 import { findLargestTowns } from './mapTowns';

@@ -1,5 +1,5 @@
-import { getListedPlace, type ListedPlace } from '../../../domain';
-import { getPlaceList } from '../../../src/components/place/getPlaceList';
+import { getListedPlace, type ListedPlace } from '@/domain';
+import { getPlaceList } from '@/src/components/request/place/placeList';
 import type { Bounds } from './mapBounds';
 
 /** Reads the app's own place list, which is in order of descending importance. */

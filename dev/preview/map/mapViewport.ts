@@ -1,6 +1,6 @@
 import { geoMercator } from 'd3-geo';
-import type { Coordinates } from '../../../domain';
-import { FRAME_PADDING, getFrameCorners } from '../../../src/services/device/map/mapFrame';
+import type { Coordinates } from '@/domain';
+import { FRAME_PADDING, getFrameCorners } from '@/src/services/device/map/mapFrame';
 
 export type Pixel = [x: number, y: number];
 

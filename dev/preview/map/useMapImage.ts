@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { isDeepEqual } from '../../../src/store/isDeepEqual';
+import { isDeepEqual } from '@/src/store/isDeepEqual';
 import type { MapScene } from './MapScene';
 
 interface MapImage {

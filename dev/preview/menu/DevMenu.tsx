@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { BottomSheet, Icon, Text } from '../../../src/components/ui';
+import { BottomSheet, Icon, Text } from '@/src/components/ui';
 import { DevMenuContent } from './DevMenuContent';
 
 const TITLE = 'Dev menu';

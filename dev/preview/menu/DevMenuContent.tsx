@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, SegmentedControl, toOptions } from '../../../src/components/ui';
-import { INBOX_URL } from '../../mail/mailSettings';
+import { INBOX_URL } from '@/dev/mail/mailSettings';
+import { Button, SegmentedControl, toOptions } from '@/src/components/ui';
 import { PermissionSettings } from './PermissionSettings';
 import { PhoneSettings } from './PhoneSettings';
 import { TestLoginList } from './TestLoginList';

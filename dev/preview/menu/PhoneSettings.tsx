@@ -1,4 +1,4 @@
-import { ListCard } from '../../../src/components/ui';
+import { ListCard } from '@/src/components/ui';
 import { SettingChoice } from './SettingChoice';
 import { SettingSwitch } from './SettingSwitch';
 

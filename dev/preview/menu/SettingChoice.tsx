@@ -1,4 +1,4 @@
-import { Section, SegmentedControl, toOptions } from '../../../src/components/ui';
+import { Section, SegmentedControl, toOptions } from '@/src/components/ui';
 import { updateDevSettings, useDevSettings, type DevSettings } from '../devSettings';
 
 type ChoiceName = Exclude<keyof DevSettings, `is${string}`>;

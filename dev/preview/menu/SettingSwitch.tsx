@@ -1,4 +1,4 @@
-import { SwitchRow } from '../../../src/components/ui';
+import { SwitchRow } from '@/src/components/ui';
 import { updateDevSettings, useDevSettings, type DevSettings } from '../devSettings';
 
 interface SettingSwitchProps {

@@ -1,8 +1,8 @@
-import { Avatar, Icon, ListCard, ListRow, useAction } from '../../../src/components/ui';
-import { useAppDispatch, useAppSelector } from '../../../src/hooks/useStore';
-import { selectUser } from '../../../src/store/session/sessionSlice';
-import { signIn, signOut } from '../../../src/store/session/sessionThunks';
-import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../../seed/testLogins';
+import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '@/dev/seed/testLogins';
+import { Avatar, Icon, ListCard, ListRow, useAction } from '@/src/components/ui';
+import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
+import { selectUser } from '@/src/store/session/sessionSlice';
+import { signIn, signOut } from '@/src/store/session/sessionThunks';
 
 export function TestLoginList({ onSignedIn }: { onSignedIn?: () => void }) {
   const dispatch = useAppDispatch();

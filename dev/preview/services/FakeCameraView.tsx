@@ -1,5 +1,5 @@
 import { useDeferredValue, useEffect, useEffectEvent, useImperativeHandle } from 'react';
-import type { CameraViewProps } from '../../../src/services/CameraService';
+import type { CameraViewProps } from '@/src/services/CameraService';
 import { getSamplePhoto } from './getSamplePhoto';
 
 export function FakeCameraView({ ref, angle, isTorchOn, onReady }: CameraViewProps) {

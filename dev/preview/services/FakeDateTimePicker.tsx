@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
-import { BottomSheet, Button } from '../../../src/components/ui';
-import type { DateTimePickerProps } from '../../../src/services/DateTimePickerProps';
+import { BottomSheet, Button } from '@/src/components/ui';
+import type { DateTimePickerProps } from '@/src/services/deviceServices';
 
 const INPUTS = {
   date: { type: 'date', format: 'YYYY-MM-DD' },

@@ -1,4 +1,4 @@
-import { getFunctionsUrl } from '../../emulators/emulatorSettings';
+import { getFunctionsUrl } from '@/dev/emulators/emulatorSettings';
 
 /** After each failed connection, Firestore tests the network by loading an image from google.com. */
 export function blockExternalImages(): void {

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { DocumentPicker } from '../../../src/services/documentServices';
+import type { DocumentPicker } from '@/src/services/deviceServices';
 
 async function readBase64(file: File): Promise<string> {
   const bytes = new Uint8Array(await file.arrayBuffer());

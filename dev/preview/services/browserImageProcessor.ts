@@ -1,5 +1,5 @@
-import type { ImageProcessor } from '../../../src/services/CameraService';
-import type { LocalFile } from '../../../src/services/FileStore';
+import type { ImageProcessor } from '@/src/services/CameraService';
+import type { LocalFile } from '@/src/services/storageServices';
 import { fetchBlob } from './fetchBlob';
 
 async function scaleBitmap(bitmap: ImageBitmap, scale: number): Promise<LocalFile> {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { KeyValueStorage } from '../../../src/services/KeyValueStorage';
+import type { KeyValueStorage } from '@/src/services/storageServices';
 import { requireFreeStorage } from './requireFreeStorage';
 
 function waitForNextTask(): Promise<void> {

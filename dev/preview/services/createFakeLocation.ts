@@ -1,7 +1,7 @@
-import type { LocationFix } from '../../../domain';
-import type { Unsubscribe } from '../../../src/services/deviceServices';
-import type { LocationPermission, LocationService } from '../../../src/services/LocationService';
-import { createObservable } from '../../fakes/createObservable';
+import { createObservable } from '@/dev/fakes/createObservable';
+import type { LocationFix } from '@/domain';
+import type { Unsubscribe } from '@/src/services/deviceServices';
+import type { LocationPermission, LocationService } from '@/src/services/LocationService';
 import { devSettings } from '../devSettings';
 import { answerPermissionPrompt } from './answerPermissionPrompt';
 

@@ -1,11 +1,8 @@
-import {
-  createHttpMediaStore,
-  type UploadFile,
-} from '../../../src/services/media/createHttpMediaStore';
-import type { MediaStore } from '../../../src/services/MediaStore';
-import { getFunctionsUrl } from '../../emulators/emulatorSettings';
-import { injectFaults } from '../../fakes/injectFaults';
-import { UPLOAD_FAULT_PRESETS } from '../../fakes/uploadFaultPresets';
+import { getFunctionsUrl } from '@/dev/emulators/emulatorSettings';
+import { injectFaults } from '@/dev/fakes/injectFaults';
+import { UPLOAD_FAULT_PRESETS } from '@/dev/fakes/uploadFaultPresets';
+import type { MediaStore } from '@/src/services/backendServices';
+import { createHttpMediaStore, type UploadFile } from '@/src/services/media/createHttpMediaStore';
 import { devSettings } from '../devSettings';
 import { fetchBlob } from './fetchBlob';
 import { requireOnline } from './requireOnline';

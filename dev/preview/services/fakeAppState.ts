@@ -1,5 +1,5 @@
-import { appState } from '../../../src/services/device/appState';
-import type { AppStateService } from '../../../src/services/deviceServices';
+import { appState } from '@/src/services/device/systemServices';
+import type { AppStateService } from '@/src/services/deviceServices';
 import { devSettings, type DevSettings } from '../devSettings';
 
 const SYSTEM_SETTINGS: (keyof DevSettings)[] = [

@@ -1,4 +1,4 @@
-import type { CameraService } from '../../../src/services/CameraService';
+import type { CameraService } from '@/src/services/CameraService';
 import { devSettings } from '../devSettings';
 import { answerPermissionPrompt } from './answerPermissionPrompt';
 import { getSamplePhoto } from './getSamplePhoto';

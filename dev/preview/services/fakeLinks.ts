@@ -1,4 +1,4 @@
-import type { LinkService } from '../../../src/services/deviceServices';
+import type { LinkService } from '@/src/services/deviceServices';
 import { devSettings } from '../devSettings';
 import { previewNotice } from './previewNotice';
 

@@ -1,4 +1,4 @@
-import type { NetworkService } from '../../../src/services/deviceServices';
+import type { NetworkService } from '@/src/services/deviceServices';
 import { devSettings } from '../devSettings';
 
 export const fakeNetwork: NetworkService = {

@@ -1,4 +1,4 @@
-import type { SharingService } from '../../../src/services/documentServices';
+import type { SharingService } from '@/src/services/deviceServices';
 import { fetchBlob } from './fetchBlob';
 import { previewNotice } from './previewNotice';
 

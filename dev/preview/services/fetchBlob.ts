@@ -1,4 +1,4 @@
-import { AppError } from '../../../domain';
+import { AppError } from '@/domain';
 
 export async function fetchBlob(url: string): Promise<Blob> {
   const response = await fetch(url).catch((error: unknown) => {

@@ -1,18 +1,18 @@
 import { Asset } from 'expo-asset';
-import type { PhotoAngle } from '../../../domain';
-import type { LocalFile } from '../../../src/services/FileStore';
-import damage from '../../samplePhotos/damage.jpg';
-import dashboard from '../../samplePhotos/dashboard.jpg';
-import front from '../../samplePhotos/front.jpg';
-import frontLeft from '../../samplePhotos/front_left.jpg';
-import frontRight from '../../samplePhotos/front_right.jpg';
-import interior from '../../samplePhotos/interior.jpg';
-import left from '../../samplePhotos/left.jpg';
-import rear from '../../samplePhotos/rear.jpg';
-import rearLeft from '../../samplePhotos/rear_left.jpg';
-import rearRight from '../../samplePhotos/rear_right.jpg';
-import receipt from '../../samplePhotos/receipt.jpg';
-import right from '../../samplePhotos/right.jpg';
+import damage from '@/dev/samplePhotos/damage.jpg';
+import dashboard from '@/dev/samplePhotos/dashboard.jpg';
+import front from '@/dev/samplePhotos/front.jpg';
+import frontLeft from '@/dev/samplePhotos/front_left.jpg';
+import frontRight from '@/dev/samplePhotos/front_right.jpg';
+import interior from '@/dev/samplePhotos/interior.jpg';
+import left from '@/dev/samplePhotos/left.jpg';
+import rear from '@/dev/samplePhotos/rear.jpg';
+import rearLeft from '@/dev/samplePhotos/rear_left.jpg';
+import rearRight from '@/dev/samplePhotos/rear_right.jpg';
+import receipt from '@/dev/samplePhotos/receipt.jpg';
+import right from '@/dev/samplePhotos/right.jpg';
+import type { PhotoAngle } from '@/domain';
+import type { LocalFile } from '@/src/services/storageServices';
 
 const SAMPLE_PHOTOS: Record<PhotoAngle, number> = {
   front,

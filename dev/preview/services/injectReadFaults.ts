@@ -1,6 +1,6 @@
-import { AppError } from '../../../domain';
-import type { Database } from '../../../src/services/Database';
-import type { Unsubscribe } from '../../../src/services/deviceServices';
+import { AppError } from '@/domain';
+import type { Database } from '@/src/services/Database';
+import type { Unsubscribe } from '@/src/services/deviceServices';
 import { devSettings } from '../devSettings';
 import { requireOnline } from './requireOnline';
 

@@ -1,5 +1,5 @@
 import { createStore, del, entries, set } from 'idb-keyval';
-import type { FileStore } from '../../../src/services/FileStore';
+import type { FileStore } from '@/src/services/storageServices';
 import { fetchBlob } from './fetchBlob';
 import { requireFreeStorage } from './requireFreeStorage';
 

@@ -1,4 +1,4 @@
-import { AppError } from '../../../domain';
+import { AppError } from '@/domain';
 import { devSettings } from '../devSettings';
 
 /** For requests that bypass `fetch`, and so `blockRequestsWhileOffline`. */

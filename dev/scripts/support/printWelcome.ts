@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os';
-import { INBOX_URL } from '../../mail/mailSettings';
-import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../../seed/testLogins';
+import { INBOX_URL } from '@/dev/mail/mailSettings';
+import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '@/dev/seed/testLogins';
 import { EXPO_PORT, PREVIEW_URL, type EntryPoint } from './startExpo';
 
 function getLanUrls(): string[] {

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { LOOPBACK_HOST } from '../../emulators/emulatorSettings';
+import { LOOPBACK_HOST } from '@/dev/emulators/emulatorSettings';
 import { ScriptError } from './ScriptError';
 
 /** `ports` maps each service's name to the port that it is about to listen on. */

@@ -1,4 +1,4 @@
-import { appendStroke, SIGNATURE_VIEW_BOX } from '../../../domain';
+import { appendStroke, SIGNATURE_VIEW_BOX } from '@/domain';
 import { parsePoints, smoothPath, type Point } from '../smoothPath';
 
 const FALLBACK_GLYPH = '2,10 5,10 4,0 4,0 7,10 10,10 9,0 13,0';

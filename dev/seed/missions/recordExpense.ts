@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
-import type { Expense } from '../../../domain';
+import type { Expense } from '@/domain';
 import { getOwnerFields, recordPhotos, type RecordContext } from './recordPhotos';
 
 export type SampleExpense = Pick<Expense, 'category' | 'amountCents'> &

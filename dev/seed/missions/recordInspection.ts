@@ -8,7 +8,7 @@ import {
   type Inspection,
   type InspectionKind,
   type Mission,
-} from '../../../domain';
+} from '@/domain';
 import { getOwnerFields, recordPhotos, type RecordContext, type SamplePhoto } from './recordPhotos';
 
 const DEFAULT_DEPARTURE_KM = 50_000;

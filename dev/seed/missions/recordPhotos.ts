@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { getPhotoKey, type Mission, type Photo } from '../../../domain';
-import { createNodeMediaStore } from '../../emulators/createNodeMediaStore';
-import { getSamplePhotoFile, type SamplePhotoName } from '../../emulators/getSamplePhotoFile';
+import { createNodeMediaStore } from '@/dev/emulators/createNodeMediaStore';
+import { getSamplePhotoFile, type SamplePhotoName } from '@/dev/emulators/getSamplePhotoFile';
+import { getPhotoKey, type Mission, type Photo } from '@/domain';
 import type { SignedInUser } from './sendTransition';
 
 export interface RecordContext {

@@ -1,4 +1,4 @@
-import { getSignatureId, type Signature, type SignatureRole } from '../../../domain';
+import { getSignatureId, type Signature, type SignatureRole } from '@/domain';
 import { createSignatureStrokes } from './createSignatureStrokes';
 import { getOwnerFields, type RecordContext } from './recordPhotos';
 

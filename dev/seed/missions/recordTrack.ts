@@ -4,7 +4,7 @@ import {
   getStatusTime,
   MINUTE_MS,
   trackSchema,
-} from '../../../domain';
+} from '@/domain';
 import { planTrip } from '../trips/planTrip';
 import { getOwnerFields, type RecordContext } from './recordPhotos';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Mission, MissionRequest, MissionStatus, SignatureRole } from '../../../domain';
+import type { Mission, MissionRequest, MissionStatus, SignatureRole } from '@/domain';
 import { recordExpense, type SampleExpense } from './recordExpense';
 import { recordInspection, type OdometerPlan } from './recordInspection';
 import { recordSignature } from './recordSignature';

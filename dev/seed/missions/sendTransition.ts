@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Mission, MissionAction } from '../../../domain';
-import type { Services } from '../../../src/services/Services';
+import type { Mission, MissionAction } from '@/domain';
+import type { Services } from '@/src/services/Services';
 
 /** A signed-in user, who reaches the emulators through the app's own adapters. */
 export interface SignedInUser extends Pick<Services, 'auth' | 'database' | 'functions'> {

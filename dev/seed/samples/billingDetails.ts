@@ -1,4 +1,4 @@
-import type { Profile } from '../../../domain';
+import type { Profile } from '@/domain';
 import { TEST_LOGINS } from '../testLogins';
 
 /** By user id. */

@@ -1,5 +1,5 @@
 import type { Dayjs } from 'dayjs';
-import { STEPS } from '../../../domain';
+import { STEPS } from '@/domain';
 import { TEST_LOGINS } from '../testLogins';
 import type { SampleMission } from './sampleMission';
 import { getTimeFromNow, getTimeOnDay } from './sampleTimes';

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { missionRequestSchema, missionStatusSchema, vehicleDetailsSchema } from '../../../domain';
+import { missionRequestSchema, missionStatusSchema, vehicleDetailsSchema } from '@/domain';
 import { planTrip } from '../trips/planTrip';
 import { buildSampleMissions } from './buildSampleMissions';
 import { getMissionSchedule, toMissionRequest } from './sampleMission';

@@ -1,4 +1,4 @@
-import type { OrganizationDetails, Role, Stop } from '../../../domain';
+import type { OrganizationDetails, Role, Stop } from '@/domain';
 import { TEST_LOGINS, type TestLogin } from '../testLogins';
 import { STOPS } from './stops';
 

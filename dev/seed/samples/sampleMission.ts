@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, type MissionRequest, type MissionStatus } from '../../../domain';
+import { HOUR_MS, MINUTE_MS, type MissionRequest, type MissionStatus } from '@/domain';
 import type { MissionPlan } from '../missions/runMission';
 import type { TestLogin } from '../testLogins';
 import { planTrip } from '../trips/planTrip';

@@ -1,5 +1,5 @@
 import dayjs, { type Dayjs } from 'dayjs';
-import { MINUTE_MS } from '../../../domain';
+import { MINUTE_MS } from '@/domain';
 
 const ROUNDING_MS = 5 * MINUTE_MS;
 

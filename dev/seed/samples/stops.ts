@@ -1,4 +1,4 @@
-import type { Stop } from '../../../domain';
+import type { Stop } from '@/domain';
 
 function buildStop(
   [street, locality]: [string, string],

@@ -1,4 +1,4 @@
-import { toSearchKey, type EnergyType } from '../../../domain';
+import { toSearchKey, type EnergyType } from '@/domain';
 import { CLIENTS, type SampleClient } from './organizations';
 
 interface SampleFleet {

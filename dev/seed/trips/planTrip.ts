@@ -1,4 +1,4 @@
-import { getDistanceMeters, HOUR_MS, type LocationFix, type Mission } from '../../../domain';
+import { getDistanceMeters, HOUR_MS, type LocationFix, type Mission } from '@/domain';
 import { interpolatePoint, smoothPath, type Point } from '../smoothPath';
 import { getRoadWaypoints } from './getRoadWaypoints';
 

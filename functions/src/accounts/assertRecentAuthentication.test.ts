@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../../domain';
+import { MINUTE_MS } from '@/domain';
 import { assertRecentAuthentication } from './assertRecentAuthentication';
 
 test('accepts a password that was entered a minute ago', () => {

@@ -1,4 +1,4 @@
-import { AppError, MINUTE_MS } from '../../../domain';
+import { AppError, MINUTE_MS } from '@/domain';
 
 const MAX_AUTHENTICATION_AGE_MS = 5 * MINUTE_MS;
 

@@ -1,9 +1,9 @@
-import type { Membership } from '../../../domain';
+import type { Membership } from '@/domain';
 import { defineCallable } from '../common/defineCallable';
 import { firestore, getCollection, listDocuments } from '../common/firestore';
-import { draftOutstandingInvoices } from '../invoices/draftOutstandingInvoices';
+import { draftOutstandingInvoices } from '../invoices/draftGeneration';
 import { releaseDriverMissions } from '../missions/releaseDriverMissions';
-import { endMemberships } from '../organizations/endMemberships';
+import { endMemberships } from '../organizations/memberRemoval';
 import { assertRecentAuthentication } from './assertRecentAuthentication';
 
 function queryMemberships(userId: string) {

@@ -1,6 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
-import { OPEN_STATUSES, parseDocument, type User } from '../../../domain';
+import { OPEN_STATUSES, parseDocument, type User } from '@/domain';
 import { findDocument, firestore, getCollection, listDocuments } from '../common/firestore';
 import { region } from '../common/region';
 

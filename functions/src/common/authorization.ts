@@ -7,8 +7,8 @@ import {
   type Membership,
   type Mission,
   type Organization,
-} from '../../../domain';
-import { findDocument } from './firestore';
+} from '@/domain';
+import { findDocument, requireDocument } from './firestore';
 
 type OrganizationIds = Pick<Organization, 'id' | 'logisticsOrgId'>;
 
@@ -84,4 +84,16 @@ export async function requireMissionParticipant(
     throw new AppError('permission_denied', `User ${userId} has no role in mission ${mission.id}.`);
   }
   return { userId, fullName: membership.fullName, roles };
+}
+
+/** Reads a client organization, and rejects unless `userId` is its member or its dispatcher. */
+export async function requireClientOrganization(
+  organizationId: string,
+  userId: string,
+  transaction: Transaction,
+): Promise<Organization> {
+  const organization = await requireDocument('organizations', organizationId, transaction);
+  await requireMemberOrDispatcher(organization, userId, transaction);
+  if (organization.kind === 'client') return organization;
+  throw new AppError('permission_denied', `Organization ${organizationId} is not a client.`);
 }

@@ -14,7 +14,7 @@ import {
   type CallableOutput,
   type ErrorCode,
   type ParsedCallableInput,
-} from '../../../domain';
+} from '@/domain';
 import { region } from './region';
 
 interface Caller {

@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore, type Query, type Transaction } from 'firebase-admin/firestore';
-import { AppError, parseDocument, type CollectionName, type DocumentOf } from '../../../domain';
+import { AppError, parseDocument, type CollectionName, type DocumentOf } from '@/domain';
 
 export const firestore = getFirestore(initializeApp());
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { emailLogSchema, SECOND_MS, type EmailLog } from '../../../domain';
+import { emailLogSchema, SECOND_MS, type EmailLog } from '@/domain';
 import { firestore } from '../common/firestore';
-import { flagMission } from '../missions/flagMission';
+import { flagMission } from '../missions/missionFlags';
 import { emailContentSchema } from './queueEmail';
 
 /** The sender's timeout. A claim lasts as long, so it expires only once its holder has ended. */

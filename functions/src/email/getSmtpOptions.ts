@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../../../domain';
+import { SECOND_MS } from '@/domain';
 
 const IMPLICIT_TLS_PORT = 465;
 const LOOPBACK_HOSTS = ['127.0.0.1', '::1'];

@@ -1,8 +1,8 @@
 import type { SendMailOptions } from 'nodemailer';
-import type { EmailLog } from '../../../domain';
+import type { EmailLog } from '@/domain';
 import { BRAND_COLORS, LOGO } from '../common/brand';
 import { requireDocument } from '../common/firestore';
-import { ensureConditionReport } from '../reports/ensureConditionReport';
+import { ensureConditionReport } from '../reports/conditionReportStore';
 import { LOGO_CONTENT_ID } from './renderEmail';
 
 export type Attachments = NonNullable<SendMailOptions['attachments']>;

@@ -1,6 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import type { EmailLog } from '../../../domain';
+import type { EmailLog } from '@/domain';
 import { firestore } from '../common/firestore';
 
 /** Plain text only. The sender renders it as branded HTML and as text. */

@@ -1,5 +1,5 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
-import { emailLogSchema, type EmailLog } from '../../../domain';
+import { emailLogSchema, type EmailLog } from '@/domain';
 import { getCollection, listDocuments } from '../common/firestore';
 import { region } from '../common/region';
 import { claimEmails, SEND_TIMEOUT_SECONDS } from './emailLogStore';

@@ -1,9 +1,5 @@
 import Papa from 'papaparse';
-import {
-  buildFeeLine,
-  buildInvoice,
-  buildInvoiceParty,
-} from '../../../test/support/invoiceBuilders';
+import { buildFeeLine, buildInvoice, buildInvoiceParty } from '@/test/support/invoiceBuilders';
 import { buildInvoiceCsv } from './buildInvoiceCsv';
 
 function buildCsv(driverName: string, decimalSeparator: '.' | ',' = '.'): string {

@@ -5,7 +5,7 @@ import {
   toAmountText,
   type Invoice,
   type InvoiceLine,
-} from '../../../domain';
+} from '@/domain';
 
 interface ExportedLine {
   invoice: Invoice;

@@ -1,4 +1,4 @@
-import { AppError, isDateInPeriod } from '../../../domain';
+import { AppError, isDateInPeriod } from '@/domain';
 import { requireDispatcher } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
 import { getCollection, listDocuments } from '../common/firestore';

@@ -1,11 +1,12 @@
-export { addInvoiceLines } from './addInvoiceLines';
-export { correctInvoicePrice } from './correctInvoicePrice';
-export { deleteInvoice } from './deleteInvoice';
+export {
+  addInvoiceLines,
+  correctInvoicePrice,
+  deleteInvoice,
+  removeInvoiceLine,
+} from './draftEditing';
 export { exportInvoiceLines } from './exportInvoiceLines';
-export { generateInvoices } from './generateInvoices';
-export { issueInvoice } from './issueInvoice';
-export { listUninvoicedLines } from './listUninvoicedLines';
-export { markInvoicePaid } from './markInvoicePaid';
-export { prepareInvoicePdf } from './prepareInvoicePdf';
+export { generateInvoices } from './draftGeneration';
+export { issueInvoice, markInvoicePaid } from './invoiceStatus';
+export { listUninvoicedLines } from './billableItems';
+export { prepareInvoicePdf } from './invoicePdfStore';
 export { registerExpense } from './registerExpense';
-export { removeInvoiceLine } from './removeInvoiceLine';

@@ -1,4 +1,4 @@
-import type { DraftPlan, InvoiceParty, Organization } from '../../../domain';
+import type { DraftPlan, InvoiceParty, Organization } from '@/domain';
 import { findDocument, getCollection, listDocuments } from '../common/firestore';
 
 export function toCompanyParty({ name, address, taxId }: Organization): InvoiceParty {

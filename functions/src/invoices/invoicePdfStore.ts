@@ -1,6 +1,8 @@
 import type { CallableOptions } from 'firebase-functions/https';
-import { getInvoicePdfKey, type Invoice } from '../../../domain';
-import { getCollection } from '../common/firestore';
+import { getInvoicePdfKey, type Invoice } from '@/domain';
+import { defineCallable } from '../common/defineCallable';
+import { getCollection, requireDocument } from '../common/firestore';
+import { authorizeScope } from '../media/authorizeScope';
 import { mediaStore } from '../media/mediaStore';
 
 export const PDF_FUNCTION_OPTIONS: CallableOptions = { memory: '512MiB', concurrency: 4 };
@@ -35,3 +37,14 @@ export async function ensureIssuedPdf(invoice: Invoice): Promise<string> {
   await getCollection('invoices').doc(invoice.id).update({ pdfKey });
   return pdfKey;
 }
+
+export const prepareInvoicePdf = defineCallable(
+  'prepareInvoicePdf',
+  async ({ invoiceId }, { userId }) => {
+    await authorizeScope(`invoices/${invoiceId}`, userId);
+    const invoice = await requireDocument('invoices', invoiceId);
+    const isDraft = invoice.status === 'draft';
+    return { pdfKey: await (isDraft ? storeDraftPdf(invoice) : ensureIssuedPdf(invoice)) };
+  },
+  PDF_FUNCTION_OPTIONS,
+);

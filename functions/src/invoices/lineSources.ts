@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
-import type { BillableItem, InvoiceLine } from '../../../domain';
+import type { BillableItem, InvoiceLine } from '@/domain';
 import { getCollection } from '../common/firestore';
 
 function getSourceReference({ kind, sourceId }: InvoiceLine) {

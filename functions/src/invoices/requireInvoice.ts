@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { AppError, type Invoice } from '../../../domain';
+import { AppError, type Invoice } from '@/domain';
 import { requireDispatcher } from '../common/authorization';
 import { requireDocument } from '../common/firestore';
 

@@ -1,4 +1,4 @@
-import { AppError } from '../../../domain';
+import { AppError } from '@/domain';
 import { requireDispatcher, requireMissionParticipant } from '../common/authorization';
 import { requireDocument } from '../common/firestore';
 import type { MediaGrant } from './mediaToken';

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { AppError } from '../../../domain';
+import { AppError } from '@/domain';
 
 const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 const MAX_PHOTO_PIXELS = 4096 * 4096;

@@ -3,17 +3,21 @@ import { getAuth } from 'firebase-admin/auth';
 import { onRequest, type HttpsFunction, type Request } from 'firebase-functions/https';
 import {
   AppError,
+  getMediaScope,
+  isPhotoLocked,
   MEDIA_URL_LIFETIME_MS,
   parsePhotoKey,
   SECOND_MS,
   toAppErrorData,
   type ErrorCode,
-} from '../../../domain';
+} from '@/domain';
+import { findDocument, firestore, getCollection } from '../common/firestore';
 import { region } from '../common/region';
 import { authorizeScope } from './authorizeScope';
-import { mediaUrlSecret, signMediaToken, verifyMediaToken } from './mediaToken';
-import { readGrantedFile } from './readGrantedFile';
-import { removeUpload } from './removeUpload';
+import { mediaStore } from './mediaStore';
+import { mediaUrlSecret, signMediaToken, verifyMediaToken, type MediaGrant } from './mediaToken';
+import { removePhotoFiles } from './photoRemoval';
+import { requireOwnPhoto } from './requireOwnPhoto';
 import { uploadPhoto } from './uploadPhoto';
 
 type Response = Parameters<HttpsFunction>[1];
@@ -42,6 +46,41 @@ async function requireUserId(request: Request): Promise<string> {
   } catch (cause) {
     throw new AppError('unauthenticated', 'The request has no valid ID token.', { cause });
   }
+}
+
+/** Returns an unlocked photo to `pending`. It keeps its hash, so other bytes stay refused. */
+async function removeUpload(key: string, userId: string): Promise<void> {
+  const pendingPhoto = await firestore.runTransaction(async (transaction) => {
+    const { photo, mission } = await requireOwnPhoto(key, userId, transaction);
+    const expense = photo.expenseId
+      ? await findDocument('expenses', photo.expenseId, transaction)
+      : undefined;
+    if (isPhotoLocked(photo, mission, expense)) {
+      throw new AppError('media_locked', `Photo ${photo.id} is locked.`);
+    }
+    const reference = getCollection('photos').doc(photo.id);
+    transaction.update(reference, { storageKey: null, uploadState: 'pending' });
+    return photo;
+  });
+  await removePhotoFiles(pendingPhoto);
+}
+
+async function isKeyGranted(key: string, grant: MediaGrant): Promise<boolean> {
+  if (getMediaScope(key) !== grant.scope) return false;
+  if (!grant.photoOwnerId) return true;
+
+  const photoIds = parsePhotoKey(key);
+  const photo = photoIds && (await findDocument('photos', photoIds.id));
+  return photo?.ownerId === grant.photoOwnerId;
+}
+
+async function readGrantedFile(key: string, grant: MediaGrant): Promise<Buffer> {
+  if (!(await isKeyGranted(key, grant))) {
+    throw new AppError('permission_denied', `The grant for ${grant.scope} excludes ${key}.`);
+  }
+  const bytes = await mediaStore.read(key);
+  if (!bytes) throw new AppError('not_found', `Nothing is stored under ${key}.`);
+  return bytes;
 }
 
 const routeHandlers: Record<string, RouteHandler> = {

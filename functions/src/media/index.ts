@@ -1,2 +1,2 @@
 export { handleMediaRequest } from './handleMediaRequest';
-export { removeDeletedPhotoFiles } from './removeDeletedPhotoFiles';
+export { removeDeletedPhotoFiles } from './photoRemoval';

@@ -1,4 +1,4 @@
-import { MEDIA_URL_LIFETIME_MS, SECOND_MS } from '../../../domain';
+import { MEDIA_URL_LIFETIME_MS, SECOND_MS } from '@/domain';
 import { signMediaToken, verifyMediaToken, type MediaGrant } from './mediaToken';
 
 const GRANT: MediaGrant = { scope: 'missions/mission-1', photoOwnerId: 'driver-1' };

@@ -1,7 +1,7 @@
 import { defineSecret } from 'firebase-functions/params';
 import { jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
-import { AppError, MEDIA_URL_LIFETIME_MS } from '../../../domain';
+import { AppError, MEDIA_URL_LIFETIME_MS } from '@/domain';
 
 export const mediaUrlSecret = defineSecret('MEDIA_URL_SECRET');
 

@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { AppError, getPhotoKey, parsePhotoKey, type Mission, type Photo } from '../../../domain';
+import { AppError, getPhotoKey, parsePhotoKey, type Mission, type Photo } from '@/domain';
 import { requireMissionParticipant } from '../common/authorization';
 import { requireDocument } from '../common/firestore';
 

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
-import { AppError, getPhotoKey, type Photo } from '../../../domain';
+import { AppError, getPhotoKey, type Photo } from '@/domain';
 import { findDocument, firestore, getCollection } from '../common/firestore';
 import { mediaStore } from './mediaStore';
-import { removePhotoFiles } from './removePhotoFiles';
+import { removePhotoFiles } from './photoRemoval';
 import { requireOwnPhoto } from './requireOwnPhoto';
 
 type UploadFields = Pick<Photo, 'sha256'> & Partial<Pick<Photo, 'storageKey' | 'uploadState'>>;

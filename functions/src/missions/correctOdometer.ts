@@ -1,4 +1,4 @@
-import { AppError, checkOdometerCorrection, getOdometerKm } from '../../../domain';
+import { AppError, checkOdometerCorrection, getOdometerKm } from '@/domain';
 import { defineCallable } from '../common/defineCallable';
 import { listMissionChildren } from './readMissionRecords';
 import { recordMissionEvent } from './recordMissionEvent';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
-import { AppError, type Assignment, type Mission, type NewStatusChange } from '../../../domain';
+import { AppError, type Assignment, type Mission, type NewStatusChange } from '@/domain';
 import { findActiveMembership } from '../common/authorization';
 import { getCollection } from '../common/firestore';
 

@@ -1,4 +1,4 @@
-import { AppError, type Mission, type StatusChange } from '../../../domain';
+import { AppError, type Mission, type StatusChange } from '@/domain';
 import { requireMemberOrDispatcher } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
 import { findDocument, firestore, getCollection, requireDocument } from '../common/firestore';

@@ -1,4 +1,4 @@
-export { clearMissionFlag } from './clearMissionFlag';
+export { clearMissionFlag } from './missionFlags';
 export { correctOdometer } from './correctOdometer';
 export { createMission } from './createMission';
 export { markPhotosFailed } from './markPhotosFailed';

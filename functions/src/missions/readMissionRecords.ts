@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import type { MissionRecords } from '../../../domain';
+import type { MissionRecords } from '@/domain';
 import { getCollection, listDocuments } from '../common/firestore';
 
 type ChildCollectionName = 'inspections' | 'photos' | 'signatures' | 'missionEvents';

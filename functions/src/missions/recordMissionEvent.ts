@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { AppError, type AppRole, type Mission, type MissionEvent } from '../../../domain';
+import { AppError, type AppRole, type Mission, type MissionEvent } from '@/domain';
 import { findDocument, firestore, getCollection, requireDocument } from '../common/firestore';
 import { requireMissionRole } from './requireMissionRole';
 

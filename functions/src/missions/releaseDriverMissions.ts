@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { applyStatusChange, findTransition, OPEN_STATUSES } from '../../../domain';
+import { applyStatusChange, findTransition, OPEN_STATUSES } from '@/domain';
 import { firestore, getCollection, listDocuments } from '../common/firestore';
-import { flagMission } from './flagMission';
+import { flagMission } from './missionFlags';
 import { storeTransition } from './storeTransition';
 
 interface DriverRelease {

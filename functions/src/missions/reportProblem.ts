@@ -1,5 +1,5 @@
 import { defineCallable } from '../common/defineCallable';
-import { flagMission } from './flagMission';
+import { flagMission } from './missionFlags';
 import { recordMissionEvent } from './recordMissionEvent';
 
 /** Accepts any status and a replaced driver too, since a report from an offline phone comes late. */

@@ -4,7 +4,7 @@ import {
   vehicleDetailsSchema,
   type MissionRequest,
   type Vehicle,
-} from '../../../domain';
+} from '@/domain';
 
 export function assertVehicleActive(vehicle: Vehicle): void {
   if (vehicle.archivedAt === null) return;

@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { AppError, type Mission, type MissionActor } from '../../../domain';
+import { AppError, type Mission, type MissionActor } from '@/domain';
 import { requireMissionParticipant, type MissionParticipant } from '../common/authorization';
 
 export async function requireMissionRole(

@@ -1,4 +1,4 @@
-import { AppError, findSignature, getSignatureId, getStatusRefusal } from '../../../domain';
+import { AppError, findSignature, getSignatureId, getStatusRefusal } from '@/domain';
 import { defineCallable } from '../common/defineCallable';
 import { getCollection } from '../common/firestore';
 import { listMissionChildren } from './readMissionRecords';

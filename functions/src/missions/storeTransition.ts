@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import type { Mission } from '../../../domain';
+import type { Mission } from '@/domain';
 import { getCollection } from '../common/firestore';
 import { queueTransitionEmails } from './emails/queueMissionEmails';
 

@@ -12,14 +12,13 @@ import {
   type MissionAction,
   type NewStatusChange,
   type ParsedCallableInput,
-} from '../../../domain';
+} from '@/domain';
 import { defineCallable } from '../common/defineCallable';
-import { firestore, requireDocument } from '../common/firestore';
+import { firestore, getCollection, requireDocument } from '../common/firestore';
 import { createAssignment } from './createAssignment';
-import { flagMission } from './flagMission';
+import { flagMission } from './missionFlags';
 import { readMissionRecords } from './readMissionRecords';
 import { requireMissionRole } from './requireMissionRole';
-import { storeDeclineReason } from './storeDeclineReason';
 import { storeTransition } from './storeTransition';
 
 type Command = ParsedCallableInput<'transitionMission'>;
@@ -31,6 +30,22 @@ function isReplay(mission: Mission, command: Command, userId: string): boolean {
   return mission.statusHistory.some(
     (change) => change.commandId === command.commandId && change.actorId === userId,
   );
+}
+
+function storeDeclineReason(
+  transaction: Transaction,
+  { id: missionId, logisticsOrgId }: Mission,
+  { commandId, reason }: { commandId: string; reason: string | null },
+): void {
+  if (!reason) return;
+  const reference = getCollection('declineReasons').doc();
+  transaction.create(reference, {
+    id: reference.id,
+    logisticsOrgId,
+    missionId,
+    commandId,
+    text: reason,
+  });
 }
 
 /** Resolves to the refusal, or `null`. Throwing it would roll back the `transition_refused` flag. */

@@ -5,7 +5,7 @@ import {
   getStatusRefusal,
   type Mission,
   type MissionRequest,
-} from '../../../domain';
+} from '@/domain';
 import { defineCallable } from '../common/defineCallable';
 import { getCollection, requireDocument } from '../common/firestore';
 import { DOCUMENT_LOCALE } from '../common/formatDateTime';

@@ -7,7 +7,7 @@ import {
   mergeAccess,
   type Invite,
   type Membership,
-} from '../../../domain';
+} from '@/domain';
 import { findActiveMembership } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
 import { firestore, getCollection, listDocuments, requireDocument } from '../common/firestore';

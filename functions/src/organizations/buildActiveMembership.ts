@@ -4,8 +4,8 @@ import {
   type Membership,
   type Organization,
   type User,
-} from '../../../domain';
-import { getOrganizationCopy } from './organizationCopies';
+} from '@/domain';
+import { getOrganizationCopy } from './updateOrganization';
 
 export function buildActiveMembership(
   organization: Organization,

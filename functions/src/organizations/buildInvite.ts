@@ -8,8 +8,8 @@ import {
   type Invite,
   type Organization,
   type Role,
-} from '../../../domain';
-import { getOrganizationCopy } from './organizationCopies';
+} from '@/domain';
+import { getOrganizationCopy } from './updateOrganization';
 
 /** The id is derived, so an address has at most one invite to each organization. */
 function getInviteId(organizationId: string, email: string): string {

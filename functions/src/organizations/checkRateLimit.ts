@@ -1,6 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { AppError, DAY_MS, MINUTE_MS } from '../../../domain';
+import { AppError, DAY_MS, MINUTE_MS } from '@/domain';
 import { firestore } from '../common/firestore';
 
 const RATE_LIMITS = {

@@ -1,9 +1,7 @@
 export { acceptInvite } from './acceptInvite';
-export { createClientOrganization } from './createClientOrganization';
-export { createLogisticsOrganization } from './createLogisticsOrganization';
+export { createClientOrganization, createLogisticsOrganization } from './organizationCreation';
 export { inviteMembers } from './inviteMembers';
-export { removeMember } from './removeMember';
-export { resendInvite } from './resendInvite';
-export { revokeInvite } from './revokeInvite';
+export { removeMember } from './memberRemoval';
+export { resendInvite, revokeInvite } from './pendingInvites';
 export { updateMember } from './updateMember';
 export { updateOrganization } from './updateOrganization';

@@ -1,10 +1,9 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { isInvite, isInviteExpired, type Organization, type Role } from '../../../domain';
+import { isInvite, isInviteExpired, type Organization, type Role } from '@/domain';
 import { defineCallable } from '../common/defineCallable';
 import { firestore, getCollection, listDocuments } from '../common/firestore';
-import { assertRoleAvailable } from './assertRoleAvailable';
 import { buildInvite } from './buildInvite';
-import { requireManagedOrganization } from './requireManagedOrganization';
+import { assertRoleAvailable, requireManagedOrganization } from './organizationAccess';
 import { sendInvites } from './sendInvites';
 
 /** A member gets no invite. A valid one for the same role is reused, so a replay sends no email. */

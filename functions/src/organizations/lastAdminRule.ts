@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { AppError, isDispatcher, type Membership } from '../../../domain';
+import { AppError, isDispatcher, type Membership } from '@/domain';
 import { getCollection, listDocuments } from '../common/firestore';
 
 // A logistics organization that has members has an admin. These functions read in the transaction

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
-import { getRoleLabel, type Invite } from '../../../domain';
+import { getRoleLabel, type Invite } from '@/domain';
 import { getCollection } from '../common/firestore';
 import { formatDateTime } from '../common/formatDateTime';
 import { queueEmail, type OutgoingEmail } from '../email/queueEmail';
 import { checkRateLimit } from './checkRateLimit';
-import type { ManagedOrganization } from './requireManagedOrganization';
+import type { ManagedOrganization } from './organizationAccess';
 
 function buildInviteEmail(
   invite: Invite,

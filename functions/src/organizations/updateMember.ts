@@ -1,10 +1,9 @@
-import { AppError, normalizeAccess } from '../../../domain';
+import { AppError, normalizeAccess } from '@/domain';
 import { defineCallable } from '../common/defineCallable';
 import { firestore, getCollection, requireDocument } from '../common/firestore';
-import { assertRoleAvailable } from './assertRoleAvailable';
 import { assertCanBeDemoted } from './lastAdminRule';
-import { releaseMemberMissions } from './releaseMemberMissions';
-import { requireManagedOrganization } from './requireManagedOrganization';
+import { releaseMemberMissions } from './memberRemoval';
+import { assertRoleAvailable, requireManagedOrganization } from './organizationAccess';
 
 export const updateMember = defineCallable(
   'updateMember',

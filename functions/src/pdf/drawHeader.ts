@@ -1,6 +1,5 @@
 import { BRAND_COLORS, LOGO } from '../common/brand';
-import { drawRule } from './drawRule';
-import { CONTENT_LEFT, CONTENT_WIDTH, type PdfDocument } from './pageLayout';
+import { CONTENT_LEFT, CONTENT_WIDTH, drawRule, type PdfDocument } from './pageLayout';
 import { drawText } from './pdfText';
 
 const LOGO_SIZE = 34;

@@ -1,5 +1,5 @@
-import '../../../test/support/loadPdfkitNatively';
-import { extractPdfPages } from '../../../test/support/extractPdfPages';
+import '@/test/support/loadPdfkitNatively';
+import { extractPdfPages } from '@/test/support/extractPdfPages';
 import { drawTable } from './drawTable';
 import { renderPdf } from './renderPdf';
 

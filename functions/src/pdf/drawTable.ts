@@ -1,8 +1,8 @@
 import { BRAND_COLORS } from '../common/brand';
-import { drawRule } from './drawRule';
 import {
   CONTENT_LEFT,
   CONTENT_WIDTH,
+  drawRule,
   hasSpace,
   reserveSpace,
   type PdfDocument,

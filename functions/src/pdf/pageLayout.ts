@@ -1,3 +1,5 @@
+import { BRAND_COLORS } from '../common/brand';
+
 export type PdfDocument = PDFKit.PDFDocument;
 
 /** A4. All lengths are in points. */
@@ -23,4 +25,12 @@ export function hasSpace(document: PdfDocument, height: number): boolean {
 /** Starts a new page unless `height` fits below the cursor. */
 export function reserveSpace(document: PdfDocument, height: number): void {
   if (!hasSpace(document, height)) document.addPage();
+}
+
+export function drawRule(document: PdfDocument, y: number): void {
+  document
+    .moveTo(CONTENT_LEFT, y)
+    .lineTo(CONTENT_LEFT + CONTENT_WIDTH, y)
+    .lineWidth(0.5)
+    .stroke(BRAND_COLORS.border);
 }

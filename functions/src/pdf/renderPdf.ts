@@ -1,10 +1,10 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import { drawRule } from './drawRule';
 import {
   CONTENT_BOTTOM,
   CONTENT_LEFT,
   CONTENT_WIDTH,
+  drawRule,
   PAGE_MARGINS,
   PAGE_SIZE,
   type PdfDocument,

@@ -1,2 +1,1 @@
-export { deletePlace } from './deletePlace';
-export { savePlace } from './savePlace';
+export { deletePlace, savePlace } from './savedPlaces';

@@ -18,7 +18,7 @@ import {
   type NumberedDamage,
   type Photo,
   type VehicleCondition,
-} from '../../../domain';
+} from '@/domain';
 
 /** Everything that the report prints. It has no access to the driver's pay. */
 export type ConditionReport = ReturnType<typeof createConditionReport>;

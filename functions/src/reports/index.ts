@@ -1,1 +1,1 @@
-export { prepareConditionReport } from './prepareConditionReport';
+export { prepareConditionReport } from './conditionReportStore';

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { buildPhoto } from '../../../test/support/builders';
+import { buildPhoto } from '@/test/support/builders';
 import { loadReportImages } from './loadReportImages';
 
 describe('loadReportImages', () => {

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import sharp from 'sharp';
-import type { Photo } from '../../../domain';
+import type { Photo } from '@/domain';
 
 /** JPEG bytes by photo id. */
 export type ReportImages = ReadonlyMap<string, Buffer>;

@@ -1,20 +1,15 @@
-import '../../../test/support/loadPdfkitNatively';
+import '@/test/support/loadPdfkitNatively';
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
-import type { Damage, Mission, MissionRecords, Photo } from '../../../domain';
-import {
-  buildInspection,
-  buildMission,
-  buildPhoto,
-  buildSignature,
-} from '../../../test/support/builders';
-import { extractPdfPages } from '../../../test/support/extractPdfPages';
+import type { Damage, Mission, MissionRecords, Photo } from '@/domain';
+import { buildInspection, buildMission, buildPhoto, buildSignature } from '@/test/support/builders';
+import { extractPdfPages } from '@/test/support/extractPdfPages';
 import {
   buildCompleteRecords,
   buildCorrectionEvent,
   buildProblemEvent,
   LOCKED_INSPECTION_IDS,
-} from '../../../test/support/missionBuilders';
+} from '@/test/support/missionBuilders';
 import { createConditionReport } from './conditionReport';
 import { renderConditionReport } from './renderConditionReport';
 

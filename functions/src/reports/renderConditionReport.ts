@@ -1,4 +1,4 @@
-import { getRouteName } from '../../../domain';
+import { getRouteName } from '@/domain';
 import { formatDateTime } from '../common/formatDateTime';
 import { drawHeader } from '../pdf/drawHeader';
 import { renderPdf } from '../pdf/renderPdf';

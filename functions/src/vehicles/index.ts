@@ -1,6 +1,3 @@
-export { deleteFleet } from './deleteFleet';
-export { importVehicles } from './importVehicles';
-export { previewVehicleImport } from './previewVehicleImport';
-export { saveFleet } from './saveFleet';
-export { saveVehicle } from './saveVehicle';
-export { setVehicleArchived } from './setVehicleArchived';
+export { deleteFleet, saveFleet } from './fleets';
+export { importVehicles, previewVehicleImport } from './vehicleImport';
+export { saveVehicle, setVehicleArchived } from './vehicleEditing';

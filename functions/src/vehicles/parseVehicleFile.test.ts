@@ -1,5 +1,5 @@
 import writeExcelFile from 'write-excel-file/universal';
-import { MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_COUNT } from '../../../domain';
+import { MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_COUNT } from '@/domain';
 import { parseVehicleFile } from './parseVehicleFile';
 
 const HEADER = ['Plate', 'Make', 'Model', 'VIN', 'Fuel'];

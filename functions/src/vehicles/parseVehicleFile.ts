@@ -4,7 +4,7 @@ import {
   MAX_IMPORT_ROW_COUNT,
   type VehicleDetails,
   type VehicleFileError,
-} from '../../../domain';
+} from '@/domain';
 import { FIELD_LABELS, getCellText, parseVehicleRow } from './parseVehicleRow';
 import { readVehicleTables, UnusableFileError } from './readVehicleTables';
 import { isHeaderRow, REQUIRED_FIELDS, type VehicleTable } from './vehicleColumns';

@@ -1,9 +1,4 @@
-import {
-  toSearchKey,
-  vehicleDetailsSchema,
-  type EnergyType,
-  type VehicleDetails,
-} from '../../../domain';
+import { toSearchKey, vehicleDetailsSchema, type EnergyType, type VehicleDetails } from '@/domain';
 import type { Row, VehicleField, VehicleTable } from './vehicleColumns';
 
 export const FIELD_LABELS: Record<VehicleField, string> = {

@@ -1,4 +1,4 @@
-import { toSearchKey, type VehicleDetails } from '../../../domain';
+import { toSearchKey, type VehicleDetails } from '@/domain';
 
 export type VehicleField = keyof VehicleDetails;
 export type Row = readonly unknown[];

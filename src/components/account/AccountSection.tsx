@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { IconTile, ListCard, ListRow, Section } from '../ui';
-import { useIsFormerDriver } from './useIsFormerDriver';
+import { IconTile, ListCard, ListRow, Section } from '@/src/components/ui';
+import { useIsFormerDriver } from './accountHooks';
 import { useSignOut } from './useSignOut';
 
 export function AccountSection() {

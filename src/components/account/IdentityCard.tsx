@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, Icon, Text } from '../ui';
+import { Card, Icon, Text } from '@/src/components/ui';
 
 interface IdentityCardProps {
   title: string;

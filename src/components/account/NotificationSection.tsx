@@ -1,11 +1,17 @@
 import { useState } from 'react';
-import type { AppRole } from '../../../domain';
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { useActiveRole, useSession } from '../../hooks/useSession';
-import { useAppDispatch } from '../../hooks/useStore';
-import { updateProfile } from '../../store/account/accountThunks';
-import { IconTile, ListCard, QueryBoundary, Section, SwitchRow, useAction } from '../ui';
-import { useProfile } from './useProfile';
+import type { AppRole } from '@/domain';
+import {
+  IconTile,
+  ListCard,
+  QueryBoundary,
+  Section,
+  SwitchRow,
+  useAction,
+} from '@/src/components/ui';
+import { useActiveRole, useSession } from '@/src/hooks/useSession';
+import { useAppDispatch, useIsOffline } from '@/src/hooks/useStore';
+import { updateProfile } from '@/src/sync/actions/accountThunks';
+import { useProfile } from './accountHooks';
 
 const EMAIL_SUMMARIES: Record<AppRole, string> = {
   client: 'At every status change',

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSession } from '../../hooks/useSession';
-import { Avatar } from '../ui';
+import { Avatar } from '@/src/components/ui';
+import { useSession } from '@/src/hooks/useSession';
+import { useFullName } from './accountHooks';
 import { IdentityCard } from './IdentityCard';
-import { useFullName } from './useProfile';
 
 export function ProfileCard() {
   const navigation = useNavigation();

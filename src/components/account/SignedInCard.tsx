@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { useSession } from '../../hooks/useSession';
-import { Button, IconTile, Text } from '../ui';
-import { useIsFormerDriver } from './useIsFormerDriver';
+import { Button, IconTile, Text } from '@/src/components/ui';
+import { useSession } from '@/src/hooks/useSession';
+import { useIsFormerDriver } from './accountHooks';
 
 interface SignedInCardProps {
   hasAccountLinks: boolean;

@@ -1,9 +1,8 @@
-import { formatCount } from '../../../domain';
-import { useUnsentWorkCount } from '../../hooks/driver/useUnsentWorkCount';
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { useAppDispatch } from '../../hooks/useStore';
-import { signOut } from '../../store/session/sessionThunks';
-import { useAction, useOverlays } from '../ui';
+import { formatCount } from '@/domain';
+import { useAction, useOverlays } from '@/src/components/ui';
+import { useAppDispatch, useIsOffline } from '@/src/hooks/useStore';
+import { signOut } from '@/src/store/session/sessionThunks';
+import { useUnsentWorkCount } from './accountHooks';
 
 function getWarning(unsentWorkCount: number, isOffline: boolean) {
   if (unsentWorkCount > 0) {

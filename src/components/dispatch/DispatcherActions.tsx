@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { canPerformAction, type Mission } from '../../../domain';
-import type { MissionDetail } from '../../hooks/useMissionDetail';
-import { Button, type ButtonProps } from '../ui';
+import { canPerformAction, type Mission } from '@/domain';
+import { Button, type ButtonProps } from '@/src/components/ui';
+import type { MissionDetail } from '@/src/hooks/useMissionDetail';
 import { AssignSheet } from './assign/AssignSheet';
 import { CorrectOdometerSheet } from './exceptions/CorrectOdometerSheet';
 import { FlagNotice } from './exceptions/FlagNotice';

@@ -1,5 +1,5 @@
-import type { AttentionReason } from '../../../domain';
-import type { PillProps } from '../ui';
+import type { AttentionReason } from '@/domain';
+import type { PillProps } from '@/src/components/ui';
 
 export const ATTENTION_STYLES: Record<AttentionReason, Required<PillProps>> = {
   problem_reported: { label: 'Problem reported', icon: 'warning', color: 'danger' },

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { getRouteName, getVehicleName, type Mission } from '../../../domain';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectHasDrafts } from '../../sync/outbox/outboxSelectors';
-import type { Interruption } from '../../sync/outbox/storedMission';
-import { ContactRow } from '../mission/ContactRow';
-import { PlateBadge } from '../mission/PlateBadge';
-import { Button, Card, Divider, Pill, Text, useOverlays } from '../ui';
+import { getRouteName, getVehicleName, type Mission } from '@/domain';
+import { ContactRow } from '@/src/components/mission/ContactRow';
+import { Button, Card, Divider, Pill, PlateBadge, Text, useOverlays } from '@/src/components/ui';
+import { useAppSelector } from '@/src/hooks/useStore';
+import { selectHasDrafts } from '@/src/sync/outbox/outboxSelectors';
+import type { Interruption } from '@/src/sync/outbox/storedMission';
 
 const INTERRUPTION_TEXTS: Record<Interruption, { label: string; message: string }> = {
   cancelled: { label: 'Cancelled', message: 'This mission was cancelled.' },

@@ -1,8 +1,4 @@
 import { useState } from 'react';
-import { searchByName } from '../../formatting/searchByName';
-import { useDocuments } from '../../hooks/data/useDocuments';
-import { useActiveRole } from '../../hooks/useSession';
-import { queryBillableDrivers } from '../../store/queries/invoiceQueries';
 import {
   Avatar,
   BottomSheet,
@@ -11,7 +7,11 @@ import {
   QueryList,
   RadioCard,
   SearchField,
-} from '../ui';
+} from '@/src/components/ui';
+import { searchByName } from '@/src/formatting/names';
+import { useDocuments } from '@/src/hooks/data/documentHooks';
+import { useActiveRole } from '@/src/hooks/useSession';
+import { queryBillableDrivers } from '@/src/store/queries/invoiceQueries';
 
 export interface DriverChoice {
   /** `null` stands for every driver. */

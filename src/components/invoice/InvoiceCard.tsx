@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatCount, formatMoney, type Invoice } from '../../../domain';
-import { Card, Divider, Text } from '../ui';
+import { formatCount, formatMoney, type Invoice } from '@/domain';
+import { Card, Divider, Text } from '@/src/components/ui';
 import { InvoiceStatusChip } from './InvoiceStatusChip';
 
 interface InvoiceCardProps {

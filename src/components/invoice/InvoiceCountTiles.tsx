@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import type { Invoice, InvoiceStatus } from '../../../domain';
-import { useActiveRole } from '../../hooks/useSession';
-import { queryInvoiceCount } from '../../store/queries/invoiceQueries';
-import { CountTile } from '../ui';
+import type { Invoice, InvoiceStatus } from '@/domain';
+import { CountTile } from '@/src/components/ui';
+import { useActiveRole } from '@/src/hooks/useSession';
+import { queryInvoiceCount } from '@/src/store/queries/invoiceQueries';
 import { INVOICE_STATUS_STYLES } from './InvoiceStatusChip';
 
 const TILES = [

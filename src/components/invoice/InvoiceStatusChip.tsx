@@ -1,5 +1,5 @@
-import { INVOICE_STATUS_LABELS, type InvoiceStatus } from '../../../domain';
-import { Pill } from '../ui';
+import { INVOICE_STATUS_LABELS, type InvoiceStatus } from '@/domain';
+import { Pill } from '@/src/components/ui';
 
 export const INVOICE_STATUS_STYLES = {
   draft: { color: 'warning', icon: 'create' },

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { INVOICE_STATUS_LABELS, type InvoiceStatus } from '../../../domain';
-import { Chip, FilterChip, IconButton, toOptions, type Option } from '../ui';
+import { INVOICE_STATUS_LABELS, type InvoiceStatus } from '@/domain';
+import { Chip, FilterChip, IconButton, toOptions, type Option } from '@/src/components/ui';
 import { DriverChoiceSheet, type DriverChoice } from './DriverChoiceSheet';
 
 const STATUS_OPTIONS: Option<InvoiceStatus | null>[] = [

@@ -1,8 +1,8 @@
-import { formatPeriod } from '../../formatting/formatPeriod';
-import { usePagedDocuments } from '../../hooks/data/usePagedDocuments';
-import { useSession } from '../../hooks/useSession';
-import { queryOwnInvoices } from '../../store/queries/invoiceQueries';
-import { EmptyState, QueryList } from '../ui';
+import { EmptyState, QueryList } from '@/src/components/ui';
+import { formatPeriod } from '@/src/formatting/dates';
+import { usePagedDocuments } from '@/src/hooks/data/usePagedDocuments';
+import { useSession } from '@/src/hooks/useSession';
+import { queryOwnInvoices } from '@/src/store/queries/invoiceQueries';
 import { InvoiceCard } from './InvoiceCard';
 
 /** The signed-in driver's invoices. It needs no active role, and fills its parent. */

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import type { InvoicePeriod } from '../../../domain';
-import { fromCalendarDate, toCalendarDate } from '../../formatting/dates';
-import { ChipGroup, DateTimeField, Section, toOptions } from '../ui';
+import type { InvoicePeriod } from '@/domain';
+import { ChipGroup, DateTimeField, Section, toOptions } from '@/src/components/ui';
+import { fromCalendarDate, toCalendarDate } from '@/src/formatting/dates';
 import { getPeriodPresets, PERIOD_PRESET_LABELS } from './periodPresets';
 
 const PRESET_OPTIONS = toOptions(PERIOD_PRESET_LABELS);

@@ -1,6 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
-import type { InvoicePeriod } from '../../../domain';
-import { toCalendarDate } from '../../formatting/dates';
+import type { InvoicePeriod } from '@/domain';
+import { toCalendarDate } from '@/src/formatting/dates';
 
 export const PERIOD_PRESET_LABELS = {
   lastMonth: 'Last month',

@@ -1,5 +1,4 @@
-import { Avatar, IconButton, ListRow } from '../ui';
-import { usePhoneCall } from './usePhoneCall';
+import { Avatar, IconButton, ListRow, usePhoneCall } from '@/src/components/ui';
 
 interface ContactRowProps {
   name: string;

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { getVehicleName, type Mission } from '../../../domain';
-import type { ColorName } from '../../theme/colors';
-import { Card, Text } from '../ui';
-import { PlateBadge } from './PlateBadge';
+import { getVehicleName, type Mission } from '@/domain';
+import { Card, PlateBadge, Text } from '@/src/components/ui';
+import type { ColorName } from '@/src/theme/colors';
 import { RouteSummary, type StopTime } from './RouteSummary';
 import { StatusChip } from './StatusChip';
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ComponentProps } from 'react';
-import { estimateArrival, MINUTE_MS, type Mission } from '../../../domain';
-import { formatShortDateTime } from '../../formatting/dates';
-import { useDocuments } from '../../hooks/data/useDocuments';
-import { useNow } from '../../hooks/useNow';
-import { useActiveRole } from '../../hooks/useSession';
-import { queryMissionProgress } from '../../store/queries/missionQueries';
+import { estimateArrival, MINUTE_MS, type Mission } from '@/domain';
+import { formatShortDateTime } from '@/src/formatting/dates';
+import { useDocuments } from '@/src/hooks/data/documentHooks';
+import { useNow } from '@/src/hooks/useNow';
+import { useActiveRole } from '@/src/hooks/useSession';
+import { queryMissionProgress } from '@/src/store/queries/missionQueries';
 import { MissionCard } from './MissionCard';
 
 function InTransitCard(props: ComponentProps<typeof MissionCard>) {

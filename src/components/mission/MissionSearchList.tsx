@@ -1,18 +1,26 @@
 import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { View } from 'react-native';
-import type { Mission } from '../../../domain';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { useMissionSearch } from '../../hooks/useMissionSearch';
+import { MISSION_STATUS_LABELS, missionStatusSchema, type Mission } from '@/domain';
+import {
+  Button,
+  EmptyState,
+  FilterChip,
+  QueryList,
+  SearchField,
+  SectionLabel,
+  type Option,
+} from '@/src/components/ui';
+import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
+import { useIsOffline } from '@/src/hooks/useStore';
 import {
   ALL_MISSIONS,
   getSearchKey,
   type MissionFilter,
-} from '../../store/queries/missionListQueries';
-import { QueryList, SearchField, SectionLabel } from '../ui';
+  type StatusFilter,
+} from '@/src/store/queries/missionListQueries';
 import { MissionListItem } from './MissionListItem';
-import { NoMatchingMissions } from './NoMatchingMissions';
-import { StatusFilterChip } from './StatusFilterChip';
+import { STATUS_STYLES } from './StatusChip';
+import { useMissionSearch } from './useMissionSearch';
 
 interface MissionSearchListProps {
   filter: MissionFilter;
@@ -24,6 +32,79 @@ interface MissionSearchListProps {
 }
 
 const renderMission = (mission: Mission) => <MissionListItem mission={mission} />;
+
+const LABELS = { all: 'All', active: 'Active', ...MISSION_STATUS_LABELS };
+
+const OPTIONS: Option<StatusFilter>[] = [
+  { value: 'all', label: LABELS.all, icon: 'albums' },
+  {
+    value: 'active',
+    label: LABELS.active,
+    description: 'Not yet completed or cancelled',
+    icon: 'pulse',
+  },
+  ...missionStatusSchema.options.map((status) => ({
+    value: status,
+    label: LABELS[status],
+    icon: STATUS_STYLES[status].icon,
+  })),
+];
+
+interface StatusFilterChipProps {
+  value: StatusFilter;
+  onChange: (status: StatusFilter) => void;
+}
+
+function StatusFilterChip({ value, onChange }: StatusFilterChipProps) {
+  return (
+    <FilterChip
+      label="Status"
+      summary={`Status: ${LABELS[value].toLowerCase()}`}
+      isFiltering={value !== 'all'}
+      options={OPTIONS}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
+
+function describeEmptyResult(filter: MissionFilter) {
+  if (getSearchKey(filter)) {
+    return {
+      icon: 'search-outline',
+      title: 'No matching transfers',
+      message: 'Search by one plate, reference, model or town at a time.',
+    } as const;
+  }
+  if (filter.status === 'active' && filter.fleetId === null) {
+    return {
+      icon: 'checkmark-done-outline',
+      title: 'No active transfers',
+      message: 'Every transfer is completed or cancelled.',
+    } as const;
+  }
+  return {
+    icon: 'funnel-outline',
+    title: 'No matching transfers',
+    message: 'Nothing matches these filters.',
+  } as const;
+}
+
+interface NoMatchingMissionsProps {
+  filter: MissionFilter;
+  onShowAll: () => void;
+}
+
+function NoMatchingMissions({ filter, onShowAll }: NoMatchingMissionsProps) {
+  if (filter.status === 'all' && filter.fleetId === null && !getSearchKey(filter)) {
+    return <EmptyState title="No transfers yet" message="Each new request appears here." />;
+  }
+  return (
+    <EmptyState {...describeEmptyResult(filter)}>
+      <Button label="Show all transfers" variant="secondary" size="small" onPress={onShowAll} />
+    </EmptyState>
+  );
+}
 
 /** The active organization's missions, with search and filters. It fills its parent. */
 export function MissionSearchList({

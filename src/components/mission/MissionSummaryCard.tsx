@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { getVehicleName, type Mission } from '../../../domain';
-import { Card, Text } from '../ui';
-import { PlateBadge } from './PlateBadge';
+import { getVehicleName, type Mission } from '@/domain';
+import { Card, PlateBadge, Text } from '@/src/components/ui';
 import { RouteSummary } from './RouteSummary';
 
 export const MissionSummaryCard = memo(function MissionSummaryCard({

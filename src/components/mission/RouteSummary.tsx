@@ -1,10 +1,18 @@
 import { View } from 'react-native';
-import { getStatusTime, MINUTE_MS, type Mission, type StopKind } from '../../../domain';
-import { formatRelativeDay, formatShortDateTime, formatTime } from '../../formatting/dates';
-import { useNow } from '../../hooks/useNow';
-import type { ColorName } from '../../theme/colors';
-import { Text } from '../ui';
-import { StopMarker } from './StopMarker';
+import { getStatusTime, MINUTE_MS, type Mission, type StopKind } from '@/domain';
+import { Text } from '@/src/components/ui';
+import { formatRelativeDay, formatShortDateTime, formatTime } from '@/src/formatting/dates';
+import { useNow } from '@/src/hooks/useNow';
+import type { ColorName } from '@/src/theme/colors';
+
+const MARKER_CLASSES = {
+  pickup: 'rounded-full border-[3px] border-accent bg-background',
+  drop: 'rounded-[3px] bg-text',
+};
+
+export function StopMarker({ kind }: { kind: StopKind }) {
+  return <View className={`h-3 w-3 ${MARKER_CLASSES[kind]}`} />;
+}
 
 export interface StopTime {
   text: string;

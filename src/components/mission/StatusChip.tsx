@@ -1,6 +1,6 @@
-import { MISSION_STATUS_LABELS, type MissionStatus } from '../../../domain';
-import type { ColorName } from '../../theme/colors';
-import { Pill, type IconName } from '../ui';
+import { MISSION_STATUS_LABELS, type MissionStatus } from '@/domain';
+import { Pill, type IconName } from '@/src/components/ui';
+import type { ColorName } from '@/src/theme/colors';
 
 export const STATUS_STYLES: Record<MissionStatus, { color: ColorName; icon: IconName }> = {
   requested: { color: 'warning', icon: 'time' },

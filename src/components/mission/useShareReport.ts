@@ -1,8 +1,8 @@
-import { getConditionReportKey, type Mission } from '../../../domain';
-import { useCallable } from '../../hooks/data/useCallable';
-import { useServices } from '../../hooks/useServices';
-import { useActiveRole } from '../../hooks/useSession';
-import { useAction } from '../ui';
+import { getConditionReportKey, type Mission } from '@/domain';
+import { useAction } from '@/src/components/ui';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useServices } from '@/src/hooks/useServices';
+import { useActiveRole } from '@/src/hooks/useSession';
 
 /** Returns the props of a control, or `null` before the pickup and for a replaced driver. */
 export function useShareReport(mission: Mission) {

@@ -1,5 +1,5 @@
-import type { Organization } from '../../../domain';
-import { Avatar, ListCard, ListRow } from '../ui';
+import type { Organization } from '@/domain';
+import { Avatar, ListCard, ListRow } from '@/src/components/ui';
 
 export function ClientRow({ client, onPress }: { client: Organization; onPress: () => void }) {
   return (

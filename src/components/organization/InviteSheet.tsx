@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { getRoleLabel, isInviteExpired, type Invite } from '../../../domain';
-import { formatDateTime } from '../../formatting/dates';
-import { useCallable } from '../../hooks/data/useCallable';
-import { useNow } from '../../hooks/useNow';
-import { BottomSheet, Button, Pill, Text, useAction, useOverlays } from '../ui';
+import { getRoleLabel, isInviteExpired, type Invite } from '@/domain';
+import { BottomSheet, Button, Pill, Text, useAction, useOverlays } from '@/src/components/ui';
+import { formatDateTime } from '@/src/formatting/dates';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useNow } from '@/src/hooks/useNow';
 import { useShareInvite } from './useShareInvite';
 
 export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void }) {

@@ -1,12 +1,31 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatCount, type Membership, type OrganizationKind } from '../../../domain';
-import type { QueryResult } from '../../hooks/data/QueryResult';
-import { useNow } from '../../hooks/useNow';
-import { EmptyState, QueryList, SearchField, Text } from '../ui';
+import {
+  formatCount,
+  getRoleLabel,
+  isInvite,
+  isInviteExpired,
+  type Membership,
+  type OrganizationKind,
+} from '@/domain';
+import {
+  Avatar,
+  EmptyState,
+  FilterChip,
+  IconTile,
+  ListCard,
+  ListRow,
+  Pill,
+  QueryList,
+  SearchField,
+  Text,
+  toOptions,
+} from '@/src/components/ui';
+import type { QueryResult } from '@/src/hooks/data/QueryResult';
+import { useNow } from '@/src/hooks/useNow';
+import { useSession } from '@/src/hooks/useSession';
 import { filterMembers, type MemberFilter } from './filterMembers';
-import { MemberFilterChip } from './MemberFilterChip';
-import { MemberRow } from './MemberRow';
+import { ROLE_STYLES } from './roleStyles';
 
 const EMPTY_TITLES: Record<MemberFilter, string> = {
   everyone: 'No members yet',
@@ -14,6 +33,72 @@ const EMPTY_TITLES: Record<MemberFilter, string> = {
   admins: 'No admins yet',
   invited: 'No pending invites',
 };
+
+interface MemberFilterChipProps {
+  kind: OrganizationKind;
+  value: MemberFilter;
+  onChange: (filter: MemberFilter) => void;
+}
+
+function MemberFilterChip({ kind, value, onChange }: MemberFilterChipProps) {
+  const isLogistics = kind === 'logistics';
+  const labels: Record<MemberFilter, string> = {
+    everyone: 'Everyone',
+    drivers: 'Drivers',
+    admins: isLogistics ? 'Dispatchers' : 'Admins',
+    invited: 'Invited',
+  };
+  return (
+    <FilterChip
+      label="Show"
+      summary={labels[value]}
+      isFiltering={value !== 'everyone'}
+      options={toOptions(labels).filter((option) => isLogistics || option.value !== 'drivers')}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
+
+interface MemberRowProps {
+  member: Membership;
+  now: number;
+  onPress: () => void;
+}
+
+function MemberRow({ member, now, onPress }: MemberRowProps) {
+  const { user } = useSession();
+  const roleLabel = getRoleLabel(member);
+
+  if (isInvite(member)) {
+    const isExpired = isInviteExpired(member, now);
+    const color = isExpired ? 'danger' : 'warning';
+    return (
+      <ListCard>
+        <ListRow
+          title={member.email}
+          subtitle={`${roleLabel} · ${isExpired ? 'invite expired' : 'invited'}`}
+          subtitleColor={color}
+          leading={<IconTile icon={isExpired ? 'time-outline' : 'mail-outline'} color={color} />}
+          onPress={onPress}
+        />
+      </ListCard>
+    );
+  }
+
+  const isDrivingAdmin = member.role === 'admin' && member.canDrive;
+  return (
+    <ListCard>
+      <ListRow
+        title={member.fullName}
+        subtitle={isDrivingAdmin ? `${roleLabel} · also drives` : roleLabel}
+        leading={<Avatar name={member.fullName} color={ROLE_STYLES[member.role].color} />}
+        trailing={member.userId === user.id ? <Pill label="You" color="accent" /> : undefined}
+        onPress={onPress}
+      />
+    </ListCard>
+  );
+}
 
 interface MemberListProps {
   result: QueryResult<Membership[]>;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import type { Organization } from '../../../domain';
-import { useDocument } from '../../hooks/data/useDocument';
-import { queryOrganization } from '../../store/queries/sessionQueries';
-import { QueryScreen } from '../ui';
+import type { Organization } from '@/domain';
+import { QueryScreen } from '@/src/components/ui';
+import { useDocument } from '@/src/hooks/data/documentHooks';
+import { queryOrganization } from '@/src/store/queries/sessionQueries';
 
 interface OrganizationBoundaryProps {
   organizationId: string;

@@ -1,9 +1,34 @@
 import type { ReactNode } from 'react';
-import type { OrganizationKind } from '../../../domain';
-import { FormTextField, PhoneField } from '../ui';
-import type { OrganizationForm } from './organizationForm';
+import type { z } from 'zod';
+import type { OrganizationDetails, organizationDetailsSchema, OrganizationKind } from '@/domain';
+import {
+  FormTextField,
+  PhoneField,
+  TextField,
+  type AppForm,
+  type TextFieldProps,
+} from '@/src/components/ui';
 import { RegionFields } from './RegionFields';
-import { TaxIdField } from './TaxIdField';
+
+export type OrganizationForm = AppForm<
+  z.input<typeof organizationDetailsSchema>,
+  OrganizationDetails
+>;
+
+export const EMPTY_ORGANIZATION_FIELDS = { name: '', phone: '', address: '', taxId: '' };
+
+export function TaxIdField(props: TextFieldProps) {
+  return (
+    <TextField
+      icon="document-text-outline"
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="done"
+      {...props}
+    />
+  );
+}
 
 interface OrganizationFieldsProps {
   form: OrganizationForm;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { getRoleLabel } from '../../../domain';
-import { useActiveRole } from '../../hooks/useSession';
-import { IconTile, ListCard, ListRow, Section, Text } from '../ui';
+import { getRoleLabel } from '@/domain';
+import { IconTile, ListCard, ListRow, Section, Text } from '@/src/components/ui';
+import { useActiveRole } from '@/src/hooks/useSession';
 
 /** The active organization's rows in Settings. A dispatcher has the Manage tab for the rest. */
 export function OrganizationSection() {

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import type { OrganizationKind } from '../../../domain';
-import { PickerField, Section, Text } from '../ui';
-import { CurrencySheet } from './CurrencySheet';
-import type { OrganizationForm } from './organizationForm';
+import type { OrganizationKind } from '@/domain';
+import { CurrencySheet, PickerField, Section, Text } from '@/src/components/ui';
+import type { OrganizationForm } from './OrganizationFields';
 import { getTimeZoneCity } from './timeZones';
 import { TimeZoneSheet } from './TimeZoneSheet';
 

@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
-import type { AppRole } from '../../../domain';
-import { Icon, IconTile, Pill, Text } from '../ui';
+import type { AppRole } from '@/domain';
+import { Icon, IconTile, Pill, Text } from '@/src/components/ui';
 import { ROLE_STYLES } from './roleStyles';
 
 const APP_ROLE_DETAILS = {

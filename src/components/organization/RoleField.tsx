@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { getRoleLabel, ROLES_BY_KIND, type OrganizationKind, type Role } from '../../../domain';
-import { IconTile, RadioCard, Section } from '../ui';
+import { getRoleLabel, ROLES_BY_KIND, type OrganizationKind, type Role } from '@/domain';
+import { IconTile, RadioCard, Section } from '@/src/components/ui';
 import { ROLE_STYLES } from './roleStyles';
 
 function getRoleSummary(kind: OrganizationKind, role: Role): string {

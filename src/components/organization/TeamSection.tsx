@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import type { Membership } from '../../../domain';
-import { IconTile, ListCard, ListRow, Section, StatTile } from '../ui';
+import type { Membership } from '@/domain';
+import { IconTile, ListCard, ListRow, Section, StatTile } from '@/src/components/ui';
 import { MEMBER_FILTERS } from './filterMembers';
 
 const TILES = [

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { toSearchKey } from '../../../domain';
-import { BottomSheet, EmptyState, RadioCard, SearchField } from '../ui';
+import { toSearchKey } from '@/domain';
+import { BottomSheet, EmptyState, RadioCard, SearchField } from '@/src/components/ui';
 import { listTimeZones } from './timeZones';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 8 };

@@ -1,5 +1,5 @@
-import { isInvite, toSearchKey, type Membership } from '../../../domain';
-import { sortByName } from '../../formatting/sortByName';
+import { isInvite, toSearchKey, type Membership } from '@/domain';
+import { sortByName } from '@/src/formatting/names';
 
 export const MEMBER_FILTERS = {
   everyone: () => true,

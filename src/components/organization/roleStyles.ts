@@ -1,6 +1,6 @@
-import type { Role } from '../../../domain';
-import type { ColorName } from '../../theme/colors';
-import type { IconName } from '../ui';
+import type { Role } from '@/domain';
+import type { IconName } from '@/src/components/ui';
+import type { ColorName } from '@/src/theme/colors';
 
 export const ROLE_STYLES: Record<Role, { icon: IconName; color: ColorName }> = {
   client: { icon: 'business', color: 'accent' },

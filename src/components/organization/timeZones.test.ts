@@ -1,4 +1,4 @@
-import { organizationDetailsSchema } from '../../../domain';
+import { organizationDetailsSchema } from '@/domain';
 import { getLocalCurrency, getTimeZoneCity, listTimeZones } from './timeZones';
 
 test.each([

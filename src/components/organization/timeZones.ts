@@ -1,6 +1,6 @@
 import timeZones from '@vvo/tzdb/raw-time-zones.json';
-import { CURRENCY_NAMES, toSearchKey } from '../../../domain';
-import { sortByName } from '../../formatting/sortByName';
+import { CURRENCY_NAMES, toSearchKey } from '@/domain';
+import { sortByName } from '@/src/formatting/names';
 
 /** `America/New_York` gives `New York`. */
 export function getTimeZoneCity(timeZone: string): string {

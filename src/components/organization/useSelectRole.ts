@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useSession } from '../../hooks/useSession';
-import { useAppDispatch } from '../../hooks/useStore';
-import { roleSelected, type RoleSelection } from '../../store/session/sessionSlice';
+import { useSession } from '@/src/hooks/useSession';
+import { useAppDispatch } from '@/src/hooks/useStore';
+import { roleSelected, type RoleSelection } from '@/src/store/session/sessionSlice';
 
 /** Returns a function that opens the home screen of an organization and role. */
 export function useSelectRole() {

@@ -1,6 +1,6 @@
-import type { Invite } from '../../../domain';
-import { useServices } from '../../hooks/useServices';
-import { useAction } from '../ui';
+import type { Invite } from '@/domain';
+import { useAction } from '@/src/components/ui';
+import { useServices } from '@/src/hooks/useServices';
 
 /** Returns a function that opens the share sheet with an invite to `organizationName`. */
 export function useShareInvite(organizationName: string) {

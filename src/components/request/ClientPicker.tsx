@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import type { Organization } from '../../../domain';
-import { searchByName } from '../../formatting/searchByName';
-import { useDocuments } from '../../hooks/data/useDocuments';
-import { useActiveRole } from '../../hooks/useSession';
-import { queryClientOrganizations } from '../../store/queries/organizationQueries';
-import { ClientRow } from '../organization/ClientRow';
-import { EmptyState, NavHeader, QueryList, Screen, SearchField } from '../ui';
+import type { Organization } from '@/domain';
+import { ClientRow } from '@/src/components/organization/ClientRow';
+import { EmptyState, NavHeader, QueryList, Screen, SearchField } from '@/src/components/ui';
+import { searchByName } from '@/src/formatting/names';
+import { useDocuments } from '@/src/hooks/data/documentHooks';
+import { useActiveRole } from '@/src/hooks/useSession';
+import { queryClientOrganizations } from '@/src/store/queries/organizationQueries';
 
 /** A dispatcher's first step in a request: the client that it is for. */
 export function ClientPicker({ onSelect }: { onSelect: (client: Organization) => void }) {

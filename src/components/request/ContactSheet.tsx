@@ -1,9 +1,16 @@
 import { useController } from 'react-hook-form';
-import { contactSchema, savedPlaceSchema, type Stop } from '../../../domain';
-import { useCallable } from '../../hooks/data/useCallable';
-import { useStableId } from '../../hooks/useStableId';
-import { ContactFields } from '../place/ContactFields';
-import { FormSheet, FormTextField, IconTile, ListCard, SwitchRow, useAppForm } from '../ui';
+import { contactSchema, savedPlaceSchema, type Stop } from '@/domain';
+import {
+  FormSheet,
+  FormTextField,
+  IconTile,
+  ListCard,
+  SwitchRow,
+  useAppForm,
+} from '@/src/components/ui';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useStableId } from '@/src/hooks/useServices';
+import { ContactFields } from './place/ContactFields';
 
 /** `placeName` is `null` unless the user asks to save the place. */
 const contactFormSchema = contactSchema.extend({

@@ -1,5 +1,5 @@
-import type { MissionRequest, VehicleDetails } from '../../../domain';
-import { FormScreen, FormTextField, Section, useAppForm } from '../ui';
+import type { MissionRequest, VehicleDetails } from '@/domain';
+import { FormScreen, FormTextField, Section, useAppForm } from '@/src/components/ui';
 import { requestFormSchema } from './requestValues';
 import { RouteSection } from './RouteSection';
 import { TimeSection } from './TimeSection';

@@ -1,12 +1,13 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { STOP_KIND_LABELS, type StopKind } from '../../../domain';
-import { StopMarker } from '../mission/StopMarker';
-import { hasPlace } from '../place/emptyStop';
-import { usePlaceListPreload } from '../place/usePlaceListPreload';
-import { Divider, FieldError, Section } from '../ui';
-import type { RequestControl } from './RequestControl';
-import { SetPinButton } from './SetPinButton';
+import { STOP_KIND_LABELS, type StopKind } from '@/domain';
+import { StopMarker } from '@/src/components/mission/RouteSummary';
+import { Button, Divider, FieldError, Section } from '@/src/components/ui';
+import { ConfirmPlaceSheet } from './place/ConfirmPlaceSheet';
+import { hasPlace, toPlaceDraft } from './place/placeDraft';
+import { usePlaceListPreload } from './place/placeList';
+import type { RequestControl } from './requestValues';
 import { StopField, type StopFieldProps } from './StopField';
 
 function useStopField(control: RequestControl, kind: StopKind) {
@@ -23,6 +24,33 @@ function useStopField(control: RequestControl, kind: StopKind) {
     onChange: field.onChange,
   };
   return { props, errorMessage: fieldState.error?.message };
+}
+
+function SetPinButton({ label, stop, onChange }: StopFieldProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label={`${label} pin`}
+        icon="location-outline"
+        variant="secondary"
+        size="small"
+        className="grow"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ConfirmPlaceSheet
+          title={`${label} pin`}
+          draft={toPlaceDraft(stop)}
+          onClose={() => setIsOpen(false)}
+          onConfirm={(place) => {
+            setIsOpen(false);
+            onChange({ ...stop, ...place });
+          }}
+        />
+      )}
+    </>
+  );
 }
 
 interface RouteSectionProps {

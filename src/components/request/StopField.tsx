@@ -1,14 +1,84 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
-import type { Place, Stop } from '../../../domain';
-import { useSavedPlaces } from '../../hooks/useSavedPlaces';
-import { hasPlace } from '../place/emptyStop';
-import { PlaceSheet } from '../place/PlaceSheet';
-import { Button } from '../ui';
+import { Pressable, View } from 'react-native';
+import type { Place, Stop } from '@/domain';
+import { Button, Icon, Text } from '@/src/components/ui';
 import { ContactSheet } from './ContactSheet';
-import { StopContactRow } from './StopContactRow';
-import { StopPlaceRow, type StopRowProps } from './StopPlaceRow';
+import { hasContact, hasPlace } from './place/placeDraft';
+import { PlaceSheet } from './place/PlaceSheet';
+import { useSavedPlaces } from './place/useSavedPlaces';
+
+const NO_BREAK_SPACE = '\u00a0';
+
+interface StopRowProps {
+  /** "Pickup" or "Drop-off". */
+  label: string;
+  stop: Stop;
+  /** Turns the prompt of a row without a value into an error. */
+  isInvalid: boolean;
+  onPress: () => void;
+}
+
+function describePlace({ label, stop, isInvalid }: StopRowProps) {
+  if (hasPlace(stop)) return { text: stop.address, color: 'text' } as const;
+  if (isInvalid) {
+    return { text: `Choose the ${label.toLowerCase()} address.`, color: 'danger' } as const;
+  }
+  return { text: 'Search for a place', color: 'textSecondary' } as const;
+}
+
+function StopPlaceRow(props: StopRowProps) {
+  const { label, stop, onPress } = props;
+  const { text, color } = describePlace(props);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label}: ${text}`}
+      onPress={onPress}
+      className="min-h-12 flex-row items-center gap-3 active:opacity-70"
+    >
+      <View className="flex-1">
+        <Text variant="caption" color="textMuted">
+          {label}
+        </Text>
+        <Text variant={hasPlace(stop) ? 'bodyStrong' : 'body'} color={color} numberOfLines={3}>
+          {text}
+        </Text>
+      </View>
+      <Icon name="search-outline" />
+    </Pressable>
+  );
+}
+
+function describeContact({ label, stop, isInvalid }: StopRowProps) {
+  if (hasContact(stop)) {
+    const text = `${stop.contactName} · ${stop.contactPhone.replaceAll(' ', NO_BREAK_SPACE)}`;
+    return { text, icon: 'person-outline', color: 'textSecondary' } as const;
+  }
+  if (isInvalid) {
+    const text = `Add the ${label.toLowerCase()} contact.`;
+    return { text, icon: 'alert-circle', color: 'danger' } as const;
+  }
+  return { text: 'Add a contact', icon: 'person-add-outline', color: 'textMuted' } as const;
+}
+
+function StopContactRow(props: StopRowProps) {
+  const { text, icon, color } = describeContact(props);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${props.label} contact: ${text}`}
+      onPress={props.onPress}
+      className="min-h-12 flex-row items-center gap-2 py-2 active:opacity-70"
+    >
+      <Icon name={icon} size={16} color={color} />
+      <Text variant="label" color={color} className="flex-1">
+        {text}
+      </Text>
+      <Icon name="chevron-forward" />
+    </Pressable>
+  );
+}
 
 export interface StopFieldProps extends Omit<StopRowProps, 'onPress'> {
   onChange: (stop: Stop) => void;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { DateTimeField, Section } from '../ui';
-import type { RequestControl } from './RequestControl';
+import { DateTimeField, Section } from '@/src/components/ui';
+import type { RequestControl } from './requestValues';
 
 export function TimeSection({ control }: { control: RequestControl }) {
   const { field: pickup } = useController({

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import type { VehicleDetails } from '../../../domain';
-import { Card, FieldError, Icon, IconTile, Section, Text } from '../ui';
-import { VehiclePickerSheet } from '../vehicle/VehiclePickerSheet';
-import { VehicleSummary } from '../vehicle/VehicleSummary';
-import type { RequestControl } from './RequestControl';
+import type { VehicleDetails } from '@/domain';
+import { VehiclePickerSheet } from '@/src/components/fleet/VehiclePickerSheet';
+import { VehicleSummary } from '@/src/components/fleet/VehicleSummary';
+import { Card, FieldError, Icon, IconTile, Section, Text } from '@/src/components/ui';
+import type { RequestControl } from './requestValues';
 
 function VehiclePrompt() {
   return (

@@ -1,4 +1,4 @@
-import { buildMission } from '../../../test/support/builders';
+import { buildMission } from '@/test/support/builders';
 import { createBlankRequest, createRepeatRequest } from './requestValues';
 
 test('a request defaults to the next day’s office hours', () => {

@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
-import { missionRequestSchema, type Mission, type MissionRequest } from '../../../domain';
-import { EMPTY_STOP } from '../place/emptyStop';
+import { missionRequestSchema, type Mission, type MissionRequest } from '@/domain';
+import { EMPTY_STOP } from './place/placeDraft';
 
 const DEFAULT_PICKUP_HOUR = 9;
 const DEFAULT_DEADLINE_HOUR = 17;
@@ -46,3 +47,5 @@ export function getCurrentRequest(mission: Mission): MissionRequest {
   const { earliestPickup, deadline, clientReference } = mission;
   return { ...createRepeatRequest(mission), earliestPickup, deadline, clientReference };
 }
+
+export type RequestControl = Control<RequestFormValues, unknown, { request: MissionRequest }>;

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
-import type { MissionRequest } from '../../../domain';
-import { useCallable } from '../../hooks/data/useCallable';
-import { useServices } from '../../hooks/useServices';
+import type { MissionRequest } from '@/domain';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useServices } from '@/src/hooks/useServices';
 
 /** Returns a function that edits a request. Sending the same values twice in a row is a replay. */
 export function useUpdateRequest(missionId: string) {

@@ -4,10 +4,10 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { loadAsync } from 'expo-font';
 import { StyleSheet } from 'nativewind';
 import { Platform, View } from 'react-native';
-import { compileNativeStyles } from '../../../test/support/styles/compileNativeStyles';
-import { findClassNames } from '../../../test/support/styles/findClassNames';
-import { colors, withOpacity } from '../../theme/colors';
-import { fontAssets } from '../../theme/fontAssets';
+import { colors, withOpacity } from '@/src/theme/colors';
+import { fontAssets } from '@/src/theme/fontAssets';
+import { compileNativeStyles } from '@/test/support/styles/compileNativeStyles';
+import { findClassNames } from '@/test/support/styles/findClassNames';
 import { Button, Card, Chip, IconButton, RadioCard, SegmentedControl, Text } from '.';
 
 const nativeStyles = compileNativeStyles(Platform.OS);

@@ -1,4 +1,4 @@
-import type { AppErrorData } from '../../../domain';
+import type { AppErrorData } from '@/domain';
 
 export interface QueryResult<Data> {
   /** `undefined` until the first result, from the phone's cache or the server. */

@@ -1,10 +1,5 @@
-import {
-  AppError,
-  type CallableInput,
-  type CallableName,
-  type CallableOutput,
-} from '../../../domain';
-import { api } from '../../store/api/api';
+import { AppError, type CallableInput, type CallableName, type CallableOutput } from '@/domain';
+import { api } from '@/src/store/api/api';
 import { useAppDispatch } from '../useStore';
 
 /** Returns a function that calls the callable `name` and rejects with an `AppError`. */

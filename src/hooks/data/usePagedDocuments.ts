@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import type { CollectionName, DocumentOf } from '../../../domain';
-import type { CollectionQuery } from '../../services/Database';
+import type { CollectionName, DocumentOf } from '@/domain';
+import type { CollectionQuery } from '@/src/services/Database';
+import { useDocuments } from './documentHooks';
 import type { QueryResult } from './QueryResult';
-import { useDocuments } from './useDocuments';
 
 export interface PagedResult<Item> extends QueryResult<Item[]> {
   isLoadingMore: boolean;

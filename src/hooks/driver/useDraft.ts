@@ -1,7 +1,7 @@
-import type { LocalFile } from '../../services/FileStore';
-import { addDraftPhoto, discardDraft, removeDraftPhoto, updateDraft } from '../../sync/actions';
-import type { DraftKey } from '../../sync/outbox/draft';
-import { selectDraft } from '../../sync/outbox/outboxSelectors';
+import type { LocalFile } from '@/src/services/storageServices';
+import { addDraftPhoto, discardDraft, removeDraftPhoto, updateDraft } from '@/src/sync/actions';
+import type { DraftKey } from '@/src/sync/outbox/draft';
+import { selectDraft } from '@/src/sync/outbox/outboxSelectors';
 import { useAppDispatch, useAppSelector } from '../useStore';
 
 /** Binds a form to its autosaved draft. `Values` must be JSON. */
@@ -19,4 +19,9 @@ export function useDraft<Values extends object>(draftKey: DraftKey, initialValue
     removePhoto: (photoId: string) => dispatch(removeDraftPhoto(draftKey, photoId)),
     discard: () => dispatch(discardDraft(draftKey)),
   };
+}
+
+/** Unlike `useDraft`, it does not re-render the caller while the draft is edited. */
+export function useHasDraft(draftKey: DraftKey): boolean {
+  return useAppSelector((state) => selectDraft(state, draftKey) !== undefined);
 }

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { watcherAdded, watcherRemoved } from '../../tracking/trackingSlice';
+import { watcherAdded, watcherRemoved } from '@/src/tracking/trackingSlice';
 import { useAppDispatch } from '../useStore';
 
 /** Keeps the position current for photo stamps, without re-rendering the caller. */

@@ -1,4 +1,4 @@
-import { selectQueueCounts } from '../../sync/queue/selectQueueCounts';
+import { selectQueueCounts } from '@/src/sync/queue/selectQueueCounts';
 import { useStableSelector } from './useStableSelector';
 
 export function useQueueCounts() {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import type { RootState } from '../../store/createStore';
-import { selectSaveState, type SaveState } from '../../sync/outbox/outboxSelectors';
+import type { RootState } from '@/src/createStore';
+import { selectSaveState, type SaveState } from '@/src/sync/outbox/outboxSelectors';
 import { useAppSelector, useAppStore } from '../useStore';
 
 const DEBOUNCE_DELAY_MS = 250;

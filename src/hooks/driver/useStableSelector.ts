@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { useRef } from 'react';
-import type { RootState } from '../../store/createStore';
+import type { RootState } from '@/src/createStore';
 import { useAppSelector } from '../useStore';
 
 /**

@@ -1,6 +1,6 @@
-import { ResetPasswordScreen } from '../../screens/auth/ResetPasswordScreen';
-import { SignInScreen } from '../../screens/auth/SignInScreen';
-import { SignUpScreen } from '../../screens/auth/SignUpScreen';
+import { ResetPasswordScreen } from '@/src/screens/auth/ResetPasswordScreen';
+import { SignInScreen } from '@/src/screens/auth/SignInScreen';
+import { SignUpScreen } from '@/src/screens/auth/SignUpScreen';
 import { Stack } from '../Stack';
 
 export type AuthRouteParams = {

@@ -1,5 +1,5 @@
-import { MissionSearchScreen } from '../../screens/admin/MissionSearchScreen';
-import type { StatusFilter } from '../../store/queries/missionListQueries';
+import { MissionSearchScreen } from '@/src/screens/admin/MissionSearchScreen';
+import type { StatusFilter } from '@/src/store/queries/missionListQueries';
 import { Stack } from '../Stack';
 
 export type DispatchRouteParams = {

@@ -1,14 +1,14 @@
-import type { ChecklistAngle, InspectionKind } from '../../../domain';
-import { DamageScreen } from '../../screens/driver/DamageScreen';
-import { DraftCameraScreen } from '../../screens/driver/DraftCameraScreen';
-import { ExpenseScreen } from '../../screens/driver/ExpenseScreen';
-import { ExpensesScreen } from '../../screens/driver/ExpensesScreen';
-import { InspectionCameraScreen } from '../../screens/driver/InspectionCameraScreen';
-import { MissionRunScreen } from '../../screens/driver/MissionRunScreen';
-import { RecipientSignatureScreen } from '../../screens/driver/RecipientSignatureScreen';
-import { ReportProblemScreen } from '../../screens/driver/ReportProblemScreen';
-import { UploadsScreen } from '../../screens/driver/UploadsScreen';
-import type { DraftKey } from '../../sync/outbox/draft';
+import type { ChecklistAngle, InspectionKind } from '@/domain';
+import { DamageScreen } from '@/src/screens/driver/DamageScreen';
+import { DraftCameraScreen } from '@/src/screens/driver/DraftCameraScreen';
+import { ExpenseScreen } from '@/src/screens/driver/ExpenseScreen';
+import { ExpensesScreen } from '@/src/screens/driver/ExpensesScreen';
+import { InspectionCameraScreen } from '@/src/screens/driver/InspectionCameraScreen';
+import { MissionRunScreen } from '@/src/screens/driver/MissionRunScreen';
+import { RecipientSignatureScreen } from '@/src/screens/driver/RecipientSignatureScreen';
+import { ReportProblemScreen } from '@/src/screens/driver/ReportProblemScreen';
+import { UploadsScreen } from '@/src/screens/driver/UploadsScreen';
+import type { DraftKey } from '@/src/sync/outbox/draft';
 import { Stack } from '../Stack';
 
 export type DriverRouteParams = {

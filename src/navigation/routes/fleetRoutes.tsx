@@ -1,10 +1,10 @@
-import type { Vehicle } from '../../../domain';
-import { OrganizationFleetScreen } from '../../screens/admin/OrganizationFleetScreen';
-import { ArchivedVehiclesScreen } from '../../screens/common/ArchivedVehiclesScreen';
-import { ImportVehiclesScreen } from '../../screens/common/ImportVehiclesScreen';
-import { ManageFleetsScreen } from '../../screens/common/ManageFleetsScreen';
-import { VehicleDetailScreen } from '../../screens/common/VehicleDetailScreen';
-import { VehicleFormScreen } from '../../screens/common/VehicleFormScreen';
+import type { Vehicle } from '@/domain';
+import { OrganizationFleetScreen } from '@/src/screens/admin/OrganizationFleetScreen';
+import { ArchivedVehiclesScreen } from '@/src/screens/common/ArchivedVehiclesScreen';
+import { ImportVehiclesScreen } from '@/src/screens/common/ImportVehiclesScreen';
+import { ManageFleetsScreen } from '@/src/screens/common/ManageFleetsScreen';
+import { VehicleDetailScreen } from '@/src/screens/common/VehicleDetailScreen';
+import { VehicleFormScreen } from '@/src/screens/common/VehicleFormScreen';
 import { Stack } from '../Stack';
 
 export type FleetRouteParams = {

@@ -1,7 +1,7 @@
-import { ExportInvoicesScreen } from '../../screens/admin/ExportInvoicesScreen';
-import { GenerateInvoicesScreen } from '../../screens/admin/GenerateInvoicesScreen';
-import { InvoiceDetailScreen } from '../../screens/common/InvoiceDetailScreen';
-import { DriverInvoicesScreen } from '../../screens/driver/DriverInvoicesScreen';
+import { ExportInvoicesScreen } from '@/src/screens/admin/ExportInvoicesScreen';
+import { GenerateInvoicesScreen } from '@/src/screens/admin/GenerateInvoicesScreen';
+import { InvoiceDetailScreen } from '@/src/screens/common/InvoiceDetailScreen';
+import { DriverInvoicesScreen } from '@/src/screens/driver/DriverInvoicesScreen';
 import { Stack } from '../Stack';
 
 export type InvoiceRouteParams = {

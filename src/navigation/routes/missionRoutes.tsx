@@ -1,8 +1,8 @@
-import type { InspectionKind, Photo } from '../../../domain';
-import { SignDeliveryScreen } from '../../screens/client/SignDeliveryScreen';
-import { InspectionsScreen } from '../../screens/common/InspectionsScreen';
-import { MissionDetailScreen } from '../../screens/common/MissionDetailScreen';
-import { PhotoViewerScreen } from '../../screens/common/PhotoViewerScreen';
+import type { InspectionKind, Photo } from '@/domain';
+import { SignDeliveryScreen } from '@/src/screens/client/SignDeliveryScreen';
+import { InspectionsScreen } from '@/src/screens/common/InspectionsScreen';
+import { MissionDetailScreen } from '@/src/screens/common/MissionDetailScreen';
+import { PhotoViewerScreen } from '@/src/screens/common/PhotoViewerScreen';
 import { Stack } from '../Stack';
 
 export type MissionRouteParams = {

@@ -1,17 +1,17 @@
-import type { CallableOutput } from '../../../domain';
-import type { MemberFilter } from '../../components/organization/filterMembers';
-import { ClientDetailScreen } from '../../screens/admin/ClientDetailScreen';
-import { EditOrganizationScreen } from '../../screens/admin/EditOrganizationScreen';
-import { InviteMembersScreen } from '../../screens/admin/InviteMembersScreen';
-import { InvitesSentScreen } from '../../screens/admin/InvitesSentScreen';
-import { MembersScreen } from '../../screens/admin/MembersScreen';
-import { NewClientScreen } from '../../screens/admin/NewClientScreen';
-import { JoinOrganizationScreen } from '../../screens/auth/JoinOrganizationScreen';
-import { OrganizationPickerScreen } from '../../screens/auth/OrganizationPickerScreen';
-import { SetUpCompanyScreen } from '../../screens/auth/SetUpCompanyScreen';
-import { AccountScreen } from '../../screens/common/AccountScreen';
-import { DeleteAccountScreen } from '../../screens/common/DeleteAccountScreen';
-import { ProfileScreen } from '../../screens/common/ProfileScreen';
+import type { CallableOutput } from '@/domain';
+import type { MemberFilter } from '@/src/components/organization/filterMembers';
+import { ClientDetailScreen } from '@/src/screens/admin/ClientDetailScreen';
+import { EditOrganizationScreen } from '@/src/screens/admin/EditOrganizationScreen';
+import { InviteMembersScreen } from '@/src/screens/admin/InviteMembersScreen';
+import { InvitesSentScreen } from '@/src/screens/admin/InvitesSentScreen';
+import { MembersScreen } from '@/src/screens/admin/MembersScreen';
+import { NewClientScreen } from '@/src/screens/admin/NewClientScreen';
+import { JoinOrganizationScreen } from '@/src/screens/auth/JoinOrganizationScreen';
+import { OrganizationPickerScreen } from '@/src/screens/auth/OrganizationPickerScreen';
+import { SetUpCompanyScreen } from '@/src/screens/auth/SetUpCompanyScreen';
+import { AccountScreen } from '@/src/screens/common/AccountScreen';
+import { DeleteAccountScreen } from '@/src/screens/common/DeleteAccountScreen';
+import { ProfileScreen } from '@/src/screens/common/ProfileScreen';
 import { Stack } from '../Stack';
 
 export type OrganizationRouteParams = {

@@ -1,8 +1,8 @@
-import type { SavedPlace } from '../../../domain';
-import { EditRequestScreen } from '../../screens/common/EditRequestScreen';
-import { NewRequestScreen } from '../../screens/common/NewRequestScreen';
-import { SavedPlaceScreen } from '../../screens/common/SavedPlaceScreen';
-import { SavedPlacesScreen } from '../../screens/common/SavedPlacesScreen';
+import type { SavedPlace } from '@/domain';
+import { EditRequestScreen } from '@/src/screens/common/EditRequestScreen';
+import { NewRequestScreen } from '@/src/screens/common/NewRequestScreen';
+import { SavedPlaceScreen } from '@/src/screens/common/SavedPlaceScreen';
+import { SavedPlacesScreen } from '@/src/screens/common/SavedPlacesScreen';
 import { Stack } from '../Stack';
 
 export type RequestRouteParams = {

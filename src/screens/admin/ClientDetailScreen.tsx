@@ -1,8 +1,11 @@
-import { OrganizationBoundary } from '../../components/organization/OrganizationBoundary';
-import { OrganizationDetailsCard } from '../../components/organization/OrganizationDetailsCard';
+import type { Organization } from '@/domain';
+import { OrganizationBoundary } from '@/src/components/organization/OrganizationBoundary';
+import { getTimeZoneCity } from '@/src/components/organization/timeZones';
 import {
   ActionBar,
   Button,
+  Card,
+  DetailRow,
   IconButton,
   IconTile,
   ListCard,
@@ -10,8 +13,9 @@ import {
   NavHeader,
   Screen,
   Section,
-} from '../../components/ui';
-import type { ScreenProps } from '../../navigation/Stack';
+  usePhoneCall,
+} from '@/src/components/ui';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
 const LINKS = [
   {
@@ -33,6 +37,27 @@ const LINKS = [
     icon: 'bookmark-outline',
   },
 ] as const;
+
+function OrganizationDetailsCard({ organization }: { organization: Organization }) {
+  const { phone, address, taxId, timeZone } = organization;
+  const callPhone = usePhoneCall();
+  return (
+    <Card>
+      <DetailRow label="Address" value={address} />
+      <DetailRow label="VAT or tax ID" value={taxId} />
+      <DetailRow label="Time zone" value={getTimeZoneCity(timeZone)} />
+      {phone !== null && (
+        <Button
+          label={`Call ${phone}`}
+          icon="call"
+          variant="secondary"
+          size="small"
+          onPress={() => callPhone(phone)}
+        />
+      )}
+    </Card>
+  );
+}
 
 export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDetail'>) {
   const { organizationId } = route.params;

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import type { InvoiceStatus } from '../../../domain';
-import { ALL_DRIVERS } from '../../components/invoice/DriverChoiceSheet';
-import { InvoiceCard } from '../../components/invoice/InvoiceCard';
-import { InvoiceCountTiles } from '../../components/invoice/InvoiceCountTiles';
-import { InvoiceToolbar } from '../../components/invoice/InvoiceToolbar';
-import { ActionBar, AppHeader, Button, EmptyState, QueryList, Screen } from '../../components/ui';
-import { formatPeriod } from '../../formatting/formatPeriod';
-import { usePagedDocuments } from '../../hooks/data/usePagedDocuments';
-import { useActiveRole } from '../../hooks/useSession';
-import { queryInvoices } from '../../store/queries/invoiceQueries';
+import type { InvoiceStatus } from '@/domain';
+import { ALL_DRIVERS } from '@/src/components/invoice/DriverChoiceSheet';
+import { InvoiceCard } from '@/src/components/invoice/InvoiceCard';
+import { InvoiceCountTiles } from '@/src/components/invoice/InvoiceCountTiles';
+import { InvoiceToolbar } from '@/src/components/invoice/InvoiceToolbar';
+import { ActionBar, AppHeader, Button, EmptyState, QueryList, Screen } from '@/src/components/ui';
+import { formatPeriod } from '@/src/formatting/dates';
+import { usePagedDocuments } from '@/src/hooks/data/usePagedDocuments';
+import { useActiveRole } from '@/src/hooks/useSession';
+import { queryInvoices } from '@/src/store/queries/invoiceQueries';
 
 export function CompanyInvoicesScreen() {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppError, DAY_MS, HOUR_MS, type Mission } from '../../../domain';
-import { buildMission, buildMissionProgress } from '../../../test/support/builders';
-import type { DocumentsByCollection } from '../../../test/support/fakes/createMemoryDatabase';
-import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
+import { AppError, DAY_MS, HOUR_MS, type Mission } from '@/domain';
+import { buildMission, buildMissionProgress } from '@/test/support/builders';
+import type { DocumentsByCollection } from '@/test/support/fakes/createMemoryDatabase';
+import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 
 const NEXT_WEEK = { earliestPickup: Date.now() + 7 * DAY_MS, deadline: Date.now() + 8 * DAY_MS };
 const URGENT_REQUEST = buildMission({ id: 'urgent', status: 'requested' });

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { canPerformAction, type Mission } from '../../../domain';
-import { AssignSheet } from '../../components/dispatch/assign/AssignSheet';
-import { Board } from '../../components/dispatch/board/Board';
-import { ActionBar, AppHeader, Button, Screen } from '../../components/ui';
-import { useOpenMissions } from '../../hooks/dispatch/useOpenMissions';
+import { canPerformAction, type Mission } from '@/domain';
+import { AssignSheet } from '@/src/components/dispatch/assign/AssignSheet';
+import { Board } from '@/src/components/dispatch/board/Board';
+import { useOpenMissions } from '@/src/components/dispatch/dispatchHooks';
+import { ActionBar, AppHeader, Button, Screen } from '@/src/components/ui';
 
 export function DispatchScreen() {
   const requests = (useOpenMissions().data ?? []).filter((mission) =>

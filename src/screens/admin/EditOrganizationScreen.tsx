@@ -1,10 +1,10 @@
-import { organizationDetailsSchema, type Organization } from '../../../domain';
-import { OrganizationBoundary } from '../../components/organization/OrganizationBoundary';
-import { OrganizationFields } from '../../components/organization/OrganizationFields';
-import { FormScreen, useAppForm, useLatestDefaults, useOverlays } from '../../components/ui';
-import { useCallable } from '../../hooks/data/useCallable';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
-import type { ScreenProps } from '../../navigation/Stack';
+import { organizationDetailsSchema, type Organization } from '@/domain';
+import { OrganizationBoundary } from '@/src/components/organization/OrganizationBoundary';
+import { OrganizationFields } from '@/src/components/organization/OrganizationFields';
+import { FormScreen, useAppForm, useLatestDefaults, useOverlays } from '@/src/components/ui';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
 function EditOrganizationForm({ organization }: { organization: Organization }) {
   const closeScreen = useCloseScreen();

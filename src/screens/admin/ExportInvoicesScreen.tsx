@@ -1,11 +1,11 @@
 import { FormProvider } from 'react-hook-form';
-import { invoicePeriodSchema } from '../../../domain';
-import { PeriodFields } from '../../components/invoice/PeriodFields';
-import { getPeriodPresets } from '../../components/invoice/periodPresets';
-import { FormScreen, Notice, useAppForm } from '../../components/ui';
-import { useCallable } from '../../hooks/data/useCallable';
-import { useServices } from '../../hooks/useServices';
-import { useActiveRole } from '../../hooks/useSession';
+import { invoicePeriodSchema } from '@/domain';
+import { PeriodFields } from '@/src/components/invoice/PeriodFields';
+import { getPeriodPresets } from '@/src/components/invoice/periodPresets';
+import { FormScreen, Notice, useAppForm } from '@/src/components/ui';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useServices } from '@/src/hooks/useServices';
+import { useActiveRole } from '@/src/hooks/useSession';
 
 function getDecimalSeparator(): '.' | ',' {
   return (1.5).toLocaleString().includes(',') ? ',' : '.';

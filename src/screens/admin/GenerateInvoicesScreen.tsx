@@ -1,24 +1,52 @@
 import { StackActions } from '@react-navigation/native';
+import { useState } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
 import { z } from 'zod';
+import { AppError, formatCount, invoicePeriodSchema, MAX_INVOICE_LINE_COUNT } from '@/domain';
 import {
-  AppError,
-  formatCount,
-  invoicePeriodSchema,
-  MAX_INVOICE_LINE_COUNT,
-} from '../../../domain';
-import { ALL_DRIVERS } from '../../components/invoice/DriverChoiceSheet';
-import { DriverField } from '../../components/invoice/DriverField';
-import { PeriodFields } from '../../components/invoice/PeriodFields';
-import { getPeriodPresets } from '../../components/invoice/periodPresets';
-import { FormScreen, Notice, Section, useAppForm, useOverlays } from '../../components/ui';
-import { useCallable } from '../../hooks/data/useCallable';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useActiveRole } from '../../hooks/useSession';
+  ALL_DRIVERS,
+  DriverChoiceSheet,
+  type DriverChoice,
+} from '@/src/components/invoice/DriverChoiceSheet';
+import { PeriodFields } from '@/src/components/invoice/PeriodFields';
+import { getPeriodPresets } from '@/src/components/invoice/periodPresets';
+import {
+  FormScreen,
+  Notice,
+  PickerField,
+  Section,
+  useAppForm,
+  useOverlays,
+} from '@/src/components/ui';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import { useActiveRole } from '@/src/hooks/useSession';
 
 const formSchema = invoicePeriodSchema.safeExtend({
   driver: z.object({ id: z.string().nullable(), name: z.string() }),
 });
+
+interface DriverFieldProps {
+  value: DriverChoice;
+  onChange: (driver: DriverChoice) => void;
+}
+
+function DriverField({ value, onChange }: DriverFieldProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <PickerField
+        label="Driver"
+        text={value.name}
+        icon={value.id ? 'person-outline' : 'people-outline'}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DriverChoiceSheet value={value} onChange={onChange} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}
 
 export function GenerateInvoicesScreen() {
   const { logisticsOrgId } = useActiveRole().membership;

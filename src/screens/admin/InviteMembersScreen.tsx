@@ -7,13 +7,13 @@ import {
   roleSchema,
   ROLES_BY_KIND,
   type Organization,
-} from '../../../domain';
-import { OrganizationBoundary } from '../../components/organization/OrganizationBoundary';
-import { RoleField } from '../../components/organization/RoleField';
-import { EmailField, FormScreen, FormTextField, useAppForm } from '../../components/ui';
-import { useCallable } from '../../hooks/data/useCallable';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
-import type { ScreenProps } from '../../navigation/Stack';
+} from '@/domain';
+import { OrganizationBoundary } from '@/src/components/organization/OrganizationBoundary';
+import { RoleField } from '@/src/components/organization/RoleField';
+import { EmailField, FormScreen, FormTextField, useAppForm } from '@/src/components/ui';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
 const inviteFormSchema = z.object({ emails: emailListSchema, role: roleSchema });
 

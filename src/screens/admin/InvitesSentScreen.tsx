@@ -1,5 +1,5 @@
-import { formatCount, INVITE_VALIDITY_DAYS } from '../../../domain';
-import { useShareInvite } from '../../components/organization/useShareInvite';
+import { formatCount, INVITE_VALIDITY_DAYS } from '@/domain';
+import { useShareInvite } from '@/src/components/organization/useShareInvite';
 import {
   ActionBar,
   Button,
@@ -10,8 +10,8 @@ import {
   Notice,
   Screen,
   Section,
-} from '../../components/ui';
-import type { ScreenProps } from '../../navigation/Stack';
+} from '@/src/components/ui';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
 export function InvitesSentScreen({ navigation, route }: ScreenProps<'InvitesSent'>) {
   const { organizationName, invites, memberEmails } = route.params;

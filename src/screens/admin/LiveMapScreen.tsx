@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { TransitOverview } from '../../components/dispatch/map/TransitOverview';
-import { AppHeader, EmptyState, QueryBoundary, Screen } from '../../components/ui';
-import { useOpenMissions } from '../../hooks/dispatch/useOpenMissions';
+import { useOpenMissions } from '@/src/components/dispatch/dispatchHooks';
+import { TransitOverview } from '@/src/components/dispatch/map/TransitOverview';
+import { AppHeader, EmptyState, QueryBoundary, Screen } from '@/src/components/ui';
 
 export function LiveMapScreen() {
   const result = useOpenMissions();

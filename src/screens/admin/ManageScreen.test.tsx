@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { AppError } from '../../../domain';
-import { buildMembership, buildOrganization } from '../../../test/support/builders';
-import type { DocumentsByCollection } from '../../../test/support/fakes/createMemoryDatabase';
-import { buildInvite } from '../../../test/support/organizationBuilders';
-import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
+import { AppError } from '@/domain';
+import { buildMembership, buildOrganization } from '@/test/support/builders';
+import type { DocumentsByCollection } from '@/test/support/fakes/createMemoryDatabase';
+import { buildInvite } from '@/test/support/organizationBuilders';
+import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 
 async function openManage(documents: DocumentsByCollection = {}) {
   const { services } = await renderApp({ signedInAs: MEMBERS.dispatcher, documents });

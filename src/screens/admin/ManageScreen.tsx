@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { IdentityCard } from '../../components/account/IdentityCard';
-import { ClientRow } from '../../components/organization/ClientRow';
-import { TeamSection } from '../../components/organization/TeamSection';
+import { IdentityCard } from '@/src/components/account/IdentityCard';
+import { ClientRow } from '@/src/components/organization/ClientRow';
+import { TeamSection } from '@/src/components/organization/TeamSection';
 import {
   ActionBar,
   AppHeader,
@@ -14,12 +14,12 @@ import {
   Screen,
   SearchField,
   SectionLabel,
-} from '../../components/ui';
-import { searchByName } from '../../formatting/searchByName';
-import { combineResults } from '../../hooks/data/QueryResult';
-import { useDocuments } from '../../hooks/data/useDocuments';
-import { useActiveRole } from '../../hooks/useSession';
-import { queryClientOrganizations, queryMembers } from '../../store/queries/organizationQueries';
+} from '@/src/components/ui';
+import { searchByName } from '@/src/formatting/names';
+import { useDocuments } from '@/src/hooks/data/documentHooks';
+import { combineResults } from '@/src/hooks/data/QueryResult';
+import { useActiveRole } from '@/src/hooks/useSession';
+import { queryClientOrganizations, queryMembers } from '@/src/store/queries/organizationQueries';
 
 const MIN_SEARCHABLE_COUNT = 8;
 

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { isInvite, type Organization } from '../../../domain';
-import type { MemberFilter } from '../../components/organization/filterMembers';
-import { InviteSheet } from '../../components/organization/InviteSheet';
-import { MemberList } from '../../components/organization/MemberList';
-import { MemberSheet } from '../../components/organization/MemberSheet';
-import { OrganizationBoundary } from '../../components/organization/OrganizationBoundary';
-import { ActionBar, Button, NavHeader, Screen } from '../../components/ui';
-import { useDocuments } from '../../hooks/data/useDocuments';
-import type { ScreenProps } from '../../navigation/Stack';
-import { queryMembers } from '../../store/queries/organizationQueries';
+import { isInvite, type Organization } from '@/domain';
+import type { MemberFilter } from '@/src/components/organization/filterMembers';
+import { InviteSheet } from '@/src/components/organization/InviteSheet';
+import { MemberList } from '@/src/components/organization/MemberList';
+import { MemberSheet } from '@/src/components/organization/MemberSheet';
+import { OrganizationBoundary } from '@/src/components/organization/OrganizationBoundary';
+import { ActionBar, Button, NavHeader, Screen } from '@/src/components/ui';
+import { useDocuments } from '@/src/hooks/data/documentHooks';
+import type { ScreenProps } from '@/src/navigation/Stack';
+import { queryMembers } from '@/src/store/queries/organizationQueries';
 
 interface MembersProps {
   organization: Organization;

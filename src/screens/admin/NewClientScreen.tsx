@@ -1,13 +1,15 @@
 import { StackActions } from '@react-navigation/native';
-import { organizationDetailsSchema, type Organization } from '../../../domain';
-import { OrganizationBoundary } from '../../components/organization/OrganizationBoundary';
-import { OrganizationFields } from '../../components/organization/OrganizationFields';
-import { EMPTY_ORGANIZATION_FIELDS } from '../../components/organization/organizationForm';
-import { FormScreen, useAppForm } from '../../components/ui';
-import { useCallable } from '../../hooks/data/useCallable';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useActiveRole } from '../../hooks/useSession';
-import { useStableId } from '../../hooks/useStableId';
+import { organizationDetailsSchema, type Organization } from '@/domain';
+import { OrganizationBoundary } from '@/src/components/organization/OrganizationBoundary';
+import {
+  EMPTY_ORGANIZATION_FIELDS,
+  OrganizationFields,
+} from '@/src/components/organization/OrganizationFields';
+import { FormScreen, useAppForm } from '@/src/components/ui';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import { useStableId } from '@/src/hooks/useServices';
+import { useActiveRole } from '@/src/hooks/useSession';
 
 function NewClientForm({ logisticsOrg }: { logisticsOrg: Organization }) {
   const { id: logisticsOrgId, timeZone, defaultCurrency } = logisticsOrg;

@@ -1,8 +1,8 @@
-import { NavHeader } from '../../components/ui';
-import { FleetOverview } from '../../components/vehicle/FleetOverview';
-import { useDocument } from '../../hooks/data/useDocument';
-import type { ScreenProps } from '../../navigation/Stack';
-import { queryOrganization } from '../../store/queries/sessionQueries';
+import { FleetOverview } from '@/src/components/fleet/FleetOverview';
+import { NavHeader } from '@/src/components/ui';
+import { useDocument } from '@/src/hooks/data/documentHooks';
+import type { ScreenProps } from '@/src/navigation/Stack';
+import { queryOrganization } from '@/src/store/queries/sessionQueries';
 
 export function OrganizationFleetScreen({ route }: ScreenProps<'OrganizationFleet'>) {
   const { organizationId } = route.params;

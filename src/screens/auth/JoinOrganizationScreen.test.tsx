@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { AppError } from '../../../domain';
-import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
+import { AppError } from '@/domain';
+import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 
 function renderInviteScreen(formerMember = MEMBERS.client) {
   return renderApp({ signedInAs: { ...formerMember, status: 'removed' } });

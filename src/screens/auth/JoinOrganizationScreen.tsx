@@ -1,11 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { callables } from '../../../domain';
-import { SignedInCard } from '../../components/account/SignedInCard';
-import { useSignOut } from '../../components/account/useSignOut';
-import { InviteCodeField } from '../../components/organization/InviteCodeField';
-import { useSelectRole } from '../../components/organization/useSelectRole';
+import { callables, normalizeInviteCode } from '@/domain';
+import { SignedInCard } from '@/src/components/account/SignedInCard';
+import { useSignOut } from '@/src/components/account/useSignOut';
+import { useSelectRole } from '@/src/components/organization/useSelectRole';
 import {
   ActionBar,
   BrandHeader,
@@ -15,10 +14,14 @@ import {
   PageTitle,
   Screen,
   SubmitButton,
+  TextField,
+  useAction,
   useAppForm,
-} from '../../components/ui';
-import { useCallable } from '../../hooks/data/useCallable';
-import { useSession } from '../../hooks/useSession';
+  type TextFieldProps,
+} from '@/src/components/ui';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useServices } from '@/src/hooks/useServices';
+import { useSession } from '@/src/hooks/useSession';
 
 /** On a shorter screen, the icon would push the code field out of view. */
 const MIN_HEIGHT_WITH_ICON = 780;
@@ -36,6 +39,24 @@ function getPageText(isHome: boolean, isFormerMember: boolean) {
       ? 'You’re no longer in an organization. Your admin can email you a new code.'
       : 'You’re not in an organization yet. Your admin can email you a code to join.',
   };
+}
+
+function InviteCodeField(props: TextFieldProps) {
+  const { clipboard } = useServices();
+  const paste = useAction(async () => {
+    props.onChangeText?.(normalizeInviteCode(await clipboard.getText()));
+  });
+  return (
+    <TextField
+      icon="key-outline"
+      size="large"
+      autoCapitalize="characters"
+      autoComplete="one-time-code"
+      autoCorrect={false}
+      trailing={<Button label="Paste" variant="link" size="small" onPress={paste.run} />}
+      {...props}
+    />
+  );
 }
 
 /** Home for a user without a membership, and a stacked screen for everyone else. */

@@ -1,7 +1,7 @@
-import { BrandHeader, Button, QueryBoundary, Screen } from '../../components/ui';
-import type { QueryResult } from '../../hooks/data/QueryResult';
-import { useAppDispatch } from '../../hooks/useStore';
-import { signOut } from '../../store/session/sessionThunks';
+import { BrandHeader, Button, QueryBoundary, Screen } from '@/src/components/ui';
+import type { QueryResult } from '@/src/hooks/data/QueryResult';
+import { useAppDispatch } from '@/src/hooks/useStore';
+import { signOut } from '@/src/store/session/sessionThunks';
 
 /** Shown after sign-in until the user's memberships have loaded. */
 export function LoadingSessionScreen({ result }: { result: QueryResult<unknown> }) {

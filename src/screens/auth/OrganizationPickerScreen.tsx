@@ -1,23 +1,39 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { getAppRoles } from '../../../domain';
-import { AccountButton } from '../../components/account/AccountButton';
-import { RoleCard } from '../../components/organization/RoleCard';
-import { useSelectRole } from '../../components/organization/useSelectRole';
+import { getAppRoles } from '@/domain';
+import { useFullName } from '@/src/components/account/accountHooks';
+import { RoleCard } from '@/src/components/organization/RoleCard';
+import { useSelectRole } from '@/src/components/organization/useSelectRole';
 import {
   ActionBar,
+  Avatar,
   BrandHeader,
   Button,
   NavHeader,
   PageTitle,
   Screen,
   Section,
-} from '../../components/ui';
-import { sortByName } from '../../formatting/sortByName';
-import { useSession } from '../../hooks/useSession';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectSession } from '../../store/session/sessionSlice';
+} from '@/src/components/ui';
+import { sortByName } from '@/src/formatting/names';
+import { useSession } from '@/src/hooks/useSession';
+import { useAppSelector } from '@/src/hooks/useStore';
+import { selectSession } from '@/src/store/session/sessionSlice';
+
+function AccountButton() {
+  const navigation = useNavigation();
+  const fullName = useFullName();
+  return (
+    <Pressable
+      role="button"
+      aria-label="Your account"
+      onPress={() => navigation.navigate('Account')}
+      className="active:opacity-70"
+    >
+      <Avatar name={fullName} size="medium" />
+    </Pressable>
+  );
+}
 
 /** Home until an organization is chosen, and afterwards the stacked switcher. */
 export function OrganizationPickerScreen() {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { AppError } from '../../../domain';
-import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
+import { AppError } from '@/domain';
+import { fillField, pressControl, renderApp } from '@/test/support/renderApp';
 
 async function requestReset() {
   await fillField('Email', 'elise@belvoie.example');

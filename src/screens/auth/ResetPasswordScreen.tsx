@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { passwordResetSchema } from '../../../domain';
+import { passwordResetSchema } from '@/domain';
 import {
   ActionBar,
   Button,
@@ -11,10 +11,10 @@ import {
   Screen,
   SubmitButton,
   useAppForm,
-} from '../../components/ui';
-import { useAppDispatch } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/Stack';
-import { requestPasswordReset } from '../../store/session/sessionThunks';
+} from '@/src/components/ui';
+import { useAppDispatch } from '@/src/hooks/useStore';
+import type { ScreenProps } from '@/src/navigation/Stack';
+import { requestPasswordReset } from '@/src/store/session/sessionThunks';
 
 export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPassword'>) {
   const dispatch = useAppDispatch();

@@ -1,12 +1,14 @@
 import { useState } from 'react';
-import { organizationDetailsSchema } from '../../../domain';
-import { OrganizationFields } from '../../components/organization/OrganizationFields';
-import { EMPTY_ORGANIZATION_FIELDS } from '../../components/organization/organizationForm';
-import { getLocalCurrency } from '../../components/organization/timeZones';
-import { useSelectRole } from '../../components/organization/useSelectRole';
-import { FormScreen, IconTile, ListCard, SwitchRow, useAppForm } from '../../components/ui';
-import { useCallable } from '../../hooks/data/useCallable';
-import { useStableId } from '../../hooks/useStableId';
+import { organizationDetailsSchema } from '@/domain';
+import {
+  EMPTY_ORGANIZATION_FIELDS,
+  OrganizationFields,
+} from '@/src/components/organization/OrganizationFields';
+import { getLocalCurrency } from '@/src/components/organization/timeZones';
+import { useSelectRole } from '@/src/components/organization/useSelectRole';
+import { FormScreen, IconTile, ListCard, SwitchRow, useAppForm } from '@/src/components/ui';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useStableId } from '@/src/hooks/useServices';
 
 function getDefaultValues() {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppError } from '../../../domain';
-import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
+import { AppError } from '@/domain';
+import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 
 const USER = { id: 'driver-1', email: 'tomas@nordvia.example', fullName: 'Tomas Verbeke' };
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressControl, renderApp } from '../../../test/support/renderApp';
-import { queryUser } from '../../store/queries/sessionQueries';
+import { queryUser } from '@/src/store/queries/sessionQueries';
+import { fillField, pressControl, renderApp } from '@/test/support/renderApp';
 
 const USER = { id: 'user-1', email: 'sam@okafor.example', fullName: 'Sam Okafor' };
 

@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH, signUpSchema } from '../../../domain';
+import { MIN_PASSWORD_LENGTH, signUpSchema } from '@/domain';
 import {
   EmailField,
   FormScreen,
@@ -7,9 +7,9 @@ import {
   PageTitle,
   PasswordField,
   useAppForm,
-} from '../../components/ui';
-import { useAppDispatch } from '../../hooks/useStore';
-import { signUp } from '../../store/session/sessionThunks';
+} from '@/src/components/ui';
+import { useAppDispatch } from '@/src/hooks/useStore';
+import { signUp } from '@/src/store/session/sessionThunks';
 
 export function SignUpScreen() {
   const dispatch = useAppDispatch();

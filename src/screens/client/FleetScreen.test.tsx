@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { AppError, MAX_IMPORT_FILE_BYTES } from '../../../domain';
-import { buildFleet, buildMission, buildVehicle } from '../../../test/support/builders';
-import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
+import { AppError, MAX_IMPORT_FILE_BYTES } from '@/domain';
+import { buildFleet, buildMission, buildVehicle } from '@/test/support/builders';
+import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 
 const DOCUMENTS = {
   fleets: [buildFleet()],

@@ -1,6 +1,6 @@
-import { AppHeader } from '../../components/ui';
-import { FleetOverview } from '../../components/vehicle/FleetOverview';
-import { useActiveRole } from '../../hooks/useSession';
+import { FleetOverview } from '@/src/components/fleet/FleetOverview';
+import { AppHeader } from '@/src/components/ui';
+import { useActiveRole } from '@/src/hooks/useSession';
 
 export function FleetScreen() {
   const { organizationId } = useActiveRole().membership;

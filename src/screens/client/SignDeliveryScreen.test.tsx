@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppError } from '../../../domain';
-import { buildSignature } from '../../../test/support/builders';
-import { drawStroke } from '../../../test/support/driverScreens';
-import { buildDeliveredDocuments } from '../../../test/support/missionDetailBuilders';
-import { openRoute } from '../../../test/support/openRoute';
-import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
+import { AppError } from '@/domain';
+import { buildSignature } from '@/test/support/builders';
+import { drawStroke } from '@/test/support/driverScreens';
+import { buildDeliveredDocuments } from '@/test/support/missionDetailBuilders';
+import { openRoute } from '@/test/support/openRoute';
+import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 
 async function openDelivery() {
   const app = await renderApp({ signedInAs: MEMBERS.client, documents: buildDeliveredDocuments() });

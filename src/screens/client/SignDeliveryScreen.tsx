@@ -1,8 +1,8 @@
 import { Controller } from 'react-hook-form';
-import { getRouteName, signatureFormSchema } from '../../../domain';
-import { ConditionSummary } from '../../components/inspection/ConditionSummary';
-import { SignaturePad } from '../../components/signature/SignaturePad';
-import { SigningLayout } from '../../components/signature/SigningLayout';
+import { getRouteName, signatureFormSchema } from '@/domain';
+import { ConditionSummary } from '@/src/components/inspection/condition/ConditionSummary';
+import { SignaturePad } from '@/src/components/inspection/signature/SignaturePad';
+import { SigningLayout } from '@/src/components/inspection/signature/SigningLayout';
 import {
   FormScreen,
   FormTextField,
@@ -11,12 +11,12 @@ import {
   Text,
   useAppForm,
   useOverlays,
-} from '../../components/ui';
-import { useCallable } from '../../hooks/data/useCallable';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useMissionDetail } from '../../hooks/useMissionDetail';
-import { useStableId } from '../../hooks/useStableId';
-import type { ScreenProps } from '../../navigation/Stack';
+} from '@/src/components/ui';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import { useMissionDetail } from '@/src/hooks/useMissionDetail';
+import { useStableId } from '@/src/hooks/useServices';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
 export function SignDeliveryScreen({ route }: ScreenProps<'SignDelivery'>) {
   const { missionId } = route.params;

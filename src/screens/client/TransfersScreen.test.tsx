@@ -4,8 +4,8 @@ import {
   buildMission,
   buildMissionProgress,
   buildVehicle,
-} from '../../../test/support/builders';
-import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
+} from '@/test/support/builders';
+import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 
 const REQUESTED = buildMission({
   id: 'requested',

@@ -1,18 +1,67 @@
 import { useNavigation } from '@react-navigation/native';
-import type { MissionStatus } from '../../../domain';
-import { MissionCountTiles } from '../../components/mission/MissionCountTiles';
-import { MissionSearchList } from '../../components/mission/MissionSearchList';
-import { ActionBar, AppHeader, Button, EmptyState, Screen } from '../../components/ui';
-import { FleetFilterChip } from '../../components/vehicle/FleetFilterChip';
-import { useDocuments } from '../../hooks/data/useDocuments';
-import { useFleets } from '../../hooks/useFleets';
-import { useActiveRole } from '../../hooks/useSession';
-import { useTransferFilter } from '../../hooks/useTransferFilter';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { MISSION_STATUS_LABELS, type Mission, type MissionStatus } from '@/domain';
+import { FleetFilterChip } from '@/src/components/fleet/FleetFilterChip';
+import { useFleets } from '@/src/components/fleet/fleetOptions';
+import { MissionSearchList } from '@/src/components/mission/MissionSearchList';
+import { STATUS_STYLES } from '@/src/components/mission/StatusChip';
+import { ActionBar, AppHeader, Button, CountTile, EmptyState, Screen } from '@/src/components/ui';
+import { useDocuments } from '@/src/hooks/data/documentHooks';
+import { useActiveRole, useSession } from '@/src/hooks/useSession';
 import {
   ACTIVE_MISSIONS,
   ALL_MISSIONS,
+  queryMissionCount,
   queryMissions,
-} from '../../store/queries/missionListQueries';
+} from '@/src/store/queries/missionListQueries';
+
+/** Holds the list's filter, and resets it when the user requests a transfer, which it might hide. */
+function useTransferFilter(latestMissions: readonly Mission[] = []) {
+  const { user } = useSession();
+  const [filter, setFilter] = useState(ACTIVE_MISSIONS);
+  const [lastResetAt, setLastResetAt] = useState(Date.now);
+
+  const newMission = latestMissions.find(
+    ({ createdBy, createdAt }) => createdBy === user.id && createdAt > lastResetAt,
+  );
+  if (newMission) {
+    setLastResetAt(newMission.createdAt);
+    setFilter(ACTIVE_MISSIONS);
+  }
+  return [filter, setFilter] as const;
+}
+
+const TILES = [
+  { status: 'requested', icon: 'time-outline' },
+  { status: 'in_transit', icon: 'navigate-outline' },
+  { status: 'completed', icon: 'checkmark-done-outline' },
+] as const;
+
+interface MissionCountTilesProps {
+  /** When any of the organization's missions last changed. A new value recounts. */
+  lastChangedAt: number | undefined;
+  onSelect: (status: MissionStatus) => void;
+}
+
+function MissionCountTiles({ lastChangedAt, onSelect }: MissionCountTilesProps) {
+  const { membership } = useActiveRole();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {TILES.map(({ status, icon }) => (
+        <CountTile
+          key={status}
+          label={MISSION_STATUS_LABELS[status]}
+          icon={icon}
+          color={STATUS_STYLES[status].color}
+          query={queryMissionCount(membership, status)}
+          refreshKey={lastChangedAt}
+          onPress={() => onSelect(status)}
+        />
+      ))}
+    </View>
+  );
+}
 
 export function TransfersScreen() {
   'use memo';

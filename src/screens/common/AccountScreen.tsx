@@ -1,6 +1,6 @@
-import { AccountSection } from '../../components/account/AccountSection';
-import { ProfileCard } from '../../components/account/ProfileCard';
-import { NavHeader, Screen } from '../../components/ui';
+import { AccountSection } from '@/src/components/account/AccountSection';
+import { ProfileCard } from '@/src/components/account/ProfileCard';
+import { NavHeader, Screen } from '@/src/components/ui';
 
 /** The part of Settings that needs no organization. */
 export function AccountScreen() {

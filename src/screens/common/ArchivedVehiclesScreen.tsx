@@ -1,9 +1,9 @@
-import { EmptyState, NavHeader, QueryList, Screen } from '../../components/ui';
-import { VehicleCard } from '../../components/vehicle/VehicleCard';
-import { usePagedDocuments } from '../../hooks/data/usePagedDocuments';
-import { useFleetOwner } from '../../hooks/useFleets';
-import type { ScreenProps } from '../../navigation/Stack';
-import { queryArchivedVehicles } from '../../store/queries/fleetQueries';
+import { useFleetOwner } from '@/src/components/fleet/fleetOptions';
+import { VehicleCard } from '@/src/components/fleet/VehicleSummary';
+import { EmptyState, NavHeader, QueryList, Screen } from '@/src/components/ui';
+import { usePagedDocuments } from '@/src/hooks/data/usePagedDocuments';
+import type { ScreenProps } from '@/src/navigation/Stack';
+import { queryArchivedVehicles } from '@/src/store/queries/fleetQueries';
 
 export function ArchivedVehiclesScreen({ navigation, route }: ScreenProps<'ArchivedVehicles'>) {
   const owner = useFleetOwner(route.params.organizationId);

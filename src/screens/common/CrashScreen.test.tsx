@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderWithProviders } from '../../../test/support/renderApp';
-import { Text } from '../../components/ui';
+import { Text } from '@/src/components/ui';
+import { pressControl, renderWithProviders } from '@/test/support/renderApp';
 
 async function renderCrashingScreen() {
   jest.spyOn(console, 'error').mockImplementation(() => {});

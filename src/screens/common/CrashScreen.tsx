@@ -1,6 +1,6 @@
 import type { FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
-import { ActionBar, Button, EmptyState, Screen } from '../../components/ui';
+import { ActionBar, Button, EmptyState, Screen } from '@/src/components/ui';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   return (

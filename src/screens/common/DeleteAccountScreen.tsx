@@ -1,20 +1,50 @@
-import { formatCount, signInSchema } from '../../../domain';
-import { DeletionEffects } from '../../components/account/DeletionEffects';
+import { formatCount, signInSchema } from '@/domain';
+import { useUnsentWorkCount } from '@/src/components/account/accountHooks';
 import {
+  Card,
   FormScreen,
   FormTextField,
+  IconText,
   Notice,
   PasswordField,
+  Text,
   useAction,
   useAppForm,
   useOverlays,
-} from '../../components/ui';
-import { useUnsentWorkCount } from '../../hooks/driver/useUnsentWorkCount';
-import { useSession } from '../../hooks/useSession';
-import { useAppDispatch } from '../../hooks/useStore';
-import { deleteAccount, reauthenticate } from '../../store/account/accountThunks';
+} from '@/src/components/ui';
+import { useSession } from '@/src/hooks/useSession';
+import { useAppDispatch } from '@/src/hooks/useStore';
+import { deleteAccount, reauthenticate } from '@/src/sync/actions/accountThunks';
 
 const passwordSchema = signInSchema.pick({ password: true });
+
+function DeletionEffects() {
+  const isDriver = useSession().memberships.some((membership) => membership.canDrive);
+  return (
+    <Card>
+      <Text variant="heading" role="heading">
+        This can’t be undone
+      </Text>
+      <IconText
+        icon="trash-outline"
+        iconColor="danger"
+        text="Your profile is deleted, and you leave every organization."
+      />
+      {isDriver && (
+        <IconText
+          icon="car-sport-outline"
+          iconColor="warning"
+          text="Open missions go back to your dispatcher, who gets a draft invoice for work you haven’t billed."
+        />
+      )}
+      <IconText
+        icon="archive-outline"
+        iconColor="success"
+        text="Completed transfers stay with your organizations, with your name on them."
+      />
+    </Card>
+  );
+}
 
 export function DeleteAccountScreen() {
   const dispatch = useAppDispatch();

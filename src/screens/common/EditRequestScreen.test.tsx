@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { AppError, missionRequestSchema } from '../../../domain';
-import { buildMission } from '../../../test/support/builders';
-import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
-import { runInAct } from '../../../test/support/runInAct';
+import { AppError, missionRequestSchema } from '@/domain';
+import { buildMission } from '@/test/support/builders';
+import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
+import { runInAct } from '@/test/support/runInAct';
 
 const MISSION = buildMission({ status: 'requested', clientReference: 'PO-88' });
 

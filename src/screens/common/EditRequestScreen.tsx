@@ -1,11 +1,11 @@
-import { RequestForm } from '../../components/request/RequestForm';
-import { getCurrentRequest } from '../../components/request/requestValues';
-import { useUpdateRequest } from '../../components/request/useUpdateRequest';
-import { QueryScreen, useOverlays } from '../../components/ui';
-import { useDocument } from '../../hooks/data/useDocument';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
-import type { ScreenProps } from '../../navigation/Stack';
-import { queryMission } from '../../store/queries/missionQueries';
+import { RequestForm } from '@/src/components/request/RequestForm';
+import { getCurrentRequest } from '@/src/components/request/requestValues';
+import { useUpdateRequest } from '@/src/components/request/useUpdateRequest';
+import { QueryScreen, useOverlays } from '@/src/components/ui';
+import { useDocument } from '@/src/hooks/data/documentHooks';
+import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import type { ScreenProps } from '@/src/navigation/Stack';
+import { queryMission } from '@/src/store/queries/missionQueries';
 
 export function EditRequestScreen({ route }: ScreenProps<'EditRequest'>) {
   const { missionId } = route.params;

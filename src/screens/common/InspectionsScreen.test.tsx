@@ -1,19 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import {
-  buildInspection,
-  buildMission,
-  buildPhoto,
-  buildVehicle,
-} from '../../../test/support/builders';
-import type { DocumentsByCollection } from '../../../test/support/fakes/createMemoryDatabase';
+import type { RouteParams } from '@/src/navigation/Stack';
+import { buildInspection, buildMission, buildPhoto, buildVehicle } from '@/test/support/builders';
+import type { DocumentsByCollection } from '@/test/support/fakes/createMemoryDatabase';
 import {
   buildDamagePhoto,
   buildDeliveredDocuments,
   buildEventFields,
-} from '../../../test/support/missionDetailBuilders';
-import { openRoute } from '../../../test/support/openRoute';
-import { MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
-import type { RouteParams } from '../../navigation/Stack';
+} from '@/test/support/missionDetailBuilders';
+import { openRoute } from '@/test/support/openRoute';
+import { MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 
 const departure = buildInspection({ kind: 'departure' });
 const arrival = buildInspection({ kind: 'arrival' });

@@ -4,23 +4,23 @@ import {
   getVehicleName,
   INSPECTION_KIND_LABELS,
   type InspectionKind,
-} from '../../../domain';
-import { ComparisonView } from '../../components/condition/ComparisonView';
-import { InspectionView } from '../../components/condition/InspectionView';
-import { PlateBadge } from '../../components/mission/PlateBadge';
-import { useShareReport } from '../../components/mission/useShareReport';
-import { usePhotoViewer } from '../../components/photoViewer/usePhotoViewer';
+} from '@/domain';
+import { ComparisonView } from '@/src/components/inspection/condition/ComparisonView';
+import { InspectionView } from '@/src/components/inspection/condition/InspectionView';
+import { usePhotoViewer } from '@/src/components/inspection/photos/usePhotoViewer';
+import { useShareReport } from '@/src/components/mission/useShareReport';
 import {
   ActionBar,
   Button,
   NavHeader,
+  PlateBadge,
   QueryScreen,
   Screen,
   SegmentedControl,
   toOptions,
-} from '../../components/ui';
-import { useMissionDetail, type MissionDetail } from '../../hooks/useMissionDetail';
-import type { ScreenProps } from '../../navigation/Stack';
+} from '@/src/components/ui';
+import { useMissionDetail, type MissionDetail } from '@/src/hooks/useMissionDetail';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
 const TAB_OPTIONS = toOptions({ ...INSPECTION_KIND_LABELS, compare: 'Compare' });
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { AppError, type Invoice } from '../../../domain';
-import { createFakeServices } from '../../../test/support/fakes/createFakeServices';
-import { buildFeeLine, buildFeeLines, buildInvoice } from '../../../test/support/invoiceBuilders';
-import { openRoute } from '../../../test/support/openRoute';
-import { MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
-import { runInAct } from '../../../test/support/runInAct';
+import { AppError, type Invoice } from '@/domain';
+import { createFakeServices } from '@/test/support/fakes/createFakeServices';
+import { buildFeeLine, buildFeeLines, buildInvoice } from '@/test/support/invoiceBuilders';
+import { openRoute } from '@/test/support/openRoute';
+import { MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
+import { runInAct } from '@/test/support/runInAct';
 
 const ISSUED = { status: 'issued', pdfKey: 'invoices/invoice-1/invoice.pdf' } as const;
 const OLDER_LINE = buildFeeLine({ missionId: 'mission-0', date: '2026-12-18' });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildInvoice } from '../../../test/support/invoiceBuilders';
-import { MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
-import { getPeriodPresets } from '../../components/invoice/periodPresets';
+import { getPeriodPresets } from '@/src/components/invoice/periodPresets';
+import { buildInvoice } from '@/test/support/invoiceBuilders';
+import { MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 
 const INVOICES = [
   buildInvoice(),

@@ -1,6 +1,6 @@
-import { OwnInvoiceList } from '../../components/invoice/OwnInvoiceList';
-import { AppHeader, Screen } from '../../components/ui';
-import { useActiveRole } from '../../hooks/useSession';
+import { OwnInvoiceList } from '@/src/components/invoice/OwnInvoiceList';
+import { AppHeader, Screen } from '@/src/components/ui';
+import { useActiveRole } from '@/src/hooks/useSession';
 import { CompanyInvoicesScreen } from '../admin/CompanyInvoicesScreen';
 
 export function InvoicesScreen() {

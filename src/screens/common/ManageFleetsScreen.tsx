@@ -1,5 +1,7 @@
 import { useState } from 'react';
-import type { Fleet } from '../../../domain';
+import type { Fleet } from '@/domain';
+import { useFleets } from '@/src/components/fleet/fleetOptions';
+import { FleetSheet } from '@/src/components/fleet/FleetSheet';
 import {
   ActionBar,
   Button,
@@ -11,10 +13,8 @@ import {
   QueryBoundary,
   Screen,
   Section,
-} from '../../components/ui';
-import { FleetSheet } from '../../components/vehicle/FleetSheet';
-import { useFleets } from '../../hooks/useFleets';
-import type { ScreenProps } from '../../navigation/Stack';
+} from '@/src/components/ui';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
 function FleetRows({ fleets, onEdit }: { fleets: Fleet[]; onEdit: (fleet: Fleet) => void }) {
   if (fleets.length === 0) {

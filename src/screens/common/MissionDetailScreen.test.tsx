@@ -1,20 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppError, type Membership, type MissionStatus } from '../../../domain';
+import { AppError, type Membership, type MissionStatus } from '@/domain';
 import {
   buildExpense,
   buildMission,
   buildMissionPrice,
   buildPhoto,
   buildSignature,
-} from '../../../test/support/builders';
-import type { DocumentsByCollection } from '../../../test/support/fakes/createMemoryDatabase';
-import { buildStatusChange } from '../../../test/support/missionBuilders';
-import {
-  buildDeliveredDocuments,
-  buildEventFields,
-} from '../../../test/support/missionDetailBuilders';
-import { openRoute } from '../../../test/support/openRoute';
-import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
+} from '@/test/support/builders';
+import type { DocumentsByCollection } from '@/test/support/fakes/createMemoryDatabase';
+import { buildStatusChange } from '@/test/support/missionBuilders';
+import { buildDeliveredDocuments, buildEventFields } from '@/test/support/missionDetailBuilders';
+import { openRoute } from '@/test/support/openRoute';
+import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 
 async function openDetail(documents: DocumentsByCollection, member: Membership = MEMBERS.client) {
   const app = await renderApp({

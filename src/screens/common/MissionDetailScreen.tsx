@@ -1,30 +1,122 @@
-import { getRouteName, getVehicleName, hasStatus, type Mission } from '../../../domain';
-import { DispatcherActions } from '../../components/dispatch/DispatcherActions';
-import { PlateBadge } from '../../components/mission/PlateBadge';
-import { ActionList } from '../../components/missionDetail/ActionList';
-import { CancelMissionButton } from '../../components/missionDetail/CancelMissionButton';
-import { CarrierSection } from '../../components/missionDetail/CarrierSection';
-import { DetailsSection } from '../../components/missionDetail/DetailsSection';
-import { MapCard } from '../../components/missionDetail/MapCard';
-import { MissionTabs } from '../../components/missionDetail/MissionTabs';
-import { StopsSection } from '../../components/missionDetail/StopsSection';
-import { useDetailActions } from '../../components/missionDetail/useDetailActions';
-import { SignatureList } from '../../components/signature/SignatureList';
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import {
+  canPerformAction,
+  ENERGY_TYPE_LABELS,
+  getRouteName,
+  getVehicleName,
+  hasStatus,
+  type Mission,
+} from '@/domain';
+import { DispatcherActions } from '@/src/components/dispatch/DispatcherActions';
+import { SignatureList } from '@/src/components/inspection/signature/SignatureList';
+import { CancelMissionSheet } from '@/src/components/mission/detail/CancelMissionSheet';
+import { CarrierSection } from '@/src/components/mission/detail/CarrierSection';
+import { ExpensesTab } from '@/src/components/mission/detail/ExpensesTab';
+import { InspectionsTab } from '@/src/components/mission/detail/InspectionsTab';
+import { MapCard } from '@/src/components/mission/detail/MapCard';
+import { StopsSection } from '@/src/components/mission/detail/StopsSection';
+import { Timeline } from '@/src/components/mission/detail/Timeline';
+import {
+  useDetailActions,
+  type DetailAction,
+} from '@/src/components/mission/detail/useDetailActions';
 import {
   ActionBar,
   Button,
+  Card,
   DeferredMount,
+  DetailRow,
+  IconTile,
+  ListCard,
+  ListRow,
   NavHeader,
+  PlateBadge,
   QueryBoundary,
   QueryScreen,
   Screen,
   Section,
-} from '../../components/ui';
-import { useDocument } from '../../hooks/data/useDocument';
-import { useMissionRecords } from '../../hooks/useMissionDetail';
-import { useActiveRole } from '../../hooks/useSession';
-import type { ScreenProps } from '../../navigation/Stack';
-import { queryMission } from '../../store/queries/missionQueries';
+  SegmentedControl,
+  toOptions,
+} from '@/src/components/ui';
+import { useDocument } from '@/src/hooks/data/documentHooks';
+import { useMissionRecords, type MissionDetail } from '@/src/hooks/useMissionDetail';
+import { useActiveRole } from '@/src/hooks/useSession';
+import type { ScreenProps } from '@/src/navigation/Stack';
+import { queryMission } from '@/src/store/queries/missionQueries';
+import { colors } from '@/src/theme/colors';
+
+function ActionList({ actions }: { actions: readonly DetailAction[] }) {
+  if (actions.length === 0) return null;
+  return (
+    <ListCard>
+      {actions.map(({ label, icon, isLoading, onPress }) => (
+        <ListRow
+          key={label}
+          title={label}
+          leading={<IconTile icon={icon} />}
+          trailing={isLoading ? <ActivityIndicator color={colors.accent} aria-hidden /> : undefined}
+          onPress={onPress}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+/** The sheet stays open if the status changes, so that it can show the server's refusal. */
+function CancelMissionButton({ mission }: { mission: Mission }) {
+  const { appRole } = useActiveRole();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      {canPerformAction(mission, 'cancel', appRole) && (
+        <Button label="Cancel transfer" variant="danger" onPress={() => setIsSheetOpen(true)} />
+      )}
+      {isSheetOpen && (
+        <CancelMissionSheet mission={mission} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+function DetailsSection({ mission }: { mission: Mission }) {
+  const { vehicle } = mission;
+  return (
+    <Section title="Details">
+      <Card>
+        <DetailRow label="Reference" value={mission.reference} />
+        <DetailRow label="Client" value={mission.clientOrgName} />
+        <DetailRow label="Client reference" value={mission.clientReference} />
+        <DetailRow label="Requested by" value={mission.statusHistory[0]?.actorName} />
+        <DetailRow label="Vehicle" value={getVehicleName(vehicle)} />
+        <DetailRow label="Colour" value={vehicle.color} />
+        <DetailRow
+          label="Energy"
+          value={vehicle.energyType && ENERGY_TYPE_LABELS[vehicle.energyType]}
+        />
+        <DetailRow label="VIN" value={vehicle.vin} />
+      </Card>
+    </Section>
+  );
+}
+
+const TAB_COMPONENTS = { timeline: Timeline, inspections: InspectionsTab, expenses: ExpensesTab };
+const TAB_OPTIONS = toOptions({
+  timeline: 'Timeline',
+  inspections: 'Inspections',
+  expenses: 'Expenses',
+});
+
+function MissionTabs(detail: MissionDetail) {
+  const [tab, setTab] = useState<keyof typeof TAB_COMPONENTS>('timeline');
+  const TabContent = TAB_COMPONENTS[tab];
+  return (
+    <>
+      <SegmentedControl label="Section" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+      <TabContent {...detail} />
+    </>
+  );
+}
 
 /** The records have their own boundary, so a mission that a list has loaded opens at once. */
 function MissionDetailContent({ mission }: { mission: Mission }) {

@@ -1,15 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AppError, DAY_MS, HOUR_MS, type Mission } from '../../../domain';
+import { AppError, DAY_MS, HOUR_MS, type Mission } from '@/domain';
 import {
   buildFleet,
   buildMission,
   buildOrganization,
   buildStop,
   buildVehicle,
-} from '../../../test/support/builders';
-import { buildSavedPlace } from '../../../test/support/buildSavedPlace';
-import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
-import { runInAct } from '../../../test/support/runInAct';
+} from '@/test/support/builders';
+import { buildSavedPlace } from '@/test/support/buildSavedPlace';
+import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
+import { runInAct } from '@/test/support/runInAct';
 
 const LILLE_CENTRE = buildStop({ precision: 'locality' });
 

@@ -1,16 +1,62 @@
 import { StackActions } from '@react-navigation/native';
-import { useState } from 'react';
-import type { Organization } from '../../../domain';
-import { ClientPicker } from '../../components/request/ClientPicker';
-import { NewRequestForm } from '../../components/request/NewRequestForm';
-import { createBlankRequest, createRepeatRequest } from '../../components/request/requestValues';
-import { QueryScreen } from '../../components/ui';
-import { useDocument } from '../../hooks/data/useDocument';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useActiveRole } from '../../hooks/useSession';
-import type { ScreenProps } from '../../navigation/Stack';
-import { queryVehicle } from '../../store/queries/fleetQueries';
-import { queryMission } from '../../store/queries/missionQueries';
+import { useRef, useState } from 'react';
+import { toAppErrorData, type MissionRequest, type Organization } from '@/domain';
+import { ClientPicker } from '@/src/components/request/ClientPicker';
+import { RequestForm, type RequestFormProps } from '@/src/components/request/RequestForm';
+import { createBlankRequest, createRepeatRequest } from '@/src/components/request/requestValues';
+import { useUpdateRequest } from '@/src/components/request/useUpdateRequest';
+import { QueryScreen, useOverlays } from '@/src/components/ui';
+import { useDocument } from '@/src/hooks/data/documentHooks';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import { useStableId } from '@/src/hooks/useServices';
+import { useActiveRole } from '@/src/hooks/useSession';
+import type { ScreenProps } from '@/src/navigation/Stack';
+import { queryVehicle } from '@/src/store/queries/fleetQueries';
+import { queryMission } from '@/src/store/queries/missionQueries';
+
+/** Returns a function that creates one mission, even if it is retried, and resolves to its reference. */
+function useCreateRequest() {
+  const missionId = useStableId();
+  const createMission = useCallable('createMission');
+  const updateRequest = useUpdateRequest(missionId);
+  const unansweredAttempts = useRef<string[]>([]);
+
+  return async (request: MissionRequest): Promise<string> => {
+    const json = JSON.stringify(request);
+    try {
+      const { reference } = await createMission({ id: missionId, request });
+      // An attempt whose reply was lost may have created the mission with values since corrected.
+      const hasChanged = unansweredAttempts.current.some((attempt) => attempt !== json);
+      if (hasChanged) await updateRequest(request);
+      return reference;
+    } catch (error) {
+      if (toAppErrorData(error).isRetryable) unansweredAttempts.current.push(json);
+      throw error;
+    }
+  };
+}
+
+interface NewRequestFormProps extends Omit<RequestFormProps, 'title' | 'submitLabel' | 'onSubmit'> {
+  onCreated: () => void;
+}
+
+function NewRequestForm({ onCreated, ...formProps }: NewRequestFormProps) {
+  const { showSuccess } = useOverlays();
+  const createRequest = useCreateRequest();
+  return (
+    <RequestForm
+      {...formProps}
+      title="New request"
+      submitLabel="Request transfer"
+      onSubmit={async (request) => {
+        const reference = await createRequest(request);
+        showSuccess(`Transfer ${reference} requested`);
+        onCreated();
+      }}
+    />
+  );
+}
 
 /** Ends on the list, where the new transfer shows, rather than on the one that it repeats. */
 function RepeatRequest({ sourceMissionId }: { sourceMissionId: string }) {

@@ -1,23 +1,49 @@
 import { useState } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import {
+  DAMAGE_ZONE_LABELS,
+  describeDamage,
   getInspectionId,
   INSPECTION_KIND_LABELS,
   inspectionKindSchema,
   PHOTO_ANGLE_LABELS,
   type Photo,
-} from '../../../domain';
-import { PhotoCaption } from '../../components/photoViewer/PhotoCaption';
-import { PhotoPager } from '../../components/photoViewer/PhotoPager';
-import type { Size } from '../../components/photoViewer/zoom';
-import { ActionBar, Button, NavHeader, Screen, Text } from '../../components/ui';
-import type { ScreenProps } from '../../navigation/Stack';
+} from '@/domain';
+import { describePhotoLocation } from '@/src/components/inspection/photos/describePhotoLocation';
+import { PhotoPager } from '@/src/components/inspection/photos/PhotoPager';
+import type { Size } from '@/src/components/inspection/photos/zoom';
+import { ActionBar, Button, IconText, NavHeader, Notice, Screen, Text } from '@/src/components/ui';
+import { formatDate, formatTime } from '@/src/formatting/dates';
+import { useDocument } from '@/src/hooks/data/documentHooks';
+import type { ScreenProps } from '@/src/navigation/Stack';
+import { queryMission } from '@/src/store/queries/missionQueries';
 
 function getInspectionName({ missionId, ownerId, inspectionId }: Photo): string | undefined {
   const kind = inspectionKindSchema.options.find(
     (candidate) => getInspectionId(missionId, candidate, ownerId) === inspectionId,
   );
   return kind && `${INSPECTION_KIND_LABELS[kind]} inspection`;
+}
+
+function PhotoCaption({ photo }: { photo: Photo }) {
+  const mission = useDocument(queryMission(photo.missionId)).data;
+  const { damage, takenAt } = photo;
+  return (
+    <View className="gap-2">
+      {damage && (
+        <ScrollView className="mb-1 max-h-28 rounded-tile">
+          <Notice
+            color="danger"
+            icon="warning"
+            title={`${describeDamage(damage)} · ${DAMAGE_ZONE_LABELS[damage.zone]}`}
+            message={damage.note}
+          />
+        </ScrollView>
+      )}
+      <IconText icon="time-outline" text={`${formatDate(takenAt)}, ${formatTime(takenAt)}`} />
+      <IconText icon="location-outline" text={describePhotoLocation(photo, mission)} />
+    </View>
+  );
 }
 
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {

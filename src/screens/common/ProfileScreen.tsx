@@ -1,6 +1,6 @@
-import { profileDetailsSchema, type User } from '../../../domain';
-import { useProfile } from '../../components/account/useProfile';
-import { TaxIdField } from '../../components/organization/TaxIdField';
+import { profileDetailsSchema, type User } from '@/domain';
+import { useProfile } from '@/src/components/account/accountHooks';
+import { TaxIdField } from '@/src/components/organization/OrganizationFields';
 import {
   FormScreen,
   FormTextField,
@@ -12,10 +12,10 @@ import {
   useAppForm,
   useLatestDefaults,
   useOverlays,
-} from '../../components/ui';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useAppDispatch } from '../../hooks/useStore';
-import { updateProfile } from '../../store/account/accountThunks';
+} from '@/src/components/ui';
+import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import { useAppDispatch } from '@/src/hooks/useStore';
+import { updateProfile } from '@/src/sync/actions/accountThunks';
 
 function ProfileForm({ user }: { user: User }) {
   const closeScreen = useCloseScreen();

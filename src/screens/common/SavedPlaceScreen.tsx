@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
-import { contactSchema, placeSchema, savedPlaceSchema } from '../../../domain';
-import { ContactFields } from '../../components/place/ContactFields';
-import { DeletePlaceButton } from '../../components/place/DeletePlaceButton';
-import { PlaceField } from '../../components/place/PlaceField';
-import { FormScreen, FormTextField, useAppForm, useOverlays } from '../../components/ui';
-import { useCallable } from '../../hooks/data/useCallable';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useStableId } from '../../hooks/useStableId';
-import type { ScreenProps } from '../../navigation/Stack';
+import { contactSchema, placeSchema, savedPlaceSchema } from '@/domain';
+import { ContactFields } from '@/src/components/request/place/ContactFields';
+import { DeletePlaceButton } from '@/src/components/request/place/DeletePlaceButton';
+import { PlaceField } from '@/src/components/request/place/PlaceField';
+import { FormScreen, FormTextField, useAppForm, useOverlays } from '@/src/components/ui';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import { useStableId } from '@/src/hooks/useServices';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
 const savedPlaceFormSchema = contactSchema.extend({
   name: savedPlaceSchema.shape.name,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildSavedPlace } from '../../../test/support/buildSavedPlace';
-import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
+import { buildSavedPlace } from '@/test/support/buildSavedPlace';
+import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 
 const PLACE = buildSavedPlace();
 

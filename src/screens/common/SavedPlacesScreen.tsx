@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { searchSavedPlaces } from '../../../domain';
-import { SavedPlaceRow } from '../../components/place/SavedPlaceRow';
+import { searchSavedPlaces } from '@/domain';
+import { SavedPlaceRow } from '@/src/components/request/place/SavedPlaceRow';
+import { useSavedPlaces } from '@/src/components/request/place/useSavedPlaces';
 import {
   ActionBar,
   Button,
@@ -10,9 +11,8 @@ import {
   QueryList,
   Screen,
   SearchField,
-} from '../../components/ui';
-import { useSavedPlaces } from '../../hooks/useSavedPlaces';
-import type { ScreenProps } from '../../navigation/Stack';
+} from '@/src/components/ui';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
 export function SavedPlacesScreen({ navigation, route }: ScreenProps<'SavedPlaces'>) {
   const { organizationId } = route.params;

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppError, type Membership } from '../../../domain';
-import { buildMission, buildUser } from '../../../test/support/builders';
-import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
-import { queryUser } from '../../store/queries/sessionQueries';
-import { getUserStorageKey } from '../../store/storageKeys';
-import { addInspectionPhoto } from '../../sync/actions';
+import { AppError, type Membership } from '@/domain';
+import { queryUser } from '@/src/store/queries/sessionQueries';
+import { getUserStorageKey } from '@/src/store/storageKeys';
+import { addInspectionPhoto } from '@/src/sync/actions';
+import { buildMission, buildUser } from '@/test/support/builders';
+import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 
 async function openSettings(signedInAs: Membership, documents = {}) {
   const app = await renderApp({ signedInAs, documents });

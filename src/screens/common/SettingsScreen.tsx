@@ -1,8 +1,8 @@
-import { AccountSection } from '../../components/account/AccountSection';
-import { NotificationSection } from '../../components/account/NotificationSection';
-import { ProfileCard } from '../../components/account/ProfileCard';
-import { OrganizationSection } from '../../components/organization/OrganizationSection';
-import { AppHeader, Screen } from '../../components/ui';
+import { AccountSection } from '@/src/components/account/AccountSection';
+import { NotificationSection } from '@/src/components/account/NotificationSection';
+import { ProfileCard } from '@/src/components/account/ProfileCard';
+import { OrganizationSection } from '@/src/components/organization/OrganizationSection';
+import { AppHeader, Screen } from '@/src/components/ui';
 
 export function SettingsScreen() {
   return (

@@ -1,22 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import type { Vehicle } from '../../../domain';
-import { MissionCard } from '../../components/mission/MissionCard';
+import { ENERGY_TYPE_LABELS, type Vehicle } from '@/domain';
+import { useFleets } from '@/src/components/fleet/fleetOptions';
+import { VehicleAdminActions } from '@/src/components/fleet/VehicleAdminActions';
+import { VehicleSummary } from '@/src/components/fleet/VehicleSummary';
+import { MissionCard } from '@/src/components/mission/MissionCard';
 import {
   ActionBar,
   Button,
+  Card,
+  DetailRow,
+  Divider,
   EmptyState,
   NavHeader,
   QueryList,
   QueryScreen,
   Screen,
   SectionLabel,
-} from '../../components/ui';
-import { VehicleDetailsCard } from '../../components/vehicle/VehicleDetailsCard';
-import { useDocument } from '../../hooks/data/useDocument';
-import { usePagedDocuments } from '../../hooks/data/usePagedDocuments';
-import type { ScreenProps } from '../../navigation/Stack';
-import { queryVehicle, queryVehicleMissions } from '../../store/queries/fleetQueries';
+} from '@/src/components/ui';
+import { formatDate } from '@/src/formatting/dates';
+import { useDocument } from '@/src/hooks/data/documentHooks';
+import { usePagedDocuments } from '@/src/hooks/data/usePagedDocuments';
+import { useActiveRole } from '@/src/hooks/useSession';
+import type { ScreenProps } from '@/src/navigation/Stack';
+import { queryVehicle, queryVehicleMissions } from '@/src/store/queries/fleetQueries';
+
+function VehicleDetailsCard({ vehicle }: { vehicle: Vehicle }) {
+  const isAdmin = useActiveRole().membership.role === 'admin';
+  const fleet = useFleets(vehicle.organizationId).data?.find(({ id }) => id === vehicle.fleetId);
+  const { energyType, archivedAt } = vehicle;
+
+  return (
+    <Card>
+      <VehicleSummary vehicle={vehicle} />
+      <Divider />
+      <DetailRow label="Fleet" value={fleet?.name} />
+      <DetailRow label="Energy" value={energyType && ENERGY_TYPE_LABELS[energyType]} />
+      <DetailRow label="Colour" value={vehicle.color} />
+      <DetailRow label="VIN" value={vehicle.vin} />
+      {archivedAt !== null && <DetailRow label="Archived" value={formatDate(archivedAt)} />}
+      {isAdmin && <VehicleAdminActions vehicle={vehicle} />}
+    </Card>
+  );
+}
 
 function VehicleHistory({ vehicle }: { vehicle: Vehicle }) {
   const navigation = useNavigation();

@@ -1,9 +1,9 @@
-import { FormScreen, QueryScreen, useOverlays } from '../../components/ui';
-import { useVehicleForm, type VehicleFormOptions } from '../../components/vehicle/useVehicleForm';
-import { VehicleFields } from '../../components/vehicle/VehicleFields';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useFleets } from '../../hooks/useFleets';
-import type { ScreenProps } from '../../navigation/Stack';
+import { useFleets } from '@/src/components/fleet/fleetOptions';
+import { useVehicleForm, type VehicleFormOptions } from '@/src/components/fleet/useVehicleForm';
+import { VehicleFields } from '@/src/components/fleet/VehicleFields';
+import { FormScreen, QueryScreen, useOverlays } from '@/src/components/ui';
+import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
 function VehicleForm({ title, ...options }: VehicleFormOptions & { title: string }) {
   const form = useVehicleForm(options);

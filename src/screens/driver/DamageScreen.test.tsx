@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { InspectionKind } from '../../../domain';
-import { buildInspection } from '../../../test/support/builders';
-import { addFormPhoto, readServerDocuments, renderStep } from '../../../test/support/driverScreens';
-import { buildDamagePhoto } from '../../../test/support/missionDetailBuilders';
-import { pressControl } from '../../../test/support/renderApp';
+import type { InspectionKind } from '@/domain';
+import { buildInspection } from '@/test/support/builders';
+import { addFormPhoto, readServerDocuments, renderStep } from '@/test/support/driverScreens';
+import { buildDamagePhoto } from '@/test/support/missionDetailBuilders';
+import { pressControl } from '@/test/support/renderApp';
 
 const DEPARTURE = buildInspection();
 const CLOSE_UP = buildDamagePhoto(DEPARTURE);

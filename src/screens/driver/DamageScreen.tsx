@@ -1,7 +1,7 @@
-import { getVehicleCondition } from '../../../domain';
-import { DamageForm } from '../../components/damage/DamageForm';
-import { DriverMissionBoundary } from '../../components/driver/DriverMissionBoundary';
-import type { ScreenProps } from '../../navigation/Stack';
+import { getVehicleCondition } from '@/domain';
+import { DriverMissionBoundary } from '@/src/components/driver/DriverMissionBoundary';
+import { DamageForm } from '@/src/components/inspection/damage/DamageForm';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
 export function DamageScreen({ route: { params } }: ScreenProps<'Damage'>) {
   return (

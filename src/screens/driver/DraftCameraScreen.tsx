@@ -1,10 +1,10 @@
-import { Camera } from '../../components/camera/Camera';
-import { toRefusalError } from '../../components/driver/toRefusalError';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useAppDispatch } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/Stack';
-import type { LocalFile } from '../../services/FileStore';
-import { addDraftPhoto } from '../../sync/actions';
+import { Camera } from '@/src/components/inspection/camera/Camera';
+import { toRefusalError } from '@/src/hooks/driver/toRefusalError';
+import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import { useAppDispatch } from '@/src/hooks/useStore';
+import type { ScreenProps } from '@/src/navigation/Stack';
+import type { LocalFile } from '@/src/services/storageServices';
+import { addDraftPhoto } from '@/src/sync/actions';
 
 /** Takes one photo for a form: a receipt, a damage close-up or a problem. */
 export function DraftCameraScreen({ route }: ScreenProps<'DraftCamera'>) {

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildMission, buildMissionPrice } from '../../../test/support/builders';
-import { renderStep } from '../../../test/support/driverScreens';
-import { createFakeServices } from '../../../test/support/fakes/createFakeServices';
-import { fillField, MEMBERS, pressControl, renderApp } from '../../../test/support/renderApp';
-import { runInAct } from '../../../test/support/runInAct';
-import { getUserStorageKey } from '../../store/storageKeys';
-import { updateDraft } from '../../sync/actions';
+import { getUserStorageKey } from '@/src/store/storageKeys';
+import { updateDraft } from '@/src/sync/actions';
+import { buildMission, buildMissionPrice } from '@/test/support/builders';
+import { renderStep } from '@/test/support/driverScreens';
+import { createFakeServices } from '@/test/support/fakes/createFakeServices';
+import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
+import { runInAct } from '@/test/support/runInAct';
 
 async function renderOffer() {
   const { services } = await renderApp({

@@ -1,11 +1,38 @@
-import { SaveFailureNotice } from '../../components/driver/SaveFailureNotice';
-import { HomeSectionList } from '../../components/driverHome/HomeSectionList';
-import { findMissionToResume } from '../../components/driverHome/homeSections';
-import { ResumeBanner } from '../../components/driverHome/ResumeBanner';
-import { ActionBar, AppHeader, QueryBoundary, Screen } from '../../components/ui';
-import { UnreadableItemsNotice } from '../../components/uploads/UnreadableItemsNotice';
-import { UploadsBanner } from '../../components/uploads/UploadsBanner';
-import { useDriverMissions } from '../../hooks/driver/useDriverMissions';
+import { HomeSectionList } from '@/src/components/driver/home/HomeSectionList';
+import { findMissionToResume } from '@/src/components/driver/home/homeSections';
+import { ResumeBanner } from '@/src/components/driver/home/ResumeBanner';
+import { UnreadableItemsNotice } from '@/src/components/driver/uploads/UnreadableItemsNotice';
+import { UploadsBanner } from '@/src/components/driver/uploads/UploadsBanner';
+import {
+  ActionBar,
+  AppHeader,
+  QueryBoundary,
+  SaveFailureNotice,
+  Screen,
+} from '@/src/components/ui';
+import type { QueryResult } from '@/src/hooks/data/QueryResult';
+import { useStableSelector } from '@/src/hooks/driver/useStableSelector';
+import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
+import { retryFailedQueries } from '@/src/store/api/retryFailedQueries';
+import {
+  selectDriverMissions,
+  type DriverMissionSummary,
+} from '@/src/sync/missions/driverMissionSelectors';
+import { selectOpenMissionsResult } from '@/src/sync/missions/snapshotSelectors';
+
+/** The driver's open missions, and the interrupted ones not yet dismissed, by pickup time. */
+function useDriverMissions(): QueryResult<DriverMissionSummary[]> {
+  const dispatch = useAppDispatch();
+  const missions = useStableSelector(selectDriverMissions);
+  // Selecting the whole result would re-render a covered screen on each snapshot.
+  const isLoaded = useAppSelector((state) => Boolean(selectOpenMissionsResult(state)?.documents));
+  const error = useAppSelector((state) => selectOpenMissionsResult(state)?.error);
+  return {
+    data: missions.length > 0 || isLoaded ? missions : undefined,
+    error,
+    retry: () => dispatch(retryFailedQueries()),
+  };
+}
 
 export function DriverHomeScreen() {
   const result = useDriverMissions();

@@ -1,5 +1,5 @@
-import { OwnInvoiceList } from '../../components/invoice/OwnInvoiceList';
-import { NavHeader, Screen } from '../../components/ui';
+import { OwnInvoiceList } from '@/src/components/invoice/OwnInvoiceList';
+import { NavHeader, Screen } from '@/src/components/ui';
 
 export function DriverInvoicesScreen() {
   return (

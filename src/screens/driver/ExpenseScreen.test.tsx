@@ -1,12 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import type { Expense } from '../../../domain';
-import { buildExpense, buildPhoto } from '../../../test/support/builders';
-import {
-  openMissionAction,
-  readServerDocuments,
-  renderStep,
-} from '../../../test/support/driverScreens';
-import { fillField, pressControl } from '../../../test/support/renderApp';
+import type { Expense } from '@/domain';
+import { buildExpense, buildPhoto } from '@/test/support/builders';
+import { openMissionAction, readServerDocuments, renderStep } from '@/test/support/driverScreens';
+import { fillField, pressControl } from '@/test/support/renderApp';
 
 async function renderExpenses(expenses: Expense[] = []) {
   const photos = expenses.map(({ id, receiptPhotoId }) =>

@@ -1,6 +1,6 @@
-import { DriverMissionBoundary } from '../../components/driver/DriverMissionBoundary';
-import { ExpenseForm } from '../../components/expense/ExpenseForm';
-import type { ScreenProps } from '../../navigation/Stack';
+import { DriverMissionBoundary } from '@/src/components/driver/DriverMissionBoundary';
+import { ExpenseForm } from '@/src/components/driver/expense/ExpenseForm';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
 export function ExpenseScreen({ route }: ScreenProps<'Expense'>) {
   const { missionId, expenseId } = route.params;

@@ -1,10 +1,15 @@
-import { getRouteName } from '../../../domain';
-import { DriverMissionBoundary } from '../../components/driver/DriverMissionBoundary';
-import { SaveFailureNotice } from '../../components/driver/SaveFailureNotice';
-import { AddExpenseButton } from '../../components/expense/AddExpenseButton';
-import { OwnExpenseList } from '../../components/expense/OwnExpenseList';
-import { ActionBar, EmptyState, IconText, NavHeader, Screen } from '../../components/ui';
-import type { ScreenProps } from '../../navigation/Stack';
+import { getRouteName } from '@/domain';
+import { DriverMissionBoundary } from '@/src/components/driver/DriverMissionBoundary';
+import { AddExpenseButton, OwnExpenseList } from '@/src/components/driver/expense/OwnExpenseList';
+import {
+  ActionBar,
+  EmptyState,
+  IconText,
+  NavHeader,
+  SaveFailureNotice,
+  Screen,
+} from '@/src/components/ui';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
 export function ExpensesScreen({ route }: ScreenProps<'Expenses'>) {
   const { missionId } = route.params;

@@ -1,8 +1,8 @@
-import { MissionListItem } from '../../components/mission/MissionListItem';
-import { AppHeader, EmptyState, QueryList, Screen } from '../../components/ui';
-import { usePagedDocuments } from '../../hooks/data/usePagedDocuments';
-import { useActiveRole, useSession } from '../../hooks/useSession';
-import { queryEndedDriverMissions } from '../../store/queries/driverQueries';
+import { MissionListItem } from '@/src/components/mission/MissionListItem';
+import { AppHeader, EmptyState, QueryList, Screen } from '@/src/components/ui';
+import { usePagedDocuments } from '@/src/hooks/data/usePagedDocuments';
+import { useActiveRole, useSession } from '@/src/hooks/useSession';
+import { queryEndedDriverMissions } from '@/src/store/queries/driverQueries';
 
 export function HistoryScreen() {
   const { user } = useSession();

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getErrorMessage } from '../../../domain';
-import { renderStep } from '../../../test/support/driverScreens';
-import { createFakeServices } from '../../../test/support/fakes/createFakeServices';
-import { pressControl } from '../../../test/support/renderApp';
-import { runInAct } from '../../../test/support/runInAct';
-import type { PermissionStatus } from '../../services/deviceServices';
+import { getErrorMessage } from '@/domain';
+import type { PermissionStatus } from '@/src/services/deviceServices';
+import { renderStep } from '@/test/support/driverScreens';
+import { createFakeServices } from '@/test/support/fakes/createFakeServices';
+import { pressControl } from '@/test/support/renderApp';
+import { runInAct } from '@/test/support/runInAct';
 
 async function renderCamera(permission: PermissionStatus = 'granted') {
   const services = createFakeServices();

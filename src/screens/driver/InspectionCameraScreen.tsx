@@ -1,7 +1,7 @@
-import { getVehicleCondition } from '../../../domain';
-import { WalkAroundCamera } from '../../components/camera/WalkAroundCamera';
-import { DriverMissionBoundary } from '../../components/driver/DriverMissionBoundary';
-import type { ScreenProps } from '../../navigation/Stack';
+import { getVehicleCondition } from '@/domain';
+import { DriverMissionBoundary } from '@/src/components/driver/DriverMissionBoundary';
+import { WalkAroundCamera } from '@/src/components/inspection/camera/WalkAroundCamera';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
 export function InspectionCameraScreen({ route: { params } }: ScreenProps<'InspectionCamera'>) {
   return (

@@ -1,13 +1,35 @@
-import { STEPS } from '../../../domain';
-import { DriverMissionBoundary } from '../../components/driver/DriverMissionBoundary';
-import { OfferCard } from '../../components/driverHome/OfferCard';
-import { MissionFinished } from '../../components/missionRun/MissionFinished';
-import { MissionInterrupted } from '../../components/missionRun/MissionInterrupted';
-import { StepBodies } from '../../components/missionRun/StepBodies';
-import { StepHeader } from '../../components/missionRun/StepHeader';
-import { NavHeader, Screen, ScreenFrame } from '../../components/ui';
-import type { ScreenProps } from '../../navigation/Stack';
-import type { DriverMission } from '../../sync/missions/driverMissionSelectors';
+import { STEPS, type Mission } from '@/domain';
+import { DriverMissionBoundary } from '@/src/components/driver/DriverMissionBoundary';
+import { OfferCard } from '@/src/components/driver/home/OfferCard';
+import { InterruptionCard } from '@/src/components/driver/InterruptionCard';
+import { MissionFinished } from '@/src/components/driver/run/MissionFinished';
+import { StepBodies } from '@/src/components/driver/run/StepBodies';
+import { StepHeader } from '@/src/components/driver/run/StepHeader';
+import { UploadsBanner } from '@/src/components/driver/uploads/UploadsBanner';
+import { NavHeader, Screen, ScreenFrame } from '@/src/components/ui';
+import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import { useAppDispatch } from '@/src/hooks/useStore';
+import type { ScreenProps } from '@/src/navigation/Stack';
+import { dismissMission } from '@/src/sync/actions';
+import type { DriverMission } from '@/src/sync/missions/driverMissionSelectors';
+import type { Interruption } from '@/src/sync/outbox/storedMission';
+
+function MissionInterrupted(props: { mission: Mission; interruption: Interruption }) {
+  const dispatch = useAppDispatch();
+  const closeScreen = useCloseScreen();
+  return (
+    <Screen header={<NavHeader title="Mission stopped" />}>
+      <InterruptionCard
+        {...props}
+        onDismiss={() => {
+          dispatch(dismissMission(props.mission.id));
+          closeScreen();
+        }}
+      />
+      <UploadsBanner />
+    </Screen>
+  );
+}
 
 function renderMission(driverMission: DriverMission) {
   const { mission, records, expenses, price, currentStep, interruption } = driverMission;

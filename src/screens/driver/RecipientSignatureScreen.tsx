@@ -1,10 +1,11 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { findSignature } from '../../../domain';
-import { DriverMissionBoundary } from '../../components/driver/DriverMissionBoundary';
-import { RecipientSignatureForm } from '../../components/handover/RecipientSignatureForm';
-import { RecipientThanks } from '../../components/handover/RecipientThanks';
-import { useOverlays } from '../../components/ui';
-import type { ScreenProps } from '../../navigation/Stack';
+import { View } from 'react-native';
+import { findSignature, getFirstName } from '@/domain';
+import { DriverMissionBoundary } from '@/src/components/driver/DriverMissionBoundary';
+import { RecipientSignatureForm } from '@/src/components/driver/handover/RecipientSignatureForm';
+import { StepIntro } from '@/src/components/driver/Stepper';
+import { ActionBar, Button, Screen, useOverlays } from '@/src/components/ui';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
 const DRIVER_CONFIRMATION = {
   title: 'Hand the phone back',
@@ -12,6 +13,32 @@ const DRIVER_CONFIRMATION = {
   confirmLabel: 'I’m the driver',
   cancelLabel: 'Stay here',
 };
+
+interface RecipientThanksProps {
+  signerName: string;
+  onPressDriver: () => void;
+}
+
+function RecipientThanks({ signerName, onPressDriver }: RecipientThanksProps) {
+  return (
+    <Screen
+      footer={
+        <ActionBar>
+          <Button label="I’m the driver" variant="secondary" onPress={onPressDriver} />
+        </ActionBar>
+      }
+    >
+      <View className="grow justify-center">
+        <StepIntro
+          icon="checkmark-circle"
+          color="success"
+          title={`Thank you, ${getFirstName(signerName)}`}
+          message="The delivery is confirmed. Please hand the phone back to the driver."
+        />
+      </View>
+    </Screen>
+  );
+}
 
 /** The recipient holds the phone, so nothing here links to a screen that shows the driver's fee. */
 export function RecipientSignatureScreen({ navigation, route }: ScreenProps<'RecipientSignature'>) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { openMissionAction, renderStep } from '../../../test/support/driverScreens';
-import { pressControl } from '../../../test/support/renderApp';
-import { runInAct } from '../../../test/support/runInAct';
+import { openMissionAction, renderStep } from '@/test/support/driverScreens';
+import { pressControl } from '@/test/support/renderApp';
+import { runInAct } from '@/test/support/runInAct';
 
 test('a report needs a problem type', async () => {
   await renderStep('pickupNavigation');

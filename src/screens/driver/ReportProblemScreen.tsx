@@ -1,6 +1,6 @@
-import { DriverMissionBoundary } from '../../components/driver/DriverMissionBoundary';
-import { ProblemForm } from '../../components/problem/ProblemForm';
-import type { ScreenProps } from '../../navigation/Stack';
+import { DriverMissionBoundary } from '@/src/components/driver/DriverMissionBoundary';
+import { ProblemForm } from '@/src/components/driver/problem/ProblemForm';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
 export function ReportProblemScreen({ route }: ScreenProps<'ReportProblem'>) {
   return (

@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { AppError, getErrorMessage, type ErrorCode } from '../../../domain';
-import { renderStep } from '../../../test/support/driverScreens';
-import {
-  createFakeServices,
-  type FakeServices,
-} from '../../../test/support/fakes/createFakeServices';
-import { pressControl } from '../../../test/support/renderApp';
+import { AppError, getErrorMessage, type ErrorCode } from '@/domain';
+import { renderStep } from '@/test/support/driverScreens';
+import { createFakeServices, type FakeServices } from '@/test/support/fakes/createFakeServices';
+import { pressControl } from '@/test/support/renderApp';
 
 async function renderWithQueuedPhoto(services: FakeServices) {
   await renderStep('departureInspection', { services });

@@ -1,12 +1,19 @@
-import { SaveFailureNotice } from '../../components/driver/SaveFailureNotice';
-import { ActionBar, Button, EmptyState, NavHeader, Screen, Section } from '../../components/ui';
-import { RefusedItemCard } from '../../components/uploads/RefusedItemCard';
-import { UnreadableItemsNotice } from '../../components/uploads/UnreadableItemsNotice';
-import { UploadStatusCard } from '../../components/uploads/UploadStatusCard';
-import { WaitingItemList } from '../../components/uploads/WaitingItemList';
-import { useQueueItems } from '../../hooks/driver/useQueueItems';
-import { useAppDispatch } from '../../hooks/useStore';
-import { retryRequested } from '../../sync/actions';
+import { RefusedItemCard } from '@/src/components/driver/uploads/RefusedItemCard';
+import { UnreadableItemsNotice } from '@/src/components/driver/uploads/UnreadableItemsNotice';
+import { UploadStatusCard } from '@/src/components/driver/uploads/UploadStatusCard';
+import { useQueueItems } from '@/src/components/driver/uploads/useQueueItems';
+import { WaitingItemList } from '@/src/components/driver/uploads/WaitingItemList';
+import {
+  ActionBar,
+  Button,
+  EmptyState,
+  NavHeader,
+  SaveFailureNotice,
+  Screen,
+  Section,
+} from '@/src/components/ui';
+import { useAppDispatch } from '@/src/hooks/useStore';
+import { retryRequested } from '@/src/sync/actions';
 
 export function UploadsScreen() {
   const dispatch = useAppDispatch();

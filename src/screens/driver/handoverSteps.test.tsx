@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { buildSignature } from '../../../test/support/builders';
-import { drawStroke, readServerDocuments, renderStep } from '../../../test/support/driverScreens';
-import { fillField, pressControl } from '../../../test/support/renderApp';
-import { runInAct } from '../../../test/support/runInAct';
+import { buildSignature } from '@/test/support/builders';
+import { drawStroke, readServerDocuments, renderStep } from '@/test/support/driverScreens';
+import { fillField, pressControl } from '@/test/support/renderApp';
+import { runInAct } from '@/test/support/runInAct';
 
 const DOT = { x: 100, y: 20 };
 const VERTICAL_STROKE = [DOT, { x: 100, y: 280 }];

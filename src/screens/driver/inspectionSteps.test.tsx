@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { CHECKLIST_ANGLES, type Inspection, type MissionEvent } from '../../../domain';
-import { buildInspection, buildMission, buildRequiredPhotos } from '../../../test/support/builders';
-import { renderStep, tapLevelSlider } from '../../../test/support/driverScreens';
-import { fillField, pressControl } from '../../../test/support/renderApp';
+import { CHECKLIST_ANGLES, type Inspection, type MissionEvent } from '@/domain';
+import { buildInspection, buildMission, buildRequiredPhotos } from '@/test/support/builders';
+import { renderStep, tapLevelSlider } from '@/test/support/driverScreens';
+import { fillField, pressControl } from '@/test/support/renderApp';
 
 /** Opens an arrival inspection that has its required photos. The departure reading is 50,000 km. */
 function renderArrival(readings: Partial<Inspection> = {}, missionEvents: MissionEvent[] = []) {

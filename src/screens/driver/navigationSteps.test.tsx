@@ -1,13 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { MINUTE_MS } from '../../../domain';
-import { buildMission, buildStop } from '../../../test/support/builders';
-import { openMissionAction, renderStep } from '../../../test/support/driverScreens';
-import { createFakeServices } from '../../../test/support/fakes/createFakeServices';
-import { buildStatusHistory } from '../../../test/support/missionDetailBuilders';
-import { pressControl } from '../../../test/support/renderApp';
-import { runInAct } from '../../../test/support/runInAct';
-import type { LocationPermission } from '../../services/LocationService';
+import { MINUTE_MS } from '@/domain';
+import type { LocationPermission } from '@/src/services/LocationService';
+import { buildMission, buildStop } from '@/test/support/builders';
+import { openMissionAction, renderStep } from '@/test/support/driverScreens';
+import { createFakeServices } from '@/test/support/fakes/createFakeServices';
+import { buildStatusHistory } from '@/test/support/missionDetailBuilders';
+import { pressControl } from '@/test/support/renderApp';
+import { runInAct } from '@/test/support/runInAct';
 
 const FULL_PERMISSION = { foreground: 'granted', background: 'granted', isPrecise: true } as const;
 

@@ -1,8 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
-import { openMissionAction, renderStep } from '../../../test/support/driverScreens';
-import { createFakeServices } from '../../../test/support/fakes/createFakeServices';
-import { pressControl } from '../../../test/support/renderApp';
+import { openMissionAction, renderStep } from '@/test/support/driverScreens';
+import { createFakeServices } from '@/test/support/fakes/createFakeServices';
+import { pressControl } from '@/test/support/renderApp';
 
 const WITH_HIDDEN = { includeHiddenElements: true };
 

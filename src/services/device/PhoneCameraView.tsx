@@ -1,7 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppError } from '../../../domain';
+import { AppError } from '@/domain';
 import type { CameraViewProps } from '../CameraService';
 
 export function PhoneCameraView({ ref, isTorchOn, onReady, onError }: CameraViewProps) {

@@ -1,5 +1,5 @@
 import { defineTask, type TaskManagerError } from 'expo-task-manager';
-import type { LocationFix } from '../../../domain';
+import type { LocationFix } from '@/domain';
 import { defineLocationTask } from './defineLocationTask';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));

@@ -1,7 +1,7 @@
 import type { LocationObject } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import type { LocationFix } from '../../../domain';
-import { toLocationFix } from './toLocationFix';
+import type { LocationFix } from '@/domain';
+import { toLocationFix } from './location';
 
 export const LOCATION_TASK_NAME = 'keyroute-location';
 

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import type { DocumentPicker } from '../documentServices';
+import type { DocumentPicker } from '../deviceServices';
 
 export const documentPicker: DocumentPicker = {
   pickDocument: async () => {

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import type { FileStore } from '../FileStore';
+import type { FileStore } from '../storageServices';
 import { runStorageOperation } from './runStorageOperation';
 
 const getPhotoDirectory = () => new Directory(Paths.document, 'photos');

@@ -1,9 +1,21 @@
 import * as Location from 'expo-location';
-import { SECOND_MS } from '../../../domain';
+import type { LocationObject } from 'expo-location';
+import { convertSpeed } from 'geolib';
+import { SECOND_MS, type LocationFix } from '@/domain';
 import type { LocationPermission, LocationService } from '../LocationService';
 import { LOCATION_TASK_NAME } from './defineLocationTask';
-import { toLocationFix } from './toLocationFix';
 import { toPermissionStatus } from './toPermissionStatus';
+
+export function toLocationFix({ coords, timestamp }: LocationObject): LocationFix {
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyMeters: coords.accuracy,
+    // iOS reports an unknown speed as -1, and timestamps with a fraction of a millisecond.
+    speedKmh: coords.speed === null || coords.speed < 0 ? null : convertSpeed(coords.speed, 'kmh'),
+    recordedAt: Math.round(timestamp),
+  };
+}
 
 // Android requires both intervals to pass and iOS ignores the time, so tracking samples the fixes.
 const FIX_OPTIONS: Location.LocationOptions = {

@@ -1,4 +1,4 @@
-import { AppError } from '../../../domain';
+import { AppError } from '@/domain';
 
 /** Maps any failure of a write to the phone's disk to `storage_failed`. */
 export async function runStorageOperation<Result>(

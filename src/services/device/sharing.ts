@@ -2,8 +2,9 @@ import { File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import type { SharingService } from '../documentServices';
-import { downloadFile } from './downloadFile';
+import { AppError, MINUTE_MS } from '@/domain';
+import type { SharingService } from '../deviceServices';
+import { runWithTimeout } from '../runWithTimeout';
 import { runStorageOperation } from './runStorageOperation';
 
 function getCacheFile(fileName: string): File {
@@ -13,6 +14,16 @@ function getCacheFile(fileName: string): File {
 /** iOS rejects when the user closes the print dialog. */
 function isPrintCancellation(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+}
+
+function downloadFile(url: string, destination: File): Promise<File> {
+  return runWithTimeout(async (signal) => {
+    try {
+      return await File.downloadFileAsync(url, destination, { idempotent: true, signal });
+    } catch (error) {
+      throw new AppError('network', `Downloading to ${destination.uri} failed.`, { cause: error });
+    }
+  }, MINUTE_MS);
 }
 
 export const sharing: SharingService = {

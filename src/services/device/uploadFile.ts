@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { AppError } from '../../../domain';
+import { AppError } from '@/domain';
 import type { UploadFile } from '../media/createHttpMediaStore';
 
 /** Streams from disk, where `fetch` would buffer the whole file. */

@@ -11,8 +11,8 @@ import {
   type Auth,
   type User,
 } from 'firebase/auth';
-import { AppError } from '../../../domain';
-import type { AuthService, AuthUser } from '../AuthService';
+import { AppError } from '@/domain';
+import type { AuthService, AuthUser } from '../backendServices';
 import { runFirebaseRequest } from './firebaseErrors';
 
 function toAuthUser(user: User): AuthUser {

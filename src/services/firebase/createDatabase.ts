@@ -14,7 +14,7 @@ import {
   type SnapshotMetadata,
 } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
-import { parseDocument } from '../../../domain';
+import { parseDocument } from '@/domain';
 import type { Database, DocumentQuery, CollectionQuery } from '../Database';
 import type { FirebaseClients } from './createFirebaseClients';
 import { runFirebaseRequest, toAppError } from './firebaseErrors';

@@ -1,6 +1,6 @@
 import { httpsCallable, type Functions } from 'firebase/functions';
-import { callables, MINUTE_MS, type CallableOutput } from '../../../domain';
-import type { FunctionClient } from '../FunctionClient';
+import { callables, MINUTE_MS, type CallableOutput } from '@/domain';
+import type { FunctionClient } from '../backendServices';
 import { runFirebaseRequest } from './firebaseErrors';
 
 export function createFunctionClient(functions: Functions): FunctionClient {

@@ -1,7 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import { FunctionsError } from 'firebase/functions';
 import { z } from 'zod';
-import { AppError, errorCodeSchema, type ErrorCode } from '../../../domain';
+import { AppError, errorCodeSchema, type ErrorCode } from '@/domain';
 import { runWithTimeout } from '../runWithTimeout';
 
 const ERROR_CODES: Record<string, ErrorCode> = {

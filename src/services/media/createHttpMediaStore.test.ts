@@ -1,4 +1,4 @@
-import { AppError, getPhotoKey, MINUTE_MS } from '../../../domain';
+import { AppError, getPhotoKey, MINUTE_MS } from '@/domain';
 import { REQUEST_TIMEOUT_MS } from '../runWithTimeout';
 import { createHttpMediaStore, UPLOAD_TIMEOUT_MS, type UploadFile } from './createHttpMediaStore';
 

@@ -1,6 +1,6 @@
 import { copyWithStructuralSharing, createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
-import type { AppErrorData, CallableInput, CallableName } from '../../../domain';
-import type { CollectionQuery, DocumentQuery } from '../../services/Database';
+import type { AppErrorData, CallableInput, CallableName } from '@/domain';
+import type { CollectionQuery, DocumentQuery } from '@/src/services/Database';
 import { getApiContext, runRequest } from './apiContext';
 import { watchQuery, type WatchResult } from './watchQuery';
 

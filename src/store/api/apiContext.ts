@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { toAppErrorData } from '../../../domain';
-import type { CoreServices } from '../../services/Services';
+import { toAppErrorData } from '@/domain';
+import type { CoreServices } from '@/src/services/Services';
 import { requestFailed } from '../connectivity/connectivitySlice';
 import type { sessionSlice } from '../session/sessionSlice';
 import type { QueryCache } from './createQueryCache';

@@ -1,5 +1,5 @@
-import { createMemoryStorage } from '../../../dev/fakes/createMemoryStorage';
-import { buildMission } from '../../../test/support/builders';
+import { createMemoryStorage } from '@/dev/fakes/createMemoryStorage';
+import { buildMission } from '@/test/support/builders';
 import { queryMission } from '../queries/missionQueries';
 import { createQueryCache } from './createQueryCache';
 

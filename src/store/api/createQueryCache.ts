@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { parseDocument, type CollectionName, type DocumentOf } from '../../../domain';
-import type { DocumentQuery } from '../../services/Database';
-import type { KeyValueStorage } from '../../services/KeyValueStorage';
-import { parseJson } from '../../services/parseJson';
+import { parseDocument, type CollectionName, type DocumentOf } from '@/domain';
+import type { DocumentQuery } from '@/src/services/Database';
+import { parseJson } from '@/src/services/parseJson';
+import type { KeyValueStorage } from '@/src/services/storageServices';
 import { getUserStorageKey } from '../storageKeys';
 
 /** Android cannot read back a row of about 2 MB. */

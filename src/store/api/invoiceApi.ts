@@ -1,4 +1,4 @@
-import type { InvoiceLine } from '../../../domain';
+import type { InvoiceLine } from '@/domain';
 import { api } from './api';
 import { runRequest } from './apiContext';
 

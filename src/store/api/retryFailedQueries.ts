@@ -1,4 +1,4 @@
-import type { AppThunk } from '../createStore';
+import type { AppThunk } from '@/src/createStore';
 
 /** A Firestore listener never recovers from an error, so this subscribes each failed one again. */
 export function retryFailedQueries(): AppThunk {

@@ -1,6 +1,6 @@
-import type { CollectionName, DocumentOf } from '../../../domain';
-import type { IdQuery } from '../../services/Database';
-import type { RootState } from '../createStore';
+import type { CollectionName, DocumentOf } from '@/domain';
+import type { RootState } from '@/src/createStore';
+import type { IdQuery } from '@/src/services/Database';
 import { api } from './api';
 
 /** Finds a document in any loaded result, so a row opens at once, and offline. */

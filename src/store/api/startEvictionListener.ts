@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '../../../domain';
-import type { AppStartListening } from '../createStore';
+import { MINUTE_MS } from '@/domain';
+import type { AppStartListening } from '@/src/createStore';
 import { appStarted } from '../lifecycle';
 import { api } from './api';
 

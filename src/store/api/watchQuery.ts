@@ -5,9 +5,9 @@ import {
   type AppErrorData,
   type CollectionName,
   type DocumentOf,
-} from '../../../domain';
-import type { DocumentQuery } from '../../services/Database';
-import type { Unsubscribe } from '../../services/deviceServices';
+} from '@/domain';
+import type { DocumentQuery } from '@/src/services/Database';
+import type { Unsubscribe } from '@/src/services/deviceServices';
 import { requestFailed } from '../connectivity/connectivitySlice';
 import { selectIsAuthenticated } from '../session/sessionSlice';
 import type { ApiContext } from './apiContext';

@@ -1,7 +1,7 @@
-import { AppError } from '../../../domain';
-import { createFakeCoreServices } from '../../../test/support/fakes/createFakeCoreServices';
+import { AppError } from '@/domain';
+import { createStore } from '@/src/createStore';
+import { createFakeCoreServices } from '@/test/support/fakes/createFakeCoreServices';
 import { api } from '../api/api';
-import { createStore } from '../createStore';
 import { queryMission } from '../queries/missionQueries';
 import { signedIn } from '../session/sessionSlice';
 import { requestFailed, selectIsOffline } from './connectivitySlice';

@@ -1,6 +1,6 @@
-import { SECOND_MS, toAppErrorData } from '../../../domain';
-import type { Database } from '../../services/Database';
-import type { AppStartListening } from '../createStore';
+import { SECOND_MS, toAppErrorData } from '@/domain';
+import type { AppStartListening } from '@/src/createStore';
+import type { Database } from '@/src/services/Database';
 import { appStarted, appStopped } from '../lifecycle';
 import {
   connectionLost,

@@ -1,5 +1,5 @@
-import { missionFlagSchema, OPEN_STATUSES, type Mission } from '../../../domain';
-import type { ListQuery } from '../../services/Database';
+import { missionFlagSchema, OPEN_STATUSES, type Mission } from '@/domain';
+import type { ListQuery } from '@/src/services/Database';
 
 export const MAX_OPEN_MISSION_COUNT = 500;
 

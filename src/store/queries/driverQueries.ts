@@ -1,5 +1,5 @@
-import { ENDED_STATUSES, OPEN_STATUSES } from '../../../domain';
-import type { ListQuery } from '../../services/Database';
+import { ENDED_STATUSES, OPEN_STATUSES } from '@/domain';
+import type { ListQuery } from '@/src/services/Database';
 
 function filterByDriver(logisticsOrgId: string, driverId: string) {
   return [

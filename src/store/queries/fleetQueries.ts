@@ -1,5 +1,5 @@
-import { toSearchKey, type Fleet } from '../../../domain';
-import type { IdQuery, ListQuery, QueryFilter } from '../../services/Database';
+import { toSearchKey, type Fleet } from '@/domain';
+import type { IdQuery, ListQuery, QueryFilter } from '@/src/services/Database';
 
 /** A client organization, with the logistics organization that the read rules also check. */
 export type FleetOwner = Pick<Fleet, 'organizationId' | 'logisticsOrgId'>;

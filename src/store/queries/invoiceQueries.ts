@@ -1,5 +1,5 @@
-import type { InvoiceStatus } from '../../../domain';
-import type { IdQuery, ListQuery, QueryFilter } from '../../services/Database';
+import type { InvoiceStatus } from '@/domain';
+import type { IdQuery, ListQuery, QueryFilter } from '@/src/services/Database';
 
 const PAGE_SIZE = 20;
 const MAX_DRIVER_COUNT = 1000;

@@ -7,8 +7,8 @@ import {
   type Membership,
   type Mission,
   type MissionStatus,
-} from '../../../domain';
-import type { ListQuery, QueryFilter } from '../../services/Database';
+} from '@/domain';
+import type { ListQuery, QueryFilter } from '@/src/services/Database';
 
 type MissionOwner = Pick<Membership, 'organizationId' | 'organizationKind'>;
 

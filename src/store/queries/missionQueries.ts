@@ -1,4 +1,4 @@
-import type { IdQuery, ListQuery } from '../../services/Database';
+import type { IdQuery, ListQuery } from '@/src/services/Database';
 
 export function queryMission(missionId: string): IdQuery<'missions'> {
   return { collection: 'missions', id: missionId };

@@ -1,5 +1,5 @@
-import type { Organization } from '../../../domain';
-import type { ListQuery } from '../../services/Database';
+import type { Organization } from '@/domain';
+import type { ListQuery } from '@/src/services/Database';
 
 const MAX_CLIENT_COUNT = 500;
 const MAX_MEMBER_COUNT = 1000;

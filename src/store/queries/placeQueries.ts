@@ -1,5 +1,5 @@
-import { MAX_SAVED_PLACE_COUNT } from '../../../domain';
-import type { ListQuery } from '../../services/Database';
+import { MAX_SAVED_PLACE_COUNT } from '@/domain';
+import type { ListQuery } from '@/src/services/Database';
 
 /** Unordered: sort the result with `sortByName`. */
 export function querySavedPlaces(

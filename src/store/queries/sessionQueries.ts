@@ -1,4 +1,4 @@
-import type { IdQuery, ListQuery } from '../../services/Database';
+import type { IdQuery, ListQuery } from '@/src/services/Database';
 
 export function queryUser(userId: string): IdQuery<'users'> {
   return { collection: 'users', id: userId };

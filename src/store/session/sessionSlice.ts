@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { appRoleSchema } from '../../../domain';
-import type { AuthUser } from '../../services/AuthService';
+import { appRoleSchema } from '@/domain';
+import type { AuthUser } from '@/src/services/backendServices';
 
 const roleSelectionSchema = z.object({
   organizationId: z.string(),

@@ -1,7 +1,7 @@
-import { toAppErrorData, type Credentials, type Registration, type User } from '../../../domain';
-import type { AuthUser } from '../../services/AuthService';
+import { toAppErrorData, type Credentials, type Registration, type User } from '@/domain';
+import type { AppThunk } from '@/src/createStore';
+import type { AuthUser } from '@/src/services/backendServices';
 import { api } from '../api/api';
-import type { AppThunk } from '../createStore';
 import { signedIn, signedOut } from './sessionSlice';
 
 /** Also runs at sign-in, which repairs a sign-up that lost its connection halfway. */

@@ -1,5 +1,5 @@
-import { createFakeCoreServices } from '../../../test/support/fakes/createFakeCoreServices';
-import { createStore } from '../createStore';
+import { createStore } from '@/src/createStore';
+import { createFakeCoreServices } from '@/test/support/fakes/createFakeCoreServices';
 import { SESSION_STORAGE_KEY } from '../storageKeys';
 
 jest.useFakeTimers();

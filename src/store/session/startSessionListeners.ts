@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { parseJson } from '../../services/parseJson';
-import type { AppStartListening } from '../createStore';
+import type { AppStartListening } from '@/src/createStore';
+import { parseJson } from '@/src/services/parseJson';
 import { appStarted, appStopped } from '../lifecycle';
 import { SESSION_STORAGE_KEY } from '../storageKeys';
 import {

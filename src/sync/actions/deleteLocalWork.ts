@@ -1,5 +1,5 @@
-import type { AppThunk } from '../../store/createStore';
-import { getUserStorageKey } from '../../store/storageKeys';
+import type { AppThunk } from '@/src/createStore';
+import { getUserStorageKey } from '@/src/store/storageKeys';
 import { selectOutbox } from '../outbox/outboxSelectors';
 import { EMPTY_OUTBOX, outboxRestored } from '../outbox/outboxSlice';
 import { deleteCapture } from '../queue/fileWorker';

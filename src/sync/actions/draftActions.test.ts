@@ -1,9 +1,5 @@
-import { getSamplePhotoFile } from '../../../dev/emulators/getSamplePhotoFile';
-import {
-  createFakePhone,
-  MISSION_ID,
-  type FakePhone,
-} from '../../../test/support/driver/createFakePhone';
+import { getSamplePhotoFile } from '@/dev/emulators/getSamplePhotoFile';
+import { createFakePhone, MISSION_ID, type FakePhone } from '@/test/support/driver/createFakePhone';
 import { selectDraft } from '../outbox/outboxSelectors';
 import { addDraftPhoto, discardDraft, removeDraftPhoto, updateDraft } from './draftActions';
 import { reportProblem } from './reportProblem';

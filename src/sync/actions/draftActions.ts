@@ -1,6 +1,6 @@
-import type { ErrorCode } from '../../../domain';
-import type { LocalFile } from '../../services/FileStore';
-import type { AppThunk } from '../../store/createStore';
+import type { ErrorCode } from '@/domain';
+import type { AppThunk } from '@/src/createStore';
+import type { LocalFile } from '@/src/services/storageServices';
 import type { Capture } from '../outbox/capture';
 import { getWriteId } from '../outbox/command';
 import type { Draft, DraftKey } from '../outbox/draft';

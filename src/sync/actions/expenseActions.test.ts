@@ -1,8 +1,8 @@
-import { getSamplePhotoFile } from '../../../dev/emulators/getSamplePhotoFile';
-import { buildExpense, buildPhoto } from '../../../test/support/builders';
-import { createFakePhone, MISSION_ID } from '../../../test/support/driver/createFakePhone';
-import { EXPENSE_FIELDS } from '../../../test/support/driver/driverSteps';
-import { queryExpenses, queryPhotos } from '../../store/queries/missionQueries';
+import { getSamplePhotoFile } from '@/dev/emulators/getSamplePhotoFile';
+import { queryExpenses, queryPhotos } from '@/src/store/queries/missionQueries';
+import { buildExpense, buildPhoto } from '@/test/support/builders';
+import { createFakePhone, MISSION_ID } from '@/test/support/driver/createFakePhone';
+import { EXPENSE_FIELDS } from '@/test/support/driver/driverSteps';
 import { addDraftPhoto, updateDraft } from './draftActions';
 import { deleteExpense, saveExpense } from './expenseActions';
 

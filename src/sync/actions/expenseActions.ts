@@ -1,5 +1,5 @@
-import type { Expense } from '../../../domain';
-import type { RootState } from '../../store/createStore';
+import type { Expense } from '@/domain';
+import type { RootState } from '@/src/createStore';
 import { selectDriverMission } from '../missions/driverMissionSelectors';
 import type { DraftKey } from '../outbox/draft';
 import { submitDraft } from './draftActions';

@@ -1,6 +1,6 @@
-import { getPhotoStamp } from '../../../domain';
-import type { LocalFile } from '../../services/FileStore';
-import type { AppThunk } from '../../store/createStore';
+import { getPhotoStamp } from '@/domain';
+import type { AppThunk } from '@/src/createStore';
+import type { LocalFile } from '@/src/services/storageServices';
 import { getRawFileName, type Capture } from '../outbox/capture';
 import { captureAdded } from '../outbox/outboxSlice';
 

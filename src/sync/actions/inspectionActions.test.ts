@@ -1,16 +1,16 @@
-import { getSamplePhotoFile } from '../../../dev/emulators/getSamplePhotoFile';
-import { getDamageRecords } from '../../../domain';
-import { buildInspection } from '../../../test/support/builders';
-import { buildFix } from '../../../test/support/driver/buildFixes';
+import { getSamplePhotoFile } from '@/dev/emulators/getSamplePhotoFile';
+import { getDamageRecords } from '@/domain';
+import { queryInspections, queryPhotos } from '@/src/store/queries/missionQueries';
+import { watcherAdded } from '@/src/tracking/trackingSlice';
+import { buildInspection } from '@/test/support/builders';
+import { buildFix } from '@/test/support/driver/buildFixes';
 import {
   advanceTime,
   createFakePhone,
   createOfflinePhone,
   MISSION_ID,
-} from '../../../test/support/driver/createFakePhone';
-import { addDamage, DAMAGE_FIELDS, startTransfer } from '../../../test/support/driver/driverSteps';
-import { queryInspections, queryPhotos } from '../../store/queries/missionQueries';
-import { watcherAdded } from '../../tracking/trackingSlice';
+} from '@/test/support/driver/createFakePhone';
+import { addDamage, DAMAGE_FIELDS, startTransfer } from '@/test/support/driver/driverSteps';
 import { updateDraft } from './draftActions';
 import {
   addInspectionPhoto,

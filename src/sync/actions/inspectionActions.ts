@@ -5,9 +5,9 @@ import {
   type ErrorCode,
   type Inspection,
   type InspectionKind,
-} from '../../../domain';
-import type { LocalFile } from '../../services/FileStore';
-import type { AppThunk, RootState } from '../../store/createStore';
+} from '@/domain';
+import type { AppThunk, RootState } from '@/src/createStore';
+import type { LocalFile } from '@/src/services/storageServices';
 import { selectDriverMission } from '../missions/driverMissionSelectors';
 import type { DraftKey } from '../outbox/draft';
 import { selectDriverId } from '../outbox/outboxSelectors';

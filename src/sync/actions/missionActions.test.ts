@@ -1,16 +1,12 @@
-import { buildMission } from '../../../test/support/builders';
+import { queryMissionProgress } from '@/src/store/queries/missionQueries';
+import { buildMission } from '@/test/support/builders';
 import {
   createError,
   createFakePhone,
   createOfflinePhone,
   MISSION_ID,
-} from '../../../test/support/driver/createFakePhone';
-import {
-  finishTransfer,
-  inspectVehicle,
-  startTransfer,
-} from '../../../test/support/driver/driverSteps';
-import { queryMissionProgress } from '../../store/queries/missionQueries';
+} from '@/test/support/driver/createFakePhone';
+import { finishTransfer, inspectVehicle, startTransfer } from '@/test/support/driver/driverSteps';
 import { updateInspection } from './inspectionActions';
 import { setMissionStep, transitionMission } from './missionActions';
 

@@ -1,5 +1,5 @@
-import { checkPreconditions, findTransition, type ErrorCode } from '../../../domain';
-import type { AppThunk } from '../../store/createStore';
+import { checkPreconditions, findTransition, type ErrorCode } from '@/domain';
+import type { AppThunk } from '@/src/createStore';
 import {
   selectDriverMission,
   selectMissionCommands,

@@ -1,5 +1,5 @@
-import type { Photo } from '../../../domain';
-import type { RootState } from '../../store/createStore';
+import type { Photo } from '@/domain';
+import type { RootState } from '@/src/createStore';
 import { selectDriverMission } from '../missions/driverMissionSelectors';
 import type { Capture } from '../outbox/capture';
 import type { RecordChange } from './queueRecordChanges';

@@ -1,4 +1,5 @@
-import { getSamplePhotoFile } from '../../../dev/emulators/getSamplePhotoFile';
+import { getSamplePhotoFile } from '@/dev/emulators/getSamplePhotoFile';
+import { queryExpenses, queryPhotos } from '@/src/store/queries/missionQueries';
 import {
   advanceTime,
   createError,
@@ -6,14 +7,9 @@ import {
   MISSION_ID,
   refuseWrites,
   type FakePhone,
-} from '../../../test/support/driver/createFakePhone';
-import {
-  addExpense,
-  finishTransfer,
-  startTransfer,
-} from '../../../test/support/driver/driverSteps';
-import { buildCorrectionEvent } from '../../../test/support/missionBuilders';
-import { queryExpenses, queryPhotos } from '../../store/queries/missionQueries';
+} from '@/test/support/driver/createFakePhone';
+import { addExpense, finishTransfer, startTransfer } from '@/test/support/driver/driverSteps';
+import { buildCorrectionEvent } from '@/test/support/missionBuilders';
 import { selectQueueCounts } from '../queue/selectQueueCounts';
 import { addInspectionPhoto, updateInspection } from './inspectionActions';
 import { transitionMission } from './missionActions';

@@ -1,4 +1,4 @@
-import type { AppThunk, RootState } from '../../store/createStore';
+import type { AppThunk, RootState } from '@/src/createStore';
 import { selectServerRecord } from '../missions/snapshotSelectors';
 import type { Command } from '../outbox/command';
 import { selectCaptures, selectUnsentCommands } from '../outbox/outboxSelectors';

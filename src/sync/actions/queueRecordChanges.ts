@@ -1,5 +1,5 @@
-import type { ErrorCode } from '../../../domain';
-import type { AppThunk, RootState } from '../../store/createStore';
+import type { ErrorCode } from '@/domain';
+import type { AppThunk, RootState } from '@/src/createStore';
 import { selectDriverMission } from '../missions/driverMissionSelectors';
 import { getLockReason } from '../missions/getLockReason';
 import { selectServerRecord } from '../missions/snapshotSelectors';

@@ -3,8 +3,8 @@ import {
   getCurrentStep,
   getMissionProgressId,
   type InspectionKind,
-} from '../../../domain';
-import type { RootState } from '../../store/createStore';
+} from '@/domain';
+import type { RootState } from '@/src/createStore';
 import type { DriverMission } from '../missions/driverMissionSelectors';
 import type { CommandInput, DriverAction, TransitionCommand } from '../outbox/command';
 import { selectDriverId } from '../outbox/outboxSelectors';

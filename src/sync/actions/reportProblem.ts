@@ -1,4 +1,4 @@
-import type { ProblemType } from '../../../domain';
+import type { ProblemType } from '@/domain';
 import type { DraftKey } from '../outbox/draft';
 import { commandsQueued } from '../outbox/outboxSlice';
 import { submitDraft } from './draftActions';

@@ -1,4 +1,4 @@
-import { getSignatureId, type Signature } from '../../../domain';
+import { getSignatureId, type Signature } from '@/domain';
 import { selectDriverId } from '../outbox/outboxSelectors';
 import { queueRecordChanges, type DriverThunk } from './queueRecordChanges';
 

@@ -1,5 +1,5 @@
-import { applyStatusChange, findTransition, type Mission } from '../../../domain';
-import type { AuthUser } from '../../services/AuthService';
+import { applyStatusChange, findTransition, type Mission } from '@/domain';
+import type { AuthUser } from '@/src/services/backendServices';
 import type { Command, TransitionCommand } from '../outbox/command';
 
 function applyTransition(mission: Mission, command: TransitionCommand, driver: AuthUser): Mission {

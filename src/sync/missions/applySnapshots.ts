@@ -1,6 +1,6 @@
-import type { AppThunk } from '../../store/createStore';
-import { queryMission, queryPhotos } from '../../store/queries/missionQueries';
-import { selectIsAuthenticated } from '../../store/session/sessionSlice';
+import type { AppThunk } from '@/src/createStore';
+import { queryMission, queryPhotos } from '@/src/store/queries/missionQueries';
+import { selectIsAuthenticated } from '@/src/store/session/sessionSlice';
 import { isUnsent } from '../outbox/command';
 import {
   selectCommands,

@@ -2,12 +2,16 @@ import { createSelector } from '@reduxjs/toolkit';
 import {
   getCurrentStep,
   hasStatus,
+  parseDocument,
+  type DocumentOf,
   type Expense,
   type Mission,
+  type MissionEvent,
   type MissionPrice,
   type MissionRecords,
-} from '../../../domain';
-import type { RootState } from '../../store/createStore';
+} from '@/domain';
+import type { RootState } from '@/src/createStore';
+import type { AuthUser } from '@/src/services/backendServices';
 import {
   queryExpenses,
   queryInspections,
@@ -16,12 +20,12 @@ import {
   queryMissionProgress,
   queryPhotos,
   querySignatures,
-} from '../../store/queries/missionQueries';
-import { selectUser } from '../../store/session/sessionSlice';
+} from '@/src/store/queries/missionQueries';
+import { selectUser } from '@/src/store/session/sessionSlice';
+import { isUnsent, type Command, type RecordCollection } from '../outbox/command';
 import { selectCommands, selectStoredMissions } from '../outbox/outboxSelectors';
 import { getInterruption, type Interruption } from '../outbox/storedMission';
 import { applyLocalTransitions } from './applyLocalTransitions';
-import { mergeEvents, mergeRecords } from './mergeRecords';
 import { selectServerDocuments } from './snapshotSelectors';
 
 export interface DriverMissionSummary {
@@ -42,6 +46,50 @@ export const selectMissionCommands = createSelector(
   [selectCommands, (_state: RootState, missionId: string) => missionId],
   (commands, missionId) => commands.filter((command) => command.missionId === missionId),
 );
+
+/** Applies the writes in `commands` over `serverDocuments`, keeping the server's own fields. */
+function mergeRecords<Name extends RecordCollection>(
+  collection: Name,
+  serverDocuments: readonly DocumentOf<Name>[],
+  commands: readonly Command[],
+): DocumentOf<Name>[] {
+  const documentsById = new Map(serverDocuments.map((document) => [document.id, document]));
+  for (const command of commands) {
+    if (command.type !== 'write' || command.record.collection !== collection) continue;
+    const local = command.record.document;
+    const server = documentsById.get(local.id);
+
+    if (command.isDeletion) {
+      if (command.state !== 'refused') documentsById.delete(local.id);
+    } else if (!server || isUnsent(command) || local.revision > server.revision) {
+      documentsById.set(local.id, parseDocument(collection, { ...server, ...local }));
+    }
+  }
+  return [...documentsById.values()];
+}
+
+/** Adds the problem reports in `commands` that `serverEvents` does not include yet. */
+function mergeEvents(
+  serverEvents: readonly MissionEvent[],
+  commands: readonly Command[],
+  driver: AuthUser,
+): MissionEvent[] {
+  const localEvents = commands
+    .filter((command) => command.type === 'problem')
+    .filter((command) => !serverEvents.some((event) => event.id === command.id))
+    .map(({ id, missionId, problemType, note, queuedAt }) => ({
+      id,
+      missionId,
+      type: 'problem_reported' as const,
+      problemType,
+      actorId: driver.id,
+      actorName: driver.fullName,
+      reason: note,
+      occurredAt: queuedAt,
+      recordedAt: queuedAt,
+    }));
+  return [...serverEvents, ...localEvents];
+}
 
 export const selectMissionSummary = createSelector(
   [

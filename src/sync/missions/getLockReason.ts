@@ -1,4 +1,4 @@
-import type { ErrorCode, Expense, Mission } from '../../../domain';
+import type { ErrorCode, Expense, Mission } from '@/domain';
 import type { OwnedRecord } from '../outbox/command';
 
 /** A photo locks with the inspection or expense that it belongs to. */

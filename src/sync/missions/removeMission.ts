@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { AppThunk } from '../../store/createStore';
-import { createTrackStorage } from '../../tracking/createTrackStorage';
+import type { AppThunk } from '@/src/createStore';
 import { discardDraft } from '../actions/draftActions';
 import {
   selectOutbox,
@@ -9,6 +8,7 @@ import {
 } from '../outbox/outboxSelectors';
 import { captureUpdated, missionRemoved } from '../outbox/outboxSlice';
 import { getInterruption, type StoredMission } from '../outbox/storedMission';
+import { createTrackStorage } from '../track/createTrackStorage';
 import { selectOpenMissions } from './snapshotSelectors';
 import { selectViewedMissionIds } from './viewedMissionsSlice';
 

@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { CollectionName, DocumentOf } from '../../../domain';
-import type { DocumentQuery } from '../../services/Database';
-import { api } from '../../store/api/api';
-import type { RootState } from '../../store/createStore';
-import { isDeepEqual } from '../../store/isDeepEqual';
-import { queryOpenDriverMissions } from '../../store/queries/driverQueries';
+import type { CollectionName, DocumentOf } from '@/domain';
+import type { RootState } from '@/src/createStore';
+import type { DocumentQuery } from '@/src/services/Database';
+import { api } from '@/src/store/api/api';
+import { isDeepEqual } from '@/src/store/isDeepEqual';
+import { queryOpenDriverMissions } from '@/src/store/queries/driverQueries';
 import {
   queryExpenses,
   queryInspections,
@@ -14,7 +14,7 @@ import {
   queryMissionProgress,
   queryPhotos,
   querySignatures,
-} from '../../store/queries/missionQueries';
+} from '@/src/store/queries/missionQueries';
 import type { RecordCollection } from '../outbox/command';
 import { selectOutbox, selectStoredMissions } from '../outbox/outboxSelectors';
 import { selectViewedMissionIds } from './viewedMissionsSlice';

@@ -1,5 +1,5 @@
-import type { Mission } from '../../../domain';
-import { buildInspection, buildMission, buildMissionPrice } from '../../../test/support/builders';
+import type { Mission } from '@/domain';
+import { buildInspection, buildMission, buildMissionPrice } from '@/test/support/builders';
 import {
   advanceTime,
   createError,
@@ -7,12 +7,8 @@ import {
   createOfflinePhone,
   MISSION_ID,
   type FakePhone,
-} from '../../../test/support/driver/createFakePhone';
-import {
-  addExpense,
-  finishTransfer,
-  startTransfer,
-} from '../../../test/support/driver/driverSteps';
+} from '@/test/support/driver/createFakePhone';
+import { addExpense, finishTransfer, startTransfer } from '@/test/support/driver/driverSteps';
 import { dismissMission, transitionMission } from '../actions';
 import { selectDriverMissions } from './driverMissionSelectors';
 import { missionViewOpened } from './viewedMissionsSlice';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { errorCodeSchema, photoOwnerFieldsSchema } from '../../../domain';
+import { errorCodeSchema, photoOwnerFieldsSchema } from '@/domain';
 
 /** A photo file on this phone. Its `id` is that of the photo document. */
 export const captureSchema = photoOwnerFieldsSchema

@@ -11,7 +11,7 @@ import {
   problemTypeSchema,
   signatureSchema,
   timestampSchema,
-} from '../../../domain';
+} from '@/domain';
 
 const stepSchema = ownedDocumentSchema.extend({
   currentStep: missionProgressSchema.shape.currentStep,

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
-import type { KeyValueStorage } from '../../services/KeyValueStorage';
-import { parseJson } from '../../services/parseJson';
-import { getUserStorageKey } from '../../store/storageKeys';
+import { parseJson } from '@/src/services/parseJson';
+import type { KeyValueStorage } from '@/src/services/storageServices';
+import { getUserStorageKey } from '@/src/store/storageKeys';
 import { captureSchema } from './capture';
 import { commandSchema, sortCommands } from './command';
 import { draftSchema } from './draft';

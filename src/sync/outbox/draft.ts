@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../../../domain';
+import { idSchema, type InspectionKind } from '@/domain';
 
 /** The autosaved input of a form that has not been submitted. It is never sent. */
 export const draftSchema = z.object({
@@ -16,4 +16,16 @@ export type DraftKey = Pick<Draft, 'missionId' | 'name'>;
 
 export function getDraftId({ missionId, name }: DraftKey): string {
   return `${missionId}/${name}`;
+}
+
+export function getDamageDraftKey(
+  missionId: string,
+  kind: InspectionKind,
+  damageId = 'new',
+): DraftKey {
+  return { missionId, name: `damage/${kind}/${damageId}` };
+}
+
+export function getExpenseDraftKey(missionId: string, expenseId = 'new'): DraftKey {
+  return { missionId, name: `expense/${expenseId}` };
 }

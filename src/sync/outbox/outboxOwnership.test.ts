@@ -1,12 +1,12 @@
+import { signOut } from '@/src/store/session/sessionThunks';
+import { SESSION_STORAGE_KEY } from '@/src/store/storageKeys';
 import {
   advanceTime,
   createOfflinePhone,
   MISSION_ID,
   type FakePhone,
-} from '../../../test/support/driver/createFakePhone';
-import { addExpense } from '../../../test/support/driver/driverSteps';
-import { signOut } from '../../store/session/sessionThunks';
-import { SESSION_STORAGE_KEY } from '../../store/storageKeys';
+} from '@/test/support/driver/createFakePhone';
+import { addExpense } from '@/test/support/driver/driverSteps';
 import { deleteLocalWork } from '../actions';
 import { selectDriverMissions } from '../missions/driverMissionSelectors';
 import { selectQueueCounts } from '../queue/selectQueueCounts';

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { AppError } from '../../../domain';
-import type { RootState } from '../../store/createStore';
-import { selectIsAuthenticated } from '../../store/session/sessionSlice';
+import { AppError } from '@/domain';
+import type { RootState } from '@/src/createStore';
+import { selectIsAuthenticated } from '@/src/store/session/sessionSlice';
 import { getWriteId, isUnsent, sortCommands } from './command';
 import { getDraftId, type DraftKey } from './draft';
 import { EMPTY_OUTBOX } from './outboxSlice';

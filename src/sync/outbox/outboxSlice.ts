@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { hasStatus, STARTED_STATUSES, type ErrorCode, type Mission } from '../../../domain';
-import { signedOut } from '../../store/session/sessionSlice';
+import { hasStatus, STARTED_STATUSES, type ErrorCode, type Mission } from '@/domain';
+import { signedOut } from '@/src/store/session/sessionSlice';
 import type { Capture } from './capture';
 import type { Command, CommandInput } from './command';
 import { getDraftId, type Draft, type DraftKey } from './draft';

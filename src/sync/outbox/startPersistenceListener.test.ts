@@ -1,15 +1,15 @@
-import { getSamplePhotoFile } from '../../../dev/emulators/getSamplePhotoFile';
-import { SECOND_MS } from '../../../domain';
+import { getSamplePhotoFile } from '@/dev/emulators/getSamplePhotoFile';
+import { SECOND_MS } from '@/domain';
+import { queryInspections } from '@/src/store/queries/missionQueries';
+import { getUserStorageKey } from '@/src/store/storageKeys';
 import {
   advanceTime,
   createFakePhone,
   createOfflinePhone,
   MISSION_ID,
   type FakePhone,
-} from '../../../test/support/driver/createFakePhone';
-import { addExpense, inspectVehicle } from '../../../test/support/driver/driverSteps';
-import { queryInspections } from '../../store/queries/missionQueries';
-import { getUserStorageKey } from '../../store/storageKeys';
+} from '@/test/support/driver/createFakePhone';
+import { addExpense, inspectVehicle } from '@/test/support/driver/driverSteps';
 import { addInspectionPhoto, updateInspection } from '../actions';
 import { selectCaptures, selectOutbox, selectSaveState } from './outboxSelectors';
 

@@ -1,6 +1,6 @@
-import { SECOND_MS } from '../../../domain';
-import type { KeyValueStorage } from '../../services/KeyValueStorage';
-import type { AppStartListening } from '../../store/createStore';
+import { SECOND_MS } from '@/domain';
+import type { AppStartListening } from '@/src/createStore';
+import type { KeyValueStorage } from '@/src/services/storageServices';
 import { retryRequested } from '../queue/attemptsSlice';
 import { startSerialListener } from '../startSerialListener';
 import { createOutboxStorage } from './createOutboxStorage';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { missionSchema } from '../../../domain';
+import { missionSchema } from '@/domain';
 
 /** The newest server snapshot of a mission, which outlives its row in the list of open ones. */
 export const storedMissionSchema = z.object({

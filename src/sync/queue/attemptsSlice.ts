@@ -1,7 +1,7 @@
 import { createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import type { ErrorCode } from '../../../domain';
-import { connectionRestored } from '../../store/connectivity/connectivitySlice';
-import { signedIn } from '../../store/session/sessionSlice';
+import type { ErrorCode } from '@/domain';
+import { connectionRestored } from '@/src/store/connectivity/connectivitySlice';
+import { signedIn } from '@/src/store/session/sessionSlice';
 
 export interface Attempt {
   phase: 'running' | 'backoff' | 'idle';

@@ -1,20 +1,16 @@
-import { MINUTE_MS, SECOND_MS } from '../../../domain';
-import { buildMission } from '../../../test/support/builders';
+import { MINUTE_MS, SECOND_MS } from '@/domain';
+import { REQUEST_TIMEOUT_MS, runWithTimeout } from '@/src/services/runWithTimeout';
+import { selectIsOffline } from '@/src/store/connectivity/connectivitySlice';
+import { queryExpenses, queryInspections } from '@/src/store/queries/missionQueries';
+import { buildMission } from '@/test/support/builders';
 import {
   advanceTime,
   createError,
   createFakePhone,
   createOfflinePhone,
   MISSION_ID,
-} from '../../../test/support/driver/createFakePhone';
-import {
-  addExpense,
-  finishTransfer,
-  startTransfer,
-} from '../../../test/support/driver/driverSteps';
-import { REQUEST_TIMEOUT_MS, runWithTimeout } from '../../services/runWithTimeout';
-import { selectIsOffline } from '../../store/connectivity/connectivitySlice';
-import { queryExpenses, queryInspections } from '../../store/queries/missionQueries';
+} from '@/test/support/driver/createFakePhone';
+import { addExpense, finishTransfer, startTransfer } from '@/test/support/driver/driverSteps';
 import { transitionMission, updateInspection } from '../actions';
 
 const TWO_OFFERS = [

@@ -7,7 +7,7 @@ import {
   PROBLEM_TYPE_LABELS,
   type Expense,
   type InspectionKind,
-} from '../../../domain';
+} from '@/domain';
 import type { Command, DriverAction, OwnedRecord } from '../outbox/command';
 
 export interface QueueItemLabel {

@@ -1,9 +1,9 @@
-import { getSamplePhotoFile } from '../../../dev/emulators/getSamplePhotoFile';
+import { getSamplePhotoFile } from '@/dev/emulators/getSamplePhotoFile';
 import {
   createFakePhone,
   createOfflinePhone,
   MISSION_ID,
-} from '../../../test/support/driver/createFakePhone';
+} from '@/test/support/driver/createFakePhone';
 import { addInspectionPhoto } from '../actions';
 
 const RAW_FILE = getSamplePhotoFile('left');

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { PHOTO_LONG_EDGE_PX } from '../../../domain';
-import type { AppThunk } from '../../store/createStore';
+import { PHOTO_LONG_EDGE_PX } from '@/domain';
+import type { AppThunk } from '@/src/createStore';
 import { getRawFileName, getResizedFileName, type Capture } from '../outbox/capture';
 import { selectCaptures } from '../outbox/outboxSelectors';
 import { captureDeleted, captureUpdated } from '../outbox/outboxSlice';

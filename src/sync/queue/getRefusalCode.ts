@@ -1,6 +1,6 @@
-import { toAppErrorData, type ErrorCode } from '../../../domain';
-import type { RootState } from '../../store/createStore';
-import { selectIsAuthenticated } from '../../store/session/sessionSlice';
+import { toAppErrorData, type ErrorCode } from '@/domain';
+import type { RootState } from '@/src/createStore';
+import { selectIsAuthenticated } from '@/src/store/session/sessionSlice';
 
 /** Returns `null` if repeating the request that failed with `error` can succeed. */
 export function getRefusalCode(error: unknown, state: RootState): ErrorCode | null {

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { ErrorCode } from '../../../domain';
-import type { RootState } from '../../store/createStore';
-import { queryExpenses } from '../../store/queries/missionQueries';
+import type { ErrorCode } from '@/domain';
+import type { RootState } from '@/src/createStore';
+import { queryExpenses } from '@/src/store/queries/missionQueries';
 import { selectDriverMission } from '../missions/driverMissionSelectors';
 import { getLockReason } from '../missions/getLockReason';
 import { selectServerDocuments, selectServerRecord } from '../missions/snapshotSelectors';

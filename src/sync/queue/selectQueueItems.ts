@@ -1,5 +1,5 @@
-import type { ErrorCode, Mission } from '../../../domain';
-import type { RootState } from '../../store/createStore';
+import type { ErrorCode, Mission } from '@/domain';
+import type { RootState } from '@/src/createStore';
 import type { Capture } from '../outbox/capture';
 import { getWriteId, type Command } from '../outbox/command';
 import {

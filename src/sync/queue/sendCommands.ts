@@ -1,10 +1,10 @@
-import { REQUEST_TIMEOUT_MS } from '../../services/runWithTimeout';
-import type { CoreServices } from '../../services/Services';
-import type { AppThunk } from '../../store/createStore';
-import { createTrackSender } from '../../tracking/createTrackSender';
+import type { AppThunk } from '@/src/createStore';
+import { REQUEST_TIMEOUT_MS } from '@/src/services/runWithTimeout';
+import type { CoreServices } from '@/src/services/Services';
 import type { Command, WriteCommand } from '../outbox/command';
 import { selectDriverId } from '../outbox/outboxSelectors';
 import { commandRefused, commandsAcknowledged } from '../outbox/outboxSlice';
+import { createTrackSender } from '../track/createTrackSender';
 import { getRefusalCode } from './getRefusalCode';
 
 function toDocumentWrite({ record: { collection, document }, isDeletion }: WriteCommand) {

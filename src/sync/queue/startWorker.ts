@@ -1,11 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { MINUTE_MS, SECOND_MS, toAppErrorData } from '../../../domain';
+import { MINUTE_MS, SECOND_MS, toAppErrorData } from '@/domain';
+import type { AppStartListening, AppThunk, RootState } from '@/src/createStore';
 import {
   connectionRestored,
   linkChanged,
   requestFailed,
-} from '../../store/connectivity/connectivitySlice';
-import type { AppStartListening, AppThunk, RootState } from '../../store/createStore';
+} from '@/src/store/connectivity/connectivitySlice';
 import { selectSaveState } from '../outbox/outboxSelectors';
 import {
   attemptFailed,

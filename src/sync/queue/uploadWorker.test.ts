@@ -1,15 +1,15 @@
-import { getSamplePhotoFile } from '../../../dev/emulators/getSamplePhotoFile';
-import { MINUTE_MS, SECOND_MS } from '../../../domain';
+import { getSamplePhotoFile } from '@/dev/emulators/getSamplePhotoFile';
+import { MINUTE_MS, SECOND_MS } from '@/domain';
+import type { MediaStore } from '@/src/services/backendServices';
+import { connectionRestored } from '@/src/store/connectivity/connectivitySlice';
 import {
   advanceTime,
   createError,
   createFakePhone,
   createOfflinePhone,
   MISSION_ID,
-} from '../../../test/support/driver/createFakePhone';
-import { inspectVehicle } from '../../../test/support/driver/driverSteps';
-import type { MediaStore } from '../../services/MediaStore';
-import { connectionRestored } from '../../store/connectivity/connectivitySlice';
+} from '@/test/support/driver/createFakePhone';
+import { inspectVehicle } from '@/test/support/driver/driverSteps';
 import { addInspectionPhoto, retryRequested } from '../actions';
 
 const takePhoto = addInspectionPhoto(MISSION_ID, 'departure', 'left', getSamplePhotoFile('left'));

@@ -1,5 +1,5 @@
-import { AppError, getPhotoKey } from '../../../domain';
-import type { AppThunk, RootState } from '../../store/createStore';
+import { AppError, getPhotoKey } from '@/domain';
+import type { AppThunk, RootState } from '@/src/createStore';
 import { getResizedFileName, type Capture } from '../outbox/capture';
 import { selectCanSend, selectUnsentCaptures } from '../outbox/outboxSelectors';
 import { captureUpdated } from '../outbox/outboxSlice';

@@ -1,5 +1,5 @@
-import type { CallableInput, CallableName } from '../../../domain';
-import type { CallerKind, TestCallers } from '../../support/emulator/createTestCallers';
+import type { CallableInput, CallableName } from '@/domain';
+import type { CallerKind, TestCallers } from '@/test/support/emulator/createTestCallers';
 
 export interface AccessCase<Name extends CallableName = CallableName> {
   /** Follows the callable's name in the test's title. */

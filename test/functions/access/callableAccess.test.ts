@@ -1,10 +1,10 @@
-import { callables, type CallableName } from '../../../domain';
+import { callables, type CallableName } from '@/domain';
 import {
   createTestCallers,
   listAllowedCallers,
   type TestCallers,
-} from '../../support/emulator/createTestCallers';
-import { disableClientEmails } from '../../support/emulator/disableClientEmails';
+} from '@/test/support/emulator/createTestCallers';
+import { disableClientEmails } from '@/test/support/emulator/disableClientEmails';
 import type { AccessCase, AccessTable } from './accessCase';
 import { INVOICE_ACCESS } from './invoiceAccess';
 import { MISSION_ACCESS } from './missionAccess';

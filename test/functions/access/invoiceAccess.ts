@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '../../../dev/emulators/adminDatabase';
-import { getLineId, type InvoiceStatus } from '../../../domain';
-import type { invoiceCallables } from '../../../domain/invoices/invoiceCallables';
-import type { CallerKind, TestCallers } from '../../support/emulator/createTestCallers';
-import { BILLING_PERIOD, storeEndedMission } from '../../support/emulator/invoiceFixtures';
-import { buildFeeLine, buildInvoice } from '../../support/invoiceBuilders';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import { getLineId, type InvoiceStatus } from '@/domain';
+import type { invoiceCallables } from '@/domain/invoices/invoiceCallables';
+import type { CallerKind, TestCallers } from '@/test/support/emulator/createTestCallers';
+import { BILLING_PERIOD, storeEndedMission } from '@/test/support/emulator/invoiceFixtures';
+import { buildFeeLine, buildInvoice } from '@/test/support/invoiceBuilders';
 import type { AccessTable } from './accessCase';
 
 /** Stores an invoice with two fees. Each callable ignores the fields that it does not declare. */

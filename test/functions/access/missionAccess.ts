@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { missionCallables } from '../../../domain/missions/missionCallables';
-import { buildMissionRequest, buildSignature } from '../../support/builders';
-import { storeReassignedMission } from '../../support/emulator/createTestCallers';
+import type { missionCallables } from '@/domain/missions/missionCallables';
+import { buildMissionRequest, buildSignature } from '@/test/support/builders';
+import { storeReassignedMission } from '@/test/support/emulator/createTestCallers';
 import { storePhoto } from '../media/mediaFixtures';
 import { createEventIds } from '../missions/missionFixtures';
 import { CLIENT_ORG_USERS, type AccessTable } from './accessCase';

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '../../../dev/emulators/adminDatabase';
-import type { CallableInput, CallableName, Organization } from '../../../domain';
-import type { organizationCallables } from '../../../domain/organizations/organizationCallables';
-import { buildMembership } from '../../support/builders';
-import type { CallerKind } from '../../support/emulator/createTestCallers';
-import { createUniqueEmail } from '../../support/emulator/createTestUser';
-import { buildInvite } from '../../support/organizationBuilders';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import type { CallableInput, CallableName, Organization } from '@/domain';
+import type { organizationCallables } from '@/domain/organizations/organizationCallables';
+import { buildMembership } from '@/test/support/builders';
+import type { CallerKind } from '@/test/support/emulator/createTestCallers';
+import { createUniqueEmail } from '@/test/support/emulator/createTestUser';
+import { buildInvite } from '@/test/support/organizationBuilders';
 import { ORGANIZATION_DETAILS } from '../organizations/organizationFixtures';
 import { CLIENT_ORG_ADMINS, type AccessCase, type AccessTable } from './accessCase';
 

@@ -1,5 +1,5 @@
-import type { placeCallables } from '../../../domain/places/placeCallables';
-import { buildCompanyPlace, storeSavedPlace } from '../../support/emulator/storeSavedPlace';
+import type { placeCallables } from '@/domain/places/placeCallables';
+import { buildCompanyPlace, storeSavedPlace } from '@/test/support/emulator/storeSavedPlace';
 import { CLIENT_ORG_USERS, type AccessTable } from './accessCase';
 
 export const PLACE_ACCESS: AccessTable<typeof placeCallables> = {

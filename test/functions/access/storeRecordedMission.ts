@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '../../../dev/emulators/adminDatabase';
-import type { MissionStatus } from '../../../domain';
-import { buildInspection, buildRequiredPhotos, buildSignature } from '../../support/builders';
-import { storeReassignedMission, type TestCallers } from '../../support/emulator/createTestCallers';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import type { MissionStatus } from '@/domain';
+import { buildInspection, buildRequiredPhotos, buildSignature } from '@/test/support/builders';
+import {
+  storeReassignedMission,
+  type TestCallers,
+} from '@/test/support/emulator/createTestCallers';
 
 /** Stores a reassigned mission with the records that satisfy every transition's preconditions. */
 export async function storeRecordedMission(callers: TestCallers, status: MissionStatus) {

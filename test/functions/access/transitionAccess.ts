@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { findTransition, type MissionAction, type MissionStatus } from '../../../domain';
-import { storeReassignedMission, type CallerKind } from '../../support/emulator/createTestCallers';
+import { findTransition, type MissionAction, type MissionStatus } from '@/domain';
+import { storeReassignedMission, type CallerKind } from '@/test/support/emulator/createTestCallers';
 import { CLIENT_ORG_USERS, type AccessCase } from './accessCase';
 import { storeRecordedMission } from './storeRecordedMission';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '../../../dev/emulators/adminDatabase';
-import type { vehicleCallables } from '../../../domain/vehicles/vehicleCallables';
-import { buildVehicle } from '../../support/builders';
-import type { TestCallers } from '../../support/emulator/createTestCallers';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import type { vehicleCallables } from '@/domain/vehicles/vehicleCallables';
+import { buildVehicle } from '@/test/support/builders';
+import type { TestCallers } from '@/test/support/emulator/createTestCallers';
 import { CLIENT_ORG_ADMINS, CLIENT_ORG_USERS, type AccessTable } from './accessCase';
 
 function buildUniqueVehicle({ company }: TestCallers) {

@@ -1,12 +1,12 @@
-import { readStoredDocument, readStoredDocuments } from '../../../dev/emulators/adminDatabase';
-import { queryMission } from '../../../src/store/queries/missionQueries';
+import { readStoredDocument, readStoredDocuments } from '@/dev/emulators/adminDatabase';
+import { queryMission } from '@/src/store/queries/missionQueries';
 import {
   createTestCompany,
   createTestMember,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
-import { createTestUser } from '../../support/emulator/createTestUser';
+} from '@/test/support/emulator/createTestCompany';
+import { createTestUser } from '@/test/support/emulator/createTestUser';
 import { createInvite, getOutcomes, readMembership } from '../organizations/organizationFixtures';
 
 let company: TestCompany;

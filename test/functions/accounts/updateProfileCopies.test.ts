@@ -1,11 +1,11 @@
-import { readStoredDocument, storeDocuments } from '../../../dev/emulators/adminDatabase';
-import { waitUntil } from '../../../dev/waitUntil';
-import { getMembershipId, type Membership } from '../../../domain';
+import { readStoredDocument, storeDocuments } from '@/dev/emulators/adminDatabase';
+import { waitUntil } from '@/dev/waitUntil';
+import { getMembershipId, type Membership } from '@/domain';
 import {
   createTestCompany,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
+} from '@/test/support/emulator/createTestCompany';
 import { readMembership } from '../organizations/organizationFixtures';
 
 const NEW_DETAILS = { fullName: 'Tomas De Wit', phone: '+32 470 11 22 33' };

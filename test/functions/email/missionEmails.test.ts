@@ -1,19 +1,15 @@
-import {
-  adminFirestore,
-  readStoredDocuments,
-  storeDocuments,
-} from '../../../dev/emulators/adminDatabase';
-import { sendTransition } from '../../../dev/seed/missions/sendTransition';
-import { OPEN_STATUSES } from '../../../domain';
-import { buildStop } from '../../support/builders';
-import { advanceMission } from '../../support/emulator/advanceMission';
+import { adminFirestore, readStoredDocuments, storeDocuments } from '@/dev/emulators/adminDatabase';
+import { sendTransition } from '@/dev/seed/missions/sendTransition';
+import { OPEN_STATUSES } from '@/domain';
+import { buildStop } from '@/test/support/builders';
+import { advanceMission } from '@/test/support/emulator/advanceMission';
 import {
   createTestCompany,
   createTestMember,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
-import { waitForEmail } from '../../support/emulator/readInbox';
+} from '@/test/support/emulator/createTestCompany';
+import { waitForEmail } from '@/test/support/emulator/readInbox';
 import {
   createSecondDriver,
   readEmailRecipients,

@@ -3,13 +3,13 @@ import {
   adminFirestore,
   readStoredDocument,
   readStoredDocuments,
-} from '../../../dev/emulators/adminDatabase';
-import { GREYLISTED_EMAIL_DOMAIN, REJECTED_EMAIL_DOMAIN } from '../../../dev/mail/mailSettings';
-import { waitUntil } from '../../../dev/waitUntil';
-import type { EmailLog } from '../../../domain';
-import { advanceMission } from '../../support/emulator/advanceMission';
-import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
-import { readInbox } from '../../support/emulator/readInbox';
+} from '@/dev/emulators/adminDatabase';
+import { GREYLISTED_EMAIL_DOMAIN, REJECTED_EMAIL_DOMAIN } from '@/dev/mail/mailSettings';
+import { waitUntil } from '@/dev/waitUntil';
+import type { EmailLog } from '@/domain';
+import { advanceMission } from '@/test/support/emulator/advanceMission';
+import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
+import { readInbox } from '@/test/support/emulator/readInbox';
 
 let company: TestCompany;
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 import { z } from 'zod';
-import { adminFirestore } from '../../../dev/emulators/adminDatabase';
-import fixture from '../../fixtures/v1/serverDocuments.json';
-import { createTestUser } from '../../support/emulator/createTestUser';
+import { adminFirestore } from '@/dev/emulators/adminDatabase';
+import fixture from '@/test/fixtures/v1/serverDocuments.json';
+import { createTestUser } from '@/test/support/emulator/createTestUser';
 
 type Collections = Record<string, Record<string, object>>;
 

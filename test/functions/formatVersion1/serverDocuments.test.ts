@@ -1,16 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { readMission, sendTransition } from '../../../dev/seed/missions/sendTransition';
-import {
-  getConditionReportKey,
-  getPhotoKey,
-  parseDocument,
-  type CollectionName,
-} from '../../../domain';
-import fixture from '../../fixtures/v1/serverDocuments.json';
-import { buildMissionRequest } from '../../support/builders';
-import { createUniqueEmail } from '../../support/emulator/createTestUser';
-import { readInvoice } from '../../support/emulator/invoiceFixtures';
-import { extractPdfPages } from '../../support/extractPdfPages';
+import { readMission, sendTransition } from '@/dev/seed/missions/sendTransition';
+import { getConditionReportKey, getPhotoKey, parseDocument, type CollectionName } from '@/domain';
+import fixture from '@/test/fixtures/v1/serverDocuments.json';
+import { buildMissionRequest } from '@/test/support/builders';
+import { createUniqueEmail } from '@/test/support/emulator/createTestUser';
+import { readInvoice } from '@/test/support/emulator/invoiceFixtures';
+import { extractPdfPages } from '@/test/support/extractPdfPages';
 import { downloadBytes } from '../media/mediaFixtures';
 import { restoreServerDocuments } from './restoreServerDocuments';
 

@@ -1,10 +1,10 @@
-import { adminFirestore, readStoredDocuments } from '../../../dev/emulators/adminDatabase';
-import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
+import { adminFirestore, readStoredDocuments } from '@/dev/emulators/adminDatabase';
+import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
 import {
   readInvoice,
   storeEndedMission,
   storeExpense,
-} from '../../support/emulator/invoiceFixtures';
+} from '@/test/support/emulator/invoiceFixtures';
 
 let company: TestCompany;
 beforeEach(async () => {

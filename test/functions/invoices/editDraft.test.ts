@@ -1,13 +1,13 @@
-import { readStoredDocument } from '../../../dev/emulators/adminDatabase';
-import { getLineId } from '../../../domain';
-import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
+import { readStoredDocument } from '@/dev/emulators/adminDatabase';
+import { getLineId } from '@/domain';
+import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
 import {
   createSampleDraft,
   generateDrafts,
   readInvoice,
   storeEndedMission,
   storeExpense,
-} from '../../support/emulator/invoiceFixtures';
+} from '@/test/support/emulator/invoiceFixtures';
 
 let company: TestCompany;
 let invoiceId: string;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
-import { storeDocuments } from '../../../dev/emulators/adminDatabase';
-import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
-import { buildFeeLine, buildInvoice } from '../../support/invoiceBuilders';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
+import { buildFeeLine, buildInvoice } from '@/test/support/invoiceBuilders';
 
 let company: TestCompany;
 beforeAll(async () => {

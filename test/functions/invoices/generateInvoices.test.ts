@@ -1,22 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import {
-  adminFirestore,
-  readStoredDocument,
-  storeDocuments,
-} from '../../../dev/emulators/adminDatabase';
-import { MAX_INVOICE_LINE_COUNT } from '../../../domain';
-import { buildMissionPrice } from '../../support/builders';
+import { adminFirestore, readStoredDocument, storeDocuments } from '@/dev/emulators/adminDatabase';
+import { MAX_INVOICE_LINE_COUNT } from '@/domain';
+import { buildMissionPrice } from '@/test/support/builders';
 import {
   createTestCompany,
   createTestMember,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
+} from '@/test/support/emulator/createTestCompany';
 import {
   createSampleDraft,
   generateDrafts,
   storeEndedMission,
   storeExpense,
-} from '../../support/emulator/invoiceFixtures';
+} from '@/test/support/emulator/invoiceFixtures';
 
 let company: TestCompany;
 beforeEach(async () => {

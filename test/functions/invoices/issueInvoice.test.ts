@@ -1,9 +1,9 @@
-import { adminFirestore, storeDocuments } from '../../../dev/emulators/adminDatabase';
-import { getInvoicePdfKey } from '../../../domain';
-import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
-import { createTestMediaStore } from '../../support/emulator/createTestMediaStore';
-import { createSampleDraft, readInvoice } from '../../support/emulator/invoiceFixtures';
-import { extractPdfPages } from '../../support/extractPdfPages';
+import { adminFirestore, storeDocuments } from '@/dev/emulators/adminDatabase';
+import { getInvoicePdfKey } from '@/domain';
+import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
+import { createTestMediaStore } from '@/test/support/emulator/createTestMediaStore';
+import { createSampleDraft, readInvoice } from '@/test/support/emulator/invoiceFixtures';
+import { extractPdfPages } from '@/test/support/extractPdfPages';
 
 let company: TestCompany;
 let invoiceId: string;

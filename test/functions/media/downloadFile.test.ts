@@ -1,10 +1,10 @@
-import { getConditionReportKey, getPhotoKey, type Mission } from '../../../domain';
+import { getConditionReportKey, getPhotoKey, type Mission } from '@/domain';
 import {
   createTestCompany,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
-import { createTestMediaStore } from '../../support/emulator/createTestMediaStore';
+} from '@/test/support/emulator/createTestCompany';
+import { createTestMediaStore } from '@/test/support/emulator/createTestMediaStore';
 import {
   downloadBytes,
   fetchFile,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '../../../dev/emulators/adminDatabase';
-import { createNodeMediaStore } from '../../../dev/emulators/createNodeMediaStore';
-import { getSamplePhotoFile } from '../../../dev/emulators/getSamplePhotoFile';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import { createNodeMediaStore } from '@/dev/emulators/createNodeMediaStore';
+import { getSamplePhotoFile } from '@/dev/emulators/getSamplePhotoFile';
 import {
   AppError,
   getConditionReportKey,
@@ -9,16 +9,16 @@ import {
   getPhotoKey,
   type Invoice,
   type Mission,
-} from '../../../domain';
+} from '@/domain';
 import {
   createTestCallers,
   listAllowedCallers,
   storeReassignedMission,
   type CallerKind,
   type TestCallers,
-} from '../../support/emulator/createTestCallers';
-import type { TestUser } from '../../support/emulator/createTestUser';
-import { buildInvoice } from '../../support/invoiceBuilders';
+} from '@/test/support/emulator/createTestCallers';
+import type { TestUser } from '@/test/support/emulator/createTestUser';
+import { buildInvoice } from '@/test/support/invoiceBuilders';
 import { storePhoto, storeUploadedPhoto } from './mediaFixtures';
 import { serverMediaStore } from './serverMediaStore';
 

@@ -1,16 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { storeDocuments } from '../../../dev/emulators/adminDatabase';
-import { getFunctionsUrl } from '../../../dev/emulators/emulatorSettings';
-import {
-  getSamplePhotoFile,
-  type SamplePhotoName,
-} from '../../../dev/emulators/getSamplePhotoFile';
-import { getPhotoKey, type Mission, type Photo } from '../../../domain';
-import { buildPhoto } from '../../support/builders';
-import { createTestMediaStore } from '../../support/emulator/createTestMediaStore';
-import type { TestUser } from '../../support/emulator/createTestUser';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import { getFunctionsUrl } from '@/dev/emulators/emulatorSettings';
+import { getSamplePhotoFile, type SamplePhotoName } from '@/dev/emulators/getSamplePhotoFile';
+import { getPhotoKey, type Mission, type Photo } from '@/domain';
+import { buildPhoto } from '@/test/support/builders';
+import { createTestMediaStore } from '@/test/support/emulator/createTestMediaStore';
+import type { TestUser } from '@/test/support/emulator/createTestUser';
 
 export const MEDIA_URL = `${getFunctionsUrl()}/handleMediaRequest`;
 

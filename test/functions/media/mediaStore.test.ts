@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { adminFirestore } from '../../../dev/emulators/adminDatabase';
-import { getInvoicePdfKey } from '../../../domain';
+import { adminFirestore } from '@/dev/emulators/adminDatabase';
+import { getInvoicePdfKey } from '@/domain';
 import { serverMediaStore } from './serverMediaStore';
 
 const MULTI_CHUNK_BYTE_COUNT = 2_100_000;

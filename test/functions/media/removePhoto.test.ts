@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { readStoredDocument, storeDocuments } from '../../../dev/emulators/adminDatabase';
-import { waitUntil } from '../../../dev/waitUntil';
-import { getPhotoKey, type Mission, type Photo } from '../../../domain';
-import { buildExpense } from '../../support/builders';
+import { readStoredDocument, storeDocuments } from '@/dev/emulators/adminDatabase';
+import { waitUntil } from '@/dev/waitUntil';
+import { getPhotoKey, type Mission, type Photo } from '@/domain';
+import { buildExpense } from '@/test/support/builders';
 import {
   createTestCompany,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
-import { createTestMediaStore } from '../../support/emulator/createTestMediaStore';
+} from '@/test/support/emulator/createTestCompany';
+import { createTestMediaStore } from '@/test/support/emulator/createTestMediaStore';
 import { storeUploadedPhoto, uploadSample } from './mediaFixtures';
 import { serverMediaStore } from './serverMediaStore';
 

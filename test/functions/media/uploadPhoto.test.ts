@@ -1,15 +1,15 @@
 import { createHash } from 'node:crypto';
 import sharp from 'sharp';
-import { readStoredDocument } from '../../../dev/emulators/adminDatabase';
-import { getSamplePhotoFile } from '../../../dev/emulators/getSamplePhotoFile';
-import { getConditionReportKey, getPhotoKey, type Mission, type Photo } from '../../../domain';
-import { buildPhoto } from '../../support/builders';
+import { readStoredDocument } from '@/dev/emulators/adminDatabase';
+import { getSamplePhotoFile } from '@/dev/emulators/getSamplePhotoFile';
+import { getConditionReportKey, getPhotoKey, type Mission, type Photo } from '@/domain';
+import { buildPhoto } from '@/test/support/builders';
 import {
   createTestCompany,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
-import { createTestMediaStore } from '../../support/emulator/createTestMediaStore';
+} from '@/test/support/emulator/createTestCompany';
+import { createTestMediaStore } from '@/test/support/emulator/createTestMediaStore';
 import {
   downloadBytes,
   MEDIA_URL,

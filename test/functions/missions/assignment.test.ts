@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { readStoredDocument } from '../../../dev/emulators/adminDatabase';
-import { sendTransition } from '../../../dev/seed/missions/sendTransition';
-import { queryDeclineReason } from '../../../src/store/queries/dispatchQueries';
+import { readStoredDocument } from '@/dev/emulators/adminDatabase';
+import { sendTransition } from '@/dev/seed/missions/sendTransition';
+import { queryDeclineReason } from '@/src/store/queries/dispatchQueries';
 import {
   createTestCompany,
   createTestMember,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
-import type { TestUser } from '../../support/emulator/createTestUser';
+} from '@/test/support/emulator/createTestCompany';
+import type { TestUser } from '@/test/support/emulator/createTestUser';
 import {
   assignDriver,
   createSecondDriver,

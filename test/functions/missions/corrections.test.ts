@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { readStoredDocument, storeDocuments } from '../../../dev/emulators/adminDatabase';
-import { sendTransition } from '../../../dev/seed/missions/sendTransition';
-import type { Mission, Photo } from '../../../domain';
-import { buildInspection, buildPhoto, buildRequiredPhotos } from '../../support/builders';
-import { advanceMission } from '../../support/emulator/advanceMission';
+import { readStoredDocument, storeDocuments } from '@/dev/emulators/adminDatabase';
+import { sendTransition } from '@/dev/seed/missions/sendTransition';
+import type { Mission, Photo } from '@/domain';
+import { buildInspection, buildPhoto, buildRequiredPhotos } from '@/test/support/builders';
+import { advanceMission } from '@/test/support/emulator/advanceMission';
 import {
   createTestCompany,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
+} from '@/test/support/emulator/createTestCompany';
 import { createEventIds, readEvents } from './missionFixtures';
 
 let company: TestCompany;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '../../../dev/emulators/adminDatabase';
-import type { MissionRequest } from '../../../domain';
-import { buildMissionRequest } from '../../support/builders';
-import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import type { MissionRequest } from '@/domain';
+import { buildMissionRequest } from '@/test/support/builders';
+import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
 import { readStoredMission } from './missionFixtures';
 
 let company: TestCompany;

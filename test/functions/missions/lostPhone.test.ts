@@ -1,19 +1,14 @@
-import { readStoredDocuments, storeDocuments } from '../../../dev/emulators/adminDatabase';
-import { recordPhotos } from '../../../dev/seed/missions/recordPhotos';
-import {
-  STARTED_STATUSES,
-  UNSTARTED_STATUSES,
-  type Mission,
-  type MissionStatus,
-} from '../../../domain';
-import { advanceMission } from '../../support/emulator/advanceMission';
+import { readStoredDocuments, storeDocuments } from '@/dev/emulators/adminDatabase';
+import { recordPhotos } from '@/dev/seed/missions/recordPhotos';
+import { STARTED_STATUSES, UNSTARTED_STATUSES, type Mission, type MissionStatus } from '@/domain';
+import { advanceMission } from '@/test/support/emulator/advanceMission';
 import {
   createTestCompany,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
-import type { TestUser } from '../../support/emulator/createTestUser';
-import { disableClientEmails } from '../../support/emulator/disableClientEmails';
+} from '@/test/support/emulator/createTestCompany';
+import type { TestUser } from '@/test/support/emulator/createTestUser';
+import { disableClientEmails } from '@/test/support/emulator/disableClientEmails';
 import { createEventIds, createSecondDriver, reassignDriver } from './missionFixtures';
 
 let company: TestCompany;

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { readStoredDocument, readStoredDocuments } from '../../../dev/emulators/adminDatabase';
-import { sendTransition } from '../../../dev/seed/missions/sendTransition';
-import type { Mission } from '../../../domain';
-import { createTestMember, type TestCompany } from '../../support/emulator/createTestCompany';
-import type { TestUser } from '../../support/emulator/createTestUser';
+import { readStoredDocument, readStoredDocuments } from '@/dev/emulators/adminDatabase';
+import { sendTransition } from '@/dev/seed/missions/sendTransition';
+import type { Mission } from '@/domain';
+import { createTestMember, type TestCompany } from '@/test/support/emulator/createTestCompany';
+import type { TestUser } from '@/test/support/emulator/createTestUser';
 
 export async function readStoredMission({ id }: Pick<Mission, 'id'>): Promise<Mission> {
   return (await readStoredDocument('missions', id))!;

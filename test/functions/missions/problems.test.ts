@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { Mission } from '../../../domain';
+import type { Mission } from '@/domain';
 import {
   createTestCompany,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
+} from '@/test/support/emulator/createTestCompany';
 import { createEventIds, readEvents, readStoredMission } from './missionFixtures';
 
 let company: TestCompany;

@@ -1,12 +1,12 @@
-import { readStoredDocuments } from '../../../dev/emulators/adminDatabase';
-import { recordSignature } from '../../../dev/seed/missions/recordSignature';
-import type { Mission } from '../../../domain';
-import { advanceMission } from '../../support/emulator/advanceMission';
+import { readStoredDocuments } from '@/dev/emulators/adminDatabase';
+import { recordSignature } from '@/dev/seed/missions/recordSignature';
+import type { Mission } from '@/domain';
+import { advanceMission } from '@/test/support/emulator/advanceMission';
 import {
   createTestCompany,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
+} from '@/test/support/emulator/createTestCompany';
 import { createEventIds, readEvents } from './missionFixtures';
 
 const SIGNATURE = { signerName: 'Hugo Lefèvre', strokesSvg: 'M10 20L300 90', remarks: 'Dirty.' };

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { readStoredDocument } from '../../../dev/emulators/adminDatabase';
-import { sendTransition } from '../../../dev/seed/missions/sendTransition';
-import { getInspectionId, HOUR_MS } from '../../../domain';
-import { advanceMission } from '../../support/emulator/advanceMission';
+import { readStoredDocument } from '@/dev/emulators/adminDatabase';
+import { sendTransition } from '@/dev/seed/missions/sendTransition';
+import { getInspectionId, HOUR_MS } from '@/domain';
+import { advanceMission } from '@/test/support/emulator/advanceMission';
 import {
   createTestCompany,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
+} from '@/test/support/emulator/createTestCompany';
 import {
   createSecondDriver,
   readEmailRecipients,

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '../../../dev/emulators/adminDatabase';
-import { missionRequestSchema, type Mission, type MissionRequest } from '../../../domain';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import { missionRequestSchema, type Mission, type MissionRequest } from '@/domain';
 import {
   createTestCompany,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
+} from '@/test/support/emulator/createTestCompany';
 import {
   createEventIds,
   readEmailRecipients,

@@ -1,15 +1,15 @@
-import { storeDocuments } from '../../../dev/emulators/adminDatabase';
-import { getMembershipId } from '../../../domain';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import { getMembershipId } from '@/domain';
 import {
   createTestCompany,
   createTestMember,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
+} from '@/test/support/emulator/createTestCompany';
 import {
   createTestUser,
   createUniqueEmail,
   type TestUser,
-} from '../../support/emulator/createTestUser';
+} from '@/test/support/emulator/createTestUser';
 import {
   createInvite,
   expireInvite,

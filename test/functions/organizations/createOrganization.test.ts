@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { readStoredDocument } from '../../../dev/emulators/adminDatabase';
-import { queryClientOrganizations } from '../../../src/store/queries/organizationQueries';
-import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
-import { createTestUser, type TestUser } from '../../support/emulator/createTestUser';
+import { readStoredDocument } from '@/dev/emulators/adminDatabase';
+import { queryClientOrganizations } from '@/src/store/queries/organizationQueries';
+import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
+import { createTestUser, type TestUser } from '@/test/support/emulator/createTestUser';
 import { getOutcomes, ORGANIZATION_DETAILS, readMembership } from './organizationFixtures';
 
 let company: TestCompany;

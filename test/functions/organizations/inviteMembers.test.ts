@@ -1,9 +1,9 @@
-import { adminFirestore } from '../../../dev/emulators/adminDatabase';
-import { DAY_MS, getMembershipId, type Role } from '../../../domain';
-import { queryMembers } from '../../../src/store/queries/organizationQueries';
-import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
-import { createUniqueEmail } from '../../support/emulator/createTestUser';
-import { waitForEmail } from '../../support/emulator/readInbox';
+import { adminFirestore } from '@/dev/emulators/adminDatabase';
+import { DAY_MS, getMembershipId, type Role } from '@/domain';
+import { queryMembers } from '@/src/store/queries/organizationQueries';
+import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
+import { createUniqueEmail } from '@/test/support/emulator/createTestUser';
+import { waitForEmail } from '@/test/support/emulator/readInbox';
 import { createInvite, expireInvite, readEmailLogs, readInvite } from './organizationFixtures';
 
 let company: TestCompany;

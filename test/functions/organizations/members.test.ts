@@ -1,14 +1,14 @@
-import { readStoredDocument, storeDocuments } from '../../../dev/emulators/adminDatabase';
-import { getMembershipId, type MemberAccess } from '../../../domain';
-import { queryActiveDrivers } from '../../../src/store/queries/organizationQueries';
-import { queryOrganization } from '../../../src/store/queries/sessionQueries';
+import { readStoredDocument, storeDocuments } from '@/dev/emulators/adminDatabase';
+import { getMembershipId, type MemberAccess } from '@/domain';
+import { queryActiveDrivers } from '@/src/store/queries/organizationQueries';
+import { queryOrganization } from '@/src/store/queries/sessionQueries';
 import {
   createTestCompany,
   createTestMember,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
-import { createUniqueEmail, type TestUser } from '../../support/emulator/createTestUser';
+} from '@/test/support/emulator/createTestCompany';
+import { createUniqueEmail, type TestUser } from '@/test/support/emulator/createTestUser';
 import { createInvite, getOutcomes, readInvite, readMembership } from './organizationFixtures';
 
 const DRIVER_ACCESS = { role: 'driver', canDrive: true } as const;

@@ -2,7 +2,7 @@ import {
   readStoredDocument,
   readStoredDocuments,
   storeDocuments,
-} from '../../../dev/emulators/adminDatabase';
+} from '@/dev/emulators/adminDatabase';
 import {
   getMembershipId,
   isInvite,
@@ -10,9 +10,9 @@ import {
   type Invite,
   type Organization,
   type Role,
-} from '../../../domain';
-import { buildOrganization } from '../../support/builders';
-import type { TestCompany } from '../../support/emulator/createTestCompany';
+} from '@/domain';
+import { buildOrganization } from '@/test/support/builders';
+import type { TestCompany } from '@/test/support/emulator/createTestCompany';
 
 export const ORGANIZATION_DETAILS = organizationDetailsSchema.parse(buildOrganization());
 

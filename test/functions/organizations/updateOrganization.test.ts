@@ -1,9 +1,9 @@
-import { readStoredDocument } from '../../../dev/emulators/adminDatabase';
+import { readStoredDocument } from '@/dev/emulators/adminDatabase';
 import {
   createTestCompany,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
+} from '@/test/support/emulator/createTestCompany';
 import { readMembership } from './organizationFixtures';
 
 let company: TestCompany;

@@ -1,13 +1,13 @@
-import { readStoredDocument, storeDocuments } from '../../../dev/emulators/adminDatabase';
-import { MAX_SAVED_PLACE_COUNT } from '../../../domain';
-import { querySavedPlaces } from '../../../src/store/queries/placeQueries';
+import { readStoredDocument, storeDocuments } from '@/dev/emulators/adminDatabase';
+import { MAX_SAVED_PLACE_COUNT } from '@/domain';
+import { querySavedPlaces } from '@/src/store/queries/placeQueries';
 import {
   createTestCallers,
   listAllowedCallers,
   type TestCallers,
-} from '../../support/emulator/createTestCallers';
-import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
-import { buildCompanyPlace, storeSavedPlace } from '../../support/emulator/storeSavedPlace';
+} from '@/test/support/emulator/createTestCallers';
+import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
+import { buildCompanyPlace, storeSavedPlace } from '@/test/support/emulator/storeSavedPlace';
 
 let callers: TestCallers;
 let company: TestCompany;

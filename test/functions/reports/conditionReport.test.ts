@@ -1,15 +1,15 @@
-import { readStoredDocuments } from '../../../dev/emulators/adminDatabase';
-import { getConditionReportKey, type Mission } from '../../../domain';
-import { advanceMission } from '../../support/emulator/advanceMission';
+import { readStoredDocuments } from '@/dev/emulators/adminDatabase';
+import { getConditionReportKey, type Mission } from '@/domain';
+import { advanceMission } from '@/test/support/emulator/advanceMission';
 import {
   createTestCompany,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
-import { createTestMediaStore } from '../../support/emulator/createTestMediaStore';
-import type { TestUser } from '../../support/emulator/createTestUser';
-import { waitForEmail } from '../../support/emulator/readInbox';
-import { extractPdfPages } from '../../support/extractPdfPages';
+} from '@/test/support/emulator/createTestCompany';
+import { createTestMediaStore } from '@/test/support/emulator/createTestMediaStore';
+import type { TestUser } from '@/test/support/emulator/createTestUser';
+import { waitForEmail } from '@/test/support/emulator/readInbox';
+import { extractPdfPages } from '@/test/support/extractPdfPages';
 import { createEventIds, createSecondDriver } from '../missions/missionFixtures';
 
 let company: TestCompany;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { adminFirestore, readStoredDocument } from '../../../dev/emulators/adminDatabase';
-import { queryFleets } from '../../../src/store/queries/fleetQueries';
-import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
+import { adminFirestore, readStoredDocument } from '@/dev/emulators/adminDatabase';
+import { queryFleets } from '@/src/store/queries/fleetQueries';
+import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
 
 let company: TestCompany;
 beforeAll(async () => {

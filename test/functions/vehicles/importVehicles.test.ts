@@ -1,6 +1,6 @@
-import { readStoredDocuments } from '../../../dev/emulators/adminDatabase';
-import { MAX_IMPORT_ROW_COUNT } from '../../../domain';
-import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
+import { readStoredDocuments } from '@/dev/emulators/adminDatabase';
+import { MAX_IMPORT_ROW_COUNT } from '@/domain';
+import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
 
 let company: TestCompany;
 beforeEach(async () => {

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { readStoredDocument } from '../../../dev/emulators/adminDatabase';
+import { readStoredDocument } from '@/dev/emulators/adminDatabase';
 import {
   queryArchivedVehicles,
   queryVehicleMissions,
   queryVehicles,
-} from '../../../src/store/queries/fleetQueries';
+} from '@/src/store/queries/fleetQueries';
 import {
   createTestCompany,
   storeMission,
   type TestCompany,
-} from '../../support/emulator/createTestCompany';
+} from '@/test/support/emulator/createTestCompany';
 
 let company: TestCompany;
 beforeAll(async () => {

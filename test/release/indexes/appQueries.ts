@@ -1,13 +1,13 @@
-import type { DocumentQuery } from '../../../src/services/Database';
-import * as dispatch from '../../../src/store/queries/dispatchQueries';
-import * as driver from '../../../src/store/queries/driverQueries';
-import * as fleet from '../../../src/store/queries/fleetQueries';
-import * as invoice from '../../../src/store/queries/invoiceQueries';
-import * as missionList from '../../../src/store/queries/missionListQueries';
-import * as mission from '../../../src/store/queries/missionQueries';
-import * as organization from '../../../src/store/queries/organizationQueries';
-import * as place from '../../../src/store/queries/placeQueries';
-import * as session from '../../../src/store/queries/sessionQueries';
+import type { DocumentQuery } from '@/src/services/Database';
+import * as dispatch from '@/src/store/queries/dispatchQueries';
+import * as driver from '@/src/store/queries/driverQueries';
+import * as fleet from '@/src/store/queries/fleetQueries';
+import * as invoice from '@/src/store/queries/invoiceQueries';
+import * as missionList from '@/src/store/queries/missionListQueries';
+import * as mission from '@/src/store/queries/missionQueries';
+import * as organization from '@/src/store/queries/organizationQueries';
+import * as place from '@/src/store/queries/placeQueries';
+import * as session from '@/src/store/queries/sessionQueries';
 import type { QueryShape } from './queryShape';
 
 const ID = 'id';

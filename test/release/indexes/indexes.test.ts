@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
-import { fieldOverrides, indexes } from '../../../firestore.indexes.json';
+import { fieldOverrides, indexes } from '@/firestore.indexes.json';
 import { listSourceFiles } from '../listSourceFiles';
 import { APP_QUERIES, listAppQueries } from './appQueries';
 import { listFunctionQueries } from './listFunctionQueries';

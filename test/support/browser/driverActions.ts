@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { CHECKLIST_ANGLES, PHOTO_ANGLE_LABELS, type ChecklistAngle } from '../../../domain';
+import { CHECKLIST_ANGLES, PHOTO_ANGLE_LABELS, type ChecklistAngle } from '@/domain';
 import { answerDialog, chooseOption, fillField, pressButton } from './pageActions';
 
 type Point = readonly [x: number, y: number];

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import type { Mission } from '../../../domain';
+import type { Mission } from '@/domain';
 import { chooseOption, pressButton } from './pageActions';
 
 /** Starts on a list that shows `mission`. */

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { inviteCodeSchema } from '../../../domain';
+import { inviteCodeSchema } from '@/domain';
 import { TEST_PASSWORD } from '../emulator/createTestUser';
 import { waitForEmail } from '../emulator/readInbox';
 import { chooseOption, fillField, findButton, openTab, pressButton } from './pageActions';

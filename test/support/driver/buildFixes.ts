@@ -1,4 +1,4 @@
-import { SECOND_MS, type LocationFix } from '../../../domain';
+import { SECOND_MS, type LocationFix } from '@/domain';
 
 const START_TIME = Date.UTC(2027, 0, 12, 9);
 const METERS_PER_DEGREE = 111_195;

@@ -1,10 +1,10 @@
-import { AppError, type ErrorCode } from '../../../domain';
-import type { DocumentWrite } from '../../../src/services/Database';
-import type { AppDispatch, AppStore, AppThunk } from '../../../src/store/createStore';
-import { appStopped } from '../../../src/store/lifecycle';
-import { roleSelected, signedIn } from '../../../src/store/session/sessionSlice';
-import { selectDriverMission } from '../../../src/sync/missions/driverMissionSelectors';
-import { selectQueueItems } from '../../../src/sync/queue/selectQueueItems';
+import { AppError, type ErrorCode } from '@/domain';
+import type { AppDispatch, AppStore, AppThunk } from '@/src/createStore';
+import type { DocumentWrite } from '@/src/services/Database';
+import { appStopped } from '@/src/store/lifecycle';
+import { roleSelected, signedIn } from '@/src/store/session/sessionSlice';
+import { selectDriverMission } from '@/src/sync/missions/driverMissionSelectors';
+import { selectQueueItems } from '@/src/sync/queue/selectQueueItems';
 import { buildMission, buildUser } from '../builders';
 import { createFakeCoreServices } from '../fakes/createFakeCoreServices';
 import type { DocumentsByCollection } from '../fakes/createMemoryDatabase';

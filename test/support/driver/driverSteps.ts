@@ -1,6 +1,6 @@
-import { getSamplePhotoFile } from '../../../dev/emulators/getSamplePhotoFile';
-import { REQUIRED_ANGLES, type Damage, type InspectionKind } from '../../../domain';
-import type { AppThunk } from '../../../src/store/createStore';
+import { getSamplePhotoFile } from '@/dev/emulators/getSamplePhotoFile';
+import { REQUIRED_ANGLES, type Damage, type InspectionKind } from '@/domain';
+import type { AppThunk } from '@/src/createStore';
 import {
   addDraftPhoto,
   addInspectionPhoto,
@@ -10,7 +10,7 @@ import {
   saveSignature,
   transitionMission,
   updateInspection,
-} from '../../../src/sync/actions';
+} from '@/src/sync/actions';
 import { buildInspection, buildSignature } from '../builders';
 
 // Each step dispatches what the driver's screens dispatch.

@@ -1,7 +1,7 @@
-import type { AuthUser } from '../../../src/services/AuthService';
-import type { CoreServices } from '../../../src/services/Services';
-import { createStore, type AppStore } from '../../../src/store/createStore';
-import { SESSION_STORAGE_KEY } from '../../../src/store/storageKeys';
+import { createStore, type AppStore } from '@/src/createStore';
+import type { AuthUser } from '@/src/services/backendServices';
+import type { CoreServices } from '@/src/services/Services';
+import { SESSION_STORAGE_KEY } from '@/src/store/storageKeys';
 
 /** Creates the app's store, without screens, for a driver who is already signed in. */
 export async function launchDriverApp(

@@ -1,9 +1,5 @@
-import {
-  continueMission,
-  runMission,
-  type MissionPlan,
-} from '../../../dev/seed/missions/runMission';
-import type { Mission, MissionRequest, MissionStatus } from '../../../domain';
+import { continueMission, runMission, type MissionPlan } from '@/dev/seed/missions/runMission';
+import type { Mission, MissionRequest, MissionStatus } from '@/domain';
 import { buildMissionRequest } from '../builders';
 import type { TestCompany } from './createTestCompany';
 import type { TestUser } from './createTestUser';

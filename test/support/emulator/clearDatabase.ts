@@ -3,8 +3,8 @@ import {
   getFunctionsUrl,
   LOOPBACK_HOST,
   PROJECT_ID,
-} from '../../../dev/emulators/emulatorSettings';
-import { waitUntil } from '../../../dev/waitUntil';
+} from '@/dev/emulators/emulatorSettings';
+import { waitUntil } from '@/dev/waitUntil';
 import { disconnectTestUsers } from './createTestUser';
 import { waitForEmailDelivery } from './waitForEmailDelivery';
 

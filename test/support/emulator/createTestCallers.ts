@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '../../../dev/emulators/adminDatabase';
-import { toAppErrorData, type ErrorCode, type Mission } from '../../../domain';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import { toAppErrorData, type ErrorCode, type Mission } from '@/domain';
 import { createTestCompany, createTestMember, storeMission } from './createTestCompany';
 import { createTestUser, type TestUser } from './createTestUser';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '../../../dev/emulators/adminDatabase';
-import type { Membership, Mission, Organization } from '../../../domain';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import type { Membership, Mission, Organization } from '@/domain';
 import {
   buildFleet,
   buildMembership,

@@ -1,5 +1,5 @@
-import { createNodeMediaStore } from '../../../dev/emulators/createNodeMediaStore';
-import type { MediaStore } from '../../../src/services/MediaStore';
+import { createNodeMediaStore } from '@/dev/emulators/createNodeMediaStore';
+import type { MediaStore } from '@/src/services/backendServices';
 import type { TestUser } from './createTestUser';
 
 /** The real store, as `user`. It uploads `file://` URIs, such as those of `getSamplePhotoFile`. */

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp, getApps } from 'firebase/app';
-import { storeDocuments } from '../../../dev/emulators/adminDatabase';
-import { createEmulatorClients } from '../../../dev/emulators/createEmulatorClients';
-import type { CollectionName, DocumentOf } from '../../../domain';
-import type { DocumentQuery } from '../../../src/services/Database';
-import { createFirebaseServices } from '../../../src/services/firebase/createFirebaseServices';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import { createEmulatorClients } from '@/dev/emulators/createEmulatorClients';
+import type { CollectionName, DocumentOf } from '@/domain';
+import type { DocumentQuery } from '@/src/services/Database';
+import { createFirebaseServices } from '@/src/services/firebase/createFirebaseServices';
 import { buildUser } from '../builders';
 
 export const TEST_PASSWORD = 'correct-horse-42';

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { adminFirestore, readStoredDocument } from '../../../dev/emulators/adminDatabase';
-import { waitUntil } from '../../../dev/waitUntil';
+import { adminFirestore, readStoredDocument } from '@/dev/emulators/adminDatabase';
+import { waitUntil } from '@/dev/waitUntil';
 import {
   expenseOwnerFieldsSchema,
   type CallableInput,
   type Expense,
   type Invoice,
   type Mission,
-} from '../../../domain';
+} from '@/domain';
 import { buildExpense } from '../builders';
 import { storeMission, type TestCompany } from './createTestCompany';
 

@@ -1,6 +1,6 @@
-import { inboxMessageSchema, type InboxMessage } from '../../../dev/mail/inboxMessage';
-import { INBOX_URL } from '../../../dev/mail/mailSettings';
-import { waitUntil } from '../../../dev/waitUntil';
+import { inboxMessageSchema, type InboxMessage } from '@/dev/mail/inboxMessage';
+import { INBOX_URL } from '@/dev/mail/mailSettings';
+import { waitUntil } from '@/dev/waitUntil';
 
 /** Resolves to the emails that the mail sink holds for `address`, newest first. */
 export async function readInbox(address: string): Promise<InboxMessage[]> {

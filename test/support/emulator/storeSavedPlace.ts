@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '../../../dev/emulators/adminDatabase';
-import type { SavedPlace } from '../../../domain';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import type { SavedPlace } from '@/domain';
 import { buildSavedPlace } from '../buildSavedPlace';
 import type { TestCompany } from './createTestCompany';
 

@@ -1,5 +1,5 @@
-import { readStoredDocuments } from '../../../dev/emulators/adminDatabase';
-import { waitUntil } from '../../../dev/waitUntil';
+import { readStoredDocuments } from '@/dev/emulators/adminDatabase';
+import { waitUntil } from '@/dev/waitUntil';
 
 export async function waitForEmailDelivery(): Promise<void> {
   await waitUntil(

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { createMemoryMediaStore } from '../../../dev/fakes/createMemoryMediaStore';
-import { createMemoryStorage } from '../../../dev/fakes/createMemoryStorage';
-import { createObservable } from '../../../dev/fakes/createObservable';
-import type { LocationFix } from '../../../domain';
-import type { LocalFile } from '../../../src/services/FileStore';
-import type { LocationPermission } from '../../../src/services/LocationService';
+import { createMemoryMediaStore } from '@/dev/fakes/createMemoryMediaStore';
+import { createMemoryStorage } from '@/dev/fakes/createMemoryStorage';
+import { createObservable } from '@/dev/fakes/createObservable';
+import type { LocationFix } from '@/domain';
+import type { LocationPermission } from '@/src/services/LocationService';
+import type { LocalFile } from '@/src/services/storageServices';
 import { createMemoryDatabase } from './createMemoryDatabase';
 import { createMemoryFileStore } from './createMemoryFileStore';
 

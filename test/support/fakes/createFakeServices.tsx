@@ -1,8 +1,8 @@
 import { useEffect, useImperativeHandle } from 'react';
 import { Pressable, View } from 'react-native';
-import type { CameraViewProps } from '../../../src/services/CameraService';
-import type { DateTimePickerProps } from '../../../src/services/DateTimePickerProps';
-import type { MapViewProps } from '../../../src/services/MapViewProps';
+import type { CameraViewProps } from '@/src/services/CameraService';
+import type { DateTimePickerProps } from '@/src/services/deviceServices';
+import type { MapViewProps } from '@/src/services/MapViewProps';
 import { createFakeCoreServices } from './createFakeCoreServices';
 
 function FakeCameraView({ ref, angle, isTorchOn, onReady, onError }: CameraViewProps) {

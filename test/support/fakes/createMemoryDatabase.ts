@@ -1,6 +1,6 @@
-import { createObservable } from '../../../dev/fakes/createObservable';
-import { parseDocument, type CollectionName, type DocumentOf } from '../../../domain';
-import type { CollectionQuery, Database, DocumentQuery } from '../../../src/services/Database';
+import { createObservable } from '@/dev/fakes/createObservable';
+import { parseDocument, type CollectionName, type DocumentOf } from '@/domain';
+import type { CollectionQuery, Database, DocumentQuery } from '@/src/services/Database';
 
 export type DocumentsByCollection = { [Name in CollectionName]?: readonly DocumentOf<Name>[] };
 type Fields = Record<string, unknown>;

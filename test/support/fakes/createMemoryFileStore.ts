@@ -1,4 +1,4 @@
-import type { FileStore, LocalFile } from '../../../src/services/FileStore';
+import type { FileStore, LocalFile } from '@/src/services/storageServices';
 
 export function createMemoryFileStore(): FileStore & { files: Map<string, LocalFile> } {
   const files = new Map<string, LocalFile>();

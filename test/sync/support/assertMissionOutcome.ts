@@ -6,12 +6,9 @@ import {
   adminFirestore,
   readStoredDocument,
   readStoredDocuments,
-} from '../../../dev/emulators/adminDatabase';
-import {
-  getSamplePhotoFile,
-  type SamplePhotoName,
-} from '../../../dev/emulators/getSamplePhotoFile';
-import type { Mission } from '../../../domain';
+} from '@/dev/emulators/adminDatabase';
+import { getSamplePhotoFile, type SamplePhotoName } from '@/dev/emulators/getSamplePhotoFile';
+import type { Mission } from '@/domain';
 import { EXPECTED_PHOTOS, EXPECTED_RECORDS } from './missionScript';
 
 const DRIVER_ACTIONS = ['accept', 'pick_up', 'start', 'deliver', 'complete'];

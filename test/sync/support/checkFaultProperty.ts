@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { readStoredDocuments } from '../../../dev/emulators/adminDatabase';
-import { toAppErrorData, type Mission } from '../../../domain';
-import { createTestCompany, type TestCompany } from '../../support/emulator/createTestCompany';
+import { readStoredDocuments } from '@/dev/emulators/adminDatabase';
+import { toAppErrorData, type Mission } from '@/domain';
+import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
 import { assertMissionOutcome } from './assertMissionOutcome';
 import { createEmulatorPhone, type EmulatorPhone } from './createEmulatorPhone';
 import { REQUEST_FAULTS } from './createFaultyNetwork';

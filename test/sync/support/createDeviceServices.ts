@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { createMemoryStorage } from '../../../dev/fakes/createMemoryStorage';
-import type { CoreServices } from '../../../src/services/Services';
-import { createMemoryFileStore } from '../../support/fakes/createMemoryFileStore';
+import { createMemoryStorage } from '@/dev/fakes/createMemoryStorage';
+import type { CoreServices } from '@/src/services/Services';
+import { createMemoryFileStore } from '@/test/support/fakes/createMemoryFileStore';
 
 export interface Disk {
   fileStore: ReturnType<typeof createMemoryFileStore>;

@@ -1,15 +1,15 @@
-import { waitUntil } from '../../../dev/waitUntil';
-import { MINUTE_MS, SECOND_MS, type Mission } from '../../../domain';
-import type { CoreServices } from '../../../src/services/Services';
-import type { AppThunk } from '../../../src/store/createStore';
-import { appStopped } from '../../../src/store/lifecycle';
-import { retryRequested } from '../../../src/sync/actions';
-import { selectDriverMission } from '../../../src/sync/missions/driverMissionSelectors';
-import { selectIsOutboxRestored, selectSaveState } from '../../../src/sync/outbox/outboxSelectors';
-import { selectQueueItems } from '../../../src/sync/queue/selectQueueItems';
-import { launchDriverApp } from '../../support/driver/launchDriverApp';
-import { storeMission, type TestCompany } from '../../support/emulator/createTestCompany';
-import { createTestMediaStore } from '../../support/emulator/createTestMediaStore';
+import { waitUntil } from '@/dev/waitUntil';
+import { MINUTE_MS, SECOND_MS, type Mission } from '@/domain';
+import type { AppThunk } from '@/src/createStore';
+import type { CoreServices } from '@/src/services/Services';
+import { appStopped } from '@/src/store/lifecycle';
+import { retryRequested } from '@/src/sync/actions';
+import { selectDriverMission } from '@/src/sync/missions/driverMissionSelectors';
+import { selectIsOutboxRestored, selectSaveState } from '@/src/sync/outbox/outboxSelectors';
+import { selectQueueItems } from '@/src/sync/queue/selectQueueItems';
+import { launchDriverApp } from '@/test/support/driver/launchDriverApp';
+import { storeMission, type TestCompany } from '@/test/support/emulator/createTestCompany';
+import { createTestMediaStore } from '@/test/support/emulator/createTestMediaStore';
 import { createDeviceServices, type Disk } from './createDeviceServices';
 import { createFaultyNetwork } from './createFaultyNetwork';
 

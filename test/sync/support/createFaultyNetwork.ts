@@ -1,6 +1,6 @@
-import { createObservable } from '../../../dev/fakes/createObservable';
-import { AppError } from '../../../domain';
-import type { CoreServices } from '../../../src/services/Services';
+import { createObservable } from '@/dev/fakes/createObservable';
+import { AppError } from '@/domain';
+import type { CoreServices } from '@/src/services/Services';
 
 export const REQUEST_FAULTS = ['dropped', 'reply_lost', 'duplicated', 'delayed'] as const;
 type RequestFault = (typeof REQUEST_FAULTS)[number] | null;

@@ -1,28 +1,25 @@
-import {
-  getSamplePhotoFile,
-  type SamplePhotoName,
-} from '../../../dev/emulators/getSamplePhotoFile';
-import { waitUntil } from '../../../dev/waitUntil';
-import { REQUIRED_ANGLES, type PhotoAngle } from '../../../domain';
-import type { AppThunk } from '../../../src/store/createStore';
+import { getSamplePhotoFile, type SamplePhotoName } from '@/dev/emulators/getSamplePhotoFile';
+import { waitUntil } from '@/dev/waitUntil';
+import { REQUIRED_ANGLES, type PhotoAngle } from '@/domain';
+import type { AppThunk } from '@/src/createStore';
 import {
   addInspectionPhoto,
   deleteExpense,
   setMissionStep,
   transitionMission,
   updateInspection,
-} from '../../../src/sync/actions';
-import { selectDriverMission } from '../../../src/sync/missions/driverMissionSelectors';
-import { handleLocationFixes } from '../../../src/tracking/handleLocationFixes';
-import { selectMissionIdToTrack } from '../../../src/tracking/selectMissionIdToTrack';
-import { buildFixes } from '../../support/driver/buildFixes';
+} from '@/src/sync/actions';
+import { selectDriverMission } from '@/src/sync/missions/driverMissionSelectors';
+import { handleLocationFixes } from '@/src/tracking/handleLocationFixes';
+import { selectMissionIdToTrack } from '@/src/tracking/selectMissionIdToTrack';
+import { buildFixes } from '@/test/support/driver/buildFixes';
 import {
   addDamage,
   addExpense,
   collectSignatures,
   inspectVehicle,
   reportBreakdown,
-} from '../../support/driver/driverSteps';
+} from '@/test/support/driver/driverSteps';
 
 const LEG_FIX_COUNT = 15;
 const MISTAKEN_AMOUNT_CENTS = 9900;

@@ -1,7 +1,7 @@
-import { getLineTitle, type Invoice, type InvoiceLine } from '../../../../domain';
-import { drawTable, type TableCell, type TableColumn } from '../../pdf/drawTable';
-import type { PdfDocument } from '../../pdf/pageLayout';
-import { drawHeading } from '../../pdf/pdfText';
+import { getLineTitle, type Invoice, type InvoiceLine } from '@/domain';
+import { drawTable, type TableCell, type TableColumn } from '@/functions/src/pdf/drawTable';
+import type { PdfDocument } from '@/functions/src/pdf/pageLayout';
+import { drawHeading } from '@/functions/src/pdf/pdfText';
 import { formatAmount, formatCalendarDate } from './invoiceFormats';
 
 const SECTIONS = [

@@ -1,5 +1,5 @@
-import { formatMoney } from '../../../../domain';
-import { DOCUMENT_LOCALE } from '../../common/formatDateTime';
+import { formatMoney } from '@/domain';
+import { DOCUMENT_LOCALE } from '@/functions/src/common/formatDateTime';
 
 /** `12 Jan 2027` */
 export function formatDate(timestamp: number, timeZone: string): string {

@@ -1,13 +1,13 @@
-import '../../../../test/support/loadPdfkitNatively';
-import type { Invoice } from '../../../../domain';
-import { extractPdfPages } from '../../../../test/support/extractPdfPages';
+import '@/test/support/loadPdfkitNatively';
+import type { Invoice } from '@/domain';
+import { extractPdfPages } from '@/test/support/extractPdfPages';
 import {
   buildExpenseLine,
   buildFeeLine,
   buildFeeLines,
   buildInvoice,
   buildInvoiceParty,
-} from '../../../../test/support/invoiceBuilders';
+} from '@/test/support/invoiceBuilders';
 import { renderInvoicePdf } from './renderInvoicePdf';
 
 async function renderPages(overrides: Partial<Invoice> = {}): Promise<string[]> {

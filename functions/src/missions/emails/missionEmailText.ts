@@ -4,9 +4,9 @@ import {
   MISSION_STATUS_LABELS,
   type Mission,
   type MissionStatus,
-} from '../../../../domain';
-import { formatDateTime } from '../../common/formatDateTime';
-import type { EmailContent, OutgoingEmail } from '../../email/queueEmail';
+} from '@/domain';
+import { formatDateTime } from '@/functions/src/common/formatDateTime';
+import type { EmailContent, OutgoingEmail } from '@/functions/src/email/queueEmail';
 
 export type EmailText = Pick<OutgoingEmail, 'event' | 'subject' | 'content'>;
 

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
-import type { Mission } from '../../../../domain';
-import { findActiveMembership } from '../../common/authorization';
+import type { Mission } from '@/domain';
+import { findActiveMembership } from '@/functions/src/common/authorization';
 import {
   findDocument,
   getCollection,
   listDocuments,
   requireDocument,
-} from '../../common/firestore';
-import { queueEmail } from '../../email/queueEmail';
+} from '@/functions/src/common/firestore';
+import { queueEmail } from '@/functions/src/email/queueEmail';
 import {
   getClientEmailText,
   getDriverEmailText,

@@ -1,6 +1,6 @@
-import { drawTable, type TableCell, type TableColumn } from '../../pdf/drawTable';
-import type { PdfDocument } from '../../pdf/pageLayout';
-import { drawHeading, drawParagraph } from '../../pdf/pdfText';
+import { drawTable, type TableCell, type TableColumn } from '@/functions/src/pdf/drawTable';
+import type { PdfDocument } from '@/functions/src/pdf/pageLayout';
+import { drawHeading, drawParagraph } from '@/functions/src/pdf/pdfText';
 import { listReportPhotos, type ConditionReport } from '../conditionReport';
 import { describeMissingFile } from './drawPhotoGrid';
 

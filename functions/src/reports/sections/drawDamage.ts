@@ -1,7 +1,7 @@
-import { DAMAGE_ZONE_LABELS, describeDamage, type NumberedDamage } from '../../../../domain';
-import { drawTable, type TableCell, type TableColumn } from '../../pdf/drawTable';
-import type { PdfDocument } from '../../pdf/pageLayout';
-import { drawHeading, drawParagraph } from '../../pdf/pdfText';
+import { DAMAGE_ZONE_LABELS, describeDamage, type NumberedDamage } from '@/domain';
+import { drawTable, type TableCell, type TableColumn } from '@/functions/src/pdf/drawTable';
+import type { PdfDocument } from '@/functions/src/pdf/pageLayout';
+import { drawHeading, drawParagraph } from '@/functions/src/pdf/pdfText';
 import type { ConditionReport } from '../conditionReport';
 import { DIAGRAM_HEIGHT, drawDamageDiagram, getDamageAppearance } from './drawDamageDiagram';
 

@@ -3,10 +3,10 @@ import {
   CAR_DIAGRAM_VIEW_BOX,
   type CarDiagramLayerName,
   type NumberedDamage,
-} from '../../../../domain';
-import { BRAND_COLORS, type BrandColor } from '../../common/brand';
-import { CONTENT_LEFT, type PdfDocument } from '../../pdf/pageLayout';
-import { drawText } from '../../pdf/pdfText';
+} from '@/domain';
+import { BRAND_COLORS, type BrandColor } from '@/functions/src/common/brand';
+import { CONTENT_LEFT, type PdfDocument } from '@/functions/src/pdf/pageLayout';
+import { drawText } from '@/functions/src/pdf/pdfText';
 
 // The diagram is rotated, front to the left, so that it takes less of the page's height.
 const SCALE = 0.58;

@@ -1,5 +1,5 @@
-import { reserveSpace, type PdfDocument } from '../../pdf/pageLayout';
-import { drawParagraph } from '../../pdf/pdfText';
+import { reserveSpace, type PdfDocument } from '@/functions/src/pdf/pageLayout';
+import { drawParagraph } from '@/functions/src/pdf/pdfText';
 
 const NOTE_GAP = 10;
 const MIN_NOTE_HEIGHT = 30;

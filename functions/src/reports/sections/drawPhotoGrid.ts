@@ -1,8 +1,8 @@
-import { formatCoordinates, type Photo } from '../../../../domain';
-import { BRAND_COLORS } from '../../common/brand';
-import { formatDateTime } from '../../common/formatDateTime';
-import { getColumnBox, reserveSpace, type PdfDocument } from '../../pdf/pageLayout';
-import { drawText, type TextRun } from '../../pdf/pdfText';
+import { formatCoordinates, type Photo } from '@/domain';
+import { BRAND_COLORS } from '@/functions/src/common/brand';
+import { formatDateTime } from '@/functions/src/common/formatDateTime';
+import { getColumnBox, reserveSpace, type PdfDocument } from '@/functions/src/pdf/pageLayout';
+import { drawText, type TextRun } from '@/functions/src/pdf/pdfText';
 import type { PhotoSlot } from '../conditionReport';
 import type { ReportImages } from '../loadReportImages';
 

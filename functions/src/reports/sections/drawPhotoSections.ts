@@ -1,6 +1,6 @@
-import { formatDateTime } from '../../common/formatDateTime';
-import type { PdfDocument } from '../../pdf/pageLayout';
-import { drawHeading, drawParagraph } from '../../pdf/pdfText';
+import { formatDateTime } from '@/functions/src/common/formatDateTime';
+import type { PdfDocument } from '@/functions/src/pdf/pageLayout';
+import { drawHeading, drawParagraph } from '@/functions/src/pdf/pdfText';
 import type { ConditionReport } from '../conditionReport';
 import type { ReportImages } from '../loadReportImages';
 import { drawPhotoGrid, PHOTO_ROW_HEIGHT } from './drawPhotoGrid';

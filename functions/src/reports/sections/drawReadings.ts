@@ -1,8 +1,8 @@
-import { getEnergyLevelLabel, type InspectionDetails } from '../../../../domain';
-import { DOCUMENT_LOCALE } from '../../common/formatDateTime';
-import { drawTable, type TableCell, type TableColumn } from '../../pdf/drawTable';
-import type { PdfDocument } from '../../pdf/pageLayout';
-import { drawHeading } from '../../pdf/pdfText';
+import { getEnergyLevelLabel, type InspectionDetails } from '@/domain';
+import { DOCUMENT_LOCALE } from '@/functions/src/common/formatDateTime';
+import { drawTable, type TableCell, type TableColumn } from '@/functions/src/pdf/drawTable';
+import type { PdfDocument } from '@/functions/src/pdf/pageLayout';
+import { drawHeading } from '@/functions/src/pdf/pdfText';
 import type { ConditionReport } from '../conditionReport';
 import { drawNote } from './drawNote';
 

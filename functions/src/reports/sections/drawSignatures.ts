@@ -1,8 +1,8 @@
-import { SIGNATURE_VIEW_BOX, type SignatureRole } from '../../../../domain';
-import { BRAND_COLORS } from '../../common/brand';
-import { formatDateTime } from '../../common/formatDateTime';
-import { getColumnBox, type PdfDocument } from '../../pdf/pageLayout';
-import { drawColumns, drawHeading, type TextRun } from '../../pdf/pdfText';
+import { SIGNATURE_VIEW_BOX, type SignatureRole } from '@/domain';
+import { BRAND_COLORS } from '@/functions/src/common/brand';
+import { formatDateTime } from '@/functions/src/common/formatDateTime';
+import { getColumnBox, type PdfDocument } from '@/functions/src/pdf/pageLayout';
+import { drawColumns, drawHeading, type TextRun } from '@/functions/src/pdf/pdfText';
 import type { ConditionReport } from '../conditionReport';
 import { drawNote } from './drawNote';
 

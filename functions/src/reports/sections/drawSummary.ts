@@ -4,11 +4,11 @@ import {
   MISSION_STATUS_LABELS,
   formatCount,
   type InspectionKind,
-} from '../../../../domain';
-import { BRAND_COLORS, type BrandColor } from '../../common/brand';
-import { formatDateTime } from '../../common/formatDateTime';
-import { CONTENT_LEFT, CONTENT_WIDTH, type PdfDocument } from '../../pdf/pageLayout';
-import { drawColumns, drawParagraph, drawText, type TextRun } from '../../pdf/pdfText';
+} from '@/domain';
+import { BRAND_COLORS, type BrandColor } from '@/functions/src/common/brand';
+import { formatDateTime } from '@/functions/src/common/formatDateTime';
+import { CONTENT_LEFT, CONTENT_WIDTH, type PdfDocument } from '@/functions/src/pdf/pageLayout';
+import { drawColumns, drawParagraph, drawText, type TextRun } from '@/functions/src/pdf/pdfText';
 import type { ConditionReport } from '../conditionReport';
 
 const BLOCK_GAP = 12;

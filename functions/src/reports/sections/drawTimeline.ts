@@ -1,8 +1,8 @@
-import { MINUTE_MS, type MissionHistoryEntry } from '../../../../domain';
-import { formatDateTime } from '../../common/formatDateTime';
-import { drawTable, type TableCell, type TableColumn } from '../../pdf/drawTable';
-import type { PdfDocument } from '../../pdf/pageLayout';
-import { drawHeading } from '../../pdf/pdfText';
+import { MINUTE_MS, type MissionHistoryEntry } from '@/domain';
+import { formatDateTime } from '@/functions/src/common/formatDateTime';
+import { drawTable, type TableCell, type TableColumn } from '@/functions/src/pdf/drawTable';
+import type { PdfDocument } from '@/functions/src/pdf/pageLayout';
+import { drawHeading } from '@/functions/src/pdf/pdfText';
 import type { ConditionReport } from '../conditionReport';
 
 const COLUMNS: TableColumn[] = [

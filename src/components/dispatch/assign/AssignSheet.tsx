@@ -7,11 +7,8 @@ import {
   rankDrivers,
   type Membership,
   type Mission,
-} from '../../../../domain';
-import { useActiveDrivers } from '../../../hooks/dispatch/useActiveDrivers';
-import { useOpenMissions } from '../../../hooks/dispatch/useOpenMissions';
-import { useNow } from '../../../hooks/useNow';
-import { MissionSummaryCard } from '../../mission/MissionSummaryCard';
+} from '@/domain';
+import { MissionSummaryCard } from '@/src/components/mission/MissionSummaryCard';
 import {
   AmountField,
   FieldError,
@@ -20,7 +17,9 @@ import {
   QueryBoundary,
   Section,
   Text,
-} from '../../ui';
+} from '@/src/components/ui';
+import { useNow } from '@/src/hooks/useNow';
+import { useActiveDrivers, useOpenMissions } from '../dispatchHooks';
 import { DriverRadioGroup } from './DriverRadioGroup';
 import { useAssignForm } from './useAssignForm';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatCount, getRouteName, toSearchKey, type DriverLoad } from '../../../../domain';
-import { formatShortDateTime } from '../../../formatting/dates';
-import type { ColorName } from '../../../theme/colors';
-import { Avatar, Button, EmptyState, RadioCard, SearchField, Text } from '../../ui';
+import { formatCount, getRouteName, toSearchKey, type DriverLoad } from '@/domain';
+import { Avatar, Button, EmptyState, RadioCard, SearchField, Text } from '@/src/components/ui';
+import { formatShortDateTime } from '@/src/formatting/dates';
+import type { ColorName } from '@/src/theme/colors';
 
 /** Few enough to leave the price field in view. */
 const INITIAL_ROW_COUNT = 3;

@@ -7,12 +7,12 @@ import {
   reasonSchema,
   toAmountText,
   type Mission,
-} from '../../../../domain';
-import { useCallable } from '../../../hooks/data/useCallable';
-import { useDocument } from '../../../hooks/data/useDocument';
-import { useServices } from '../../../hooks/useServices';
-import { queryMissionPrice } from '../../../store/queries/missionQueries';
-import { useAppForm, useOverlays } from '../../ui';
+} from '@/domain';
+import { useAppForm, useOverlays } from '@/src/components/ui';
+import { useDocument } from '@/src/hooks/data/documentHooks';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useServices } from '@/src/hooks/useServices';
+import { queryMissionPrice } from '@/src/store/queries/missionQueries';
 
 const assignmentSchema = z.object({
   driverId: z.string().nullable().pipe(z.string('Choose a driver.')),

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { getVehicleName } from '../../../../domain';
-import { formatDuration, formatShortDateTime } from '../../../formatting/dates';
-import { MissionCard } from '../../mission/MissionCard';
-import { usePhoneCall } from '../../mission/usePhoneCall';
-import { IconButton, ListCard, ListRow, Pill } from '../../ui';
+import { getVehicleName } from '@/domain';
+import { MissionCard } from '@/src/components/mission/MissionCard';
+import { IconButton, ListCard, ListRow, Pill, usePhoneCall } from '@/src/components/ui';
+import { formatDuration, formatShortDateTime } from '@/src/formatting/dates';
 import { ATTENTION_STYLES } from '../attentionStyles';
 import type { Attention } from './getBoardItems';
 

@@ -1,10 +1,59 @@
-import { useNow } from '../../../hooks/useNow';
-import { EmptyState, QueryList, SectionLabel } from '../../ui';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import {
+  getRouteName,
+  getStaleTimes,
+  getVehicleName,
+  hasStatus,
+  STARTED_STATUSES,
+  type Mission,
+} from '@/domain';
+import { StatusChip } from '@/src/components/mission/StatusChip';
+import { Card, EmptyState, QueryList, SectionLabel, Text } from '@/src/components/ui';
+import { formatRelativeDay, formatShortDateTime, formatTime } from '@/src/formatting/dates';
+import {
+  useDocuments,
+  useMergedDocuments,
+  useMergedSelector,
+} from '@/src/hooks/data/documentHooks';
+import type { QueryResult } from '@/src/hooks/data/QueryResult';
+import { useNow } from '@/src/hooks/useNow';
+import { useActiveRole } from '@/src/hooks/useSession';
+import { queryFlaggedMissions } from '@/src/store/queries/dispatchQueries';
+import { queryMissionProgress, querySignatures } from '@/src/store/queries/missionQueries';
+import { useOpenMissions, useQueriesByStatus } from '../dispatchHooks';
 import { AttentionCard } from './AttentionCard';
 import { BoardHeader } from './BoardHeader';
-import { BoardRow } from './BoardRow';
-import type { BoardItem } from './getBoardItems';
-import { useBoardItems } from './useBoardItems';
+import { getBoardItems, type BoardItem } from './getBoardItems';
+
+function describeSchedule(mission: Mission): string {
+  if (hasStatus(mission, STARTED_STATUSES)) return `Due ${formatShortDateTime(mission.deadline)}`;
+  return `${formatRelativeDay(mission.earliestPickup)} ${formatTime(mission.earliestPickup)}`;
+}
+
+const BoardRow = memo(function BoardRow({ mission }: { mission: Mission }) {
+  const navigation = useNavigation();
+  const { vehicle } = mission;
+  return (
+    <Card onPress={() => navigation.navigate('MissionDetail', { missionId: mission.id })}>
+      <View className="gap-0.5">
+        <View className="flex-row items-center gap-3">
+          <Text variant="bodyStrong" className="flex-1" numberOfLines={2}>
+            {getRouteName(mission)}
+          </Text>
+          <StatusChip status={mission.status} />
+        </View>
+        <Text variant="label" color="textSecondary" numberOfLines={1}>
+          {vehicle.plate} · {getVehicleName(vehicle)}
+        </Text>
+        <Text variant="label" color="textMuted" numberOfLines={1}>
+          {describeSchedule(mission)} · {mission.driverName ?? mission.clientOrgName}
+        </Text>
+      </View>
+    </Card>
+  );
+});
 
 function renderBoardItem(item: BoardItem, now: number) {
   switch (item.type) {
@@ -15,6 +64,29 @@ function renderBoardItem(item: BoardItem, now: number) {
     case 'mission':
       return <BoardRow mission={item.mission} />;
   }
+}
+
+function useBoardItems(now: number): QueryResult<BoardItem[]> {
+  const { logisticsOrgId } = useActiveRole().membership;
+  const { data: openMissions, ...result } = useOpenMissions();
+  const flaggedMissions = useDocuments(queryFlaggedMissions(logisticsOrgId)).data ?? [];
+  const signatures = useMergedDocuments(
+    useQueriesByStatus(openMissions, 'delivered', querySignatures),
+  );
+  // Selecting only the stale times keeps position updates from rendering the board.
+  const staleTimes = useMergedSelector(
+    useQueriesByStatus(openMissions, 'in_transit', queryMissionProgress),
+    (tracks) => getStaleTimes(openMissions ?? [], tracks, now),
+  );
+  if (!openMissions) return { ...result, data: undefined };
+
+  const otherMissions = flaggedMissions.filter(
+    ({ id }) => !openMissions.some((mission) => mission.id === id),
+  );
+  return {
+    ...result,
+    data: getBoardItems([...openMissions, ...otherMissions], { now, signatures, staleTimes }),
+  };
 }
 
 export function Board() {

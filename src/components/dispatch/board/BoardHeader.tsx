@@ -1,12 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { getFreeDrivers, type MissionStatus } from '../../../../domain';
-import { useActiveDrivers } from '../../../hooks/dispatch/useActiveDrivers';
-import { useOpenMissions } from '../../../hooks/dispatch/useOpenMissions';
-import { MAX_OPEN_MISSION_COUNT } from '../../../store/queries/dispatchQueries';
-import { Chip, Notice, StatTile } from '../../ui';
-import { FreeDriversSheet } from './FreeDriversSheet';
+import { getFreeDrivers, type Membership, type MissionStatus } from '@/domain';
+import { ContactRow } from '@/src/components/mission/ContactRow';
+import {
+  BottomSheet,
+  Chip,
+  EmptyState,
+  ListCard,
+  Notice,
+  QueryList,
+  StatTile,
+} from '@/src/components/ui';
+import type { QueryResult } from '@/src/hooks/data/QueryResult';
+import { MAX_OPEN_MISSION_COUNT } from '@/src/store/queries/dispatchQueries';
+import { useActiveDrivers, useOpenMissions } from '../dispatchHooks';
+
+interface FreeDriversSheetProps {
+  result: QueryResult<Membership[]>;
+  onClose: () => void;
+}
+
+function FreeDriversSheet({ result, onClose }: FreeDriversSheetProps) {
+  return (
+    <BottomSheet title="Drivers free now" isScrollable={false} onClose={onClose}>
+      <QueryList
+        result={result}
+        subject="drivers"
+        emptyState={
+          <EmptyState
+            icon="people-outline"
+            title="Nobody is free"
+            message="You can invite more drivers in the Manage tab."
+          />
+        }
+        renderItem={({ fullName, email, phone }) => (
+          <ListCard>
+            <ContactRow name={fullName} description={phone ?? email} phone={phone} />
+          </ListCard>
+        )}
+      />
+    </BottomSheet>
+  );
+}
 
 export function BoardHeader({ now }: { now: number }) {
   const navigation = useNavigation();

@@ -7,8 +7,8 @@ import {
   type AttentionReason,
   type Mission,
   type MissionStatus,
-} from '../../../../domain';
-import type { SectionLabelProps } from '../../ui';
+} from '@/domain';
+import type { SectionLabelProps } from '@/src/components/ui';
 
 export interface Attention {
   mission: Mission;

@@ -7,11 +7,7 @@ import {
   inspectionKindSchema,
   parseOdometerKm,
   reasonSchema,
-} from '../../../../domain';
-import { formatKilometers } from '../../../formatting/formatKilometers';
-import { useCallable } from '../../../hooks/data/useCallable';
-import type { MissionDetail } from '../../../hooks/useMissionDetail';
-import { useStableId } from '../../../hooks/useStableId';
+} from '@/domain';
 import {
   FormSheet,
   FormTextField,
@@ -19,7 +15,11 @@ import {
   toOptions,
   useAppForm,
   useOverlays,
-} from '../../ui';
+} from '@/src/components/ui';
+import { formatKilometers } from '@/src/formatting/formatKilometers';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import type { MissionDetail } from '@/src/hooks/useMissionDetail';
+import { useStableId } from '@/src/hooks/useServices';
 
 const correctionSchema = z.object({
   inspectionKind: inspectionKindSchema,

@@ -4,11 +4,11 @@ import {
   type Mission,
   type MissionEvent,
   type MissionFlag,
-} from '../../../../domain';
-import { useCallable } from '../../../hooks/data/useCallable';
-import { useDocuments } from '../../../hooks/data/useDocuments';
-import { queryDeclineReason, queryFailedEmails } from '../../../store/queries/dispatchQueries';
-import { Button, Notice, useAction } from '../../ui';
+} from '@/domain';
+import { Button, Notice, useAction } from '@/src/components/ui';
+import { useDocuments } from '@/src/hooks/data/documentHooks';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { queryDeclineReason, queryFailedEmails } from '@/src/store/queries/dispatchQueries';
 import { ATTENTION_STYLES } from '../attentionStyles';
 
 interface FlagNoticeProps {

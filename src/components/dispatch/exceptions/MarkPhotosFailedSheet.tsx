@@ -1,9 +1,6 @@
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
-import { formatCount, PHOTO_ANGLE_LABELS, reasonSchema, type Photo } from '../../../../domain';
-import { formatDateTime } from '../../../formatting/dates';
-import { useCallable } from '../../../hooks/data/useCallable';
-import { useStableId } from '../../../hooks/useStableId';
+import { formatCount, PHOTO_ANGLE_LABELS, reasonSchema, type Photo } from '@/domain';
 import {
   FieldError,
   FormSheet,
@@ -14,7 +11,10 @@ import {
   Text,
   useAppForm,
   useOverlays,
-} from '../../ui';
+} from '@/src/components/ui';
+import { formatDateTime } from '@/src/formatting/dates';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useStableId } from '@/src/hooks/useServices';
 
 const failureSchema = z.object({
   photoIds: z.array(z.string()).min(1, 'Choose at least one photo.'),

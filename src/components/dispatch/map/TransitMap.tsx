@@ -1,11 +1,32 @@
-import { getTripProgress, isPositionStale, type Mission } from '../../../../domain';
-import { useMergedDocuments } from '../../../hooks/data/useMergedDocuments';
-import { useQueriesByStatus } from '../../../hooks/dispatch/useQueriesByStatus';
-import { useNow } from '../../../hooks/useNow';
-import type { MapMarker } from '../../../services/MapViewProps';
-import { queryMissionProgress } from '../../../store/queries/missionQueries';
-import { RouteMap } from '../../map/RouteMap';
-import { PlateMarker } from './PlateMarker';
+import { View } from 'react-native';
+import { getTripProgress, isPositionStale, type Mission } from '@/domain';
+import { RouteMap } from '@/src/components/mission/map/RouteMap';
+import { Icon, Text } from '@/src/components/ui';
+import { useMergedDocuments } from '@/src/hooks/data/documentHooks';
+import { useNow } from '@/src/hooks/useNow';
+import type { MapMarker } from '@/src/services/MapViewProps';
+import { queryMissionProgress } from '@/src/store/queries/missionQueries';
+import { useQueriesByStatus } from '../dispatchHooks';
+
+function PlateMarker({ plate, isStale }: { plate: string; isStale: boolean }) {
+  const borderClass = isStale ? 'border-warning' : 'border-accent';
+  return (
+    <View className="min-h-12 justify-center">
+      <View
+        className={`flex-row items-center gap-1 rounded-full border bg-background px-2 py-1 ${borderClass}`}
+      >
+        <Icon
+          name={isStale ? 'time' : 'navigate'}
+          size={12}
+          color={isStale ? 'warning' : 'accent'}
+        />
+        <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {plate}
+        </Text>
+      </View>
+    </View>
+  );
+}
 
 interface TransitMapProps {
   missions: readonly Mission[];

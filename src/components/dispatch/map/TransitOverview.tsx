@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { Mission } from '../../../../domain';
-import { MissionListItem } from '../../mission/MissionListItem';
-import { IconButton, Text } from '../../ui';
+import type { Mission } from '@/domain';
+import { MissionListItem } from '@/src/components/mission/MissionListItem';
+import { IconButton, Text } from '@/src/components/ui';
 import { TransitMap } from './TransitMap';
 
 /** The map of `missions`, above the card of the selected one. */

@@ -1,5 +1,5 @@
 import { ActivityIndicator, Pressable, View } from 'react-native';
-import { colors, gradients, withOpacity } from '../../../theme/colors';
+import { colors, gradients, withOpacity } from '@/src/theme/colors';
 import { GradientFill } from '../display/GradientFill';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';

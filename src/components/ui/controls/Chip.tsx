@@ -1,6 +1,7 @@
-import { Pressable, type PressableProps } from 'react-native';
+import { Pressable, View, type PressableProps } from 'react-native';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
+import type { ChoiceProps } from './Option';
 
 interface ChipProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'className'> {
   label: string;
@@ -33,5 +34,24 @@ export function Chip({
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
     </Pressable>
+  );
+}
+
+export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          aria-checked={option.value === value}
+          className="grow"
+          label={option.label}
+          icon={option.icon}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
   );
 }

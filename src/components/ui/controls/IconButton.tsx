@@ -1,5 +1,5 @@
 import { Pressable } from 'react-native';
-import { getTintStyle, type ColorName } from '../../../theme/colors';
+import { getTintStyle, type ColorName } from '@/src/theme/colors';
 import { Icon, type IconName } from '../display/Icon';
 
 interface IconButtonProps {

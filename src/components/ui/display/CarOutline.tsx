@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import carOutlines from '../../../../assets/carOutlines.json';
-import { colors, type ColorName } from '../../../theme/colors';
+import carOutlines from '@/assets/carOutlines.json';
+import { colors, type ColorName } from '@/src/theme/colors';
 
 export type CarView = keyof typeof carOutlines;
 

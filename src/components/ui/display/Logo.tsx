@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { colors, gradients } from '../../../theme/colors';
+import { colors, gradients } from '@/src/theme/colors';
 import { GradientFill } from './GradientFill';
 
 export function Logo({ size = 40 }: { size?: number }) {

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { gradients } from '../../../theme/colors';
+import { colors, gradients, type ColorName } from '@/src/theme/colors';
 import { GradientFill } from './GradientFill';
 
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
@@ -17,6 +17,23 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       <View className="h-full overflow-hidden rounded-full" style={{ width: `${percent}%` }}>
         <GradientFill colors={gradients.brand} />
       </View>
+    </View>
+  );
+}
+
+function Segment({ color }: { color: ColorName }) {
+  'use memo';
+  return <View className="h-1 flex-1 rounded-full" style={{ backgroundColor: colors[color] }} />;
+}
+
+/** Decorative: the text above it states the same progress. */
+export function SegmentBar({ segmentColors }: { segmentColors: readonly ColorName[] }) {
+  'use memo';
+  return (
+    <View aria-hidden className="flex-row gap-1">
+      {segmentColors.map((color, index) => (
+        <Segment key={index} color={color} />
+      ))}
     </View>
   );
 }

@@ -1,5 +1,7 @@
 import { Pressable, View } from 'react-native';
-import { getTintStyle, type ColorName } from '../../../theme/colors';
+import { useDocumentCount } from '@/src/hooks/data/documentHooks';
+import type { CollectionQuery } from '@/src/services/Database';
+import { getTintStyle, type ColorName } from '@/src/theme/colors';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -32,4 +34,17 @@ export function StatTile({ label, value, icon, color, onPress }: StatTileProps) 
       </Text>
     </Pressable>
   );
+}
+
+interface CountTileProps extends Omit<StatTileProps, 'value'> {
+  /** The count stops at `query.limit`, so a limit of 1000 shows as `999+`. */
+  query: CollectionQuery;
+  /** A new value counts again. */
+  refreshKey: unknown;
+}
+
+/** A tile whose value the server counts. */
+export function CountTile({ query, refreshKey, ...tile }: CountTileProps) {
+  const count = useDocumentCount(query, refreshKey);
+  return <StatTile {...tile} value={count === query.limit ? `${count - 1}+` : count} />;
 }

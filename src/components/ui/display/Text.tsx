@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { colors, type ColorName } from '../../../theme/colors';
-import { MAX_FONT_SCALE } from '../../../theme/typeScale';
+import { colors, type ColorName } from '@/src/theme/colors';
+import { MAX_FONT_SCALE } from '@/src/theme/typeScale';
 
 const VARIANT_CLASSES = {
   amount: 'font-extrabold text-amount',

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CarOutline } from '../display/CarOutline';
-import type { IconName } from '../display/Icon';
-import { IconTile } from '../display/IconTile';
+import { IconTile, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 
 interface EmptyStateProps {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Button } from '../controls/Button';
-import { IconTile } from '../display/IconTile';
+import { IconTile } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Card } from '../structure/Card';
 

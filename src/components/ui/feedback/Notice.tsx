@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { getTintStyle, type ColorName } from '../../../theme/colors';
+import { getTintStyle, type ColorName } from '@/src/theme/colors';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 

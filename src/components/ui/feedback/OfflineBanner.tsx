@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useIsOffline } from '../../../hooks/useIsOffline';
-import { getTintStyle } from '../../../theme/colors';
+import { useIsOffline } from '@/src/hooks/useStore';
+import { getTintStyle } from '@/src/theme/colors';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
@@ -22,5 +22,14 @@ export function OfflineBanner() {
         Showing saved data
       </Text>
     </View>
+  );
+}
+
+/** Says why the button below it is disabled. */
+export function OfflineHint() {
+  return (
+    <Text variant="label" color="warning" className="text-center">
+      Connect to the internet to continue.
+    </Text>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { getErrorMessage } from '../../../../domain';
-import type { QueryResult } from '../../../hooks/data/QueryResult';
-import { useIsOffline } from '../../../hooks/useIsOffline';
+import { getErrorMessage } from '@/domain';
+import type { QueryResult } from '@/src/hooks/data/QueryResult';
+import { useIsOffline } from '@/src/hooks/useStore';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';

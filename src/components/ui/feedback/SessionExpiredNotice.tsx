@@ -1,7 +1,6 @@
-import { useIsOffline } from '../../../hooks/useIsOffline';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { selectIsSessionExpired } from '../../../store/session/sessionSlice';
-import { signOut } from '../../../store/session/sessionThunks';
+import { useAppDispatch, useAppSelector, useIsOffline } from '@/src/hooks/useStore';
+import { selectIsSessionExpired } from '@/src/store/session/sessionSlice';
+import { signOut } from '@/src/store/session/sessionThunks';
 import { Button } from '../controls/Button';
 import { Notice } from './Notice';
 

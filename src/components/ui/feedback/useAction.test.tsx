@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressControl, renderWithProviders } from '../../../../test/support/renderApp';
-import { runInAct } from '../../../../test/support/runInAct';
+import { pressControl, renderWithProviders } from '@/test/support/renderApp';
+import { runInAct } from '@/test/support/runInAct';
 import { Button } from '../controls/Button';
 import { useAction } from './useAction';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { formatDate, formatDateTime } from '../../../formatting/dates';
-import { useServices } from '../../../hooks/useServices';
-import type { DateTimePickerProps } from '../../../services/DateTimePickerProps';
+import { formatDate, formatDateTime } from '@/src/formatting/dates';
+import { useServices } from '@/src/hooks/useServices';
+import type { DateTimePickerProps } from '@/src/services/deviceServices';
 import { PickerField, type PickerFieldProps } from './PickerField';
 
 interface DateTimeFieldProps

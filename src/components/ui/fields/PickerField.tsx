@@ -1,7 +1,7 @@
 import { Keyboard, Pressable, View } from 'react-native';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
-import { FieldError } from './FieldError';
+import { FieldError } from './fieldParts';
 
 export interface PickerFieldProps {
   label: string;

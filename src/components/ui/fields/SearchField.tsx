@@ -1,4 +1,4 @@
-import { FieldButton } from './FieldButton';
+import { FieldButton } from './fieldParts';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface SearchFieldProps extends TextFieldProps {

@@ -1,10 +1,10 @@
 import { useState, type ComponentType, type ReactNode, type RefAttributes } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { colors } from '../../../theme/colors';
-import { fontFamilies, MAX_FONT_SCALE, typeScale } from '../../../theme/typeScale';
+import { colors } from '@/src/theme/colors';
+import { fontFamilies, MAX_FONT_SCALE, typeScale } from '@/src/theme/typeScale';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
-import { FieldError } from './FieldError';
+import { FieldError } from './fieldParts';
 
 // These set no line height, which would push the text off centre on iOS.
 const SIZE_STYLES = {

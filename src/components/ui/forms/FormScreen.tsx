@@ -1,9 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { ActionBar } from '../structure/ActionBar';
 import { NavHeader } from '../structure/NavHeader';
-import { Screen } from '../structure/Screen';
+import { ActionBar, Screen } from '../structure/Screen';
 import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
 import { useDiscardPrompt } from './useDiscardPrompt';
 

@@ -1,9 +1,9 @@
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useIsOffline } from '@/src/hooks/useStore';
 import { Button, type ButtonProps } from '../controls/Button';
-import { OfflineHint } from '../feedback/OfflineHint';
-import { FieldError, INVALID_FORM_MESSAGE } from '../fields/FieldError';
+import { OfflineHint } from '../feedback/OfflineBanner';
+import { FieldError, INVALID_FORM_MESSAGE } from '../fields/fieldParts';
 import type { AppForm } from './useAppForm';
 
 export interface SubmitButtonProps<Input extends FieldValues, Output> {

@@ -9,8 +9,8 @@ import {
 } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
-import { getErrorMessage, toAppErrorData } from '../../../../domain';
-import { useServices } from '../../../hooks/useServices';
+import { getErrorMessage, toAppErrorData } from '@/domain';
+import { useServices } from '@/src/hooks/useServices';
 
 export interface AppForm<Input extends FieldValues, Output> extends UseFormReturn<
   Input,

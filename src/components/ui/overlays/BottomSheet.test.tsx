@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
-import { pressControl, renderWithProviders } from '../../../../test/support/renderApp';
+import { pressControl, renderWithProviders } from '@/test/support/renderApp';
 import { Button } from '../controls/Button';
 import { BottomSheet } from './BottomSheet';
 import { useOverlays } from './OverlayContext';

@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo, useRef, useState, type PropsWithChildren } from 'react';
 import { Keyboard, Modal } from 'react-native';
 import type FlashMessage from 'react-native-flash-message';
-import { getErrorMessage, toAppErrorData } from '../../../../domain';
-import { useServices } from '../../../hooks/useServices';
+import { getErrorMessage, toAppErrorData } from '@/domain';
+import { useServices } from '@/src/hooks/useServices';
 import { ConfirmDialog } from './ConfirmDialog';
 import {
   DialogContext,

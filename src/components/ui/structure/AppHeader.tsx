@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
-import { useActiveRole } from '../../../hooks/useSession';
+import { useActiveRole } from '@/src/hooks/useSession';
 import { Avatar } from '../display/Avatar';
 import { Icon } from '../display/Icon';
 import { Logo } from '../display/Logo';

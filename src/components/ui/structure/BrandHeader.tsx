@@ -15,3 +15,14 @@ export function BrandHeader({ trailing }: { trailing?: ReactNode }) {
     </View>
   );
 }
+
+export function PageTitle({ title, message }: { title: string; message: string }) {
+  return (
+    <View className="gap-1">
+      <Text variant="display" role="heading">
+        {title}
+      </Text>
+      <Text color="textMuted">{message}</Text>
+    </View>
+  );
+}

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { withOpacity, type ColorName } from '../../../theme/colors';
+import { withOpacity, type ColorName } from '@/src/theme/colors';
 
 interface CardProps {
   /** Colours the border, to single the card out. */
@@ -30,5 +30,25 @@ export function Card({ accentColor, onPress, children }: CardProps) {
     >
       {children}
     </Pressable>
+  );
+}
+
+export function Divider() {
+  'use memo';
+  return <View className="h-px bg-border" />;
+}
+
+/** A card of rows with a divider between each two. */
+export function ListCard({ children }: PropsWithChildren) {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <View className="rounded-card border border-border bg-card px-4">
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import type { ColorName } from '../../../theme/colors';
+import type { ColorName } from '@/src/theme/colors';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 

@@ -1,9 +1,9 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import type { QueryResult } from '../../../hooks/data/QueryResult';
-import type { PagedResult } from '../../../hooks/data/usePagedDocuments';
-import { colors } from '../../../theme/colors';
+import type { QueryResult } from '@/src/hooks/data/QueryResult';
+import type { PagedResult } from '@/src/hooks/data/usePagedDocuments';
+import { colors } from '@/src/theme/colors';
 import { QueryBoundary } from '../feedback/QueryBoundary';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 8 };

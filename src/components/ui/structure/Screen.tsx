@@ -1,9 +1,24 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactNode } from 'react';
+import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ScreenFrame } from './ScreenFrame';
+import { OfflineBanner } from '../feedback/OfflineBanner';
+
+/** The top of a `Screen`. On its own, it keeps a header mounted while its `ScreenBody` changes. */
+export function ScreenFrame({ header, children }: PropsWithChildren<{ header?: ReactNode }>) {
+  'use memo';
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: top }}>
+      {header}
+      <OfflineBanner />
+      {children}
+    </View>
+  );
+}
+
+const VARIANT_CLASSES = { raised: 'border-t border-border bg-sheet', plain: 'bg-background' };
 
 const CONTENT_STYLE = { flexGrow: 1, gap: 16, padding: 16, paddingTop: 4 };
 
@@ -67,5 +82,17 @@ export function Screen({ header, ...bodyProps }: ScreenBodyProps & { header?: Re
     <ScreenFrame header={header}>
       <ScreenBody {...bodyProps} />
     </ScreenFrame>
+  );
+}
+
+type ActionBarProps = PropsWithChildren<{ variant?: keyof typeof VARIANT_CLASSES }>;
+
+/** Holds a screen's main action, as its `footer`. */
+export function ActionBar({ variant = 'raised', children }: ActionBarProps) {
+  const bottomInset = useBottomInset();
+  return (
+    <View className={VARIANT_CLASSES[variant]} style={{ paddingBottom: bottomInset }}>
+      <View className="gap-2 px-4 py-3">{children}</View>
+    </View>
   );
 }

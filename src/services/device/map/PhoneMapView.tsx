@@ -1,16 +1,43 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Polyline } from 'react-native-maps';
-import { colors } from '../../../theme/colors';
-import type { MapViewProps } from '../../MapViewProps';
+import MapView, { Marker, Polyline, type LatLng } from 'react-native-maps';
+import { SECOND_MS, type Coordinates } from '@/domain';
+import type { MapMarker, MapViewProps } from '@/src/services/MapViewProps';
+import { colors } from '@/src/theme/colors';
 import { FRAME_PADDING, getFrameCorners } from './mapFrame';
-import { PhoneMapMarker } from './PhoneMapMarker';
-import { toLatLng } from './toLatLng';
 
 const LINE_STYLES = {
   solid: { strokeColor: colors.accent, strokeWidth: 4 },
   dotted: { strokeColor: colors.textSecondary, strokeWidth: 3, lineDashPattern: [1, 8] },
 };
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+function toLatLng({ lat, lng }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+function PhoneMapMarker({ marker }: { marker: MapMarker }) {
+  // Android redraws a tracked marker continuously, so tracking stops once its icon has loaded.
+  const [isDrawn, setIsDrawn] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDrawn(true), SECOND_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Marker
+      coordinate={toLatLng(marker.coordinates)}
+      anchor={CENTER_ANCHOR}
+      tracksViewChanges={!isDrawn}
+      stopPropagation
+      accessibilityLabel={marker.accessibilityLabel}
+      onPress={marker.onPress}
+    >
+      {marker.content}
+    </Marker>
+  );
+}
 
 export function PhoneMapView({ focusPoints, markers, lines, insets, onPress }: MapViewProps) {
   const mapRef = useRef<MapView>(null);

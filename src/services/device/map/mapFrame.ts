@@ -1,5 +1,5 @@
 import { getBounds } from 'geolib';
-import type { Coordinates } from '../../../../domain';
+import type { Coordinates } from '@/domain';
 
 /** Room around the framed points for their markers. */
 export const FRAME_PADDING = { top: 40, right: 64, bottom: 40, left: 64 };

@@ -1,0 +1,30 @@
+import { expenseFormSchema } from './expense';
+
+function parseForm(overrides: Record<string, unknown>) {
+  return expenseFormSchema.safeParse({
+    category: 'fuel',
+    amount: '20',
+    currency: 'EUR',
+    spentAt: '2027-02-17',
+    hasReceipt: true,
+    ...overrides,
+  });
+}
+
+test.each([
+  ['0,01', 1],
+  ['€ 1,23', 123],
+  ['10000', 1_000_000],
+])('the amount %j is %d cents', (amount, expectedCents) => {
+  expect(parseForm({ amount }).data?.amount).toBe(expectedCents);
+});
+
+test.each([
+  [{ amount: '0' }, 'The amount must be more than 0.'],
+  [{ amount: '10000.01' }, 'The amount can’t be more than 10,000.'],
+  [{ amount: '1,234' }, 'Use two decimals or none, like 1234 or 1.23.'],
+  [{ category: null }, 'Choose a category.'],
+  [{ hasReceipt: false }, 'Add a photo of the receipt.'],
+])('%j is refused with "%s"', (overrides, expectedMessage) => {
+  expect(parseForm(overrides).error?.issues).toMatchObject([{ message: expectedMessage }]);
+});

@@ -1,0 +1,33 @@
+import { AppError, isInvite, isInviteExpired } from '@/domain';
+import { defineCallable } from '../common/defineCallable';
+import { findDocument, firestore, getCollection, requireDocument } from '../common/firestore';
+import { buildInvite } from './buildInvite';
+import { requireManagedOrganization } from './organizationAccess';
+import { sendInvites } from './sendInvites';
+
+export const resendInvite = defineCallable('resendInvite', ({ inviteId }, { userId }) =>
+  firestore.runTransaction(async (transaction) => {
+    const invite = await requireDocument('memberships', inviteId, transaction);
+    const managed = await requireManagedOrganization(transaction, invite.organizationId, userId);
+    if (!isInvite(invite)) {
+      throw new AppError('not_found', `Membership ${inviteId} is not a pending invite.`);
+    }
+
+    const renewedInvite = buildInvite(managed.organization, invite.email, invite.role);
+    // A valid code is kept, because the admin may already have shared it.
+    const { inviteCode } = isInviteExpired(invite, Date.now()) ? renewedInvite : invite;
+    await sendInvites(transaction, [{ ...renewedInvite, inviteCode }], managed);
+  }),
+);
+
+export const revokeInvite = defineCallable('revokeInvite', ({ inviteId }, { userId }) =>
+  firestore.runTransaction(async (transaction) => {
+    const invite = await findDocument('memberships', inviteId, transaction);
+    if (!invite) return;
+    await requireManagedOrganization(transaction, invite.organizationId, userId);
+    if (!isInvite(invite)) {
+      throw new AppError('not_found', `Membership ${inviteId} is not a pending invite.`);
+    }
+    transaction.delete(getCollection('memberships').doc(inviteId));
+  }),
+);

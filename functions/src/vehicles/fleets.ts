@@ -1,0 +1,70 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { AppError, type Fleet, type Vehicle } from '@/domain';
+import { requireAdminOrDispatcher, requireClientOrganization } from '../common/authorization';
+import { defineCallable } from '../common/defineCallable';
+import {
+  findDocument,
+  firestore,
+  getCollection,
+  listDocuments,
+  requireDocument,
+} from '../common/firestore';
+
+/** Accepts an admin of the organization that owns the fleet or vehicle, or one of its dispatchers. */
+export function requireFleetManager(
+  { organizationId, logisticsOrgId }: Fleet | Vehicle,
+  userId: string,
+  transaction?: Transaction,
+) {
+  return requireAdminOrDispatcher({ id: organizationId, logisticsOrgId }, userId, transaction);
+}
+
+/** Creates or renames a fleet. Any member may create the first one, which a first request needs. */
+export const saveFleet = defineCallable('saveFleet', ({ id, organizationId, name }, { userId }) =>
+  firestore.runTransaction(async (transaction) => {
+    const organization = await requireClientOrganization(organizationId, userId, transaction);
+
+    const existing = await findDocument('fleets', id, transaction);
+    if (existing && existing.organizationId !== organizationId) {
+      throw new AppError(
+        'permission_denied',
+        `Fleet ${id} is not in organization ${organizationId}.`,
+      );
+    }
+    if (existing?.createdBy === userId && existing.name === name) return;
+
+    const fleets = await listDocuments(
+      getCollection('fleets').where('organizationId', '==', organizationId),
+      transaction,
+    );
+    if (fleets.length > 0) await requireAdminOrDispatcher(organization, userId, transaction);
+    if (
+      fleets.some((fleet) => fleet.id !== id && fleet.name.toLowerCase() === name.toLowerCase())
+    ) {
+      throw new AppError('fleet_name_taken', `A fleet named "${name}" exists.`, { field: 'name' });
+    }
+
+    transaction.set(getCollection('fleets').doc(id), {
+      id,
+      organizationId,
+      logisticsOrgId: organization.logisticsOrgId,
+      name,
+      createdBy: existing?.createdBy ?? userId,
+    });
+  }),
+);
+
+export const deleteFleet = defineCallable('deleteFleet', ({ fleetId }, { userId }) =>
+  firestore.runTransaction(async (transaction) => {
+    const fleet = await requireDocument('fleets', fleetId, transaction);
+    await requireFleetManager(fleet, userId, transaction);
+
+    const [vehicle] = await listDocuments(
+      getCollection('vehicles').where('fleetId', '==', fleetId).limit(1),
+      transaction,
+    );
+    if (vehicle)
+      throw new AppError('fleet_not_empty', `Fleet ${fleetId} contains vehicle ${vehicle.id}.`);
+    transaction.delete(getCollection('fleets').doc(fleetId));
+  }),
+);

@@ -1,0 +1,86 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import {
+  AppError,
+  getMissionSearchKeys,
+  markDuplicates,
+  UNSTARTED_STATUSES,
+  vehicleDetailsSchema,
+  type Vehicle,
+} from '@/domain';
+import { requireMemberOrDispatcher } from '../common/authorization';
+import { defineCallable } from '../common/defineCallable';
+import {
+  findDocument,
+  firestore,
+  getCollection,
+  listDocuments,
+  requireDocument,
+} from '../common/firestore';
+import { requireFleetManager } from './fleets';
+import { buildVehicleDocument } from './vehicleDocuments';
+
+async function assertVehicleUnique(transaction: Transaction, vehicle: Vehicle): Promise<void> {
+  const vehicles = getCollection('vehicles').where('organizationId', '==', vehicle.organizationId);
+  const matches = await Promise.all([
+    listDocuments(vehicles.where('plateSearchKey', '==', vehicle.plateSearchKey), transaction),
+    vehicle.vin ? listDocuments(vehicles.where('vin', '==', vehicle.vin), transaction) : [],
+  ]);
+  for (const other of matches.flat()) {
+    const field = markDuplicates([vehicle], [other])[0]?.duplicateField;
+    if (!field || other.id === vehicle.id) continue;
+    const code = other.archivedAt === null ? 'vehicle_duplicate' : 'vehicle_duplicate_archived';
+    throw new AppError(code, `Vehicle ${other.id} has the same ${field}.`, { field });
+  }
+}
+
+/** A corrected plate must reach the driver who has yet to find the car. */
+async function updateUnstartedMissions(transaction: Transaction, vehicle: Vehicle): Promise<void> {
+  const missions = await listDocuments(
+    getCollection('missions')
+      .where('vehicleId', '==', vehicle.id)
+      .where('status', 'in', UNSTARTED_STATUSES),
+    transaction,
+  );
+  const changes = { fleetId: vehicle.fleetId, vehicle: vehicleDetailsSchema.parse(vehicle) };
+  for (const mission of missions) {
+    const searchKeys = getMissionSearchKeys({ ...mission, ...changes });
+    transaction.update(getCollection('missions').doc(mission.id), { ...changes, searchKeys });
+  }
+}
+
+/** Creates, edits or moves a vehicle. Any member may add one; changing someone else's takes an admin. */
+export const saveVehicle = defineCallable(
+  'saveVehicle',
+  ({ id, fleetId, ...details }, { userId }) =>
+    firestore.runTransaction(async (transaction) => {
+      const fleet = await requireDocument('fleets', fleetId, transaction);
+      const { organizationId, logisticsOrgId } = fleet;
+      await requireMemberOrDispatcher({ id: organizationId, logisticsOrgId }, userId, transaction);
+
+      const existing = await findDocument('vehicles', id, transaction);
+      if (existing && existing.organizationId !== organizationId) {
+        throw new AppError(
+          'permission_denied',
+          `Vehicle ${id} is not in organization ${organizationId}.`,
+        );
+      }
+      const { createdBy = userId, archivedAt = null } = existing ?? {};
+      if (createdBy !== userId) await requireFleetManager(fleet, userId, transaction);
+
+      const vehicle = { ...buildVehicleDocument({ id, details, fleet, createdBy }), archivedAt };
+      await assertVehicleUnique(transaction, vehicle);
+      if (existing) await updateUnstartedMissions(transaction, vehicle);
+      transaction.set(getCollection('vehicles').doc(id), vehicle);
+    }),
+);
+
+/** An archived vehicle takes no new requests. Its missions, open ones too, are unaffected. */
+export const setVehicleArchived = defineCallable(
+  'setVehicleArchived',
+  async ({ vehicleId, isArchived }, { userId }) => {
+    const vehicle = await requireDocument('vehicles', vehicleId);
+    await requireFleetManager(vehicle, userId);
+    const archivedAt = isArchived ? (vehicle.archivedAt ?? Date.now()) : null;
+    await getCollection('vehicles').doc(vehicleId).update({ archivedAt });
+  },
+);

@@ -1,0 +1,72 @@
+import { Button, Notice, useAction } from '@/src/components/ui';
+import { useServices } from '@/src/hooks/useServices';
+import type { LocationPermission } from '@/src/services/LocationService';
+import { useLocationPermission } from '../useLocationPermission';
+
+interface LocationProblem {
+  title: string;
+  message: string;
+  /** The permission that the system will still prompt for. Without one, only Settings helps. */
+  promptScope?: 'foreground' | 'background';
+}
+
+function findLocationProblem(
+  { foreground, background, isPrecise }: LocationPermission,
+  isBackgroundNeeded: boolean,
+): LocationProblem | null {
+  if (foreground === 'undetermined') {
+    return {
+      title: 'Keyroute uses your location',
+      message: 'It stamps your photos, and lets the client follow the vehicle during the transfer.',
+      promptScope: 'foreground',
+    };
+  }
+  if (foreground === 'denied') {
+    return {
+      title: 'Location is off, so tracking is disabled',
+      message: 'You can still drive, but the client sees “Live tracking unavailable”.',
+    };
+  }
+  if (!isPrecise) {
+    return {
+      title: 'Your location is only approximate',
+      message: 'Turn on precise location in Settings, so the client can follow the vehicle.',
+    };
+  }
+  if (isBackgroundNeeded && background !== 'granted') {
+    return {
+      title: 'Tracking works only while Keyroute is open',
+      message: 'Allow location all the time to keep it running behind Google Maps or Waze.',
+      promptScope: background === 'undetermined' ? 'background' : undefined,
+    };
+  }
+  return null;
+}
+
+/** Explains whatever limits tracking, with the way to fix it. */
+export function LocationNotice({ isBackgroundNeeded }: { isBackgroundNeeded: boolean }) {
+  const { links } = useServices();
+  const { permission, requestPermission } = useLocationPermission();
+  const problem = permission && findLocationProblem(permission, isBackgroundNeeded);
+  const promptScope = problem?.promptScope;
+  const resolveProblem = useAction(() =>
+    promptScope ? requestPermission(promptScope) : links.openSettings(),
+  );
+  if (!problem) return null;
+
+  return (
+    <Notice
+      color={promptScope === 'foreground' ? 'accent' : 'warning'}
+      icon="location"
+      title={problem.title}
+      message={problem.message}
+    >
+      <Button
+        label={promptScope ? 'Allow location' : 'Open Settings'}
+        variant="secondary"
+        size="small"
+        onPress={resolveProblem.run}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+import {
+  declineFormSchema,
+  formatMoneyShort,
+  getRouteName,
+  getVehicleName,
+  type Mission,
+} from '@/domain';
+import { RouteSummary } from '@/src/components/mission/RouteSummary';
+import { StatusChip } from '@/src/components/mission/StatusChip';
+import {
+  Button,
+  Card,
+  FormSheet,
+  FormTextField,
+  PlateBadge,
+  Text,
+  useAppForm,
+  useDriverAction,
+  useOverlays,
+} from '@/src/components/ui';
+import { transitionMission } from '@/src/sync/actions';
+import type { DriverMissionSummary } from '@/src/sync/missions/driverMissionSelectors';
+
+function DeclineSheet({ mission, onClose }: { mission: Mission; onClose: () => void }) {
+  const { showSuccess } = useOverlays();
+  const runAction = useDriverAction();
+  const form = useAppForm({
+    schema: declineFormSchema,
+    defaultValues: { reason: '' },
+    onSubmit: ({ reason }) => {
+      if (!runAction(transitionMission(mission.id, 'decline', reason))) return;
+      onClose();
+      showSuccess('Mission declined');
+    },
+  });
+
+  return (
+    <FormSheet
+      title="Decline this mission?"
+      subtitle={`${getRouteName(mission)} goes back to dispatch.`}
+      form={form}
+      submitLabel="Decline mission"
+      submitVariant="danger"
+      canSubmitOffline
+      onClose={onClose}
+    >
+      <FormTextField
+        form={form}
+        name="reason"
+        label="Reason (optional)"
+        placeholder="I can’t get there in time"
+        multiline
+      />
+    </FormSheet>
+  );
+}
+
+export function OfferCard({ mission, price }: Pick<DriverMissionSummary, 'mission' | 'price'>) {
+  const navigation = useNavigation();
+  const { showSuccess } = useOverlays();
+  const runAction = useDriverAction();
+  const [isDeclining, setIsDeclining] = useState(false);
+
+  function acceptMission() {
+    if (runAction(transitionMission(mission.id, 'accept'))) showSuccess('Mission accepted');
+  }
+
+  return (
+    <Card accentColor="accent">
+      <Pressable
+        role="button"
+        accessibilityHint="Opens the addresses and notes"
+        onPress={() => navigation.navigate('MissionDetail', { missionId: mission.id })}
+        className="gap-3 active:opacity-70"
+      >
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <PlateBadge vehicle={mission.vehicle} />
+          <StatusChip status={mission.status} />
+        </View>
+        <View className="-mt-1 flex-row items-center gap-3">
+          <Text variant="bodyStrong" className="flex-1" numberOfLines={2}>
+            {getVehicleName(mission.vehicle)}
+          </Text>
+          {price && (
+            <View className="items-end">
+              <Text variant="display">{formatMoneyShort(price.priceCents, price.currency)}</Text>
+              <Text variant="caption" color="textMuted">
+                Your fee
+              </Text>
+            </View>
+          )}
+        </View>
+        <RouteSummary mission={mission} />
+      </Pressable>
+      <View className="flex-row gap-2 pt-1">
+        <Button
+          label="Decline"
+          variant="secondary"
+          className="grow"
+          onPress={() => setIsDeclining(true)}
+        />
+        <Button
+          label="Accept"
+          icon="checkmark-circle"
+          variant="success"
+          className="grow-[3]"
+          onPress={acceptMission}
+        />
+      </View>
+      {isDeclining && <DeclineSheet mission={mission} onClose={() => setIsDeclining(false)} />}
+    </Card>
+  );
+}

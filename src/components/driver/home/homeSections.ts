@@ -1,0 +1,40 @@
+import dayjs from 'dayjs';
+import { STEPS } from '@/domain';
+import type { DriverMissionSummary } from '@/src/sync/missions/driverMissionSelectors';
+
+/** In display order. */
+const SECTION_TITLES = [
+  'Needs attention',
+  'New offers',
+  'Overdue',
+  'In progress',
+  'Today',
+  'Ready to complete',
+  'Upcoming',
+] as const;
+type SectionTitle = (typeof SECTION_TITLES)[number];
+
+function getSectionTitle(summary: DriverMissionSummary, now: number): SectionTitle {
+  const { mission, currentStep, interruption } = summary;
+  if (interruption) return 'Needs attention';
+  if (mission.status === 'assigned') return 'New offers';
+  if (currentStep === STEPS.complete) return 'Ready to complete';
+  if (mission.deadline < now && mission.status !== 'delivered') return 'Overdue';
+  if (currentStep >= STEPS.pickupNavigation) return 'In progress';
+  return dayjs(mission.earliestPickup).isAfter(now, 'day') ? 'Upcoming' : 'Today';
+}
+
+export function getHomeSections(summaries: readonly DriverMissionSummary[], now: number) {
+  return SECTION_TITLES.map((title) => ({
+    title,
+    summaries: summaries.filter((summary) => getSectionTitle(summary, now) === title),
+  })).filter((section) => section.summaries.length > 0);
+}
+
+/** Prefers the furthest mission that is not yet delivered, because a delivered one can wait. */
+export function findMissionToResume(summaries: readonly DriverMissionSummary[]) {
+  const started = summaries
+    .filter(({ currentStep, interruption }) => currentStep > 0 && !interruption)
+    .sort((first, second) => second.currentStep - first.currentStep);
+  return started.find(({ mission }) => mission.status !== 'delivered') ?? started.at(-1);
+}

@@ -1,0 +1,142 @@
+import {
+  getRouteName,
+  MAX_NOTE_LENGTH,
+  PROBLEM_TYPE_LABELS,
+  problemFormSchema,
+  type Mission,
+  type MissionEvent,
+  type ProblemType,
+} from '@/domain';
+import { DraftPhotoList } from '@/src/components/inspection/camera/DraftPhotoList';
+import { toLocalPhoto } from '@/src/components/inspection/photos/Thumbnail';
+import { ContactRow } from '@/src/components/mission/ContactRow';
+import {
+  ChipGroup,
+  DraftScreen,
+  FieldError,
+  InlineLabelField,
+  ListCard,
+  ListRow,
+  Section,
+  Text,
+  toOptions,
+  useDriverAction,
+  useOverlays,
+  type IconName,
+} from '@/src/components/ui';
+import { formatShortDateTime } from '@/src/formatting/dates';
+import { useDraft } from '@/src/hooks/driver/useDraft';
+import { useDraftValidation } from '@/src/hooks/driver/useDraftValidation';
+import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import { useIsOffline } from '@/src/hooks/useStore';
+import { reportProblem } from '@/src/sync/actions';
+
+const PROBLEM_ICONS: Record<ProblemType, IconName> = {
+  vehicle_not_ready: 'hourglass-outline',
+  breakdown: 'construct-outline',
+  accident: 'warning-outline',
+  recipient_absent: 'person-remove-outline',
+};
+
+const PROBLEM_OPTIONS = toOptions(PROBLEM_TYPE_LABELS).map((option) => ({
+  ...option,
+  icon: PROBLEM_ICONS[option.value],
+}));
+
+function ReportedProblems({ events }: { events: readonly MissionEvent[] }) {
+  const problems = events
+    .filter((event) => event.type === 'problem_reported')
+    .sort((first, second) => second.occurredAt - first.occurredAt);
+  if (problems.length === 0) return null;
+
+  return (
+    <Section title="Already reported">
+      <ListCard>
+        {problems.map(({ id, problemType, reason, occurredAt }) => (
+          <ListRow
+            key={id}
+            title={PROBLEM_TYPE_LABELS[problemType]}
+            subtitle={reason}
+            trailing={
+              <Text variant="label" color="textMuted">
+                {formatShortDateTime(occurredAt)}
+              </Text>
+            }
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+interface ProblemFormProps {
+  mission: Mission;
+  events: readonly MissionEvent[];
+}
+
+export function ProblemForm({ mission, events }: ProblemFormProps) {
+  const { showSuccess } = useOverlays();
+  const closeScreen = useCloseScreen();
+  const runAction = useDriverAction();
+  const isOffline = useIsOffline();
+  const draft = useDraft<{ problemType: ProblemType | null; note: string }>(
+    { missionId: mission.id, name: 'problem' },
+    { problemType: null, note: '' },
+  );
+  const { validate, getError, hasErrors } = useDraftValidation(problemFormSchema, draft.values);
+
+  function submitReport() {
+    const report = validate();
+    if (!report || !runAction(reportProblem(draft.key, report))) return;
+    closeScreen();
+    showSuccess(isOffline ? 'Report saved. It’s sent once you’re online.' : 'Problem reported');
+  }
+
+  return (
+    <DraftScreen
+      title="Report a problem"
+      subtitle={getRouteName(mission)}
+      draft={draft}
+      hasErrors={hasErrors}
+      submitLabel="Send report"
+      onSubmit={submitReport}
+    >
+      <Section title="What happened?">
+        <ChipGroup
+          label="What happened?"
+          options={PROBLEM_OPTIONS}
+          value={draft.values.problemType}
+          onChange={(problemType) => draft.setValues({ problemType })}
+        />
+        <FieldError message={getError('problemType')} />
+      </Section>
+      <InlineLabelField
+        label="Note"
+        placeholder="What should dispatch know?"
+        icon="create-outline"
+        multiline
+        maxLength={MAX_NOTE_LENGTH}
+        value={draft.values.note}
+        onChangeText={(note) => draft.setValues({ note })}
+      />
+      <Section title="Photos · Optional">
+        <DraftPhotoList
+          draftKey={draft.key}
+          angle="problem"
+          photos={draft.photoIds.map((photoId) => toLocalPhoto(mission.id, photoId))}
+          onRemove={draft.removePhoto}
+        />
+      </Section>
+      {mission.dispatchPhone !== null && (
+        <ListCard>
+          <ContactRow
+            name={mission.logisticsOrgName}
+            description="If it’s urgent, call dispatch too"
+            phone={mission.dispatchPhone}
+          />
+        </ListCard>
+      )}
+      <ReportedProblems events={events} />
+    </DraftScreen>
+  );
+}

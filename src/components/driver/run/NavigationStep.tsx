@@ -1,0 +1,146 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, View } from 'react-native';
+import {
+  getDistanceMeters,
+  STEPS,
+  type Mission,
+  type Place,
+  type Position,
+  type StopKind,
+  type TrackingStatus,
+} from '@/domain';
+import { createStopMarker, createVehicleMarker } from '@/src/components/mission/map/mapMarkers';
+import {
+  ActionBar,
+  Button,
+  IconButton,
+  Notice,
+  ScreenBody,
+  Text,
+  useDriverAction,
+} from '@/src/components/ui';
+import { formatKilometers } from '@/src/formatting/formatKilometers';
+import { usePositionWatch } from '@/src/hooks/driver/usePositionWatch';
+import { useServices } from '@/src/hooks/useServices';
+import { useAppSelector } from '@/src/hooks/useStore';
+import { setMissionStep } from '@/src/sync/actions';
+import { selectMissionIdToTrack } from '@/src/tracking/selectMissionIdToTrack';
+import { HandoffButtons } from '../directions/HandoffButtons';
+import { LocationNotice } from '../directions/LocationNotice';
+import { StopDetails } from '../directions/StopDetails';
+import { ActiveStepOnly } from './ActiveStepOnly';
+
+const DESTINATIONS = {
+  pickup: { step: STEPS.pickupNavigation, arrivalLabel: 'I’m at the pickup' },
+  drop: { step: STEPS.dropNavigation, arrivalLabel: 'I’m at the drop-off' },
+};
+
+/** Android cannot finish `starting` in the background, so a hand-off to another app waits for it. */
+function useTrackingStatus(missionId: string): TrackingStatus | 'starting' {
+  return useAppSelector((state) => {
+    if (selectMissionIdToTrack(state) !== missionId) return 'off';
+    const { target } = state.tracking;
+    return target?.missionId === missionId ? target.trackingStatus : 'starting';
+  });
+}
+
+const MAP_INSETS = { top: 36, bottom: 24 };
+
+function describeDistance(distanceMeters: number): string {
+  const distanceKm = distanceMeters / 1000;
+  return distanceKm < 1 ? 'Less than 1 km away' : `About ${formatKilometers(distanceKm)} away`;
+}
+
+/** Re-renders the caller on each fix. It never asks for the permission. */
+function useCurrentPosition(): Position | null {
+  usePositionWatch();
+  return useAppSelector((state) => state.tracking.currentPosition);
+}
+
+/** Fills its parent. It owns the position, so that a new fix re-renders only the map. */
+function DestinationMap({ kind, place }: { kind: StopKind; place: Place }) {
+  'use memo';
+  const { MapView } = useServices();
+  const position = useCurrentPosition();
+  const stopMarker = createStopMarker(kind, place);
+  const points = position ? [position, place] : [place];
+
+  return (
+    <>
+      <MapView
+        focusPoints={points}
+        markers={
+          position
+            ? [stopMarker, createVehicleMarker({ position, destination: place })]
+            : [stopMarker]
+        }
+        lines={position ? [{ id: 'remainder', pattern: 'dotted', points }] : []}
+        insets={MAP_INSETS}
+      />
+      {position && (
+        <View className="absolute left-4 top-3 rounded-full bg-paper px-3 py-1.5">
+          <Text variant="captionStrong" color="ink">
+            {describeDistance(getDistanceMeters(position, place))}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
+
+export function NavigationStep({ mission, kind }: { mission: Mission; kind: StopKind }) {
+  'use memo';
+  const navigation = useNavigation();
+  const runAction = useDriverAction();
+  const trackingStatus = useTrackingStatus(mission.id);
+  const { step, arrivalLabel } = DESTINATIONS[kind];
+  // Disabling the hidden drop step's buttons early saves a re-render when the transfer starts.
+  const isBeforeStart = kind === 'drop' && mission.status !== 'in_transit';
+  const isHandoffDisabled = isBeforeStart || trackingStatus === 'starting';
+
+  return (
+    <ScreenBody
+      isScrollable={false}
+      footer={
+        <ActionBar>
+          <HandoffButtons
+            place={mission[kind]}
+            isDisabled={isHandoffDisabled}
+            onHandoff={() => runAction(setMissionStep(mission.id, step))}
+          />
+          <Button
+            label={arrivalLabel}
+            onPress={() => runAction(setMissionStep(mission.id, step + 1))}
+          />
+        </ActionBar>
+      }
+    >
+      <View className="-mb-7 min-h-44 flex-1 overflow-hidden">
+        <ActiveStepOnly>
+          <DestinationMap kind={kind} place={mission[kind]} />
+        </ActiveStepOnly>
+        <View className="absolute bottom-10 right-4">
+          <IconButton
+            icon="receipt-outline"
+            label="Open expenses"
+            onPress={() => navigation.navigate('Expenses', { missionId: mission.id })}
+          />
+        </View>
+      </View>
+      <View className="shrink overflow-hidden rounded-t-sheet border border-b-0 border-border bg-sheet">
+        <ScrollView contentContainerClassName="gap-3 p-4">
+          {mission.status === 'in_transit' && trackingStatus === 'off' && (
+            <Notice
+              color="warning"
+              icon="location"
+              title="This mission isn’t being tracked"
+              message="Only one mission is tracked at a time, and you started another one later."
+            />
+          )}
+          <LocationNotice isBackgroundNeeded={kind === 'drop'} />
+          <StopDetails mission={mission} kind={kind} />
+        </ScrollView>
+      </View>
+    </ScreenBody>
+  );
+}

@@ -1,0 +1,97 @@
+import { View } from 'react-native';
+import { getRouteName, type Mission } from '@/domain';
+import { RouteMap } from '@/src/components/mission/map/RouteMap';
+import { MissionSummaryCard } from '@/src/components/mission/MissionSummaryCard';
+import {
+  ActionBar,
+  Button,
+  PageTitle,
+  ScreenBody,
+  useAction,
+  useDriverAction,
+  useOverlays,
+} from '@/src/components/ui';
+import { useNow } from '@/src/hooks/useNow';
+import { useAppSelector } from '@/src/hooks/useStore';
+import { transitionMission } from '@/src/sync/actions';
+import { selectTrackedMission } from '@/src/tracking/selectMissionIdToTrack';
+import { LocationNotice } from '../directions/LocationNotice';
+import { UploadsBanner } from '../uploads/UploadsBanner';
+import { useLocationPermission } from '../useLocationPermission';
+import { ActiveStepOnly } from './ActiveStepOnly';
+
+/** Asks for the location permissions, then starts the transfer whatever the answers. */
+function useStartTransfer(missionId: string) {
+  const { confirm } = useOverlays();
+  const runAction = useDriverAction();
+  const { permission, requestPermission } = useLocationPermission();
+  const missionInTransit = useAppSelector(selectTrackedMission);
+
+  async function confirmTrackingSwitch(): Promise<boolean> {
+    if (!missionInTransit) return true;
+    return confirm({
+      title: `${missionInTransit.reference} is still in transit`,
+      message: `Only one mission is tracked at a time. Starting this one pauses tracking for ${getRouteName(missionInTransit)}.`,
+      confirmLabel: 'Start anyway',
+    });
+  }
+
+  async function requestMissingPermissions() {
+    const { foreground, background } =
+      permission && permission.foreground !== 'undetermined'
+        ? permission
+        : await requestPermission('foreground');
+    if (foreground !== 'granted' || background !== 'undetermined') return;
+
+    const shouldPrompt = await confirm({
+      title: 'Keep tracking behind other apps?',
+      message:
+        'Allow location all the time, so the client can follow the vehicle while you use Google Maps or Waze. Tracking stops at delivery.',
+      confirmLabel: 'Continue',
+      cancelLabel: 'Not now',
+    });
+    if (shouldPrompt) await requestPermission('background');
+  }
+
+  return useAction(async () => {
+    if (!(await confirmTrackingSwitch())) return;
+    await requestMissingPermissions();
+    runAction(transitionMission(missionId, 'start'));
+  });
+}
+
+/** Holds the action's state, so that a press does not re-render the step's map. */
+function StartTransferButton({ missionId }: { missionId: string }) {
+  const startTransfer = useStartTransfer(missionId);
+  return <Button label="Start transfer" icon="navigate" onPress={startTransfer.run} />;
+}
+
+export function StartTransferStep({ mission }: { mission: Mission }) {
+  'use memo';
+  const { permission } = useLocationPermission();
+  const now = useNow();
+
+  return (
+    <ScreenBody
+      footer={
+        <ActionBar>
+          <StartTransferButton missionId={mission.id} />
+        </ActionBar>
+      }
+    >
+      <PageTitle
+        title="Ready to drive"
+        message={`${mission.clientOrgName} and dispatch see your position until you finish the arrival inspection.`}
+      />
+      {/* Starting asks for a permission that is still undetermined, so only a denial is a warning. */}
+      <LocationNotice isBackgroundNeeded={permission?.background === 'denied'} />
+      <View className="min-h-44 grow overflow-hidden rounded-card border border-border bg-field">
+        <ActiveStepOnly>
+          <RouteMap mission={mission} tracks={[]} now={now} />
+        </ActiveStepOnly>
+      </View>
+      <MissionSummaryCard mission={mission} />
+      <UploadsBanner />
+    </ScreenBody>
+  );
+}

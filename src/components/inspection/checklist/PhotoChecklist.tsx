@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import {
+  EXTERIOR_ANGLES,
+  findAnglePhoto,
+  PHOTO_ANGLE_LABELS,
+  type ChecklistAngle,
+  type DiagramPosition,
+  type Photo,
+} from '@/domain';
+import { BottomSheet, Button, Text } from '@/src/components/ui';
+import { formatShortDateTime } from '@/src/formatting/dates';
+import { useAppDispatch } from '@/src/hooks/useStore';
+import { isDeepEqual } from '@/src/store/isDeepEqual';
+import { updateDraft } from '@/src/sync/actions';
+import { getDamageDraftKey } from '@/src/sync/outbox/draft';
+import { CarDiagram, toDiagramMarker } from '../damage/CarDiagram';
+import { PhotoImage } from '../photos/PhotoImage';
+import type { Checklist } from './getChecklist';
+import { PhotoSlot } from './PhotoSlot';
+
+const LEFT_ANGLES = ['front_left', 'left', 'rear_left'] as const;
+const RIGHT_ANGLES = ['front_right', 'right', 'rear_right'] as const;
+
+interface PhotoReviewSheetProps {
+  photo: Photo;
+  onRetake: () => void;
+  onClose: () => void;
+}
+
+function PhotoReviewSheet({ photo, onRetake, onClose }: PhotoReviewSheetProps) {
+  return (
+    <BottomSheet
+      title={PHOTO_ANGLE_LABELS[photo.angle]}
+      subtitle={`Taken ${formatShortDateTime(photo.takenAt)}`}
+      onClose={onClose}
+      footer={
+        <Button label="Retake" icon="camera-outline" variant="secondary" onPress={onRetake} />
+      }
+    >
+      <View className="overflow-hidden rounded-tile bg-raised" style={{ aspectRatio: 4 / 3 }}>
+        <PhotoImage photo={photo} size="original" hasCaption />
+      </View>
+    </BottomSheet>
+  );
+}
+
+/** Shows the recorded damage. A tap starts a new one at that position. */
+function DamageDiagram({
+  mission,
+  kind,
+  damages,
+}: Pick<Checklist, 'mission' | 'kind' | 'damages'>) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+
+  function startDamage(position: DiagramPosition) {
+    dispatch(updateDraft(getDamageDraftKey(mission.id, kind), { position }));
+    navigation.navigate('Damage', { missionId: mission.id, kind });
+  }
+
+  return (
+    <CarDiagram
+      orientation="upright"
+      markers={damages.map(toDiagramMarker)}
+      onPressPosition={startDamage}
+    />
+  );
+}
+
+interface PhotoChecklistProps extends Pick<Checklist, 'mission' | 'kind' | 'photos' | 'damages'> {
+  shouldShowErrors: boolean;
+}
+
+/** Memoized by content, because each keystroke rebuilds the inspection's records. */
+export const PhotoChecklist = memo(function PhotoChecklist({
+  mission,
+  kind,
+  photos,
+  damages,
+  shouldShowErrors,
+}: PhotoChecklistProps) {
+  const navigation = useNavigation();
+  const [reviewedAngle, setReviewedAngle] = useState<ChecklistAngle | null>(null);
+  const reviewedPhoto = reviewedAngle && findAnglePhoto(photos, reviewedAngle);
+  const takenCount = EXTERIOR_ANGLES.filter((angle) => findAnglePhoto(photos, angle)).length;
+
+  function openCamera(firstAngle: ChecklistAngle) {
+    setReviewedAngle(null);
+    navigation.navigate('InspectionCamera', { missionId: mission.id, kind, firstAngle });
+  }
+
+  function renderSlot(angle: ChecklistAngle, layout: 'column' | 'tile' = 'column') {
+    const photo = findAnglePhoto(photos, angle);
+    return (
+      <PhotoSlot
+        key={angle}
+        layout={layout}
+        angle={angle}
+        photo={photo}
+        shouldFlagIfEmpty={shouldShowErrors && angle !== 'interior'}
+        onPress={() => (photo ? setReviewedAngle(angle) : openCamera(angle))}
+      />
+    );
+  }
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row justify-between rounded-card border border-border bg-card px-4 py-3.5">
+        <Text variant="overline" color="textMuted" className="absolute left-4 top-3">
+          {`${takenCount} of ${EXTERIOR_ANGLES.length}`}
+        </Text>
+        <View className="justify-between py-8">
+          {LEFT_ANGLES.map((angle) => renderSlot(angle))}
+        </View>
+        <View className="w-24 gap-1.5">
+          {renderSlot('front')}
+          <DamageDiagram mission={mission} kind={kind} damages={damages} />
+          {renderSlot('rear')}
+        </View>
+        <View className="justify-between py-8">
+          {RIGHT_ANGLES.map((angle) => renderSlot(angle))}
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {renderSlot('dashboard', 'tile')}
+        {renderSlot('interior', 'tile')}
+      </View>
+      {reviewedPhoto && (
+        <PhotoReviewSheet
+          photo={reviewedPhoto}
+          onRetake={() => openCamera(reviewedAngle)}
+          onClose={() => setReviewedAngle(null)}
+        />
+      )}
+    </View>
+  );
+}, isDeepEqual);

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { getRouteName, reasonSchema, type Mission } from '@/domain';
+import { FormSheet, FormTextField, Text, useAppForm, useOverlays } from '@/src/components/ui';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useStableId } from '@/src/hooks/useServices';
+
+const cancellationSchema = z.object({ reason: reasonSchema });
+
+interface CancelMissionSheetProps {
+  mission: Mission;
+  onClose: () => void;
+}
+
+export function CancelMissionSheet({ mission, onClose }: CancelMissionSheetProps) {
+  const { showSuccess } = useOverlays();
+  const transitionMission = useCallable('transitionMission');
+  const commandId = useStableId();
+  const form = useAppForm({
+    schema: cancellationSchema,
+    defaultValues: { reason: '' },
+    onSubmit: async ({ reason }) => {
+      await transitionMission({
+        action: 'cancel',
+        missionId: mission.id,
+        assignmentId: mission.assignmentId,
+        occurredAt: Date.now(),
+        commandId,
+        reason,
+      });
+      onClose();
+      showSuccess('Transfer cancelled');
+    },
+  });
+
+  return (
+    <FormSheet
+      title="Cancel this transfer?"
+      subtitle={`${mission.vehicle.plate} · ${getRouteName(mission)}`}
+      form={form}
+      submitLabel="Confirm cancellation"
+      submitVariant="danger"
+      onClose={onClose}
+    >
+      <Text color="textSecondary">
+        This can’t be undone. Everyone on the transfer will see your reason.
+      </Text>
+      <FormTextField
+        form={form}
+        name="reason"
+        label="Reason"
+        placeholder="The vehicle was sold, the date moved…"
+        multiline
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import type { Expense } from '@/domain';
+import { usePhotoViewer } from '@/src/components/inspection/photos/usePhotoViewer';
+import { EmptyState, QueryBoundary, Text } from '@/src/components/ui';
+import { useDocuments } from '@/src/hooks/data/documentHooks';
+import type { MissionDetail } from '@/src/hooks/useMissionDetail';
+import { queryExpenses } from '@/src/store/queries/missionQueries';
+import { ExpenseList } from '../ExpenseList';
+
+export function ExpensesTab({ mission, records }: MissionDetail) {
+  const result = useDocuments(queryExpenses(mission.id));
+  const openPhotos = usePhotoViewer();
+
+  function openReceipt(expense: Expense) {
+    const receipt = records.photos.find((photo) => photo.id === expense.receiptPhotoId);
+    if (receipt) openPhotos([receipt]);
+  }
+
+  return (
+    <QueryBoundary result={result} subject="the expenses">
+      {(expenses) =>
+        expenses.length === 0 ? (
+          <EmptyState
+            icon="receipt-outline"
+            title="No expenses"
+            message="Fuel, tolls and parking appear here with their receipts as the driver adds them."
+          />
+        ) : (
+          <View className="gap-2">
+            <ExpenseList expenses={expenses} onPressExpense={openReceipt} />
+            <Text variant="caption" color="textMuted" className="px-1">
+              Tap an expense to see its receipt.
+            </Text>
+          </View>
+        )
+      }
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  canEditRequest,
+  getFirstName,
+  hasStatus,
+  isAwaitingRecipient,
+  OPEN_STATUSES,
+  STARTED_STATUSES,
+  type Mission,
+  type MissionRecords,
+} from '@/domain';
+import { usePhoneCall, type IconName } from '@/src/components/ui';
+import { useActiveRole } from '@/src/hooks/useSession';
+import { useShareReport } from '../useShareReport';
+
+export interface DetailAction {
+  label: string;
+  icon: IconName;
+  isLoading?: boolean;
+  onPress: () => void;
+}
+
+/** Returns what the user's role can do with the mission, most important first. */
+export function useDetailActions(mission: Mission, records: MissionRecords | undefined) {
+  const navigation = useNavigation();
+  const { appRole, membership } = useActiveRole();
+  const callPhone = usePhoneCall();
+  const shareReport = useShareReport(mission);
+  const { id: missionId, driverId, driverName, driverPhone, vehicleId } = mission;
+  const isDriver = appRole === 'driver';
+  const actions: DetailAction[] = [];
+
+  if (appRole === 'client' && records && isAwaitingRecipient(mission, records)) {
+    const onPress = () => navigation.navigate('SignDelivery', { missionId });
+    actions.push({ label: 'Review and sign', icon: 'pencil', onPress });
+  }
+  if (
+    isDriver &&
+    driverId === membership.userId &&
+    hasStatus(mission, ['accepted', ...STARTED_STATUSES])
+  ) {
+    const onPress = () => navigation.navigate('MissionRun', { missionId }, { pop: true });
+    actions.push({ label: 'Open mission', icon: 'play', onPress });
+  }
+  if (!isDriver && driverName && driverPhone && hasStatus(mission, OPEN_STATUSES)) {
+    const onPress = () => callPhone(driverPhone);
+    actions.push({ label: `Call ${getFirstName(driverName)}`, icon: 'call', onPress });
+  }
+  if (!isDriver && canEditRequest(mission)) {
+    const onPress = () => navigation.navigate('EditRequest', { missionId });
+    actions.push({ label: 'Edit request', icon: 'create-outline', onPress });
+  }
+  if (shareReport) actions.push(shareReport);
+  if (!isDriver) {
+    actions.push(
+      {
+        label: 'Request again',
+        icon: 'repeat',
+        onPress: () => navigation.navigate('NewRequest', { sourceMissionId: missionId }),
+      },
+      {
+        label: 'Vehicle history',
+        icon: 'car-outline',
+        onPress: () => navigation.navigate('VehicleDetail', { vehicleId }),
+      },
+    );
+  }
+  return actions;
+}

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import type { Place } from '@/domain';
+import { PickerField } from '@/src/components/ui';
+import { usePlaceListPreload } from './placeList';
+import { PlaceSheet } from './PlaceSheet';
+
+interface PlaceFieldProps {
+  value: Place | null;
+  error?: string;
+  onChange: (place: Place) => void;
+}
+
+export function PlaceField({ value, error, onChange }: PlaceFieldProps) {
+  usePlaceListPreload();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <PickerField
+        label="Address"
+        icon="location-outline"
+        text={value?.address ?? null}
+        error={error}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <PlaceSheet
+          title="Address"
+          currentPlace={value}
+          onClose={() => setIsOpen(false)}
+          onSelect={(place) => {
+            setIsOpen(false);
+            onChange(place);
+          }}
+        />
+      )}
+    </>
+  );
+}

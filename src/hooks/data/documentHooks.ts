@@ -1,0 +1,83 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useEffect, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
+import type { CollectionName, DocumentOf } from '@/domain';
+import type { CollectionQuery, DocumentQuery, IdQuery } from '@/src/services/Database';
+import { api } from '@/src/store/api/api';
+import { retryFailedQueries } from '@/src/store/api/retryFailedQueries';
+import { selectCachedDocument } from '@/src/store/api/selectCachedDocument';
+import { useAppDispatch, useAppSelector, useIsOffline } from '../useStore';
+import type { QueryResult } from './QueryResult';
+
+/** Subscribes to `query`, starting from its stored result. `null` skips the subscription. */
+export function useDocuments<Name extends CollectionName>(
+  query: DocumentQuery<Name> | null,
+): QueryResult<DocumentOf<Name>[]> {
+  const dispatch = useAppDispatch();
+  const { currentData } = api.useWatchDocumentsQuery(query ? query : skipToken);
+  return {
+    data: currentData?.documents as DocumentOf<Name>[] | undefined,
+    error: currentData?.error,
+    retry: () => dispatch(retryFailedQueries()),
+  };
+}
+
+/** Subscribes to one document. A document that does not exist is a `not_found` error. */
+export function useDocument<Name extends CollectionName>(
+  query: IdQuery<Name> | null,
+): QueryResult<DocumentOf<Name>> {
+  const { data, error, retry } = useDocuments(query);
+  const isLoading = !data && !error;
+  const cachedDocument = useAppSelector((state) =>
+    query && isLoading ? selectCachedDocument(state, query) : undefined,
+  );
+  return {
+    data: data?.[0] ?? cachedDocument,
+    error: data?.length === 0 ? { code: 'not_found', isRetryable: false } : error,
+    retry,
+  };
+}
+
+/**
+ * Counts the matches of `query` on the server. An aggregation is not live, so it runs again whenever
+ * `refreshKey` changes: pass something derived from a live list.
+ */
+export function useDocumentCount(query: CollectionQuery, refreshKey: unknown): number | undefined {
+  const isOffline = useIsOffline();
+  const { currentData, refetch } = api.useCountDocumentsQuery(query);
+  useEffect(() => {
+    if (!isOffline) void refetch();
+  }, [isOffline, refetch, refreshKey]);
+  return currentData;
+}
+
+const { initiate, select } = api.endpoints.watchDocuments;
+
+/**
+ * Subscribes to each of the memoized `queries`, and derives a value from the documents loaded so
+ * far. The caller renders again only when that value's entries change.
+ */
+export function useMergedSelector<Name extends CollectionName, Value>(
+  queries: readonly DocumentQuery<Name>[],
+  selectValue: (documents: DocumentOf<Name>[]) => Value,
+): Value {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    const subscriptions = queries.map((query) => dispatch(initiate(query)));
+    return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
+  }, [dispatch, queries]);
+
+  const selectors = useMemo(() => queries.map((query) => select(query)), [queries]);
+  return useAppSelector((state) => {
+    const documents = selectors.flatMap(
+      (selectResult) => selectResult(state).data?.documents ?? [],
+    );
+    return selectValue(documents as DocumentOf<Name>[]);
+  }, shallowEqual);
+}
+
+export function useMergedDocuments<Name extends CollectionName>(
+  queries: readonly DocumentQuery<Name>[],
+): DocumentOf<Name>[] {
+  return useMergedSelector(queries, (documents) => documents);
+}
