@@ -13,8 +13,6 @@ module.exports = {
   content: ['./{src,dev}/**/*.tsx'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Without this, the preview sets 50 variables on every element, which doubles its style time.
-  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: { ...colors, transparent: 'transparent' },
     fontFamily: fontFamilies,

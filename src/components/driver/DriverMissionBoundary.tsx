@@ -1,7 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { QueryScreen } from '@/src/components/ui';
 import type { QueryResult } from '@/src/hooks/data/QueryResult';
-import { useStableSelector } from '@/src/hooks/driver/useStableSelector';
 import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
 import { retryFailedQueries } from '@/src/store/api/retryFailedQueries';
 import { queryMission } from '@/src/store/queries/missionQueries';
@@ -20,7 +19,7 @@ function useDriverMission(missionId: string): QueryResult<DriverMission> {
     return () => void dispatch(missionViewClosed(missionId));
   }, [dispatch, missionId]);
 
-  const data = useStableSelector((state) => selectDriverMission(state, missionId));
+  const data = useAppSelector((state) => selectDriverMission(state, missionId));
   const error = useAppSelector((state) => selectWatchResult(state, queryMission(missionId))?.error);
   return { data, error: data ? undefined : error, retry: () => dispatch(retryFailedQueries()) };
 }

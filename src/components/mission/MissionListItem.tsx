@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ComponentProps } from 'react';
+import { type ComponentProps } from 'react';
 import { estimateArrival, MINUTE_MS, type Mission } from '@/domain';
 import { formatShortDateTime } from '@/src/formatting/dates';
 import { useDocuments } from '@/src/hooks/data/documentHooks';
@@ -27,7 +27,7 @@ function InTransitCard(props: ComponentProps<typeof MissionCard>) {
 }
 
 /** A card that opens its mission. It is memoized, so typing a search does not redraw the list. */
-export const MissionListItem = memo(function MissionListItem({ mission }: { mission: Mission }) {
+export function MissionListItem({ mission }: { mission: Mission }) {
   const navigation = useNavigation();
   const { appRole } = useActiveRole();
   const StatusCard = mission.status === 'in_transit' ? InTransitCard : MissionCard;
@@ -38,4 +38,4 @@ export const MissionListItem = memo(function MissionListItem({ mission }: { miss
       onPress={() => navigation.navigate('MissionDetail', { missionId: mission.id })}
     />
   );
-});
+}

@@ -113,7 +113,6 @@ export function MissionSearchList({
   header,
   extraFilter,
 }: MissionSearchListProps) {
-  'use memo';
   const isOffline = useIsOffline();
   const debouncedText = useDebouncedValue(filter.searchText);
   // The chip shows a new filter at once, without waiting for a screenful of cards to render.

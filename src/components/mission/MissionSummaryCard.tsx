@@ -1,14 +1,9 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { getVehicleName, type Mission } from '@/domain';
 import { Card, PlateBadge, Text } from '@/src/components/ui';
 import { RouteSummary } from './RouteSummary';
 
-export const MissionSummaryCard = memo(function MissionSummaryCard({
-  mission,
-}: {
-  mission: Mission;
-}) {
+export function MissionSummaryCard({ mission }: { mission: Mission }) {
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -20,4 +15,4 @@ export const MissionSummaryCard = memo(function MissionSummaryCard({
       <RouteSummary mission={mission} />
     </Card>
   );
-});
+}

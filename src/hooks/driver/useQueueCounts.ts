@@ -1,6 +1,6 @@
 import { selectQueueCounts } from '@/src/sync/queue/selectQueueCounts';
-import { useStableSelector } from './useStableSelector';
+import { useAppSelector } from '../useStore';
 
 export function useQueueCounts() {
-  return useStableSelector(selectQueueCounts);
+  return useAppSelector(selectQueueCounts);
 }

@@ -64,7 +64,6 @@ function MissionCountTiles({ lastChangedAt, onSelect }: MissionCountTilesProps) 
 }
 
 export function TransfersScreen() {
-  'use memo';
   const navigation = useNavigation();
   const { membership } = useActiveRole();
   const latestMissions = useDocuments(queryMissions(membership, ALL_MISSIONS));

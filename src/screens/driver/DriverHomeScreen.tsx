@@ -11,7 +11,6 @@ import {
   Screen,
 } from '@/src/components/ui';
 import type { QueryResult } from '@/src/hooks/data/QueryResult';
-import { useStableSelector } from '@/src/hooks/driver/useStableSelector';
 import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
 import { retryFailedQueries } from '@/src/store/api/retryFailedQueries';
 import {
@@ -23,7 +22,7 @@ import { selectOpenMissionsResult } from '@/src/sync/missions/snapshotSelectors'
 /** The driver's open missions, and the interrupted ones not yet dismissed, by pickup time. */
 function useDriverMissions(): QueryResult<DriverMissionSummary[]> {
   const dispatch = useAppDispatch();
-  const missions = useStableSelector(selectDriverMissions);
+  const missions = useAppSelector(selectDriverMissions);
   // Selecting the whole result would re-render a covered screen on each snapshot.
   const isLoaded = useAppSelector((state) => Boolean(selectOpenMissionsResult(state)?.documents));
   const error = useAppSelector((state) => selectOpenMissionsResult(state)?.error);

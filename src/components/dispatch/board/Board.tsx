@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { View } from 'react-native';
 import {
   getRouteName,
@@ -32,7 +31,7 @@ function describeSchedule(mission: Mission): string {
   return `${formatRelativeDay(mission.earliestPickup)} ${formatTime(mission.earliestPickup)}`;
 }
 
-const BoardRow = memo(function BoardRow({ mission }: { mission: Mission }) {
+function BoardRow({ mission }: { mission: Mission }) {
   const navigation = useNavigation();
   const { vehicle } = mission;
   return (
@@ -53,7 +52,7 @@ const BoardRow = memo(function BoardRow({ mission }: { mission: Mission }) {
       </View>
     </Card>
   );
-});
+}
 
 function renderBoardItem(item: BoardItem, now: number) {
   switch (item.type) {

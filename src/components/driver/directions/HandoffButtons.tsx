@@ -51,7 +51,6 @@ interface HandoffButtonsProps {
 }
 
 export function HandoffButtons({ place, isDisabled, onHandoff }: HandoffButtonsProps) {
-  'use memo';
   const { links } = useServices();
   const [missingApp, setMissingApp] = useState<NavigationApp | null>(null);
 

@@ -14,7 +14,6 @@ const STOP_TIMES = {
 } as const;
 
 export function StopDetails({ mission, kind }: { mission: Mission; kind: StopKind }) {
-  'use memo';
   const now = useNow(MINUTE_MS);
   const name = STOP_KIND_LABELS[kind];
   const { timeField, preposition } = STOP_TIMES[kind];

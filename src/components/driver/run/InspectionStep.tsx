@@ -28,7 +28,6 @@ function PositionWatch() {
 }
 
 export function InspectionStep({ mission, records, kind }: InspectionStepProps) {
-  'use memo';
   const runAction = useDriverAction();
   const [shouldShowErrors, setShouldShowErrors] = useState(false);
 

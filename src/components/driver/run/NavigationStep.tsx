@@ -59,7 +59,6 @@ function useCurrentPosition(): Position | null {
 
 /** Fills its parent. It owns the position, so that a new fix re-renders only the map. */
 function DestinationMap({ kind, place }: { kind: StopKind; place: Place }) {
-  'use memo';
   const { MapView } = useServices();
   const position = useCurrentPosition();
   const stopMarker = createStopMarker(kind, place);
@@ -89,7 +88,6 @@ function DestinationMap({ kind, place }: { kind: StopKind; place: Place }) {
 }
 
 export function NavigationStep({ mission, kind }: { mission: Mission; kind: StopKind }) {
-  'use memo';
   const navigation = useNavigation();
   const runAction = useDriverAction();
   const trackingStatus = useTrackingStatus(mission.id);

@@ -67,7 +67,6 @@ function StartTransferButton({ missionId }: { missionId: string }) {
 }
 
 export function StartTransferStep({ mission }: { mission: Mission }) {
-  'use memo';
   const { permission } = useLocationPermission();
   const now = useNow();
 

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { STEPS } from '@/domain';
 import type { DriverMission } from '@/src/sync/missions/driverMissionSelectors';
 import { CompleteStep } from './CompleteStep';
@@ -11,12 +10,7 @@ export interface StepBodyProps extends Pick<DriverMission, 'mission' | 'records'
   step: number;
 }
 
-export const StepBody = memo(function StepBody({
-  step,
-  mission,
-  records,
-  expenses,
-}: StepBodyProps) {
+export function StepBody({ step, mission, records, expenses }: StepBodyProps) {
   switch (step) {
     case STEPS.departureInspection:
       return <InspectionStep mission={mission} records={records} kind="departure" />;
@@ -33,4 +27,4 @@ export const StepBody = memo(function StepBody({
     default:
       return <NavigationStep mission={mission} kind="pickup" />;
   }
-});
+}

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { Mission } from '@/domain';
 import {
@@ -12,14 +12,7 @@ import {
 import { formatStepCount, getStepTitle, Stepper } from '../Stepper';
 import { MissionSheet } from './MissionSheet';
 
-export const StepHeader = memo(function StepHeader({
-  mission,
-  step,
-}: {
-  mission: Mission;
-  step: number;
-}) {
-  'use memo';
+export function StepHeader({ mission, step }: { mission: Mission; step: number }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function openSheet() {
@@ -57,4 +50,4 @@ export const StepHeader = memo(function StepHeader({
       )}
     </>
   );
-});
+}

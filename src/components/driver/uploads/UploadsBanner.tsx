@@ -9,7 +9,6 @@ import { describeUnsentWork } from './describeUnsentWork';
 
 /** Online, updates other than photos are sent within moments, so they alone show no banner. */
 export function UploadsBanner() {
-  'use memo';
   const navigation = useNavigation();
   const counts = useQueueCounts();
   const isOffline = useIsOffline();

@@ -1,7 +1,7 @@
-import { useStableSelector } from '@/src/hooks/driver/useStableSelector';
+import { useAppSelector } from '@/src/hooks/useStore';
 import { selectQueueItems } from '@/src/sync/queue/selectQueueItems';
 
 /** Returns every unsent item. */
 export function useQueueItems() {
-  return useStableSelector(selectQueueItems);
+  return useAppSelector(selectQueueItems);
 }

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import type { PhotoAngle } from '@/domain';
 import { CarOutline, Icon, IconButton, Text, type CarView } from '@/src/components/ui';
@@ -43,8 +43,7 @@ const ANGLE_GUIDES: Record<PhotoAngle, AngleGuide> = {
 };
 
 /** The screen stays in portrait, so a button turns the outline for a phone that is held sideways. */
-export const CameraOverlay = memo(function CameraOverlay({ angle }: { angle: PhotoAngle }) {
-  'use memo';
+export function CameraOverlay({ angle }: { angle: PhotoAngle }) {
   const { hint, outline } = ANGLE_GUIDES[angle];
   const [area, setArea] = useState({ width: 0, height: 0 });
   const [isSideways, setIsSideways] = useState(false);
@@ -85,4 +84,4 @@ export const CameraOverlay = memo(function CameraOverlay({ angle }: { angle: Pho
       </View>
     </View>
   );
-});
+}

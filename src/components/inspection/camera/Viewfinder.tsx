@@ -42,7 +42,6 @@ export interface ViewfinderProps {
 }
 
 export function Viewfinder(props: ViewfinderProps) {
-  'use memo';
   const { angle, subtitle, progress, leading, trailing, onCapture, onError } = props;
   const { CameraView, haptics } = useServices();
   const navigation = useNavigation();

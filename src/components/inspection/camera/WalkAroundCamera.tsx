@@ -43,7 +43,6 @@ interface WalkAroundCameraProps {
 
 /** One camera session that advances through the missing angles, and closes after the last. */
 export function WalkAroundCamera({ missionId, kind, firstAngle, photos }: WalkAroundCameraProps) {
-  'use memo';
   const dispatch = useAppDispatch();
   const { showError } = useOverlays();
   const closeCamera = useCloseScreen();

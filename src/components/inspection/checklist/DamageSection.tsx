@@ -14,7 +14,6 @@ function OriginPill({ isNew }: { isNew: boolean }) {
 }
 
 export function DamageSection({ checklist: { mission, kind, damages } }: { checklist: Checklist }) {
-  'use memo';
   const navigation = useNavigation();
   const openPhotos = usePhotoViewer();
   const hasDraft = useHasDraft(getDamageDraftKey(mission.id, kind));

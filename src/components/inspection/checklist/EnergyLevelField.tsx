@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { getEnergyLevelLabel, type Mission } from '@/domain';
 import { Icon, Text } from '@/src/components/ui';
@@ -13,7 +12,7 @@ interface EnergyLevelFieldProps {
   onChange: (readings: Partial<InspectionReadings>) => void;
 }
 
-export const EnergyLevelField = memo(function EnergyLevelField({
+export function EnergyLevelField({
   vehicle,
   percent,
   shouldShowErrors,
@@ -48,4 +47,4 @@ export const EnergyLevelField = memo(function EnergyLevelField({
       />
     </View>
   );
-});
+}

@@ -38,7 +38,6 @@ export function InspectionActionBar({
   shouldShowErrors,
   onReview,
 }: InspectionActionBarProps) {
-  'use memo';
   const navigation = useNavigation();
   const { haptics } = useServices();
   const [isSummaryOpen, setIsSummaryOpen] = useState(false);

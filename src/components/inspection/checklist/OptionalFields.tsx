@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { canHaveChargingCable, MAX_NOTE_LENGTH, type Mission } from '@/domain';
 import {
@@ -38,7 +37,7 @@ interface OptionalFieldsProps extends Partial<
   onChange: (readings: Partial<InspectionReadings>) => void;
 }
 
-export const OptionalFields = memo(function OptionalFields({
+export function OptionalFields({
   vehicle,
   keyCount = null,
   hasPapers = null,
@@ -81,4 +80,4 @@ export const OptionalFields = memo(function OptionalFields({
       />
     </Section>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import {
   EXTERIOR_ANGLES,
@@ -12,7 +12,6 @@ import {
 import { BottomSheet, Button, Text } from '@/src/components/ui';
 import { formatShortDateTime } from '@/src/formatting/dates';
 import { useAppDispatch } from '@/src/hooks/useStore';
-import { isDeepEqual } from '@/src/store/isDeepEqual';
 import { updateDraft } from '@/src/sync/actions';
 import { getDamageDraftKey } from '@/src/sync/outbox/draft';
 import { CarDiagram, toDiagramMarker } from '../damage/CarDiagram';
@@ -74,7 +73,7 @@ interface PhotoChecklistProps extends Pick<Checklist, 'mission' | 'kind' | 'phot
 }
 
 /** Memoized by content, because each keystroke rebuilds the inspection's records. */
-export const PhotoChecklist = memo(function PhotoChecklist({
+export function PhotoChecklist({
   mission,
   kind,
   photos,
@@ -136,4 +135,4 @@ export const PhotoChecklist = memo(function PhotoChecklist({
       )}
     </View>
   );
-}, isDeepEqual);
+}

@@ -1,8 +1,6 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import type { Photo } from '@/domain';
 import { Icon } from '@/src/components/ui';
-import { isDeepEqual } from '@/src/store/isDeepEqual';
 import { PhotoImage } from './PhotoImage';
 
 const BADGES = {
@@ -24,11 +22,7 @@ interface ThumbnailProps {
   className?: string;
 }
 
-export const Thumbnail = memo(function Thumbnail({
-  photo,
-  badge,
-  className = 'h-10 w-14',
-}: ThumbnailProps) {
+export function Thumbnail({ photo, badge, className = 'h-10 w-14' }: ThumbnailProps) {
   return (
     <View className={className}>
       <View className="flex-1 overflow-hidden rounded-thumbnail bg-raised">
@@ -43,4 +37,4 @@ export const Thumbnail = memo(function Thumbnail({
       )}
     </View>
   );
-}, isDeepEqual);
+}

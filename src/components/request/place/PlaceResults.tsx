@@ -89,7 +89,6 @@ export function PlaceResults({
   onSelectSaved,
   onSelectCandidate,
 }: PlaceResultsProps) {
-  'use memo';
   if (isCoordinateText(text)) return <CoordinatesResult text={text} onSelect={onSelectCandidate} />;
 
   const savedMatches = searchSavedPlaces(savedPlaces, text).slice(0, MAX_SAVED_ROW_COUNT);

@@ -15,7 +15,6 @@ interface PlaceSearchProps extends Omit<PlaceResultsProps, 'text'> {
 
 /** One search box for saved places, addresses, airports, coordinates and maps links. */
 export function PlaceSearch({ onOpenMap, header, footer, ...resultProps }: PlaceSearchProps) {
-  'use memo';
   const { clipboard } = useServices();
   const [text, setText] = useState('');
   const paste = useAction(async () => {

@@ -25,7 +25,6 @@ interface PlaceSuggestionRowProps {
 }
 
 function PlaceSuggestionRow({ suggestion, onSelect }: PlaceSuggestionRowProps) {
-  'use memo';
   const { address, name, region, airportCode } = suggestion;
   const location = address === name ? region : `${name}, ${region}`;
   return (
@@ -46,7 +45,6 @@ interface PlaceSuggestionListProps {
 
 /** Unused rows stay mounted and hidden, so that a keystroke only has to change their text. */
 export function PlaceSuggestionList({ suggestions, onSelect }: PlaceSuggestionListProps) {
-  'use memo';
   const rows = Array.from({ length: MAX_SUGGESTION_COUNT }, (_, index) => (
     <HideableView key={index} isHidden={index >= suggestions.length}>
       {index > 0 && <Divider />}

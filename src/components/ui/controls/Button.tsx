@@ -39,7 +39,6 @@ export function Button({
   accessibilityLabel = label,
   className = '',
 }: ButtonProps) {
-  'use memo';
   const { color, className: variantClass } = VARIANTS[variant];
   const sizeClass = size === 'regular' ? 'min-h-14' : 'min-h-12';
   const opacityClass = isDisabled ? 'opacity-50' : 'opacity-100';

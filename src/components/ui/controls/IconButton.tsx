@@ -11,7 +11,6 @@ interface IconButtonProps {
 }
 
 export function IconButton({ icon, label, onPress, color }: IconButtonProps) {
-  'use memo';
   return (
     <Pressable
       role="button"

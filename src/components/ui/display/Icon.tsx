@@ -1,5 +1,4 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { colors, getTintStyle, type ColorName } from '@/src/theme/colors';
 import { Text } from './Text';
@@ -12,9 +11,9 @@ interface IconProps {
   color?: ColorName;
 }
 
-export const Icon = memo(function Icon({ name, size = 20, color = 'textMuted' }: IconProps) {
+export function Icon({ name, size = 20, color = 'textMuted' }: IconProps) {
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-});
+}
 
 interface IconTextProps {
   icon: IconName;

@@ -1,9 +1,8 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import type { VehicleDetails } from '@/domain';
 import { Text } from './Text';
 
-export const PlateBadge = memo(function PlateBadge({
+export function PlateBadge({
   vehicle,
 }: {
   vehicle: Pick<VehicleDetails, 'plate' | 'plateCountry'>;
@@ -20,4 +19,4 @@ export const PlateBadge = memo(function PlateBadge({
       </Text>
     </View>
   );
-});
+}

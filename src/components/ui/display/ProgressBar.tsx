@@ -22,13 +22,11 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
 }
 
 function Segment({ color }: { color: ColorName }) {
-  'use memo';
   return <View className="h-1 flex-1 rounded-full" style={{ backgroundColor: colors[color] }} />;
 }
 
 /** Decorative: the text above it states the same progress. */
 export function SegmentBar({ segmentColors }: { segmentColors: readonly ColorName[] }) {
-  'use memo';
   return (
     <View aria-hidden className="flex-row gap-1">
       {segmentColors.map((color, index) => (

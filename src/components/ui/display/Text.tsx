@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { colors, type ColorName } from '@/src/theme/colors';
 import { MAX_FONT_SCALE } from '@/src/theme/typeScale';
@@ -25,12 +24,7 @@ interface TextProps extends Omit<NativeTextProps, 'style'> {
   color?: ColorName;
 }
 
-export const Text = memo(function Text({
-  variant = 'body',
-  color = 'text',
-  className = '',
-  ...props
-}: TextProps) {
+export function Text({ variant = 'body', color = 'text', className = '', ...props }: TextProps) {
   return (
     <NativeText
       className={`${VARIANT_CLASSES[variant]} ${className}`}
@@ -39,4 +33,4 @@ export const Text = memo(function Text({
       {...props}
     />
   );
-});
+}

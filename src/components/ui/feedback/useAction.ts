@@ -3,7 +3,6 @@ import { useOverlays } from '../overlays/OverlayContext';
 
 /** Wraps a button's asynchronous action: it ignores taps while running, and shows a failure. */
 export function useAction<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
-  'use memo';
   const { showError } = useOverlays();
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
@@ -11,14 +10,12 @@ export function useAction<Args extends unknown[]>(action: (...args: Args) => Pro
   async function run(...args: Args): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    // An action that settles within the current task causes no render.
-    const timer = setTimeout(() => setIsRunning(true));
+    setIsRunning(true);
     try {
       await action(...args);
     } catch (error) {
       showError(error);
     }
-    clearTimeout(timer);
     isRunningRef.current = false;
     setIsRunning(false);
   }

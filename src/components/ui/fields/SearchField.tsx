@@ -7,7 +7,6 @@ interface SearchFieldProps extends TextFieldProps {
 }
 
 export function SearchField(props: SearchFieldProps) {
-  'use memo';
   const { label, value, onChangeText } = props;
   return (
     <TextField

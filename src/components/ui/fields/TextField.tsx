@@ -52,7 +52,6 @@ export function TextField({
   Input = TextInput,
   ...inputProps
 }: TextFieldProps) {
-  'use memo';
   const [isFocused, setIsFocused] = useState(false);
   const borderClass = getBorderClass(Boolean(error), isFocused);
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { useActiveRole } from '@/src/hooks/useSession';
 import { Avatar } from '../display/Avatar';
@@ -9,7 +8,7 @@ import { Text } from '../display/Text';
 import { SessionExpiredNotice } from '../feedback/SessionExpiredNotice';
 
 /** The header of a tab: its title, the organization switcher and the profile button. */
-export const AppHeader = memo(function AppHeader({ title }: { title: string }) {
+export function AppHeader({ title }: { title: string }) {
   const navigation = useNavigation();
   const { membership } = useActiveRole();
   return (
@@ -42,4 +41,4 @@ export const AppHeader = memo(function AppHeader({ title }: { title: string }) {
       <SessionExpiredNotice />
     </View>
   );
-});
+}

@@ -34,7 +34,6 @@ export function Card({ accentColor, onPress, children }: CardProps) {
 }
 
 export function Divider() {
-  'use memo';
   return <View className="h-px bg-border" />;
 }
 

@@ -26,7 +26,6 @@ export function ListRow({
   onPress,
   trailing,
 }: ListRowProps) {
-  'use memo';
   const defaultTrailing = onPress && <Icon name="chevron-forward" />;
   const content = (
     <>

@@ -26,7 +26,6 @@ export function NavHeader({
   badge,
   trailing,
 }: NavHeaderProps) {
-  'use memo';
   const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-3 px-4 py-2">

@@ -7,7 +7,6 @@ import { OfflineBanner } from '../feedback/OfflineBanner';
 
 /** The top of a `Screen`. On its own, it keeps a header mounted while its `ScreenBody` changes. */
 export function ScreenFrame({ header, children }: PropsWithChildren<{ header?: ReactNode }>) {
-  'use memo';
   const { top } = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: top }}>
@@ -44,7 +43,6 @@ export function useBottomInset(): number {
 }
 
 export function ScreenBody({ footer, isScrollable = true, children }: ScreenBodyProps) {
-  'use memo';
   const bottomInset = useBottomInset();
   const hasTabBar = useHasTabBar();
   const [footerHeight, setFooterHeight] = useState(0);
