@@ -3,7 +3,7 @@ import { adminFirestore } from '../emulators/adminDatabase';
 
 // The functions stamp documents with the current time, so only the admin SDK can date them earlier.
 
-/** Moves the newest entry of the mission's history, and the fields that follow it, to `time`. */
+/** Sets the last `statusHistory` entry, and the timestamps derived from it, to `time`. */
 export async function backdateLastChange(mission: Mission, time: number): Promise<void> {
   const statusHistory = mission.statusHistory.map((change, index, history) =>
     index === history.length - 1 ? { ...change, occurredAt: time, recordedAt: time } : change,

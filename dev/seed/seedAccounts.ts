@@ -1,8 +1,24 @@
 import { getAuth } from 'firebase-admin/auth';
-import type { User } from '@/domain';
+import type { Profile, User } from '@/domain';
 import { adminApp, storeDocuments } from '../emulators/adminDatabase';
-import { BILLING_DETAILS } from './samples/billingDetails';
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS, type TestLogin } from './testLogins';
+
+/** Keyed by user id. */
+const BILLING_DETAILS: Record<string, Partial<Profile>> = {
+  [TEST_LOGINS.tomas.id]: {
+    billingName: 'Verbeke Convoy',
+    billingAddress: 'Vlasakkerstraat 9, 8500 Kortrijk',
+    taxId: 'BE 0999.204.718',
+  },
+  [TEST_LOGINS.sanne.id]: {
+    billingAddress: 'Touwslagerij 31, 4811 Breda',
+    taxId: 'NL 0099.47.180.B01',
+  },
+  [TEST_LOGINS.jonas.id]: {
+    billingAddress: 'Tuchmacherweg 5, 52062 Aachen',
+    taxId: 'DE 999 392 042',
+  },
+};
 
 function createAccount({ id, email, fullName }: TestLogin) {
   const account = { uid: id, email, displayName: fullName, password: TEST_LOGIN_PASSWORD };

@@ -6,7 +6,7 @@ export function interpolatePoint(from: Point, to: Point, fraction: number): Poin
   return [from[0] + (to[0] - from[0]) * fraction, from[1] + (to[1] - from[1]) * fraction];
 }
 
-/** Rounds the corners with Chaikin's algorithm. Both ends stay, and so does a repeated point. */
+/** Rounds the corners with Chaikin's algorithm. Endpoints and repeated points are preserved. */
 export function smoothPath(points: readonly Point[], passCount = PASS_COUNT): readonly Point[] {
   if (passCount === 0) return points;
   const cutPoints = points.flatMap((point, index) => [

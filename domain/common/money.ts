@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** The currencies on offer. Each has 100 minor units, so amounts are stored as integer cents. */
+/** The supported currencies. Each has 100 minor units, so amounts are stored as integer cents. */
 export const CURRENCY_NAMES = {
   EUR: 'Euro',
   GBP: 'Pound sterling',

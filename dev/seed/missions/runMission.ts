@@ -14,7 +14,7 @@ export interface MissionUsers {
 }
 
 export interface MissionPlan {
-  /** Where to stop. `cancelled` cancels at once. */
+  /** The final status. `cancelled` cancels from the current status. */
   status: MissionStatus;
   /** The device time of the driver's records and transitions. The default is the current time. */
   occurredAt?: number;
@@ -27,7 +27,7 @@ export interface MissionPlan {
   /** Who signs at delivery. The default is both for `completed`, and nobody for `delivered`. */
   signatureRoles?: readonly SignatureRole[];
   recipientRemarks?: string;
-  /** When false, photos stay `pending`. That is faster, but stops short of `completed`. */
+  /** When false, photos stay `pending`. That is faster, but blocks `completed`. */
   shouldUploadPhotos?: boolean;
 }
 

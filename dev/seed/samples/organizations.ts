@@ -11,7 +11,7 @@ export interface SampleOrganization<ExtraFields = unknown> {
 
 export interface SampleClient extends SampleOrganization<{ logisticsOrgId: string }> {
   requester: TestLogin;
-  /** By name. */
+  /** Keyed by the saved place's name. */
   savedPlaces: Record<string, Stop>;
 }
 

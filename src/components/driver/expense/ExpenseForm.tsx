@@ -90,7 +90,7 @@ function useExpenseForm({ mission, photos, expense }: ExpenseFormProps, today: s
   const hasReceipt = receipt !== undefined;
   const validation = useDraftValidation(expenseFormSchema, { ...draft.values, hasReceipt });
 
-  /** Stores the date too, so that a draft finished tomorrow keeps today's. */
+  /** Also stores `spentAt`, so that the default date does not change when the draft is resumed. */
   function setValues(changes: Partial<typeof draft.values>) {
     draft.setValues({ spentAt: draft.values.spentAt, ...changes });
   }
