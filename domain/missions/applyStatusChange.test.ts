@@ -26,7 +26,7 @@ describe('applyStatusChange', () => {
     expect(mission.statusHistory).toMatchObject([{ driverName: 'Sanne Kuiper' }]);
   });
 
-  test('clears only the flags that ask for a driver when one is assigned', () => {
+  test('clears only DRIVER_NEEDED_FLAGS on assignment', () => {
     const before = buildMission({ flags: ['declined', 'driver_removed', 'problem_reported'] });
     expect(applyStatusChange(before, REASSIGNMENT, ASSIGNMENT).flags).toEqual(['problem_reported']);
   });

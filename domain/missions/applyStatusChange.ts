@@ -12,7 +12,7 @@ export type NewStatusChange = Omit<StatusChange, 'driverName'>;
 
 const NO_ASSIGNMENT = { assignmentId: null, driverId: null, driverName: null, driverPhone: null };
 
-/** These flags ask for a driver, so an assignment or the mission's end clears them. */
+/** Assigning a driver, or ending the mission, clears these flags. */
 export const DRIVER_NEEDED_FLAGS: readonly MissionFlag[] = ['declined', 'driver_removed'];
 
 /**
@@ -66,11 +66,11 @@ export function applyStatusChange(
     ...assignment,
     driverIds: [...new Set([...mission.driverIds, assignment.driverId])],
   };
-  const changed = { ...mission, ...getActionFields(mission, change), ...assignmentFields };
+  const nextMission = { ...mission, ...getActionFields(mission, change), ...assignmentFields };
   return {
-    ...changed,
+    ...nextMission,
     status: change.status,
-    statusHistory: [...mission.statusHistory, { ...change, driverName: changed.driverName }],
+    statusHistory: [...mission.statusHistory, { ...change, driverName: nextMission.driverName }],
     updatedAt: change.recordedAt,
   };
 }

@@ -23,7 +23,7 @@ export function useMissionRecords(missionId: string): QueryResult<MissionRecords
   });
 }
 
-/** The mission as the server has it. It leaves out the position, which changes every few seconds. */
+/** Subscribes to a mission and its records, except `missionProgress`, which changes constantly. */
 export function useMissionDetail(missionId: string): QueryResult<MissionDetail> {
   return combineResults({
     mission: useDocument(queryMission(missionId)),

@@ -23,7 +23,7 @@ import { storeTransition } from './storeTransition';
 
 type Command = ParsedCallableInput<'transitionMission'>;
 
-/** A driver who sends one of these has the vehicle, so the dispatcher must learn of a refusal. */
+/** These actions imply that the driver has the vehicle, so their refusal flags the mission. */
 const CUSTODY_ACTIONS: readonly MissionAction[] = ['pick_up', 'start', 'deliver', 'complete'];
 
 function isReplay(mission: Mission, command: Command, userId: string): boolean {

@@ -10,7 +10,7 @@ import { MarkPhotosFailedSheet } from './exceptions/MarkPhotosFailedSheet';
 
 type OpenSheet = { type: 'assign'; mission: Mission } | { type: 'odometer' | 'photos' };
 
-/** What needs the dispatcher on one mission, and the actions that resolve it. */
+/** Renders a mission's flags and the dispatcher's actions on it. */
 export function DispatcherActions({ mission, records }: MissionDetail) {
   const [sheet, setSheet] = useState<OpenSheet>();
   const closeSheet = () => setSheet(undefined);

@@ -25,7 +25,6 @@ import {
   ActionBar,
   Button,
   Card,
-  DeferredMount,
   DetailRow,
   IconTile,
   ListCard,
@@ -118,7 +117,7 @@ function MissionTabs(detail: MissionDetail) {
   );
 }
 
-/** The records have their own boundary, so a mission that a list has loaded opens at once. */
+/** The records have their own `QueryBoundary`, so a cached mission renders before they load. */
 function MissionDetailContent({ mission }: { mission: Mission }) {
   const { appRole } = useActiveRole();
   const recordsResult = useMissionRecords(mission.id);
@@ -155,13 +154,11 @@ function MissionDetailContent({ mission }: { mission: Mission }) {
           </>
         )}
       </QueryBoundary>
-      <DeferredMount>
-        <StopsSection mission={mission} />
-        <CarrierSection mission={mission} />
-        <DetailsSection mission={mission} />
-        <ActionList actions={otherActions} />
-        <CancelMissionButton mission={mission} />
-      </DeferredMount>
+      <StopsSection mission={mission} />
+      <CarrierSection mission={mission} />
+      <DetailsSection mission={mission} />
+      <ActionList actions={otherActions} />
+      <CancelMissionButton mission={mission} />
     </Screen>
   );
 }
