@@ -31,7 +31,7 @@ export const ENERGY_TYPE_LABELS: Record<EnergyType, string> = {
 
 const MAX_PLATE_LENGTH = 20;
 
-/** What describes a vehicle. A mission keeps a copy, which stops following edits at pickup. */
+/** A mission stores a copy of these fields, which `saveVehicle` updates until pickup. */
 export const vehicleDetailsSchema = z.object({
   plate: createRequiredTextSchema('Enter the plate.', MAX_PLATE_LENGTH)
     .toUpperCase()

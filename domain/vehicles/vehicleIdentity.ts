@@ -10,13 +10,13 @@ export function getPlateIdentity(plate: string): string {
   return (plate.toUpperCase().match(/\p{L}+|\p{N}+/gu) ?? []).join('-');
 }
 
-/** Marks each candidate whose plate or VIN is among `existing` or the accepted candidates before it. */
+/** Marks each candidate whose plate or VIN is among `existingVehicles` or the accepted candidates before it. */
 export function markDuplicates<Candidate extends VehicleIdentity>(
   candidates: readonly Candidate[],
-  existing: readonly VehicleIdentity[],
+  existingVehicles: readonly VehicleIdentity[],
 ): { vehicle: Candidate; duplicateField: keyof VehicleIdentity | null }[] {
-  const plates = new Set(existing.map(({ plate }) => getPlateIdentity(plate)));
-  const vins = new Set(existing.map(({ vin }) => vin));
+  const plates = new Set(existingVehicles.map(({ plate }) => getPlateIdentity(plate)));
+  const vins = new Set(existingVehicles.map(({ vin }) => vin));
 
   return candidates.map((vehicle) => {
     const plate = getPlateIdentity(vehicle.plate);

@@ -24,6 +24,6 @@ test.each([
   expect(formatDuration(durationMs)).toBe(expected);
 });
 
-test('a calendar date survives the conversion to a timestamp', () => {
+test('a calendar date is unchanged by a round trip through a timestamp', () => {
   expect(toCalendarDate(fromCalendarDate('2027-02-17'))).toBe('2027-02-17');
 });

@@ -24,14 +24,14 @@ export const saveFleet = defineCallable('saveFleet', ({ id, organizationId, name
   firestore.runTransaction(async (transaction) => {
     const organization = await requireClientOrganization(organizationId, userId, transaction);
 
-    const existing = await findDocument('fleets', id, transaction);
-    if (existing && existing.organizationId !== organizationId) {
+    const existingFleet = await findDocument('fleets', id, transaction);
+    if (existingFleet && existingFleet.organizationId !== organizationId) {
       throw new AppError(
         'permission_denied',
         `Fleet ${id} is not in organization ${organizationId}.`,
       );
     }
-    if (existing?.createdBy === userId && existing.name === name) return;
+    if (existingFleet?.createdBy === userId && existingFleet.name === name) return;
 
     const fleets = await listDocuments(
       getCollection('fleets').where('organizationId', '==', organizationId),
@@ -49,7 +49,7 @@ export const saveFleet = defineCallable('saveFleet', ({ id, organizationId, name
       organizationId,
       logisticsOrgId: organization.logisticsOrgId,
       name,
-      createdBy: existing?.createdBy ?? userId,
+      createdBy: existingFleet?.createdBy ?? userId,
     });
   }),
 );

@@ -25,15 +25,16 @@ async function assertVehicleUnique(transaction: Transaction, vehicle: Vehicle): 
     listDocuments(vehicles.where('plateSearchKey', '==', vehicle.plateSearchKey), transaction),
     vehicle.vin ? listDocuments(vehicles.where('vin', '==', vehicle.vin), transaction) : [],
   ]);
-  for (const other of matches.flat()) {
-    const field = markDuplicates([vehicle], [other])[0]?.duplicateField;
-    if (!field || other.id === vehicle.id) continue;
-    const code = other.archivedAt === null ? 'vehicle_duplicate' : 'vehicle_duplicate_archived';
-    throw new AppError(code, `Vehicle ${other.id} has the same ${field}.`, { field });
+  for (const otherVehicle of matches.flat()) {
+    const field = markDuplicates([vehicle], [otherVehicle])[0]?.duplicateField;
+    if (!field || otherVehicle.id === vehicle.id) continue;
+    const code =
+      otherVehicle.archivedAt === null ? 'vehicle_duplicate' : 'vehicle_duplicate_archived';
+    throw new AppError(code, `Vehicle ${otherVehicle.id} has the same ${field}.`, { field });
   }
 }
 
-/** A corrected plate must reach the driver who has yet to find the car. */
+/** Copies `vehicle` into its missions before pickup, so that their drivers see a corrected plate. */
 async function updateUnstartedMissions(transaction: Transaction, vehicle: Vehicle): Promise<void> {
   const missions = await listDocuments(
     getCollection('missions')
@@ -48,7 +49,7 @@ async function updateUnstartedMissions(transaction: Transaction, vehicle: Vehicl
   }
 }
 
-/** Creates, edits or moves a vehicle. Any member may add one; changing someone else's takes an admin. */
+/** Creates, edits or moves a vehicle. Editing another user's vehicle requires an admin. */
 export const saveVehicle = defineCallable(
   'saveVehicle',
   ({ id, fleetId, ...details }, { userId }) =>
@@ -57,24 +58,24 @@ export const saveVehicle = defineCallable(
       const { organizationId, logisticsOrgId } = fleet;
       await requireMemberOrDispatcher({ id: organizationId, logisticsOrgId }, userId, transaction);
 
-      const existing = await findDocument('vehicles', id, transaction);
-      if (existing && existing.organizationId !== organizationId) {
+      const existingVehicle = await findDocument('vehicles', id, transaction);
+      if (existingVehicle && existingVehicle.organizationId !== organizationId) {
         throw new AppError(
           'permission_denied',
           `Vehicle ${id} is not in organization ${organizationId}.`,
         );
       }
-      const { createdBy = userId, archivedAt = null } = existing ?? {};
+      const { createdBy = userId, archivedAt = null } = existingVehicle ?? {};
       if (createdBy !== userId) await requireFleetManager(fleet, userId, transaction);
 
       const vehicle = { ...buildVehicleDocument({ id, details, fleet, createdBy }), archivedAt };
       await assertVehicleUnique(transaction, vehicle);
-      if (existing) await updateUnstartedMissions(transaction, vehicle);
+      if (existingVehicle) await updateUnstartedMissions(transaction, vehicle);
       transaction.set(getCollection('vehicles').doc(id), vehicle);
     }),
 );
 
-/** An archived vehicle takes no new requests. Its missions, open ones too, are unaffected. */
+/** An archived vehicle cannot be used in a new request. Its existing missions are unaffected. */
 export const setVehicleArchived = defineCallable(
   'setVehicleArchived',
   async ({ vehicleId, isArchived }, { userId }) => {

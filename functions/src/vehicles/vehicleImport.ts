@@ -52,9 +52,9 @@ export const importVehicles = defineCallable(
     const fleet = await requireDocument('fleets', fleetId);
     await requireFleetManager(fleet, userId);
 
-    const existing = await listVehicleIdentities(fleet.organizationId);
-    const takenIds = new Set(existing.map(({ id }) => id));
-    const newVehicles = markDuplicates(vehicles, existing)
+    const existingVehicles = await listVehicleIdentities(fleet.organizationId);
+    const takenIds = new Set(existingVehicles.map(({ id }) => id));
+    const newVehicles = markDuplicates(vehicles, existingVehicles)
       .filter(({ duplicateField }) => duplicateField === null)
       .map(({ vehicle: details }) => {
         const seed = `${fleet.organizationId}/${getPlateIdentity(details.plate)}`;

@@ -27,7 +27,7 @@ interface ContactSheetProps {
   onClose: () => void;
 }
 
-/** Takes the contact of `stop`, and offers to save the two for later requests. */
+/** Edits the contact of `stop`, and optionally stores the stop as a saved place. */
 export function ContactSheet({
   title,
   stop,

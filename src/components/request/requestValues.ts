@@ -8,7 +8,7 @@ const DEFAULT_PICKUP_HOUR = 9;
 const DEFAULT_DEADLINE_HOUR = 17;
 const WEEKEND_DAYS = [0, 6];
 
-/** Nested as in the callables' input, so that a server error finds its field. */
+/** Nested as in the callables' input, so that a server error's `field` is a form path. */
 export const requestFormSchema = z.object({
   request: missionRequestSchema.refine(({ deadline }) => deadline > Date.now(), {
     path: ['deadline'],

@@ -119,7 +119,7 @@ describe('validation', () => {
 });
 
 describe('choosing a place', () => {
-  test('a saved place brings its contact', async () => {
+  test('a saved place fills in its contact', async () => {
     await openBlankForm();
     await searchPickup('depot');
 
@@ -128,7 +128,7 @@ describe('choosing a place', () => {
     expect(screen.getByRole('button', { name: /^Pickup contact: Marc Delorme/ })).toBeOnTheScreen();
   });
 
-  test('pasted coordinates take the nearest town', async () => {
+  test('pasted coordinates default to the nearest town', async () => {
     const { clipboard } = await openBlankForm();
     clipboard.getText.mockResolvedValue('48,8583701, 2,2944813');
     await pressControl(/^Pickup:/);
@@ -147,7 +147,7 @@ describe('choosing a place', () => {
     expect(screen.getByText(/paste the coordinates or the full link/)).toBeOnTheScreen();
   });
 
-  test('a pin takes the nearest town', async () => {
+  test('a pin defaults to the nearest town', async () => {
     await openBlankForm();
     await pressControl(/^Pickup:/);
     await pressControl('Choose on map');

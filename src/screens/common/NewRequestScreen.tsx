@@ -58,7 +58,7 @@ function NewRequestForm({ onCreated, ...formProps }: NewRequestFormProps) {
   );
 }
 
-/** Ends on the list, where the new transfer shows, rather than on the one that it repeats. */
+/** Navigates to the list after submission, because the previous screen shows the source mission. */
 function RepeatRequest({ sourceMissionId }: { sourceMissionId: string }) {
   const closeScreen = useCloseScreen();
   const result = useDocument(queryMission(sourceMissionId));

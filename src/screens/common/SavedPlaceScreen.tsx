@@ -37,7 +37,7 @@ export function SavedPlaceScreen({ route }: ScreenProps<'SavedPlace'>) {
     },
   });
 
-  // The screen closes one render after the reset, when the form no longer asks about its edits.
+  // Closing waits one render for `form.reset()`, because a dirty form would show the discard prompt.
   const [isDeleted, setIsDeleted] = useState(false);
   useEffect(() => {
     if (isDeleted) closeScreen();

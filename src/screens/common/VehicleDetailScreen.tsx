@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { ENERGY_TYPE_LABELS, type Vehicle } from '@/domain';
 import { useFleets } from '@/src/components/fleet/fleetOptions';
-import { VehicleAdminActions } from '@/src/components/fleet/VehicleAdminActions';
 import { VehicleSummary } from '@/src/components/fleet/VehicleSummary';
 import { MissionCard } from '@/src/components/mission/MissionCard';
 import {
@@ -17,13 +16,58 @@ import {
   QueryScreen,
   Screen,
   SectionLabel,
+  useAction,
+  useOverlays,
 } from '@/src/components/ui';
 import { formatDate } from '@/src/formatting/dates';
 import { useDocument } from '@/src/hooks/data/documentHooks';
+import { useCallable } from '@/src/hooks/data/useCallable';
 import { usePagedDocuments } from '@/src/hooks/data/usePagedDocuments';
 import { useActiveRole } from '@/src/hooks/useSession';
 import type { ScreenProps } from '@/src/navigation/Stack';
 import { queryVehicle, queryVehicleMissions } from '@/src/store/queries/fleetQueries';
+
+function VehicleAdminActions({ vehicle }: { vehicle: Vehicle }) {
+  const navigation = useNavigation();
+  const { confirm } = useOverlays();
+  const setVehicleArchived = useCallable('setVehicleArchived');
+  const { id: vehicleId, organizationId } = vehicle;
+
+  const restoration = useAction(() => setVehicleArchived({ vehicleId, isArchived: false }));
+  const archiving = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: `Archive ${vehicle.plate}?`,
+      message: 'It will take no new requests. Its transfers are kept, and you can restore it.',
+      confirmLabel: 'Archive vehicle',
+      isDestructive: true,
+    });
+    if (isConfirmed) await setVehicleArchived({ vehicleId, isArchived: true });
+  });
+  const isArchived = vehicle.archivedAt !== null;
+  const action = isArchived ? restoration : archiving;
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        label="Edit or move"
+        icon="create-outline"
+        variant="secondary"
+        size="small"
+        className="grow"
+        onPress={() => navigation.navigate('VehicleForm', { organizationId, vehicle })}
+      />
+      <Button
+        label={isArchived ? 'Restore' : 'Archive'}
+        icon={isArchived ? 'arrow-undo-outline' : 'archive-outline'}
+        variant="secondary"
+        size="small"
+        className="grow"
+        isLoading={action.isRunning}
+        onPress={action.run}
+      />
+    </View>
+  );
+}
 
 function VehicleDetailsCard({ vehicle }: { vehicle: Vehicle }) {
   const isAdmin = useActiveRole().membership.role === 'admin';
