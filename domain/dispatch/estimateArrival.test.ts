@@ -35,13 +35,13 @@ test('a trip that has just started is estimated at a typical speed', () => {
   expect(estimateMinutes(LILLE, 0, 0)).toBe(102);
 });
 
-test('a slow trip so far lengthens the remainder', () => {
+test('a lower average speed increases the remaining time', () => {
   expect(estimateMinutes(GHENT, 75, 80 * MINUTE_MS)).toBeGreaterThan(
     estimateMinutes(GHENT, 75, 50 * MINUTE_MS),
   );
 });
 
-test('a night’s stop predicts no slower a remainder than a meal does', () => {
+test('the pace ratio is capped, so a 10-hour and a 2-hour delay give the same remaining time', () => {
   expect(estimateMinutes(GHENT, 75, 10 * HOUR_MS)).toBe(estimateMinutes(GHENT, 75, 2 * HOUR_MS));
 });
 

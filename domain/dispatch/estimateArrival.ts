@@ -1,16 +1,13 @@
-import { HOUR_MS, MINUTE_MS } from '../common';
+import { MINUTE_MS } from '../common';
 import { getStatusTime, type Mission } from '../missions/mission';
 import { isPositionStale, type MissionProgress } from '../tracking/trackPoint';
 import { getTripProgress } from './getTripProgress';
-
-const URBAN_DISTANCE_KM = 10;
-const URBAN_SPEED_KMH = 35;
-const HIGHWAY_SPEED_KMH = 90;
+import { estimateDrivingMs } from './roadEstimate';
 
 /** Added to the actual and the typical duration, so that a trip's first minutes weigh little. */
 const PACE_SMOOTHING_MS = 30 * MINUTE_MS;
 const MIN_PACE_RATIO = 0.8;
-/** A meal or a night's rest delays the arrival, but does not predict the speed after it. */
+/** Limits the effect of a long stop, which delays the arrival but does not lower the later speed. */
 const MAX_PACE_RATIO = 1.3;
 
 const RISK_MARGIN_MS = 10 * MINUTE_MS;
@@ -22,16 +19,10 @@ export interface ArrivalEstimate {
   isStale: boolean;
 }
 
-function getTypicalDurationMs(distanceMeters: number): number {
-  const distanceKm = distanceMeters / 1000;
-  const urbanKm = Math.min(distanceKm, URBAN_DISTANCE_KM);
-  return (urbanKm / URBAN_SPEED_KMH + (distanceKm - urbanKm) / HIGHWAY_SPEED_KMH) * HOUR_MS;
-}
-
 /** Returns how much longer than typical the trip has taken so far. */
 function getPaceRatio(drivenMeters: number, elapsedMs: number): number {
   const ratio =
-    (elapsedMs + PACE_SMOOTHING_MS) / (getTypicalDurationMs(drivenMeters) + PACE_SMOOTHING_MS);
+    (elapsedMs + PACE_SMOOTHING_MS) / (estimateDrivingMs(drivenMeters / 1000) + PACE_SMOOTHING_MS);
   return Math.min(Math.max(ratio, MIN_PACE_RATIO), MAX_PACE_RATIO);
 }
 
@@ -50,7 +41,7 @@ export function estimateArrival(
   const { recordedAt } = progress.position;
   const elapsedMs = recordedAt - (getStatusTime(mission, 'in_transit') ?? recordedAt);
   const paceRatio = getPaceRatio(progress.drivenMeters, elapsedMs);
-  const projectedAt = recordedAt + getTypicalDurationMs(progress.remainingMeters) * paceRatio;
+  const projectedAt = recordedAt + estimateDrivingMs(progress.remainingMeters / 1000) * paceRatio;
   const isStale = isPositionStale(recordedAt, now);
   if (isStale && projectedAt < now) return null;
 

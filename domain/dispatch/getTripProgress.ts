@@ -1,9 +1,6 @@
 import type { Mission } from '../missions/mission';
-import { getDistanceMeters } from '../places/coordinates';
 import type { MissionProgress, Position } from '../tracking/trackPoint';
-
-/** The typical ratio of a road's length to the straight line between its ends. */
-const ROAD_DISTANCE_RATIO = 1.2;
+import { estimateRoadKm } from './roadEstimate';
 
 export interface TripProgress {
   position: Position;
@@ -25,7 +22,7 @@ export function getTripProgress(
   if (!position) return null;
 
   const drivenMeters = tracks.reduce((total, track) => total + track.distanceMeters, 0);
-  const remainingMeters = getDistanceMeters(position, mission.drop) * ROAD_DISTANCE_RATIO;
+  const remainingMeters = estimateRoadKm(position, mission.drop) * 1000;
   const completedFraction =
     remainingMeters === 0 ? 1 : drivenMeters / (drivenMeters + remainingMeters);
   return { position, drivenMeters, remainingMeters, completedFraction };

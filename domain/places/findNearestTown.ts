@@ -4,12 +4,12 @@ import { getListedPlace, type ListedPlace, type PlaceList } from './placeList';
 /** About 55 km of latitude. */
 const SEARCH_RADIUS_DEGREES = 0.5;
 
-/** Keeps the few largest cities from claiming the centres of their suburbs. */
+/** Added to each rank, so that the weights of the largest cities stay close to each other. */
 const RANK_OFFSET = 50;
 
 /**
- * Returns the town that `position` most likely lies in, or `null` far from any. A city reaches further
- * than its suburbs, so each distance is weighted by the town's rank.
+ * Returns the town that `position` most likely lies in, or `null` if none is near. Each distance
+ * is weighted by the town's population rank, because a larger town covers a larger area.
  */
 export function findNearestTown(list: PlaceList, position: Coordinates): ListedPlace | null {
   const candidates: { town: ListedPlace; weightedDistance: number }[] = [];

@@ -26,7 +26,7 @@ function InTransitCard(props: ComponentProps<typeof MissionCard>) {
   );
 }
 
-/** A card that opens its mission. It is memoized, so typing a search does not redraw the list. */
+/** A card that opens its mission. */
 export function MissionListItem({ mission }: { mission: Mission }) {
   const navigation = useNavigation();
   const { appRole } = useActiveRole();

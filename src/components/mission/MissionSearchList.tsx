@@ -1,6 +1,6 @@
 import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { View } from 'react-native';
-import { MISSION_STATUS_LABELS, missionStatusSchema, type Mission } from '@/domain';
+import { MISSION_STATUS_LABELS, missionStatusSchema } from '@/domain';
 import {
   Button,
   EmptyState,
@@ -30,8 +30,6 @@ interface MissionSearchListProps {
   /** Drawn beside the status filter. */
   extraFilter?: ReactNode;
 }
-
-const renderMission = (mission: Mission) => <MissionListItem mission={mission} />;
 
 const LABELS = { all: 'All', active: 'Active', ...MISSION_STATUS_LABELS };
 
@@ -115,10 +113,8 @@ export function MissionSearchList({
 }: MissionSearchListProps) {
   const isOffline = useIsOffline();
   const debouncedText = useDebouncedValue(filter.searchText);
-  // The chip shows a new filter at once, without waiting for a screenful of cards to render.
-  const delayedFilter = useDebouncedValue(filter, 0);
   const appliedFilter = {
-    ...delayedFilter,
+    ...filter,
     searchText: filter.searchText === '' ? '' : debouncedText,
   };
   const result = useMissionSearch(appliedFilter);
@@ -155,7 +151,7 @@ export function MissionSearchList({
       emptyState={
         <NoMatchingMissions filter={appliedFilter} onShowAll={() => onChangeFilter(ALL_MISSIONS)} />
       }
-      renderItem={renderMission}
+      renderItem={(mission) => <MissionListItem mission={mission} />}
     />
   );
 }

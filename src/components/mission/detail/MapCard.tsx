@@ -14,7 +14,6 @@ const MAP_INSETS = { top: 16, bottom: 28 };
 const FADE_COLORS = [colors.background, withOpacity('background', 0)] as const;
 const FADE_STYLE = { height: 28, pointerEvents: 'none' } as const;
 
-/** The only subscriber to the position, so that an update re-renders this card and not the screen. */
 export function MapCard({ mission }: { mission: Mission }) {
   const { data: tracks, error, retry } = useDocuments(queryMissionProgress(mission.id));
   const now = useNow();

@@ -51,7 +51,7 @@ function TripProgressBar({ progress }: { progress: TripProgress }) {
 }
 
 interface TrackingNoticeProps {
-  /** The current driver's. */
+  /** The tracking status of the current driver. */
   trackingStatus: TrackingStatus | undefined;
   position: Position | undefined;
   now: number;

@@ -10,15 +10,7 @@ import {
   type SavedPlace,
   type Stop,
 } from '@/domain';
-import {
-  DeferredMount,
-  EmptyState,
-  IconTile,
-  ListCard,
-  ListRow,
-  Notice,
-  Section,
-} from '@/src/components/ui';
+import { EmptyState, IconTile, ListCard, ListRow, Notice, Section } from '@/src/components/ui';
 import { getPlaceList } from './placeList';
 import { PlaceSuggestionList } from './PlaceSuggestionList';
 import { SavedPlaceRow } from './SavedPlaceRow';
@@ -111,12 +103,11 @@ export function PlaceResults({
           </ListCard>
         </Section>
       )}
-      <DeferredMount isUrgent={suggestions.length > 0}>
-        <PlaceSuggestionList
-          suggestions={suggestions}
-          onSelect={(suggestion) => onSelectCandidate({ ...suggestion, precision: 'locality' })}
-        />
-      </DeferredMount>
+
+      <PlaceSuggestionList
+        suggestions={suggestions}
+        onSelect={(suggestion) => onSelectCandidate({ ...suggestion, precision: 'locality' })}
+      />
     </>
   );
 }

@@ -8,7 +8,7 @@ function createList(text: string, onSelect = jest.fn()) {
   return <PlaceSuggestionList suggestions={suggestions} onSelect={onSelect} />;
 }
 
-test('fewer suggestions hide the unused rows', () => {
+test('the list has one row for each suggestion', () => {
   render(createList('S'));
   expect(screen.getAllByRole('button')).toHaveLength(8);
 
@@ -23,7 +23,7 @@ test('without suggestions, the section is hidden', () => {
   expect(screen.queryByText('Search results')).toBeNull();
 });
 
-test('a reused row selects its current suggestion', async () => {
+test('pressing a row selects its current suggestion', async () => {
   const onSelect = jest.fn();
   render(createList('S', onSelect));
   screen.rerender(createList('Stuttgart', onSelect));
