@@ -7,7 +7,7 @@ export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
 export interface NetworkService {
   /** Reports the current value, then each change. A link may still pass no traffic. */
-  watchLink: (onChange: (hasLink: boolean) => void) => Unsubscribe;
+  watchConnection: (onChange: (isNetworkConnected: boolean) => void) => Unsubscribe;
 }
 
 export interface AppStateService {

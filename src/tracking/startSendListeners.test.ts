@@ -60,7 +60,7 @@ test('uploads that an outage interrupted also wait for the position', async () =
   const phone = await createFakePhone();
   const { mediaStore, network } = phone.services;
   mediaStore.put.mockImplementationOnce(() => {
-    network.hasLink.setValue(false);
+    network.isNetworkConnected.setValue(false);
     return Promise.reject(createError('network'));
   });
   await phone.runAction(startTransfer(MISSION_ID));

@@ -10,7 +10,7 @@ test('random restarts, outages and request faults lose and duplicate nothing', a
 });
 
 test('a mission run offline with a restart at every step completes after reconnection', async () => {
-  const disruptions = [{ hasLink: false, requestCount: 0, shouldRestart: true }];
+  const disruptions = [{ isNetworkConnected: false, requestCount: 0, shouldRestart: true }];
 
   const status = await runScenario({ disruptions, faults: [], cancelIndex: -1 });
 

@@ -40,11 +40,11 @@ describe.each([
   beforeAll(async () => {
     const mission = await phone.receiveMission();
     id = mission.id;
-    phone.network.hasLink.setValue(false);
+    phone.network.isNetworkConnected.setValue(false);
     await phone.dispatch(startTransfer(id));
     await phone.dispatch(addExpense(id));
     await interruptMission(mission);
-    phone.network.hasLink.setValue(true);
+    phone.network.isNetworkConnected.setValue(true);
     await phone.waitForSnapshot(() => phone.getMission(id)?.interruption);
     await phone.runQueues();
   });

@@ -18,7 +18,7 @@ afterEach(() => void phone.stopApp());
 
 /** Reconnects, and resolves to the first item whose refusal a snapshot has explained. */
 async function reconnectAndGetRefusal() {
-  phone.network.hasLink.setValue(true);
+  phone.network.isNetworkConnected.setValue(true);
   await phone.runQueues();
   return phone.waitForSnapshot(() =>
     phone.getQueueItems().find((item) => item.errorCode !== 'permission_denied'),
@@ -33,7 +33,7 @@ async function readNotes(missionId: string) {
 describe('an expense of a mission that was completed on another phone', () => {
   async function sendLateExpense() {
     const mission = await phone.receiveMission({ status: 'delivered' });
-    phone.network.hasLink.setValue(false);
+    phone.network.isNetworkConnected.setValue(false);
     await phone.dispatch(addExpense(mission.id));
     await storeDocuments('missions', [{ ...mission, status: 'completed' }]);
     return reconnectAndGetRefusal();
@@ -53,7 +53,7 @@ describe('an expense of a mission that was completed on another phone', () => {
 describe('an edit of an inspection that another phone has changed', () => {
   async function sendOutdatedEdit() {
     const { id: missionId } = await phone.receiveMission();
-    phone.network.hasLink.setValue(false);
+    phone.network.isNetworkConnected.setValue(false);
     phone.dispatch(updateInspection(missionId, 'departure', { notes: 'This phone' }));
     const ownerId = company.driver.id;
     await storeDocuments('inspections', [buildInspection({ missionId, ownerId, revision: 5 })]);

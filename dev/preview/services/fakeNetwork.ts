@@ -2,5 +2,5 @@ import type { NetworkService } from '@/src/services/deviceServices';
 import { devSettings } from '../devSettings';
 
 export const fakeNetwork: NetworkService = {
-  watchLink: (onChange) => devSettings.watchValue(({ isOffline }) => onChange(!isOffline)),
+  watchConnection: (onChange) => devSettings.watchValue(({ isOffline }) => onChange(!isOffline)),
 };

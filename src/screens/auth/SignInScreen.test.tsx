@@ -45,7 +45,7 @@ test('a refused sign-in shows the reason', async () => {
 test('the submit button is disabled offline', async () => {
   const { services } = await renderApp();
 
-  act(() => services.network.hasLink.setValue(false));
+  act(() => services.network.isNetworkConnected.setValue(false));
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled();
 });

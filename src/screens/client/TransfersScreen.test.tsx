@@ -124,7 +124,7 @@ test('offline, a filter applies to the transfers on the phone', async () => {
   const { services } = await renderTransfers();
   await screen.findByText('KR-1003');
   jest.spyOn(services.database, 'watchDocuments').mockReturnValue(() => {});
-  act(() => services.network.hasLink.setValue(false));
+  act(() => services.network.isNetworkConnected.setValue(false));
   await pressControl('Status: active');
 
   await pressControl('Completed', 'radio');

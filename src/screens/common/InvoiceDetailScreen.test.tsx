@@ -85,7 +85,7 @@ test('a refused deletion shows the reason', async () => {
 test('issuing is disabled offline', async () => {
   const { network } = await openInvoice();
 
-  await runInAct(() => network.hasLink.setValue(false));
+  await runInAct(() => network.isNetworkConnected.setValue(false));
 
   expect(await screen.findByRole('button', { name: 'Issue invoice' })).toBeDisabled();
 });

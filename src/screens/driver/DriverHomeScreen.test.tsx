@@ -34,7 +34,7 @@ test('an offer shows the fee', async () => {
 
 test('an offer accepted offline joins the schedule at once', async () => {
   const services = await renderOffer();
-  await runInAct(() => services.network.hasLink.setValue(false));
+  await runInAct(() => services.network.isNetworkConnected.setValue(false));
 
   await pressControl('Accept');
 

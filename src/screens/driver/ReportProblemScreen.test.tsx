@@ -14,7 +14,7 @@ test('a report needs a problem type', async () => {
 
 test('a problem reported offline is listed when the form is opened again', async () => {
   const services = await renderStep('pickupNavigation');
-  await runInAct(() => services.network.hasLink.setValue(false));
+  await runInAct(() => services.network.isNetworkConnected.setValue(false));
   await openMissionAction('Report a problem');
   await pressControl('Breakdown', 'radio');
   await pressControl('Send report');

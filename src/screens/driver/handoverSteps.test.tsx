@@ -130,7 +130,7 @@ test('a mission finished later waits on Home', async () => {
 
 test('a mission completed offline does not claim to have arrived', async () => {
   const services = await renderStep('complete');
-  await runInAct(() => services.network.hasLink.setValue(false));
+  await runInAct(() => services.network.isNetworkConnected.setValue(false));
   await pressControl('Complete mission');
 
   await pressControl('Yes, complete');

@@ -10,7 +10,7 @@ function watchFromOfflineStart() {
   const initialState = Promise.resolve({ isConnected: false });
   jest.mocked(getNetworkStateAsync).mockReturnValue(initialState);
   const reportedValues: boolean[] = [];
-  network.watchLink((hasLink) => reportedValues.push(hasLink));
+  network.watchConnection((isNetworkConnected) => reportedValues.push(isNetworkConnected));
   return { initialState, reportedValues };
 }
 

@@ -2,17 +2,17 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import type { NetworkService } from '../deviceServices';
 
 // An unknown state counts as a link, so that requests are attempted.
-const hasLink = (state: NetworkState) => state.isConnected !== false;
+const isNetworkConnected = (state: NetworkState) => state.isConnected !== false;
 
 export const network: NetworkService = {
-  watchLink: (onChange) => {
+  watchConnection: (onChange) => {
     let shouldReportInitialState = true;
     void getNetworkStateAsync().then((state) => {
-      if (shouldReportInitialState) onChange(hasLink(state));
+      if (shouldReportInitialState) onChange(isNetworkConnected(state));
     });
     const subscription = addNetworkStateListener((state) => {
       shouldReportInitialState = false;
-      onChange(hasLink(state));
+      onChange(isNetworkConnected(state));
     });
     return () => {
       shouldReportInitialState = false;

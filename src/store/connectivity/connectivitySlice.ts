@@ -1,11 +1,11 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 interface ConnectivityState {
-  hasLink: boolean;
+  isNetworkConnected: boolean;
   offlineSince: number | null;
 }
 
-const initialState: ConnectivityState = { hasLink: true, offlineSince: null };
+const initialState: ConnectivityState = { isNetworkConnected: true, offlineSince: null };
 
 /** Dispatched when a request gets no answer. A probe then decides whether the app is offline. */
 export const requestFailed = createAction('connectivity/requestFailed');
@@ -14,8 +14,8 @@ export const connectivitySlice = createSlice({
   name: 'connectivity',
   initialState,
   reducers: {
-    linkChanged: (state, { payload: hasLink }: PayloadAction<boolean>) => {
-      state.hasLink = hasLink;
+    networkChanged: (state, { payload: isNetworkConnected }: PayloadAction<boolean>) => {
+      state.isNetworkConnected = isNetworkConnected;
     },
     connectionLost: (state, { payload: lostAt }: PayloadAction<number>) => {
       state.offlineSince ??= lostAt;
@@ -31,5 +31,5 @@ export const connectivitySlice = createSlice({
   },
 });
 
-export const { connectionLost, connectionRestored, linkChanged } = connectivitySlice.actions;
+export const { connectionLost, connectionRestored, networkChanged } = connectivitySlice.actions;
 export const { selectIsOffline, selectOfflineSince } = connectivitySlice.selectors;

@@ -21,7 +21,7 @@ async function startStore() {
 test('losing the link sets the app offline', async () => {
   const { services, store } = await startStore();
 
-  services.network.hasLink.setValue(false);
+  services.network.isNetworkConnected.setValue(false);
 
   expect(selectIsOffline(store.getState())).toBe(true);
 });
@@ -29,9 +29,9 @@ test('losing the link sets the app offline', async () => {
 test('regaining the link restarts the listeners’ connection', async () => {
   const { services } = await startStore();
   const reconnect = jest.spyOn(services.database, 'reconnect');
-  services.network.hasLink.setValue(false);
+  services.network.isNetworkConnected.setValue(false);
 
-  services.network.hasLink.setValue(true);
+  services.network.isNetworkConnected.setValue(true);
 
   expect(reconnect).toHaveBeenCalledTimes(1);
 });

@@ -5,7 +5,7 @@ import { appStarted, appStopped } from '../lifecycle';
 import {
   connectionLost,
   connectionRestored,
-  linkChanged,
+  networkChanged,
   requestFailed,
   selectIsOffline,
 } from './connectivitySlice';
@@ -26,11 +26,11 @@ export function startConnectivityListeners(startListening: AppStartListening): v
   startListening({
     actionCreator: appStarted,
     effect: async (_action, { dispatch, getState, take, extra: { network } }) => {
-      const unsubscribe = network.watchLink((hasLink) => {
-        if (hasLink === getState().connectivity.hasLink) return;
-        dispatch(hasLink ? connectionRestored() : connectionLost(Date.now()));
+      const unsubscribe = network.watchConnection((isNetworkConnected) => {
+        if (isNetworkConnected === getState().connectivity.isNetworkConnected) return;
+        dispatch(isNetworkConnected ? connectionRestored() : connectionLost(Date.now()));
         // This releases the queues, so it follows the action that puts the position ahead of them.
-        dispatch(linkChanged(hasLink));
+        dispatch(networkChanged(isNetworkConnected));
       });
       await take(appStopped.match).finally(unsubscribe);
     },
@@ -44,13 +44,13 @@ export function startConnectivityListeners(startListening: AppStartListening): v
       const { user } = getState().session;
       if (isProbing || !user) return;
       isProbing = true;
-      const hasLink = () => getState().connectivity.hasLink;
-      while (hasLink() && !(await pause(isServerReachable(database, user.id)))) {
+      const isNetworkConnected = () => getState().connectivity.isNetworkConnected;
+      while (isNetworkConnected() && !(await pause(isServerReachable(database, user.id)))) {
         dispatch(connectionLost(Date.now()));
         await delay(PROBE_INTERVAL_MS);
       }
       isProbing = false;
-      if (hasLink() && selectIsOffline(getState())) dispatch(connectionRestored());
+      if (isNetworkConnected() && selectIsOffline(getState())) dispatch(connectionRestored());
     },
   });
 

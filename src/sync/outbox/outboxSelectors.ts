@@ -30,7 +30,9 @@ export function selectSaveState({ outbox, save }: RootState): SaveState {
 
 export function selectCanSend(state: RootState): boolean {
   return (
-    selectIsOutboxRestored(state) && selectIsAuthenticated(state) && state.connectivity.hasLink
+    selectIsOutboxRestored(state) &&
+    selectIsAuthenticated(state) &&
+    state.connectivity.isNetworkConnected
   );
 }
 

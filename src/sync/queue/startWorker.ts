@@ -3,7 +3,7 @@ import { MINUTE_MS, SECOND_MS, toAppErrorData } from '@/domain';
 import type { AppStartListening, AppThunk, RootState } from '@/src/createStore';
 import {
   connectionRestored,
-  linkChanged,
+  networkChanged,
   requestFailed,
 } from '@/src/store/connectivity/connectivitySlice';
 import { selectSaveState } from '../outbox/outboxSelectors';
@@ -18,7 +18,7 @@ import {
 const FIRST_RETRY_DELAYS_MS = [5 * SECOND_MS, 30 * SECOND_MS];
 const MAX_RETRY_DELAY_MS = 2 * MINUTE_MS;
 
-const isConnectionChange = isAnyOf(connectionRestored, linkChanged);
+const isConnectionChange = isAnyOf(connectionRestored, networkChanged);
 
 export interface Worker<Task extends { id: string }> {
   selectConcurrency: (state: RootState) => number;
@@ -54,7 +54,7 @@ export function startWorker<Task extends { id: string }>(
       const isRetry = task.id in getState().attempts;
       const controller = new AbortController();
       const abortTask = () => controller.abort();
-      take(isRetry ? linkChanged.match : isConnectionChange).then(abortTask, abortTask);
+      take(isRetry ? networkChanged.match : isConnectionChange).then(abortTask, abortTask);
 
       runningCount += 1;
       dispatch(attemptStarted(task.id));

@@ -128,7 +128,8 @@ describe('an upload that hangs', () => {
   test('restarts each time the link returns', async () => {
     const phone = await startHangingUpload();
 
-    for (const hasLink of [false, true, false, true]) await phone.setLink(hasLink);
+    for (const isNetworkConnected of [false, true, false, true])
+      await phone.setLink(isNetworkConnected);
 
     expect(phone.services.mediaStore.put).toHaveBeenCalledTimes(3);
   });

@@ -32,14 +32,20 @@ export function createError(code: ErrorCode): AppError {
 /** The app's real store on fake services and fake timers, with `driver-1` signed in. */
 export async function createFakePhone(documents: DocumentsByCollection = {}) {
   const { database: server, ...fakes } = createFakeCoreServices();
-  const { hasLink } = fakes.network;
+  const { isNetworkConnected } = fakes.network;
   server.storeDocuments({ missions: [buildMission()], ...documents });
   fakes.auth.userId.setValue('driver-1');
 
   const watchDocuments: typeof server.watchDocuments = (query, onResult, onError) =>
-    server.watchDocuments(query, (result) => hasLink.getValue() && onResult(result), onError);
+    server.watchDocuments(
+      query,
+      (result) => isNetworkConnected.getValue() && onResult(result),
+      onError,
+    );
   const writeDocuments = jest.fn((writes: readonly DocumentWrite[]) =>
-    hasLink.getValue() ? server.writeDocuments(writes) : Promise.reject(createError('network')),
+    isNetworkConnected.getValue()
+      ? server.writeDocuments(writes)
+      : Promise.reject(createError('network')),
   );
   const reconnect = () => Promise.resolve(server.storeDocuments({}));
   const services = {
@@ -73,7 +79,7 @@ export async function createFakePhone(documents: DocumentsByCollection = {}) {
       return result;
     },
     async setLink(isLinked: boolean): Promise<void> {
-      hasLink.setValue(isLinked);
+      isNetworkConnected.setValue(isLinked);
       await advanceTime();
     },
     async signIn(userId: string): Promise<void> {

@@ -45,7 +45,7 @@ function createFakeLocation() {
 
 /** Services in memory, each with the controls that a test needs to steer it. */
 export function createFakeCoreServices() {
-  const hasLink = createObservable(true);
+  const isNetworkConnected = createObservable(true);
   const foregroundEvent = createObservable(undefined);
   return {
     appState: {
@@ -60,7 +60,7 @@ export function createFakeCoreServices() {
     imageProcessor: { resizeImage: jest.fn((file: LocalFile) => Promise.resolve(file)) },
     location: createFakeLocation(),
     mediaStore: createMemoryMediaStore(),
-    network: { hasLink, watchLink: hasLink.watchValue },
+    network: { isNetworkConnected, watchConnection: isNetworkConnected.watchValue },
     storage: createMemoryStorage(),
   };
 }

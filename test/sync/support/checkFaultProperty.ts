@@ -13,7 +13,7 @@ const FAULTED_REQUEST_COUNT = 80;
 
 /** What happens to the phone before one of the driver's steps. */
 const disruptionArbitrary = fc.record({
-  hasLink: fc.boolean(),
+  isNetworkConnected: fc.boolean(),
   /** The number of requests that the queues may start. */
   requestCount: fc.nat(6),
   shouldRestart: fc.constantFrom(false, false, true),
@@ -31,10 +31,11 @@ const scenarioArbitrary = fc.record({
 type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
 async function applyDisruption(phone: EmulatorPhone, disruption: Scenario['disruptions'][number]) {
-  const { hasLink, getRequestCount } = phone.network;
+  const { isNetworkConnected, getRequestCount } = phone.network;
   const finalRequestCount = getRequestCount() + disruption.requestCount;
-  hasLink.setValue(disruption.hasLink);
-  if (disruption.hasLink) await phone.runQueues(() => getRequestCount() >= finalRequestCount);
+  isNetworkConnected.setValue(disruption.isNetworkConnected);
+  if (disruption.isNetworkConnected)
+    await phone.runQueues(() => getRequestCount() >= finalRequestCount);
   if (disruption.shouldRestart) await phone.restartApp();
 }
 
@@ -77,7 +78,7 @@ export async function runScenario(scenario: Scenario) {
       await phone.dispatch(step);
     }
 
-    phone.network.hasLink.setValue(true);
+    phone.network.isNetworkConnected.setValue(true);
     await phone.runQueues();
     await phone.network.deliverDelayedRequests();
     phone.network.faults.length = 0;

@@ -9,13 +9,14 @@ type RemoteServices = Pick<CoreServices, 'database' | 'functions' | 'mediaStore'
 
 /** Wraps `remote` so that the link can drop, and each request suffers the next of `faults`. */
 export function createFaultyNetwork({ database, functions, mediaStore }: RemoteServices) {
-  const hasLink = createObservable(true);
+  const isNetworkConnected = createObservable(true);
   const faults: RequestFault[] = [];
   const delayedRequests: (() => Promise<unknown>)[] = [];
   let requestCount = 0;
 
   async function sendRequest<Result>(request: () => Promise<Result>): Promise<Result> {
-    if (!hasLink.getValue()) throw new AppError('network', 'hasLink is false.');
+    if (!isNetworkConnected.getValue())
+      throw new AppError('network', 'isNetworkConnected is false.');
     requestCount += 1;
     const fault = faults.shift();
     if (!fault) return request();
@@ -27,8 +28,8 @@ export function createFaultyNetwork({ database, functions, mediaStore }: RemoteS
 
   const watchDocuments: typeof database.watchDocuments = (query, onResult, onError) => {
     let reportLatest = () => {};
-    const reportIfLinked = () => hasLink.getValue() && reportLatest();
-    const stopWatchingLink = hasLink.subscribe(reportIfLinked);
+    const reportIfLinked = () => isNetworkConnected.getValue() && reportLatest();
+    const stopWatchingLink = isNetworkConnected.subscribe(reportIfLinked);
     const stopWatchingQuery = database.watchDocuments(
       query,
       (documents) => {
@@ -53,12 +54,12 @@ export function createFaultyNetwork({ database, functions, mediaStore }: RemoteS
     },
     functions: { call: (name, input) => sendRequest(() => functions.call(name, input)) },
     mediaStore: { ...mediaStore, put: (key, file) => sendRequest(() => mediaStore.put(key, file)) },
-    network: { watchLink: hasLink.watchValue },
+    network: { watchConnection: isNetworkConnected.watchValue },
   };
 
   return {
     services,
-    hasLink,
+    isNetworkConnected,
     faults,
     getRequestCount: () => requestCount,
     /** The server may refuse these, since it has moved on. */

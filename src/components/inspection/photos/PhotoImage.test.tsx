@@ -33,7 +33,7 @@ test('a failed download shows a placeholder', async () => {
 
 function createOfflineServices() {
   const services = createFakeServices();
-  services.network.hasLink.setValue(false);
+  services.network.isNetworkConnected.setValue(false);
   const getUrl = jest.spyOn(services.mediaStore, 'getUrl');
   getUrl.mockRejectedValue(new AppError('network', 'The request failed.'));
   return { services, getUrl };
@@ -54,7 +54,7 @@ test('a photo that was unavailable offline loads on reconnection', async () => {
   await screen.findByLabelText('Not available offline');
   getUrl.mockRestore();
 
-  act(() => services.network.hasLink.setValue(true));
+  act(() => services.network.isNetworkConnected.setValue(true));
 
   expect(await findImage()).toBeDefined();
 });
