@@ -39,21 +39,27 @@ function getMissionFields(mission: Mission) {
   };
 }
 
-function toFeeItem(price: MissionPrice, ended: EndedMission): BillableItem {
+function toFeeItem(price: MissionPrice, endedMission: EndedMission): BillableItem {
   const line: InvoiceLine = {
-    ...getMissionFields(ended.mission),
+    ...getMissionFields(endedMission.mission),
     kind: 'fee',
     sourceId: price.id,
-    date: ended.missionEndDate,
+    date: endedMission.missionEndDate,
     amountCents: price.priceCents,
     correction: null,
   };
-  return { ...ended, source: price, driverId: price.driverId, currency: price.currency, line };
+  return {
+    ...endedMission,
+    source: price,
+    driverId: price.driverId,
+    currency: price.currency,
+    line,
+  };
 }
 
-function toExpenseItem(expense: Expense, ended: EndedMission): BillableItem {
+function toExpenseItem(expense: Expense, endedMission: EndedMission): BillableItem {
   const line: InvoiceLine = {
-    ...getMissionFields(ended.mission),
+    ...getMissionFields(endedMission.mission),
     kind: 'expense',
     sourceId: expense.id,
     date: expense.spentAt,
@@ -61,7 +67,13 @@ function toExpenseItem(expense: Expense, ended: EndedMission): BillableItem {
     category: expense.category,
     receiptPhotoId: expense.receiptPhotoId,
   };
-  return { ...ended, source: expense, driverId: expense.ownerId, currency: expense.currency, line };
+  return {
+    ...endedMission,
+    source: expense,
+    driverId: expense.ownerId,
+    currency: expense.currency,
+    line,
+  };
 }
 
 function indexEndedMissions(missions: readonly Mission[], timeZone: string) {
@@ -79,12 +91,12 @@ function indexEndedMissions(missions: readonly Mission[], timeZone: string) {
 export function getBillableItems(records: BillingRecords, timeZone: string): BillableItem[] {
   const endedMissions = indexEndedMissions(records.missions, timeZone);
   const feeItems = records.prices.flatMap((price) => {
-    const ended = endedMissions.get(price.id);
-    return ended?.mission.status === 'completed' ? [toFeeItem(price, ended)] : [];
+    const endedMission = endedMissions.get(price.id);
+    return endedMission?.mission.status === 'completed' ? [toFeeItem(price, endedMission)] : [];
   });
   const expenseItems = records.expenses.flatMap((expense) => {
-    const ended = endedMissions.get(expense.missionId);
-    return ended ? [toExpenseItem(expense, ended)] : [];
+    const endedMission = endedMissions.get(expense.missionId);
+    return endedMission ? [toExpenseItem(expense, endedMission)] : [];
   });
   return [...feeItems, ...expenseItems].sort((first, second) =>
     compareLines(first.line, second.line),

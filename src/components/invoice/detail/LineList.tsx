@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getLineId, type InvoiceLine } from '@/domain';
 import { Divider, SectionLabel } from '@/src/components/ui';
@@ -46,10 +46,7 @@ interface LineListProps {
 
 /** Lists fees, then expenses. It fills its parent. */
 export function LineList({ lines, renderLine, header, footer }: LineListProps) {
-  const rows = useMemo(
-    () => [...getSectionRows(lines, 'fee'), ...getSectionRows(lines, 'expense')],
-    [lines],
-  );
+  const rows = [...getSectionRows(lines, 'fee'), ...getSectionRows(lines, 'expense')];
   return (
     <FlashList
       data={rows}
