@@ -30,12 +30,12 @@ function createNodeProject(displayName, options) {
   };
 }
 
-function createPhoneProject(platform) {
+function createPhoneProject(platform, testMatch) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx', '<rootDir>/src/services/device/**/*.test.ts'],
+    testMatch,
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns,
     moduleNameMapper,
@@ -53,8 +53,12 @@ module.exports = {
       testMatch: ['<rootDir>/{domain,src,functions/src,dev,test/release}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/services/device/'],
     }),
-    createPhoneProject('ios'),
-    createPhoneProject('android'),
+    createPhoneProject('ios', [
+      '<rootDir>/{src,dev}/**/*.test.tsx',
+      '<rootDir>/src/services/device/**/*.test.ts',
+    ]),
+    // Only code that reads `Platform.OS` differs between the presets. Its tests have this suffix.
+    createPhoneProject('android', ['<rootDir>/src/**/*.platform.test.{ts,tsx}']),
     createNodeProject('emulator', {
       testMatch: ['<rootDir>/test/{rules,functions,sync}/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/support/emulator/setUpEmulatorTests.ts'],

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { errorCallables } from './errors/errorReport';
 import { invoiceCallables } from './invoices/invoiceCallables';
 import { missionCallables } from './missions/missionCallables';
 import { organizationCallables } from './organizations/organizationCallables';
@@ -7,6 +8,7 @@ import { vehicleCallables } from './vehicles/vehicleCallables';
 
 /** The request and response schema of every callable function, by function name. */
 export const callables = {
+  ...errorCallables,
   ...invoiceCallables,
   ...missionCallables,
   ...organizationCallables,

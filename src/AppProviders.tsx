@@ -22,7 +22,12 @@ export function AppProviders({ services, store, children }: AppProvidersProps) {
           <SafeAreaProvider>
             <KeyboardProvider>
               <OverlayProvider>
-                <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
+                <ErrorBoundary
+                  FallbackComponent={CrashScreen}
+                  onError={(error) => services.errorReporter.reportError(error, 'render')}
+                >
+                  {children}
+                </ErrorBoundary>
               </OverlayProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -1,3 +1,4 @@
+import { createErrorReporter } from './services/createErrorReporter';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
@@ -32,6 +33,7 @@ export function createPhoneServices(clients: FirebaseClients, functionsUrl: stri
     createId: randomUUID,
     database,
     documentPicker,
+    errorReporter: createErrorReporter(functions, appState),
     fileStore,
     functions,
     haptics,

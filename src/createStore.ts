@@ -49,7 +49,10 @@ export function createStore(services: CoreServices) {
     queryCache: createQueryCache(services.storage),
     queryRetries: new Set(),
   };
-  const listeners = createListenerMiddleware<RootState, AppDispatch, StoreExtra>({ extra });
+  const listeners = createListenerMiddleware<RootState, AppDispatch, StoreExtra>({
+    extra,
+    onError: (error) => services.errorReporter.reportError(error, 'listener'),
+  });
   const store = configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>

@@ -1,4 +1,4 @@
-/** A value with change listeners, which is how the fakes are steered. */
+/** A value with change listeners, through which tests and the dev menu control the fakes. */
 export function createObservable<Value>(initialValue: Value) {
   let value = initialValue;
   const listeners = new Set<(value: Value) => void>();

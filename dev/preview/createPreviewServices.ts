@@ -1,3 +1,4 @@
+import { createErrorReporter } from '@/src/services/createErrorReporter';
 import { randomUUID } from 'expo-crypto';
 import { browserLocalPersistence } from 'firebase/auth';
 import { clipboard } from '@/src/services/device/systemServices';
@@ -33,6 +34,7 @@ export async function createPreviewServices(): Promise<Services> {
     createId: randomUUID,
     database: injectReadFaults(database),
     documentPicker: browserDocumentPicker,
+    errorReporter: createErrorReporter(functions, fakeAppState),
     fileStore: await openBrowserFileStore(),
     functions,
     haptics: { playFeedback: () => {} },

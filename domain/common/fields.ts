@@ -1,3 +1,4 @@
+import { parseIncompletePhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 
 export const MAX_NAME_LENGTH = 100;
@@ -34,12 +35,12 @@ export function createOptionalTextSchema(maxLength = MAX_NAME_LENGTH) {
     .transform((text) => text || null);
 }
 
-/** Reduces a phone number to what a dialer accepts. `+44 (0)20` has a trunk prefix to drop. */
+/** Returns an international number in E.164, and the digits of a national one. */
 export function toDialableNumber(phone: string): string {
-  const withoutTrunkPrefix = phone.includes('+') ? phone.replace('(0)', '') : phone;
-  return withoutTrunkPrefix.replace(/[^\d+]/g, '');
+  return parsePhoneNumberFromString(phone)?.number ?? parseIncompletePhoneNumber(phone);
 }
 
+/** Checks no country's length, because a national number does not name its country. */
 function isPhoneNumber(text: string): boolean {
   return !/\p{L}/u.test(text) && /^\+?\d{4,17}$/.test(toDialableNumber(text));
 }

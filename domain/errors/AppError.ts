@@ -25,6 +25,12 @@ export class AppError extends Error implements AppErrorData {
   }
 }
 
+/** False for a network failure or a refusal, which the user is told about and no log needs. */
+export function isUnexpectedError(error: unknown): boolean {
+  return !(error instanceof AppError) || error.code === 'unexpected';
+}
+
+/** Omits the message and the cause, so report an unexpected error before converting it. */
 export function toAppErrorData(error: unknown): AppErrorData {
   if (!(error instanceof AppError)) return { code: 'unexpected', isRetryable: false };
   const { code, isRetryable, field } = error;

@@ -1,2 +1,3 @@
 export * from './AppError';
 export * from './errorMessages';
+export * from './errorReport';

@@ -10,7 +10,7 @@ const RECOVERY_OUTLIER_COUNT = 5;
 /** A fix that precedes `lastPoint` by more than this is not late: the clock has been set back. */
 const MAX_FIX_DELAY_MS = 10 * MINUTE_MS;
 
-/** What the phone keeps of a trip. Its size is bounded, however long the trip. */
+/** The stored state of a trip. Its size is bounded for any trip length. */
 export const trackSchema = z.object({
   /** The newest valid position, recorded or not. */
   lastPoint: positionSchema.nullable().default(null),
@@ -41,7 +41,7 @@ function addOutlier(track: DecodedTrack, position: Position): DecodedTrack {
   const outliers = isConsistent ? [...track.outliers, position] : [position];
   if (outliers.length < RECOVERY_OUTLIER_COUNT) return { ...track, outliers };
 
-  // The jump was never driven, so it adds no distance. A route of only the wrong point restarts.
+  // The jump to `position` adds no distance. A route that holds only the outlier is discarded.
   const route = track.distanceMeters === 0 ? [] : track.route;
   return acceptPosition({ ...track, route, lastRecordedPoint: null }, position);
 }

@@ -24,7 +24,7 @@ export const trackPointSchema = positionSchema.extend({
 });
 export type TrackPoint = z.infer<typeof trackPointSchema>;
 
-/** Its two writers merge: the command queue sets `currentStep`, and tracking sets the rest. */
+/** Both writers merge their fields: the command queue sets `currentStep`, and tracking sets the rest. */
 export const missionProgressSchema = ownedDocumentSchema.extend({
   revision: z.int().min(0).default(0),
   currentStep: z.int().min(0).max(STEP_COUNT).default(0),

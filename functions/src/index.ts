@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './diagnostics';
 export * from './email';
 export * from './invoices';
 export * from './media';

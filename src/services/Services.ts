@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { AuthService, FunctionClient, MediaStore } from './backendServices';
+import type { AuthService, ErrorReporter, FunctionClient, MediaStore } from './backendServices';
 import type { CameraService, CameraViewProps, ImageProcessor } from './CameraService';
 import type { Database } from './Database';
 import type {
@@ -23,6 +23,7 @@ export interface CoreServices {
   auth: AuthService;
   createId: () => string;
   database: Database;
+  errorReporter: ErrorReporter;
   fileStore: FileStore;
   functions: FunctionClient;
   imageProcessor: ImageProcessor;

@@ -44,3 +44,8 @@ export interface MediaStore {
   getUrl: (key: string) => Promise<string>;
   remove: (key: string) => Promise<void>;
 }
+
+export interface ErrorReporter {
+  /** Ignores network failures and refusals. `source` names the part of the app that caught it. */
+  reportError: (error: unknown, source: string) => void;
+}

@@ -6,7 +6,7 @@ export type Unsubscribe = () => void;
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
 export interface NetworkService {
-  /** Reports the current value, then each change. A link may still pass no traffic. */
+  /** Reports the current value, then each change. A connection may still pass no traffic. */
   watchConnection: (onChange: (isNetworkConnected: boolean) => void) => Unsubscribe;
 }
 

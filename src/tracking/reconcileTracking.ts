@@ -14,11 +14,12 @@ import {
   type TrackKey,
 } from '@/src/sync/track/trackingTarget';
 import { selectMissionIdToTrack } from './selectMissionIdToTrack';
-import { targetChanged, trackStorageFailed } from './trackingSlice';
+import { targetChanged } from './trackingSlice';
+import { handleTrackingError } from './trackingThunks';
 
 const PROGRESS_TIMEOUT_MS = 2 * SECOND_MS;
 
-/** Starts the best kind of updates that the permissions allow, and returns which it is. */
+/** Starts background updates if the permissions allow them, and returns the resulting status. */
 async function startUpdates(location: LocationService): Promise<TrackingTarget['trackingStatus']> {
   const { foreground, background } = await location.getPermission();
   if (foreground !== 'granted' || background !== 'granted') {
@@ -52,7 +53,7 @@ async function initializeTrack({ condition, extra, getState }: ListenerApi, trac
   );
 }
 
-/** Hands the remaining points of every mission but `trackedMissionId` to the command queue. */
+/** Queues a `track` command for each mission, except `trackedMissionId`, that was being tracked. */
 function queueStoppedTracks(trackedMissionId: string | null): AppThunk {
   return (dispatch, getState) => {
     for (const [missionId, { isTracked }] of Object.entries(selectStoredMissions(getState()))) {
@@ -85,9 +86,9 @@ export async function reconcileTracking(listenerApi: ListenerApi): Promise<void>
     const target = { ...trackKey, trackingStatus: await startUpdates(extra.location) };
     await writeTrackingTarget(extra.storage, target);
     dispatch(targetChanged(target));
-  } catch {
+  } catch (error) {
     dispatch(targetChanged({ ...trackKey, trackingStatus: 'unavailable' }));
-    dispatch(trackStorageFailed());
+    dispatch(handleTrackingError(error));
   }
   dispatch(queueStoppedTracks(missionId));
 }

@@ -15,7 +15,7 @@ function getStartTime(mission: Mission): number {
 }
 
 /**
- * Returns the id of the driver's mission in transit, or `null`. Of several, the last started wins.
+ * Returns the id of the driver's mission in transit, or `null`. Of several, it is the last started.
  * Returns `undefined` while storage is loading, so that a launch does not interrupt tracking.
  */
 export const selectMissionIdToTrack = createSelector(

@@ -2,7 +2,8 @@ import type { LocationFix } from '@/domain';
 import type { AppStartListening, RootState } from '@/src/createStore';
 import { startSerialListener } from '@/src/sync/startSerialListener';
 import { recordFixes } from './handleLocationFixes';
-import { fixReceived, permissionChecked, trackStorageFailed } from './trackingSlice';
+import { fixReceived, permissionChecked } from './trackingSlice';
+import { handleTrackingError } from './trackingThunks';
 
 function selectIsRecordingInForeground({ tracking }: RootState): boolean {
   return tracking.target?.trackingStatus === 'foreground';
@@ -43,7 +44,9 @@ export function startForegroundListeners(startListening: AppStartListening): voi
       const fixes = unrecordedFixes.splice(0);
       const { target } = getState().tracking;
       if (!target || fixes.length === 0) return;
-      await recordFixes(extra, target, fixes).catch(() => dispatch(trackStorageFailed()));
+      await recordFixes(extra, target, fixes).catch((error: unknown) =>
+        dispatch(handleTrackingError(error)),
+      );
     },
   });
 }

@@ -10,7 +10,8 @@ import {
 import { createTrackSender } from '@/src/sync/track/createTrackSender';
 import { createTrackStorage } from '@/src/sync/track/createTrackStorage';
 import type { TrackKey } from '@/src/sync/track/trackingTarget';
-import { positionSendSettled, targetChanged, trackStorageFailed } from './trackingSlice';
+import { positionSendSettled, targetChanged } from './trackingSlice';
+import { handleTrackingError } from './trackingThunks';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 
@@ -28,21 +29,21 @@ function selectMissionIdsWithTrack(state: RootState): string[] {
   return [...trackedIds, ...stoppedIds];
 }
 
-/** Also reports a request that failed in the background task, which has no store to tell. */
+/** Also dispatches a failure of the background task, which runs without a store. */
 function sendDueTrack(trackKey: TrackKey): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
     try {
       await createTrackSender(services, trackKey).sendTrackIfDue();
       const sendState = await createTrackStorage(services, trackKey).readSendState();
       if (sendState?.hasFailed) dispatch(requestFailed());
-    } catch {
-      dispatch(trackStorageFailed());
+    } catch (error) {
+      dispatch(handleTrackingError(error));
     }
   };
 }
 
 export function startSendListeners(startListening: AppStartListening): void {
-  // After a launch or an outage, positions go first. The uploads wait for `positionSendSettled`.
+  // After a launch or an outage, positions are sent first. Uploads wait for `positionSendSettled`.
   startListening({
     predicate: (action, state, previousState) =>
       selectShouldSendPosition(state) &&
@@ -57,7 +58,7 @@ export function startSendListeners(startListening: AppStartListening): void {
     },
   });
 
-  // The background task sends only when a fix arrives. While the app runs, this sends the rest.
+  // The background task sends only when a fix arrives, so the running app also polls for unsent points.
   startListening({
     actionCreator: targetChanged,
     effect: async ({ payload: target }, listenerApi) => {

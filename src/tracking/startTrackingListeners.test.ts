@@ -144,3 +144,25 @@ test('a new phone continues the distance that the server holds', async () => {
 
   expect(getProgress(phone)?.distanceMeters).toBeCloseTo(79_130, -1);
 });
+
+describe('an unexpected error while tracking starts', () => {
+  async function failReconciliation() {
+    const phone = await createPhoneInTransit();
+    const error = new Error('The location module is unavailable.');
+    phone.services.location.stopBackgroundUpdates.mockRejectedValue(error);
+    await returnFromSettings(phone, { background: 'denied' });
+    return { phone, error };
+  }
+
+  test('is reported', async () => {
+    const { phone, error } = await failReconciliation();
+
+    expect(phone.services.errorReporter.reportError).toHaveBeenCalledWith(error, 'tracking');
+  });
+
+  test('is not shown as a storage failure', async () => {
+    const { phone } = await failReconciliation();
+
+    expect(phone.getState().tracking.hasStorageFailed).toBe(false);
+  });
+});

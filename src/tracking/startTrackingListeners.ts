@@ -1,7 +1,7 @@
 import type { AppStartListening } from '@/src/createStore';
 import { appStarted, appStopped } from '@/src/store/lifecycle';
 import { startSerialListener } from '@/src/sync/startSerialListener';
-import { checkLocationPermission } from './permissionThunks';
+import { checkLocationPermission } from './trackingThunks';
 import { reconcileTracking } from './reconcileTracking';
 import { selectMissionIdToTrack } from './selectMissionIdToTrack';
 import { startForegroundListeners } from './startForegroundListeners';

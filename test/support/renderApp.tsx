@@ -20,7 +20,7 @@ const CLIENT_FIELDS = {
   organizationKind: 'client',
 } as const;
 
-/** The members of the world that the builders' defaults describe. */
+/** The memberships that match the builders' default ids. */
 export const MEMBERS = {
   client: buildMembership({ ...CLIENT_FIELDS, role: 'client' }),
   clientAdmin: buildMembership({ ...CLIENT_FIELDS, role: 'admin' }),

@@ -10,7 +10,7 @@ export function PreviewMapView(props: MapViewProps) {
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const { width, height } = layout;
-    // A screen that another one covers measures zero.
+    // A covered screen has a layout size of zero.
     if (width > 0 && height > 0) setSize({ width, height });
   }
 

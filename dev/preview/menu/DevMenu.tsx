@@ -6,7 +6,7 @@ import { DevMenuContent } from './DevMenuContent';
 const TITLE = 'Dev menu';
 const MIN_PANEL_WINDOW_WIDTH = 860;
 
-/** A panel beside the app on a desktop, and a bar above it otherwise. preview.css makes the room. */
+/** A panel beside the app on a desktop, and a bar above it otherwise. preview.css reserves the space. */
 export function DevMenu() {
   const { width } = useWindowDimensions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

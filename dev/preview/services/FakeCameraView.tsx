@@ -1,11 +1,10 @@
-import { useDeferredValue, useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import type { CameraViewProps } from '@/src/services/CameraService';
 import { getSamplePhoto } from './getSamplePhoto';
 
 export function FakeCameraView({ ref, angle, isTorchOn, onReady }: CameraViewProps) {
   useImperativeHandle(ref, () => ({ takePicture: () => Promise.resolve(getSamplePhoto(angle)) }));
-  // A phone's viewfinder is drawn outside React, so its image must not delay the angle's render.
-  const photo = getSamplePhoto(useDeferredValue(angle));
+  const photo = getSamplePhoto(angle);
 
   const reportReady = useEffectEvent(onReady);
   useEffect(() => reportReady(), []);

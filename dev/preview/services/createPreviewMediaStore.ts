@@ -24,7 +24,7 @@ export function createPreviewMediaStore(getIdToken: () => Promise<string>): Medi
   });
   return {
     ...injectFaults(mediaStore, () => UPLOAD_FAULT_PRESETS[devSettings.getValue().uploads]),
-    // Images load without `fetch`, so withholding their URLs is what keeps them offline.
+    // Images load without `fetch`, so `getUrl` rejects while the preview is offline.
     getUrl: async (key) => {
       requireOnline();
       return mediaStore.getUrl(key);

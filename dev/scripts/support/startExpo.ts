@@ -14,7 +14,7 @@ const EXPO_ARGS: Record<EntryPoint, string[]> = {
   phone: ['dev/phone', '--dev-client'],
 };
 
-/** Metro bundles on the first request, so this spares the developer a blank page. */
+/** Metro bundles on the first request, so this request prevents a blank page on the first visit. */
 async function bundlePreview(expo: BackgroundProcess): Promise<void> {
   const page = await (await fetch(PREVIEW_URL)).text();
   const bundlePath = /<script src="([^"]+)"/.exec(page)?.[1];

@@ -15,6 +15,7 @@ import {
   type ErrorCode,
   type ParsedCallableInput,
 } from '@/domain';
+import { logFailure } from './logFailure';
 import { region } from './region';
 
 interface Caller {
@@ -73,7 +74,8 @@ export function defineCallable<Name extends CallableName>(
       const caller = getCaller(request);
       return await handler(parseInput(name, request.data), caller);
     } catch (error) {
-      if (!(error instanceof AppError)) throw error;
+      logFailure(error, { functionName: name, userId: request.auth?.uid });
+      if (!(error instanceof AppError)) throw new HttpsError('internal', `${name} failed.`);
       const status = STATUS_BY_ERROR_CODE[error.code] ?? 'failed-precondition';
       throw new HttpsError(status, error.message, toAppErrorData(error));
     }

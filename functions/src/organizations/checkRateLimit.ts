@@ -4,6 +4,7 @@ import { AppError, DAY_MS, MINUTE_MS } from '@/domain';
 import { firestore } from '../common/firestore';
 
 const RATE_LIMITS = {
+  errorReports: { maxCount: 100, windowMs: DAY_MS, errorCode: 'rate_limited' },
   failedInviteAttempts: { maxCount: 5, windowMs: 15 * MINUTE_MS, errorCode: 'rate_limited' },
   inviteEmailsBySender: { maxCount: 300, windowMs: DAY_MS, errorCode: 'invite_limit_reached' },
   inviteEmailsByInvite: { maxCount: 5, windowMs: DAY_MS, errorCode: 'invite_limit_reached' },

@@ -1,8 +1,5 @@
 import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
-import {
-  checkLocationPermission,
-  requestLocationPermission,
-} from '@/src/tracking/permissionThunks';
+import { checkLocationPermission, requestLocationPermission } from '@/src/tracking/trackingThunks';
 
 /** `permission` is `null` until it has been read. It is read again on each return to the app. */
 export function useLocationPermission() {

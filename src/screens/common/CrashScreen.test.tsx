@@ -7,8 +7,7 @@ async function renderCrashingScreen() {
   const CrashingScreen = jest.fn((): React.ReactNode => {
     throw new Error('Render failed.');
   });
-  await renderWithProviders(<CrashingScreen />);
-  return CrashingScreen;
+  return { CrashingScreen, ...(await renderWithProviders(<CrashingScreen />)) };
 }
 
 test('a render error shows that queued work is safe', async () => {
@@ -18,10 +17,19 @@ test('a render error shows that queued work is safe', async () => {
 });
 
 test('reopening renders the app again', async () => {
-  const CrashingScreen = await renderCrashingScreen();
+  const { CrashingScreen } = await renderCrashingScreen();
   CrashingScreen.mockImplementation(() => <Text>Home</Text>);
 
   await pressControl('Reopen Keyroute');
 
   expect(screen.getByText('Home')).toBeOnTheScreen();
+});
+
+test('a render error is reported', async () => {
+  const { services } = await renderCrashingScreen();
+
+  expect(services.errorReporter.reportError).toHaveBeenCalledWith(
+    new Error('Render failed.'),
+    'render',
+  );
 });

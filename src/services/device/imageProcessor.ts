@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import type { ImageProcessor } from '../CameraService';
-import { runStorageOperation } from './runStorageOperation';
+import { runStorageOperation } from '../runStorageOperation';
 
 const JPEG_QUALITY = 0.7;
 

@@ -1,7 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import type { NetworkService } from '../deviceServices';
 
-// An unknown state counts as a link, so that requests are attempted.
+// An unknown state counts as connected, so that requests are attempted.
 const isNetworkConnected = (state: NetworkState) => state.isConnected !== false;
 
 export const network: NetworkService = {

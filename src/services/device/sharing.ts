@@ -5,7 +5,7 @@ import { Share } from 'react-native';
 import { AppError, MINUTE_MS } from '@/domain';
 import type { SharingService } from '../deviceServices';
 import { runWithTimeout } from '../runWithTimeout';
-import { runStorageOperation } from './runStorageOperation';
+import { runStorageOperation } from '../runStorageOperation';
 
 function getCacheFile(fileName: string): File {
   return new File(Paths.cache, fileName.replaceAll('/', '-'));

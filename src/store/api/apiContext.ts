@@ -34,6 +34,7 @@ export async function runRequest<Data>(
   try {
     return { data: await request(extra) };
   } catch (cause) {
+    extra.errorReporter.reportError(cause, 'request');
     const error = toAppErrorData(cause);
     if (error.isRetryable) dispatch(requestFailed());
     return { error };

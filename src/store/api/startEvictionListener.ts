@@ -3,7 +3,7 @@ import type { AppStartListening } from '@/src/createStore';
 import { appStarted } from '../lifecycle';
 import { api } from './api';
 
-/** Late enough for the home screen's queries to be active, and for start-up to be over. */
+/** Eviction starts after start-up, when the home screen's queries are active. */
 const FIRST_EVICTION_DELAY_MS = MINUTE_MS;
 const EVICTION_INTERVAL_MS = 30 * MINUTE_MS;
 

@@ -45,8 +45,9 @@ export function watchQuery(
 
   const handleError = (cause: AppError) => {
     clearTimeout(timer);
+    extra.errorReporter.reportError(cause, 'query');
     queryRetries.add(resubscribe);
-    // An expired session is refused everything, which says nothing about the user's access.
+    // An expired session also gets `permission_denied`, which then does not prove a revocation.
     const isRevoked = cause.code === 'permission_denied' && selectIsAuthenticated(getState());
     const error = toAppErrorData(cause);
     updateResult((result) => (isRevoked ? { error } : { ...result, error }));

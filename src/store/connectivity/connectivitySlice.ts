@@ -7,7 +7,7 @@ interface ConnectivityState {
 
 const initialState: ConnectivityState = { isNetworkConnected: true, offlineSince: null };
 
-/** Dispatched when a request gets no answer. A probe then decides whether the app is offline. */
+/** Dispatched when a request gets no response. A probe then decides whether the app is offline. */
 export const requestFailed = createAction('connectivity/requestFailed');
 
 export const connectivitySlice = createSlice({

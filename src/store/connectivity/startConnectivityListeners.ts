@@ -12,7 +12,7 @@ import {
 
 const PROBE_INTERVAL_MS = 5 * SECOND_MS;
 
-/** A refusal is an answer too, so it counts as reachable. */
+/** A `permission_denied` response also proves that the server is reachable. */
 async function isServerReachable(database: Database, userId: string): Promise<boolean> {
   try {
     await database.getDocument({ collection: 'users', id: userId });
@@ -29,14 +29,14 @@ export function startConnectivityListeners(startListening: AppStartListening): v
       const unsubscribe = network.watchConnection((isNetworkConnected) => {
         if (isNetworkConnected === getState().connectivity.isNetworkConnected) return;
         dispatch(isNetworkConnected ? connectionRestored() : connectionLost(Date.now()));
-        // This releases the queues, so it follows the action that puts the position ahead of them.
+        // `networkChanged` starts the queues, so it follows `connectionRestored`, which holds uploads.
         dispatch(networkChanged(isNetworkConnected));
       });
       await take(appStopped.match).finally(unsubscribe);
     },
   });
 
-  // A link can exist and pass no traffic. This probes until the server answers or the link drops.
+  // A connection can pass no traffic. This probes until the server responds or the network disconnects.
   let isProbing = false;
   startListening({
     actionCreator: requestFailed,

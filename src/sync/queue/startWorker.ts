@@ -46,11 +46,11 @@ export function startWorker<Task extends { id: string }>(
 
   startListening({
     predicate: (_action, state) => findNextTask(state) !== undefined,
-    effect: async (_action, { dispatch, getState, take }) => {
+    effect: async (_action, { dispatch, extra, getState, take }) => {
       const task = findNextTask(getState());
       if (!task) return;
 
-      // A saturated link can fail probes again and again, so only a link change aborts a retry.
+      // Probes can fail repeatedly on a saturated connection, so only `networkChanged` aborts a retry.
       const isRetry = task.id in getState().attempts;
       const controller = new AbortController();
       const abortTask = () => controller.abort();
@@ -60,7 +60,10 @@ export function startWorker<Task extends { id: string }>(
       dispatch(attemptStarted(task.id));
       const error = await dispatch(runTask(task, controller.signal)).then(
         () => null,
-        toAppErrorData,
+        (cause: unknown) => {
+          extra.errorReporter.reportError(cause, 'queue');
+          return toAppErrorData(cause);
+        },
       );
       runningCount -= 1;
       if (!error) {

@@ -1,4 +1,11 @@
-import { AppError, getMissionProgressId, SECOND_MS, toAppErrorData, type Track } from '@/domain';
+import {
+  AppError,
+  getMissionProgressId,
+  isUnexpectedError,
+  SECOND_MS,
+  toAppErrorData,
+  type Track,
+} from '@/domain';
 import type { DocumentWrite } from '@/src/services/Database';
 import { REQUEST_TIMEOUT_MS } from '@/src/services/runWithTimeout';
 import type { CoreServices } from '@/src/services/Services';
@@ -98,7 +105,7 @@ export function createTrackSender(services: TrackingServices, trackKey: TrackKey
     try {
       await sendTrack();
     } catch (error) {
-      if (!(error instanceof AppError)) throw error;
+      if (isUnexpectedError(error) || toAppErrorData(error).code === 'storage_failed') throw error;
     }
   }
 

@@ -1,3 +1,4 @@
+import { runStorageOperation } from '@/src/services/runStorageOperation';
 import { z } from 'zod';
 import { idSchema, positionSchema, trackSchema, type Position, type Track } from '@/domain';
 import { parseJson } from '@/src/services/parseJson';
@@ -33,7 +34,7 @@ export function createTrackStorage(
   }
 
   function writeValue(name: string, value: unknown): Promise<void> {
-    return storage.setItem(getKey(name), JSON.stringify(value));
+    return runStorageOperation(() => storage.setItem(getKey(name), JSON.stringify(value)));
   }
 
   /** Omits a chunk that fails to parse. */
@@ -62,7 +63,7 @@ export function createTrackStorage(
       }
     },
 
-    /** Keeps only the chunks that fail to parse. */
+    /** Deletes the stored track, except chunks that fail to parse. */
     async deleteTrack(): Promise<void> {
       const chunkKeys = (await readChunks(await findChunkKeys())).map((chunk) => chunk.key);
       await storage.multiRemove([

@@ -1,10 +1,11 @@
+import { runStorageOperation } from '@/src/services/runStorageOperation';
 import { z } from 'zod';
 import { idSchema } from '@/domain';
 import { parseJson } from '@/src/services/parseJson';
 import type { KeyValueStorage } from '@/src/services/storageServices';
 import { SESSION_STORAGE_KEY } from '@/src/store/storageKeys';
 
-/** Not under a user's id, because the background task learns the user from it. */
+/** This key has no user id, because the background task reads `userId` from its value. */
 const TARGET_STORAGE_KEY = `${SESSION_STORAGE_KEY}/tracking`;
 
 const trackingTargetSchema = z.object({
@@ -22,7 +23,7 @@ export async function readTrackingTarget(storage: KeyValueStorage) {
 }
 
 export function writeTrackingTarget(storage: KeyValueStorage, target: TrackingTarget) {
-  return storage.setItem(TARGET_STORAGE_KEY, JSON.stringify(target));
+  return runStorageOperation(() => storage.setItem(TARGET_STORAGE_KEY, JSON.stringify(target)));
 }
 
 export function removeTrackingTarget(storage: KeyValueStorage) {

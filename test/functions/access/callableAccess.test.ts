@@ -13,6 +13,13 @@ import { PLACE_ACCESS } from './placeAccess';
 import { VEHICLE_ACCESS } from './vehicleAccess';
 
 const ACCESS_TABLE: AccessTable<typeof callables> = {
+  reportErrors: [
+    {
+      subject: 'for the caller’s app',
+      allowed: SIGNED_IN_USERS,
+      arrangeInput: () => ({ reports: [{ source: 'test', description: 'Sent by the test.' }] }),
+    },
+  ],
   ...INVOICE_ACCESS,
   ...MISSION_ACCESS,
   ...ORGANIZATION_ACCESS,

@@ -43,7 +43,7 @@ function createFakeLocation() {
   };
 }
 
-/** Services in memory, each with the controls that a test needs to steer it. */
+/** Services in memory, each with the controls that a test needs. */
 export function createFakeCoreServices() {
   const isNetworkConnected = createObservable(true);
   const foregroundEvent = createObservable(undefined);
@@ -55,6 +55,7 @@ export function createFakeCoreServices() {
     auth: createFakeAuth(),
     createId: (): string => randomUUID(),
     database: createMemoryDatabase(),
+    errorReporter: { reportError: jest.fn() },
     fileStore: createMemoryFileStore(),
     functions: { call: jest.fn().mockResolvedValue(null) },
     imageProcessor: { resizeImage: jest.fn((file: LocalFile) => Promise.resolve(file)) },

@@ -8,7 +8,7 @@ export interface Disk {
   storage: ReturnType<typeof createMemoryStorage>;
 }
 type DeviceServices = Disk &
-  Pick<CoreServices, 'appState' | 'createId' | 'imageProcessor' | 'location'>;
+  Pick<CoreServices, 'appState' | 'createId' | 'errorReporter' | 'imageProcessor' | 'location'>;
 
 const GRANTED = { foreground: 'granted', background: 'granted', isPrecise: true } as const;
 
@@ -24,6 +24,7 @@ export function createDeviceServices(previousDisk?: Disk): DeviceServices {
     storage,
     appState: { watchForeground: () => () => {} },
     createId: randomUUID,
+    errorReporter: { reportError: () => {} },
     imageProcessor: { resizeImage: (file) => Promise.resolve(file) },
     location: {
       getPermission: () => Promise.resolve(GRANTED),

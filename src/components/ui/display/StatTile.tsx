@@ -39,7 +39,7 @@ export function StatTile({ label, value, icon, color, onPress }: StatTileProps) 
 interface CountTileProps extends Omit<StatTileProps, 'value'> {
   /** The count stops at `query.limit`, so a limit of 1000 shows as `999+`. */
   query: CollectionQuery;
-  /** A new value counts again. */
+  /** The count is fetched again when this value changes. */
   refreshKey: unknown;
 }
 

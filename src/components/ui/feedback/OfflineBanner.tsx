@@ -25,7 +25,7 @@ export function OfflineBanner() {
   );
 }
 
-/** Says why the button below it is disabled. */
+/** Explains that the button below it is disabled because the app is offline. */
 export function OfflineHint() {
   return (
     <Text variant="label" color="warning" className="text-center">

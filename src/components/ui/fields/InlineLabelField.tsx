@@ -2,7 +2,7 @@ import { TextInput, View } from 'react-native';
 import { Text } from '../display/Text';
 import { TextField, type InputProps, type TextFieldProps } from './TextField';
 
-/** The input lies under its label, so the whole box is its touch target. */
+/** The input fills the box behind its label, so the whole box is its touch target. */
 const INPUT_STYLE = { flex: undefined, paddingHorizontal: 0, paddingTop: 25, paddingBottom: 7 };
 
 function LabelledInput(props: InputProps) {
@@ -18,7 +18,7 @@ function LabelledInput(props: InputProps) {
   );
 }
 
-/** A text field with its label inside the box, for screens that are short of height. */
+/** A text field with its label inside the box, for screens with little vertical space. */
 export function InlineLabelField(props: TextFieldProps) {
   return <TextField {...props} isLabelHidden Input={LabelledInput} />;
 }

@@ -32,7 +32,7 @@ export function useAppForm<Input extends FieldValues, Output>({
   defaultValues,
   onSubmit,
 }: AppFormOptions<Input, Output>): AppForm<Input, Output> {
-  const { haptics } = useServices();
+  const { errorReporter, haptics } = useServices();
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const { isSubmitting } = form.formState;
   const playErrorFeedback = () => haptics.playFeedback('error');
@@ -41,6 +41,7 @@ export function useAppForm<Input extends FieldValues, Output>({
     try {
       await onSubmit(values);
     } catch (error) {
+      errorReporter.reportError(error, 'form');
       const { code, field } = toAppErrorData(error);
       const isFormField = get(form.getValues(), field) !== undefined;
       form.setError(isFormField ? (field as Path<Input>) : 'root', {

@@ -1,5 +1,4 @@
 import { createContext, use, type RefObject } from 'react';
-import type FlashMessage from 'react-native-flash-message';
 
 export interface Confirmation {
   title: string;
@@ -9,8 +8,17 @@ export interface Confirmation {
   isDestructive?: boolean;
 }
 
+export interface ToastContent {
+  type: 'success' | 'danger';
+  message: string;
+}
+
+export interface ToastHandle {
+  showMessage: (content: ToastContent) => void;
+}
+
 /** A sheet is a native window of its own, identified by the toast that it hosts. */
-export type ToastRef = RefObject<FlashMessage | null>;
+export type ToastRef = RefObject<ToastHandle | null>;
 
 export interface OpenDialog extends Confirmation {
   onAnswer: (isConfirmed: boolean) => void;

@@ -1,6 +1,5 @@
 import { useDeferredValue, useMemo, useRef, useState, type PropsWithChildren } from 'react';
 import { Keyboard, Modal } from 'react-native';
-import type FlashMessage from 'react-native-flash-message';
 import { getErrorMessage, toAppErrorData } from '@/domain';
 import { useServices } from '@/src/hooks/useServices';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -10,6 +9,7 @@ import {
   type Confirmation,
   type OpenDialog,
   type ToastRef,
+  type ToastHandle,
 } from './OverlayContext';
 import { Toast } from './Toast';
 
@@ -18,8 +18,8 @@ import { Toast } from './Toast';
  * a sheet is open, that sheet hosts dialogs and errors.
  */
 export function OverlayProvider({ children }: PropsWithChildren) {
-  const { haptics } = useServices();
-  const rootToastRef = useRef<FlashMessage>(null);
+  const { errorReporter, haptics } = useServices();
+  const rootToastRef = useRef<ToastHandle>(null);
   const sheetToastRefs = useRef<ToastRef[]>([]);
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const rootDialog = dialog?.hostRef ? null : dialog;
@@ -38,6 +38,7 @@ export function OverlayProvider({ children }: PropsWithChildren) {
           setDialog({ ...confirmation, onAnswer, hostRef: sheetToastRefs.current.at(-1) });
         }),
       showError: (error: unknown) => {
+        errorReporter.reportError(error, 'action');
         const toastRef = sheetToastRefs.current.at(-1) ?? rootToastRef;
         const message = getErrorMessage(toAppErrorData(error).code);
         toastRef.current?.showMessage({ type: 'danger', message });
@@ -54,7 +55,7 @@ export function OverlayProvider({ children }: PropsWithChildren) {
         };
       },
     }),
-    [haptics],
+    [errorReporter, haptics],
   );
 
   return (

@@ -11,13 +11,12 @@ import {
   type SetStateAction,
 } from 'react';
 import { Modal, Pressable, View } from 'react-native';
-import type FlashMessage from 'react-native-flash-message';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmDialog } from './ConfirmDialog';
-import { DialogContext, useOverlays } from './OverlayContext';
+import { DialogContext, useOverlays, type ToastHandle } from './OverlayContext';
 import { Toast } from './Toast';
 
 interface SheetProps {
@@ -64,7 +63,7 @@ const NestedSheetsContext = createContext<SetSheets | null>(null);
 /** Renders `sheet`, the sheets nested in it, and their dialogs and toasts. */
 function SheetHost({ sheet }: { sheet: SheetProps }) {
   const { registerSheet } = useOverlays();
-  const toastRef = useRef<FlashMessage>(null);
+  const toastRef = useRef<ToastHandle>(null);
   useEffect(() => registerSheet(toastRef), [registerSheet]);
   const openDialog = use(DialogContext);
   const dialog = openDialog?.hostRef === toastRef ? openDialog : null;

@@ -1,24 +1,18 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import type { ToastRef } from './OverlayContext';
+import type { ToastContent, ToastRef } from './OverlayContext';
 
 const SUCCESS_DURATION_MS = 2000;
 const ERROR_DURATION_MS = 6000;
 
-function ToastMessage({ message, toastRef }: MessageComponentProps & { toastRef: ToastRef }) {
+function ToastMessage({ message }: MessageComponentProps) {
   const { top } = useSafeAreaInsets();
   const isError = message.type === 'danger';
-
-  // The library's own timer would outlive a sheet that closes while its toast is showing.
-  useEffect(() => {
-    const durationMs = isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS;
-    const timer = setTimeout(() => toastRef.current?.hideMessage(), durationMs);
-    return () => clearTimeout(timer);
-  }, [isError, message, toastRef]);
 
   return (
     <View
@@ -41,19 +35,27 @@ function ToastMessage({ message, toastRef }: MessageComponentProps & { toastRef:
 }
 
 export function Toast({ ref }: { ref: ToastRef }) {
-  const renderMessage = useCallback(
-    (props: MessageComponentProps) => <ToastMessage {...props} toastRef={ref} />,
-    [ref],
-  );
+  const flashRef = useRef<FlashMessage>(null);
+  const isMotionReduced = useReducedMotion();
+  const [toast, setToast] = useState<{ key: number; message: ToastContent }>();
+
+  useImperativeHandle(ref, () => ({
+    showMessage: (message) => setToast((previous) => ({ key: (previous?.key ?? 0) + 1, message })),
+  }));
+  useEffect(() => {
+    if (toast) flashRef.current?.showMessage(toast.message);
+  }, [toast]);
+
   return (
     <FlashMessage
-      ref={ref}
+      // A hide animation clears whichever message is current, so each message has its own instance.
+      key={toast?.key}
+      ref={flashRef}
       position="top"
       canRegisterAsDefault={false}
-      autoHide={false}
-      // The library's hide animation clears a message that is shown while it runs.
-      animated={false}
-      MessageComponent={renderMessage}
+      animated={!isMotionReduced}
+      duration={toast?.message.type === 'danger' ? ERROR_DURATION_MS : SUCCESS_DURATION_MS}
+      MessageComponent={ToastMessage}
     />
   );
 }

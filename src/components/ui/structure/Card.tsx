@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { withOpacity, type ColorName } from '@/src/theme/colors';
 
 interface CardProps {
-  /** Colours the border, to single the card out. */
+  /** The border colour of a highlighted card. */
   accentColor?: ColorName;
   /** Makes the card one button, so it must then contain no other control. */
   onPress?: () => void;

@@ -21,7 +21,7 @@ const VARIANT_CLASSES = { raised: 'border-t border-border bg-sheet', plain: 'bg-
 
 const CONTENT_STYLE = { flexGrow: 1, gap: 16, padding: 16, paddingTop: 4 };
 
-/** Room under the focused field for its error message. */
+/** The space between the focused field and the keyboard, for the field's error message. */
 export const FOCUSED_FIELD_MARGIN = 56;
 
 interface ScreenBodyProps {

@@ -1,7 +1,7 @@
 import { getBounds } from 'geolib';
 import type { Coordinates } from '@/domain';
 
-/** Room around the framed points for their markers. */
+/** Padding around the framed points, for their markers. */
 export const FRAME_PADDING = { top: 40, right: 64, bottom: 40, left: 64 };
 
 // About 500 m. Without it, a single point would be framed at the maximum zoom.

@@ -1,8 +1,9 @@
+import { toAppErrorData } from '@/domain';
 import type { AppThunk } from '@/src/createStore';
 import type { LocationPermission } from '@/src/services/LocationService';
-import { permissionChecked } from './trackingSlice';
+import { permissionChecked, trackStorageFailed } from './trackingSlice';
 
-/** Each check also restarts tracking, in case the system has stopped it. */
+/** `permissionChecked` also restarts tracking, in case the system has stopped it. */
 export function checkLocationPermission(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { location }) => {
     dispatch(permissionChecked(await location.getPermission()));
@@ -16,5 +17,13 @@ export function requestLocationPermission(
     const permission = await location.requestPermission(scope);
     dispatch(permissionChecked(permission));
     return permission;
+  };
+}
+
+/** Warns the driver of a failed write to the phone's disk, and reports any unexpected error. */
+export function handleTrackingError(error: unknown): AppThunk {
+  return (dispatch, _getState, { errorReporter }) => {
+    if (toAppErrorData(error).code === 'storage_failed') dispatch(trackStorageFailed());
+    else errorReporter.reportError(error, 'tracking');
   };
 }
