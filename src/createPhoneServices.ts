@@ -1,9 +1,9 @@
-import { createErrorReporter } from './services/createErrorReporter';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { AndroidDateTimePicker } from './components/ui/dateTimePicker/AndroidDateTimePicker';
 import { IosDateTimePicker } from './components/ui/dateTimePicker/IosDateTimePicker';
+import { createErrorReporter } from './services/createErrorReporter';
 import { camera } from './services/device/camera';
 import { documentPicker } from './services/device/documentPicker';
 import { fileStore } from './services/device/fileStore';

@@ -1,6 +1,6 @@
-import { createErrorReporter } from '@/src/services/createErrorReporter';
 import { randomUUID } from 'expo-crypto';
 import { browserLocalPersistence } from 'firebase/auth';
+import { createErrorReporter } from '@/src/services/createErrorReporter';
 import { clipboard } from '@/src/services/device/systemServices';
 import { createFirebaseServices } from '@/src/services/firebase/createFirebaseServices';
 import type { Services } from '@/src/services/Services';

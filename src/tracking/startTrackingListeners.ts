@@ -1,12 +1,12 @@
 import type { AppStartListening } from '@/src/createStore';
 import { appStarted, appStopped } from '@/src/store/lifecycle';
 import { startSerialListener } from '@/src/sync/startSerialListener';
-import { checkLocationPermission } from './trackingThunks';
 import { reconcileTracking } from './reconcileTracking';
 import { selectMissionIdToTrack } from './selectMissionIdToTrack';
 import { startForegroundListeners } from './startForegroundListeners';
 import { startSendListeners } from './startSendListeners';
 import { permissionChecked } from './trackingSlice';
+import { checkLocationPermission } from './trackingThunks';
 
 export function startTrackingListeners(startListening: AppStartListening): void {
   startListening({

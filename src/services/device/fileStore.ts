@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import type { FileStore } from '../storageServices';
 import { runStorageOperation } from '../runStorageOperation';
+import type { FileStore } from '../storageServices';
 
 const getPhotoDirectory = () => new Directory(Paths.document, 'photos');
 const getStoredFile = (fileName: string) => new File(getPhotoDirectory(), fileName);

@@ -4,8 +4,8 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { AppError, MINUTE_MS } from '@/domain';
 import type { SharingService } from '../deviceServices';
-import { runWithTimeout } from '../runWithTimeout';
 import { runStorageOperation } from '../runStorageOperation';
+import { runWithTimeout } from '../runWithTimeout';
 
 function getCacheFile(fileName: string): File {
   return new File(Paths.cache, fileName.replaceAll('/', '-'));

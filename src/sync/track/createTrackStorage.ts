@@ -1,7 +1,7 @@
-import { runStorageOperation } from '@/src/services/runStorageOperation';
 import { z } from 'zod';
 import { idSchema, positionSchema, trackSchema, type Position, type Track } from '@/domain';
 import { parseJson } from '@/src/services/parseJson';
+import { runStorageOperation } from '@/src/services/runStorageOperation';
 import type { CoreServices } from '@/src/services/Services';
 import { getUserStorageKey } from '@/src/store/storageKeys';
 import type { TrackKey } from './trackingTarget';

@@ -1,7 +1,7 @@
-import { runStorageOperation } from '@/src/services/runStorageOperation';
 import { z } from 'zod';
 import { idSchema } from '@/domain';
 import { parseJson } from '@/src/services/parseJson';
+import { runStorageOperation } from '@/src/services/runStorageOperation';
 import type { KeyValueStorage } from '@/src/services/storageServices';
 import { SESSION_STORAGE_KEY } from '@/src/store/storageKeys';
 

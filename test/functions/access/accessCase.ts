@@ -19,3 +19,20 @@ export type AccessTable<Contracts> = {
 
 export const CLIENT_ORG_ADMINS: CallerKind[] = ['dispatcher', 'clientAdmin'];
 export const CLIENT_ORG_USERS: CallerKind[] = ['dispatcher', 'client', 'clientAdmin'];
+export const SIGNED_IN_CALLERS: CallerKind[] = [
+  'dispatcher',
+  'driver',
+  'replacedDriver',
+  'unassignedDriver',
+  'client',
+  'clientAdmin',
+  'siblingClientAdmin',
+  'removedDispatcher',
+  'removedDriver',
+  'removedClientAdmin',
+  'otherDispatcher',
+  'otherDriver',
+  'otherClient',
+  'otherClientAdmin',
+  'nonMember',
+];

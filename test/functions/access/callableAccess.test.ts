@@ -5,7 +5,7 @@ import {
   type TestCallers,
 } from '@/test/support/emulator/createTestCallers';
 import { disableClientEmails } from '@/test/support/emulator/disableClientEmails';
-import type { AccessCase, AccessTable } from './accessCase';
+import { SIGNED_IN_CALLERS, type AccessCase, type AccessTable } from './accessCase';
 import { INVOICE_ACCESS } from './invoiceAccess';
 import { MISSION_ACCESS } from './missionAccess';
 import { ORGANIZATION_ACCESS } from './organizationAccess';
@@ -16,7 +16,7 @@ const ACCESS_TABLE: AccessTable<typeof callables> = {
   reportErrors: [
     {
       subject: 'for the caller’s app',
-      allowed: SIGNED_IN_USERS,
+      allowed: SIGNED_IN_CALLERS,
       arrangeInput: () => ({ reports: [{ source: 'test', description: 'Sent by the test.' }] }),
     },
   ],

@@ -7,25 +7,12 @@ import type { CallerKind } from '@/test/support/emulator/createTestCallers';
 import { createUniqueEmail } from '@/test/support/emulator/createTestUser';
 import { buildInvite } from '@/test/support/organizationBuilders';
 import { ORGANIZATION_DETAILS } from '../organizations/organizationFixtures';
-import { CLIENT_ORG_ADMINS, type AccessCase, type AccessTable } from './accessCase';
-
-const SIGNED_IN_CALLERS: CallerKind[] = [
-  'dispatcher',
-  'driver',
-  'replacedDriver',
-  'unassignedDriver',
-  'client',
-  'clientAdmin',
-  'siblingClientAdmin',
-  'removedDispatcher',
-  'removedDriver',
-  'removedClientAdmin',
-  'otherDispatcher',
-  'otherDriver',
-  'otherClient',
-  'otherClientAdmin',
-  'nonMember',
-];
+import {
+  CLIENT_ORG_ADMINS,
+  type AccessCase,
+  SIGNED_IN_CALLERS,
+  type AccessTable,
+} from './accessCase';
 
 /** A dispatcher manages both kinds of organization, and a client's admin only their own. */
 function createManagementCases<Name extends CallableName>(
