@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 import type { InboxMessage } from './inboxMessage';
 
-interface InboxView {
+interface InboxPage {
   messages: readonly InboxMessage[];
   openMessage: InboxMessage | undefined;
   recipientFilter: string;
@@ -28,9 +28,9 @@ function renderEnvelope({ recipients, receivedAt }: InboxMessage): string {
   return `<small>To ${escapeHtml(recipients.join(', '))} · ${time}</small>`;
 }
 
-function renderListItem(message: InboxMessage, view: InboxView): string {
-  const query = new URLSearchParams({ id: message.id, to: view.recipientFilter }).toString();
-  return `<a href="/?${escapeHtml(query)}" aria-current="${message === view.openMessage}">
+function renderListItem(message: InboxMessage, page: InboxPage): string {
+  const query = new URLSearchParams({ id: message.id, to: page.recipientFilter }).toString();
+  return `<a href="/?${escapeHtml(query)}" aria-current="${message === page.openMessage}">
     <strong>${escapeHtml(message.subject)}</strong>${renderEnvelope(message)}</a>`;
 }
 
@@ -44,7 +44,7 @@ function renderMessage(message: InboxMessage): string {
     <iframe title="Message" sandbox="allow-forms" srcdoc="${escapeHtml(message.html)}"></iframe>`;
 }
 
-export function renderInboxPage(view: InboxView): string {
+export function renderInboxPage(page: InboxPage): string {
   const emptyState = '<p>No emails here yet. Reload after an invite or a status change.</p>';
   return `<!doctype html>
 <html lang="en">
@@ -54,11 +54,11 @@ export function renderInboxPage(view: InboxView): string {
       <header>
         <h1>Keyroute dev inbox</h1>
         <small>Every email from the emulators stops here.</small>
-        <form><input type="search" name="to" aria-label="Filter by recipient" placeholder="Filter by recipient" value="${escapeHtml(view.recipientFilter)}"></form>
+        <form><input type="search" name="to" aria-label="Filter by recipient" placeholder="Filter by recipient" value="${escapeHtml(page.recipientFilter)}"></form>
       </header>
-      ${view.messages.map((message) => renderListItem(message, view)).join('')}
+      ${page.messages.map((message) => renderListItem(message, page)).join('')}
     </nav>
-    <main>${view.openMessage ? renderMessage(view.openMessage) : emptyState}</main>
+    <main>${page.openMessage ? renderMessage(page.openMessage) : emptyState}</main>
   </body>
 </html>`;
 }

@@ -1,5 +1,4 @@
 export * from './invite';
 export * from './membership';
 export * from './organization';
-export * from './splitEmailList';
 export * from './user';

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { createRequiredTextSchema, emailSchema, MAX_NOTE_LENGTH } from '../common';
 import type { Membership } from './membership';
-import { splitEmailList } from './splitEmailList';
 
 export const INVITE_VALIDITY_DAYS = 7;
 export const MAX_INVITE_COUNT = 50;
@@ -36,7 +35,39 @@ export const inviteEmailsSchema = z
   .max(MAX_INVITE_COUNT, `Invite up to ${MAX_INVITE_COUNT} people at a time.`)
   .transform((emails) => [...new Set(emails)]);
 
-/** A form field: pasted text in, distinct addresses out. Its message names each invalid entry. */
+const QUOTED_NAME = /"[^"]*"\s*(?=<)/g;
+
+/** Outlook writes `Kuiper, Sanne <sanne@…>` without quotes, so that comma is not a separator. */
+const LEADING_SURNAME = /(^|[;\n])[^;\n,@<.]+,(?=[^;\n,@<]+<)/g;
+
+function hasAtSign(text: string): boolean {
+  return text.includes('@');
+}
+
+function extractAddresses(entry: string): string[] {
+  const unnamedEntry = entry.replace(/(^|>)[^<>@]*</g, ' ').replace(/[<>"]|mailto:/gi, ' ');
+  const words = unnamedEntry.trim().split(/\s+/);
+  if (words.every(hasAtSign)) return words;
+
+  const addressCells = entry.split('\t').filter(hasAtSign);
+  return addressCells.length > 0 ? addressCells : [entry];
+}
+
+/**
+ * Splits addresses as typed, or as pasted from a mail program or a spreadsheet. An entry that holds
+ * no recognizable address is returned whole, so that validation can name it.
+ */
+function splitEmailList(text: string): string[] {
+  return text
+    .replace(QUOTED_NAME, '')
+    .replace(LEADING_SURNAME, '$1')
+    .split(/[,;\r\n]/)
+    .map((entry) => entry.trim())
+    .filter((entry) => entry !== '')
+    .flatMap(extractAddresses);
+}
+
+/** Parses pasted text to distinct addresses. The error message names each invalid entry. */
 export const emailListSchema = createRequiredTextSchema(
   'Enter at least one email address.',
   MAX_EMAIL_LIST_LENGTH,

@@ -4,7 +4,7 @@ import { inviteCodeSchema, inviteEmailsSchema } from './invite';
 import { appRoleSchema, memberAccessSchema, roleSchema } from './membership';
 import { organizationDetailsSchema } from './organization';
 
-/** It prefixes membership ids, so it is short and excludes their separator, `_`. */
+/** An organization id prefixes membership ids, so it is short and excludes their separator, `_`. */
 const newOrganizationIdSchema = z.string().regex(/^[A-Za-z\d-]{1,64}$/);
 
 export const organizationCallables = {

@@ -18,7 +18,7 @@ function leaveOrganizations(userId: string): Promise<Membership[]> {
   });
 }
 
-/** Leaves pending invites alone, because nothing proves that the user owns their email address. */
+/** Keeps pending invites, because nothing proves that the user owns their email address. */
 function deleteUserDocuments(userId: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const memberships = await transaction.get(queryMemberships(userId));
@@ -27,7 +27,7 @@ function deleteUserDocuments(userId: string): Promise<void> {
   });
 }
 
-/** Every step is idempotent, so a retry finishes the job. The app then deletes the Auth user. */
+/** Every step is idempotent, so a retry completes the deletion. The app then deletes the Auth user. */
 export const deleteAccount = defineCallable('deleteAccount', async (_input, caller) => {
   assertRecentAuthentication(caller.authenticatedAt);
   const { userId } = caller;

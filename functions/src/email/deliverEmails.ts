@@ -22,7 +22,7 @@ function buildMessage(email: QueuedEmail, attachments: Attachments): SendMailOpt
   return {
     from: emailFrom.value(),
     to: { name: '', address: email.toEmail },
-    // It is the same in every attempt, so that a mailbox can drop a duplicate.
+    // `messageId` is the same in every attempt, so that a mailbox can drop a duplicate.
     messageId: `<${email.id}.${sender?.address}>`,
     headers: { 'Auto-Submitted': 'auto-generated' },
     subject: email.subject,

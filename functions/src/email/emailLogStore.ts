@@ -4,7 +4,7 @@ import { firestore } from '../common/firestore';
 import { flagMission } from '../missions/missionFlags';
 import { emailContentSchema } from './queueEmail';
 
-/** The sender's timeout. A claim lasts as long, so it expires only once its holder has ended. */
+/** Also the duration of a claim, so a claim cannot expire while its invocation is running. */
 export const SEND_TIMEOUT_SECONDS = 540;
 
 const queuedEmailSchema = emailLogSchema.extend({
@@ -43,7 +43,7 @@ interface AttemptResult extends Pick<EmailLog, 'state' | 'attemptCount'> {
   lastError: string | null;
 }
 
-/** Logs an attempt. The final failure also brings the mission to the dispatcher's attention. */
+/** Logs an attempt. The final failure also flags the mission. */
 export function recordAttempt(email: EmailLog, result: AttemptResult): Promise<void> {
   return firestore.runTransaction((transaction) => {
     const sentAt = result.state === 'sent' ? Date.now() : null;

@@ -11,8 +11,8 @@ import {
 import { findActiveMembership } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
 import { firestore, getCollection, listDocuments, requireDocument } from '../common/firestore';
-import { buildActiveMembership } from './buildActiveMembership';
 import { checkRateLimit } from './checkRateLimit';
+import { buildActiveMembership } from './membershipBuilders';
 
 const ERROR_OPTIONS = { field: 'inviteCode' };
 

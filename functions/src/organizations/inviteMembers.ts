@@ -2,7 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { isInvite, isInviteExpired, type Organization, type Role } from '@/domain';
 import { defineCallable } from '../common/defineCallable';
 import { firestore, getCollection, listDocuments } from '../common/firestore';
-import { buildInvite } from './buildInvite';
+import { buildInvite } from './membershipBuilders';
 import { assertRoleAvailable, requireManagedOrganization } from './organizationAccess';
 import { sendInvites } from './sendInvites';
 

@@ -2,7 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { AppError, isDispatcher, type Membership } from '@/domain';
 import { getCollection, listDocuments } from '../common/firestore';
 
-// A logistics organization that has members has an admin. These functions read in the transaction
+// Invariant: a logistics organization with members has an admin. These functions read in the transaction
 // that makes the change, so of two admins who leave at once, one is refused.
 
 function queryByStatus({ organizationId }: Membership, status: Membership['status']) {

@@ -3,10 +3,10 @@ import { AppError, type Organization } from '@/domain';
 import { requireDispatcher } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
 import { findDocument, firestore, getCollection, requireDocument } from '../common/firestore';
-import { buildActiveMembership } from './buildActiveMembership';
+import { buildActiveMembership } from './membershipBuilders';
 
 /** Resolves to whether `userId` has already created the organization, and rejects if another has. */
-export async function isRepeatedCreation(
+async function isRepeatedCreation(
   transaction: Transaction,
   organizationId: string,
   userId: string,

@@ -1,7 +1,7 @@
 import { AppError, isInvite, isInviteExpired } from '@/domain';
 import { defineCallable } from '../common/defineCallable';
 import { findDocument, firestore, getCollection, requireDocument } from '../common/firestore';
-import { buildInvite } from './buildInvite';
+import { buildInvite } from './membershipBuilders';
 import { requireManagedOrganization } from './organizationAccess';
 import { sendInvites } from './sendInvites';
 

@@ -10,7 +10,7 @@ export function getOrganizationCopy({ id, name, kind, logisticsOrgId }: Organiza
 }
 
 /** Updates memberships and open missions. Ended missions keep the details that they ended with. */
-export async function updateOrganizationCopies(
+async function updateOrganizationCopies(
   transaction: Transaction,
   organization: Organization,
 ): Promise<void> {

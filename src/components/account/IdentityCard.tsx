@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, Icon, Text } from '@/src/components/ui';
+import { Avatar, Card, Icon, Text } from '@/src/components/ui';
+import { useSession } from '@/src/hooks/useSession';
+import { useFullName } from './accountHooks';
 
 interface IdentityCardProps {
   title: string;
@@ -9,7 +12,7 @@ interface IdentityCardProps {
   onPress: () => void;
 }
 
-/** Heads a screen with the person or company that it is about, and opens their details. */
+/** The person or company at the top of a screen. `onPress` opens their details. */
 export function IdentityCard({ title, subtitle, leading, onPress }: IdentityCardProps) {
   return (
     <Card onPress={onPress}>
@@ -26,5 +29,19 @@ export function IdentityCard({ title, subtitle, leading, onPress }: IdentityCard
         <Icon name="chevron-forward" />
       </View>
     </Card>
+  );
+}
+
+export function ProfileCard() {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const fullName = useFullName();
+  return (
+    <IdentityCard
+      title={fullName}
+      subtitle={user.email}
+      leading={<Avatar name={fullName} size="large" />}
+      onPress={() => navigation.navigate('Profile')}
+    />
   );
 }

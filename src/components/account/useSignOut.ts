@@ -17,7 +17,7 @@ function getWarning(unsentWorkCount: number, isOffline: boolean) {
   return null;
 }
 
-/** Returns a function that signs out. It asks first if that would delay work or lock the user out. */
+/** Returns a function that signs out. It asks for confirmation with unsent work, or offline. */
 export function useSignOut() {
   const dispatch = useAppDispatch();
   const { confirm } = useOverlays();

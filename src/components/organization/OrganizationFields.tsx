@@ -1,21 +1,75 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import type { z } from 'zod';
 import type { OrganizationDetails, organizationDetailsSchema, OrganizationKind } from '@/domain';
 import {
+  CurrencySheet,
   FormTextField,
   PhoneField,
+  PickerField,
+  Section,
+  Text,
   TextField,
   type AppForm,
   type TextFieldProps,
 } from '@/src/components/ui';
-import { RegionFields } from './RegionFields';
+import { getTimeZoneCity } from './timeZones';
+import { TimeZoneSheet } from './TimeZoneSheet';
 
-export type OrganizationForm = AppForm<
-  z.input<typeof organizationDetailsSchema>,
-  OrganizationDetails
->;
+type OrganizationForm = AppForm<z.input<typeof organizationDetailsSchema>, OrganizationDetails>;
 
 export const EMPTY_ORGANIZATION_FIELDS = { name: '', phone: '', address: '', taxId: '' };
+
+const REGION_HINTS: Record<OrganizationKind, string> = {
+  logistics: 'Emails and invoices use this time zone. New missions are priced in this currency.',
+  client: 'Status emails show times in this zone.',
+};
+
+/** A client organization has no currency field, because its transport company sets the prices. */
+function RegionFields({ form, kind }: { form: OrganizationForm; kind: OrganizationKind }) {
+  const timeZone = useController({ control: form.control, name: 'timeZone' });
+  const currency = useController({ control: form.control, name: 'defaultCurrency' });
+  const [openSheet, setOpenSheet] = useState<'timeZone' | 'currency' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <Section title="Region">
+      <PickerField
+        label="Time zone"
+        icon="time-outline"
+        text={getTimeZoneCity(timeZone.field.value)}
+        error={timeZone.fieldState.error?.message}
+        onPress={() => setOpenSheet('timeZone')}
+      />
+      {kind === 'logistics' && (
+        <PickerField
+          label="Currency"
+          icon="cash-outline"
+          text={currency.field.value}
+          error={currency.fieldState.error?.message}
+          onPress={() => setOpenSheet('currency')}
+        />
+      )}
+      <Text variant="label" color="textMuted">
+        {REGION_HINTS[kind]}
+      </Text>
+      {openSheet === 'timeZone' && (
+        <TimeZoneSheet
+          value={timeZone.field.value}
+          onChange={timeZone.field.onChange}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'currency' && (
+        <CurrencySheet
+          value={currency.field.value}
+          onChange={currency.field.onChange}
+          onClose={closeSheet}
+        />
+      )}
+    </Section>
+  );
+}
 
 export function TaxIdField(props: TextFieldProps) {
   return (

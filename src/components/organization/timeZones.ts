@@ -17,7 +17,7 @@ export function listTimeZones() {
   return sortByName(options, (option) => option.city);
 }
 
-/** Returns the currency of the country of `timeZone` if it is on offer, and else the euro. */
+/** Returns the currency of the country of `timeZone` if `CURRENCY_NAMES` has it, or else EUR. */
 export function getLocalCurrency(timeZone: string): string {
   const zone =
     timeZones.find(({ name }) => name === timeZone) ??

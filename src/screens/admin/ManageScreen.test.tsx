@@ -59,7 +59,7 @@ describe('members', () => {
     return services;
   }
 
-  test('the driver count leaves out invites', async () => {
+  test('the driver count excludes invites', async () => {
     await openManage({ memberships: [MEMBERS.driver, buildInvite()] });
 
     expect(await screen.findByRole('button', { name: 'Drivers: 1' })).toBeOnTheScreen();

@@ -1,25 +1,73 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import type { Membership } from '@/domain';
 import { IdentityCard } from '@/src/components/account/IdentityCard';
 import { ClientRow } from '@/src/components/organization/ClientRow';
-import { TeamSection } from '@/src/components/organization/TeamSection';
+import { MEMBER_FILTERS } from '@/src/components/organization/filterMembers';
 import {
   ActionBar,
   AppHeader,
   Button,
   EmptyState,
   IconTile,
+  ListCard,
+  ListRow,
   QueryList,
   Screen,
   SearchField,
+  Section,
   SectionLabel,
+  StatTile,
 } from '@/src/components/ui';
 import { searchByName } from '@/src/formatting/names';
 import { useDocuments } from '@/src/hooks/data/documentHooks';
 import { combineResults } from '@/src/hooks/data/QueryResult';
 import { useActiveRole } from '@/src/hooks/useSession';
 import { queryClientOrganizations, queryMembers } from '@/src/store/queries/organizationQueries';
+
+const TILES = [
+  { filter: 'drivers', label: 'Drivers', icon: 'car-sport-outline', color: 'success' },
+  { filter: 'admins', label: 'Dispatchers', icon: 'file-tray-full-outline', color: 'violet' },
+  { filter: 'invited', label: 'Invited', icon: 'mail-outline', color: 'warning' },
+] as const;
+
+interface TeamSectionProps {
+  organizationId: string;
+  /** `undefined` until they have loaded. */
+  members: Membership[] | undefined;
+}
+
+function TeamSection({ organizationId, members }: TeamSectionProps) {
+  const navigation = useNavigation();
+
+  return (
+    <Section title="Team">
+      <View className="flex-row flex-wrap gap-2">
+        {TILES.map(({ filter, ...tile }) => (
+          <StatTile
+            key={filter}
+            {...tile}
+            value={members?.filter(MEMBER_FILTERS[filter]).length}
+            onPress={() => navigation.navigate('Members', { organizationId, filter })}
+          />
+        ))}
+      </View>
+      <ListCard>
+        <ListRow
+          title="Members"
+          leading={<IconTile icon="people-outline" />}
+          onPress={() => navigation.navigate('Members', { organizationId })}
+        />
+        <ListRow
+          title="Invite people"
+          leading={<IconTile icon="person-add-outline" />}
+          onPress={() => navigation.navigate('InviteMembers', { organizationId })}
+        />
+      </ListCard>
+    </Section>
+  );
+}
 
 const MIN_SEARCHABLE_COUNT = 8;
 

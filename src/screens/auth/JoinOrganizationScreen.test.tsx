@@ -19,7 +19,7 @@ test('joining opens the organization without the picker', async () => {
   expect(await screen.findByRole('tab', { name: 'Missions' })).toBeOnTheScreen();
 });
 
-test('Paste takes the code out of a copied message', async () => {
+test('Paste extracts the code from a copied message', async () => {
   const { services } = await renderInviteScreen();
   services.clipboard.getText.mockResolvedValue('Your Keyroute invite code is 7KQ4-M2XD.');
 

@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { callables, normalizeInviteCode } from '@/domain';
-import { SignedInCard } from '@/src/components/account/SignedInCard';
+import { useIsFormerDriver } from '@/src/components/account/accountHooks';
 import { useSignOut } from '@/src/components/account/useSignOut';
 import { useSelectRole } from '@/src/components/organization/useSelectRole';
 import {
@@ -10,10 +10,12 @@ import {
   BrandHeader,
   Button,
   FormTextField,
+  IconTile,
   NavHeader,
   PageTitle,
   Screen,
   SubmitButton,
+  Text,
   TextField,
   useAction,
   useAppForm,
@@ -22,6 +24,52 @@ import {
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useServices } from '@/src/hooks/useServices';
 import { useSession } from '@/src/hooks/useSession';
+
+interface SignedInCardProps {
+  hasAccountLinks: boolean;
+  hasIcon: boolean;
+}
+
+/** Shows the address that an invite must be sent to. */
+function SignedInCard({ hasAccountLinks, hasIcon }: SignedInCardProps) {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const isFormerDriver = useIsFormerDriver();
+
+  return (
+    <View className="items-center rounded-card border border-dashed border-borderStrong bg-card p-4">
+      {hasIcon && (
+        <View className="py-3">
+          <IconTile icon="mail-unread-outline" size="large" />
+        </View>
+      )}
+      <Text variant="label" color="textMuted">
+        Signed in as
+      </Text>
+      <Text variant="bodyStrong" className="self-stretch text-center">
+        {user.email}
+      </Text>
+      {hasAccountLinks && (
+        <View className="-mb-3 flex-row flex-wrap justify-center gap-x-6 self-stretch">
+          <Button
+            label="Your account"
+            variant="link"
+            size="small"
+            onPress={() => navigation.navigate('Account')}
+          />
+          {isFormerDriver && (
+            <Button
+              label="Your invoices"
+              variant="link"
+              size="small"
+              onPress={() => navigation.navigate('DriverInvoices')}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
 
 /** On a shorter screen, the icon would push the code field out of view. */
 const MIN_HEIGHT_WITH_ICON = 780;

@@ -4,7 +4,7 @@ import type { ListQuery } from '@/src/services/Database';
 const MAX_CLIENT_COUNT = 500;
 const MAX_MEMBER_COUNT = 1000;
 
-// These are unordered, because Firestore sorts `Élise` after `Zoe`. Use `sortByName`.
+// These queries are unordered, because Firestore sorts `Élise` after `Zoe`. Use `sortByName`.
 
 /** For dispatchers. */
 export function queryClientOrganizations(logisticsOrgId: string): ListQuery<'organizations'> {

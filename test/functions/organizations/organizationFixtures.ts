@@ -45,11 +45,3 @@ export async function createInvite(
 export function expireInvite(invite: Invite): Promise<void> {
   return storeDocuments('memberships', [{ ...invite, inviteExpiresAt: Date.now() - 1 }]);
 }
-
-/** Resolves to the sorted outcomes of concurrent calls: `fulfilled`, or the error's code. */
-export async function getOutcomes(calls: Promise<unknown>[]): Promise<string[]> {
-  const results = await Promise.allSettled(calls);
-  return results
-    .map((result) => (result.status === 'rejected' ? result.reason.code : result.status))
-    .sort();
-}
