@@ -1,7 +1,7 @@
 import { createServer, type Server, type ServerResponse } from 'node:http';
 import escapeHtml from 'escape-html';
 import { z } from 'zod';
-import { PROJECT_ID } from '../emulators/emulatorSettings';
+import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../emulators/emulatorSettings';
 import type { InboxMessage } from './inboxMessage';
 import { INBOX_URL } from './mailSettings';
 import { renderInboxPage } from './renderInboxPage';
