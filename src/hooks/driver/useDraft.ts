@@ -21,7 +21,6 @@ export function useDraft<Values extends object>(draftKey: DraftKey, initialValue
   };
 }
 
-/** Unlike `useDraft`, it does not re-render the caller while the draft is edited. */
 export function useHasDraft(draftKey: DraftKey): boolean {
   return useAppSelector((state) => selectDraft(state, draftKey) !== undefined);
 }

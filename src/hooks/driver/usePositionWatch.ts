@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { watcherAdded, watcherRemoved } from '@/src/tracking/trackingSlice';
 import { useAppDispatch } from '../useStore';
 
-/** Keeps the position current for photo stamps, without re-rendering the caller. */
+/** Keeps `tracking.currentPosition` current while the caller is mounted. It never prompts. */
 export function usePositionWatch(): void {
   const dispatch = useAppDispatch();
   useEffect(() => {

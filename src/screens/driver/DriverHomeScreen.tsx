@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { HomeSectionList } from '@/src/components/driver/home/HomeSectionList';
 import { findMissionToResume } from '@/src/components/driver/home/homeSections';
 import { ResumeBanner } from '@/src/components/driver/home/ResumeBanner';
@@ -22,13 +23,11 @@ import { selectOpenMissionsResult } from '@/src/sync/missions/snapshotSelectors'
 /** The driver's open missions, and the interrupted ones not yet dismissed, by pickup time. */
 function useDriverMissions(): QueryResult<DriverMissionSummary[]> {
   const dispatch = useAppDispatch();
-  const missions = useAppSelector(selectDriverMissions);
-  // Selecting the whole result would re-render a covered screen on each snapshot.
-  const isLoaded = useAppSelector((state) => Boolean(selectOpenMissionsResult(state)?.documents));
-  const error = useAppSelector((state) => selectOpenMissionsResult(state)?.error);
+  const missions = useAppSelector(selectDriverMissions, shallowEqual);
+  const listResult = useAppSelector(selectOpenMissionsResult);
   return {
-    data: missions.length > 0 || isLoaded ? missions : undefined,
-    error,
+    data: missions.length > 0 || listResult?.documents ? missions : undefined,
+    error: listResult?.error,
     retry: () => dispatch(retryFailedQueries()),
   };
 }

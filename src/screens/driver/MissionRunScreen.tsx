@@ -3,7 +3,7 @@ import { DriverMissionBoundary } from '@/src/components/driver/DriverMissionBoun
 import { OfferCard } from '@/src/components/driver/home/OfferCard';
 import { InterruptionCard } from '@/src/components/driver/InterruptionCard';
 import { MissionFinished } from '@/src/components/driver/run/MissionFinished';
-import { StepBodies } from '@/src/components/driver/run/StepBodies';
+import { StepBody } from '@/src/components/driver/run/StepBody';
 import { StepHeader } from '@/src/components/driver/run/StepHeader';
 import { UploadsBanner } from '@/src/components/driver/uploads/UploadsBanner';
 import { NavHeader, Screen, ScreenFrame } from '@/src/components/ui';
@@ -35,7 +35,7 @@ function renderMission(driverMission: DriverMission) {
   const { mission, records, expenses, price, currentStep, interruption } = driverMission;
   if (interruption) return <MissionInterrupted mission={mission} interruption={interruption} />;
   if (mission.status === 'completed') return <MissionFinished mission={mission} />;
-  // Dispatch can take a mission away and offer it again while this screen is open.
+  // A dispatcher can reassign the mission and offer it again while this screen is open.
   if (mission.status === 'assigned') {
     return (
       <Screen header={<NavHeader title="New offer" />}>
@@ -47,7 +47,7 @@ function renderMission(driverMission: DriverMission) {
   const step = Math.max(currentStep, STEPS.pickupNavigation);
   return (
     <ScreenFrame header={<StepHeader mission={mission} step={step} />}>
-      <StepBodies step={step} mission={mission} records={records} expenses={expenses} />
+      <StepBody key={step} step={step} mission={mission} records={records} expenses={expenses} />
     </ScreenFrame>
   );
 }

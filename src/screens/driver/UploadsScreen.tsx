@@ -1,7 +1,6 @@
 import { RefusedItemCard } from '@/src/components/driver/uploads/RefusedItemCard';
 import { UnreadableItemsNotice } from '@/src/components/driver/uploads/UnreadableItemsNotice';
 import { UploadStatusCard } from '@/src/components/driver/uploads/UploadStatusCard';
-import { useQueueItems } from '@/src/components/driver/uploads/useQueueItems';
 import { WaitingItemList } from '@/src/components/driver/uploads/WaitingItemList';
 import {
   ActionBar,
@@ -12,12 +11,13 @@ import {
   Screen,
   Section,
 } from '@/src/components/ui';
-import { useAppDispatch } from '@/src/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
 import { retryRequested } from '@/src/sync/actions';
+import { selectQueueItems } from '@/src/sync/queue/selectQueueItems';
 
 export function UploadsScreen() {
   const dispatch = useAppDispatch();
-  const items = useQueueItems();
+  const items = useAppSelector(selectQueueItems);
   const refusedItems = items.filter((item) => item.state === 'refused');
   const waitingItems = items.filter((item) => item.state !== 'refused');
 

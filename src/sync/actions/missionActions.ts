@@ -17,14 +17,14 @@ export function setMissionStep(missionId: string, step: number): DriverThunk {
     dispatch(queueRecordChanges(missionId, [createStepChange(getState(), missionId, step)]));
 }
 
-function checkTransition(view: DriverMission, action: DriverAction): ErrorCode | null {
-  if (view.interruption === 'cancelled') return 'mission_cancelled';
-  if (view.interruption) return 'mission_reassigned';
-  const transition = findTransition(view.mission, action);
+function checkTransition(driverMission: DriverMission, action: DriverAction): ErrorCode | null {
+  if (driverMission.interruption === 'cancelled') return 'mission_cancelled';
+  if (driverMission.interruption) return 'mission_reassigned';
+  const transition = findTransition(driverMission.mission, action);
   if (!transition) return 'status_changed';
 
   // The queue waits for the uploads, so the driver does not have to.
-  const errorCode = checkPreconditions(transition, view.mission, view.records);
+  const errorCode = checkPreconditions(transition, driverMission.mission, driverMission.records);
   return errorCode === 'uploads_pending' ? null : errorCode;
 }
 
@@ -35,16 +35,16 @@ export function transitionMission(
   reason: string | null = null,
 ): DriverThunk {
   return (dispatch, getState, { createId }) => {
-    const view = selectDriverMission(getState(), missionId);
-    const stored = selectStoredMissions(getState())[missionId];
-    if (!view || !stored) return 'not_found';
-    const { assignmentId } = stored.mission;
+    const driverMission = selectDriverMission(getState(), missionId);
+    const storedMission = selectStoredMissions(getState())[missionId];
+    if (!driverMission || !storedMission) return 'not_found';
+    const { assignmentId } = storedMission.mission;
     const earlier = selectMissionCommands(getState(), missionId)
       .filter((command) => command.type === 'transition')
       .find((command) => command.action === action && command.assignmentId === assignmentId);
     if (earlier && earlier.state !== 'refused') return null;
 
-    const errorCode = checkTransition(view, action);
+    const errorCode = checkTransition(driverMission, action);
     if (errorCode) return errorCode;
 
     if (action === 'accept') dispatch(storedMissionUpdated({ id: missionId, isPinned: true }));
@@ -59,7 +59,7 @@ export function transitionMission(
       reason,
       queuedAt: Date.now(),
     };
-    return dispatch(queueTransition(view, { ...command, type: 'transition' }));
+    return dispatch(queueTransition(driverMission, { ...command, type: 'transition' }));
   };
 }
 

@@ -43,8 +43,8 @@ export function createWriteCommands(
   missionId: string,
   changes: RecordChange[],
 ): CommandInput[] | ErrorCode {
-  const view = selectDriverMission(state, missionId);
-  if (!view) return 'not_found';
+  const driverMission = selectDriverMission(state, missionId);
+  if (!driverMission) return 'not_found';
   const ownerId = selectOutbox(state).userId;
 
   const commands: CommandInput[] = [];
@@ -54,7 +54,7 @@ export function createWriteCommands(
     const record = recordSchema.safeParse({ collection, document }).data;
     if (!record) return 'invalid_input';
     if (record.document.ownerId !== ownerId) return 'permission_denied';
-    const lockReason = getLockReason(record, view.mission, view.expenses);
+    const lockReason = getLockReason(record, driverMission.mission, driverMission.expenses);
     if (lockReason) return lockReason;
 
     const id = getWriteId(collection, fields.id);

@@ -55,7 +55,7 @@ function createNextStepChanges(
 
 /** Queues `transition` and its writes in one dispatch, since each dispatch recomputes the mission. */
 export function queueTransition(
-  view: DriverMission,
+  driverMission: DriverMission,
   transition: CommandInput<TransitionCommand>,
 ): DriverThunk {
   return (dispatch, getState) => {
@@ -67,7 +67,7 @@ export function queueTransition(
     const stepWrites = createWriteCommands(
       state,
       missionId,
-      createNextStepChanges(state, view, action),
+      createNextStepChanges(state, driverMission, action),
     );
     if (!Array.isArray(stepWrites)) return stepWrites;
 

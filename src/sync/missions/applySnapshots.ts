@@ -21,7 +21,7 @@ import {
 } from './snapshotSelectors';
 import { selectViewedMissionIds } from './viewedMissionsSlice';
 
-/** The list reports the open missions. Each other mission's own query reports what became of it. */
+/** Stores the open missions from the list query, and each other mission from its own query. */
 function storeMissionSnapshots(): AppThunk {
   return (dispatch, getState) => {
     const state = getState();

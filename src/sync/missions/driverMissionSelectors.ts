@@ -99,10 +99,10 @@ export const selectMissionSummary = createSelector(
     (state: RootState, id: string) => selectServerDocuments(state, queryMissionProgress(id)),
     (state: RootState, id: string) => selectServerDocuments(state, queryMissionPrice(id)),
   ],
-  (driver, commands, stored, serverProgress, prices): DriverMissionSummary | undefined => {
-    if (!driver || !stored) return undefined;
-    const interruption = getInterruption(stored, driver.id);
-    const mission = applyLocalTransitions(stored.mission, commands, driver);
+  (driver, commands, storedMission, serverProgress, prices): DriverMissionSummary | undefined => {
+    if (!driver || !storedMission) return undefined;
+    const interruption = getInterruption(storedMission, driver.id);
+    const mission = applyLocalTransitions(storedMission.mission, commands, driver);
     const progress = mergeRecords('missionProgress', serverProgress, commands).find(
       ({ ownerId }) => ownerId === driver.id,
     );

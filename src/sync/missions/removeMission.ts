@@ -12,13 +12,13 @@ import { createTrackStorage } from '../track/createTrackStorage';
 import { selectOpenMissions } from './snapshotSelectors';
 import { selectViewedMissionIds } from './viewedMissionsSlice';
 
-function isFinished(stored: StoredMission, driverId: string): boolean {
-  if (stored.isTracked) return false;
-  if (getInterruption(stored, driverId)) return !stored.isPinned;
-  return stored.mission.status === 'completed';
+function isFinished(storedMission: StoredMission, driverId: string): boolean {
+  if (storedMission.isTracked) return false;
+  if (getInterruption(storedMission, driverId)) return !storedMission.isPinned;
+  return storedMission.mission.status === 'completed';
 }
 
-/** The first mission that is over on the server, has no unsent work and is on no screen. */
+/** The first mission that has ended on the server, has no unsent work and is not being viewed. */
 export const selectRemovableMissionId = createSelector(
   [
     selectOutbox,
@@ -35,7 +35,8 @@ export const selectRemovableMissionId = createSelector(
       ...viewedMissionIds,
     ]);
     return Object.values(missions).find(
-      (stored) => !retainedIds.has(stored.mission.id) && isFinished(stored, userId),
+      (storedMission) =>
+        !retainedIds.has(storedMission.mission.id) && isFinished(storedMission, userId),
     )?.mission.id;
   },
 );

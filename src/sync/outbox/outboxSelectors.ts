@@ -75,3 +75,9 @@ export const selectUnsentCaptures = createSelector(
       })
       .sort((first, second) => first.takenAt - second.takenAt),
 );
+
+export function selectHasUnsentWork(state: RootState, missionId: string): boolean {
+  return [...selectUnsentCommands(state), ...selectUnsentCaptures(state)].some(
+    (entry) => entry.missionId === missionId,
+  );
+}

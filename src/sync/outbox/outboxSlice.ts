@@ -111,8 +111,8 @@ export const outboxSlice = createSlice({
       outbox,
       { payload: { id, ...changes } }: PayloadAction<{ id: string } & Partial<StoredMission>>,
     ) => {
-      const stored = outbox.missions[id];
-      if (stored) Object.assign(stored, changes);
+      const storedMission = outbox.missions[id];
+      if (storedMission) Object.assign(storedMission, changes);
     },
     missionRemoved: (outbox, { payload: missionId }: PayloadAction<string>) => {
       delete outbox.missions[missionId];

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { missionSchema } from '@/domain';
 
-/** The newest server snapshot of a mission, which outlives its row in the list of open ones. */
+/** The newest server snapshot of a mission, kept after it leaves the open missions query. */
 export const storedMissionSchema = z.object({
   mission: missionSchema,
   /** False once the rules refuse to show the mission to this driver. */
@@ -16,8 +16,11 @@ export type StoredMission = z.infer<typeof storedMissionSchema>;
 /** Why a mission is no longer this driver's to finish. */
 export type Interruption = 'cancelled' | 'reassigned' | 'removed';
 
-export function getInterruption(stored: StoredMission, driverId: string): Interruption | null {
-  if (stored.mission.status === 'cancelled') return 'cancelled';
-  if (!stored.hasAccess) return 'removed';
-  return stored.mission.driverId === driverId ? null : 'reassigned';
+export function getInterruption(
+  storedMission: StoredMission,
+  driverId: string,
+): Interruption | null {
+  if (storedMission.mission.status === 'cancelled') return 'cancelled';
+  if (!storedMission.hasAccess) return 'removed';
+  return storedMission.mission.driverId === driverId ? null : 'reassigned';
 }

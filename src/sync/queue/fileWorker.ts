@@ -41,7 +41,7 @@ export function deleteCapture({ id }: Capture): AppThunk<Promise<void>> {
   };
 }
 
-/** Resizes new captures and deletes discarded ones. One at a time bounds the memory of decoding. */
+/** Resizes new captures and deletes discarded ones. A concurrency of 1 bounds decoding memory. */
 export const fileWorker: Worker<Capture> = {
   selectConcurrency: () => 1,
   selectTasks: selectFileTasks,

@@ -11,15 +11,15 @@ import { selectStoredMissions, selectUnsentCommands } from '../outbox/outboxSele
 
 /** Rules give no reason for a refusal, so this derives one from the server's snapshots. */
 export function selectCommandError(state: RootState, command: Command): ErrorCode | null {
-  const stored = selectStoredMissions(state)[command.missionId];
-  if (command.errorCode !== 'permission_denied' || !stored) return command.errorCode;
-  if (!stored.hasAccess) return 'mission_reassigned';
+  const storedMission = selectStoredMissions(state)[command.missionId];
+  if (command.errorCode !== 'permission_denied' || !storedMission) return command.errorCode;
+  if (!storedMission.hasAccess) return 'mission_reassigned';
   if (command.type !== 'write') return command.errorCode;
 
   const expenses = selectServerDocuments(state, queryExpenses(command.missionId));
-  const lockReason = getLockReason(command.record, stored.mission, expenses);
+  const lockReason = getLockReason(command.record, storedMission.mission, expenses);
   if (lockReason) return lockReason;
-  if (stored.mission.status === 'completed') return 'mission_completed';
+  if (storedMission.mission.status === 'completed') return 'mission_completed';
 
   const { collection, document } = command.record;
   const serverRevision = selectServerRecord(state, collection, document)?.revision ?? 0;
@@ -29,11 +29,15 @@ export function selectCommandError(state: RootState, command: Command): ErrorCod
 /** The driver can retake a photo whose file is missing, unless its record has locked. */
 export function selectCaptureError(state: RootState, capture: Capture): ErrorCode | null {
   if (capture.errorCode !== 'file_missing') return capture.errorCode;
-  const view = selectDriverMission(state, capture.missionId);
-  const document = view?.records.photos.find((photo) => photo.id === capture.id);
-  if (!view || !document) return 'file_missing';
+  const driverMission = selectDriverMission(state, capture.missionId);
+  const document = driverMission?.records.photos.find((photo) => photo.id === capture.id);
+  if (!driverMission || !document) return 'file_missing';
 
-  const lockReason = getLockReason({ collection: 'photos', document }, view.mission, view.expenses);
+  const lockReason = getLockReason(
+    { collection: 'photos', document },
+    driverMission.mission,
+    driverMission.expenses,
+  );
   return lockReason ? 'locked_file_missing' : 'file_missing';
 }
 

@@ -1,5 +1,7 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type { ErrorCode, Mission } from '@/domain';
 import type { RootState } from '@/src/createStore';
+import { isDeepEqual } from '@/src/store/isDeepEqual';
 import type { Capture } from '../outbox/capture';
 import { getWriteId, type Command } from '../outbox/command';
 import {
@@ -83,8 +85,7 @@ function createUploadItem(state: RootState, capture: Capture): QueueItem {
   };
 }
 
-/** All unsent work, oldest first. */
-export function selectQueueItems(state: RootState): QueueItem[] {
+function listQueueItems(state: RootState): QueueItem[] {
   const missionIds = new Set(selectUnsentCommands(state).map((command) => command.missionId));
   const commandItems = [...missionIds].flatMap((id) => createCommandItems(state, id));
   const itemsById = new Map(commandItems.map((item) => [item.id, item]));
@@ -98,3 +99,8 @@ export function selectQueueItems(state: RootState): QueueItem[] {
   for (const receiptId of selectRefusedReceiptIds(state)) itemsById.delete(receiptId);
   return [...itemsById.values()].sort((first, second) => first.queuedAt - second.queuedAt);
 }
+
+/** All unsent work, oldest first. The list keeps its identity until an item changes. */
+export const selectQueueItems = createSelector([(state: RootState) => state], listQueueItems, {
+  memoizeOptions: { resultEqualityCheck: isDeepEqual },
+});

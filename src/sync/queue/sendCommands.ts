@@ -5,7 +5,7 @@ import type { Command, WriteCommand } from '../outbox/command';
 import { selectDriverId } from '../outbox/outboxSelectors';
 import { commandRefused, commandsAcknowledged } from '../outbox/outboxSlice';
 import { createTrackSender } from '../track/createTrackSender';
-import { getRefusalCode } from './getRefusalCode';
+import { getRefusalCode } from './startWorker';
 
 function toDocumentWrite({ record: { collection, document }, isDeletion }: WriteCommand) {
   return { collection, id: document.id, fields: isDeletion ? null : document };

@@ -1,11 +1,12 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { MINUTE_MS, SECOND_MS, toAppErrorData } from '@/domain';
+import { MINUTE_MS, SECOND_MS, toAppErrorData, type ErrorCode } from '@/domain';
 import type { AppStartListening, AppThunk, RootState } from '@/src/createStore';
 import {
   connectionRestored,
   networkChanged,
   requestFailed,
 } from '@/src/store/connectivity/connectivitySlice';
+import { selectIsAuthenticated } from '@/src/store/session/sessionSlice';
 import { selectSaveState } from '../outbox/outboxSelectors';
 import {
   attemptFailed,
@@ -29,6 +30,14 @@ export interface Worker<Task extends { id: string }> {
    * connection that the task started on is gone.
    */
   runTask: (task: Task, signal: AbortSignal) => AppThunk<Promise<void>>;
+}
+
+/** Returns `null` if repeating the request that failed with `error` can succeed. */
+export function getRefusalCode(error: unknown, state: RootState): ErrorCode | null {
+  const { code, isRetryable } = toAppErrorData(error);
+  // The server refuses every request of an expired session, so the request itself may be valid.
+  const isAuthenticationError = code === 'unauthenticated' || !selectIsAuthenticated(state);
+  return isRetryable || isAuthenticationError || code === 'rate_limited' ? null : code;
 }
 
 export function startWorker<Task extends { id: string }>(

@@ -3,8 +3,7 @@ import type { AppThunk, RootState } from '@/src/createStore';
 import { getResizedFileName, type Capture } from '../outbox/capture';
 import { selectCanSend, selectUnsentCaptures } from '../outbox/outboxSelectors';
 import { captureUpdated } from '../outbox/outboxSlice';
-import { getRefusalCode } from './getRefusalCode';
-import type { Worker } from './startWorker';
+import { getRefusalCode, type Worker } from './startWorker';
 
 const MAX_CONCURRENCY = 3;
 

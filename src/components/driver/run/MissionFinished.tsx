@@ -4,9 +4,10 @@ import { MissionSummaryCard } from '@/src/components/mission/MissionSummaryCard'
 import { useShareReport } from '@/src/components/mission/useShareReport';
 import { ActionBar, Button, NavHeader, SaveFailureNotice, Screen } from '@/src/components/ui';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import { useAppSelector } from '@/src/hooks/useStore';
+import { selectHasUnsentWork } from '@/src/sync/outbox/outboxSelectors';
 import { StepIntro } from '../Stepper';
 import { UploadsBanner } from '../uploads/UploadsBanner';
-import { useQueueItems } from '../uploads/useQueueItems';
 
 const SENT_TEXT = {
   title: 'Mission completed',
@@ -21,7 +22,7 @@ const UNSENT_TEXT = {
 export function MissionFinished({ mission }: { mission: Mission }) {
   const closeScreen = useCloseScreen();
   const shareReport = useShareReport(mission);
-  const hasUnsentWork = useQueueItems().some((item) => item.mission?.id === mission.id);
+  const hasUnsentWork = useAppSelector((state) => selectHasUnsentWork(state, mission.id));
 
   return (
     <Screen

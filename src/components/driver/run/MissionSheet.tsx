@@ -5,7 +5,7 @@ import { BottomSheet, IconTile, ListCard, ListRow, useDriverAction } from '@/src
 import { useQueueCounts } from '@/src/hooks/driver/useQueueCounts';
 import { setMissionStep } from '@/src/sync/actions';
 import { MissionNotes } from '../directions/MissionNotes';
-import { describeUnsentWork } from '../uploads/describeUnsentWork';
+import { describeUnsentWork } from '../uploads/UploadsBanner';
 
 interface MissionSheetProps {
   mission: Mission;

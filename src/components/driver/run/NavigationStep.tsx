@@ -5,7 +5,6 @@ import {
   STEPS,
   type Mission,
   type Place,
-  type Position,
   type StopKind,
   type TrackingStatus,
 } from '@/domain';
@@ -28,7 +27,6 @@ import { selectMissionIdToTrack } from '@/src/tracking/selectMissionIdToTrack';
 import { HandoffButtons } from '../directions/HandoffButtons';
 import { LocationNotice } from '../directions/LocationNotice';
 import { StopDetails } from '../directions/StopDetails';
-import { ActiveStepOnly } from './ActiveStepOnly';
 
 const DESTINATIONS = {
   pickup: { step: STEPS.pickupNavigation, arrivalLabel: 'I’m at the pickup' },
@@ -51,16 +49,11 @@ function describeDistance(distanceMeters: number): string {
   return distanceKm < 1 ? 'Less than 1 km away' : `About ${formatKilometers(distanceKm)} away`;
 }
 
-/** Re-renders the caller on each fix. It never asks for the permission. */
-function useCurrentPosition(): Position | null {
-  usePositionWatch();
-  return useAppSelector((state) => state.tracking.currentPosition);
-}
-
-/** Fills its parent. It owns the position, so that a new fix re-renders only the map. */
+/** Fills its parent. It shows the phone's position only if the permission is already granted. */
 function DestinationMap({ kind, place }: { kind: StopKind; place: Place }) {
   const { MapView } = useServices();
-  const position = useCurrentPosition();
+  usePositionWatch();
+  const position = useAppSelector((state) => state.tracking.currentPosition);
   const stopMarker = createStopMarker(kind, place);
   const points = position ? [position, place] : [place];
 
@@ -92,9 +85,6 @@ export function NavigationStep({ mission, kind }: { mission: Mission; kind: Stop
   const runAction = useDriverAction();
   const trackingStatus = useTrackingStatus(mission.id);
   const { step, arrivalLabel } = DESTINATIONS[kind];
-  // Disabling the hidden drop step's buttons early saves a re-render when the transfer starts.
-  const isBeforeStart = kind === 'drop' && mission.status !== 'in_transit';
-  const isHandoffDisabled = isBeforeStart || trackingStatus === 'starting';
 
   return (
     <ScreenBody
@@ -103,7 +93,7 @@ export function NavigationStep({ mission, kind }: { mission: Mission; kind: Stop
         <ActionBar>
           <HandoffButtons
             place={mission[kind]}
-            isDisabled={isHandoffDisabled}
+            isDisabled={trackingStatus === 'starting'}
             onHandoff={() => runAction(setMissionStep(mission.id, step))}
           />
           <Button
@@ -114,9 +104,7 @@ export function NavigationStep({ mission, kind }: { mission: Mission; kind: Stop
       }
     >
       <View className="-mb-7 min-h-44 flex-1 overflow-hidden">
-        <ActiveStepOnly>
-          <DestinationMap kind={kind} place={mission[kind]} />
-        </ActiveStepOnly>
+        <DestinationMap kind={kind} place={mission[kind]} />
         <View className="absolute bottom-10 right-4">
           <IconButton
             icon="receipt-outline"

@@ -18,7 +18,6 @@ import { selectTrackedMission } from '@/src/tracking/selectMissionIdToTrack';
 import { LocationNotice } from '../directions/LocationNotice';
 import { UploadsBanner } from '../uploads/UploadsBanner';
 import { useLocationPermission } from '../useLocationPermission';
-import { ActiveStepOnly } from './ActiveStepOnly';
 
 /** Asks for the location permissions, then starts the transfer whatever the answers. */
 function useStartTransfer(missionId: string) {
@@ -60,21 +59,16 @@ function useStartTransfer(missionId: string) {
   });
 }
 
-/** Holds the action's state, so that a press does not re-render the step's map. */
-function StartTransferButton({ missionId }: { missionId: string }) {
-  const startTransfer = useStartTransfer(missionId);
-  return <Button label="Start transfer" icon="navigate" onPress={startTransfer.run} />;
-}
-
 export function StartTransferStep({ mission }: { mission: Mission }) {
   const { permission } = useLocationPermission();
+  const startTransfer = useStartTransfer(mission.id);
   const now = useNow();
 
   return (
     <ScreenBody
       footer={
         <ActionBar>
-          <StartTransferButton missionId={mission.id} />
+          <Button label="Start transfer" icon="navigate" onPress={startTransfer.run} />
         </ActionBar>
       }
     >
@@ -85,9 +79,7 @@ export function StartTransferStep({ mission }: { mission: Mission }) {
       {/* Starting asks for a permission that is still undetermined, so only a denial is a warning. */}
       <LocationNotice isBackgroundNeeded={permission?.background === 'denied'} />
       <View className="min-h-44 grow overflow-hidden rounded-card border border-border bg-field">
-        <ActiveStepOnly>
-          <RouteMap mission={mission} tracks={[]} now={now} />
-        </ActiveStepOnly>
+        <RouteMap mission={mission} tracks={[]} now={now} />
       </View>
       <MissionSummaryCard mission={mission} />
       <UploadsBanner />

@@ -6,7 +6,7 @@ import { NavigationStep } from './NavigationStep';
 import { SignaturesStep } from './SignaturesStep';
 import { StartTransferStep } from './StartTransferStep';
 
-export interface StepBodyProps extends Pick<DriverMission, 'mission' | 'records' | 'expenses'> {
+interface StepBodyProps extends Pick<DriverMission, 'mission' | 'records' | 'expenses'> {
   step: number;
 }
 

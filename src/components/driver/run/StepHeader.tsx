@@ -16,7 +16,7 @@ export function StepHeader({ mission, step }: { mission: Mission; step: number }
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function openSheet() {
-    // The sheet can go back a step, which hides this step's fields without unmounting them.
+    // An open keyboard would cover the sheet.
     Keyboard.dismiss();
     setIsSheetOpen(true);
   }

@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import { Icon, Text } from '@/src/components/ui';
 import { formatShortDateTime } from '@/src/formatting/dates';
 import { useQueueCounts } from '@/src/hooks/driver/useQueueCounts';
-import { useHasSaveFailed } from '@/src/hooks/driver/useSaveState';
+import { useSaveState } from '@/src/components/ui/drafts/SaveIndicator';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { selectOfflineSince } from '@/src/store/connectivity/connectivitySlice';
 import { getTintStyle } from '@/src/theme/colors';
-import { describeUnsentWork } from './describeUnsentWork';
+import { describeUnsentWork } from './UploadsBanner';
 
 function getConnectionStatus(offlineSince: number | null) {
   if (offlineSince === null) {
@@ -27,7 +27,7 @@ function getConnectionStatus(offlineSince: number | null) {
 
 export function UploadStatusCard() {
   const counts = useQueueCounts();
-  const isSaved = !useHasSaveFailed();
+  const isSaved = useSaveState() !== 'failed';
   const { color, icon, label, message } = getConnectionStatus(useAppSelector(selectOfflineSince));
   return (
     <View className="gap-2 rounded-card border p-4" style={getTintStyle(color)}>

@@ -5,7 +5,12 @@ import { Icon, Text } from '@/src/components/ui';
 import { useQueueCounts } from '@/src/hooks/driver/useQueueCounts';
 import { useIsOffline } from '@/src/hooks/useStore';
 import { getTintStyle } from '@/src/theme/colors';
-import { describeUnsentWork } from './describeUnsentWork';
+
+export function describeUnsentWork(counts: { photoCount: number; itemCount: number }): string {
+  return counts.photoCount > 0
+    ? `${formatCount(counts.photoCount, 'photo')} waiting to upload`
+    : `${formatCount(counts.itemCount, 'update')} waiting to send`;
+}
 
 /** Online, updates other than photos are sent within moments, so they alone show no banner. */
 export function UploadsBanner() {

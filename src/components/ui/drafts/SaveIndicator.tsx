@@ -1,12 +1,22 @@
 import { View } from 'react-native';
 import { getErrorMessage } from '@/domain';
-import { useDebouncedSaveState, useHasSaveFailed } from '@/src/hooks/driver/useSaveState';
+import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
+import { useAppSelector } from '@/src/hooks/useStore';
+import { selectSaveState, type SaveState } from '@/src/sync/outbox/outboxSelectors';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Notice } from '../feedback/Notice';
 
+/** Covers both the outbox and the recorded track. */
+export function useSaveState(): SaveState {
+  return useAppSelector((state) =>
+    state.tracking.hasStorageFailed ? 'failed' : selectSaveState(state),
+  );
+}
+
 export function SaveIndicator({ savedLabel = 'Saved' }: { savedLabel?: string }) {
-  const saveState = useDebouncedSaveState();
+  // Debouncing hides the few milliseconds of `saving` after each keystroke.
+  const saveState = useDebouncedValue(useSaveState());
   const appearances = {
     saved: { icon: 'checkmark-circle', color: 'success', label: savedLabel },
     saving: { icon: 'sync', color: 'textMuted', label: 'Saving' },
@@ -25,7 +35,7 @@ export function SaveIndicator({ savedLabel = 'Saved' }: { savedLabel?: string })
 }
 
 export function SaveFailureNotice() {
-  if (!useHasSaveFailed()) return null;
+  if (useSaveState() !== 'failed') return null;
   return (
     <Notice
       color="danger"

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { toRefusalError } from '@/src/hooks/driver/toRefusalError';
 import { useAppDispatch } from '@/src/hooks/useStore';
 import type { DriverThunk } from '@/src/sync/actions/queueRecordChanges';
@@ -8,12 +7,9 @@ import { useOverlays } from '../overlays/OverlayContext';
 export function useDriverAction() {
   const dispatch = useAppDispatch();
   const { showError } = useOverlays();
-  return useCallback(
-    (action: DriverThunk): boolean => {
-      const errorCode = dispatch(action);
-      if (errorCode) showError(toRefusalError(errorCode));
-      return errorCode === null;
-    },
-    [dispatch, showError],
-  );
+  return (action: DriverThunk): boolean => {
+    const errorCode = dispatch(action);
+    if (errorCode) showError(toRefusalError(errorCode));
+    return errorCode === null;
+  };
 }
