@@ -13,7 +13,6 @@ import { ScreenBody, useDriverAction } from '@/src/components/ui';
 import { usePositionWatch } from '@/src/hooks/driver/usePositionWatch';
 import { updateInspection } from '@/src/sync/actions';
 import type { InspectionReadings } from '@/src/sync/actions/inspectionActions';
-import { ActiveStepOnly } from './ActiveStepOnly';
 
 interface InspectionStepProps {
   mission: Mission;
@@ -21,15 +20,11 @@ interface InspectionStepProps {
   kind: InspectionKind;
 }
 
-/** Starts the GPS before the camera opens, so that the first photo has a position. */
-function PositionWatch() {
-  usePositionWatch();
-  return null;
-}
-
 export function InspectionStep({ mission, records, kind }: InspectionStepProps) {
   const runAction = useDriverAction();
   const [shouldShowErrors, setShouldShowErrors] = useState(false);
+  // Starts the GPS before the camera opens, so that the first photo has a position.
+  usePositionWatch();
 
   const checklist = getChecklist(mission, records, kind);
   const { inspection } = checklist;
@@ -70,17 +65,14 @@ export function InspectionStep({ mission, records, kind }: InspectionStepProps) 
         />
         <DamageSection checklist={checklist} />
       </View>
-      <ActiveStepOnly>
-        <PositionWatch />
-        <OptionalFields
-          vehicle={mission.vehicle}
-          keyCount={inspection?.keyCount}
-          hasPapers={inspection?.hasPapers}
-          hasChargingCable={inspection?.hasChargingCable}
-          notes={inspection?.notes}
-          onChange={saveReadings}
-        />
-      </ActiveStepOnly>
+      <OptionalFields
+        vehicle={mission.vehicle}
+        keyCount={inspection?.keyCount}
+        hasPapers={inspection?.hasPapers}
+        hasChargingCable={inspection?.hasChargingCable}
+        notes={inspection?.notes}
+        onChange={saveReadings}
+      />
     </ScreenBody>
   );
 }
