@@ -3,7 +3,6 @@ import { storeDocuments } from '@/dev/emulators/adminDatabase';
 import type { CallableInput, CallableName, Organization } from '@/domain';
 import type { organizationCallables } from '@/domain/organizations/organizationCallables';
 import { buildMembership } from '@/test/support/builders';
-import type { CallerKind } from '@/test/support/emulator/createTestCallers';
 import { createUniqueEmail } from '@/test/support/emulator/createTestUser';
 import { buildInvite } from '@/test/support/organizationBuilders';
 import { ORGANIZATION_DETAILS } from '../organizations/organizationFixtures';
