@@ -436,8 +436,10 @@ service cloud.firestore {
       function isValidProgress(progress) {
         return changesOnly([
             'id', 'missionId', 'ownerId', 'revision', 'currentStep', 'trackingStatus', 'lastPoint',
-            'routePolyline', 'distanceMeters'
+            'routePolyline', 'distanceMeters', 'sentAt', 'receivedAt'
           ])
+          && (progress.get('sentAt', null) == null || isTimestamp(progress.sentAt))
+          && progress.get('receivedAt', null) in [request.time, getStoredData().get('receivedAt', null)]
           && progress.id == progressId
           && progress.id == progress.missionId + '_' + progress.ownerId
           && isRevision(progress.get('revision', 0))

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { statusCallables } from './appVersion';
 import { errorCallables } from './errors/errorReport';
 import { invoiceCallables } from './invoices/invoiceCallables';
 import { missionCallables } from './missions/missionCallables';
@@ -13,6 +14,7 @@ export const callables = {
   ...missionCallables,
   ...organizationCallables,
   ...placeCallables,
+  ...statusCallables,
   ...vehicleCallables,
 };
 

@@ -49,3 +49,25 @@ export function parseDocument<Name extends CollectionName>(
   const schemas: { [Key in CollectionName]: z.ZodType<DocumentOf<Key>> } = collectionSchemas;
   return schemas[collection].parse(data);
 }
+
+export interface ParsedDocuments<Name extends CollectionName> {
+  documents: DocumentOf<Name>[];
+  /** The documents that fail their schema, such as those of a newer version of the app. */
+  unreadableIds: string[];
+}
+
+/** Parses each of `snapshots` on its own, so that one invalid document never fails a list. */
+export function parseDocuments<Name extends CollectionName>(
+  collection: Name,
+  snapshots: readonly { id: string; data: () => unknown }[],
+): ParsedDocuments<Name> {
+  const parsed: ParsedDocuments<Name> = { documents: [], unreadableIds: [] };
+  for (const snapshot of snapshots) {
+    try {
+      parsed.documents.push(parseDocument(collection, snapshot.data()));
+    } catch {
+      parsed.unreadableIds.push(snapshot.id);
+    }
+  }
+  return parsed;
+}

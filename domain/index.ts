@@ -1,3 +1,4 @@
+export * from './appVersion';
 export * from './callables';
 export * from './collections';
 export * from './common';

@@ -24,7 +24,7 @@ import type { Services } from './services/Services';
 
 /** The real adapter for every service, against the backend that the arguments address. */
 export function createPhoneServices(clients: FirebaseClients, functionsUrl: string): Services {
-  const { auth, database, functions } = createFirebaseServices(clients);
+  const { auth, database, functions, serverClock } = createFirebaseServices(clients);
   return {
     appState,
     auth,
@@ -43,6 +43,7 @@ export function createPhoneServices(clients: FirebaseClients, functionsUrl: stri
     location,
     mediaStore: createHttpMediaStore({ functionsUrl, getIdToken: auth.getIdToken, uploadFile }),
     network,
+    serverClock,
     sharing,
     storage: AsyncStorage,
     CameraView: PhoneCameraView,

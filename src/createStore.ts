@@ -13,6 +13,7 @@ import type { StoreExtra } from './store/api/apiContext';
 import { createQueryCache } from './store/api/createQueryCache';
 import { startEvictionListener } from './store/api/startEvictionListener';
 import { connectivitySlice } from './store/connectivity/connectivitySlice';
+import { serverStatusSlice, startServerStatusListeners } from './store/connectivity/serverStatus';
 import { startConnectivityListeners } from './store/connectivity/startConnectivityListeners';
 import { appStarted, appStopped } from './store/lifecycle';
 import { sessionSlice } from './store/session/sessionSlice';
@@ -31,6 +32,7 @@ const rootReducer = combineSlices(
   connectivitySlice,
   outboxSlice,
   saveSlice,
+  serverStatusSlice,
   sessionSlice,
   viewedMissionsSlice,
   trackingSlice,
@@ -68,6 +70,7 @@ export function createStore(services: CoreServices) {
 
   startSessionListeners(listeners.startListening);
   startConnectivityListeners(listeners.startListening);
+  startServerStatusListeners(listeners.startListening);
   startEvictionListener(listeners.startListening);
   startSyncListeners(listeners.startListening, services.storage);
   startTrackingListeners(listeners.startListening);

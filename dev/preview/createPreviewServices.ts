@@ -23,7 +23,7 @@ import { injectReadFaults } from './services/injectReadFaults';
 import { openBrowserFileStore } from './services/openBrowserFileStore';
 
 export async function createPreviewServices(): Promise<Services> {
-  const { auth, database, functions } = createFirebaseServices(
+  const { auth, database, functions, serverClock } = createFirebaseServices(
     createEmulatorClients({ appName: 'preview', persistence: browserLocalPersistence }),
   );
   const services: Services = {
@@ -44,6 +44,7 @@ export async function createPreviewServices(): Promise<Services> {
     location: createFakeLocation((fixes) => handleLocationFixes(services, fixes)),
     mediaStore: createPreviewMediaStore(auth.getIdToken),
     network: fakeNetwork,
+    serverClock,
     sharing: fakeSharing,
     storage: browserStorage,
     CameraView: FakeCameraView,

@@ -4,3 +4,4 @@ export * from './money';
 export * from './parseAmountCents';
 export * from './parseResult';
 export * from './text';
+export * from './revision';

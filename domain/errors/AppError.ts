@@ -1,6 +1,12 @@
 import type { ErrorCode } from './errorMessages';
 
-const RETRYABLE_CODES: readonly ErrorCode[] = ['network', 'timeout', 'server', 'uploads_pending'];
+const RETRYABLE_CODES: readonly ErrorCode[] = [
+  'network',
+  'timeout',
+  'server',
+  'uploads_pending',
+  'app_outdated',
+];
 
 /** The serializable form of an `AppError`, for the store and for callable responses. */
 export interface AppErrorData {

@@ -37,16 +37,18 @@ export interface DocumentWrite {
   id: string;
   /** The fields to merge into the document. `null` deletes it. */
   fields: Record<string, unknown> | null;
+  /** A further field, which the server sets to its own time. */
+  serverTimeField?: string;
 }
 
 export interface Database {
   /**
    * Reports only results that the server confirmed. After `onDisconnect`, the last result may be
-   * out of date until the next one.
+   * out of date until the next one. A document that fails its schema is in `unreadableIds`.
    */
   watchDocuments: <Name extends CollectionName>(
     query: DocumentQuery<Name>,
-    onResult: (documents: DocumentOf<Name>[]) => void,
+    onResult: (documents: DocumentOf<Name>[], unreadableIds?: string[]) => void,
     onError: (error: AppError) => void,
     onDisconnect?: () => void,
   ) => Unsubscribe;

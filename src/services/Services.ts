@@ -1,5 +1,11 @@
 import type { ComponentType } from 'react';
-import type { AuthService, ErrorReporter, FunctionClient, MediaStore } from './backendServices';
+import type {
+  AuthService,
+  ErrorReporter,
+  FunctionClient,
+  MediaStore,
+  ServerClock,
+} from './backendServices';
 import type { CameraService, CameraViewProps, ImageProcessor } from './CameraService';
 import type { Database } from './Database';
 import type {
@@ -30,6 +36,7 @@ export interface CoreServices {
   location: LocationService;
   mediaStore: MediaStore;
   network: NetworkService;
+  serverClock: ServerClock;
   storage: KeyValueStorage;
 }
 

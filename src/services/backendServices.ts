@@ -49,3 +49,8 @@ export interface ErrorReporter {
   /** Ignores network failures and refusals. `source` names the part of the app that caught it. */
   reportError: (error: unknown, source: string) => void;
 }
+
+export interface ServerClock {
+  /** Rejects with `app_outdated` if the server no longer supports this version of the app. */
+  fetchTime: () => Promise<number>;
+}

@@ -281,6 +281,8 @@ export function buildMissionProgress(overrides: Partial<MissionProgress> = {}): 
     currentStep: 4,
     trackingStatus: 'background',
     lastPoint: { lat: 51.02, lng: 3.73, speedKmh: 100, recordedAt: Date.now() },
+    sentAt: null,
+    receivedAt: null,
     routePolyline: '',
     distanceMeters: 79_000,
     ...overrides,

@@ -7,7 +7,9 @@ import {
 } from 'firebase-functions/https';
 import {
   AppError,
+  appVersionSchema,
   callables,
+  MINIMUM_APP_VERSION,
   SECOND_MS,
   toAppErrorData,
   type CallableName,
@@ -39,6 +41,7 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   not_found: 'not-found',
   invalid_input: 'invalid-argument',
   rate_limited: 'resource-exhausted',
+  app_outdated: 'unavailable',
 };
 
 function getCaller({ auth }: CallableRequest): Caller {
@@ -50,6 +53,12 @@ function getCaller({ auth }: CallableRequest): Caller {
     email: auth.token.email.toLowerCase(),
     authenticatedAt: auth.token.auth_time * SECOND_MS,
   };
+}
+
+function assertAppSupported(data: unknown): void {
+  const { appVersion } = appVersionSchema.parse(data);
+  if (appVersion >= MINIMUM_APP_VERSION) return;
+  throw new AppError('app_outdated', `appVersion ${appVersion} is below ${MINIMUM_APP_VERSION}.`);
 }
 
 function parseInput<Name extends CallableName>(name: Name, data: unknown) {
@@ -72,6 +81,7 @@ export function defineCallable<Name extends CallableName>(
   return onCall({ region, ...options }, async (request) => {
     try {
       const caller = getCaller(request);
+      assertAppSupported(request.data);
       return await handler(parseInput(name, request.data), caller);
     } catch (error) {
       logFailure(error, { functionName: name, userId: request.auth?.uid });

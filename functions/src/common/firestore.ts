@@ -1,5 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore, type Query, type Transaction } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import { ZodError } from 'zod';
 import { AppError, parseDocument, type CollectionName, type DocumentOf } from '@/domain';
 
 export const firestore = getFirestore(initializeApp());
@@ -32,10 +34,30 @@ export async function requireDocument<Name extends CollectionName>(
   return document;
 }
 
+/** Logs each document that fails its schema, and returns its id instead of failing the list. */
+export async function listReadableDocuments<Document>(
+  query: Query<Document>,
+  transaction?: Transaction,
+): Promise<{ documents: Document[]; unreadableIds: string[] }> {
+  const { docs: snapshots } = await (transaction ? transaction.get(query) : query.get());
+  const documents: Document[] = [];
+  const unreadableIds: string[] = [];
+  for (const snapshot of snapshots) {
+    try {
+      documents.push(snapshot.data());
+    } catch (error) {
+      if (!(error instanceof ZodError)) throw error;
+      const fields = error.issues.map((issue) => issue.path.join('.'));
+      logger.error('Unreadable document', { path: snapshot.ref.path, fields });
+      unreadableIds.push(snapshot.id);
+    }
+  }
+  return { documents, unreadableIds };
+}
+
 export async function listDocuments<Document>(
   query: Query<Document>,
   transaction?: Transaction,
 ): Promise<Document[]> {
-  const snapshot = await (transaction ? transaction.get(query) : query.get());
-  return snapshot.docs.map((document) => document.data());
+  return (await listReadableDocuments(query, transaction)).documents;
 }

@@ -1,1 +1,2 @@
+export { getServerTime } from './getServerTime';
 export { reportErrors } from './reportErrors';

@@ -5,6 +5,10 @@ export interface QueryResult<Data> {
   data: Data | undefined;
   error: AppErrorData | undefined;
   retry: () => void;
+  /** The number of matches that are missing from `data` because they fail their schema. */
+  unreadableCount?: number;
+  /** True if the query reached its limit, so that more documents may match. */
+  isTruncated?: boolean;
 }
 
 /** Joins named results into one, which has data once all of them do. */
@@ -17,6 +21,8 @@ export function combineResults<Data extends Record<string, unknown>>(results: {
   return {
     data: hasData ? data : undefined,
     error: entries.find(([, result]) => result.error)?.[1].error,
+    unreadableCount: entries.reduce((sum, [, result]) => sum + (result.unreadableCount ?? 0), 0),
+    isTruncated: entries.some(([, result]) => result.isTruncated),
     retry: () => entries.forEach(([, result]) => result.retry()),
   };
 }

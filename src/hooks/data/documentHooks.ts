@@ -15,10 +15,14 @@ export function useDocuments<Name extends CollectionName>(
 ): QueryResult<DocumentOf<Name>[]> {
   const dispatch = useAppDispatch();
   const { currentData } = api.useWatchDocumentsQuery(query ? query : skipToken);
+  const unreadableCount = currentData?.unreadableIds?.length ?? 0;
+  const matchCount = (currentData?.documents?.length ?? 0) + unreadableCount;
   return {
     data: currentData?.documents as DocumentOf<Name>[] | undefined,
     error: currentData?.error,
     retry: () => dispatch(retryFailedQueries()),
+    unreadableCount,
+    isTruncated: query !== null && 'limit' in query && matchCount >= query.limit,
   };
 }
 
@@ -26,14 +30,15 @@ export function useDocuments<Name extends CollectionName>(
 export function useDocument<Name extends CollectionName>(
   query: IdQuery<Name> | null,
 ): QueryResult<DocumentOf<Name>> {
-  const { data, error, retry } = useDocuments(query);
+  const { data, error, retry, unreadableCount } = useDocuments(query);
   const isLoading = !data && !error;
   const cachedDocument = useAppSelector((state) =>
     query && isLoading ? selectCachedDocument(state, query) : undefined,
   );
+  const missingCode = unreadableCount ? 'document_unreadable' : 'not_found';
   return {
     data: data?.[0] ?? cachedDocument,
-    error: data?.length === 0 ? { code: 'not_found', isRetryable: false } : error,
+    error: data?.length === 0 ? { code: missingCode, isRetryable: false } : error,
     retry,
   };
 }

@@ -27,7 +27,7 @@ export function usePagedDocuments<Name extends CollectionName>(
     data: current.data ?? previous.data,
     isLoadingMore: previous.data !== undefined && !current.error,
     loadMore: () => {
-      if (current.data?.length === limit) setPaging({ queryKey, limit: limit + query.limit });
+      if (current.isTruncated) setPaging({ queryKey, limit: limit + query.limit });
     },
   };
 }

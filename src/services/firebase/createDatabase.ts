@@ -14,8 +14,8 @@ import {
   type SnapshotMetadata,
 } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
-import { parseDocument } from '@/domain';
-import type { Database, DocumentQuery, CollectionQuery } from '../Database';
+import { parseDocument, parseDocuments } from '@/domain';
+import type { Database, DocumentQuery, DocumentWrite, CollectionQuery } from '../Database';
 import type { FirebaseClients } from './createFirebaseClients';
 import { runFirebaseRequest, toAppError } from './firebaseErrors';
 
@@ -46,6 +46,10 @@ function watchSnapshots(
   });
 }
 
+function getWrittenFields({ fields, serverTimeField }: DocumentWrite) {
+  return { ...fields, ...(serverTimeField && { [serverTimeField]: lite.serverTimestamp() }) };
+}
+
 export function createDatabase({ firestore, liteFirestore }: FirebaseClients): Database {
   return {
     watchDocuments: (query, onResult, onError, onDisconnect) => {
@@ -55,11 +59,8 @@ export function createDatabase({ firestore, liteFirestore }: FirebaseClients): D
           onDisconnect?.();
           return;
         }
-        try {
-          onResult(snapshots.map((snapshot) => parseDocument(query.collection, snapshot.data())));
-        } catch (error) {
-          handleError(error);
-        }
+        const { documents, unreadableIds } = parseDocuments(query.collection, snapshots);
+        onResult(documents, unreadableIds);
       };
       return watchSnapshots(firestore, query, handleChange, handleError);
     },
@@ -78,7 +79,7 @@ export function createDatabase({ firestore, liteFirestore }: FirebaseClients): D
         const batch = lite.writeBatch(liteFirestore);
         for (const write of writes) {
           const reference = lite.doc(liteFirestore, write.collection, write.id);
-          if (write.fields) batch.set(reference, write.fields, { merge: true });
+          if (write.fields) batch.set(reference, getWrittenFields(write), { merge: true });
           else batch.delete(reference);
         }
         return batch.commit();

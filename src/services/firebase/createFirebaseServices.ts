@@ -1,3 +1,4 @@
+import { REQUEST_TIMEOUT_MS } from '../runWithTimeout';
 import type { Services } from '../Services';
 import { createAuthService } from './createAuthService';
 import { createDatabase } from './createDatabase';
@@ -6,10 +7,12 @@ import { createFunctionClient } from './createFunctionClient';
 
 export function createFirebaseServices(
   clients: FirebaseClients,
-): Pick<Services, 'auth' | 'database' | 'functions'> {
+): Pick<Services, 'auth' | 'database' | 'functions' | 'serverClock'> {
+  const functions = createFunctionClient(clients.functions);
   return {
     auth: createAuthService(clients.auth),
     database: createDatabase(clients),
-    functions: createFunctionClient(clients.functions),
+    functions,
+    serverClock: { fetchTime: () => functions.call('getServerTime', {}, REQUEST_TIMEOUT_MS) },
   };
 }

@@ -1,5 +1,5 @@
 import { httpsCallable, type Functions } from 'firebase/functions';
-import { callables, MINUTE_MS, type CallableOutput } from '@/domain';
+import { APP_VERSION, callables, MINUTE_MS, type CallableOutput } from '@/domain';
 import type { FunctionClient } from '../backendServices';
 import { runFirebaseRequest } from './firebaseErrors';
 
@@ -7,7 +7,10 @@ export function createFunctionClient(functions: Functions): FunctionClient {
   return {
     call: (name, input, timeoutMs = MINUTE_MS) =>
       runFirebaseRequest(async () => {
-        const { data } = await httpsCallable(functions, name, { timeout: timeoutMs })(input);
+        const { data } = await httpsCallable(functions, name, { timeout: timeoutMs })({
+          ...input,
+          appVersion: APP_VERSION,
+        });
         return callables[name].output.parse(data) as CallableOutput<typeof name>;
       }, timeoutMs),
   };

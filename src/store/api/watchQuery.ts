@@ -17,6 +17,8 @@ const RESULT_TIMEOUT_MS = 8 * SECOND_MS;
 export interface WatchResult {
   /** Absent until the query cache or the server provides a result. */
   documents?: DocumentOf<CollectionName>[];
+  /** The matches that this version of the app cannot parse. */
+  unreadableIds?: string[];
   error?: AppErrorData;
 }
 
@@ -37,9 +39,13 @@ export function watchQuery(
     timer = setTimeout(() => dispatch(requestFailed()), RESULT_TIMEOUT_MS);
   };
 
-  const handleResult = (documents: DocumentOf<CollectionName>[]) => {
+  const handleResult = (documents: DocumentOf<CollectionName>[], unreadableIds: string[] = []) => {
     clearTimeout(timer);
-    updateResult(() => ({ documents }));
+    for (const id of unreadableIds) {
+      const error = new Error(`Document ${query.collection}/${id} fails its schema.`);
+      extra.errorReporter.reportError(error, 'query');
+    }
+    updateResult(() => ({ documents, unreadableIds }));
     void queryCache.writeResult(user.id, query, documents);
   };
 
@@ -56,7 +62,7 @@ export function watchQuery(
 
   const resubscribe = () => {
     queryRetries.delete(resubscribe);
-    updateResult(({ documents }) => ({ documents }));
+    updateResult(({ documents, unreadableIds }) => ({ documents, unreadableIds }));
     unsubscribe = database.watchDocuments(query, handleResult, handleError, startResultTimer);
   };
 

@@ -22,7 +22,7 @@ export type TrackingServices = Pick<CoreServices, 'auth' | 'createId' | 'databas
 function getRouteFields(track: Track | undefined) {
   if (!track?.lastPoint) return {};
   const { lastPoint, routePolyline, distanceMeters } = track;
-  return { lastPoint, routePolyline, distanceMeters };
+  return { lastPoint, routePolyline, distanceMeters, sentAt: Date.now() };
 }
 
 /** Sends a stored track. Every write is idempotent, so concurrent senders duplicate nothing. */
@@ -46,8 +46,9 @@ export function createTrackSender(services: TrackingServices, trackKey: TrackKey
 
     const id = getMissionProgressId(missionId, ownerId);
     const fields = { id, missionId, ownerId, trackingStatus, ...getRouteFields(track) };
+    const serverTimeField = track?.lastPoint ? 'receivedAt' : undefined;
     try {
-      await writeDocuments([{ collection: 'missionProgress', id, fields }]);
+      await writeDocuments([{ collection: 'missionProgress', id, fields, serverTimeField }]);
       await trackStorage.writeSentVersion(version);
     } catch (error) {
       // Rules refuse a `lastPoint` that is older than the stored one. The points are still valid.

@@ -13,6 +13,7 @@ import { PLACE_ACCESS } from './placeAccess';
 import { VEHICLE_ACCESS } from './vehicleAccess';
 
 const ACCESS_TABLE: AccessTable<typeof callables> = {
+  getServerTime: [{ subject: 'for any app', allowed: SIGNED_IN_CALLERS, arrangeInput: () => ({}) }],
   reportErrors: [
     {
       subject: 'for the caller’s app',

@@ -62,6 +62,7 @@ export function createFakeCoreServices() {
     location: createFakeLocation(),
     mediaStore: createMemoryMediaStore(),
     network: { isNetworkConnected, watchConnection: isNetworkConnected.watchValue },
+    serverClock: { fetchTime: jest.fn(() => Promise.resolve(Date.now())) },
     storage: createMemoryStorage(),
   };
 }

@@ -1,5 +1,5 @@
 import { createObservable } from '@/dev/fakes/createObservable';
-import { parseDocument, type CollectionName, type DocumentOf } from '@/domain';
+import { parseDocument, parseDocuments, type CollectionName, type DocumentOf } from '@/domain';
 import type { CollectionQuery, Database, DocumentQuery } from '@/src/services/Database';
 
 export type DocumentsByCollection = { [Name in CollectionName]?: readonly DocumentOf<Name>[] };
@@ -53,13 +53,23 @@ export function createMemoryDatabase() {
   }
 
   const database: Database = {
-    watchDocuments: (query, onResult) => version.watchValue(() => onResult(runQuery(query))),
+    watchDocuments: (query, onResult) =>
+      version.watchValue(() => {
+        const snapshots = findMatches(query).map((fields) => ({
+          id: String(fields.id),
+          data: () => fields,
+        }));
+        const { documents, unreadableIds } = parseDocuments(query.collection, snapshots);
+        onResult(documents, unreadableIds);
+      }),
     getDocument: (query) => Promise.resolve(runQuery(query)[0] ?? null),
     countDocuments: (query) => Promise.resolve(findMatches(query).length),
     writeDocuments: (writes) => {
-      for (const { collection, id, fields } of writes) {
+      for (const { collection, id, fields, serverTimeField } of writes) {
         const path = `${collection}/${id}`;
-        if (fields) documentsByPath.set(path, { ...documentsByPath.get(path), ...fields });
+        const serverFields = serverTimeField && { [serverTimeField]: Date.now() };
+        if (fields)
+          documentsByPath.set(path, { ...documentsByPath.get(path), ...fields, ...serverFields });
         else documentsByPath.delete(path);
       }
       version.setValue(version.getValue() + 1);

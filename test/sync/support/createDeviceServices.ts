@@ -8,7 +8,10 @@ export interface Disk {
   storage: ReturnType<typeof createMemoryStorage>;
 }
 type DeviceServices = Disk &
-  Pick<CoreServices, 'appState' | 'createId' | 'errorReporter' | 'imageProcessor' | 'location'>;
+  Pick<
+    CoreServices,
+    'appState' | 'createId' | 'errorReporter' | 'imageProcessor' | 'location' | 'serverClock'
+  >;
 
 const GRANTED = { foreground: 'granted', background: 'granted', isPrecise: true } as const;
 
@@ -25,6 +28,7 @@ export function createDeviceServices(previousDisk?: Disk): DeviceServices {
     appState: { watchForeground: () => () => {} },
     createId: randomUUID,
     errorReporter: { reportError: () => {} },
+    serverClock: { fetchTime: () => Promise.resolve(Date.now()) },
     imageProcessor: { resizeImage: (file) => Promise.resolve(file) },
     location: {
       getPermission: () => Promise.resolve(GRANTED),

@@ -11,6 +11,7 @@ import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { getErrorMessage, toAppErrorData } from '@/domain';
 import { useServices } from '@/src/hooks/useServices';
+import type { DocumentChange } from './useRevisionGuard';
 
 export interface AppForm<Input extends FieldValues, Output> extends UseFormReturn<
   Input,
@@ -18,6 +19,8 @@ export interface AppForm<Input extends FieldValues, Output> extends UseFormRetur
   Output
 > {
   submit: () => Promise<void>;
+  /** Set by `useEditForm` after a conflict. */
+  change?: DocumentChange;
 }
 
 interface AppFormOptions<Input extends FieldValues, Output> {
@@ -45,6 +48,7 @@ export function useAppForm<Input extends FieldValues, Output>({
       const { code, field } = toAppErrorData(error);
       const isFormField = get(form.getValues(), field) !== undefined;
       form.setError(isFormField ? (field as Path<Input>) : 'root', {
+        type: code,
         message: getErrorMessage(code),
       });
       playErrorFeedback();

@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import type { QueryResult } from '@/src/hooks/data/QueryResult';
 import type { PagedResult } from '@/src/hooks/data/usePagedDocuments';
 import { colors } from '@/src/theme/colors';
-import { QueryBoundary } from '../feedback/QueryBoundary';
+import { QueryBoundary, UnreadableNotice } from '../feedback/QueryBoundary';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 8 };
 
@@ -30,6 +30,7 @@ export function QueryList<Item extends { id: string }>({
   renderItem,
   getItemType,
 }: QueryListProps<Item>) {
+  const { unreadableCount = 0 } = result;
   const renderRow = useCallback(
     ({ item }: { item: Item }) => <View className="pb-2">{renderItem(item)}</View>,
     [renderItem],
@@ -41,9 +42,16 @@ export function QueryList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       getItemType={getItemType}
       renderItem={renderRow}
-      ListHeaderComponent={header && <View className="gap-2 pb-3">{header}</View>}
+      ListHeaderComponent={
+        header || unreadableCount > 0 ? (
+          <View className="gap-2 pb-3">
+            {header}
+            <UnreadableNotice count={unreadableCount} />
+          </View>
+        ) : null
+      }
       ListEmptyComponent={
-        <QueryBoundary result={result} subject={subject}>
+        <QueryBoundary result={{ ...result, unreadableCount: 0 }} subject={subject}>
           {() => emptyState}
         </QueryBoundary>
       }

@@ -3,7 +3,7 @@ import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OfflineBanner } from '../feedback/OfflineBanner';
+import { StatusBanners } from '../feedback/StatusBanners';
 
 /** The top of a `Screen`. On its own, it keeps a header mounted while its `ScreenBody` changes. */
 export function ScreenFrame({ header, children }: PropsWithChildren<{ header?: ReactNode }>) {
@@ -11,7 +11,7 @@ export function ScreenFrame({ header, children }: PropsWithChildren<{ header?: R
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: top }}>
       {header}
-      <OfflineBanner />
+      <StatusBanners />
       {children}
     </View>
   );
