@@ -5,9 +5,11 @@ import type { Coordinates } from './coordinates';
 /** The format of `assets/places/places.json`, which the README beside it describes. */
 export interface EncodedPlaceList {
   names: string;
+  keys: string;
   details: string;
   positions: string;
   positionDecimals: number;
+  index: Record<string, string>;
   regionNames: Record<string, string>;
 }
 
@@ -18,82 +20,81 @@ export interface SearchEntry {
 }
 
 /** Parallel columns in order of descending importance. Only a search's results become objects. */
-export interface PlaceList {
-  /** An entry is listed under the first character of each word of its key. */
-  entriesByInitial: Map<string, SearchEntry[]>;
+export interface PlaceList extends Pick<EncodedPlaceList, 'index' | 'regionNames'> {
   nameRows: string[];
+  keyRows: string[];
   detailRows: string[];
   positions: [lat: number, lng: number][];
-  regionNames: Record<string, string>;
 }
 
 export interface ListedPlace extends Coordinates {
   name: string;
   /** A town's own name, or the town that an airport serves. */
   locality: string;
-  /** The country, after the state in the United States. */
+  /** The country, after the state in the United States and the nearest city for a repeated name. */
   region: string;
+  /** ISO 3166-1 alpha-2. */
+  countryCode: string;
+  stateCode: string | null;
   airportCode: string | null;
-}
-
-/** Keeps `;` and line breaks, so that one call converts the whole column of names. */
-function toPlaceKeys(names: string): string {
-  return names
-    .toLowerCase()
-    .replace(/[-–'’‘`.()/\u00a0 ]+/g, ' ')
-    .replace(/[^\n -~]/g, toSearchKey)
-    .replace(/ ([;\n]) ?|([;\n]) /g, '$1$2')
-    .replace(/\b(?:sainte|sankt|sint|ste?) /g, 'saint ')
-    .replace(/([aou])e/g, '$1');
 }
 
 /** Gives spellings of one name the same key: `Köln` and `koeln`, `Saint-Étienne` and `st etienne`. */
 export function toPlaceKey(name: string): string {
-  return toPlaceKeys(name).trim();
+  return name
+    .toLowerCase()
+    .replace(/[-–'’‘`.()/\s]+/g, ' ')
+    .replace(/[^ -~]/g, toSearchKey)
+    .replace(/\b(?:sainte|sankt|sint|ste?) /g, 'saint ')
+    .replace(/([aou])e/g, '$1')
+    .trim();
 }
 
-function indexEntries(names: string): PlaceList['entriesByInitial'] {
-  const entriesByInitial: PlaceList['entriesByInitial'] = new Map();
-
-  function addEntry(entry: SearchEntry) {
-    for (const word of entry.key.split(' ')) {
-      const entries = entriesByInitial.get(word.charAt(0));
-      if (!entries) entriesByInitial.set(word.charAt(0), [entry]);
-      else if (entries.at(-1) !== entry) entries.push(entry);
-    }
-  }
-
-  toPlaceKeys(names)
-    .split('\n')
-    .forEach((row, placeIndex) => {
-      for (const key of row.split(';')) addEntry({ key, placeIndex });
-    });
-  return entriesByInitial;
-}
-
+/** Only splits the columns: the generator has already normalized and indexed the names. */
 export function decodePlaceList(encodedList: EncodedPlaceList): PlaceList {
-  const names = decodeURIComponent(encodedList.names);
   return {
-    entriesByInitial: indexEntries(names),
-    nameRows: names.split('\n'),
-    detailRows: decodeURIComponent(encodedList.details).split('\n'),
+    nameRows: encodedList.names.split('\n'),
+    keyRows: encodedList.keys.split('\n'),
+    detailRows: encodedList.details.split('\n'),
     positions: polyline.decode(encodedList.positions, encodedList.positionDecimals),
+    index: encodedList.index,
     regionNames: encodedList.regionNames,
   };
 }
 
-/** Returns the entries that have a word with the same first character as `key`. */
+function getFields(rows: readonly string[], placeIndex: number): string[] {
+  return decodeURIComponent(rows[placeIndex] ?? '').split(';');
+}
+
+function getKeys(list: PlaceList, placeIndex: number): string[] {
+  return list.keyRows[placeIndex]
+    ? getFields(list.keyRows, placeIndex)
+    : getFields(list.nameRows, placeIndex).map((name) => name.toLowerCase());
+}
+
+/** Returns the entries of each place that has a word with the same first character as `key`. */
 export function getCandidateEntries(list: PlaceList, key: string): SearchEntry[] {
-  return list.entriesByInitial.get(key.charAt(0)) ?? [];
+  const deltas = list.index[key.charAt(0)]?.split(',') ?? [];
+  let placeIndex = 0;
+  return deltas.flatMap((delta) => {
+    placeIndex += Number(delta);
+    return getKeys(list, placeIndex).map((entryKey) => ({ key: entryKey, placeIndex }));
+  });
 }
 
 export function getListedPlace(list: PlaceList, placeIndex: number): ListedPlace {
-  const [name] = list.nameRows[placeIndex]?.split(';') ?? [];
-  const [regionCode = '', airportCode = null, town] = list.detailRows[placeIndex]?.split(';') ?? [];
-  const region = list.regionNames[regionCode];
+  const [name] = getFields(list.nameRows, placeIndex);
+  const [regionCode = '', qualifier, airportCode = null, town] = getFields(
+    list.detailRows,
+    placeIndex,
+  );
+  const [countryCode = '', stateCode = null] = regionCode.split('-');
+  const regionName = list.regionNames[regionCode];
   const position = list.positions[placeIndex];
-  if (!name || !region || !position) {
+  if (!name || !regionName || !position) {
     throw new RangeError(`The place list has no complete row at placeIndex ${placeIndex}.`);
   }
-  return { name, locality: town ?? name, region, airportCode, lat: position[0], lng: position[1] };
+  const [lat, lng] = position;
+  const region = qualifier ? `${qualifier}, ${regionName}` : regionName;
+  return { name, locality: town ?? name, region, countryCode, stateCode, airportCode, lat, lng };
 }

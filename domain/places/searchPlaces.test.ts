@@ -1,6 +1,8 @@
+import encodedPlaceList from '../../assets/places/places.json';
 import { getPlaceList } from '../../src/components/request/place/placeList';
 import { buildSavedPlace } from '../../test/support/buildSavedPlace';
-import { searchPlaces, searchSavedPlaces } from './searchPlaces';
+import { decodePlaceList, getListedPlace, toPlaceKey } from './placeList';
+import { findPlacesByName, searchPlaces, searchSavedPlaces } from './searchPlaces';
 
 function findFirst(text: string) {
   return searchPlaces(getPlaceList(), text)[0];
@@ -65,9 +67,60 @@ test.each([
   ['Damrak 1, 1012 LG Amsterdam', 'Amsterdam'],
   ['Damrak 1, 1012 LG Amsterdam, NL', 'Amsterdam'],
   ['10 London Road, Reading RG1 5AG', 'Reading'],
+  ['Rue de la Gare 1, 6700 Arlon, Luxembourg', 'Arlon'],
+  ['6700 Arlon, Luxembourg', 'Arlon'],
+  ['Avenue de la Gare 1, L-1611 Luxembourg', 'Luxembourg'],
+  ['Damrak 1, 1012 LG Amsterdam, Holland', 'Amsterdam'],
+  ['1600 Pennsylvania Ave NW, Washington, DC 20500', 'Washington, D.C.'],
   ['Via Roma 4, 20121 Milano MI', 'Milano'],
 ])('the address %j is kept, and located in %s', (address, locality) => {
   expect(findFirst(address)).toMatchObject({ address, locality });
+});
+
+test('a state code selects the town in that state', () => {
+  expect(findFirst('389 Congress St, Portland, ME 04101')?.region).toBe('ME, United States');
+});
+
+test('a country that is also a town name is not offered for an unlisted village', () => {
+  expect(findFirst('Dorpsstraat 1, 9999 XX Stitswerd, Holland')).toBeUndefined();
+});
+
+test.each(['Ashford', 'Newport'])('each town named %s has its own region', (name) => {
+  const regions = findPlacesByName(getPlaceList(), name).map(({ region }) => region);
+
+  expect(regions.length).toBeGreaterThan(1);
+  expect(new Set(regions).size).toBe(regions.length);
+});
+
+test('of two towns with one name, the one beside the other stop ranks first', () => {
+  const southampton = { lat: 50.9, lng: -1.4 };
+
+  expect(searchPlaces(getPlaceList(), 'Newport', southampton)[0]?.lat).toBe(50.7);
+});
+
+test('a city outranks a small namesake that is only slightly nearer', () => {
+  const brussels = { lat: 50.85, lng: 4.35 };
+
+  expect(searchPlaces(getPlaceList(), 'Lille', brussels)[0]?.countryCode).toBe('FR');
+});
+
+test('decoding the list normalizes no name', () => {
+  const normalize = jest.spyOn(String.prototype, 'normalize');
+
+  decodePlaceList(encodedPlaceList);
+
+  expect(normalize).not.toHaveBeenCalled();
+});
+
+test('the generated keys match the current toPlaceKey', () => {
+  const list = getPlaceList();
+  const staleNames = list.keyRows.flatMap((row, placeIndex) => {
+    const { name } = getListedPlace(list, placeIndex);
+    const [key] = row ? decodeURIComponent(row).split(';') : [name.toLowerCase()];
+    return key === toPlaceKey(name) ? [] : name;
+  });
+
+  expect(staleNames).toEqual([]);
 });
 
 test('a street named after a town does not stand in for an unlisted village', () => {

@@ -1,4 +1,12 @@
-import { MAX_ADDRESS_LENGTH, toSearchKey } from '../common';
+import { MAX_ADDRESS_LENGTH } from '../common';
+import {
+  findNamedCountry,
+  findNamedState,
+  getPartKeys,
+  getPhraseKeys,
+  splitAddress,
+} from './addressParts';
+import { getDistanceMeters, type Coordinates } from './coordinates';
 import type { SavedPlace } from './place';
 import {
   getCandidateEntries,
@@ -6,7 +14,6 @@ import {
   toPlaceKey,
   type ListedPlace,
   type PlaceList,
-  type SearchEntry,
 } from './placeList';
 
 export interface PlaceSuggestion extends ListedPlace {
@@ -14,139 +21,140 @@ export interface PlaceSuggestion extends ListedPlace {
   address: string;
 }
 
-export const MAX_SUGGESTION_COUNT = 8;
+const MAX_SUGGESTION_COUNT = 8;
+/** One letter matches thousands of places. Only the most important are ranked by distance. */
+const MAX_CANDIDATE_COUNT = 40;
 
 /** These multiply a place's position in the list when only part of its name was typed. */
 const PREFIX_PENALTY = 40;
 const LATER_WORD_PENALTY = 400;
 
+/** Added before multiplying, so that neither the top ranks nor the shortest distances dominate. */
+const RANK_OFFSET = 300;
+const DISTANCE_OFFSET_METERS = 10_000;
+
 /** `Aéroport de Lille` is listed as `Lille Airport`. */
 const LEADING_AIRPORT_WORD =
   /^(?:a[eé]roporto?|aeropuerto|airport|flughafen|luchthaven) (?:d[ei] |d['’])?(.+)/i;
 
-function toListedPlaces(list: PlaceList, entries: { placeIndex: number }[]): ListedPlace[] {
-  const placeIndexes = [...new Set(entries.map(({ placeIndex }) => placeIndex))];
-  return placeIndexes.slice(0, MAX_SUGGESTION_COUNT).map((index) => getListedPlace(list, index));
+interface Match {
+  placeIndex: number;
+  penalty: number;
 }
 
-/**
- * One letter matches thousands of entries. `entries` are in order of importance, so after
- * `MAX_SUGGESTION_COUNT` places that start with `prefix`, only an exact match can outrank them.
- */
-function findLeadingMatches(entries: SearchEntry[], prefix: string): SearchEntry[] {
-  const wordPrefix = ` ${prefix}`;
-  const prefixedPlaceIndexes = new Set<number>();
-  const matches: SearchEntry[] = [];
-  for (const entry of entries) {
-    if (prefixedPlaceIndexes.size === MAX_SUGGESTION_COUNT) {
-      if (entry.key === prefix) matches.push(entry);
-    } else if (entry.key.startsWith(prefix)) {
-      prefixedPlaceIndexes.add(entry.placeIndex);
-      matches.push(entry);
-    } else if (entry.key.includes(wordPrefix)) {
-      matches.push(entry);
-    }
-  }
-  return matches;
+/** Orders `matches` by importance, and also by distance if `near` is given. */
+function rankMatches(list: PlaceList, matches: Match[], near?: Coordinates): ListedPlace[] {
+  const getRank = ({ placeIndex, penalty }: Match) => (placeIndex + 1) * penalty;
+  const candidates = matches
+    .sort((first, second) => getRank(first) - getRank(second))
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .filter(
+      (match, index, all) =>
+        all.findIndex(({ placeIndex }) => placeIndex === match.placeIndex) === index,
+    )
+    .map((match) => ({ ...match, place: getListedPlace(list, match.placeIndex) }));
+  if (!near) return candidates.map(({ place }) => place);
+
+  return candidates
+    .map(({ place, placeIndex, penalty }) => {
+      const distance = getDistanceMeters(near, place) + DISTANCE_OFFSET_METERS;
+      return { place, score: (placeIndex + RANK_OFFSET) * penalty * distance ** 2 };
+    })
+    .sort((first, second) => first.score - second.score)
+    .map(({ place }) => place);
 }
 
 /** Finds the places with a name, or a word of a name, that starts with `text`. */
-function findByPrefix(list: PlaceList, text: string): ListedPlace[] {
+function findByPrefix(list: PlaceList, text: string, near?: Coordinates): ListedPlace[] {
   const prefix = toPlaceKey(text);
-  function getRank({ key, placeIndex }: SearchEntry): number {
-    if (key === prefix) return placeIndex + 1;
-    return (placeIndex + 1) * (key.startsWith(prefix) ? PREFIX_PENALTY : LATER_WORD_PENALTY);
-  }
-  const entries = findLeadingMatches(getCandidateEntries(list, prefix), prefix)
-    .map((entry) => ({ placeIndex: entry.placeIndex, rank: getRank(entry) }))
-    .sort((first, second) => first.rank - second.rank);
-  return toListedPlaces(list, entries);
+  const matches = getCandidateEntries(list, prefix).flatMap(({ key, placeIndex }) => {
+    if (key === prefix) return { placeIndex, penalty: 1 };
+    if (key.startsWith(prefix)) return { placeIndex, penalty: PREFIX_PENALTY };
+    return key.includes(` ${prefix}`) ? { placeIndex, penalty: LATER_WORD_PENALTY } : [];
+  });
+  return rankMatches(list, matches, near);
 }
 
-/** Finds the places named by one of `keys`, in the order of `keys`. */
-function findInAddress(list: PlaceList, address: string, keys: string[]): PlaceSuggestion[] {
-  // In an address, `STR` is Stuttgart's airport, but `Str.` is a street.
-  function isLowerCaseAirportCode({ key, placeIndex }: SearchEntry): boolean {
-    const code = key.toUpperCase();
-    return getListedPlace(list, placeIndex).airportCode === code && !address.includes(code);
-  }
-  const entries = keys
-    .flatMap((key) => getCandidateEntries(list, key).filter((entry) => entry.key === key))
-    .filter((entry) => !isLowerCaseAirportCode(entry));
-  return toListedPlaces(list, entries).map((place) => ({ ...place, address }));
+function findByKey(list: PlaceList, key: string, near?: Coordinates): ListedPlace[] {
+  const matches = getCandidateEntries(list, key)
+    .filter((entry) => entry.key === key)
+    .map(({ placeIndex }) => ({ placeIndex, penalty: 1 }));
+  return rankMatches(list, matches, near);
 }
 
-/** Punctuation, or a word with a digit: a house number or a postcode. */
-const PART_SEPARATOR = /[,;\n]| [-–] |[^\s,;]*\d[^\s,;]*/;
-const TEXT_AFTER_POSTCODE = /\d{4} \D.*/;
-const MAX_NAME_WORD_COUNT = 5;
-
-/** Common words in street names that are also the names of towns. */
-const STREET_WORDS = ['rue', 'street', 'place', 'plaza', 'van'];
-
-/** `18 rue des Tisserands, 59000 Lille` gives `rue des Tisserands` and `Lille`. */
-function splitAddress(address: string): string[] {
-  return address
-    .split(PART_SEPARATOR)
-    .map((part) => part.trim())
-    .filter((part) => toPlaceKey(part) !== '');
+/** Finds the places whose whole name, other name or airport code is `name`, the largest first. */
+export function findPlacesByName(list: PlaceList, name: string, near?: Coordinates): ListedPlace[] {
+  return findByKey(list, toPlaceKey(name), near);
 }
 
-/** Returns the key of each run of words in `part`: later runs first, then longer ones. */
-function getPhraseKeys(part: string): string[] {
-  const words = toPlaceKey(part).split(' ');
-  const keys: string[] = [];
-  for (let end = words.length; end > 0; end--) {
-    for (let start = Math.max(0, end - MAX_NAME_WORD_COUNT); start < end; start++) {
-      keys.push(words.slice(start, end).join(' '));
-    }
-  }
-  const streetKeys = STREET_WORDS.map(toPlaceKey);
-  return keys.filter((key) => !streetKeys.includes(key));
+/** Applies `predicate` unless it would reject every place. */
+function preferPlaces(places: ListedPlace[], predicate: (place: ListedPlace) => boolean) {
+  return places.some(predicate) ? places.filter(predicate) : places;
 }
 
-/** Returns the keys that may name the town of `address`, the likeliest first. */
-function getTownKeys(address: string): string[] {
-  // What precedes a postcode is the street, which is often named after another town.
-  const townText = TEXT_AFTER_POSTCODE.exec(address)?.[0] ?? address;
-  return splitAddress(townText).reverse().flatMap(getPhraseKeys);
+/** Returns, for each of `keys` that names a place, its places in the region that `address` names. */
+function findInAddress(list: PlaceList, address: string, keys: string[], near?: Coordinates) {
+  const countryCode = findNamedCountry(list, address);
+  const stateCode = findNamedState(address);
+  return keys
+    .map((key) => {
+      // In an address, `STR` is Stuttgart's airport, but `Str.` is a street.
+      const code = key.toUpperCase();
+      const places = findByKey(list, key, near).filter(
+        ({ airportCode }) => airportCode !== code || address.includes(code),
+      );
+      const placesInState = preferPlaces(places, (place) => place.stateCode === stateCode);
+      return preferPlaces(placesInState, (place) => place.countryCode === countryCode);
+    })
+    .filter((places) => places.length > 0);
+}
+
+/** Finds the places named by the part of `address` that is most likely its town. Never a street. */
+export function findAddressTowns(
+  list: PlaceList,
+  address: string,
+  near?: Coordinates,
+): ListedPlace[] {
+  return findInAddress(list, address, getPartKeys(list, address), near)[0] ?? [];
 }
 
 /** Completes the town of an address that is still being typed: `…, 59000 Lil`. */
-function completeAddress(list: PlaceList, address: string): PlaceSuggestion[] {
+function completeAddress(list: PlaceList, address: string, near?: Coordinates): PlaceSuggestion[] {
   const lastPart = splitAddress(address).slice(1).at(-1);
-  if (!lastPart || !address.endsWith(lastPart)) return [];
-  return findByPrefix(list, lastPart)
+  if (!lastPart || !address.endsWith(lastPart) || findNamedCountry(list, address)) return [];
+  return findByPrefix(list, lastPart, near)
     .filter(({ name }) => toPlaceKey(name).startsWith(toPlaceKey(lastPart)))
     .map((place) => ({ ...place, address: address.slice(0, -lastPart.length) + place.name }));
 }
 
-/** A town is usually a whole part, near the end. Inside a part, it may name a street instead. */
-function searchAddress(list: PlaceList, address: string): PlaceSuggestion[] {
-  const partKeys = splitAddress(address).reverse().map(toPlaceKey);
-  const wholePartMatches = findInAddress(list, address, partKeys);
-  if (wholePartMatches.length > 0) return wholePartMatches;
-  const phraseMatches = findInAddress(list, address, getTownKeys(address));
-  return [...completeAddress(list, address), ...phraseMatches].slice(0, MAX_SUGGESTION_COUNT);
+/** A town is usually a whole part. Inside a part, it may name a street instead. */
+function searchAddress(list: PlaceList, address: string, near?: Coordinates): PlaceSuggestion[] {
+  const suggestPlaces = (keys: string[]) =>
+    findInAddress(list, address, keys, near)
+      .flat()
+      .map((place) => ({ ...place, address }));
+  const partMatches = suggestPlaces(getPartKeys(list, address));
+  if (partMatches.length > 0) return partMatches;
+  return [...completeAddress(list, address, near), ...suggestPlaces(getPhraseKeys(address))];
 }
 
-/** Finds towns and airports by the start of a name, by airport code, or inside a whole address. */
-export function searchPlaces(list: PlaceList, text: string): PlaceSuggestion[] {
+/**
+ * Finds towns and airports by the start of a name, by airport code, or inside a whole address.
+ * Places close to `near` rank higher.
+ */
+export function searchPlaces(list: PlaceList, text: string, near?: Coordinates): PlaceSuggestion[] {
   const query = text
     .trim()
     .replace(/\s*\n\s*/g, ', ')
     .slice(0, MAX_ADDRESS_LENGTH);
   if (toPlaceKey(query) === '') return [];
 
-  const nameMatches = findByPrefix(list, query.replace(LEADING_AIRPORT_WORD, '$1 Airport'));
-  if (nameMatches.length > 0) {
-    return nameMatches.map((place) => ({ ...place, address: place.name }));
-  }
-
-  const isRegionNamed = ({ region }: ListedPlace) =>
-    toSearchKey(query).endsWith(toSearchKey(region));
-  const suggestions = searchAddress(list, query);
-  return suggestions.some(isRegionNamed) ? suggestions.filter(isRegionNamed) : suggestions;
+  const nameMatches = findByPrefix(list, query.replace(LEADING_AIRPORT_WORD, '$1 Airport'), near);
+  const suggestions =
+    nameMatches.length > 0
+      ? nameMatches.map((place) => ({ ...place, address: place.name }))
+      : searchAddress(list, query, near);
+  return suggestions.slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /** Keeps the places whose name, address or contact has a word that starts with each word of `text`. */

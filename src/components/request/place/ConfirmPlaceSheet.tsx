@@ -1,9 +1,57 @@
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import type { Coordinates, Place } from '@/domain';
 import { FormSheet, FormTextField, useAppForm } from '@/src/components/ui';
 import { PinMap } from './PinMap';
-import { placeDraftSchema, suggestLocality, type PlaceDraft } from './placeDraft';
+import {
+  followAddress,
+  followLocality,
+  placeDraftSchema,
+  suggestLocality,
+  type PlaceDraft,
+} from './placeDraft';
+
+/** Keeps the pin, the address and the town of the form consistent while the user edits any of them. */
+function usePlaceForm(draft: PlaceDraft, onConfirm: (place: Place) => void) {
+  const form = useAppForm({ schema: placeDraftSchema, defaultValues: draft, onSubmit: onConfirm });
+  // The values when the pin was last placed. Typing leaves them, so undoing an edit restores the pin.
+  const [pinnedDraft, setPinnedDraft] = useState(draft);
+  const [typedLocality, setTypedLocality] = useState<string | null>(null);
+  const { isSubmitted } = form.formState;
+
+  function setDraft(nextDraft: PlaceDraft) {
+    for (const name of ['pin', 'address', 'locality'] as const) {
+      form.setValue(name, nextDraft[name], { shouldDirty: true });
+    }
+    if (isSubmitted) void form.trigger();
+  }
+
+  function placePin(position: Coordinates) {
+    const current = form.getValues();
+    const nextDraft: PlaceDraft = {
+      pin: { ...position, precision: 'exact' },
+      address: current.address,
+      locality: typedLocality ?? suggestLocality(current, position),
+    };
+    setPinnedDraft(nextDraft);
+    setDraft(nextDraft);
+  }
+
+  function setText(address: string, locality: string | null) {
+    const followed = followAddress(pinnedDraft, address);
+    const isNewLocality = locality !== null && locality !== pinnedDraft.locality;
+    const pin = isNewLocality ? followLocality(followed.pin, locality) : followed.pin;
+    setTypedLocality(locality);
+    setDraft({ pin, address, locality: isNewLocality ? locality : followed.locality });
+  }
+
+  return {
+    form,
+    placePin,
+    setAddress: (address: string) => setText(address, typedLocality),
+    setLocality: (locality: string) => setText(form.getValues('address'), locality),
+  };
+}
 
 interface ConfirmPlaceSheetProps {
   title: string;
@@ -14,17 +62,9 @@ interface ConfirmPlaceSheetProps {
 
 /** Shows a place on the map, where the user can drop a pin and correct its address and town. */
 export function ConfirmPlaceSheet({ title, draft, onConfirm, onClose }: ConfirmPlaceSheetProps) {
-  const form = useAppForm({ schema: placeDraftSchema, defaultValues: draft, onSubmit: onConfirm });
-  const [suggestedLocality, setSuggestedLocality] = useState(draft.locality);
+  const { form, placePin, setAddress, setLocality } = usePlaceForm(draft, onConfirm);
+  const { field, fieldState } = useController({ control: form.control, name: 'pin' });
   const isTownOnly = draft.address !== '' && draft.address === draft.locality;
-
-  /** The town follows the pin until the user types their own. */
-  function updateLocality(position: Coordinates) {
-    if (form.getValues('locality') !== suggestedLocality) return;
-    const locality = suggestLocality(draft, position);
-    setSuggestedLocality(locality);
-    form.setValue('locality', locality, { shouldValidate: true });
-  }
 
   return (
     <FormSheet
@@ -34,21 +74,7 @@ export function ConfirmPlaceSheet({ title, draft, onConfirm, onClose }: ConfirmP
       canSubmitOffline
       onClose={onClose}
     >
-      <Controller
-        control={form.control}
-        name="pin"
-        rules={{ deps: 'address' }}
-        render={({ field, fieldState }) => (
-          <PinMap
-            pin={field.value}
-            error={fieldState.error?.message}
-            onPress={(position) => {
-              field.onChange({ ...position, precision: 'exact' });
-              updateLocality(position);
-            }}
-          />
-        )}
-      />
+      <PinMap pin={field.value} error={fieldState.error?.message} onPress={placePin} />
       <FormTextField
         form={form}
         name="address"
@@ -58,6 +84,7 @@ export function ConfirmPlaceSheet({ title, draft, onConfirm, onClose }: ConfirmP
         hint={isTownOnly ? 'Add the street and number, so the driver finds it.' : undefined}
         autoComplete="street-address"
         autoCorrect={false}
+        onChangeText={setAddress}
       />
       <FormTextField
         form={form}
@@ -66,6 +93,7 @@ export function ConfirmPlaceSheet({ title, draft, onConfirm, onClose }: ConfirmP
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
+        onChangeText={setLocality}
         onSubmitEditing={form.submit}
       />
     </FormSheet>

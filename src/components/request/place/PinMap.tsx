@@ -1,5 +1,5 @@
 import { getBoundsOfDistance } from 'geolib';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { Coordinates } from '@/domain';
 import { FieldError, Icon, IconText } from '@/src/components/ui';
@@ -66,8 +66,11 @@ interface PinMapProps {
 
 export function PinMap({ pin, error, onPress }: PinMapProps) {
   const { MapView } = useServices();
-  // Only the first pin is framed, so the map stays still under the user's finger.
-  const [focusPoints] = useState(() => getFocusPoints(pin));
+  // A pin that the user placed is not framed, so the map stays still under their finger.
+  const [framedPin, setFramedPin] = useState(pin);
+  const [pressedPosition, setPressedPosition] = useState<Coordinates | null>(null);
+  if (pin?.lat !== framedPin?.lat && pin?.lat !== pressedPosition?.lat) setFramedPin(pin);
+  const focusPoints = useMemo(() => getFocusPoints(framedPin), [framedPin]);
   const caption = CAPTIONS[pin?.precision ?? 'none'];
   return (
     <View className="gap-2">
@@ -75,7 +78,10 @@ export function PinMap({ pin, error, onPress }: PinMapProps) {
         <MapView
           focusPoints={focusPoints}
           markers={pin ? [createPinMarker(pin)] : []}
-          onPress={onPress}
+          onPress={(position) => {
+            setPressedPosition(position);
+            onPress(position);
+          }}
         />
       </View>
       {error ? <FieldError message={error} /> : <IconText {...caption} />}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { Place } from '@/domain';
 import { PickerField } from '@/src/components/ui';
-import { usePlaceListPreload } from './placeList';
 import { PlaceSheet } from './PlaceSheet';
 
 interface PlaceFieldProps {
@@ -11,7 +10,6 @@ interface PlaceFieldProps {
 }
 
 export function PlaceField({ value, error, onChange }: PlaceFieldProps) {
-  usePlaceListPreload();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

@@ -6,6 +6,7 @@ import {
   parseCoordinates,
   searchPlaces,
   searchSavedPlaces,
+  type Coordinates,
   type Place,
   type SavedPlace,
   type Stop,
@@ -68,6 +69,8 @@ function CoordinatesResult({ text, onSelect }: CoordinatesResultProps) {
 
 export interface PlaceResultsProps {
   text: string;
+  /** Places close to this rank higher. */
+  near?: Coordinates;
   savedPlaces?: readonly SavedPlace[];
   /** Receives the saved stop, with its contact. */
   onSelectSaved: (stop: Stop) => void;
@@ -77,6 +80,7 @@ export interface PlaceResultsProps {
 
 export function PlaceResults({
   text,
+  near,
   savedPlaces = [],
   onSelectSaved,
   onSelectCandidate,
@@ -84,7 +88,7 @@ export function PlaceResults({
   if (isCoordinateText(text)) return <CoordinatesResult text={text} onSelect={onSelectCandidate} />;
 
   const savedMatches = searchSavedPlaces(savedPlaces, text).slice(0, MAX_SAVED_ROW_COUNT);
-  const suggestions = searchPlaces(getPlaceList(), text);
+  const suggestions = searchPlaces(getPlaceList(), text, near);
   const isEmpty = savedMatches.length === 0 && suggestions.length === 0;
 
   return (

@@ -1,14 +1,32 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import type { Place, SavedPlace, Stop } from '@/domain';
+import {
+  findAddressTowns,
+  type Coordinates,
+  type Place,
+  type SavedPlace,
+  type Stop,
+} from '@/domain';
 import { BottomSheet, IconTile, ListCard, ListRow } from '@/src/components/ui';
+import { useDocument } from '@/src/hooks/data/documentHooks';
+import { useActiveRole } from '@/src/hooks/useSession';
+import { queryOrganization } from '@/src/store/queries/sessionQueries';
 import { ConfirmPlaceSheet } from './ConfirmPlaceSheet';
 import { createMapDraft, toPlaceDraft, type PlaceDraft } from './placeDraft';
+import { getPlaceList } from './placeList';
 import { PlaceSearch } from './PlaceSearch';
+
+function useOrganizationTown(): Coordinates | undefined {
+  const { organizationId } = useActiveRole().membership;
+  const address = useDocument(queryOrganization(organizationId)).data?.address;
+  return address ? findAddressTowns(getPlaceList(), address)[0] : undefined;
+}
 
 interface PlaceSheetProps {
   title: string;
   currentPlace: Place | null;
+  /** Places close to this rank higher. It defaults to the active organization's town. */
+  near?: Coordinates | null;
   savedPlaces?: readonly SavedPlace[];
   /** A saved place arrives as a stop, with its contact. The caller closes the sheet. */
   onSelect: (place: Place | Stop) => void;
@@ -21,11 +39,13 @@ interface PlaceSheetProps {
 export function PlaceSheet({
   title,
   currentPlace,
+  near,
   savedPlaces,
   onSelect,
   onClose,
   children,
 }: PlaceSheetProps) {
+  const organizationTown = useOrganizationTown();
   const [draft, setDraft] = useState<PlaceDraft | null>(null);
 
   function openDraft(nextDraft: PlaceDraft) {
@@ -36,6 +56,7 @@ export function PlaceSheet({
   return (
     <BottomSheet title={title} isScrollable={false} onClose={onClose}>
       <PlaceSearch
+        near={near ?? organizationTown}
         savedPlaces={savedPlaces}
         onSelectSaved={onSelect}
         onSelectCandidate={(place) => openDraft(toPlaceDraft(place))}

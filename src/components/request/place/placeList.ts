@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { decodePlaceList, type EncodedPlaceList, type PlaceList } from '@/domain';
 
 let placeList: PlaceList | undefined;
@@ -7,15 +6,4 @@ let placeList: PlaceList | undefined;
 export function getPlaceList(): PlaceList {
   placeList ??= decodePlaceList(require('@/assets/places/places.json') as EncodedPlaceList);
   return placeList;
-}
-
-/** Lets the calling screen render first. */
-const PRELOAD_DELAY_MS = 100;
-
-/** Decodes the place list just after a form opens, so that the first search doesn't wait for it. */
-export function usePlaceListPreload(): void {
-  useEffect(() => {
-    const timer = setTimeout(getPlaceList, PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 }
