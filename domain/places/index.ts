@@ -1,5 +1,6 @@
 export * from './coordinates';
 export * from './findNearestTown';
+export * from './getTownSpellings';
 export * from './parseCoordinates';
 export * from './place';
 export * from './placeList';

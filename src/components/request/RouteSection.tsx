@@ -6,7 +6,6 @@ import { StopMarker } from '@/src/components/mission/RouteSummary';
 import { Button, Divider, FieldError, Section } from '@/src/components/ui';
 import { ConfirmPlaceSheet } from './place/ConfirmPlaceSheet';
 import { hasPlace, toPlaceDraft } from './place/placeDraft';
-import { usePlaceListPreload } from './place/placeList';
 import type { RequestControl } from './requestValues';
 import { StopField, type StopFieldProps } from './StopField';
 
@@ -59,7 +58,6 @@ interface RouteSectionProps {
 }
 
 export function RouteSection({ control, organizationId }: RouteSectionProps) {
-  usePlaceListPreload();
   const pickup = useStopField(control, 'pickup');
   const drop = useStopField(control, 'drop');
   const distanceError = hasPlace(drop.props.stop) ? drop.errorMessage : undefined;
