@@ -6,3 +6,4 @@ export * from './inspectionRules';
 export * from './parseOdometerKm';
 export * from './signature';
 export * from './signatureStrokes';
+export * from './getLockReason';

@@ -60,15 +60,15 @@ export const photoSchema = photoOwnerFieldsSchema.extend({
 export type Photo = z.infer<typeof photoSchema>;
 
 /**
- * Returns the angles of one camera session: `firstAngle`, the rest of the walk around the car from
- * there, then the cabin. It leaves out `takenAngles`, and a retake is a session of one.
+ * Returns the angles of one camera session: `firstAngle`, the exterior angles after it, then the
+ * remaining ones. It excludes `takenAngles`. If `firstAngle` is taken, the session is that retake alone.
  */
 export function getSessionAngles(
   firstAngle: ChecklistAngle,
   takenAngles: readonly PhotoAngle[],
 ): ChecklistAngle[] {
   if (takenAngles.includes(firstAngle)) return [firstAngle];
-  const restOfWalk = EXTERIOR_ANGLES.slice(CHECKLIST_ANGLES.indexOf(firstAngle));
-  const orderedAngles = new Set([firstAngle, ...restOfWalk, ...CHECKLIST_ANGLES]);
+  const laterAngles = EXTERIOR_ANGLES.slice(CHECKLIST_ANGLES.indexOf(firstAngle));
+  const orderedAngles = new Set([firstAngle, ...laterAngles, ...CHECKLIST_ANGLES]);
   return [...orderedAngles].filter((angle) => !takenAngles.includes(angle));
 }

@@ -1,2 +1,1 @@
-export * from './isPhotoLocked';
 export * from './mediaKeys';

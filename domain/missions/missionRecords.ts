@@ -30,7 +30,7 @@ export function findInspection(
   );
 }
 
-/** Returns the reading that counts: the dispatcher's last correction, or else the driver's. */
+/** Returns the effective reading: the dispatcher's last correction, or else the driver's. */
 export function getOdometerKm(
   mission: Mission,
   records: Pick<MissionRecords, 'inspections' | 'events'>,
@@ -60,7 +60,7 @@ export function getRecipientSignatures(
     .sort((first, second) => getRank(first) - getRank(second));
 }
 
-/** Returns the signature that counts for `role`. The driver's must be the current driver's. */
+/** Returns the effective signature for `role`. The driver's must be the current driver's. */
 export function findSignature(
   mission: Mission,
   signatures: readonly Signature[],

@@ -14,7 +14,7 @@ import {
   type MissionRecords,
 } from './missionRecords';
 
-/** An inspection as it counts: its `odometerKm` includes the dispatcher's corrections. */
+/** An inspection whose `odometerKm` includes the dispatcher's corrections. */
 export interface InspectionDetails extends Inspection {
   enteredOdometerKm: number | null;
   inspectorName: string | null;

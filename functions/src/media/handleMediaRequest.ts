@@ -3,8 +3,8 @@ import { getAuth } from 'firebase-admin/auth';
 import { onRequest, type HttpsFunction, type Request } from 'firebase-functions/https';
 import {
   AppError,
+  getLockReason,
   getMediaScope,
-  isPhotoLocked,
   MEDIA_URL_LIFETIME_MS,
   parsePhotoKey,
   SECOND_MS,
@@ -55,7 +55,9 @@ async function removeUpload(key: string, userId: string): Promise<void> {
     const expense = photo.expenseId
       ? await findDocument('expenses', photo.expenseId, transaction)
       : undefined;
-    if (isPhotoLocked(photo, mission, expense)) {
+    if (
+      getLockReason({ collection: 'photos', document: photo }, mission, expense ? [expense] : [])
+    ) {
       throw new AppError('media_locked', `Photo ${photo.id} is locked.`);
     }
     const reference = getCollection('photos').doc(photo.id);

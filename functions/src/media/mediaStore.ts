@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { firestore } from '../common/firestore';
 
-// This is the only module that knows where bytes are kept: replace it to use an object store.
+// Only this module depends on the storage backend: replace it to use an object store.
 
 interface MediaStore {
   /** Replaces atomically: a concurrent `read` returns the old bytes or the new, never a mix. */
@@ -12,12 +12,12 @@ interface MediaStore {
   remove: (key: string) => Promise<void>;
 }
 
-/** Leaves room for the other fields within Firestore's limit of 1 MiB for a document. */
+/** Reserves space for the other fields within Firestore's limit of 1 MiB for a document. */
 const CHUNK_BYTES = 1_000_000;
 
 const chunkSchema = z.object({ bytes: z.custom<Buffer>((value) => Buffer.isBuffer(value)) });
 
-/** A file's head holds its first chunk, so a photo costs one document. */
+/** A file's head document holds its first chunk, so a photo costs one document. */
 const headSchema = chunkSchema.extend({ nextChunkIds: z.array(z.string()) });
 type Head = z.infer<typeof headSchema>;
 
@@ -42,7 +42,7 @@ async function replaceHead(key: string, head: Head | null): Promise<void> {
 
 export const mediaStore: MediaStore = {
   put: async (key, bytes) => {
-    // One request for each chunk, since a request's size is limited too. The head goes last.
+    // One request for each chunk, since a request's size is limited too. The head is written last.
     const nextChunkIds: string[] = [];
     for (let offset = CHUNK_BYTES; offset < bytes.length; offset += CHUNK_BYTES) {
       const chunk = { bytes: bytes.subarray(offset, offset + CHUNK_BYTES) };

@@ -30,7 +30,7 @@ export async function uploadPhoto(key: string, bytes: Buffer, userId: string): P
   const { createThumbnail } = await import('./createThumbnail');
   const thumbnail = await createThumbnail(bytes);
 
-  // The hash goes first, so that of two concurrent uploads that differ, only one stores files.
+  // The hash is written first, so that of two concurrent uploads that differ, only one stores files.
   await writeUploadFields(photo.id, { sha256 });
   await Promise.all([
     mediaStore.put(key, bytes),

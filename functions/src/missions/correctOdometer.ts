@@ -3,7 +3,7 @@ import { defineCallable } from '../common/defineCallable';
 import { listMissionChildren } from './readMissionRecords';
 import { recordMissionEvent } from './recordMissionEvent';
 
-/** The locked inspection stays as the driver wrote it: the event holds the reading that counts. */
+/** The locked inspection is not modified: the event holds the effective reading. */
 export const correctOdometer = defineCallable(
   'correctOdometer',
   ({ missionId, eventId, ...correction }, { userId }) =>

@@ -18,15 +18,23 @@ describe('a table of 80 rows', () => {
     expect(pages.join('\n').match(/Row \d+/g)).toEqual(rows.flat());
   });
 
-  test('repeats its head on every page', () => {
+  test('repeats the header row on every page', () => {
     expect(pages.map((page) => page.split('\n')[0])).toEqual(['NAME', 'NAME', 'NAME']);
   });
 
-  test('has a number on every page', () => {
+  test('numbers every page', () => {
     expect(pages.join('\n').match(/Page \d of \d/g)).toEqual([
       'Page 1 of 3',
       'Page 2 of 3',
       'Page 3 of 3',
     ]);
   });
+});
+
+test('a cell prints every line of a text with line breaks', async () => {
+  const text = 'The longest line of this cell\nSecond line';
+  const pdf = await renderPdf({ title: 'Table', footer: 'Footer' }, (document) =>
+    drawTable(document, [{ title: 'Note', widthFraction: 1 }], [[text]]),
+  );
+  expect(await extractPdfPages(pdf)).toEqual([expect.stringContaining(text)]);
 });

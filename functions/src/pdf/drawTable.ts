@@ -1,15 +1,12 @@
 import { BRAND_COLORS } from '../common/brand';
-import {
-  CONTENT_LEFT,
-  CONTENT_WIDTH,
-  drawRule,
-  hasSpace,
-  reserveSpace,
-  type PdfDocument,
-} from './pageLayout';
-import { drawText, measureText, type TextBox, type TextRun } from './pdfText';
+import { CONTENT_LEFT, CONTENT_WIDTH, reserveSpace, type PdfDocument } from './pageLayout';
+import { getCellText, type TextBox, type TextRun } from './pdfText';
 
-const CELL_PADDING = { x: 8, top: 6, bottom: 3.5 };
+const CELL_PADDING = { left: 8, right: 8, top: 6, bottom: 3.5 };
+const EMPTY_RUN: TextRun = { text: '', style: 'body' };
+const RULE_WIDTH = 0.5;
+/** The header row and one row of text, so that a header never ends a page. */
+const MIN_TABLE_HEIGHT = 60;
 
 export interface TableColumn extends Pick<TextBox, 'align'> {
   title: string;
@@ -20,58 +17,63 @@ export interface TableColumn extends Pick<TextBox, 'align'> {
 /** Body text, or styled runs that are stacked in the cell. */
 export type TableCell = string | readonly TextRun[];
 
-interface RowLayout {
-  cells: { runs: readonly TextRun[]; box: Omit<TextBox, 'y'> }[];
-  height: number;
+function getTextWidth({ widthFraction }: TableColumn): number {
+  return widthFraction * CONTENT_WIDTH - CELL_PADDING.left - CELL_PADDING.right;
 }
 
-function layOutRow(
+function toTextRuns(cell: TableCell): readonly TextRun[] {
+  return typeof cell === 'string' ? [{ text: cell, style: 'body' }] : cell;
+}
+
+/** A pdfkit cell has one font, so stacked runs become consecutive rows above one rule. */
+function toPdfkitRows(
   document: PdfDocument,
   columns: readonly TableColumn[],
   row: readonly TableCell[],
-): RowLayout {
-  let columnLeft = CONTENT_LEFT;
-  const cells = columns.map(({ widthFraction, align }, index) => {
-    const cell = row[index] ?? '';
-    const runs = typeof cell === 'string' ? [{ text: cell, style: 'body' } as const] : cell;
-    const columnWidth = widthFraction * CONTENT_WIDTH;
-    const box = { x: columnLeft + CELL_PADDING.x, width: columnWidth - 2 * CELL_PADDING.x, align };
-    columnLeft += columnWidth;
-    return { runs, box };
+): PDFKit.Mixins.CellOptions[][] {
+  const cells = row.map((cell) => toTextRuns(cell).filter(({ text }) => text !== ''));
+  const lineCount = Math.max(1, ...cells.map((runs) => runs.length));
+  return Array.from({ length: lineCount }, (_, lineIndex) => {
+    const isLastLine = lineIndex === lineCount - 1;
+    return columns.map((column, columnIndex) => ({
+      ...getCellText(document, cells[columnIndex]?.[lineIndex] ?? EMPTY_RUN, getTextWidth(column)),
+      border: { top: 0, right: 0, bottom: isLastLine ? RULE_WIDTH : 0, left: 0 },
+      borderColor: BRAND_COLORS.border,
+      padding: {
+        ...CELL_PADDING,
+        top: lineIndex === 0 ? CELL_PADDING.top : 0,
+        bottom: isLastLine ? CELL_PADDING.bottom : 0,
+      },
+    }));
   });
-  const textHeights = cells.map(({ runs, box }) => measureText(document, runs, box.width));
-  return { cells, height: CELL_PADDING.top + Math.max(...textHeights) + CELL_PADDING.bottom };
 }
 
-function drawRow(document: PdfDocument, { cells, height }: RowLayout): void {
-  const top = document.y;
-  for (const { runs, box } of cells) {
-    drawText(document, runs, { ...box, y: top + CELL_PADDING.top });
-  }
-  document.y = top + height;
-}
-
-/** Draws a table at the cursor. Unlike pdfkit's own, it repeats its head on every page. */
+/** Draws pdfkit's table at the cursor, in the documents' style. */
 export function drawTable(
   document: PdfDocument,
   columns: readonly TableColumn[],
   rows: readonly (readonly TableCell[])[],
 ): void {
-  const titles = columns.map(({ title }): TableCell => [
-    { text: title.toUpperCase(), style: 'label' },
-  ]);
-  const head = layOutRow(document, columns, titles);
-
-  rows.forEach((cells, rowIndex) => {
-    const row = layOutRow(document, columns, cells);
-    if (rowIndex === 0 || !hasSpace(document, row.height)) {
-      reserveSpace(document, head.height + row.height);
-      document
-        .roundedRect(CONTENT_LEFT, document.y, CONTENT_WIDTH, head.height, 4)
-        .fill(BRAND_COLORS.surface);
-      drawRow(document, head);
-    }
-    drawRow(document, row);
-    drawRule(document, document.y);
-  });
+  const headerRow = columns.map((column) => ({
+    ...getCellText(
+      document,
+      { text: column.title.toUpperCase(), style: 'label' },
+      getTextWidth(column),
+    ),
+    border: 0,
+    padding: CELL_PADDING,
+    backgroundColor: BRAND_COLORS.surface,
+  }));
+  reserveSpace(document, MIN_TABLE_HEIGHT);
+  // A variable, because `@types/pdfkit` lacks `headerRows` and rejects it in an object literal.
+  const options = {
+    position: { x: CONTENT_LEFT },
+    columnStyles: columns.map(({ widthFraction, align }) => ({
+      width: widthFraction * CONTENT_WIDTH,
+      align: { x: align },
+    })),
+    headerRows: 1,
+    data: [headerRow, ...rows.flatMap((row) => toPdfkitRows(document, columns, row))],
+  };
+  document.table(options);
 }

@@ -18,13 +18,9 @@ export function getColumnBox(columnIndex: number, columnCount: number) {
   return { x: CONTENT_LEFT + columnIndex * (width + COLUMN_GAP), width };
 }
 
-export function hasSpace(document: PdfDocument, height: number): boolean {
-  return document.y + height <= CONTENT_BOTTOM;
-}
-
 /** Starts a new page unless `height` fits below the cursor. */
 export function reserveSpace(document: PdfDocument, height: number): void {
-  if (!hasSpace(document, height)) document.addPage();
+  if (document.y + height > CONTENT_BOTTOM) document.addPage();
 }
 
 export function drawRule(document: PdfDocument, y: number): void {

@@ -7,6 +7,7 @@ import {
   reserveSpace,
   type PdfDocument,
 } from './pageLayout';
+import { wrapText } from './wrapText';
 
 const TEXT_STYLES = {
   title: { font: 'bold', size: 19, color: 'text' },
@@ -43,7 +44,27 @@ function toPrintableText(text: string): string {
   return text.replace(/\r\n?/g, '\n').replaceAll('\t', ' ');
 }
 
-export function measureText(document: PdfDocument, runs: readonly TextRun[], width: number) {
+/** Returns `run` as the text options of a pdfkit table cell whose content is `width` wide. */
+export function getCellText(
+  document: PdfDocument,
+  run: TextRun,
+  width: number,
+): PDFKit.Mixins.CellOptions {
+  const { font, size, color } = TEXT_STYLES[run.style];
+  applyStyle(document, run);
+  const lines = toPrintableText(run.text)
+    .split('\n')
+    .flatMap((paragraph) => wrapText(paragraph, (text) => document.widthOfString(text) <= width));
+  return {
+    text: lines.join('\n'),
+    font: { src: font, size },
+    textColor: BRAND_COLORS[run.color ?? color],
+    // pdfkit wraps a cell twice, at different widths, and drops the lines that the second pass adds.
+    textOptions: { lineGap: LINE_GAP, lineBreak: false, ellipsis: false },
+  };
+}
+
+function measureText(document: PdfDocument, runs: readonly TextRun[], width: number) {
   const options = { width, lineGap: LINE_GAP };
   return runs
     .map((run) => applyStyle(document, run).heightOfString(toPrintableText(run.text), options))

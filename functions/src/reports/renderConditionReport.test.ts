@@ -79,7 +79,9 @@ describe('renderConditionReport', () => {
 
   test('shows a corrected odometer with its original value', async () => {
     const events = [buildCorrectionEvent({ odometerKm: 49_990 })];
-    expect(await renderText({ events })).toContain('49,990 km\nCorrected from 50,000 km');
+    expect(await renderText({ events })).toContain(
+      '49,990 km 50,125 km +135 km\nCorrected from 50,000 km',
+    );
   });
 
   test('marks damage of the arrival inspection as new', async () => {

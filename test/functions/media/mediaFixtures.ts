@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
@@ -47,4 +48,8 @@ export async function fetchFile(user: TestUser, key: string): Promise<Response> 
 export async function downloadBytes(user: TestUser, key: string): Promise<Buffer> {
   const response = await fetchFile(user, key);
   return Buffer.from(await response.arrayBuffer());
+}
+
+export function getSha256(bytes: Buffer): string {
+  return createHash('sha256').update(bytes).digest('hex');
 }

@@ -45,13 +45,7 @@ export function InspectionStep({ mission, records, kind }: InspectionStepProps) 
     >
       <CameraDeniedNotice />
       <View className="gap-2">
-        <PhotoChecklist
-          mission={mission}
-          kind={kind}
-          photos={checklist.photos}
-          damages={checklist.damages}
-          shouldShowErrors={shouldShowErrors}
-        />
+        <PhotoChecklist checklist={checklist} shouldShowErrors={shouldShowErrors} />
         <OdometerField
           checklist={checklist}
           shouldShowErrors={shouldShowErrors}
@@ -65,14 +59,7 @@ export function InspectionStep({ mission, records, kind }: InspectionStepProps) 
         />
         <DamageSection checklist={checklist} />
       </View>
-      <OptionalFields
-        vehicle={mission.vehicle}
-        keyCount={inspection?.keyCount}
-        hasPapers={inspection?.hasPapers}
-        hasChargingCable={inspection?.hasChargingCable}
-        notes={inspection?.notes}
-        onChange={saveReadings}
-      />
+      <OptionalFields checklist={checklist} onChange={saveReadings} />
     </ScreenBody>
   );
 }

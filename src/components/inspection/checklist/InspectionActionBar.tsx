@@ -7,7 +7,7 @@ import { useServices } from '@/src/hooks/useServices';
 import type { Checklist } from './getChecklist';
 import { InspectionSummarySheet } from './InspectionSummarySheet';
 
-/** Names the first thing that stops the inspection from completing, or `undefined` if none does. */
+/** Describes the first unmet requirement, or returns `undefined` if the inspection is complete. */
 function describeBlocker(checklist: Checklist): string | undefined {
   const { mission, missingItems, odometerCheck } = checklist;
   const missingAngles = missingItems.filter((item) => item !== 'odometer' && item !== 'fuel');
@@ -32,7 +32,6 @@ interface InspectionActionBarProps {
   onReview: () => void;
 }
 
-/** Owns the summary sheet, so that opening and closing it does not re-render the checklist. */
 export function InspectionActionBar({
   checklist,
   shouldShowErrors,
@@ -42,8 +41,6 @@ export function InspectionActionBar({
   const { haptics } = useServices();
   const [isSummaryOpen, setIsSummaryOpen] = useState(false);
   const { mission, kind, inspection } = checklist;
-  // `inspection` changes with each keystroke, so the memoized button depends on this instead.
-  const isStarted = inspection !== null;
   const blocker = describeBlocker(checklist);
 
   function startPhotos() {
@@ -65,7 +62,7 @@ export function InspectionActionBar({
             <FieldError message={blocker} />
           </View>
         )}
-        {isStarted ? (
+        {inspection ? (
           <Button label="Complete inspection" onPress={reviewInspection} />
         ) : (
           <Button label="Take photos" icon="camera" onPress={startPhotos} />

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { canHaveChargingCable, MAX_NOTE_LENGTH, type Mission } from '@/domain';
+import { canHaveChargingCable, MAX_NOTE_LENGTH } from '@/domain';
 import {
   InlineLabelField,
   ListCard,
@@ -9,6 +9,7 @@ import {
   type ChoiceProps,
 } from '@/src/components/ui';
 import type { InspectionReadings } from '@/src/sync/actions/inspectionActions';
+import type { Checklist } from './getChecklist';
 
 const KEY_OPTIONS = [0, 1, 2, 3, 4].map((count) => ({ value: count, label: String(count) }));
 const PRESENCE_OPTIONS = [
@@ -30,21 +31,21 @@ function ChoiceRow<Value>({ onChange, ...choice }: ChoiceProps<Value | null>) {
   );
 }
 
-interface OptionalFieldsProps extends Partial<
-  Pick<InspectionReadings, 'keyCount' | 'hasPapers' | 'hasChargingCable' | 'notes'>
-> {
-  vehicle: Mission['vehicle'];
+interface OptionalFieldsProps {
+  checklist: Checklist;
   onChange: (readings: Partial<InspectionReadings>) => void;
 }
 
 export function OptionalFields({
-  vehicle,
-  keyCount = null,
-  hasPapers = null,
-  hasChargingCable = null,
-  notes = '',
+  checklist: { mission, inspection },
   onChange,
 }: OptionalFieldsProps) {
+  const {
+    keyCount = null,
+    hasPapers = null,
+    hasChargingCable = null,
+    notes = '',
+  } = inspection ?? {};
   return (
     <Section title="Optional">
       <ListCard>
@@ -60,7 +61,7 @@ export function OptionalFields({
           value={hasPapers}
           onChange={(value) => onChange({ hasPapers: value })}
         />
-        {canHaveChargingCable(vehicle) && (
+        {canHaveChargingCable(mission.vehicle) && (
           <ChoiceRow
             label="Charging cable"
             options={PRESENCE_OPTIONS}

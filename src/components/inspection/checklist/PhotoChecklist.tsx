@@ -46,11 +46,7 @@ function PhotoReviewSheet({ photo, onRetake, onClose }: PhotoReviewSheetProps) {
 }
 
 /** Shows the recorded damage. A tap starts a new one at that position. */
-function DamageDiagram({
-  mission,
-  kind,
-  damages,
-}: Pick<Checklist, 'mission' | 'kind' | 'damages'>) {
+function DamageDiagram({ checklist: { mission, kind, damages } }: { checklist: Checklist }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
 
@@ -68,18 +64,13 @@ function DamageDiagram({
   );
 }
 
-interface PhotoChecklistProps extends Pick<Checklist, 'mission' | 'kind' | 'photos' | 'damages'> {
+interface PhotoChecklistProps {
+  checklist: Checklist;
   shouldShowErrors: boolean;
 }
 
-/** Memoized by content, because each keystroke rebuilds the inspection's records. */
-export function PhotoChecklist({
-  mission,
-  kind,
-  photos,
-  damages,
-  shouldShowErrors,
-}: PhotoChecklistProps) {
+export function PhotoChecklist({ checklist, shouldShowErrors }: PhotoChecklistProps) {
+  const { mission, kind, photos } = checklist;
   const navigation = useNavigation();
   const [reviewedAngle, setReviewedAngle] = useState<ChecklistAngle | null>(null);
   const reviewedPhoto = reviewedAngle && findAnglePhoto(photos, reviewedAngle);
@@ -115,7 +106,7 @@ export function PhotoChecklist({
         </View>
         <View className="w-24 gap-1.5">
           {renderSlot('front')}
-          <DamageDiagram mission={mission} kind={kind} damages={damages} />
+          <DamageDiagram checklist={checklist} />
           {renderSlot('rear')}
         </View>
         <View className="justify-between py-8">

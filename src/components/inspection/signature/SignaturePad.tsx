@@ -51,7 +51,7 @@ function useStrokeGesture(scale: number, onStrokeEnd: (points: StrokePoint[]) =>
 interface SignaturePadProps {
   /** The signature's `strokesSvg`, which is `''` while the pad is empty. */
   value: string;
-  /** Called at the end of each stroke, so drawing re-renders only the pad. */
+  /** Called at the end of each stroke. */
   onChange: (strokesSvg: string) => void;
   error?: string;
 }
