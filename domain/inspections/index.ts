@@ -7,3 +7,4 @@ export * from './parseOdometerKm';
 export * from './signature';
 export * from './signatureStrokes';
 export * from './getLockReason';
+export * from './distance';

@@ -18,14 +18,14 @@ const FONT_PATHS = {
   mono: require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansMono.ttf'),
 };
 
-const PAGE_NUMBER_WIDTH = 80;
+const PAGE_LABEL_WIDTH = 150;
 
 function drawFooters(document: PdfDocument, footer: string): void {
   const pageCount = document.bufferedPageRange().count;
   const box = { x: CONTENT_LEFT, y: CONTENT_BOTTOM + 22, width: CONTENT_WIDTH };
-  const footerBox = { ...box, width: CONTENT_WIDTH - PAGE_NUMBER_WIDTH };
+  const footerBox = { ...box, width: CONTENT_WIDTH - PAGE_LABEL_WIDTH };
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-    const pageLabel = `Page ${pageIndex + 1} of ${pageCount}`;
+    const pageLabel = `Made with Keyroute · Page ${pageIndex + 1} of ${pageCount}`;
     document.switchToPage(pageIndex);
     drawRule(document, CONTENT_BOTTOM + 14);
     drawText(document, [{ text: footer, style: 'caption' }], footerBox);

@@ -48,6 +48,14 @@ async function renderText(records: Partial<MissionRecords>, overrides?: Partial<
 }
 
 describe('renderConditionReport', () => {
+  test('starts with the transport company’s name', async () => {
+    expect(await renderText({})).toMatch(/^Nordvia Transfers/);
+  });
+
+  test('names Keyroute only in the footer', async () => {
+    expect(await renderText({})).not.toMatch(/Keyroute(?! · Page)/);
+  });
+
   test('compares the readings', async () => {
     expect(await renderText({})).toContain(
       'Odometer 50,000 km 50,125 km +125 km\nFuel 75% 65% -10%',

@@ -24,7 +24,12 @@ export async function renderConditionReport(
 
   return renderPdf({ title, footer }, (document) => {
     document.info.Keywords = getReportFingerprint(report);
-    drawHeader(document, 'Condition report', `${mission.reference} · ${getRouteName(mission)}`);
+    drawHeader(
+      document,
+      mission.logisticsOrgName,
+      'Condition report',
+      `${mission.reference} · ${getRouteName(mission)}`,
+    );
     drawSummary(document, report);
     drawReadings(document, report);
     drawDamage(document, report);

@@ -5,7 +5,7 @@ import { listReportPhotos, type ConditionReport } from '../conditionReport';
 import { describeMissingFile } from './drawPhotoGrid';
 
 const EXPLANATION =
-  'The photos in this report are reduced copies. Each checksum was computed from the original file when Keyroute received it, and would differ if that file were altered.';
+  'The photos in this report are reduced copies. Each checksum was computed from the original file when it was uploaded, and would differ if that file were altered.';
 const EXPLANATION_GAP = 8;
 const MIN_SECTION_HEIGHT = 120;
 
