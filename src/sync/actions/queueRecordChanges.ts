@@ -1,7 +1,6 @@
-import type { ErrorCode } from '@/domain';
+import { getLockReason, type ErrorCode } from '@/domain';
 import type { AppThunk, RootState } from '@/src/createStore';
 import { selectDriverMission } from '../missions/driverMissionSelectors';
-import { getLockReason } from '../missions/getLockReason';
 import { selectServerRecord } from '../missions/snapshotSelectors';
 import {
   getWriteId,

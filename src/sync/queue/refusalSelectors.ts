@@ -1,9 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { ErrorCode } from '@/domain';
+import { getLockReason, type ErrorCode } from '@/domain';
 import type { RootState } from '@/src/createStore';
 import { queryExpenses } from '@/src/store/queries/missionQueries';
 import { selectDriverMission } from '../missions/driverMissionSelectors';
-import { getLockReason } from '../missions/getLockReason';
 import { selectServerDocuments, selectServerRecord } from '../missions/snapshotSelectors';
 import type { Capture } from '../outbox/capture';
 import { getWriteId, type Command } from '../outbox/command';

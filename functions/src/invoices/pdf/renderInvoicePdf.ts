@@ -99,7 +99,12 @@ export function renderInvoicePdf(invoice: Invoice): Promise<Buffer> {
   const title = isDraft ? 'Draft invoice' : `Invoice ${invoice.invoiceNumber}`;
 
   return renderPdf({ title, footer: `${title} · ${invoice.company.name}` }, (document) => {
-    drawHeader(document, title, isDraft ? 'Not valid for payment' : 'Vehicle transfer services');
+    drawHeader(
+      document,
+      invoice.company.name,
+      title,
+      isDraft ? 'Not valid for payment' : 'Vehicle transfer services',
+    );
     drawInvoiceSummary(document, invoice);
     drawInvoiceLines(document, invoice);
     drawInvoiceTotals(document, invoice);
