@@ -57,10 +57,9 @@ const UPWARD_TYPES = {
 const DEEP_RELATIVE = { regex: '^\\.\\./\\.\\./', message: 'Use the @/ alias.' };
 const FIREBASE = { regex: '^@?firebase', message: 'Only src/services/firebase imports Firebase.' };
 const REACT = { regex: '^(react|expo)', message: 'This layer runs without React or Expo.' };
-const INTERRUPTIBLE_RENDER = {
-  selector: 'CallExpression[callee.name=/^(useDeferredValue|useTransition|startTransition)$/]',
-  message:
-    'FlashList passes undefined to renderItem if a render that changes its data is interrupted.',
+const RENDER_TUNING = {
+  selector: 'CallExpression[callee.name=/^(memo|useDeferredValue|useTransition|startTransition)$/]',
+  message: 'Components render plainly. See "Memoization" in docs/architecture.md.',
 };
 
 function restrictImports(files, patterns, ignores = []) {
@@ -154,9 +153,9 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**'],
-    // None of these changes the data of a mounted list.
-    ignores: ['**/DeferredMount.tsx', '**/OverlayProvider.tsx', '**/StepBodies.tsx'],
-    rules: { 'no-restricted-syntax': ['error', INTERRUPTIBLE_RENDER] },
+    // It defers a modal's unmounting, for iOS and not for speed.
+    ignores: ['**/OverlayProvider.tsx'],
+    rules: { 'no-restricted-syntax': ['error', RENDER_TUNING] },
   },
   restrictImports(['**/*.{ts,tsx}'], []),
   restrictImports(['src/**'], [FIREBASE, UPWARD_TYPES], ['src/services/firebase/**']),

@@ -7,7 +7,12 @@ import { Stack } from './Stack';
 export function StackContainer({ children }: PropsWithChildren) {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
+      <Stack.Navigator
+        // The tabs stay mounted under every screen, and would render on each of a driver's keystrokes.
+        screenOptions={({ route }) => ({ headerShown: false, freezeOnBlur: route.name === 'Home' })}
+      >
+        {children}
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

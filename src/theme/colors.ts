@@ -7,6 +7,8 @@ export const colors = {
   selected: '#16334A',
   border: '#263246',
   borderStrong: '#334155',
+  divider: '#1E293B',
+  heroBorder: '#1D4A73',
   scrim: '#020617',
 
   text: '#FFFFFF',
@@ -24,6 +26,9 @@ export const colors = {
   pink: '#F0ABFC',
   lime: '#BEF264',
 
+  chartCost: '#3B6FE0',
+  hatch: '#7C8BA1',
+
   brand: '#0EA5E9',
   primary: '#027BBD',
   primaryDark: '#2563EB',
@@ -39,6 +44,7 @@ export type ColorName = keyof typeof colors;
 
 export const gradients = {
   button: [colors.primary, colors.primaryDark],
+  hero: ['#0F3050', '#14224F'],
   /** For the logo and progress only: white text on it fails the contrast minimum. */
   brand: [colors.brand, colors.primaryDark],
 } as const;

@@ -4,11 +4,20 @@ import { findAccessibilityProblems } from '../support/browser/findAccessibilityP
 
 const UNDRAWN_MAP_SELECTOR = '[data-testid=map]:not(:has(canvas[aria-busy=false]))';
 
+const SMALL_INSETS = { top: 24, bottom: 0 };
+const NOTCH_INSETS = { top: 59, bottom: 34 };
+
 /** The default size comes last, so the test continues in it. */
 const VARIANTS = [
-  { directory: '360x640', width: 360, height: 640, fontScale: 1 },
-  { directory: '360x640-large-text', width: 360, height: 640, fontScale: 1.3 },
-  { directory: '390x844', width: 390, height: 844, fontScale: 1 },
+  { directory: '360x640', width: 360, height: 640, fontScale: 1, insets: SMALL_INSETS },
+  {
+    directory: '360x640-large-text',
+    width: 360,
+    height: 640,
+    fontScale: 1.3,
+    insets: SMALL_INSETS,
+  },
+  { directory: '390x844', width: 390, height: 844, fontScale: 1, insets: NOTCH_INSETS },
 ];
 
 /** Imitates the phone's text size setting by overriding the type scale's classes. */
@@ -20,10 +29,10 @@ function getFontScaleCss(fontScale: number): string {
   return [...textRules, `input, textarea { zoom: ${fontScale} }`].join('\n');
 }
 
-/** A resize takes a few frames to pass through `onLayout` handlers, and may load other images. */
+/** New insets and a resize take a few frames to pass through `onLayout` handlers, and may load other images. */
 function waitForLayout(page: Page): Promise<void> {
   return page.evaluate(async () => {
-    for (let frame = 0; frame < 6; frame++) await new Promise(requestAnimationFrame);
+    for (let frame = 0; frame < 12; frame++) await new Promise(requestAnimationFrame);
     const visibleImages = [...document.images].filter((image) => image.loading !== 'lazy');
     await Promise.allSettled(visibleImages.map((image) => image.decode()));
   });
@@ -31,7 +40,9 @@ function waitForLayout(page: Page): Promise<void> {
 
 /** Writes `screenshots/<variant>/<name>.png` for each variant, and checks accessibility. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const { directory, fontScale, ...viewport } of VARIANTS) {
+  const session = await page.context().newCDPSession(page);
+  for (const { directory, fontScale, insets, ...viewport } of VARIANTS) {
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.addStyleTag({ content: getFontScaleCss(fontScale) });
     await page.setViewportSize(viewport);
     await waitForLayout(page);

@@ -54,7 +54,6 @@ export * from './overlays/OverlayProvider';
 export * from './structure/AppHeader';
 export * from './structure/BrandHeader';
 export * from './structure/Card';
-export * from './structure/DeferredMount';
 export * from './structure/ListRow';
 export * from './structure/NavHeader';
 export * from './structure/QueryList';

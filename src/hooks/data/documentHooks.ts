@@ -22,7 +22,8 @@ export function useDocuments<Name extends CollectionName>(
     error: currentData?.error,
     retry: () => dispatch(retryFailedQueries()),
     unreadableCount,
-    isTruncated: query !== null && 'limit' in query && matchCount >= query.limit,
+    isTruncated:
+      currentData?.isPartial || (query !== null && 'limit' in query && matchCount >= query.limit),
   };
 }
 
@@ -45,15 +46,16 @@ export function useDocument<Name extends CollectionName>(
 
 /**
  * Counts the matches of `query` on the server. An aggregation is not live, so it runs again whenever
- * `refreshKey` changes: pass something derived from a live list.
+ * `refreshKey` changes: pass something derived from a live list. Offline, it is the last count.
  */
 export function useDocumentCount(query: CollectionQuery, refreshKey: unknown): number | undefined {
   const isOffline = useIsOffline();
   const { currentData, refetch } = api.useCountDocumentsQuery(query);
+  const { currentData: storedCount } = api.useReadStoredCountQuery(query);
   useEffect(() => {
     if (!isOffline) void refetch();
   }, [isOffline, refetch, refreshKey]);
-  return currentData;
+  return currentData ?? storedCount ?? undefined;
 }
 
 const { initiate, select } = api.endpoints.watchDocuments;

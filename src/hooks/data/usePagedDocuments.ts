@@ -21,13 +21,14 @@ export function usePagedDocuments<Name extends CollectionName>(
   const previous = useDocuments(
     limit > query.limit && !current.data ? { ...query, limit: limit - query.limit } : null,
   );
+  const matchCount = (current.data?.length ?? 0) + (current.unreadableCount ?? 0);
 
   return {
     ...current,
     data: current.data ?? previous.data,
     isLoadingMore: previous.data !== undefined && !current.error,
     loadMore: () => {
-      if (current.isTruncated) setPaging({ queryKey, limit: limit + query.limit });
+      if (matchCount === limit) setPaging({ queryKey, limit: limit + query.limit });
     },
   };
 }

@@ -14,7 +14,7 @@ import {
   type SnapshotMetadata,
 } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
-import { parseDocument, parseDocuments } from '@/domain';
+import { parseDocument, parseDocuments, type ParsedDocuments } from '@/domain';
 import type { Database, DocumentQuery, DocumentWrite, CollectionQuery } from '../Database';
 import type { FirebaseClients } from './createFirebaseClients';
 import { runFirebaseRequest, toAppError } from './firebaseErrors';
@@ -29,19 +29,29 @@ function toFirestoreQuery(firestore: Firestore, query: CollectionQuery) {
 function watchSnapshots(
   firestore: Firestore,
   query: DocumentQuery,
-  onChange: (snapshots: DocumentSnapshot[], metadata: SnapshotMetadata) => void,
+  onChange: (
+    snapshots: DocumentSnapshot[],
+    metadata: SnapshotMetadata,
+    changedIds: string[],
+  ) => void,
   onError: (error: unknown) => void,
 ) {
   // Without metadata changes, the server's confirmation of a cached result raises no event.
   const options = { includeMetadataChanges: true };
   if ('id' in query) {
     return onSnapshot(doc(firestore, query.collection, query.id), options, {
-      next: (snapshot) => onChange(snapshot.exists() ? [snapshot] : [], snapshot.metadata),
+      next: (snapshot) =>
+        onChange(snapshot.exists() ? [snapshot] : [], snapshot.metadata, [query.id]),
       error: onError,
     });
   }
   return onSnapshot(toFirestoreQuery(firestore, query), options, {
-    next: (snapshot) => onChange(snapshot.docs, snapshot.metadata),
+    next: (snapshot) =>
+      onChange(
+        snapshot.docs,
+        snapshot.metadata,
+        snapshot.docChanges().map(({ doc: { id } }) => id),
+      ),
     error: onError,
   });
 }
@@ -54,13 +64,28 @@ export function createDatabase({ firestore, liteFirestore }: FirebaseClients): D
   return {
     watchDocuments: (query, onResult, onError, onDisconnect) => {
       const handleError = (error: unknown) => onError(toAppError(error));
-      const handleChange = (snapshots: DocumentSnapshot[], metadata: SnapshotMetadata) => {
+      // A board can hold thousands of documents, so each is parsed once for each change.
+      const parsedById = new Map<string, ParsedDocuments<typeof query.collection>>();
+      const handleChange = (
+        snapshots: DocumentSnapshot[],
+        metadata: SnapshotMetadata,
+        changedIds: string[],
+      ) => {
+        changedIds.forEach((id) => parsedById.delete(id));
         if (metadata.fromCache) {
           onDisconnect?.();
           return;
         }
-        const { documents, unreadableIds } = parseDocuments(query.collection, snapshots);
-        onResult(documents, unreadableIds);
+        const results = snapshots.map((snapshot) => {
+          const parsed =
+            parsedById.get(snapshot.id) ?? parseDocuments(query.collection, [snapshot]);
+          parsedById.set(snapshot.id, parsed);
+          return parsed;
+        });
+        onResult(
+          results.flatMap(({ documents }) => documents),
+          results.flatMap(({ unreadableIds }) => unreadableIds),
+        );
       };
       return watchSnapshots(firestore, query, handleChange, handleError);
     },

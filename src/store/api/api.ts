@@ -13,7 +13,7 @@ export const api = createApi({
         const { extra, getState } = getApiContext(endpointApi);
         const { user } = getState().session;
         return {
-          data: user ? { documents: await extra.queryCache.readResult(user.id, query) } : {},
+          data: (user && (await extra.queryCache.readResult(user.id, query))) ?? {},
         };
       },
       onCacheEntryAdded: async (query, entry) => {
@@ -30,7 +30,20 @@ export const api = createApi({
 
     countDocuments: build.query<number, CollectionQuery>({
       queryFn: (query, endpointApi) =>
-        runRequest(endpointApi, ({ database }) => database.countDocuments(query)),
+        runRequest(endpointApi, async ({ database, queryCache }) => {
+          const { user } = getApiContext(endpointApi).getState().session;
+          const count = await database.countDocuments(query);
+          if (user) void queryCache.writeCount(user.id, query, count);
+          return count;
+        }),
+    }),
+
+    readStoredCount: build.query<number | null, CollectionQuery>({
+      queryFn: async (query, endpointApi) => {
+        const { extra, getState } = getApiContext(endpointApi);
+        const { user } = getState().session;
+        return { data: (user && (await extra.queryCache.readCount(user.id, query))) ?? null };
+      },
     }),
 
     getMediaUrl: build.query<string, string>({

@@ -25,7 +25,10 @@ async function createOverfullCache() {
 test('a stored result is read back', async () => {
   const { cache } = await createFilledCache();
 
-  expect(await cache.readResult('user-1', QUERY)).toEqual(MISSIONS);
+  expect(await cache.readResult('user-1', QUERY)).toEqual({
+    documents: MISSIONS,
+    isPartial: false,
+  });
 });
 
 test('one user’s result is a miss for another', async () => {
@@ -41,12 +44,15 @@ test('a truncated entry is a miss', async () => {
   expect(await cache.readResult('user-1', QUERY)).toBeUndefined();
 });
 
-test('an oversized result is stored in part', async () => {
+test('an oversized result is stored in part, and marked', async () => {
   const { cache } = await createFilledCache();
 
   await cache.writeResult('user-1', QUERY, [LARGE_MISSION, LARGE_MISSION]);
 
-  expect(await cache.readResult('user-1', QUERY)).toHaveLength(1);
+  expect(await cache.readResult('user-1', QUERY)).toEqual({
+    documents: [LARGE_MISSION],
+    isPartial: true,
+  });
 });
 
 test('eviction bounds the total size', async () => {
@@ -62,7 +68,10 @@ test('eviction keeps the result of an active query, although it is the oldest', 
 
   await cache.evictResults('user-1', [QUERY]);
 
-  expect(await cache.readResult('user-1', QUERY)).toEqual(MISSIONS);
+  expect(await cache.readResult('user-1', QUERY)).toEqual({
+    documents: MISSIONS,
+    isPartial: false,
+  });
 });
 
 test('a truncated entry does not stop eviction', async () => {

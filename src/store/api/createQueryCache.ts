@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { parseDocument, type CollectionName, type DocumentOf } from '@/domain';
-import type { DocumentQuery } from '@/src/services/Database';
+import type { CollectionQuery, DocumentQuery } from '@/src/services/Database';
 import { parseJson } from '@/src/services/parseJson';
 import type { KeyValueStorage } from '@/src/services/storageServices';
 import { getUserStorageKey } from '../storageKeys';
@@ -9,7 +9,27 @@ import { getUserStorageKey } from '../storageKeys';
 const MAX_ENTRY_LENGTH = 600_000;
 const MAX_TOTAL_LENGTH = 4_000_000;
 
-const entrySchema = z.object({ savedAt: z.number(), documents: z.array(z.unknown()) });
+const entrySchema = z.object({
+  savedAt: z.number(),
+  documents: z.array(z.unknown()).default([]),
+  /** True if `documents` is only the leading part of the result. */
+  isPartial: z.boolean().default(false),
+  count: z.int().optional(),
+});
+
+/** Returns the leading `documents` whose JSON fits in `MAX_ENTRY_LENGTH`. */
+function takeFittingDocuments<Document>(documents: Document[]): Document[] {
+  let totalLength = 0;
+  const overflowIndex = documents.findIndex((document) => {
+    totalLength += JSON.stringify(document).length;
+    return totalLength > MAX_ENTRY_LENGTH;
+  });
+  return overflowIndex === -1 ? documents : documents.slice(0, overflowIndex);
+}
+
+function getCountKey(userId: string, query: CollectionQuery): string {
+  return `${getEntryKey(userId, query)}/count`;
+}
 
 function getEntryKey(userId: string, query: DocumentQuery): string {
   return getUserStorageKey(userId, 'queries', JSON.stringify(query));
@@ -22,14 +42,22 @@ export function createQueryCache(storage: KeyValueStorage) {
     return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   }
 
+  /** On a full disk the previous entry stays. Nothing is lost, because the server has the data. */
+  async function writeEntry(key: string, entry: Partial<z.infer<typeof entrySchema>>) {
+    await storage.setItem(key, JSON.stringify({ ...entry, savedAt: Date.now() })).catch(() => {});
+  }
+
   return {
     /** An entry that no longer matches its schema is a cache miss. */
     async readResult(userId: string, query: DocumentQuery) {
       try {
         const json = await storage.getItem(getEntryKey(userId, query));
         if (json === null) return undefined;
-        const { documents } = entrySchema.parse(JSON.parse(json));
-        return documents.map((document) => parseDocument(query.collection, document));
+        const { documents, isPartial } = entrySchema.parse(JSON.parse(json));
+        return {
+          documents: documents.map((document) => parseDocument(query.collection, document)),
+          isPartial,
+        };
       } catch {
         return undefined;
       }
@@ -41,16 +69,19 @@ export function createQueryCache(storage: KeyValueStorage) {
       query: DocumentQuery,
       documents: DocumentOf<CollectionName>[],
     ): Promise<void> {
-      const json = JSON.stringify({ savedAt: Date.now(), documents });
-      if (json.length > MAX_ENTRY_LENGTH) {
-        return this.writeResult(
-          userId,
-          query,
-          documents.slice(0, Math.floor(documents.length / 2)),
-        );
-      }
-      // On a full disk the previous result stays. Nothing is lost: the server has this one.
-      await storage.setItem(getEntryKey(userId, query), json).catch(() => undefined);
+      const storedDocuments = takeFittingDocuments(documents);
+      await writeEntry(getEntryKey(userId, query), {
+        documents: storedDocuments,
+        isPartial: storedDocuments.length < documents.length,
+      });
+    },
+
+    async readCount(userId: string, query: CollectionQuery): Promise<number | undefined> {
+      return parseJson(entrySchema, await storage.getItem(getCountKey(userId, query)))?.count;
+    },
+
+    writeCount(userId: string, query: CollectionQuery, count: number): Promise<void> {
+      return writeEntry(getCountKey(userId, query), { count });
     },
 
     removeResult(userId: string, query: DocumentQuery): Promise<void> {

@@ -17,6 +17,8 @@ const RESULT_TIMEOUT_MS = 8 * SECOND_MS;
 export interface WatchResult {
   /** Absent until the query cache or the server provides a result. */
   documents?: DocumentOf<CollectionName>[];
+  /** True while `documents` is a stored result that was too large to store whole. */
+  isPartial?: boolean;
   /** The matches that this version of the app cannot parse. */
   unreadableIds?: string[];
   error?: AppErrorData;
@@ -62,7 +64,7 @@ export function watchQuery(
 
   const resubscribe = () => {
     queryRetries.delete(resubscribe);
-    updateResult(({ documents, unreadableIds }) => ({ documents, unreadableIds }));
+    updateResult(({ error: _error, ...result }) => result);
     unsubscribe = database.watchDocuments(query, handleResult, handleError, startResultTimer);
   };
 

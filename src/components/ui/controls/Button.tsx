@@ -1,13 +1,15 @@
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, View, type GestureResponderEvent } from 'react-native';
 import { colors, gradients, withOpacity } from '@/src/theme/colors';
 import { GradientFill } from '../display/GradientFill';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
+import { useTapShield } from '../overlays/TapShield';
 
 const VARIANTS = {
   primary: { color: 'text', className: 'bg-primaryDark px-5' },
   secondary: { color: 'text', className: 'border border-borderStrong bg-raised px-4' },
   success: { color: 'success', className: 'border border-success bg-success/10 px-4' },
+  warning: { color: 'ink', className: 'bg-warning px-4' },
   danger: { color: 'danger', className: 'border border-danger/50 bg-danger/10 px-4' },
   link: { color: 'accent', className: '' },
 } as const;
@@ -39,6 +41,7 @@ export function Button({
   accessibilityLabel = label,
   className = '',
 }: ButtonProps) {
+  const shieldTaps = useTapShield();
   const { color, className: variantClass } = VARIANTS[variant];
   const sizeClass = size === 'regular' ? 'min-h-14' : 'min-h-12';
   const opacityClass = isDisabled ? 'opacity-50' : 'opacity-100';
@@ -49,7 +52,10 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={(event?: GestureResponderEvent) => {
+        if (event) shieldTaps(event.nativeEvent.pageY);
+        onPress();
+      }}
       className={`min-w-12 flex-row items-center justify-center gap-2 rounded-full py-1 active:opacity-70 ${sizeClass} ${variantClass} ${opacityClass} ${className}`}
       style={variant === 'primary' ? PRIMARY_GLOW : undefined}
     >

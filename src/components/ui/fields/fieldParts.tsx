@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 
 interface FieldButtonProps {
   icon: IconName;
@@ -26,6 +27,7 @@ export function FieldButton({ icon, label, onPress }: FieldButtonProps) {
 export const INVALID_FORM_MESSAGE = 'Check the marked fields.';
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" className="flex-row gap-2">

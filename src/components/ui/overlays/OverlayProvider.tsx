@@ -11,6 +11,7 @@ import {
   type ToastRef,
   type ToastHandle,
 } from './OverlayContext';
+import { TapShield, TapShieldProvider } from './TapShield';
 import { Toast } from './Toast';
 
 /**
@@ -60,19 +61,23 @@ export function OverlayProvider({ children }: PropsWithChildren) {
 
   return (
     <OverlayContext value={overlays}>
-      <DialogContext value={dialog}>{children}</DialogContext>
-      {(rootDialog ?? previousRootDialog) && (
-        <Modal
-          transparent
-          statusBarTranslucent
-          navigationBarTranslucent
-          aria-label={rootDialog?.title}
-          onRequestClose={() => rootDialog?.onAnswer(false)}
-        >
-          {rootDialog && <ConfirmDialog {...rootDialog} />}
-        </Modal>
-      )}
-      <Toast ref={rootToastRef} />
+      <TapShieldProvider>
+        <DialogContext value={dialog}>{children}</DialogContext>
+        {(rootDialog ?? previousRootDialog) && (
+          <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            aria-label={rootDialog?.title}
+            onRequestClose={() => rootDialog?.onAnswer(false)}
+          >
+            {rootDialog && <ConfirmDialog {...rootDialog} />}
+            <TapShield />
+          </Modal>
+        )}
+        <Toast ref={rootToastRef} />
+        <TapShield />
+      </TapShieldProvider>
     </OverlayContext>
   );
 }

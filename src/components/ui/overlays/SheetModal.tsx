@@ -17,6 +17,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmDialog } from './ConfirmDialog';
 import { DialogContext, useOverlays, type ToastHandle } from './OverlayContext';
+import { TapShield } from './TapShield';
 import { Toast } from './Toast';
 
 interface SheetProps {
@@ -87,6 +88,7 @@ function SheetHost({ sheet }: { sheet: SheetProps }) {
         </NestedSheetsContext>
         {dialog && <ConfirmDialog {...dialog} />}
         <Toast ref={toastRef} />
+        <TapShield />
       </GestureHandlerRootView>
     </Modal>
   );

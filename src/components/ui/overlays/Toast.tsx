@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import type { ToastContent, ToastRef } from './OverlayContext';
 
 const SUCCESS_DURATION_MS = 2000;
@@ -12,6 +13,7 @@ const ERROR_DURATION_MS = 6000;
 
 function ToastMessage({ message }: MessageComponentProps) {
   const { top } = useSafeAreaInsets();
+  useAnnouncement(message.message);
   const isError = message.type === 'danger';
 
   return (

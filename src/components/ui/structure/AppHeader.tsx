@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useActiveRole } from '@/src/hooks/useSession';
 import { Avatar } from '../display/Avatar';
@@ -7,8 +8,14 @@ import { Logo } from '../display/Logo';
 import { Text } from '../display/Text';
 import { SessionExpiredNotice } from '../feedback/SessionExpiredNotice';
 
+interface AppHeaderProps {
+  title: string;
+  /** The tab's own controls, which replace the profile button. */
+  trailing?: ReactNode;
+}
+
 /** The header of a tab: its title, the organization switcher and the profile button. */
-export function AppHeader({ title }: { title: string }) {
+export function AppHeader({ title, trailing }: AppHeaderProps) {
   const navigation = useNavigation();
   const { membership } = useActiveRole();
   return (
@@ -29,14 +36,16 @@ export function AppHeader({ title }: { title: string }) {
             <Icon name="chevron-down" size={14} />
           </View>
         </Pressable>
-        <Pressable
-          role="button"
-          aria-label="Your profile"
-          onPress={() => navigation.navigate('Profile')}
-          className="active:opacity-70"
-        >
-          <Avatar name={membership.fullName} size="medium" />
-        </Pressable>
+        {trailing ?? (
+          <Pressable
+            role="button"
+            aria-label="Your profile"
+            onPress={() => navigation.navigate('Profile')}
+            className="active:opacity-70"
+          >
+            <Avatar name={membership.fullName} size="medium" />
+          </Pressable>
+        )}
       </View>
       <SessionExpiredNotice />
     </View>

@@ -17,6 +17,9 @@ interface QueryListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType'>
   subject: string;
   /** Scrolls with the rows, and stays mounted in every state. */
   header?: ReactElement;
+  footer?: ReactElement;
+  /** For rows that draw their own dividers, and need no gap. */
+  isCompact?: boolean;
   emptyState: ReactElement;
   renderItem: (item: Item) => ReactElement;
 }
@@ -26,14 +29,18 @@ export function QueryList<Item extends { id: string }>({
   result,
   subject,
   header,
+  footer,
+  isCompact = false,
   emptyState,
   renderItem,
   getItemType,
 }: QueryListProps<Item>) {
   const { unreadableCount = 0 } = result;
   const renderRow = useCallback(
-    ({ item }: { item: Item }) => <View className="pb-2">{renderItem(item)}</View>,
-    [renderItem],
+    ({ item }: { item: Item }) => (
+      <View className={isCompact ? '' : 'pb-2'}>{renderItem(item)}</View>
+    ),
+    [isCompact, renderItem],
   );
 
   return (
@@ -58,7 +65,9 @@ export function QueryList<Item extends { id: string }>({
       ListFooterComponent={
         result.isLoadingMore ? (
           <ActivityIndicator color={colors.accent} aria-label="Loading more" />
-        ) : null
+        ) : (
+          footer
+        )
       }
       onEndReached={result.loadMore}
       onEndReachedThreshold={0.5}
