@@ -1,4 +1,4 @@
-import { parseAmountCents } from './parseAmountCents';
+import { createAmountTextSchema, getMarkedCurrency, parseAmountCents } from './parseAmountCents';
 
 test.each([
   ['1,23', 123],
@@ -32,3 +32,34 @@ test.each([
 ])('rejects %j with %s', (text, code) => {
   expect(parseAmountCents(text)).toEqual({ isValid: false, code });
 });
+
+test.each([
+  ['£20', 'GBP'],
+  ['45 CHF', 'CHF'],
+  ['chf 45', 'CHF'],
+  ['100 ZŁ', 'PLN'],
+  ['12 euros', 'EUR'],
+  ['$20 CAD', 'CAD'],
+  ['$20', null],
+  ['20 kr.', null],
+  ['20', null],
+])('the marked currency of %j is %s', (text, expectedCurrency) => {
+  expect(getMarkedCurrency(text)).toBe(expectedCurrency);
+});
+
+test.each([
+  ['20', 'EUR'],
+  ['€20', 'EUR'],
+  ['20 kr.', 'SEK'],
+])('%j is accepted as an amount in %s', (text, currency) => {
+  expect(createAmountTextSchema(currency).parse(text)).toBe(2000);
+});
+
+test.each(['£20', '45 CHF', '$20', '¥20', '€20 GBP'])(
+  '%j is refused as an amount in EUR',
+  (text) => {
+    expect(createAmountTextSchema('EUR').safeParse(text).error?.issues).toMatchObject([
+      { message: 'This amount is in EUR, but you typed another currency.' },
+    ]);
+  },
+);

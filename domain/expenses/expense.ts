@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import {
   calendarDateSchema,
-  createParsedTextSchema,
+  createAmountTextSchema,
   currencySchema,
+  DAY_MS,
   idSchema,
   ownedDocumentSchema,
-  parseAmountCents,
 } from '../common';
+import { getStatusTime, type Mission } from '../missions/mission';
 
 export const MAX_EXPENSE_CENTS = 1_000_000;
 
@@ -41,11 +42,26 @@ export const expenseSchema = expenseOwnerFieldsSchema.extend({
 });
 export type Expense = z.infer<typeof expenseSchema>;
 
-export const expenseFormSchema = expenseOwnerFieldsSchema
-  .pick({ category: true, currency: true, spentAt: true })
-  .extend({
-    amount: createParsedTextSchema(parseAmountCents).pipe(
-      expenseOwnerFieldsSchema.shape.amountCents,
-    ),
+export function createExpenseFormSchema(currency: string) {
+  return expenseOwnerFieldsSchema.pick({ category: true, currency: true, spentAt: true }).extend({
+    amount: createAmountTextSchema(currency).pipe(expenseOwnerFieldsSchema.shape.amountCents),
     hasReceipt: z.literal(true, 'Add a photo of the receipt.'),
   });
+}
+
+/** Covers the journeys to the pickup and back home, and any time zone's offset from UTC. */
+const EXPENSE_DATE_MARGIN_MS = 2 * DAY_MS;
+
+/** An open mission's period extends to `now`, or to its deadline if that is later. */
+export function isDateOutsideMission(spentAt: string, mission: Mission, now: number): boolean {
+  const spentAtNoon = Date.parse(`${spentAt}T12:00Z`);
+  const endTime = mission.endedAt ?? Math.max(mission.deadline, now);
+  const startTime = Math.min(
+    getStatusTime(mission, 'picked_up') ?? endTime,
+    mission.earliestPickup,
+  );
+  return (
+    spentAtNoon < startTime - EXPENSE_DATE_MARGIN_MS ||
+    spentAtNoon > endTime + EXPENSE_DATE_MARGIN_MS
+  );
+}

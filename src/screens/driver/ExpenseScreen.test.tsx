@@ -29,6 +29,23 @@ test('an expense is saved with a receipt from the gallery', async () => {
   );
 });
 
+test('the currency follows the mark in the amount', async () => {
+  await renderExpenses();
+  await pressControl('Add expense');
+
+  await fillField('Amount', '£20');
+
+  expect(await screen.findByRole('button', { name: 'Currency: GBP' })).toBeOnTheScreen();
+});
+
+test('a date outside the mission shows a warning', async () => {
+  await renderExpenses([buildExpense({ spentAt: '2019-01-12' })]);
+
+  await pressControl(/Fuel/);
+
+  expect(await screen.findByText('Check the date')).toBeOnTheScreen();
+});
+
 test('closing the form keeps the draft', async () => {
   await renderExpenses();
   await pressControl('Add expense');

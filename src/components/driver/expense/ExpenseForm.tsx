@@ -2,9 +2,11 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import {
+  createExpenseFormSchema,
   EXPENSE_CATEGORY_LABELS,
-  expenseFormSchema,
+  getMarkedCurrency,
   getRouteName,
+  isDateOutsideMission,
   toAmountText,
   type Expense,
   type Mission,
@@ -22,11 +24,12 @@ import {
   DeleteRecordButton,
   DraftScreen,
   FieldError,
+  Notice,
   Section,
   toOptions,
   useDriverAction,
 } from '@/src/components/ui';
-import { fromCalendarDate, toCalendarDate } from '@/src/formatting/dates';
+import { formatDate, fromCalendarDate, toCalendarDate } from '@/src/formatting/dates';
 import { useDraft } from '@/src/hooks/driver/useDraft';
 import { useDraftValidation } from '@/src/hooks/driver/useDraftValidation';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
@@ -88,7 +91,8 @@ function useExpenseForm({ mission, photos, expense }: ExpenseFormProps, today: s
     ? toLocalPhoto(mission.id, newReceiptId)
     : photos.find((photo) => photo.id === expense?.receiptPhotoId);
   const hasReceipt = receipt !== undefined;
-  const validation = useDraftValidation(expenseFormSchema, { ...draft.values, hasReceipt });
+  const schema = createExpenseFormSchema(draft.values.currency);
+  const validation = useDraftValidation(schema, { ...draft.values, hasReceipt });
 
   /** Also stores `spentAt`, so that the default date does not change when the draft is resumed. */
   function setValues(changes: Partial<typeof draft.values>) {
@@ -140,7 +144,9 @@ export function ExpenseForm(props: ExpenseFormProps) {
           maxLength={MAX_AMOUNT_TEXT_LENGTH}
           value={draft.values.amount}
           error={form.getError('amount')}
-          onChangeText={(amount) => setValues({ amount })}
+          onChangeText={(amount) =>
+            setValues({ amount, currency: getMarkedCurrency(amount) ?? draft.values.currency })
+          }
           trailing={
             <CurrencyChip
               value={draft.values.currency}
@@ -155,6 +161,14 @@ export function ExpenseForm(props: ExpenseFormProps) {
           value={fromCalendarDate(draft.values.spentAt)}
           onChange={(timestamp) => setValues({ spentAt: toCalendarDate(timestamp) })}
         />
+        {isDateOutsideMission(draft.values.spentAt, mission, now) && (
+          <Notice
+            color="warning"
+            icon="calendar"
+            title="Check the date"
+            message={`This mission’s pickup is on ${formatDate(mission.earliestPickup)}. Dispatch will see that the date is different.`}
+          />
+        )}
       </Section>
       <Section title="Receipt · Required">
         <ReceiptField

@@ -1,0 +1,4 @@
+export * from './clientCharge';
+export * from './quote';
+export * from './rateCard';
+export * from './waiting';
