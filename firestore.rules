@@ -188,6 +188,20 @@ service cloud.firestore {
         && (isDispatcherOf(getMission(missionId)) || isDriverOf(getMission(missionId)));
     }
 
+    // What a client owes, which drivers never see.
+    match /clientCharges/{chargeId} {
+      allow read: if isDispatcherOf(resource.data);
+      allow read: if isClientOf(resource.data);
+    }
+
+    match /expenseReviews/{expenseId} {
+      allow read: if isDispatcherOf(resource.data) || isAssignedDriverOf(resource.data);
+    }
+
+    match /rateCards/{rateCardId} {
+      allow read: if isDispatcherOf(resource.data);
+    }
+
     match /declineReasons/{declineReasonId} {
       allow read: if isDispatcherOf(resource.data);
     }

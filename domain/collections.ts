@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { expenseSchema } from './expenses/expense';
+import { expenseReviewSchema } from './expenses/expenseReview';
 import { inspectionSchema } from './inspections/inspection';
 import { photoSchema } from './inspections/photo';
 import { signatureSchema } from './inspections/signature';
@@ -11,12 +12,16 @@ import { membershipSchema } from './organizations/membership';
 import { organizationSchema } from './organizations/organization';
 import { userSchema } from './organizations/user';
 import { savedPlaceSchema } from './places/place';
+import { clientChargeSchema } from './pricing/clientCharge';
+import { rateCardSchema } from './pricing/rateCard';
 import { missionProgressSchema, trackPointSchema } from './tracking/trackPoint';
 import { fleetSchema, vehicleSchema } from './vehicles/vehicle';
 
 const collectionSchemas = {
+  clientCharges: clientChargeSchema,
   declineReasons: declineReasonSchema,
   emailLogs: emailLogSchema,
+  expenseReviews: expenseReviewSchema,
   expenses: expenseSchema,
   fleets: fleetSchema,
   inspections: inspectionSchema,
@@ -28,6 +33,7 @@ const collectionSchemas = {
   missions: missionSchema,
   organizations: organizationSchema,
   photos: photoSchema,
+  rateCards: rateCardSchema,
   savedPlaces: savedPlaceSchema,
   signatures: signatureSchema,
   trackPoints: trackPointSchema,

@@ -11,5 +11,6 @@ export * from './media';
 export * from './missions';
 export * from './organizations';
 export * from './places';
+export * from './pricing';
 export * from './tracking';
 export * from './vehicles';

@@ -19,8 +19,10 @@ const EDITABLE_RECORD: Access = { ...CREATE_ONLY_RECORD, update: ['driver'], del
 
 /** Access to the documents of `buildSampleDocuments`. The type requires every collection. */
 export const ACCESS_TABLE: Record<CollectionName, Access> = {
+  clientCharges: { read: CLIENT_DATA_READERS },
   declineReasons: { read: ['dispatcher'] },
   emailLogs: { read: ['dispatcher'] },
+  expenseReviews: { read: ['dispatcher', 'driver'] },
   expenses: EDITABLE_RECORD,
   fleets: { read: CLIENT_DATA_READERS },
   inspections: EDITABLE_RECORD,
@@ -32,6 +34,7 @@ export const ACCESS_TABLE: Record<CollectionName, Access> = {
   missions: { read: MISSION_READERS },
   organizations: { read: CLIENT_DATA_READERS },
   photos: EDITABLE_RECORD,
+  rateCards: { read: ['dispatcher'] },
   savedPlaces: { read: CLIENT_DATA_READERS },
   signatures: EDITABLE_RECORD,
   trackPoints: CREATE_ONLY_RECORD,

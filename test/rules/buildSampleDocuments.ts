@@ -3,6 +3,7 @@ import type { CollectionName, EmailLog, Mission, MissionEvent, SavedPlace } from
 import { buildMembership, buildMissionPrice, buildStop, buildUser } from '../support/builders';
 import type { TestCompany } from '../support/emulator/createTestCompany';
 import { buildInvoice } from '../support/invoiceBuilders';
+import { buildPricingSamples } from './buildPricingSamples';
 import { recordBuilders, type Fields } from './ruleFixtures';
 
 /** A valid document, and a change that keeps it valid. */
@@ -64,6 +65,7 @@ export function buildSampleDocuments(
   const price = buildMissionPrice({ id: missionId, logisticsOrgId, driverId });
 
   return {
+    ...buildPricingSamples(mission, driverId),
     declineReasons: [declineReason, { text: 'Too far' }],
     emailLogs: [emailLog, { attemptCount: 2 }],
     expenses: [recordBuilders.expenses(ownerIds), { amountCents: 2500 }],
