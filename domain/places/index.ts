@@ -1,3 +1,4 @@
+export * from './address';
 export * from './coordinates';
 export * from './findNearestTown';
 export * from './getTownSpellings';
@@ -5,3 +6,4 @@ export * from './parseCoordinates';
 export * from './place';
 export * from './placeList';
 export * from './searchPlaces';
+export * from './timeZone';

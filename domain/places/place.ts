@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import {
+  createOptionalTextSchema,
   createRequiredTextSchema,
+  emailSchema,
   idSchema,
   MAX_ADDRESS_LENGTH,
   phoneSchema,
-  toSearchKey,
 } from '../common';
 import { coordinatesSchema } from './coordinates';
 
@@ -17,15 +18,10 @@ export const placeSchema = coordinatesSchema.extend({
 });
 export type Place = z.infer<typeof placeSchema>;
 
-/** Appends `locality`, unless `address` already ends with it. */
-export function getFullAddress({ address, locality }: Place): string {
-  const hasLocality = toSearchKey(address).endsWith(toSearchKey(locality));
-  return hasLocality ? address : `${address}, ${locality}`;
-}
-
 export const contactSchema = z.object({
   contactName: createRequiredTextSchema('Enter the contact’s name.'),
   contactPhone: phoneSchema,
+  contactEmail: createOptionalTextSchema(MAX_ADDRESS_LENGTH).pipe(emailSchema.nullable()),
 });
 
 export const stopSchema = placeSchema.extend(contactSchema.shape);

@@ -33,9 +33,14 @@ const MAX_PLATE_LENGTH = 20;
 
 /** A mission stores a copy of these fields, which `saveVehicle` updates until pickup. */
 export const vehicleDetailsSchema = z.object({
-  plate: createRequiredTextSchema('Enter the plate.', MAX_PLATE_LENGTH)
-    .toUpperCase()
-    .refine((plate) => toSearchKey(plate) !== '', 'A plate needs letters or digits.'),
+  /** `null` for an unregistered vehicle, which has a `vin`. Display it with `getPlateLabel`. */
+  plate: createOptionalTextSchema(MAX_PLATE_LENGTH).pipe(
+    z
+      .string()
+      .toUpperCase()
+      .refine((plate) => toSearchKey(plate) !== '', 'A plate needs letters or digits.')
+      .nullable(),
+  ),
   /** The international registration code on the plate's blue band: `F`, `NL`. */
   plateCountry: createOptionalTextSchema().pipe(
     z
@@ -49,8 +54,15 @@ export const vehicleDetailsSchema = z.object({
   model: createRequiredTextSchema('Enter the model.'),
   color: createOptionalTextSchema(),
   energyType: energyTypeSchema.nullable().default(null),
+  /** The unit on the dashboard. Readings are stored in km. */
+  odometerUnit: z.enum(['km', 'mi']).default('km'),
 });
 export type VehicleDetails = z.infer<typeof vehicleDetailsSchema>;
+
+export const vehicleInputSchema = vehicleDetailsSchema.refine(
+  ({ plate, vin }) => plate !== null || vin !== null,
+  { path: ['plate'], message: 'Enter the plate, or the VIN if it has none yet.' },
+);
 
 export const vehicleSchema = vehicleDetailsSchema.extend({
   id: idSchema,
@@ -63,6 +75,22 @@ export const vehicleSchema = vehicleDetailsSchema.extend({
   createdBy: idSchema,
 });
 export type Vehicle = z.infer<typeof vehicleSchema>;
+
+/** The last six characters of a VIN are the serial number, by which dealers identify a vehicle. */
+const SERIAL_NUMBER_LENGTH = 6;
+
+function getSerialNumber(vin: string | null): string {
+  return vin?.slice(-SERIAL_NUMBER_LENGTH) ?? '';
+}
+
+/** Returns the plate, or `VIN …123456` for a vehicle without one. */
+export function getPlateLabel({ plate, vin }: Pick<VehicleDetails, 'plate' | 'vin'>): string {
+  return plate ?? `VIN …${getSerialNumber(vin)}`;
+}
+
+export function getPlateSearchKey({ plate, vin }: Pick<VehicleDetails, 'plate' | 'vin'>): string {
+  return toSearchKey(plate ?? getSerialNumber(vin));
+}
 
 export function getVehicleName(vehicle: Pick<VehicleDetails, 'make' | 'model'>): string {
   return `${vehicle.make} ${vehicle.model}`;

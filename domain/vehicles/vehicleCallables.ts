@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../common';
-import { fleetSchema, vehicleDetailsSchema } from './vehicle';
+import { fleetSchema, vehicleInputSchema } from './vehicle';
 import { importPreviewSchema, MAX_IMPORT_ROW_COUNT } from './vehicleImport';
 
 export const vehicleCallables = {
@@ -10,7 +10,7 @@ export const vehicleCallables = {
   },
   deleteFleet: { input: z.object({ fleetId: idSchema }), output: z.null() },
   saveVehicle: {
-    input: vehicleDetailsSchema.extend({ id: idSchema, fleetId: idSchema }),
+    input: vehicleInputSchema.safeExtend({ id: idSchema, fleetId: idSchema }),
     output: z.null(),
   },
   setVehicleArchived: {
@@ -24,7 +24,7 @@ export const vehicleCallables = {
   importVehicles: {
     input: z.object({
       fleetId: idSchema,
-      vehicles: z.array(vehicleDetailsSchema).max(MAX_IMPORT_ROW_COUNT),
+      vehicles: z.array(vehicleInputSchema).max(MAX_IMPORT_ROW_COUNT),
     }),
     output: z.object({ importedCount: z.int() }),
   },

@@ -1,4 +1,10 @@
-import { formatDuration, formatRelativeDay, fromCalendarDate, toCalendarDate } from './dates';
+import {
+  formatDuration,
+  formatRelativeDay,
+  formatTime,
+  fromCalendarDate,
+  toCalendarDate,
+} from './dates';
 
 jest.useFakeTimers({ now: new Date(2027, 0, 12, 23, 30) });
 
@@ -26,4 +32,19 @@ test.each([
 
 test('a calendar date is unchanged by a round trip through a timestamp', () => {
   expect(toCalendarDate(fromCalendarDate('2027-02-17'))).toBe('2027-02-17');
+});
+
+describe('a stop in another time zone', () => {
+  const KIRITIMATI = { lat: 1.87, lng: -157.43 };
+  const NOON_UTC = Date.UTC(2027, 0, 12, 12);
+
+  test('shows its local time and names the time zone', () => {
+    expect(formatTime(NOON_UTC, KIRITIMATI)).toMatch(/^02:00.*GMT\+14$/);
+  });
+
+  test('counts days from its own midnight', () => {
+    const localEvening = Date.UTC(2027, 0, 12, 9);
+
+    expect(formatRelativeDay(NOON_UTC, localEvening, KIRITIMATI)).toBe('Tomorrow');
+  });
 });

@@ -7,7 +7,7 @@ const CITROEN = ['GT-482-LM', 'Citroën', 'C4', 'VF7NC5FS0AY123456', 'Electric']
 const PEUGEOT = ['K AB 123', 'Peugeot', '308', '', 'Diesel'];
 const ROWS = [HEADER, CITROEN, PEUGEOT];
 
-const UNSET_FIELDS = { plateCountry: null, color: null };
+const UNSET_FIELDS = { plateCountry: null, color: null, odometerUnit: 'km' };
 const EXPECTED = {
   vehicles: [
     {

@@ -1,4 +1,4 @@
-import { toSearchKey, vehicleDetailsSchema, type EnergyType, type VehicleDetails } from '@/domain';
+import { toSearchKey, vehicleInputSchema, type EnergyType, type VehicleDetails } from '@/domain';
 import type { Row, VehicleField, VehicleTable } from './vehicleColumns';
 
 export const FIELD_LABELS: Record<VehicleField, string> = {
@@ -67,7 +67,7 @@ export function parseVehicleRow(
     };
   }
 
-  const result = vehicleDetailsSchema.safeParse({
+  const result = vehicleInputSchema.safeParse({
     plate: getText('plate'),
     plateCountry: getText('plateCountry'),
     make: getText('make'),

@@ -1,6 +1,6 @@
 import { toSearchKey, type VehicleDetails } from '@/domain';
 
-export type VehicleField = keyof VehicleDetails;
+export type VehicleField = Exclude<keyof VehicleDetails, 'odometerUnit'>;
 export type Row = readonly unknown[];
 
 export const REQUIRED_FIELDS = ['plate', 'make', 'model'] as const;

@@ -1,5 +1,5 @@
 import {
-  toSearchKey,
+  getPlateSearchKey,
   vehicleSchema,
   type Fleet,
   type Vehicle,
@@ -21,7 +21,7 @@ export function buildVehicleDocument({ id, details, fleet, createdBy }: NewVehic
     fleetId: fleet.id,
     organizationId: fleet.organizationId,
     logisticsOrgId: fleet.logisticsOrgId,
-    plateSearchKey: toSearchKey(details.plate),
+    plateSearchKey: getPlateSearchKey(details),
     archivedAt: null,
     createdBy,
   };

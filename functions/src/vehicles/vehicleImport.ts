@@ -57,7 +57,7 @@ export const importVehicles = defineCallable(
     const newVehicles = markDuplicates(vehicles, existingVehicles)
       .filter(({ duplicateField }) => duplicateField === null)
       .map(({ vehicle: details }) => {
-        const seed = `${fleet.organizationId}/${getPlateIdentity(details.plate)}`;
+        const seed = `${fleet.organizationId}/${getPlateIdentity(details.plate ?? details.vin)}`;
         const id = deriveVehicleId(seed, takenIds);
         return buildVehicleDocument({ id, details, fleet, createdBy: userId });
       });

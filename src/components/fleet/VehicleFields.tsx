@@ -1,7 +1,7 @@
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
-import { ENERGY_TYPE_LABELS, type Fleet } from '@/domain';
-import { FormTextField, SelectField, Text, toOptions } from '@/src/components/ui';
+import { ENERGY_TYPE_LABELS, type EnergyType, type Fleet } from '@/domain';
+import { FormTextField, SelectField, Text, toOptions, type Option } from '@/src/components/ui';
 import { toFleetOptions } from './fleetOptions';
 import { FIRST_FLEET_NAME, type useVehicleForm } from './useVehicleForm';
 
@@ -11,6 +11,12 @@ const CODE_INPUT = {
   autoCorrect: false,
 } as const;
 const NAME_INPUT = { autoCapitalize: 'words', autoComplete: 'off', autoCorrect: false } as const;
+
+const ENERGY_OPTIONS: Option<EnergyType | null>[] = [
+  { value: null, label: 'Not set' },
+  ...toOptions(ENERGY_TYPE_LABELS),
+];
+const ODOMETER_OPTIONS = toOptions({ km: 'Kilometres', mi: 'Miles' });
 
 interface VehicleFieldsProps {
   form: ReturnType<typeof useVehicleForm>;
@@ -70,20 +76,36 @@ export function VehicleFields({ form, fleets }: VehicleFieldsProps) {
         />
       )}
 
-      <Controller
-        control={form.control}
-        name="energyType"
-        render={({ field }) => (
-          <SelectField
-            icon="flash-outline"
-            label="Energy (optional)"
-            options={toOptions(ENERGY_TYPE_LABELS)}
-            value={field.value ?? null}
-            onChange={field.onChange}
+      <View className="flex-row gap-2">
+        <View className="flex-1">
+          <Controller
+            control={form.control}
+            name="energyType"
+            render={({ field }) => (
+              <SelectField
+                label="Energy"
+                options={ENERGY_OPTIONS}
+                value={field.value ?? null}
+                onChange={field.onChange}
+              />
+            )}
           />
-        )}
-      />
-
+        </View>
+        <View className="flex-1">
+          <Controller
+            control={form.control}
+            name="odometerUnit"
+            render={({ field }) => (
+              <SelectField
+                label="Odometer"
+                options={ODOMETER_OPTIONS}
+                value={field.value ?? null}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </View>
+      </View>
       <FormTextField
         form={form}
         name="color"
@@ -95,7 +117,7 @@ export function VehicleFields({ form, fleets }: VehicleFieldsProps) {
         form={form}
         name="vin"
         label="VIN"
-        placeholder="Optional, 17 characters"
+        placeholder="Optional if it has a plate"
         enterKeyHint="done"
         {...CODE_INPUT}
       />

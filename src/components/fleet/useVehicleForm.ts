@@ -1,4 +1,10 @@
-import { idSchema, toSearchKey, vehicleDetailsSchema, type Fleet, type Vehicle } from '@/domain';
+import {
+  getPlateSearchKey,
+  idSchema,
+  vehicleInputSchema,
+  type Fleet,
+  type Vehicle,
+} from '@/domain';
 import { useAppForm } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useStableId } from '@/src/hooks/useServices';
@@ -7,7 +13,7 @@ import { useFleetOwner } from './fleetOptions';
 
 export const FIRST_FLEET_NAME = 'Main fleet';
 
-const vehicleFormSchema = vehicleDetailsSchema.extend({ fleetId: idSchema });
+const vehicleFormSchema = vehicleInputSchema.safeExtend({ fleetId: idSchema });
 
 export interface VehicleFormOptions {
   organizationId: string;
@@ -37,13 +43,14 @@ export function useVehicleForm({ organizationId, fleets, vehicle, onSaved }: Veh
       color: vehicle?.color ?? '',
       vin: vehicle?.vin ?? '',
       energyType: vehicle?.energyType ?? null,
+      odometerUnit: vehicle?.odometerUnit ?? 'km',
     },
     onSubmit: async (values) => {
       if (fleets.length === 0) {
         await saveFleet({ id: values.fleetId, organizationId, name: FIRST_FLEET_NAME });
       }
       await saveVehicle({ ...values, id });
-      const plateSearchKey = toSearchKey(values.plate);
+      const plateSearchKey = getPlateSearchKey(values);
       onSaved({
         ...owner,
         archivedAt: null,

@@ -20,18 +20,20 @@ export interface StopTime {
 }
 
 function describePickupTime(mission: Mission, now: number): StopTime {
+  const { earliestPickup, pickup } = mission;
   const leftAt = getStatusTime(mission, 'in_transit');
-  if (leftAt !== null) return { text: `Left ${formatShortDateTime(leftAt, now)}` };
-  const { earliestPickup } = mission;
-  return { text: `${formatRelativeDay(earliestPickup, now)} from ${formatTime(earliestPickup)}` };
+  if (leftAt !== null) return { text: `Left ${formatShortDateTime(leftAt, now, pickup)}` };
+  const day = formatRelativeDay(earliestPickup, now, pickup);
+  return { text: `${day} from ${formatTime(earliestPickup, pickup)}` };
 }
 
 /** Omits the day when it is the one on the pickup line above. */
 function describeDropTime(mission: Mission): StopTime {
   const pickupTime = getStatusTime(mission, 'in_transit') ?? mission.earliestPickup;
   const arrivedAt = getStatusTime(mission, 'delivered');
-  if (arrivedAt !== null) return { text: `Arrived ${formatShortDateTime(arrivedAt, pickupTime)}` };
-  return { text: `By ${formatShortDateTime(mission.deadline, pickupTime)}` };
+  if (arrivedAt !== null)
+    return { text: `Arrived ${formatShortDateTime(arrivedAt, pickupTime, mission.drop)}` };
+  return { text: `By ${formatShortDateTime(mission.deadline, pickupTime, mission.drop)}` };
 }
 
 function StopLine({ kind, locality, time }: { kind: StopKind; locality: string; time: StopTime }) {

@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { contactSchema, savedPlaceSchema, type Stop } from '@/domain';
+import { contactSchema, getFullAddress, savedPlaceSchema, type Stop } from '@/domain';
 import {
   FormSheet,
   FormTextField,
@@ -11,6 +11,7 @@ import {
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useStableId } from '@/src/hooks/useServices';
 import { ContactFields } from './place/ContactFields';
+import { hasPlace } from './place/placeDraft';
 
 /** `placeName` is `null` unless the user asks to save the place. */
 const contactFormSchema = contactSchema.extend({
@@ -43,6 +44,7 @@ export function ContactSheet({
     defaultValues: {
       contactName: stop.contactName,
       contactPhone: stop.contactPhone,
+      contactEmail: stop.contactEmail,
       placeName: null,
     },
     onSubmit: async ({ placeName, ...contact }) => {
@@ -60,7 +62,7 @@ export function ContactSheet({
     <FormSheet
       form={form}
       title={title}
-      subtitle={stop.address}
+      subtitle={hasPlace(stop) ? getFullAddress(stop) : undefined}
       submitLabel="Use this contact"
       canSubmitOffline={!shouldSavePlace}
       onClose={onClose}

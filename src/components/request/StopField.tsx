@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
-import type { Place, Stop } from '@/domain';
+import { getFullAddress, type Place, type Stop } from '@/domain';
 import { Button, Icon, Text } from '@/src/components/ui';
 import { ContactSheet } from './ContactSheet';
 import { hasContact, hasPlace } from './place/placeDraft';
@@ -20,7 +20,7 @@ interface StopRowProps {
 }
 
 function describePlace({ label, stop, isInvalid }: StopRowProps) {
-  if (hasPlace(stop)) return { text: stop.address, color: 'text' } as const;
+  if (hasPlace(stop)) return { text: getFullAddress(stop), color: 'text' } as const;
   if (isInvalid) {
     return { text: `Choose the ${label.toLowerCase()} address.`, color: 'danger' } as const;
   }

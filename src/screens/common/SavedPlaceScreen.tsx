@@ -29,6 +29,7 @@ export function SavedPlaceScreen({ route }: ScreenProps<'SavedPlace'>) {
       location: place?.stop ?? null,
       contactName: place?.stop.contactName ?? '',
       contactPhone: place?.stop.contactPhone ?? '',
+      contactEmail: place?.stop.contactEmail ?? '',
     },
     onSubmit: async ({ name, location, ...contact }) => {
       await savePlace({ id, organizationId, name, stop: { ...location, ...contact } });

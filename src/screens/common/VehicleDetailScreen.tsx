@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { ENERGY_TYPE_LABELS, type Vehicle } from '@/domain';
+import { ENERGY_TYPE_LABELS, getPlateLabel, type Vehicle } from '@/domain';
 import { useFleets } from '@/src/components/fleet/fleetOptions';
 import { VehicleSummary } from '@/src/components/fleet/VehicleSummary';
 import { MissionCard } from '@/src/components/mission/MissionCard';
@@ -36,7 +36,7 @@ function VehicleAdminActions({ vehicle }: { vehicle: Vehicle }) {
   const restoration = useAction(() => setVehicleArchived({ vehicleId, isArchived: false }));
   const archiving = useAction(async () => {
     const isConfirmed = await confirm({
-      title: `Archive ${vehicle.plate}?`,
+      title: `Archive ${getPlateLabel(vehicle)}?`,
       message: 'It will take no new requests. Its transfers are kept, and you can restore it.',
       confirmLabel: 'Archive vehicle',
       isDestructive: true,

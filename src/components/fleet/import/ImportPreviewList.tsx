@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { getVehicleName, type ImportPreview } from '@/domain';
+import { getPlateLabel, getVehicleName, type ImportPreview } from '@/domain';
 import { Divider, IconTile, ListRow, SectionLabel, StatTile, Text } from '@/src/components/ui';
 
 const GROUPS = {
@@ -40,7 +40,10 @@ function groupRows({ rows, errors }: ImportPreview) {
   for (const { vehicle, duplicateField } of rows) {
     const name = getVehicleName(vehicle);
     const subtitle = duplicateField ? `${name} · ${DUPLICATE_REASONS[duplicateField]}` : name;
-    groups[duplicateField ? 'duplicates' : 'ready'].push({ title: vehicle.plate, subtitle });
+    groups[duplicateField ? 'duplicates' : 'ready'].push({
+      title: getPlateLabel(vehicle),
+      subtitle,
+    });
   }
   return groups;
 }

@@ -9,8 +9,8 @@ function StopRow({ mission, kind }: { mission: Mission; kind: StopKind }) {
   const stop = mission[kind];
   const caption =
     kind === 'pickup'
-      ? `Pickup from ${formatDateTime(mission.earliestPickup)}`
-      : `Drop-off by ${formatDateTime(mission.deadline)}`;
+      ? `Pickup from ${formatDateTime(mission.earliestPickup, stop)}`
+      : `Drop-off by ${formatDateTime(mission.deadline, stop)}`;
   return (
     <View className="gap-1 pb-1 pt-4">
       <View className="flex-row items-center gap-2">
@@ -24,7 +24,7 @@ function StopRow({ mission, kind }: { mission: Mission; kind: StopKind }) {
       </Text>
       <ContactRow
         name={stop.contactName}
-        description={stop.contactPhone}
+        description={[stop.contactPhone, stop.contactEmail].filter(Boolean).join(' · ')}
         phone={stop.contactPhone}
       />
     </View>
