@@ -1,4 +1,3 @@
-import townNames from '@/assets/places/townNames.json';
 import { toSearchKey } from '../common';
 import type { Place } from './place';
 
@@ -24,12 +23,9 @@ function endsWithTown(addressPart: string, townKeys: readonly string[]): boolean
   );
 }
 
-const TOWN_KEY_GROUPS = Object.values(townNames).map((names) => names.map(toSearchKey));
-
 /** Appends `locality`, unless `address` names that town in any language: `Ghent` is `Gent`. */
 export function getFullAddress({ address, locality }: Pick<Place, 'address' | 'locality'>): string {
-  const localityKey = toSearchKey(locality);
-  const townKeys = TOWN_KEY_GROUPS.find((keys) => keys.includes(localityKey)) ?? [localityKey];
+  const townKeys = [locality].map(toSearchKey);
   const hasTown = address.split(PART_SEPARATOR).some((part) => endsWithTown(part, townKeys));
   return hasTown || address === locality ? address : `${address}, ${locality}`;
 }

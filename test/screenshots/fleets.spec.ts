@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { storeDocuments } from '@/dev/emulators/adminDatabase';
-import type { Vehicle } from '@/domain';
 import { test } from '../support/browser/fixtures';
 import { chooseImportFile, openImport } from '../support/browser/fleetActions';
 import {
@@ -12,13 +11,13 @@ import {
   pressButton,
   setDevSettings,
 } from '../support/browser/pageActions';
-import { buildVehicle } from '../support/builders';
+import { buildVehicle, type RegisteredVehicle } from '../support/builders';
 import { storeMission } from '../support/emulator/createTestCompany';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
 import { LONG_TEXT } from './longText';
 
-const VEHICLES: Partial<Vehicle>[] = [
+const VEHICLES: Partial<RegisteredVehicle>[] = [
   { plate: '2-KDR-615', plateCountry: 'B', make: 'Volkswagen', model: 'Golf' },
   { plate: 'GW-930-TA', make: 'Renault', model: 'Mégane E-Tech', energyType: 'electric' },
   { plate: LONG_TEXT.plate, plateCountry: 'D', make: LONG_TEXT.make, model: LONG_TEXT.model },

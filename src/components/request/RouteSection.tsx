@@ -18,7 +18,7 @@ function useStopField(control: RequestControl, kind: StopKind) {
   });
   const props: StopFieldProps = {
     label: STOP_KIND_LABELS[kind],
-    stop: field.value,
+    stop: { ...field.value, contactEmail: field.value.contactEmail ?? null },
     isInvalid: fieldState.invalid,
     onChange: field.onChange,
   };
