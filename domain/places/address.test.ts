@@ -10,6 +10,7 @@ test.each([
 });
 
 test.each([
+  ['Zeilmakerskaai 42, Ghent', 'Gent'],
   ['18 rue des Tisserands 59000 LILLE Cedex 2', 'Lille'],
   ['Rue de la Gare 1, 6700 Arlon, Luxembourg', 'Arlon'],
   ['Damrak 1, 1012 LG Amsterdam, Holland', 'Amsterdam'],

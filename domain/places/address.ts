@@ -1,3 +1,4 @@
+import townNames from '@/assets/places/townNames.json';
 import { toSearchKey } from '../common';
 import type { Place } from './place';
 
@@ -23,9 +24,18 @@ function endsWithTown(addressPart: string, townKeys: readonly string[]): boolean
   );
 }
 
+const SPELLINGS_BY_KEY = new Map(
+  Object.values(townNames).flatMap((names) => names.map((name) => [toSearchKey(name), names])),
+);
+
+/** Returns the names of a town in several languages: `Gent` gives `Gent`, `Ghent` and `Gand`. */
+export function getTownSpellings(locality: string): string[] {
+  return SPELLINGS_BY_KEY.get(toSearchKey(locality)) ?? [locality];
+}
+
 /** Appends `locality`, unless `address` names that town in any language: `Ghent` is `Gent`. */
 export function getFullAddress({ address, locality }: Pick<Place, 'address' | 'locality'>): string {
-  const townKeys = [locality].map(toSearchKey);
+  const townKeys = getTownSpellings(locality).map(toSearchKey);
   const hasTown = address.split(PART_SEPARATOR).some((part) => endsWithTown(part, townKeys));
   return hasTown || address === locality ? address : `${address}, ${locality}`;
 }

@@ -3,6 +3,7 @@ import {
   createOptionalTextSchema,
   createParsedTextSchema,
   createRequiredTextSchema,
+  distanceUnitSchema,
   idSchema,
   timestampSchema,
   toSearchKey,
@@ -55,7 +56,7 @@ export const vehicleDetailsSchema = z.object({
   color: createOptionalTextSchema(),
   energyType: energyTypeSchema.nullable().default(null),
   /** The unit on the dashboard. Readings are stored in km. */
-  odometerUnit: z.enum(['km', 'mi']).default('km'),
+  odometerUnit: distanceUnitSchema.default('km'),
 });
 export type VehicleDetails = z.infer<typeof vehicleDetailsSchema>;
 
