@@ -1,5 +1,5 @@
-import townNames from '@/assets/places/townNames.json';
 import { toSearchKey } from '../common';
+import { getTownSpellings } from './getTownSpellings';
 import type { Place } from './place';
 
 /** Commas, house numbers, postcodes and the French `Cedex` suffix. */
@@ -22,15 +22,6 @@ function endsWithTown(addressPart: string, townKeys: readonly string[]): boolean
       townKeys.includes(words.slice(index).join('')) &&
       !PREPOSITION_KEYS.includes(words[index - 1] ?? ''),
   );
-}
-
-const SPELLINGS_BY_KEY = new Map(
-  Object.values(townNames).flatMap((names) => names.map((name) => [toSearchKey(name), names])),
-);
-
-/** Returns the names of a town in several languages: `Gent` gives `Gent`, `Ghent` and `Gand`. */
-export function getTownSpellings(locality: string): string[] {
-  return SPELLINGS_BY_KEY.get(toSearchKey(locality)) ?? [locality];
 }
 
 /** Appends `locality`, unless `address` names that town in any language: `Ghent` is `Gent`. */

@@ -3,11 +3,11 @@ import {
   createOptionalTextSchema,
   createParsedTextSchema,
   createRequiredTextSchema,
-  distanceUnitSchema,
   idSchema,
   timestampSchema,
   toSearchKey,
 } from '../common';
+import { distanceUnitSchema } from '../inspections/distance';
 import { parseVin } from './parseVin';
 
 export const fleetSchema = z.object({
