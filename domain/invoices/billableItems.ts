@@ -1,5 +1,6 @@
 import type { Expense } from '../expenses/expense';
 import { getRouteName, type Mission, type MissionPrice } from '../missions/mission';
+import { getPlateLabel } from '../vehicles/vehicle';
 import { compareLines, MAX_INVOICE_LINE_COUNT, type InvoiceLine } from './invoiceLine';
 import { isDateInPeriod, type InvoicePeriod } from './invoicePeriod';
 
@@ -35,7 +36,7 @@ function getMissionFields(mission: Mission) {
     missionId: mission.id,
     missionReference: mission.reference,
     routeName: getRouteName(mission),
-    plate: mission.vehicle.plate,
+    plate: getPlateLabel(mission.vehicle),
   };
 }
 

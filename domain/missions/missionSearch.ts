@@ -1,5 +1,5 @@
 import { toSearchKey } from '../common';
-import { getVehicleName } from '../vehicles/vehicle';
+import { getPlateLabel, getVehicleName } from '../vehicles/vehicle';
 import type { Mission } from './mission';
 
 export const MIN_SEARCH_KEY_LENGTH = 2;
@@ -27,7 +27,7 @@ export function getMissionSearchKeys(
   const texts = [
     mission.reference,
     mission.clientReference ?? '',
-    mission.vehicle.plate,
+    getPlateLabel(mission.vehicle),
     getVehicleName(mission.vehicle),
     mission.pickup.locality,
     mission.drop.locality,

@@ -91,7 +91,9 @@ export function buildFleet(overrides: Partial<Fleet> = {}): Fleet {
   };
 }
 
-export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
+export type RegisteredVehicle = Vehicle & { plate: string };
+
+export function buildVehicle(overrides: Partial<RegisteredVehicle> = {}): RegisteredVehicle {
   const { plate = 'GT-482-LM' } = overrides;
   return {
     id: 'vehicle-1',
@@ -106,6 +108,7 @@ export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
     model: '308',
     color: 'Silver',
     energyType: 'petrol',
+    odometerUnit: 'km',
     archivedAt: null,
     createdBy: 'client-1',
     ...overrides,
@@ -121,6 +124,7 @@ export function buildStop(overrides: Partial<Stop> = {}): Stop {
     precision: 'exact',
     contactName: 'Marc Delorme',
     contactPhone: '+33 6 39 98 41 07',
+    contactEmail: null,
     ...overrides,
   };
 }

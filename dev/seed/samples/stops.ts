@@ -6,7 +6,16 @@ function buildStop(
   [contactName, contactPhone]: [string, string],
 ): Stop {
   const address = `${street}, ${locality}`;
-  return { address, locality, lat, lng, precision: 'exact', contactName, contactPhone };
+  return {
+    address,
+    locality,
+    lat,
+    lng,
+    precision: 'exact',
+    contactName,
+    contactPhone,
+    contactEmail: null,
+  };
 }
 
 export const STOPS = {

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { getTripProgress, isPositionStale, type Mission } from '@/domain';
+import { getPlateLabel, getTripProgress, isPositionStale, type Mission } from '@/domain';
 import { RouteMap } from '@/src/components/mission/map/RouteMap';
 import { Icon, Text } from '@/src/components/ui';
 import { useMergedDocuments } from '@/src/hooks/data/documentHooks';
@@ -50,8 +50,8 @@ export function TransitMap({ missions, selectedMission, onSelect }: TransitMapPr
       {
         id: `${mission.id}/${isStale}`,
         coordinates: position,
-        accessibilityLabel: `Show ${mission.vehicle.plate}`,
-        content: <PlateMarker plate={mission.vehicle.plate} isStale={isStale} />,
+        accessibilityLabel: `Show ${getPlateLabel(mission.vehicle)}`,
+        content: <PlateMarker plate={getPlateLabel(mission.vehicle)} isStale={isStale} />,
         onPress: () => onSelect(mission.id),
       },
     ];

@@ -26,6 +26,7 @@ export const EMPTY_STOP: Stop = {
   precision: 'locality',
   contactName: '',
   contactPhone: '',
+  contactEmail: null,
 };
 
 export function hasPlace(stop: Stop): boolean {

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import type { VehicleDetails } from '@/domain';
+import { getPlateLabel, type VehicleDetails } from '@/domain';
 import { Text } from './Text';
 
 interface PlateBadgeProps {
-  vehicle: Pick<VehicleDetails, 'plate' | 'plateCountry'>;
+  vehicle: Pick<VehicleDetails, 'plate' | 'plateCountry' | 'vin'>;
   /** `small` is for compact rows. */
   size?: 'regular' | 'small';
 }
@@ -27,7 +27,7 @@ export function PlateBadge({ vehicle, size = 'regular' }: PlateBadgeProps) {
         color="ink"
         className={`shrink self-center ${isSmall ? 'px-1.5' : 'px-2'}`}
       >
-        {vehicle.plate}
+        {getPlateLabel(vehicle)}
       </Text>
     </View>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { formatDate, formatDateTime } from '@/src/formatting/dates';
+import type { Coordinates } from '@/domain';
+import { formatDate, formatDateTime, fromLocalTime, toLocalTime } from '@/src/formatting/dates';
 import { useServices } from '@/src/hooks/useServices';
 import type { DateTimePickerProps } from '@/src/services/deviceServices';
 import { PickerField, type PickerFieldProps } from './PickerField';
@@ -9,6 +10,8 @@ interface DateTimeFieldProps
     Omit<PickerFieldProps, 'text' | 'onPress'>,
     Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'> {
   value: number;
+  /** The value is shown and picked in this stop's time zone. */
+  stop?: Coordinates;
   onChange: (timestamp: number) => void;
 }
 
@@ -17,6 +20,7 @@ export function DateTimeField({
   minimumDate,
   maximumDate,
   value,
+  stop,
   onChange,
   ...field
 }: DateTimeFieldProps) {
@@ -27,7 +31,7 @@ export function DateTimeField({
       <PickerField
         icon="calendar-outline"
         {...field}
-        text={mode === 'date' ? formatDate(value) : formatDateTime(value)}
+        text={mode === 'date' ? formatDate(value, stop) : formatDateTime(value, stop)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -36,11 +40,11 @@ export function DateTimeField({
           mode={mode}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
-          value={new Date(value)}
+          value={new Date(fromLocalTime(toLocalTime(value, stop)))}
           onCancel={() => setIsOpen(false)}
           onConfirm={(date) => {
             setIsOpen(false);
-            onChange(date.getTime());
+            onChange(stop ? fromLocalTime(toLocalTime(date.getTime()), stop) : date.getTime());
           }}
         />
       )}
