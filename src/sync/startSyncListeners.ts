@@ -1,36 +1,35 @@
-import { createSelector, isAnyOf } from '@reduxjs/toolkit';
+import { isAnyOf } from '@reduxjs/toolkit';
 import type { AppStartListening } from '@/src/createStore';
 import type { KeyValueStorage } from '@/src/services/storageServices';
 import { api } from '@/src/store/api/api';
 import { retryFailedQueries } from '@/src/store/api/retryFailedQueries';
 import { connectionRestored } from '@/src/store/connectivity/connectivitySlice';
 import { selectIsAuthenticated } from '@/src/store/session/sessionSlice';
-import { applySnapshots } from './missions/applySnapshots';
+import { applyMissionSnapshots, applyRecordSnapshots } from './missions/applySnapshots';
 import { removeMission, selectRemovableMissionId } from './missions/removeMission';
-import { selectWatchedQueries, selectWatchResults } from './missions/snapshotSelectors';
-import { selectStoredMissions } from './outbox/outboxSelectors';
+import { selectMemberships, selectMissionQueries } from './missions/snapshotSelectors';
+import { recordWorker, startRecordListeners } from './missions/syncRecords';
+import { selectViewedMissionIds } from './missions/viewedMissionsSlice';
+import { selectOutbox } from './outbox/outboxSelectors';
 import { startPersistenceListener } from './outbox/startPersistenceListener';
 import { retryRequested } from './queue/attemptsSlice';
 import { commandWorker } from './queue/commandWorker';
+import { startDebounceListener } from './queue/editDebounce';
 import { fileWorker } from './queue/fileWorker';
 import { startWorker } from './queue/startWorker';
 import { uploadWorker } from './queue/uploadWorker';
 import { startSerialListener } from './startSerialListener';
 
-const selectAssignmentsKey = createSelector([selectStoredMissions], (storedMissions) =>
-  Object.values(storedMissions)
-    .map(({ mission, hasAccess }) => hasAccess && mission.assignmentId)
-    .join(),
-);
-
-/** Keeps every mission of the driver subscribed, on screen or not, so that it works offline. */
+/** Keeps a current copy of each of the driver's missions, on screen or not, so that it works offline. */
 function startMissionListeners(startListening: AppStartListening): void {
   const subscriptions = new Map<string, { unsubscribe: () => void }>();
 
   startSerialListener(startListening, {
-    selectors: [selectWatchedQueries],
+    selectors: [selectMissionQueries],
     effect: ({ dispatch, getState }) => {
-      const queries = selectWatchedQueries(getState());
+      const queries = new Map(
+        selectMissionQueries(getState()).map((query) => [JSON.stringify(query), query]),
+      );
       for (const [key, subscription] of subscriptions) {
         if (queries.has(key)) continue;
         subscriptions.delete(key);
@@ -43,16 +42,28 @@ function startMissionListeners(startListening: AppStartListening): void {
     },
   });
 
-  // A new session or a new assignment can restore access that a failed query lacked.
   startSerialListener(startListening, {
-    selectors: [selectIsAuthenticated, selectAssignmentsKey],
+    selectors: [selectIsAuthenticated],
     matcher: isAnyOf(connectionRestored, retryRequested),
     effect: ({ dispatch }) => dispatch(retryFailedQueries()),
   });
 
+  // A new invite restores the access that a failed query lacked.
   startSerialListener(startListening, {
-    selectors: [selectWatchResults],
-    effect: ({ dispatch }) => dispatch(applySnapshots()),
+    selectors: [selectMemberships],
+    effect: ({ dispatch, getState }) => {
+      if (selectMemberships(getState())) dispatch(retryFailedQueries());
+    },
+  });
+
+  startSerialListener(startListening, {
+    selectors: [(state) => state.api.queries, selectMissionQueries, selectViewedMissionIds],
+    effect: ({ dispatch }) => dispatch(applyMissionSnapshots()),
+  });
+
+  startSerialListener(startListening, {
+    selectors: [(state) => selectOutbox(state).records],
+    effect: ({ dispatch }) => dispatch(applyRecordSnapshots()),
   });
 
   startSerialListener(startListening, {
@@ -67,6 +78,9 @@ function startMissionListeners(startListening: AppStartListening): void {
 export function startSyncListeners(startListening: AppStartListening, storage: KeyValueStorage) {
   startPersistenceListener(startListening, storage);
   startMissionListeners(startListening);
+  startRecordListeners(startListening);
+  startDebounceListener(startListening);
+  startWorker(startListening, recordWorker);
   startWorker(startListening, commandWorker);
   startWorker(startListening, fileWorker);
   startWorker(startListening, uploadWorker);

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { getRouteName, getVehicleName, type Mission } from '@/domain';
 import { ContactRow } from '@/src/components/mission/ContactRow';
 import { Button, Card, Divider, Pill, PlateBadge, Text, useOverlays } from '@/src/components/ui';
-import { useAppSelector } from '@/src/hooks/useStore';
-import { selectHasDrafts } from '@/src/sync/outbox/outboxSelectors';
+import { useOpenDrafts } from '@/src/hooks/driver/useDraft';
 import type { Interruption } from '@/src/sync/outbox/storedMission';
 
 const INTERRUPTION_TEXTS: Record<Interruption, { label: string; message: string }> = {
@@ -30,7 +29,7 @@ interface InterruptionCardProps {
 export function InterruptionCard({ mission, interruption, onDismiss }: InterruptionCardProps) {
   const navigation = useNavigation();
   const { confirm } = useOverlays();
-  const hasDrafts = useAppSelector((state) => selectHasDrafts(state, mission.id));
+  const hasDrafts = useOpenDrafts(mission.id).length > 0;
   const { label, message } = INTERRUPTION_TEXTS[interruption];
   const reason =
     mission.cancelReason ??

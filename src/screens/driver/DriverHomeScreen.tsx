@@ -7,6 +7,7 @@ import { UploadsBanner } from '@/src/components/driver/uploads/UploadsBanner';
 import {
   ActionBar,
   AppHeader,
+  IconText,
   QueryBoundary,
   SaveFailureNotice,
   Screen,
@@ -18,16 +19,22 @@ import {
   selectDriverMissions,
   type DriverMissionSummary,
 } from '@/src/sync/missions/driverMissionSelectors';
-import { selectOpenMissionsResult } from '@/src/sync/missions/snapshotSelectors';
+import {
+  selectIsOpenListTruncated,
+  selectOpenMissionsResult,
+} from '@/src/sync/missions/snapshotSelectors';
 
 /** The driver's open missions, and the interrupted ones not yet dismissed, by pickup time. */
 function useDriverMissions(): QueryResult<DriverMissionSummary[]> {
   const dispatch = useAppDispatch();
   const missions = useAppSelector(selectDriverMissions, shallowEqual);
   const listResult = useAppSelector(selectOpenMissionsResult);
+  const isTruncated = useAppSelector(selectIsOpenListTruncated);
   return {
     data: missions.length > 0 || listResult?.documents ? missions : undefined,
     error: listResult?.error,
+    unreadableCount: listResult?.unreadableIds?.length,
+    isTruncated,
     retry: () => dispatch(retryFailedQueries()),
   };
 }
@@ -53,6 +60,12 @@ export function DriverHomeScreen() {
       <QueryBoundary result={result} subject="your missions">
         {(summaries) => <HomeSectionList summaries={summaries} />}
       </QueryBoundary>
+      {result.isTruncated && (
+        <IconText
+          icon="information-circle-outline"
+          text="You have more missions. The later ones appear as you finish these."
+        />
+      )}
     </Screen>
   );
 }

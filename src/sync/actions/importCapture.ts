@@ -9,18 +9,20 @@ export function importCapture(
   missionId: string,
   file: LocalFile,
 ): AppThunk<Promise<Capture | null>> {
-  return async (dispatch, getState, { createId, fileStore }) => {
+  return async (dispatch, getState, { createId, errorReporter, fileStore }) => {
     const capture: Capture = {
       id: createId(),
       missionId,
       ...getPhotoStamp(getState().tracking.currentPosition, Date.now()),
       state: 'raw',
+      sha256: null,
       hasDocument: false,
       errorCode: null,
     };
     try {
       await fileStore.importFile(file, getRawFileName(capture.id));
-    } catch {
+    } catch (error) {
+      errorReporter.reportError(error, 'capture');
       return null;
     }
     dispatch(captureAdded(capture));

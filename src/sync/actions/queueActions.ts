@@ -1,7 +1,10 @@
 import type { AppThunk, RootState } from '@/src/createStore';
-import { selectServerRecord } from '../missions/snapshotSelectors';
 import type { Command } from '../outbox/command';
-import { selectCaptures, selectUnsentCommands } from '../outbox/outboxSelectors';
+import {
+  selectCaptures,
+  selectServerRecord,
+  selectUnsentCommands,
+} from '../outbox/outboxSelectors';
 import { captureUpdated, commandDiscarded, commandRetried } from '../outbox/outboxSlice';
 import type { QueueItem } from '../queue/selectQueueItems';
 import { deletePhoto } from './inspectionActions';

@@ -1,7 +1,6 @@
 import { getLockReason, type ErrorCode } from '@/domain';
 import type { AppThunk, RootState } from '@/src/createStore';
 import { selectDriverMission } from '../missions/driverMissionSelectors';
-import { selectServerRecord } from '../missions/snapshotSelectors';
 import {
   getWriteId,
   recordSchema,
@@ -9,7 +8,7 @@ import {
   type OwnedRecord,
   type RecordCollection,
 } from '../outbox/command';
-import { selectCommandsById, selectOutbox } from '../outbox/outboxSelectors';
+import { selectCommandsById, selectOutbox, selectServerRecord } from '../outbox/outboxSelectors';
 import { commandsQueued } from '../outbox/outboxSlice';
 
 /** A driver's action. It returns why it was refused, or `null`, and never waits for the network. */

@@ -1,10 +1,13 @@
+import type { Mission } from '@/domain';
 import type { AppThunk } from '@/src/createStore';
-import { queryMission, queryPhotos } from '@/src/store/queries/missionQueries';
+import { queryMission } from '@/src/store/queries/missionQueries';
 import { selectIsAuthenticated } from '@/src/store/session/sessionSlice';
 import { isUnsent } from '../outbox/command';
 import {
   selectCommands,
-  selectStoredMissions,
+  selectOutbox,
+  selectServerRecord,
+  selectStoredRecords,
   selectUnsentCaptures,
 } from '../outbox/outboxSelectors';
 import {
@@ -15,36 +18,34 @@ import {
 } from '../outbox/outboxSlice';
 import {
   selectOpenMissions,
-  selectServerDocuments,
-  selectServerRecord,
+  selectUnlistedMissionIds,
   selectWatchResult,
 } from './snapshotSelectors';
 import { selectViewedMissionIds } from './viewedMissionsSlice';
 
 /** Stores the open missions from the list query, and each other mission from its own query. */
-function storeMissionSnapshots(): AppThunk {
+export function applyMissionSnapshots(): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
-    const storedMissions = selectStoredMissions(state);
-    const openMissions = selectOpenMissions(state);
-    const unlistedIds = [...Object.keys(storedMissions), ...selectViewedMissionIds(state)].filter(
-      (id) => !openMissions.some((mission) => mission.id === id),
-    );
+    const { missions: storedMissions, userId } = selectOutbox(state);
+    const viewedIds = selectViewedMissionIds(state);
+    const unlistedIds = selectUnlistedMissionIds(state);
 
     const changedMissions = unlistedIds
-      .flatMap((id) => selectServerDocuments(state, queryMission(id)))
-      .concat(openMissions)
+      .flatMap((id) => (selectWatchResult(state, queryMission(id))?.documents ?? []) as Mission[])
+      .concat(selectOpenMissions(state))
       .filter((mission) => {
         const storedCopy = storedMissions[mission.id]?.mission;
+        if (!storedCopy) return mission.driverId === userId || viewedIds.includes(mission.id);
         // A result from the query cache can be older than the stored copy.
-        return mission !== storedCopy && mission.updatedAt >= (storedCopy?.updatedAt ?? 0);
+        return mission !== storedCopy && mission.updatedAt >= storedCopy.updatedAt;
       });
     if (changedMissions.length > 0) dispatch(missionsReceived(changedMissions));
 
     for (const id of unlistedIds) {
       const result = selectWatchResult(state, queryMission(id));
       const isRevoked = result?.error?.code === 'permission_denied' && !result.documents;
-      if (isRevoked && selectIsAuthenticated(state)) {
+      if (isRevoked && storedMissions[id]?.hasAccess && selectIsAuthenticated(state)) {
         dispatch(storedMissionUpdated({ id, hasAccess: false }));
       }
     }
@@ -56,7 +57,7 @@ function resolveFailedUploads(): AppThunk {
   return (dispatch, getState) => {
     for (const { id, missionId, errorCode } of selectUnsentCaptures(getState())) {
       if (!errorCode) continue;
-      const photos = selectServerDocuments(getState(), queryPhotos(missionId));
+      const { photos } = selectStoredRecords(getState(), missionId);
       const uploadState = photos.find((photo) => photo.id === id)?.uploadState;
       const isLost = uploadState === 'failed' && errorCode === 'file_missing';
       if (uploadState === 'uploaded' || isLost)
@@ -78,11 +79,25 @@ function repeatUndoneDeletions(): AppThunk {
   };
 }
 
-/** Updates the outbox with what the server's snapshots show. */
-export function applySnapshots(): AppThunk {
+/** The saved step is not the driver's input, so this phone's replaces another phone's unasked. */
+function retryOutdatedSteps(): AppThunk {
+  return (dispatch, getState) => {
+    for (const command of selectCommands(getState())) {
+      if (command.type !== 'write' || command.state !== 'refused') continue;
+      const { collection, document } = command.record;
+      const serverRevision = selectServerRecord(getState(), collection, document)?.revision ?? 0;
+      if (collection === 'missionProgress' && serverRevision > document.revision) {
+        dispatch(commandRetried({ id: command.id, minRevision: serverRevision + 1 }));
+      }
+    }
+  };
+}
+
+/** Updates the queue with what the server's records show. */
+export function applyRecordSnapshots(): AppThunk {
   return (dispatch) => {
-    dispatch(storeMissionSnapshots());
     dispatch(resolveFailedUploads());
     dispatch(repeatUndoneDeletions());
+    dispatch(retryOutdatedSteps());
   };
 }

@@ -12,21 +12,16 @@ import {
 } from '@/domain';
 import type { RootState } from '@/src/createStore';
 import type { AuthUser } from '@/src/services/backendServices';
-import {
-  queryExpenses,
-  queryInspections,
-  queryMissionEvents,
-  queryMissionPrice,
-  queryMissionProgress,
-  queryPhotos,
-  querySignatures,
-} from '@/src/store/queries/missionQueries';
 import { selectUser } from '@/src/store/session/sessionSlice';
 import { isUnsent, type Command, type RecordCollection } from '../outbox/command';
-import { selectCommands, selectStoredMissions } from '../outbox/outboxSelectors';
+import {
+  selectCommands,
+  selectStoredMissions,
+  selectStoredRecords,
+} from '../outbox/outboxSelectors';
 import { getInterruption, type Interruption } from '../outbox/storedMission';
+import { getMissionVersion } from '../outbox/storedRecords';
 import { applyLocalTransitions } from './applyLocalTransitions';
-import { selectServerDocuments } from './snapshotSelectors';
 
 export interface DriverMissionSummary {
   /** The server's snapshot with this phone's transitions applied. */
@@ -96,42 +91,37 @@ export const selectMissionSummary = createSelector(
     selectUser,
     selectMissionCommands,
     (state: RootState, id: string) => selectStoredMissions(state)[id],
-    (state: RootState, id: string) => selectServerDocuments(state, queryMissionProgress(id)),
-    (state: RootState, id: string) => selectServerDocuments(state, queryMissionPrice(id)),
+    selectStoredRecords,
   ],
-  (driver, commands, storedMission, serverProgress, prices): DriverMissionSummary | undefined => {
+  (driver, commands, storedMission, storedRecords): DriverMissionSummary | undefined => {
     if (!driver || !storedMission) return undefined;
     const interruption = getInterruption(storedMission, driver.id);
     const mission = applyLocalTransitions(storedMission.mission, commands, driver);
-    const progress = mergeRecords('missionProgress', serverProgress, commands).find(
+    const progress = mergeRecords('missionProgress', storedRecords.missionProgress, commands).find(
       ({ ownerId }) => ownerId === driver.id,
     );
     const currentStep = getCurrentStep(mission.status, progress?.currentStep ?? 0);
-    return { mission, currentStep, price: prices[0] ?? null, interruption };
+    // An offer never pairs its request with a fee that was read for an earlier version of it.
+    const isPriceOutdated =
+      mission.status === 'assigned' &&
+      storedRecords.missionVersion !== getMissionVersion(storedMission.mission);
+    const price = isPriceOutdated ? null : (storedRecords.missionPrices[0] ?? null);
+    return { mission, currentStep, price, interruption };
   },
 );
 
 export const selectDriverMission = createSelector(
-  [
-    selectUser,
-    selectMissionCommands,
-    selectMissionSummary,
-    (state: RootState, id: string) => selectServerDocuments(state, queryInspections(id)),
-    (state: RootState, id: string) => selectServerDocuments(state, queryPhotos(id)),
-    (state: RootState, id: string) => selectServerDocuments(state, querySignatures(id)),
-    (state: RootState, id: string) => selectServerDocuments(state, queryMissionEvents(id)),
-    (state: RootState, id: string) => selectServerDocuments(state, queryExpenses(id)),
-  ],
-  (driver, commands, summary, ...snapshots): DriverMission | undefined => {
+  [selectUser, selectMissionCommands, selectMissionSummary, selectStoredRecords],
+  (driver, commands, summary, storedRecords): DriverMission | undefined => {
     if (!driver || !summary) return undefined;
-    const [inspections, photos, signatures, events, expenses] = snapshots;
+    const { inspections, photos, signatures, missionEvents, expenses } = storedRecords;
     return {
       ...summary,
       records: {
         inspections: mergeRecords('inspections', inspections, commands),
         photos: mergeRecords('photos', photos, commands),
         signatures: mergeRecords('signatures', signatures, commands),
-        events: mergeEvents(events, commands, driver),
+        events: mergeEvents(missionEvents, commands, driver),
       },
       expenses: mergeRecords('expenses', expenses, commands),
     };

@@ -31,7 +31,7 @@ export const selectRemovableMissionId = createSelector(
     if (!userId) return undefined;
     const retainedIds = new Set([
       ...[...commands, ...captures].map((entry) => entry.missionId),
-      ...openMissions.map((mission) => mission.id),
+      ...openMissions.filter(({ driverId }) => driverId === userId).map(({ id }) => id),
       ...viewedMissionIds,
     ]);
     return Object.values(missions).find(

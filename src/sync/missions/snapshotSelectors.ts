@@ -1,104 +1,101 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { CollectionName, DocumentOf } from '@/domain';
+import isDeepEqual from 'fast-deep-equal';
+import type { Membership, Mission } from '@/domain';
 import type { RootState } from '@/src/createStore';
 import type { DocumentQuery } from '@/src/services/Database';
 import { api } from '@/src/store/api/api';
-import { isDeepEqual } from '@/src/store/isDeepEqual';
 import { queryOpenDriverMissions } from '@/src/store/queries/driverQueries';
-import {
-  queryExpenses,
-  queryInspections,
-  queryMission,
-  queryMissionEvents,
-  queryMissionPrice,
-  queryMissionProgress,
-  queryPhotos,
-  querySignatures,
-} from '@/src/store/queries/missionQueries';
-import type { RecordCollection } from '../outbox/command';
+import { queryMission } from '@/src/store/queries/missionQueries';
+import { queryUserMemberships } from '@/src/store/queries/sessionQueries';
 import { selectOutbox, selectStoredMissions } from '../outbox/outboxSelectors';
+import { getInterruption, type StoredMission } from '../outbox/storedMission';
 import { selectViewedMissionIds } from './viewedMissionsSlice';
 
-const RECORD_QUERIES = {
-  expenses: queryExpenses,
-  inspections: queryInspections,
-  missionProgress: queryMissionProgress,
-  photos: queryPhotos,
-  signatures: querySignatures,
-};
-export const MISSION_QUERIES = [
-  queryMission,
-  queryMissionPrice,
-  queryMissionEvents,
-  ...Object.values(RECORD_QUERIES),
-];
-const NO_DOCUMENTS: never[] = [];
+/** Bounds the listeners on single missions. A mission whose end is known yields to the others. */
+const MAX_UNLISTED_MISSION_COUNT = 10;
+const NO_MISSIONS: Mission[] = [];
 
-const selectOpenMissionsQuery = createSelector(
-  [(state: RootState) => selectOutbox(state).userId, (state: RootState) => state.session.selection],
-  (userId, selection) =>
-    userId && selection?.appRole === 'driver'
-      ? queryOpenDriverMissions(selection.organizationId, userId)
-      : null,
-);
-
-/** Keeps its identity while a mission changes, so that the queries below are not rebuilt. */
-const selectWatchedMissionIds = createSelector(
-  [selectStoredMissions, selectViewedMissionIds],
-  (storedMissions, viewedMissionIds) => [...Object.keys(storedMissions), ...viewedMissionIds],
-  { memoizeOptions: { resultEqualityCheck: isDeepEqual } },
-);
-
-/** Every subscription that the driver's missions need, by serialized query. */
-export const selectWatchedQueries = createSelector(
-  [selectOpenMissionsQuery, selectWatchedMissionIds],
-  (openMissionsQuery, missionIds) => {
-    const queries: DocumentQuery[] = missionIds.flatMap((missionId) =>
-      MISSION_QUERIES.map((createQuery) => createQuery(missionId)),
-    );
-    if (openMissionsQuery) queries.push(openMissionsQuery);
-    return new Map(queries.map((query) => [JSON.stringify(query), query]));
-  },
-);
-
-const selectResultSelectors = createSelector([selectWatchedQueries], (queries) =>
-  Array.from(queries, ([key, query]) => ({
-    key,
-    selectResult: api.endpoints.watchDocuments.select(query),
-  })),
-);
-
-export const selectWatchResults = createSelector(
-  [selectResultSelectors, (state: RootState) => state.api],
-  (selectors, apiState) =>
-    new Map(selectors.map(({ key, selectResult }) => [key, selectResult({ api: apiState }).data])),
+const createResultSelector = createSelector([(queryJson: string) => queryJson], (queryJson) =>
+  api.endpoints.watchDocuments.select(JSON.parse(queryJson) as DocumentQuery),
 );
 
 export function selectWatchResult(state: RootState, query: DocumentQuery | null) {
-  return selectWatchResults(state).get(JSON.stringify(query));
+  return query ? createResultSelector(JSON.stringify(query))(state).data : undefined;
 }
 
-/** Empty until `query` has a result, so that nothing waits for the network. */
-export function selectServerDocuments<Name extends CollectionName>(
-  state: RootState,
-  query: DocumentQuery<Name> | null,
-): DocumentOf<Name>[] {
-  return (selectWatchResult(state, query)?.documents ?? NO_DOCUMENTS) as DocumentOf<Name>[];
+function selectDriverOrganizationId({ session: { selection } }: RootState) {
+  return selection?.appRole === 'driver' ? selection.organizationId : undefined;
 }
 
-export function selectServerRecord(
-  state: RootState,
-  collection: RecordCollection,
-  { id, missionId }: { id: string; missionId: string },
-) {
-  const query = RECORD_QUERIES[collection](missionId);
-  return selectServerDocuments<RecordCollection>(state, query).find((record) => record.id === id);
+function selectUserId(state: RootState) {
+  return selectOutbox(state).userId;
 }
+
+const selectOpenMissionsQuery = createSelector(
+  [selectDriverOrganizationId, selectUserId],
+  (organizationId, userId) =>
+    organizationId && userId ? queryOpenDriverMissions(organizationId, userId) : null,
+);
 
 export function selectOpenMissionsResult(state: RootState) {
   return selectWatchResult(state, selectOpenMissionsQuery(state));
 }
 
-export function selectOpenMissions(state: RootState) {
-  return selectServerDocuments(state, selectOpenMissionsQuery(state));
+/** Includes the open missions on which another driver has replaced this one. */
+export function selectOpenMissions(state: RootState): Mission[] {
+  return (selectOpenMissionsResult(state)?.documents as Mission[] | undefined) ?? NO_MISSIONS;
 }
+
+export function selectIsOpenListTruncated(state: RootState): boolean {
+  return selectOpenMissions(state).length === selectOpenMissionsQuery(state)?.limit;
+}
+
+export function selectMemberships(state: RootState): Membership[] | undefined {
+  const userId = selectUserId(state);
+  const result = selectWatchResult(state, userId ? queryUserMemberships(userId) : null);
+  return result?.documents as Membership[] | undefined;
+}
+
+function selectIsListLoading(state: RootState): boolean {
+  const result = selectOpenMissionsResult(state);
+  return selectOpenMissionsQuery(state) !== null && !result?.documents && !result?.error;
+}
+
+/** The stored or viewed missions that the list of open ones does not report. */
+export const selectUnlistedMissionIds = createSelector(
+  [
+    selectStoredMissions,
+    selectViewedMissionIds,
+    selectOpenMissions,
+    selectIsListLoading,
+    selectDriverOrganizationId,
+    selectUserId,
+  ],
+  (storedMissions, viewedIds, openMissions, isListLoading, organizationId, userId) => {
+    if (!userId) return [];
+    const getRank = (storedMission: StoredMission): number => {
+      if (storedMission.mission.logisticsOrgId !== organizationId) return 2;
+      return getInterruption(storedMission, userId) ? 1 : 0;
+    };
+    const storedIds = Object.values(isListLoading ? {} : storedMissions)
+      .sort((first, second) => getRank(first) - getRank(second))
+      .map(({ mission }) => mission.id);
+    const listedIds = new Set(openMissions.map((mission) => mission.id));
+    return [...new Set([...viewedIds, ...storedIds])]
+      .filter((id) => !listedIds.has(id))
+      .slice(0, MAX_UNLISTED_MISSION_COUNT);
+  },
+  { memoizeOptions: { resultEqualityCheck: isDeepEqual } },
+);
+
+/** The queries that report the driver's missions and memberships, without any records. */
+export const selectMissionQueries = createSelector(
+  [selectOpenMissionsQuery, selectUnlistedMissionIds, selectUserId],
+  (openMissionsQuery, unlistedIds, userId): DocumentQuery[] => {
+    const queries = [
+      ...(openMissionsQuery ? [openMissionsQuery] : []),
+      ...unlistedIds.map(queryMission),
+    ];
+    return userId && queries.length > 0 ? [...queries, queryUserMemberships(userId)] : [];
+  },
+);

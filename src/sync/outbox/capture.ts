@@ -6,6 +6,8 @@ export const captureSchema = photoOwnerFieldsSchema
   .pick({ id: true, missionId: true, takenAt: true, lat: true, lng: true })
   .extend({
     state: z.enum(['raw', 'resized', 'uploaded', 'discarded']),
+    /** The hash of the resized file. The server accepts only an upload that matches it. */
+    sha256: z.string().nullable().default(null),
     /** True once the server has acknowledged the photo document, which the upload requires. */
     hasDocument: z.boolean(),
     /** Why resizing or uploading has stopped until the driver retries. */

@@ -5,17 +5,19 @@ import { getUserStorageKey } from '@/src/store/storageKeys';
 import { captureSchema } from './capture';
 import { commandSchema, sortCommands } from './command';
 import { draftSchema } from './draft';
+import { migrateOutbox } from './migrateOutbox';
 import type { Outbox } from './outboxSlice';
 import { storedMissionSchema } from './storedMission';
+import { storedRecordsSchema } from './storedRecords';
 
-type TableName = 'captures' | 'commands' | 'drafts' | 'missions';
+type TableName = 'captures' | 'commands' | 'drafts' | 'missions' | 'records';
 
 function getEntryKey(userId: string, table: TableName, id: string): string {
   return getUserStorageKey(userId, 'outbox', table, id);
 }
 
 /** In write order. An entry follows those that it refers to, so a kill between writes is safe. */
-function getEntriesByKey({ userId, captures, commands, drafts, missions }: Outbox) {
+function getEntriesByKey({ userId, captures, commands, drafts, missions, records }: Outbox) {
   const entriesByKey = new Map<string, unknown>();
   if (!userId) return entriesByKey;
   const addEntries = (table: TableName, entries: [string, unknown][]) =>
@@ -28,6 +30,7 @@ function getEntriesByKey({ userId, captures, commands, drafts, missions }: Outbo
   );
   addEntries('drafts', Object.entries(drafts));
   addEntries('missions', Object.entries(missions));
+  addEntries('records', Object.entries(records));
   return entriesByKey;
 }
 
@@ -46,7 +49,8 @@ export function createOutboxStorage(storage: KeyValueStorage) {
         for (const [key, json] of await storage.multiGet(keys)) {
           const entry = parseJson(schema, json);
           if (entry) entries[key.slice(prefix.length)] = entry;
-          else unreadableCount += 1;
+          // Records are a copy of the server's, and are read again.
+          else if (table !== 'records') unreadableCount += 1;
         }
         return entries;
       }
@@ -55,6 +59,7 @@ export function createOutboxStorage(storage: KeyValueStorage) {
       const commands = await readTable('commands', commandSchema);
       const drafts = await readTable('drafts', draftSchema);
       const missions = await readTable('missions', storedMissionSchema);
+      const records = await readTable('records', storedRecordsSchema);
       const lastSequence = sortCommands(commands).at(-1)?.sequence ?? 0;
       const outbox = {
         userId,
@@ -62,11 +67,12 @@ export function createOutboxStorage(storage: KeyValueStorage) {
         commands,
         drafts,
         missions,
+        records,
         lastSequence,
         unreadableCount,
       };
       storedEntries = getEntriesByKey(outbox);
-      return outbox;
+      return migrateOutbox(outbox, storage);
     },
 
     /** Writes only the entries that changed, then deletes the removed ones. */

@@ -29,3 +29,15 @@ export function getDamageDraftKey(
 export function getExpenseDraftKey(missionId: string, expenseId = 'new'): DraftKey {
   return { missionId, name: `expense/${expenseId}` };
 }
+
+export function getProblemDraftKey(missionId: string): DraftKey {
+  return { missionId, name: 'problem' };
+}
+
+/** Names a draft in a sentence: "a change to an expense". */
+export function describeDraft({ name }: DraftKey): string {
+  const isNew = name.endsWith('/new');
+  if (name.startsWith('expense')) return isNew ? 'a new expense' : 'a change to an expense';
+  if (name.startsWith('damage')) return isNew ? 'a new damage' : 'a change to a damage';
+  return name.startsWith('problem') ? 'a problem report' : 'a signature';
+}

@@ -2,9 +2,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import { AppError } from '@/domain';
 import type { RootState } from '@/src/createStore';
 import { selectIsAuthenticated } from '@/src/store/session/sessionSlice';
-import { getWriteId, isUnsent, sortCommands } from './command';
-import { getDraftId, type DraftKey } from './draft';
+import { getWriteId, isUnsent, sortCommands, type RecordCollection } from './command';
+import { getDraftId, type Draft, type DraftKey } from './draft';
 import { EMPTY_OUTBOX } from './outboxSlice';
+import { EMPTY_RECORDS } from './storedRecords';
 
 export type SaveState = 'saved' | 'saving' | 'failed';
 
@@ -40,6 +41,19 @@ export function selectStoredMissions(state: RootState) {
   return selectOutbox(state).missions;
 }
 
+export function selectStoredRecords(state: RootState, missionId: string) {
+  return selectOutbox(state).records[missionId] ?? EMPTY_RECORDS;
+}
+
+/** Returns the server's version of one of the driver's records, if the phone has received it. */
+export function selectServerRecord(
+  state: RootState,
+  collection: RecordCollection,
+  { id, missionId }: { id: string; missionId: string },
+) {
+  return selectStoredRecords(state, missionId)[collection].find((record) => record.id === id);
+}
+
 export function selectCaptures(state: RootState) {
   return selectOutbox(state).captures;
 }
@@ -52,8 +66,8 @@ export function selectDraft(state: RootState, draftKey: DraftKey) {
   return selectOutbox(state).drafts[getDraftId(draftKey)];
 }
 
-export function selectHasDrafts(state: RootState, missionId: string): boolean {
-  return Object.values(selectOutbox(state).drafts).some((draft) => draft.missionId === missionId);
+export function selectMissionDrafts(state: RootState, missionId: string): Draft[] {
+  return Object.values(selectOutbox(state).drafts).filter((draft) => draft.missionId === missionId);
 }
 
 /** Every command, in queue order. */

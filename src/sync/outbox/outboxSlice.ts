@@ -4,7 +4,8 @@ import { signedOut } from '@/src/store/session/sessionSlice';
 import type { Capture } from './capture';
 import type { Command, CommandInput } from './command';
 import { getDraftId, type Draft, type DraftKey } from './draft';
-import type { StoredMission } from './storedMission';
+import { FORMAT_VERSION, type StoredMission } from './storedMission';
+import { EMPTY_RECORDS, type StoredRecords } from './storedRecords';
 
 /** Everything that the phone stores of one driver's work. Each entry has its own storage key. */
 export interface Outbox {
@@ -13,6 +14,7 @@ export interface Outbox {
   captures: Record<string, Capture>;
   drafts: Record<string, Draft>;
   missions: Record<string, StoredMission>;
+  records: Record<string, StoredRecords>;
   lastSequence: number;
   /** The number of stored entries that failed to parse. They stay in storage. */
   unreadableCount: number;
@@ -24,6 +26,7 @@ export const EMPTY_OUTBOX: Outbox = {
   captures: {},
   drafts: {},
   missions: {},
+  records: {},
   lastSequence: 0,
   unreadableCount: 0,
 };
@@ -63,6 +66,9 @@ export const outboxSlice = createSlice({
       if (!command) return;
       command.state = 'refused';
       command.errorCode = payload.code;
+      // The server's current records can explain the refusal.
+      const records = outbox.records[command.missionId];
+      if (records) records.isRefreshRequested = true;
     },
     commandRetried: (outbox, { payload }: PayloadAction<{ id: string; minRevision?: number }>) => {
       const command = outbox.commands[payload.id];
@@ -104,6 +110,7 @@ export const outboxSlice = createSlice({
           hasAccess: true,
           isPinned: isPinned || isAccepted,
           isTracked,
+          formatVersion: FORMAT_VERSION,
         };
       }
     },
@@ -114,8 +121,17 @@ export const outboxSlice = createSlice({
       const storedMission = outbox.missions[id];
       if (storedMission) Object.assign(storedMission, changes);
     },
+    recordsUpdated: (
+      outbox,
+      { payload }: PayloadAction<{ missionId: string } & Partial<StoredRecords>>,
+    ) => {
+      const { missionId } = payload;
+      if (!outbox.missions[missionId]) return;
+      outbox.records[missionId] = { ...EMPTY_RECORDS, ...outbox.records[missionId], ...payload };
+    },
     missionRemoved: (outbox, { payload: missionId }: PayloadAction<string>) => {
       delete outbox.missions[missionId];
+      delete outbox.records[missionId];
       for (const command of Object.values(outbox.commands)) {
         if (command.missionId === missionId) delete outbox.commands[command.id];
       }
@@ -123,10 +139,12 @@ export const outboxSlice = createSlice({
   },
   extraReducers: (builder) => {
     // A mission without local work is only cached server data, which sign-out deletes.
-    builder.addCase(signedOut, ({ commands, drafts, missions }) => {
+    builder.addCase(signedOut, ({ commands, drafts, missions, records }) => {
       const entries = [...Object.values(commands), ...Object.values(drafts)];
       for (const [id, { isTracked }] of Object.entries(missions)) {
-        if (!isTracked && !entries.some((entry) => entry.missionId === id)) delete missions[id];
+        if (isTracked || entries.some((entry) => entry.missionId === id)) continue;
+        delete missions[id];
+        delete records[id];
       }
     });
   },
@@ -146,5 +164,6 @@ export const {
   missionRemoved,
   missionsReceived,
   outboxRestored,
+  recordsUpdated,
   storedMissionUpdated,
 } = outboxSlice.actions;

@@ -19,7 +19,7 @@ export function startPersistenceListener(
   startSerialListener(startListening, {
     selectors: [(state) => state.outbox, (state) => state.session.user?.id],
     matcher: saveFailed.match,
-    effect: async ({ dispatch, getState, take }) => {
+    effect: async ({ dispatch, extra, getState, take }) => {
       const { outbox, session } = getState();
       try {
         await outboxStorage.writeOutbox(outbox);
@@ -29,7 +29,8 @@ export function startPersistenceListener(
         } else {
           dispatch(outboxSaved(outbox));
         }
-      } catch {
+      } catch (error) {
+        extra.errorReporter.reportError(error, 'outbox');
         dispatch(saveFailed());
         await take(retryRequested.match, RETRY_DELAY_MS);
       }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { missionSchema } from '@/domain';
 
+export const FORMAT_VERSION = 2;
+
 /** The newest server snapshot of a mission, kept after it leaves the open missions query. */
 export const storedMissionSchema = z.object({
   mission: missionSchema,
@@ -10,6 +12,8 @@ export const storedMissionSchema = z.object({
   isPinned: z.boolean(),
   /** True from the start of tracking until the command for its remaining points is queued. */
   isTracked: z.boolean(),
+  /** The storage format of this entry and of the mission's commands. See `migrateOutbox`. */
+  formatVersion: z.int().default(1),
 });
 export type StoredMission = z.infer<typeof storedMissionSchema>;
 

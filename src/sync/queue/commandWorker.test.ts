@@ -12,6 +12,7 @@ import {
 } from '@/test/support/driver/createFakePhone';
 import { addExpense, finishTransfer, startTransfer } from '@/test/support/driver/driverSteps';
 import { transitionMission, updateInspection } from '../actions';
+import { EDIT_DEBOUNCE_MS } from './editDebounce';
 
 const TWO_OFFERS = [
   buildMission({ status: 'assigned' }),
@@ -48,6 +49,7 @@ test('unsent edits of one document merge into its newest revision', async () => 
   for (const notes of ['D', 'De', 'Den']) await phone.runAction(typeNotes(notes));
 
   await phone.setLink(true);
+  await advanceTime(EDIT_DEBOUNCE_MS);
 
   expect(phone.services.database.writeDocuments.mock.calls).toMatchObject([
     [[{ fields: { notes: 'Den', revision: 3 } }]],
@@ -62,6 +64,7 @@ test('an edit made while its document is in flight is sent afterwards', async ()
   });
 
   await phone.runAction(typeNotes('Den'));
+  await advanceTime(EDIT_DEBOUNCE_MS);
 
   expect(phone.server.runQuery(queryInspections(MISSION_ID))).toMatchObject([{ notes: 'Dent' }]);
 });

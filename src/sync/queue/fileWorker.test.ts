@@ -50,3 +50,22 @@ test('a failed resize is a visible error that keeps the raw capture', async () =
   expect(phone.getQueueItems()).toMatchObject([{ state: 'refused', errorCode: 'resize_failed' }]);
   expect([...phone.services.fileStore.files.values()]).toEqual([RAW_FILE]);
 });
+
+test('a photo’s write is held until its file is resized', async () => {
+  const phone = await createFakePhone();
+  phone.services.imageProcessor.resizeImage.mockReturnValue(new Promise(() => {}));
+
+  await phone.runAction(takePhoto);
+
+  expect(phone.server.runQuery({ collection: 'photos', filters: [], limit: 1 })).toEqual([]);
+});
+
+test('an unexpected resize error is reported with its cause', async () => {
+  const phone = await createFakePhone();
+  const error = new RangeError('Out of memory.');
+  phone.services.imageProcessor.resizeImage.mockRejectedValue(error);
+
+  await phone.runAction(takePhoto);
+
+  expect(phone.services.errorReporter.reportError).toHaveBeenCalledWith(error, expect.any(String));
+});

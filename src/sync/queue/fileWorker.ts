@@ -13,7 +13,7 @@ const selectFileTasks = createSelector([selectCaptures], (captures) =>
 );
 
 function resizeCapture({ id }: Capture): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { fileStore, imageProcessor }) => {
+  return async (dispatch, _getState, { errorReporter, fileStore, imageProcessor }) => {
     const rawFileName = getRawFileName(id);
     const resizedFileName = getResizedFileName(id);
     try {
@@ -23,12 +23,14 @@ function resizeCapture({ id }: Capture): AppThunk<Promise<void>> {
         const resizedFile = await imageProcessor.resizeImage(rawFile, PHOTO_LONG_EDGE_PX);
         await fileStore.importFile(resizedFile, resizedFileName);
       }
-    } catch {
+      const sha256 = await fileStore.hashFile(resizedFileName);
+      dispatch(captureUpdated({ id, state: 'resized', sha256 }));
+    } catch (error) {
+      errorReporter.reportError(error, 'resize');
       const hasRawFile = await fileStore.hasFile(rawFileName);
       dispatch(captureUpdated({ id, errorCode: hasRawFile ? 'resize_failed' : 'file_missing' }));
       return;
     }
-    dispatch(captureUpdated({ id, state: 'resized' }));
     await fileStore.deleteFile(rawFileName);
   };
 }

@@ -1,12 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getLockReason, type ErrorCode } from '@/domain';
 import type { RootState } from '@/src/createStore';
-import { queryExpenses } from '@/src/store/queries/missionQueries';
 import { selectDriverMission } from '../missions/driverMissionSelectors';
-import { selectServerDocuments, selectServerRecord } from '../missions/snapshotSelectors';
 import type { Capture } from '../outbox/capture';
 import { getWriteId, type Command } from '../outbox/command';
-import { selectStoredMissions, selectUnsentCommands } from '../outbox/outboxSelectors';
+import {
+  selectServerRecord,
+  selectStoredMissions,
+  selectStoredRecords,
+  selectUnsentCommands,
+} from '../outbox/outboxSelectors';
 
 /** Rules give no reason for a refusal, so this derives one from the server's snapshots. */
 export function selectCommandError(state: RootState, command: Command): ErrorCode | null {
@@ -15,7 +18,7 @@ export function selectCommandError(state: RootState, command: Command): ErrorCod
   if (!storedMission.hasAccess) return 'mission_reassigned';
   if (command.type !== 'write') return command.errorCode;
 
-  const expenses = selectServerDocuments(state, queryExpenses(command.missionId));
+  const { expenses } = selectStoredRecords(state, command.missionId);
   const lockReason = getLockReason(command.record, storedMission.mission, expenses);
   if (lockReason) return lockReason;
   if (storedMission.mission.status === 'completed') return 'mission_completed';

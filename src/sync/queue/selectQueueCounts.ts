@@ -1,8 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '@/src/createStore';
 import type { Capture } from '../outbox/capture';
 import { getWriteId, type Command } from '../outbox/command';
 import { selectUnsentCaptures, selectUnsentCommands } from '../outbox/outboxSelectors';
 import { selectRefusedReceiptIds } from './refusalSelectors';
+import { selectQueueItems } from './selectQueueItems';
 
 /** A photo's document and its upload count as one item. */
 function countItems(commands: Command[], captures: Capture[], excludedIds: string[]): number {
@@ -23,3 +25,8 @@ export const selectQueueCounts = createSelector(
     ),
   }),
 );
+
+/** False once all that remains waits for the driver or a dispatcher, not for the network. */
+export function selectHasSendableWork(state: RootState): boolean {
+  return selectQueueItems(state).some((item) => !['blocked', 'refused'].includes(item.state));
+}

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import isDeepEqual from 'fast-deep-equal';
 import type { ErrorCode, Mission } from '@/domain';
 import type { RootState } from '@/src/createStore';
-import { isDeepEqual } from '@/src/store/isDeepEqual';
 import type { Capture } from '../outbox/capture';
 import { getWriteId, type Command } from '../outbox/command';
 import {

@@ -1,4 +1,5 @@
-import type { AppThunk } from '@/src/createStore';
+import type { AppThunk, RootState } from '@/src/createStore';
+import type { DocumentWrite } from '@/src/services/Database';
 import { REQUEST_TIMEOUT_MS } from '@/src/services/runWithTimeout';
 import type { CoreServices } from '@/src/services/Services';
 import type { Command, WriteCommand } from '../outbox/command';
@@ -7,11 +8,15 @@ import { commandRefused, commandsAcknowledged } from '../outbox/outboxSlice';
 import { createTrackSender } from '../track/createTrackSender';
 import { getRefusalCode } from './startWorker';
 
-function toDocumentWrite({ record: { collection, document }, isDeletion }: WriteCommand) {
+function toDocumentWrite({
+  record: { collection, document },
+  isDeletion,
+}: WriteCommand): DocumentWrite {
   return { collection, id: document.id, fields: isDeletion ? null : document };
 }
 
-function sendRequest(services: CoreServices, userId: string, commands: Command[]) {
+function sendRequest(services: CoreServices, state: RootState, commands: Command[]) {
+  const userId = selectDriverId(state);
   const [command] = commands;
   if (!command || command.type === 'write') {
     const writes = commands.filter((write) => write.type === 'write');
@@ -39,11 +44,12 @@ function sendRequest(services: CoreServices, userId: string, commands: Command[]
 export function sendCommands(commands: Command[]): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
     try {
-      await sendRequest(services, selectDriverId(getState()), commands);
+      await sendRequest(services, getState(), commands);
       dispatch(commandsAcknowledged(commands));
     } catch (error) {
       const code = getRefusalCode(error, getState());
       if (!code) throw error;
+      services.errorReporter.reportError(error, 'commandQueue');
       const [sent] = commands;
       if (sent && commands.length === 1) {
         dispatch(commandRefused({ sent, code }));

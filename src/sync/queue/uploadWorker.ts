@@ -24,7 +24,7 @@ function selectUploadableCaptures(state: RootState): Capture[] {
 }
 
 function uploadCapture(capture: Capture, signal: AbortSignal): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { fileStore, mediaStore }) => {
+  return async (dispatch, getState, { errorReporter, fileStore, mediaStore }) => {
     const fileName = getResizedFileName(capture.id);
     try {
       if (!(await fileStore.hasFile(fileName))) {
@@ -35,6 +35,7 @@ function uploadCapture(capture: Capture, signal: AbortSignal): AppThunk<Promise<
     } catch (error) {
       const errorCode = getRefusalCode(error, getState());
       if (!errorCode) throw error;
+      errorReporter.reportError(error, 'uploadQueue');
       dispatch(captureUpdated({ id: capture.id, errorCode }));
     }
   };

@@ -1,6 +1,6 @@
 import { AppError, type ErrorCode } from '@/domain';
 import type { AppDispatch, AppStore, AppThunk } from '@/src/createStore';
-import type { DocumentWrite } from '@/src/services/Database';
+import type { DocumentQuery, DocumentWrite } from '@/src/services/Database';
 import { appStopped } from '@/src/store/lifecycle';
 import { roleSelected, signedIn } from '@/src/store/session/sessionSlice';
 import { selectDriverMission } from '@/src/sync/missions/driverMissionSelectors';
@@ -36,12 +36,19 @@ export async function createFakePhone(documents: DocumentsByCollection = {}) {
   server.storeDocuments({ missions: [buildMission()], ...documents });
   fakes.auth.userId.setValue('driver-1');
 
-  const watchDocuments: typeof server.watchDocuments = (query, onResult, onError) =>
-    server.watchDocuments(
+  const activeQueries = new Set<DocumentQuery>();
+  const watchDocuments: typeof server.watchDocuments = (query, onResult, onError) => {
+    activeQueries.add(query);
+    const unsubscribe = server.watchDocuments(
       query,
-      (result) => isNetworkConnected.getValue() && onResult(result),
+      (...result) => isNetworkConnected.getValue() && onResult(...result),
       onError,
     );
+    return () => {
+      activeQueries.delete(query);
+      unsubscribe();
+    };
+  };
   const writeDocuments = jest.fn((writes: readonly DocumentWrite[]) =>
     isNetworkConnected.getValue()
       ? server.writeDocuments(writes)
@@ -69,6 +76,7 @@ export async function createFakePhone(documents: DocumentsByCollection = {}) {
     dispatch,
     getState: () => store.getState(),
     getMission: (missionId = MISSION_ID) => selectDriverMission(store.getState(), missionId)!,
+    getActiveQueries: () => [...activeQueries],
     getQueueItems: () => selectQueueItems(store.getState()),
     getSentActions: () => services.functions.call.mock.calls.map(([, input]) => input.action),
 

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { createMemoryStorage } from '@/dev/fakes/createMemoryStorage';
 import type { CoreServices } from '@/src/services/Services';
 import { createMemoryFileStore } from '@/test/support/fakes/createMemoryFileStore';
@@ -17,7 +19,7 @@ const GRANTED = { foreground: 'granted', background: 'granted', isPrecise: true 
 
 /** Starts with a copy of `previousDisk`. It needs no Jest, so scripts can use it. */
 export function createDeviceServices(previousDisk?: Disk): DeviceServices {
-  const fileStore = createMemoryFileStore();
+  const fileStore = createMemoryFileStore(({ uri }) => readFileSync(fileURLToPath(uri)));
   const storage = createMemoryStorage();
   previousDisk?.fileStore.files.forEach((file, fileName) => fileStore.files.set(fileName, file));
   previousDisk?.storage.values.forEach((value, key) => storage.values.set(key, value));

@@ -30,6 +30,7 @@ import { useDraftValidation } from '@/src/hooks/driver/useDraftValidation';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
 import { useIsOffline } from '@/src/hooks/useStore';
 import { reportProblem } from '@/src/sync/actions';
+import { getProblemDraftKey } from '@/src/sync/outbox/draft';
 
 const PROBLEM_ICONS: Record<ProblemType, IconName> = {
   vehicle_not_ready: 'hourglass-outline',
@@ -80,7 +81,7 @@ export function ProblemForm({ mission, events }: ProblemFormProps) {
   const runAction = useDriverAction();
   const isOffline = useIsOffline();
   const draft = useDraft<{ problemType: ProblemType | null; note: string }>(
-    { missionId: mission.id, name: 'problem' },
+    getProblemDraftKey(mission.id),
     { problemType: null, note: '' },
   );
   const { validate, getError, hasErrors } = useDraftValidation(problemFormSchema, draft.values);

@@ -3,19 +3,39 @@ import { SignatureList } from '@/src/components/inspection/signature/SignatureLi
 import {
   ActionBar,
   Button,
+  formatDraftList,
   Notice,
   ScreenBody,
   Section,
+  UnfinishedDraftsNotice,
   useDriverAction,
   useOverlays,
 } from '@/src/components/ui';
-import { useHasDraft } from '@/src/hooks/driver/useDraft';
+import { useOpenDrafts } from '@/src/hooks/driver/useDraft';
 import { useServices } from '@/src/hooks/useServices';
 import { transitionMission } from '@/src/sync/actions';
 import type { DriverMission } from '@/src/sync/missions/driverMissionSelectors';
-import { getExpenseDraftKey } from '@/src/sync/outbox/draft';
+import type { Draft } from '@/src/sync/outbox/draft';
 import { AddExpenseButton, OwnExpenseList } from '../expense/OwnExpenseList';
 import { UploadsBanner } from '../uploads/UploadsBanner';
+
+function getConfirmation(drafts: readonly Draft[]) {
+  if (drafts.length > 0) {
+    return {
+      title: drafts.length === 1 ? 'Complete without your draft?' : 'Complete without your drafts?',
+      message: `You haven’t finished ${formatDraftList(drafts)}. Completing deletes what you entered there.`,
+      confirmLabel: 'Delete and complete',
+      cancelLabel: 'Not yet',
+      isDestructive: true,
+    };
+  }
+  return {
+    title: 'Are all your expenses in?',
+    message: 'You can’t add or change any after this, including your trip back.',
+    confirmLabel: 'Yes, complete',
+    cancelLabel: 'Not yet',
+  };
+}
 
 type CompleteStepProps = Pick<DriverMission, 'mission' | 'records' | 'expenses'>;
 
@@ -24,15 +44,21 @@ export function CompleteStep({ mission, records, expenses }: CompleteStepProps) 
   const { haptics } = useServices();
   const { confirm } = useOverlays();
   const runAction = useDriverAction();
-  const hasExpenseDraft = useHasDraft(getExpenseDraftKey(mission.id));
+  const missionId = mission.id;
+  const drafts = useOpenDrafts(missionId);
+
+  function openDraft({ name }: Draft) {
+    const [formName, recordId] = name.split('/');
+    if (formName === 'problem') navigation.navigate('ReportProblem', { missionId });
+    else
+      navigation.navigate('Expense', {
+        missionId,
+        expenseId: recordId === 'new' ? undefined : recordId,
+      });
+  }
 
   async function completeMission() {
-    const isConfirmed = await confirm({
-      title: hasExpenseDraft ? 'One expense is still a draft' : 'Are all your expenses in?',
-      message: 'You can’t add or change any after this, including your trip back.',
-      confirmLabel: 'Yes, complete',
-      cancelLabel: 'Not yet',
-    });
+    const isConfirmed = await confirm(getConfirmation(drafts));
     if (!isConfirmed) return;
     if (runAction(transitionMission(mission.id, 'complete'))) haptics.playFeedback('success');
   }
@@ -46,6 +72,7 @@ export function CompleteStep({ mission, records, expenses }: CompleteStepProps) 
         </ActionBar>
       }
     >
+      <UnfinishedDraftsNotice drafts={drafts} onOpen={openDraft} />
       <Notice
         color="warning"
         icon="lock-closed"

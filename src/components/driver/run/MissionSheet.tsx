@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getRouteName, getVehicleName, STEPS, type Mission } from '@/domain';
 import { ContactRow } from '@/src/components/mission/ContactRow';
 import { BottomSheet, IconTile, ListCard, ListRow, useDriverAction } from '@/src/components/ui';
+import { useMissionDrafts } from '@/src/hooks/driver/useDraft';
 import { useQueueCounts } from '@/src/hooks/driver/useQueueCounts';
 import { setMissionStep } from '@/src/sync/actions';
 import { MissionNotes } from '../directions/MissionNotes';
@@ -19,6 +20,8 @@ export function MissionSheet({ mission, step, onClose }: MissionSheetProps) {
   const runAction = useDriverAction();
   const queueCounts = useQueueCounts();
   const { id: missionId, pickup, drop, reference, clientReference } = mission;
+  const hasExpenseDraft = useMissionDrafts(missionId, 'expense').length > 0;
+  const hasProblemDraft = useMissionDrafts(missionId, 'problem').length > 0;
   const isInspecting = step === STEPS.departureInspection || step === STEPS.arrivalInspection;
 
   function closeAndRun(action: () => void) {
@@ -37,11 +40,15 @@ export function MissionSheet({ mission, step, onClose }: MissionSheetProps) {
       <ListCard>
         <ListRow
           title="Expenses"
+          subtitle={hasExpenseDraft ? 'Draft, not saved yet' : undefined}
+          subtitleColor="warning"
           leading={<IconTile icon="receipt-outline" />}
           onPress={() => closeAndRun(() => navigation.navigate('Expenses', { missionId }))}
         />
         <ListRow
           title="Report a problem"
+          subtitle={hasProblemDraft ? 'Draft, not sent yet' : undefined}
+          subtitleColor="warning"
           leading={<IconTile icon="warning-outline" color="warning" />}
           onPress={() => closeAndRun(() => navigation.navigate('ReportProblem', { missionId }))}
         />
