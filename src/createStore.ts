@@ -22,6 +22,7 @@ import { viewedMissionsSlice } from './sync/missions/viewedMissionsSlice';
 import { outboxSlice } from './sync/outbox/outboxSlice';
 import { saveSlice } from './sync/outbox/saveSlice';
 import { attemptsSlice } from './sync/queue/attemptsSlice';
+import { editDebounceSlice } from './sync/queue/editDebounce';
 import { startSyncListeners } from './sync/startSyncListeners';
 import { startTrackingListeners } from './tracking/startTrackingListeners';
 import { trackingSlice } from './tracking/trackingSlice';
@@ -30,6 +31,7 @@ const rootReducer = combineSlices(
   api,
   attemptsSlice,
   connectivitySlice,
+  editDebounceSlice,
   outboxSlice,
   saveSlice,
   serverStatusSlice,

@@ -18,6 +18,8 @@ export interface FileStore {
   importFile: (file: LocalFile, fileName: string) => Promise<void>;
   getFile: (fileName: string) => LocalFile;
   hasFile: (fileName: string) => Promise<boolean>;
+  /** Resolves to the SHA-256 of the file's bytes, in lowercase hexadecimal. */
+  hashFile: (fileName: string) => Promise<string>;
   /** Succeeds if the file does not exist. */
   deleteFile: (fileName: string) => Promise<void>;
 }

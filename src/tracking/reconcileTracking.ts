@@ -1,9 +1,11 @@
 import { SECOND_MS, trackSchema } from '@/domain';
 import type { AppThunk, RootState } from '@/src/createStore';
 import type { LocationService } from '@/src/services/LocationService';
-import { queryMissionProgress } from '@/src/store/queries/missionQueries';
-import { selectServerDocuments, selectWatchResult } from '@/src/sync/missions/snapshotSelectors';
-import { selectDriverId, selectStoredMissions } from '@/src/sync/outbox/outboxSelectors';
+import {
+  selectDriverId,
+  selectStoredMissions,
+  selectStoredRecords,
+} from '@/src/sync/outbox/outboxSelectors';
 import { commandsQueued, storedMissionUpdated } from '@/src/sync/outbox/outboxSlice';
 import type { ListenerApi } from '@/src/sync/startSerialListener';
 import { createTrackStorage } from '@/src/sync/track/createTrackStorage';
@@ -40,12 +42,12 @@ async function initializeTrack({ condition, extra, getState }: ListenerApi, trac
   const trackStorage = createTrackStorage(extra, trackKey);
   if (await trackStorage.readTrack()) return;
 
-  const query = queryMissionProgress(trackKey.missionId);
-  const isLoaded = (state: RootState) => selectWatchResult(state, query)?.documents !== undefined;
+  const selectRecords = (state: RootState) => selectStoredRecords(state, trackKey.missionId);
+  const isLoaded = (state: RootState) => selectRecords(state).missionVersion !== null;
   if (!isLoaded(getState())) {
     await condition((_action, state) => isLoaded(state), PROGRESS_TIMEOUT_MS);
   }
-  const progress = selectServerDocuments(getState(), query).find(
+  const progress = selectRecords(getState()).missionProgress.find(
     ({ ownerId }) => ownerId === trackKey.userId,
   );
   await trackStorage.writeTrack(

@@ -1,4 +1,5 @@
 import { createStore, del, entries, set } from 'idb-keyval';
+import { encodeHex } from '@/src/services/encodeHex';
 import type { FileStore } from '@/src/services/storageServices';
 import { fetchBlob } from './fetchBlob';
 import { requireFreeStorage } from './requireFreeStorage';
@@ -18,6 +19,10 @@ export async function openBrowserFileStore(): Promise<FileStore> {
     },
     getFile: (fileName) => ({ uri: urls.get(fileName) ?? 'about:blank' }),
     hasFile: (fileName) => Promise.resolve(urls.has(fileName)),
+    hashFile: async (fileName) => {
+      const blob = await fetchBlob(urls.get(fileName) ?? 'about:blank');
+      return encodeHex(await crypto.subtle.digest('SHA-256', await blob.arrayBuffer()));
+    },
     deleteFile: async (fileName) => {
       await del(fileName, store);
       urls.delete(fileName);

@@ -20,6 +20,7 @@ export * from './display/Text';
 export * from './drafts/DeleteRecordButton';
 export * from './drafts/DraftScreen';
 export * from './drafts/SaveIndicator';
+export * from './drafts/UnfinishedDraftsNotice';
 export * from './drafts/useDriverAction';
 export * from './feedback/EmptyState';
 export * from './feedback/ErrorState';

@@ -117,7 +117,7 @@ test('completing warns about an expense that is still a draft', async () => {
 
   await pressControl('Complete mission');
 
-  expect(await screen.findByText('One expense is still a draft')).toBeOnTheScreen();
+  expect(await screen.findByText('Complete without your draft?')).toBeOnTheScreen();
 });
 
 test('a mission finished later waits on Home', async () => {

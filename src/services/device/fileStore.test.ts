@@ -1,5 +1,12 @@
+import { createHash } from 'node:crypto';
 import { File, Paths } from 'expo-file-system';
 import { fileStore } from './fileStore';
+
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digest: (algorithm: string, bytes: Uint8Array<ArrayBuffer>) =>
+    jest.requireActual<{ subtle: SubtleCrypto }>('node:crypto').subtle.digest(algorithm, bytes),
+}));
 
 function createCacheFile(fileName: string) {
   const file = new File(Paths.cache, fileName);
@@ -31,4 +38,11 @@ test('a deleted file no longer exists', async () => {
 
 test('deleting a missing file succeeds', async () => {
   await expect(fileStore.deleteFile('missing.jpg')).resolves.toBeUndefined();
+});
+
+test('hashFile gives the SHA-256 of the stored bytes', async () => {
+  await fileStore.importFile(createCacheFile('capture-4.jpg'), 'photo-4.jpg');
+
+  const expectedHash = createHash('sha256').update('jpeg bytes').digest('hex');
+  expect(await fileStore.hashFile('photo-4.jpg')).toBe(expectedHash);
 });

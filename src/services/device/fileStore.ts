@@ -1,4 +1,6 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { encodeHex } from '../encodeHex';
 import { runStorageOperation } from '../runStorageOperation';
 import type { FileStore } from '../storageServices';
 
@@ -13,6 +15,10 @@ export const fileStore: FileStore = {
     }),
   getFile: (fileName) => ({ uri: getStoredFile(fileName).uri }),
   hasFile: (fileName) => runStorageOperation(() => getStoredFile(fileName).exists),
+  hashFile: (fileName) =>
+    runStorageOperation(async () =>
+      encodeHex(await digest(CryptoDigestAlgorithm.SHA256, await getStoredFile(fileName).bytes())),
+    ),
   deleteFile: (fileName) =>
     runStorageOperation(() => {
       const file = getStoredFile(fileName);

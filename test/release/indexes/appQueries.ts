@@ -38,6 +38,9 @@ export const APP_QUERIES: Record<string, DocumentQuery[]> = {
   queryFailedEmails: [dispatch.queryFailedEmails(OWNER)],
 
   queryOpenDriverMissions: [driver.queryOpenDriverMissions(ID, ID)],
+  queryDriverRecords: [ID, null].map((driverId) =>
+    driver.queryDriverRecords('photos', { id: ID, driverId }, ID),
+  ),
   queryEndedDriverMissions: [driver.queryEndedDriverMissions(ID, ID)],
 
   queryFleets: [fleet.queryFleets(OWNER)],
