@@ -9,11 +9,17 @@ import { renderInboxPage } from './renderInboxPage';
 const AUTH_EMULATOR_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}/emulator`;
 
 const responseSchema = z.object({
-  oobCodes: z.array(z.object({ email: z.string(), oobCode: z.string(), oobLink: z.url() })),
+  oobCodes: z.array(
+    z.object({ email: z.string(), oobCode: z.string(), oobLink: z.url(), requestType: z.string() }),
+  ),
 });
 
-/** The emulator's link has no page of its own, and expects a `newPassword` parameter. */
-function renderResetForm(oobLink: string): string {
+const VERIFICATION_CONTROLS = '<button>Verify email address</button>';
+const RESET_CONTROLS = `<label>New password <input type="password" name="newPassword" required></label>
+  <button>Reset password</button>`;
+
+/** The emulator's link has no page of its own, and a reset expects a `newPassword` parameter. */
+function renderActionForm(oobLink: string, requestType: string): string {
   const hiddenInputs = Array.from(
     new URL(oobLink).searchParams,
     ([name, value]) =>
@@ -21,23 +27,23 @@ function renderResetForm(oobLink: string): string {
   );
   return `<form action="${AUTH_EMULATOR_URL}/action" style="padding: 24px; font: 16px system-ui">
     ${hiddenInputs.join('')}
-    <label>New password <input type="password" name="newPassword" required></label>
-    <button>Reset password</button>
+    ${requestType === 'VERIFY_EMAIL' ? VERIFICATION_CONTROLS : RESET_CONTROLS}
   </form>`;
 }
 
-/** The Auth emulator sends no email, so this presents each unused reset link as a message. */
-async function listPasswordResets(): Promise<InboxMessage[]> {
+/** The Auth emulator sends no email, so this presents each unused link as a message. */
+async function listAuthEmails(): Promise<InboxMessage[]> {
   const response = await fetch(`${AUTH_EMULATOR_URL}/v1/projects/${PROJECT_ID}/oobCodes`);
   const { oobCodes } = responseSchema.parse(await response.json());
-  return oobCodes.reverse().map(({ email, oobCode, oobLink }) => ({
+  return oobCodes.reverse().map(({ email, oobCode, oobLink, requestType }) => ({
     id: oobCode,
     messageId: oobCode,
     recipients: [email],
+    senderName: 'Firebase Authentication',
     headerNames: [],
-    subject: 'Reset your password',
+    subject: requestType === 'VERIFY_EMAIL' ? 'Verify your email address' : 'Reset your password',
     text: oobLink,
-    html: renderResetForm(oobLink),
+    html: renderActionForm(oobLink, requestType),
     attachments: [],
     receivedAt: Date.now(),
   }));
@@ -56,7 +62,7 @@ async function sendResponse(
     response.writeHead(200, { 'Content-Type': 'application/json' });
     response.end(JSON.stringify(messages.filter(isMatch)));
   } else if (pathname === '/') {
-    const matches = [...(await listPasswordResets()), ...messages].filter(isMatch);
+    const matches = [...(await listAuthEmails()), ...messages].filter(isMatch);
     const openMessage = matches.find(({ id }) => id === searchParams.get('id')) ?? matches[0];
     response.writeHead(200, { 'Content-Type': 'text/html; charset=utf-8' });
     response.end(renderInboxPage({ messages: matches, openMessage, recipientFilter }));

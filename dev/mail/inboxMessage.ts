@@ -4,6 +4,7 @@ export const inboxMessageSchema = z.object({
   id: z.string(),
   messageId: z.string(),
   recipients: z.array(z.string()),
+  senderName: z.string(),
   headerNames: z.array(z.string()),
   subject: z.string(),
   text: z.string(),

@@ -1,4 +1,5 @@
 export * from './invite';
 export * from './membership';
 export * from './organization';
+export * from './transferLink';
 export * from './user';

@@ -4,6 +4,8 @@ import type { Membership } from './membership';
 
 export const INVITE_VALIDITY_DAYS = 7;
 export const MAX_INVITE_COUNT = 50;
+/** The number of addresses that a user can email in a day before verifying their own. */
+export const MAX_UNVERIFIED_ADDRESS_COUNT = 10;
 const MAX_EMAIL_LIST_LENGTH = 10_000;
 
 /** Excludes the look-alikes 0, O, 1, I and L. */

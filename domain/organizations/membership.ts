@@ -1,6 +1,10 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../common';
-import { organizationKindSchema, type OrganizationKind } from './organization';
+import { idSchema, revisionFieldsSchema, timestampSchema } from '../common';
+import {
+  organizationDetailsSchema,
+  organizationKindSchema,
+  type OrganizationKind,
+} from './organization';
 
 export const roleSchema = z.enum(['client', 'driver', 'admin']);
 export type Role = z.infer<typeof roleSchema>;
@@ -19,6 +23,7 @@ export const memberAccessSchema = z.object({
 export type MemberAccess = z.infer<typeof memberAccessSchema>;
 
 export const membershipSchema = memberAccessSchema.extend({
+  ...revisionFieldsSchema.shape,
   id: idSchema,
   /** `null` while the status is `invited`. */
   userId: idSchema.nullable(),
@@ -26,9 +31,16 @@ export const membershipSchema = memberAccessSchema.extend({
   organizationName: z.string(),
   organizationKind: organizationKindSchema,
   logisticsOrgId: idSchema,
+  distanceUnit: organizationDetailsSchema.shape.distanceUnit,
   status: z.enum(['invited', 'active', 'removed']),
   inviteCode: z.string().nullable(),
   inviteExpiresAt: timestampSchema.nullable(),
+  /** The user who last sent the invite, while the status is `invited`. */
+  invitedBy: idSchema.nullable().default(null),
+  /** The request that last sent the invite. Its replay sends no second email. */
+  inviteCommandId: idSchema.nullable().default(null),
+  /** Whether the invite's latest email was not delivered. */
+  hasEmailFailed: z.boolean().default(false),
   /** The email address while the status is `invited`. */
   fullName: z.string(),
   email: z.string(),

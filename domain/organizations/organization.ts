@@ -7,6 +7,7 @@ import {
   idSchema,
   MAX_ADDRESS_LENGTH,
   optionalPhoneSchema,
+  revisionFieldsSchema,
   timestampSchema,
 } from '../common';
 
@@ -29,10 +30,12 @@ export const organizationDetailsSchema = z.object({
   address: createOptionalTextSchema(MAX_ADDRESS_LENGTH),
   timeZone: z.string().refine(isTimeZone, 'Choose a time zone from the list.'),
   defaultCurrency: z.string().pipe(z.enum(Object.keys(CURRENCY_NAMES), 'Choose a currency.')),
+  distanceUnit: z.enum(['km', 'mi']).default('km'),
 });
 export type OrganizationDetails = z.infer<typeof organizationDetailsSchema>;
 
 export const organizationSchema = organizationDetailsSchema.extend({
+  ...revisionFieldsSchema.shape,
   id: idSchema,
   // A phone must still read a zone or a currency that is newer than its own list.
   timeZone: z.string(),
@@ -42,5 +45,15 @@ export const organizationSchema = organizationDetailsSchema.extend({
   logisticsOrgId: idSchema,
   createdBy: idSchema,
   createdAt: timestampSchema,
+  /** An archived client keeps its history and its invoices, and cannot request transfers. */
+  archivedAt: timestampSchema.nullable().default(null),
+  /** When the last dispatcher left the logistics organization. Its clients copy the value. */
+  closedAt: timestampSchema.nullable().default(null),
 });
 export type Organization = z.infer<typeof organizationSchema>;
+
+/** Returns why `client` cannot request transfers, or `null` if it can. */
+export function getRequestRefusal(client: Organization) {
+  if (client.closedAt !== null) return 'company_closed';
+  return client.archivedAt === null ? null : 'client_archived';
+}

@@ -7,6 +7,10 @@ export const organizationErrors = {
   invite_invalid: 'That code isn’t valid for this email address. Check your invite.',
   invite_expired: 'That code has expired. Ask your admin to resend the invite.',
   invite_limit_reached: 'That’s too many invite emails for one day. Try again tomorrow.',
+  email_unverified: 'Verify your email address to email more than 10 people a day.',
   role_unavailable: 'That role doesn’t exist in this organization.',
   last_admin: 'A transport company needs a dispatcher. Make someone else a dispatcher first.',
+  open_transfers: 'Transfers are still open. Finish or cancel them first.',
+  client_archived: 'This account is archived, so it can’t request transfers.',
+  company_closed: 'Your transport company has closed its account, so it can’t take requests.',
 };

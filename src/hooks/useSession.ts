@@ -29,3 +29,8 @@ export function useActiveRole(): ActiveRole {
   if (!activeRole) throw new Error('useActiveRole requires session.activeRole, which is null.');
   return activeRole;
 }
+
+/** The unit in which the active organization reads distances. */
+export function useDistanceUnit(): Membership['distanceUnit'] {
+  return useSession().activeRole?.membership.distanceUnit ?? 'km';
+}

@@ -1,4 +1,4 @@
-import { DAY_MS, type Invite } from '@/domain';
+import { DAY_MS, type EmailLog, type Invite } from '@/domain';
 import { buildMembership } from './builders';
 
 export function buildInvite(overrides: Partial<Invite> = {}): Invite {
@@ -8,6 +8,25 @@ export function buildInvite(overrides: Partial<Invite> = {}): Invite {
     status: 'invited',
     inviteCode: '7KQ4-M2XD',
     inviteExpiresAt: Date.now() + 6 * DAY_MS,
+    ...overrides,
+  };
+}
+
+export function buildFailedEmail(overrides: Partial<EmailLog> = {}): EmailLog {
+  return {
+    id: 'email-1',
+    logisticsOrgId: 'logistics-org',
+    missionId: null,
+    invoiceId: null,
+    inviteId: null,
+    toEmail: 'hugo@belvoie.example',
+    event: 'assigned',
+    subject: 'Assigned: KR-1001 · GT-482-LM · Lille to Antwerp',
+    state: 'failed',
+    failure: 'rejected',
+    attemptCount: 4,
+    createdAt: Date.now(),
+    sentAt: null,
     ...overrides,
   };
 }

@@ -7,8 +7,9 @@ import {
   type Membership,
   type Mission,
   type Organization,
+  type Role,
 } from '@/domain';
-import { findDocument, requireDocument } from './firestore';
+import { findDocument, getCollection, listDocuments, requireDocument } from './firestore';
 
 type OrganizationIds = Pick<Organization, 'id' | 'logisticsOrgId'>;
 
@@ -21,6 +22,14 @@ export async function findActiveMembership(
   const membershipId = getMembershipId(organizationId, userId);
   const membership = await findDocument('memberships', membershipId, transaction);
   return membership?.status === 'active' ? membership : undefined;
+}
+
+/** Lists the active members of an organization, or only those who have `role`. */
+export function listActiveMembers(organizationId: string, role?: Role): Promise<Membership[]> {
+  const query = getCollection('memberships')
+    .where('organizationId', '==', organizationId)
+    .where('status', '==', 'active');
+  return listDocuments(role ? query.where('role', '==', role) : query);
 }
 
 export async function requireDispatcher(

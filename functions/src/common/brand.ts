@@ -12,6 +12,7 @@ export const BRAND_COLORS = {
   success: '#047857',
   warning: '#B45309',
   danger: '#B91C1C',
+  dangerSurface: '#FEF2F2',
   gradientStart: '#0EA5E9',
   gradientEnd: '#2563EB',
 };

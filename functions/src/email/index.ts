@@ -1,1 +1,2 @@
-export { sendQueuedEmail } from './sendQueuedEmail';
+export { resendEmail } from './resendEmail';
+export { sendNotification } from './sendNotification';

@@ -8,6 +8,9 @@ const RATE_LIMITS = {
   failedInviteAttempts: { maxCount: 5, windowMs: 15 * MINUTE_MS, errorCode: 'rate_limited' },
   inviteEmailsBySender: { maxCount: 300, windowMs: DAY_MS, errorCode: 'invite_limit_reached' },
   inviteEmailsByInvite: { maxCount: 5, windowMs: DAY_MS, errorCode: 'invite_limit_reached' },
+  outsideEmailsBySender: { maxCount: 1000, windowMs: DAY_MS, errorCode: 'rate_limited' },
+  outsideEmailsByTopic: { maxCount: 5, windowMs: DAY_MS, errorCode: 'rate_limited' },
+  resentEmailsBySender: { maxCount: 300, windowMs: DAY_MS, errorCode: 'rate_limited' },
 } as const;
 
 const usageSchema = z.object({ count: z.int(), windowEndsAt: z.int() });

@@ -1,4 +1,5 @@
 export { acceptInvite } from './acceptInvite';
+export { archiveClient } from './archiveClient';
 export { createClientOrganization, createLogisticsOrganization } from './organizationCreation';
 export { inviteMembers } from './inviteMembers';
 export { removeMember } from './memberRemoval';

@@ -1,20 +1,24 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { isInvite, isInviteExpired, type Organization, type Role } from '@/domain';
+import { isInvite, type Role } from '@/domain';
 import { defineCallable } from '../common/defineCallable';
 import { firestore, getCollection, listDocuments } from '../common/firestore';
 import { buildInvite } from './membershipBuilders';
-import { assertRoleAvailable, requireManagedOrganization } from './organizationAccess';
+import {
+  assertRoleAvailable,
+  requireManagedOrganization,
+  type ManagedOrganization,
+} from './organizationAccess';
 import { sendInvites } from './sendInvites';
 
-/** A member gets no invite. A valid one for the same role is reused, so a replay sends no email. */
+/** A member gets no invite. A pending one is sent again, unless this same request has sent it. */
 async function planInvite(
   transaction: Transaction,
-  organization: Organization,
-  email: string,
-  role: Role,
+  managed: ManagedOrganization,
+  request: { email: string; role: Role; commandId: string | null },
 ) {
+  const { email, role, commandId } = request;
   const query = getCollection('memberships')
-    .where('organizationId', '==', organization.id)
+    .where('organizationId', '==', managed.organization.id)
     .where('email', '==', email);
   const memberships = await listDocuments(query, transaction);
   if (memberships.some(({ status }) => status === 'active')) {
@@ -22,21 +26,21 @@ async function planInvite(
   }
 
   const pendingInvite = memberships.find(isInvite);
-  if (pendingInvite?.role === role && !isInviteExpired(pendingInvite, Date.now())) {
-    return { type: 'pending', invite: pendingInvite } as const;
+  if (commandId && pendingInvite?.inviteCommandId === commandId && pendingInvite.role === role) {
+    return { type: 'replay', invite: pendingInvite } as const;
   }
-  return { type: 'new', invite: buildInvite(organization, email, role) } as const;
+  return { type: 'new', invite: buildInvite(managed, request, pendingInvite) } as const;
 }
 
 export const inviteMembers = defineCallable(
   'inviteMembers',
-  ({ organizationId, emails, role }, { userId }) =>
+  ({ organizationId, emails, role, commandId }, { userId }) =>
     firestore.runTransaction(async (transaction) => {
       const managed = await requireManagedOrganization(transaction, organizationId, userId);
       assertRoleAvailable(managed.organization, role);
 
       const plans = await Promise.all(
-        emails.map((email) => planInvite(transaction, managed.organization, email, role)),
+        emails.map((email) => planInvite(transaction, managed, { email, role, commandId })),
       );
       const newInvites = plans.filter((plan) => plan.type === 'new').map((plan) => plan.invite);
       await sendInvites(transaction, newInvites, managed);

@@ -5,6 +5,7 @@ import {
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
   INVITE_VALIDITY_DAYS,
+  isInviteExpired,
   normalizeInviteCode,
   type Invite,
   type MemberAccess,
@@ -13,6 +14,7 @@ import {
   type Role,
   type User,
 } from '@/domain';
+import type { ManagedOrganization } from './organizationAccess';
 import { getOrganizationCopy } from './updateOrganization';
 
 export function buildActiveMembership(
@@ -22,6 +24,8 @@ export function buildActiveMembership(
 ): Membership {
   return {
     ...getOrganizationCopy(organization),
+    revision: 0,
+    lastEdit: null,
     id: getMembershipId(organization.id, user.id),
     userId: user.id,
     role,
@@ -29,6 +33,9 @@ export function buildActiveMembership(
     status: 'active',
     inviteCode: null,
     inviteExpiresAt: null,
+    invitedBy: null,
+    inviteCommandId: null,
+    hasEmailFailed: false,
     fullName: user.fullName,
     email: user.email,
     phone: user.phone,
@@ -48,17 +55,28 @@ function generateInviteCode(): string {
   return normalizeInviteCode(characters.join(''));
 }
 
-export function buildInvite(organization: Organization, email: string, role: Role): Invite {
+/** Keeps the code of a valid `pendingInvite`, because the admin may already have shared it. */
+export function buildInvite(
+  { organization, admin }: ManagedOrganization,
+  { email, role, commandId }: { email: string; role: Role; commandId: string | null },
+  pendingInvite: Invite | undefined,
+): Invite {
   const now = Date.now();
+  const canKeepCode = pendingInvite?.role === role && !isInviteExpired(pendingInvite, now);
   return {
     ...getOrganizationCopy(organization),
+    revision: 0,
+    lastEdit: null,
     id: getInviteId(organization.id, email),
     userId: null,
     role,
     canDrive: role === 'driver',
     status: 'invited',
-    inviteCode: generateInviteCode(),
+    inviteCode: canKeepCode ? pendingInvite.inviteCode : generateInviteCode(),
     inviteExpiresAt: now + INVITE_VALIDITY_DAYS * DAY_MS,
+    invitedBy: admin.userId,
+    inviteCommandId: commandId,
+    hasEmailFailed: false,
     fullName: email,
     email,
     phone: null,

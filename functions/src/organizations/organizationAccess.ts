@@ -1,7 +1,15 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { AppError, ROLES_BY_KIND, type Membership, type Organization, type Role } from '@/domain';
+import {
+  AppError,
+  getRequestRefusal,
+  OPEN_STATUSES,
+  ROLES_BY_KIND,
+  type Membership,
+  type Organization,
+  type Role,
+} from '@/domain';
 import { requireAdminOrDispatcher } from '../common/authorization';
-import { requireDocument } from '../common/firestore';
+import { getCollection, requireDocument } from '../common/firestore';
 
 export interface ManagedOrganization {
   organization: Organization;
@@ -23,4 +31,23 @@ export function assertRoleAvailable({ kind }: Organization, role: Role): void {
   if (ROLES_BY_KIND[kind].includes(role)) return;
   const message = `Role ${role} is not valid in a ${kind} organization.`;
   throw new AppError('role_unavailable', message, { field: 'role' });
+}
+
+/** Read `client` in the transaction that creates the request, so that archiving cannot race it. */
+export function assertCanRequestTransfers(client: Organization): void {
+  const code = getRequestRefusal(client);
+  if (code) throw new AppError(code, `Organization ${client.id} cannot request transfers.`);
+}
+
+export async function assertNoOpenMissions(
+  transaction: Transaction,
+  field: 'clientOrgId' | 'logisticsOrgId',
+  organizationId: string,
+): Promise<void> {
+  const query = getCollection('missions')
+    .where(field, '==', organizationId)
+    .where('status', 'in', OPEN_STATUSES)
+    .limit(1);
+  if ((await transaction.get(query)).empty) return;
+  throw new AppError('open_transfers', `Organization ${organizationId} has an open mission.`);
 }

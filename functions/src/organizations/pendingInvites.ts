@@ -1,11 +1,11 @@
-import { AppError, isInvite, isInviteExpired } from '@/domain';
+import { AppError, isInvite } from '@/domain';
 import { defineCallable } from '../common/defineCallable';
 import { findDocument, firestore, getCollection, requireDocument } from '../common/firestore';
 import { buildInvite } from './membershipBuilders';
 import { requireManagedOrganization } from './organizationAccess';
 import { sendInvites } from './sendInvites';
 
-export const resendInvite = defineCallable('resendInvite', ({ inviteId }, { userId }) =>
+export const resendInvite = defineCallable('resendInvite', ({ inviteId, commandId }, { userId }) =>
   firestore.runTransaction(async (transaction) => {
     const invite = await requireDocument('memberships', inviteId, transaction);
     const managed = await requireManagedOrganization(transaction, invite.organizationId, userId);
@@ -13,10 +13,13 @@ export const resendInvite = defineCallable('resendInvite', ({ inviteId }, { user
       throw new AppError('not_found', `Membership ${inviteId} is not a pending invite.`);
     }
 
-    const renewedInvite = buildInvite(managed.organization, invite.email, invite.role);
-    // A valid code is kept, because the admin may already have shared it.
-    const { inviteCode } = isInviteExpired(invite, Date.now()) ? renewedInvite : invite;
-    await sendInvites(transaction, [{ ...renewedInvite, inviteCode }], managed);
+    if (commandId && invite.inviteCommandId === commandId) return;
+    const { email, role } = invite;
+    await sendInvites(
+      transaction,
+      [buildInvite(managed, { email, role, commandId }, invite)],
+      managed,
+    );
   }),
 );
 

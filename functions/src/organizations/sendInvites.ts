@@ -1,29 +1,28 @@
-import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getRoleLabel, type Invite } from '@/domain';
 import { getCollection } from '../common/firestore';
 import { formatDateTime } from '../common/formatDateTime';
-import { queueEmail, type OutgoingEmail } from '../email/queueEmail';
-import { checkRateLimit } from './checkRateLimit';
+import { checkInviteLimits } from '../email/emailLimits';
+import type { NotificationInput } from '../email/notification';
+import { queueNotification } from '../email/queueNotification';
 import type { ManagedOrganization } from './organizationAccess';
 
 function buildInviteEmail(
   invite: Invite,
   { organization, admin }: ManagedOrganization,
-): OutgoingEmail {
+): NotificationInput {
   const expiry = formatDateTime(invite.inviteExpiresAt, organization.timeZone);
   return {
-    id: randomUUID(),
     logisticsOrgId: organization.logisticsOrgId,
-    missionId: null,
-    toEmail: invite.email,
+    inviteId: invite.id,
+    audience: { type: 'address', email: invite.email },
     event: 'invited',
-    subject: `Your invite to ${organization.name} on Keyroute`,
+    subject: `Your invite to ${organization.name}`,
     content: {
       heading: `Join ${organization.name}`,
       paragraphs: [
-        `${admin.fullName} has invited you to ${organization.name} on Keyroute.`,
-        `Open the app, sign in or create an account as ${invite.email}, and enter this code.`,
+        `${admin.fullName} has invited you to ${organization.name}.`,
+        `Open the app named at the end of this email, sign in or create an account as ${invite.email}, and enter this code.`,
       ],
       highlight: invite.inviteCode,
       details: [
@@ -40,14 +39,11 @@ export async function sendInvites(
   invites: Invite[],
   managed: ManagedOrganization,
 ): Promise<void> {
-  const usageRecorders = await Promise.all([
-    checkRateLimit(transaction, 'inviteEmailsBySender', managed.admin.userId, invites.length),
-    ...invites.map(({ id }) => checkRateLimit(transaction, 'inviteEmailsByInvite', id)),
-  ]);
+  const recordUsage = await checkInviteLimits(transaction, managed.admin.userId, invites);
 
-  for (const recordUsage of usageRecorders) recordUsage();
+  recordUsage();
   for (const invite of invites) {
     transaction.set(getCollection('memberships').doc(invite.id), invite);
-    queueEmail(transaction, buildInviteEmail(invite, managed));
+    queueNotification(transaction, buildInviteEmail(invite, managed));
   }
 }

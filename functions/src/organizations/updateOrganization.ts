@@ -1,12 +1,29 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { OPEN_STATUSES, type Organization } from '@/domain';
+import {
+  OPEN_STATUSES,
+  organizationDetailsSchema,
+  reviseDocument,
+  type EditCommand,
+  type Editor,
+  type Organization,
+  type OrganizationDetails,
+} from '@/domain';
 import { defineCallable } from '../common/defineCallable';
 import { firestore, getCollection } from '../common/firestore';
 import { requireManagedOrganization } from './organizationAccess';
 
+const COPIED_FIELDS = ['name', 'phone', 'distanceUnit'] as const;
+
 /** Returns the fields of `organization` that each of its memberships stores. */
-export function getOrganizationCopy({ id, name, kind, logisticsOrgId }: Organization) {
-  return { organizationId: id, organizationName: name, organizationKind: kind, logisticsOrgId };
+export function getOrganizationCopy(organization: Organization) {
+  const { id, name, kind, logisticsOrgId, distanceUnit } = organization;
+  return {
+    organizationId: id,
+    organizationName: name,
+    organizationKind: kind,
+    logisticsOrgId,
+    distanceUnit,
+  };
 }
 
 /** Updates memberships and open missions. Ended missions keep the details that they ended with. */
@@ -28,20 +45,34 @@ async function updateOrganizationCopies(
   const missionFields = isClient
     ? { clientOrgName: name }
     : { logisticsOrgName: name, dispatchPhone: phone };
-  for (const { ref } of memberships.docs) transaction.update(ref, { organizationName: name });
+  for (const { ref } of memberships.docs)
+    transaction.update(ref, getOrganizationCopy(organization));
   for (const { ref } of openMissions.docs) {
     transaction.update(ref, { ...missionFields, updatedAt: Date.now() });
   }
 }
 
-export const updateOrganization = defineCallable(
-  'updateOrganization',
-  ({ id, ...details }, { userId }) =>
-    firestore.runTransaction(async (transaction) => {
-      const { organization } = await requireManagedOrganization(transaction, id, userId);
-      if (details.name !== organization.name || details.phone !== organization.phone) {
-        await updateOrganizationCopies(transaction, { ...organization, ...details });
-      }
-      transaction.update(getCollection('organizations').doc(id), details);
-    }),
+/** Stores the details in `input` as the next revision. It reads and then writes, so call it last. */
+export async function reviseOrganization(
+  transaction: Transaction,
+  organization: Organization,
+  input: OrganizationDetails & EditCommand,
+  editor: Editor,
+): Promise<Organization | null> {
+  const details = organizationDetailsSchema.parse(input);
+  const revised = reviseDocument(organization, details, input, editor);
+  if (!revised) return null;
+
+  if (COPIED_FIELDS.some((field) => revised[field] !== organization[field])) {
+    await updateOrganizationCopies(transaction, revised);
+  }
+  transaction.set(getCollection('organizations').doc(revised.id), revised);
+  return revised;
+}
+
+export const updateOrganization = defineCallable('updateOrganization', (input, { userId }) =>
+  firestore.runTransaction(async (transaction) => {
+    const { organization, admin } = await requireManagedOrganization(transaction, input.id, userId);
+    await reviseOrganization(transaction, organization, input, admin);
+  }),
 );

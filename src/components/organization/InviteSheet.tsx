@@ -4,6 +4,7 @@ import { BottomSheet, Button, Pill, Text, useAction, useOverlays } from '@/src/c
 import { formatDateTime } from '@/src/formatting/dates';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useNow } from '@/src/hooks/useNow';
+import { useStableId } from '@/src/hooks/useServices';
 import { useShareInvite } from './useShareInvite';
 
 export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void }) {
@@ -12,9 +13,10 @@ export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () =
   const shareInvite = useShareInvite(invite.organizationName);
   const resendInvite = useCallable('resendInvite');
   const revokeInvite = useCallable('revokeInvite');
+  const commandId = useStableId();
 
   const resend = useAction(async () => {
-    await resendInvite({ inviteId: invite.id });
+    await resendInvite({ inviteId: invite.id, commandId });
     onClose();
     showSuccess('Invite sent again');
   });

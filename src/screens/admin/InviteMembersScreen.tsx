@@ -4,8 +4,8 @@ import { z } from 'zod';
 import {
   emailListSchema,
   MAX_INVITE_COUNT,
-  roleSchema,
   ROLES_BY_KIND,
+  roleSchema,
   type Organization,
 } from '@/domain';
 import { OrganizationBoundary } from '@/src/components/organization/OrganizationBoundary';
@@ -13,6 +13,7 @@ import { RoleField } from '@/src/components/organization/RoleField';
 import { EmailField, FormScreen, FormTextField, useAppForm } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import { useStableId } from '@/src/hooks/useServices';
 import type { ScreenProps } from '@/src/navigation/Stack';
 
 const inviteFormSchema = z.object({ emails: emailListSchema, role: roleSchema });
@@ -21,11 +22,12 @@ function InviteForm({ organization }: { organization: Organization }) {
   const { id: organizationId, name: organizationName, kind } = organization;
   const closeScreen = useCloseScreen();
   const inviteMembers = useCallable('inviteMembers');
+  const commandId = useStableId();
   const form = useAppForm({
     schema: inviteFormSchema,
     defaultValues: { emails: '', role: ROLES_BY_KIND[kind][0] },
     onSubmit: async (values) => {
-      const result = await inviteMembers({ ...values, organizationId });
+      const result = await inviteMembers({ ...values, organizationId, commandId });
       closeScreen(StackActions.replace('InvitesSent', { ...result, organizationName }));
     },
   });

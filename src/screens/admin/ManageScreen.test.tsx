@@ -129,7 +129,10 @@ describe('members', () => {
 
     await pressControl('Resend');
 
-    expect(functions.call).toHaveBeenCalledWith('resendInvite', { inviteId: 'invite-1' });
+    expect(functions.call).toHaveBeenCalledWith('resendInvite', {
+      inviteId: 'invite-1',
+      commandId: expect.any(String),
+    });
   });
 
   test('an invite can be revoked', async () => {
@@ -160,6 +163,7 @@ describe('inviting', () => {
       organizationId: 'logistics-org',
       emails: ['ana@x.be', 'bo@y.nl'],
       role: 'driver',
+      commandId: expect.any(String),
     });
   });
 

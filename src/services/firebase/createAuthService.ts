@@ -4,6 +4,7 @@ import {
   EmailAuthProvider,
   onAuthStateChanged,
   reauthenticateWithCredential,
+  sendEmailVerification,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
   signOut,
@@ -40,6 +41,8 @@ export function createAuthService(auth: Auth): AuthService {
       }),
     signOut: () => runFirebaseRequest(() => signOut(auth)),
     sendPasswordReset: (email) => runFirebaseRequest(() => sendPasswordResetEmail(auth, email)),
+    sendEmailVerification: () =>
+      runFirebaseRequest(() => sendEmailVerification(requireCurrentUser())),
     reauthenticate: (password) =>
       runFirebaseRequest(async () => {
         const user = requireCurrentUser();

@@ -1,5 +1,5 @@
-import type { Organization } from '@/domain';
-import type { ListQuery } from '@/src/services/Database';
+import type { EmailLog, Organization } from '@/domain';
+import type { Filter, ListQuery } from '@/src/services/Database';
 
 const MAX_CLIENT_COUNT = 500;
 const MAX_MEMBER_COUNT = 1000;
@@ -43,5 +43,25 @@ export function queryActiveDrivers(logisticsOrgId: string): ListQuery<'membershi
       ['canDrive', '==', true],
     ],
     limit: MAX_MEMBER_COUNT,
+  };
+}
+
+/** Each field that is present must match, so `null` selects the emails without that source. */
+export type EmailFilter = Partial<Pick<EmailLog, 'missionId' | 'invoiceId' | 'inviteId'>>;
+
+/** For dispatchers. */
+export function queryUndeliveredEmails(
+  logisticsOrgId: string,
+  filter: EmailFilter,
+): ListQuery<'emailLogs'> {
+  const fields = Object.keys(filter) as (keyof EmailFilter)[];
+  return {
+    collection: 'emailLogs',
+    filters: [
+      ['logisticsOrgId', '==', logisticsOrgId],
+      ['state', '==', 'failed'],
+      ...fields.map((field): Filter<'emailLogs'> => [field, '==', filter[field] ?? null]),
+    ],
+    limit: 20,
   };
 }

@@ -5,11 +5,12 @@ import type { organizationCallables } from '@/domain/organizations/organizationC
 import { buildMembership } from '@/test/support/builders';
 import { createUniqueEmail } from '@/test/support/emulator/createTestUser';
 import { buildInvite } from '@/test/support/organizationBuilders';
+import { storeFailedEmail } from '../email/emailFixtures';
 import { ORGANIZATION_DETAILS } from '../organizations/organizationFixtures';
 import {
   CLIENT_ORG_ADMINS,
-  type AccessCase,
   SIGNED_IN_CALLERS,
+  type AccessCase,
   type AccessTable,
 } from './accessCase';
 
@@ -67,7 +68,21 @@ export const ORGANIZATION_ACCESS: AccessTable<typeof organizationCallables> = {
       }),
     },
   ],
-  updateOrganization: createManagementCases(({ id }) => ({ ...ORGANIZATION_DETAILS, id })),
+  updateOrganization: createManagementCases((organization) => organization),
+  archiveClient: [
+    {
+      subject: 'for a client organization',
+      allowed: ['dispatcher'],
+      arrangeInput: ({ company }) => ({ organizationId: company.clientOrg.id, isArchived: false }),
+    },
+  ],
+  resendEmail: [
+    {
+      subject: 'for an email of the company',
+      allowed: ['dispatcher'],
+      arrangeInput: async ({ company }) => ({ emailId: await storeFailedEmail(company) }),
+    },
+  ],
   inviteMembers: createManagementCases(({ id }) => ({
     organizationId: id,
     emails: [createUniqueEmail()],

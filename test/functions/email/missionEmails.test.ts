@@ -1,4 +1,4 @@
-import { adminFirestore, readStoredDocuments, storeDocuments } from '@/dev/emulators/adminDatabase';
+import { adminFirestore } from '@/dev/emulators/adminDatabase';
 import { sendTransition } from '@/dev/seed/missions/sendTransition';
 import { OPEN_STATUSES } from '@/domain';
 import { buildStop } from '@/test/support/builders';
@@ -9,7 +9,7 @@ import {
   storeMission,
   type TestCompany,
 } from '@/test/support/emulator/createTestCompany';
-import { waitForEmail } from '@/test/support/emulator/readInbox';
+import { readEmailLogs, waitForEmail } from '@/test/support/emulator/readInbox';
 import {
   createSecondDriver,
   readEmailRecipients,
@@ -24,10 +24,11 @@ beforeEach(async () => {
 
 describe('the recipients of mission emails', () => {
   test('include a client member at every status change', async () => {
-    await advanceMission(company, 'completed');
+    const mission = await advanceMission(company, 'completed');
 
-    const emailLogs = await readStoredDocuments('emailLogs', 'toEmail', company.client.email);
-    expect(emailLogs.map(({ event }) => event).sort()).toEqual(
+    const emailLogs = await readEmailLogs('missionId', mission.id);
+    const ownLogs = emailLogs.filter(({ toEmail }) => toEmail === company.client.email);
+    expect(ownLogs.map(({ event }) => event).sort()).toEqual(
       [...OPEN_STATUSES, 'completed'].sort(),
     );
   });
@@ -61,17 +62,44 @@ describe('the recipients of mission emails', () => {
     expect(await readEmailRecipients(mission, 'driver_cancelled')).toEqual([company.driver.email]);
   });
 
-  test('are only the two drivers when a reassignment keeps the status', async () => {
+  test('are the client and both drivers when a reassignment keeps the status', async () => {
     const mission = await storeMission(company, { status: 'in_transit' });
     const secondDriver = await createSecondDriver(company);
 
     await reassignDriver(company.dispatcher, mission, secondDriver);
 
-    const emailLogs = await readStoredDocuments('emailLogs', 'missionId', mission.id);
-    expect(emailLogs.map(({ event, toEmail }) => [event, toEmail]).sort()).toEqual([
-      ['driver_assigned', secondDriver.email],
-      ['driver_replaced', company.driver.email],
-    ]);
+    const emailLogs = await readEmailLogs('missionId', mission.id);
+    expect(emailLogs.map(({ event, toEmail }) => [event, toEmail]).sort()).toEqual(
+      [
+        ['driver_assigned', secondDriver.email],
+        ['driver_changed', company.client.email],
+        ['driver_changed', company.clientAdmin.email],
+        ['driver_replaced', company.driver.email],
+      ].sort(),
+    );
+  });
+
+  test('include the dispatchers for a new request', async () => {
+    const mission = await advanceMission(company, 'requested');
+    expect(await readEmailRecipients(mission, 'new_request')).toEqual([company.dispatcher.email]);
+  });
+
+  test('include the dispatchers for a decline', async () => {
+    const mission = await storeMission(company, { status: 'assigned' });
+
+    await sendTransition(company.driver, mission, { action: 'decline' });
+
+    expect(await readEmailRecipients(mission, 'declined')).toEqual([company.dispatcher.email]);
+  });
+
+  test('exclude a dispatcher who turned alerts off', async () => {
+    await adminFirestore
+      .doc(`users/${company.dispatcher.id}`)
+      .update({ emailNotifications: false });
+
+    const mission = await advanceMission(company, 'requested');
+
+    expect(await readEmailRecipients(mission, 'new_request')).toEqual([]);
   });
 });
 
@@ -83,9 +111,9 @@ describe('a status email', () => {
     expect(subject).toBe('Requested: KR-1001 · GT-482-LM · Lille to Antwerp');
   });
 
-  test('gives times in the client organization’s zone, in HTML and text', async () => {
-    await storeDocuments('organizations', [{ ...company.clientOrg, timeZone: 'Europe/Helsinki' }]);
-    const request = { earliestPickup: 0, deadline: Date.parse('2027-01-12T22:30Z') };
+  test('gives a stop’s time in that stop’s zone, in HTML and text', async () => {
+    const drop = buildStop({ locality: 'Helsinki', lat: 60.17, lng: 24.94 });
+    const request = { drop, earliestPickup: 0, deadline: Date.parse('2027-01-12T22:30Z') };
 
     await advanceMission(company, 'requested', { request });
 

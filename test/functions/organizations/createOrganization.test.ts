@@ -42,6 +42,22 @@ describe('createLogisticsOrganization', () => {
     });
   });
 
+  test('a corrected retry stores the correction', async () => {
+    const input = buildInput({ commandId: randomUUID() });
+    await founder.call('createLogisticsOrganization', input);
+
+    await founder.call('createLogisticsOrganization', {
+      ...input,
+      name: 'Alpenroute',
+      canDrive: true,
+    });
+
+    expect(await readMembership(input, founder)).toMatchObject({
+      organizationName: 'Alpenroute',
+      canDrive: true,
+    });
+  });
+
   test('refuses the id of another user’s organization', async () => {
     const call = founder.call(
       'createLogisticsOrganization',
@@ -83,6 +99,20 @@ describe('createClientOrganization', () => {
     await company.dispatcher.call('createClientOrganization', input);
 
     expect(await readStoredDocument('organizations', input.id)).toEqual(expectedOrganization);
+  });
+
+  test('a corrected retry stores the correction', async () => {
+    const input = buildInput({ commandId: randomUUID(), name: 'Autohaus Lidnner' });
+    await company.dispatcher.call('createClientOrganization', input);
+
+    await company.dispatcher.call('createClientOrganization', {
+      ...input,
+      name: 'Autohaus Lindner',
+    });
+
+    expect(await readStoredDocument('organizations', input.id)).toMatchObject({
+      name: 'Autohaus Lindner',
+    });
   });
 
   test('refuses a driver', async () => {

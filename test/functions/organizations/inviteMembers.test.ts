@@ -1,13 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { adminFirestore } from '@/dev/emulators/adminDatabase';
+import { REJECTED_EMAIL_DOMAIN } from '@/dev/mail/mailSettings';
 import { DAY_MS, getMembershipId, type Role } from '@/domain';
 import { queryMembers } from '@/src/store/queries/organizationQueries';
 import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
 import { createUniqueEmail } from '@/test/support/emulator/createTestUser';
-import { waitForEmail } from '@/test/support/emulator/readInbox';
-import { createInvite, expireInvite, readEmailLogs, readInvite } from './organizationFixtures';
+import { readEmailLogs, waitForEmail } from '@/test/support/emulator/readInbox';
+import { verifyEmailAddress } from '../email/emailFixtures';
+import { createInvite, expireInvite, readInvite } from './organizationFixtures';
 
 let company: TestCompany;
-beforeAll(async () => {
+beforeEach(async () => {
   company = await createTestCompany();
 });
 
@@ -50,6 +53,39 @@ describe('inviteMembers', () => {
     },
   );
 
+  test('sends a pending address its code again', async () => {
+    const { id, email, inviteCode } = await createInvite(company, createUniqueEmail());
+
+    await createInvite(company, email);
+
+    expect(await readEmailLogs('inviteId', id)).toHaveLength(2);
+    expect(await readInvite(email)).toMatchObject({ inviteCode });
+  });
+
+  test('marks an invite whose email was rejected', async () => {
+    const { id, email } = await createInvite(company, `${randomUUID()}@${REJECTED_EMAIL_DOMAIN}`);
+
+    await readEmailLogs('inviteId', id);
+
+    expect(await readInvite(email)).toMatchObject({ hasEmailFailed: true });
+  });
+
+  test('refuses an unverified sender’s eleventh address of a day', async () => {
+    await inviteToClient(Array.from({ length: 10 }, createUniqueEmail));
+
+    const call = inviteToClient([createUniqueEmail()]);
+
+    await expect(call).rejects.toMatchObject({ code: 'email_unverified' });
+  });
+
+  test('accepts more addresses once the sender is verified, without a new ID token', async () => {
+    await verifyEmailAddress(company.clientAdmin);
+
+    const { invites } = await inviteToClient(Array.from({ length: 11 }, createUniqueEmail));
+
+    expect(invites).toHaveLength(11);
+  });
+
   test('replaces a pending invite that has another role', async () => {
     const { id, email } = await createInvite(company, createUniqueEmail(), 'driver');
 
@@ -77,7 +113,7 @@ describe('inviteMembers', () => {
   });
 
   test('refuses a request that would exceed the sender’s 300 emails a day', async () => {
-    const { dispatcher, logisticsOrg } = await createTestCompany();
+    const { dispatcher, logisticsOrg } = company;
     await storeUsage(`inviteEmailsBySender_${dispatcher.id}`, 299);
     const emails = [createUniqueEmail(), createUniqueEmail()];
 
@@ -100,12 +136,14 @@ describe('inviteMembers', () => {
 });
 
 describe('resendInvite', () => {
-  test('sends another email', async () => {
-    const { id, email } = await createInvite(company, createUniqueEmail());
+  test('sends one more email, and none for a replay', async () => {
+    const { id } = await createInvite(company, createUniqueEmail());
+    const input = { inviteId: id, commandId: 'command-1' };
 
-    await company.dispatcher.call('resendInvite', { inviteId: id });
+    await company.dispatcher.call('resendInvite', input);
+    await company.dispatcher.call('resendInvite', input);
 
-    expect(await readEmailLogs(email)).toHaveLength(2);
+    expect(await readEmailLogs('inviteId', id)).toHaveLength(2);
   });
 
   test('keeps a valid code', async () => {

@@ -2,12 +2,15 @@ import { readStoredDocument, storeDocuments } from '@/dev/emulators/adminDatabas
 import { getMembershipId, type MemberAccess } from '@/domain';
 import { queryActiveDrivers } from '@/src/store/queries/organizationQueries';
 import { queryOrganization } from '@/src/store/queries/sessionQueries';
+import { advanceMission } from '@/test/support/emulator/advanceMission';
 import {
   createTestCompany,
+  createTestMember,
   storeMission,
   type TestCompany,
 } from '@/test/support/emulator/createTestCompany';
 import { createUniqueEmail, type TestUser } from '@/test/support/emulator/createTestUser';
+import { waitForEmail } from '@/test/support/emulator/readInbox';
 import { createInvite, readInvite, readMembership } from './organizationFixtures';
 
 const DRIVER_ACCESS = { role: 'driver', canDrive: true } as const;
@@ -61,6 +64,23 @@ describe('updateMember', () => {
     await expect(call).rejects.toMatchObject({ code: 'role_unavailable' });
   });
 
+  test('refuses a change to an outdated revision', async () => {
+    await updateMember(company.driver, DISPATCHER_ACCESS);
+
+    const call = updateMember(company.driver, { role: 'admin', canDrive: true });
+
+    await expect(call).rejects.toMatchObject({ code: 'revision_conflict' });
+  });
+
+  test('revokes the pending invites of a demoted admin', async () => {
+    const otherAdmin = await createTestMember(company.logisticsOrg, { role: 'admin' });
+    const { email } = await createInvite(company, createUniqueEmail(), 'admin');
+
+    await updateMember(company.dispatcher, DRIVER_ACCESS, otherAdmin);
+
+    expect(await readInvite(email)).toBeUndefined();
+  });
+
   test('a driver cannot promote themselves', async () => {
     const call = updateMember(company.driver, DISPATCHER_ACCESS, company.driver);
 
@@ -107,6 +127,38 @@ describe('removeMember', () => {
     expect(await readStoredDocument('missions', mission.id)).toEqual(mission);
   });
 
+  test.each([
+    ['driver', 'logisticsOrg'],
+    ['client', 'clientOrg'],
+  ] as const)('lets a %s leave', async (userName, organizationName) => {
+    const [user, organization] = [company[userName], company[organizationName]];
+
+    await user.call('removeMember', { membershipId: getMembershipId(organization.id, user.id) });
+
+    expect(await readMembership(organization, user)).toMatchObject({ status: 'removed' });
+  });
+
+  test('emails a removed driver', async () => {
+    await removeMember(company.driver);
+
+    const { text } = await waitForEmail(company.driver.email, 'You no longer drive');
+    expect(text).toContain('If you have one, call dispatch');
+  });
+
+  test('revokes only the pending invites that the removed dispatcher sent', async () => {
+    const otherAdmin = await createTestMember(company.logisticsOrg, { role: 'admin' });
+    const ownInvite = await createInvite(company, createUniqueEmail());
+    const otherInvite = await createInvite(
+      { ...company, dispatcher: otherAdmin },
+      createUniqueEmail(),
+    );
+
+    await removeMember(company.dispatcher, otherAdmin);
+
+    expect(await readInvite(ownInvite.email)).toBeUndefined();
+    expect(await readInvite(otherInvite.email)).toBeDefined();
+  });
+
   test('accepts a replay', async () => {
     await removeMember(company.driver);
 
@@ -129,6 +181,33 @@ describe('the last admin of a logistics organization', () => {
     const call = updateMember(company.dispatcher, DRIVER_ACCESS);
 
     await expect(call).rejects.toMatchObject({ code: 'last_admin' });
+  });
+
+  test('cannot leave while a transfer is open', async () => {
+    await storeMission(company, { status: 'requested' });
+    await removeMember(company.driver);
+
+    await expect(removeMember(company.dispatcher)).rejects.toMatchObject({
+      code: 'open_transfers',
+    });
+  });
+
+  test('tells the clients by leaving as its only member', async () => {
+    await removeMember(company.driver);
+
+    await removeMember(company.dispatcher);
+
+    const { subject } = await waitForEmail(company.client.email);
+    expect(subject).toBe('Nordvia Transfers no longer takes requests');
+  });
+
+  test('ends new requests by leaving as its only member', async () => {
+    await removeMember(company.driver);
+
+    await removeMember(company.dispatcher);
+
+    const request = advanceMission(company, 'requested');
+    await expect(request).rejects.toMatchObject({ code: 'company_closed' });
   });
 
   test('revokes its pending invites by leaving as its only member', async () => {

@@ -24,20 +24,18 @@ export async function readInvite(email: string): Promise<Invite | undefined> {
   return (await readStoredDocuments('memberships', 'email', email)).find(isInvite);
 }
 
-export function readEmailLogs(email: string) {
-  return readStoredDocuments('emailLogs', 'toEmail', email);
-}
-
 /** Invites `email` to the logistics organization of `company`. */
 export async function createInvite(
   { dispatcher, logisticsOrg }: TestCompany,
   email: string,
   role: Role = 'driver',
+  commandId?: string,
 ): Promise<Invite> {
   await dispatcher.call('inviteMembers', {
     organizationId: logisticsOrg.id,
     emails: [email],
     role,
+    commandId,
   });
   return (await readInvite(email))!;
 }

@@ -6,7 +6,8 @@ import {
   type TestCompany,
 } from '@/test/support/emulator/createTestCompany';
 import { createTestUser, createUniqueEmail } from '@/test/support/emulator/createTestUser';
-import { createInvite, ORGANIZATION_DETAILS, readEmailLogs } from './organizationFixtures';
+import { readEmailLogs } from '@/test/support/emulator/readInbox';
+import { createInvite, ORGANIZATION_DETAILS } from './organizationFixtures';
 
 let company: TestCompany;
 beforeEach(async () => {
@@ -33,10 +34,11 @@ test('createLogisticsOrganization accepts two identical concurrent requests', as
 
 test('inviteMembers sends one email for two identical concurrent requests', async () => {
   const email = createUniqueEmail();
+  const sendInvite = () => createInvite(company, email, 'driver', 'command-1');
 
-  await Promise.all([createInvite(company, email), createInvite(company, email)]);
+  const [invite] = await Promise.all([sendInvite(), sendInvite()]);
 
-  expect(await readEmailLogs(email)).toHaveLength(1);
+  expect(await readEmailLogs('inviteId', invite.id)).toHaveLength(1);
 });
 
 test('acceptInvite accepts two identical concurrent requests', async () => {

@@ -1,4 +1,5 @@
 import { readStoredDocument } from '@/dev/emulators/adminDatabase';
+import { advanceMission } from '@/test/support/emulator/advanceMission';
 import {
   createTestCompany,
   storeMission,
@@ -7,7 +8,7 @@ import {
 import { readMembership } from './organizationFixtures';
 
 let company: TestCompany;
-beforeAll(async () => {
+beforeEach(async () => {
   company = await createTestCompany();
 });
 
@@ -20,9 +21,38 @@ test('a client admin edits their own organization', async () => {
 
   await company.clientAdmin.call('updateOrganization', expectedOrganization);
 
+  expect(await readStoredDocument('organizations', company.clientOrg.id)).toEqual({
+    ...expectedOrganization,
+    revision: 1,
+    lastEdit: expect.objectContaining({ editorName: 'Élise Marchand' }),
+  });
+});
+
+test('an edit of an outdated revision is refused', async () => {
+  await renameClient('Belvoie Mobility');
+
+  const call = company.clientAdmin.call('updateOrganization', {
+    ...company.clientOrg,
+    taxId: null,
+  });
+
+  await expect(call).rejects.toMatchObject({ code: 'revision_conflict' });
+});
+
+test('an unchanged edit writes nothing', async () => {
+  await renameClient(company.clientOrg.name);
+
   expect(await readStoredDocument('organizations', company.clientOrg.id)).toEqual(
-    expectedOrganization,
+    company.clientOrg,
   );
+});
+
+test('a new distance unit reaches the memberships', async () => {
+  const input = { ...company.logisticsOrg, distanceUnit: 'mi' } as const;
+
+  await company.dispatcher.call('updateOrganization', input);
+
+  expect(await readMembership(input, company.driver)).toMatchObject({ distanceUnit: 'mi' });
 });
 
 test('a new name reaches the memberships', async () => {
@@ -68,4 +98,33 @@ test.each([
   const call = company[caller].call('updateOrganization', company[organization]);
 
   await expect(call).rejects.toMatchObject({ code: 'permission_denied' });
+});
+
+describe('archiveClient', () => {
+  function archiveClient(isArchived: boolean) {
+    const organizationId = company.clientOrg.id;
+    return company.dispatcher.call('archiveClient', { organizationId, isArchived });
+  }
+
+  test('is refused while the client has an open transfer', async () => {
+    await storeMission(company, { status: 'requested' });
+
+    await expect(archiveClient(true)).rejects.toMatchObject({ code: 'open_transfers' });
+  });
+
+  test('an archived client cannot request a transfer', async () => {
+    await archiveClient(true);
+
+    const request = advanceMission(company, 'requested');
+
+    await expect(request).rejects.toMatchObject({ code: 'client_archived' });
+  });
+
+  test('a restored client can request a transfer', async () => {
+    await archiveClient(true);
+
+    await archiveClient(false);
+
+    expect(await advanceMission(company, 'requested')).toMatchObject({ status: 'requested' });
+  });
 });

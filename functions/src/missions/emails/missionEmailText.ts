@@ -1,14 +1,11 @@
-import {
-  getRouteName,
-  getVehicleName,
-  MISSION_STATUS_LABELS,
-  type Mission,
-  type MissionStatus,
-} from '@/domain';
-import { formatDateTime } from '@/functions/src/common/formatDateTime';
-import type { EmailContent, OutgoingEmail } from '@/functions/src/email/queueEmail';
+import { MISSION_STATUS_LABELS, type Mission, type MissionStatus } from '@/domain';
+import type { EmailContentInput, NotificationInput } from '@/functions/src/email/notification';
 
-export type EmailText = Pick<OutgoingEmail, 'event' | 'subject' | 'content'>;
+export interface MissionEmail
+  extends EmailContentInput, Pick<NotificationInput, 'event' | 'attachments' | 'excludedUserId'> {
+  /** Starts the subject. It defaults to `heading`. */
+  subjectPrefix?: string;
+}
 
 export type DriverEmailEvent =
   'driver_assigned' | 'driver_replaced' | 'driver_cancelled' | 'request_edited';
@@ -39,17 +36,17 @@ const CLIENT_WORDING: Record<MissionStatus, Wording> = {
   picked_up: {
     heading: 'Your vehicle has been picked up',
     getSummary: ({ driverName, pickup }) =>
-      `${driverName} has inspected the vehicle in ${pickup.locality}. You can review the photos in Keyroute.`,
+      `${driverName} has inspected the vehicle in ${pickup.locality}. You can review the photos in the app.`,
   },
   in_transit: {
     heading: 'Your vehicle is on its way',
     getSummary: ({ driverName, drop }) =>
-      `${driverName} is driving to ${drop.locality}. You can follow the trip live in Keyroute.`,
+      `${driverName} is driving to ${drop.locality}. You can follow the trip live in the app.`,
   },
   delivered: {
     heading: 'Your vehicle has arrived',
     getSummary: ({ driverName, drop }) =>
-      `${driverName} has inspected the vehicle in ${drop.locality}. If nobody is there to sign, you can review its condition and sign in Keyroute.`,
+      `${driverName} has inspected the vehicle in ${drop.locality}. If nobody is there to sign, you can review its condition and sign in the app.`,
   },
   completed: {
     heading: 'Your transfer is complete',
@@ -58,8 +55,7 @@ const CLIENT_WORDING: Record<MissionStatus, Wording> = {
   },
   cancelled: {
     heading: 'Your transfer was cancelled',
-    getSummary: () =>
-      'Nobody will collect the vehicle. You can request a new transfer in Keyroute.',
+    getSummary: () => 'Nobody will collect the vehicle. You can request a new transfer in the app.',
   },
 };
 
@@ -68,8 +64,8 @@ const DRIVER_WORDING: Record<DriverEmailEvent, Wording> = {
     heading: 'New mission',
     getSummary: ({ logisticsOrgName, status }) =>
       status === 'assigned'
-        ? `${logisticsOrgName} has a transfer for you. Open Keyroute to accept or decline it.`
-        : `${logisticsOrgName} has handed you a transfer that is already under way. Ask dispatch where the vehicle is, then continue in Keyroute.`,
+        ? `${logisticsOrgName} has a transfer for you. Open the app to accept or decline it.`
+        : `${logisticsOrgName} has handed you a transfer that is already under way. Ask dispatch where the vehicle is, then continue in the app.`,
   },
   driver_replaced: {
     heading: 'Mission reassigned',
@@ -86,52 +82,44 @@ const DRIVER_WORDING: Record<DriverEmailEvent, Wording> = {
   },
 };
 
-function getDetails(mission: Mission, timeZone: string): EmailContent['details'] {
-  const valuesByLabel = {
-    Reference: mission.reference,
-    'Client reference': mission.clientReference,
-    Vehicle: getVehicleName(mission.vehicle),
-    Plate: mission.vehicle.plate,
-    Pickup: mission.pickup.address,
-    'Earliest pickup': formatDateTime(mission.earliestPickup, timeZone),
-    'Drop-off': mission.drop.address,
-    Deadline: formatDateTime(mission.deadline, timeZone),
-    'Reason for cancelling': mission.cancelReason,
-    Dispatch: mission.dispatchPhone,
-  };
-  return Object.entries(valuesByLabel).flatMap(([label, value]) => (value ? { label, value } : []));
+function getText(event: string, wording: Wording, mission: Mission): MissionEmail {
+  return { event, heading: wording.heading, paragraphs: [wording.getSummary(mission)] };
 }
 
-function getSubject(title: string, mission: Mission): string {
-  return `${title}: ${mission.reference} · ${mission.vehicle.plate} · ${getRouteName(mission)}`;
-}
-
-function getContent(wording: Wording, mission: Mission, timeZone: string): EmailContent {
+export function getClientEmailText(mission: Mission): MissionEmail {
+  const { status } = mission;
   return {
-    heading: wording.heading,
-    paragraphs: [wording.getSummary(mission)],
-    highlight: null,
-    details: getDetails(mission, timeZone),
+    ...getText(status, CLIENT_WORDING[status], mission),
+    subjectPrefix: MISSION_STATUS_LABELS[status],
+    attachments: status === 'completed' ? ['condition_report'] : [],
   };
 }
 
-export function getClientEmailText(mission: Mission, timeZone: string): EmailText {
+export function getDriverEmailText(event: DriverEmailEvent, mission: Mission): MissionEmail {
+  return getText(event, DRIVER_WORDING[event], mission);
+}
+
+export function getDriverChangeText({ logisticsOrgName, driverName }: Mission): MissionEmail {
   return {
-    event: mission.status,
-    subject: getSubject(MISSION_STATUS_LABELS[mission.status], mission),
-    content: getContent(CLIENT_WORDING[mission.status], mission, timeZone),
+    event: 'driver_changed',
+    heading: 'Your driver has changed',
+    subjectPrefix: 'New driver',
+    paragraphs: [`${logisticsOrgName} has given this transfer to ${driverName}.`],
   };
 }
 
-export function getDriverEmailText(
-  event: DriverEmailEvent,
-  mission: Mission,
-  timeZone: string,
-): EmailText {
-  const wording = DRIVER_WORDING[event];
+export function getNewRequestText({ clientOrgName }: Mission): MissionEmail {
   return {
-    event,
-    subject: getSubject(wording.heading, mission),
-    content: getContent(wording, mission, timeZone),
+    event: 'new_request',
+    heading: 'New request',
+    paragraphs: [`${clientOrgName} has requested a transfer. It needs a driver.`],
+  };
+}
+
+export function getDeclineText({ driverName }: Mission): MissionEmail {
+  return {
+    event: 'declined',
+    heading: 'Mission declined',
+    paragraphs: [`${driverName} has declined this transfer. It needs another driver.`],
   };
 }

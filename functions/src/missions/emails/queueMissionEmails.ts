@@ -1,81 +1,101 @@
-import { randomUUID } from 'node:crypto';
+import getTimeZone from '@photostructure/tz-lookup';
 import type { Transaction } from 'firebase-admin/firestore';
-import type { Mission } from '@/domain';
-import { findActiveMembership } from '@/functions/src/common/authorization';
-import {
-  findDocument,
-  getCollection,
-  listDocuments,
-  requireDocument,
-} from '@/functions/src/common/firestore';
-import { queueEmail } from '@/functions/src/email/queueEmail';
+import { getFullAddress, getRouteName, getVehicleName, type Mission } from '@/domain';
+import { formatDateTime } from '@/functions/src/common/formatDateTime';
+import type { Audience, EmailContent } from '@/functions/src/email/notification';
+import { queueNotification } from '@/functions/src/email/queueNotification';
 import {
   getClientEmailText,
+  getDeclineText,
+  getDriverChangeText,
   getDriverEmailText,
+  getNewRequestText,
   type DriverEmailEvent,
-  type EmailText,
+  type MissionEmail,
 } from './missionEmailText';
 
-// Recipients are read outside the transaction. That locks no profile, and lets these functions run
-// after the transaction's first write.
+// These functions read nothing in `transaction`, so they can run after its first write.
 
-async function queueUserEmail(
+function listMissionDetails(mission: Mission): EmailContent['details'] {
+  const { pickup, drop } = mission;
+  const valuesByLabel = {
+    Reference: mission.reference,
+    'Client reference': mission.clientReference,
+    Vehicle: getVehicleName(mission.vehicle),
+    Plate: mission.vehicle.plate,
+    Pickup: getFullAddress(pickup),
+    'Earliest pickup': formatDateTime(mission.earliestPickup, getTimeZone(pickup.lat, pickup.lng)),
+    'Drop-off': getFullAddress(drop),
+    Deadline: formatDateTime(mission.deadline, getTimeZone(drop.lat, drop.lng)),
+    'Reason for cancelling': mission.cancelReason,
+    Dispatch: mission.dispatchPhone,
+  };
+  return Object.entries(valuesByLabel).flatMap(([label, value]) => (value ? { label, value } : []));
+}
+
+/** Emails `audience` about `mission`. It adds the subject, and the trip after `email.details`. */
+export function queueMissionEmail(
   transaction: Transaction,
   mission: Mission,
-  userId: string,
-  text: EmailText,
-): Promise<void> {
-  const user = await findDocument('users', userId);
-  if (!user?.emailNotifications) return;
-  queueEmail(transaction, {
-    ...text,
-    id: randomUUID(),
+  audience: Audience,
+  email: MissionEmail,
+): void {
+  const { event, attachments, excludedUserId, subjectPrefix = email.heading, ...content } = email;
+  queueNotification(transaction, {
     logisticsOrgId: mission.logisticsOrgId,
     missionId: mission.id,
-    toEmail: user.email,
+    audience,
+    excludedUserId,
+    event,
+    subject: `${subjectPrefix}: ${mission.reference} · ${mission.vehicle.plate} · ${getRouteName(mission)}`,
+    content: { ...content, details: [...(content.details ?? []), ...listMissionDetails(mission)] },
+    attachments,
   });
 }
 
-/** Tells the client organization's members the mission's current status. */
-export async function queueClientEmails(transaction: Transaction, mission: Mission): Promise<void> {
-  const [clientOrg, memberships] = await Promise.all([
-    requireDocument('organizations', mission.clientOrgId),
-    listDocuments(
-      getCollection('memberships')
-        .where('organizationId', '==', mission.clientOrgId)
-        .where('status', '==', 'active'),
-    ),
-  ]);
-  const text = getClientEmailText(mission, clientOrg.timeZone);
-  const userIds = memberships.flatMap((membership) => membership.userId ?? []);
-  await Promise.all(userIds.map((userId) => queueUserEmail(transaction, mission, userId, text)));
+function queueClientEmail(transaction: Transaction, mission: Mission, email: MissionEmail): void {
+  const audience = { type: 'client_members', clientOrgId: mission.clientOrgId } as const;
+  queueMissionEmail(transaction, mission, audience, email);
 }
 
 /** Tells `mission.driverId` about `event`, if the mission has a driver who is still a member. */
-export async function queueDriverEmail(
+export function queueDriverEmail(
   transaction: Transaction,
   mission: Mission,
   event: DriverEmailEvent,
-): Promise<void> {
+): void {
   if (!mission.driverId) return;
-  const [logisticsOrg, membership] = await Promise.all([
-    requireDocument('organizations', mission.logisticsOrgId),
-    findActiveMembership(mission.logisticsOrgId, mission.driverId),
-  ]);
-  if (!membership) return;
-  const text = getDriverEmailText(event, mission, logisticsOrg.timeZone);
-  await queueUserEmail(transaction, mission, mission.driverId, text);
+  const audience = { type: 'driver', userId: mission.driverId } as const;
+  queueMissionEmail(transaction, mission, audience, getDriverEmailText(event, mission));
 }
 
-export async function queueTransitionEmails(
+/** Tells the client's members, and every dispatcher but its author, about a new request. */
+export function queueRequestEmails(transaction: Transaction, mission: Mission): void {
+  queueClientEmail(transaction, mission, getClientEmailText(mission));
+  const email = { ...getNewRequestText(mission), excludedUserId: mission.createdBy };
+  queueMissionEmail(transaction, mission, { type: 'dispatchers' }, email);
+}
+
+export function queueTransitionEmails(
   transaction: Transaction,
   before: Mission,
   after: Mission,
 ): Promise<void> {
-  if (after.status !== before.status) await queueClientEmails(transaction, after);
-  if (after.status === 'cancelled') await queueDriverEmail(transaction, after, 'driver_cancelled');
-  if (after.driverId && after.driverId !== before.driverId) {
-    await queueDriverEmail(transaction, after, 'driver_assigned');
-    await queueDriverEmail(transaction, before, 'driver_replaced');
+  const hasNewDriver = after.driverId !== null && after.driverId !== before.driverId;
+  if (after.status !== before.status) {
+    queueClientEmail(transaction, after, getClientEmailText(after));
+  } else if (hasNewDriver) {
+    queueClientEmail(transaction, after, getDriverChangeText(after));
   }
+
+  if (after.status === 'cancelled') queueDriverEmail(transaction, after, 'driver_cancelled');
+  if (hasNewDriver) {
+    queueDriverEmail(transaction, after, 'driver_assigned');
+    queueDriverEmail(transaction, before, 'driver_replaced');
+  }
+  if (after.statusHistory.at(-1)?.action === 'decline') {
+    const email = { ...getDeclineText(before), excludedUserId: before.driverId };
+    queueMissionEmail(transaction, after, { type: 'dispatchers' }, email);
+  }
+  return Promise.resolve();
 }
