@@ -1,5 +1,5 @@
 import type { EmailLog, Organization } from '@/domain';
-import type { Filter, ListQuery } from '@/src/services/Database';
+import type { ListQuery, QueryFilter } from '@/src/services/Database';
 
 const MAX_CLIENT_COUNT = 500;
 const MAX_MEMBER_COUNT = 1000;
@@ -60,7 +60,7 @@ export function queryUndeliveredEmails(
     filters: [
       ['logisticsOrgId', '==', logisticsOrgId],
       ['state', '==', 'failed'],
-      ...fields.map((field): Filter<'emailLogs'> => [field, '==', filter[field] ?? null]),
+      ...fields.map((field): QueryFilter<'emailLogs'> => [field, '==', filter[field] ?? null]),
     ],
     limit: 20,
   };
