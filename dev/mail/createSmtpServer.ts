@@ -2,11 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { InboxMessage } from './inboxMessage';
-import {
-  GREYLISTED_EMAIL_DOMAIN,
-  REJECTED_EMAIL_DOMAIN,
-  UNAVAILABLE_EMAIL_DOMAIN,
-} from './mailSettings';
+import { GREYLISTED_EMAIL_DOMAIN, REJECTED_EMAIL_DOMAIN } from './mailSettings';
 
 const CLOSE_TIMEOUT_MS = 100;
 
@@ -43,9 +39,6 @@ export function createSmtpServer(onMessage: (message: InboxMessage) => void): SM
   function checkRecipient(address: string): Error | null {
     if (address.endsWith(`@${REJECTED_EMAIL_DOMAIN}`)) {
       return createSmtpError(550, `Mailbox ${address} does not exist`);
-    }
-    if (address.endsWith(`@${UNAVAILABLE_EMAIL_DOMAIN}`)) {
-      return createSmtpError(421, 'Service not available');
     }
     if (address.endsWith(`@${GREYLISTED_EMAIL_DOMAIN}`) && !greylistedAddresses.has(address)) {
       greylistedAddresses.add(address);

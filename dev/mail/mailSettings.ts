@@ -6,8 +6,5 @@ export const INBOX_URL = `http://${LOOPBACK_HOST}:${INBOX_PORT}`;
 /** The sink rejects every email to this domain. */
 export const REJECTED_EMAIL_DOMAIN = 'rejected.example';
 
-/** The sink answers every email to this domain as a server does during an outage. */
-export const UNAVAILABLE_EMAIL_DOMAIN = 'unavailable.example';
-
 /** The sink rejects the first email to each address of this domain, and accepts the later ones. */
 export const GREYLISTED_EMAIL_DOMAIN = 'greylisted.example';

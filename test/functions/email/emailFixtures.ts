@@ -12,27 +12,26 @@ import { buildFailedEmail } from '@/test/support/organizationBuilders';
 
 const CONTENT = { heading: 'Heading', paragraphs: ['Paragraph.'] };
 
-/** Stores a notification, which the emulator's trigger then sends, and resolves to its id. */
-export async function storeNotification(
-  { logisticsOrg }: TestCompany,
-  fields: Pick<NotificationInput, 'audience'> & Partial<NotificationInput>,
-  createdAt = Date.now(),
-): Promise<string> {
-  const input = {
-    logisticsOrgId: logisticsOrg.id,
-    event: 'test',
-    subject: 'Subject',
-    content: CONTENT,
-  };
-  const notification: Notification = {
-    ...notificationInputSchema.parse({ ...input, ...fields }),
+type NotificationFields = Pick<NotificationInput, 'audience'> & Partial<NotificationInput>;
+
+export function buildNotification(fields: NotificationFields): Notification {
+  const defaults = { event: 'test', subject: 'Subject', content: CONTENT };
+  return {
+    ...notificationInputSchema.parse({ ...defaults, ...fields }),
     id: randomUUID(),
-    createdAt,
+    createdAt: Date.now(),
     hasEmailLogs: false,
     claimExpiresAt: 0,
   };
+}
+
+/** The emulator's trigger then sends the notification. */
+export async function storeNotification(
+  { logisticsOrg }: TestCompany,
+  fields: NotificationFields,
+): Promise<void> {
+  const notification = buildNotification({ ...fields, logisticsOrgId: logisticsOrg.id });
   await adminFirestore.doc(`notifications/${notification.id}`).set(notification);
-  return notification.id;
 }
 
 export async function storeFailedEmail(

@@ -3,36 +3,42 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { deleteApp, getApp } from 'firebase-admin/app';
 import { SMTPServer } from 'smtp-server';
-import { adminFirestore, readStoredDocuments } from '@/dev/emulators/adminDatabase';
-import { LOOPBACK_HOST, PROJECT_ID } from '@/dev/emulators/emulatorSettings';
-import { UNAVAILABLE_EMAIL_DOMAIN } from '@/dev/mail/mailSettings';
-import { waitUntil } from '@/dev/waitUntil';
-import * as Delivery from '@/functions/src/email/deliverNotification';
-import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
-import { storeNotification } from './emailFixtures';
+import { LOOPBACK_HOST } from '@/dev/emulators/emulatorSettings';
+import { DAY_MS } from '@/domain';
+import type * as FirestoreModule from '@/functions/src/common/firestore';
+import type * as DeliveryModule from '@/functions/src/email/deliverNotification';
+import { buildOrganization } from '@/test/support/builders';
+import { buildNotification } from './emailFixtures';
 
-// The emulator never repeats a trigger. Its run meets an outage at the mail sink, and each test then
-// repeats that run in this process, against a working server.
-
-// The server's modules read the project id when they load.
-process.env.GCLOUD_PROJECT = PROJECT_ID;
-const { deliverNotification } = jest.requireActual<typeof Delivery>(
+// The emulator never repeats a trigger, so these tests run the sender in their own process, in a
+// project that has no triggers. The server's modules read the project id when they load.
+process.env.GCLOUD_PROJECT = 'demo-smtp-outage';
+const { firestore } = jest.requireActual<typeof FirestoreModule>(
+  '@/functions/src/common/firestore',
+);
+const { deliverNotification } = jest.requireActual<typeof DeliveryModule>(
   '@/functions/src/email/deliverNotification',
 );
 
-let company: TestCompany;
+jest.mock('firebase-functions/logger');
+
+const COMPANY = buildOrganization();
+
 let server: SMTPServer;
+let isServerDown: boolean;
 let recipients: string[];
 let peakConnectionCount: number;
 
 beforeEach(async () => {
-  company = await createTestCompany();
+  isServerDown = false;
   recipients = [];
   peakConnectionCount = 0;
+  const outageError = Object.assign(new Error('Service not available'), { responseCode: 421 });
   server = new SMTPServer({
     disabledCommands: ['STARTTLS'],
     allowInsecureAuth: true,
     disableReverseLookup: true,
+    onConnect: (_session, callback) => callback(isServerDown ? outageError : null),
     onAuth: ({ username }, _session, callback) => callback(null, { user: username }),
     onData: (stream, { envelope }, callback) => {
       peakConnectionCount = Math.max(peakConnectionCount, server.connections.size);
@@ -47,41 +53,63 @@ beforeEach(async () => {
     SMTP_USER: 'keyroute',
     SMTP_PASSWORD: 'password',
     EMAIL_FROM: 'no-reply@keyroute.example',
+    EMAIL_RETRY_DELAY_MS: '1',
   });
+  await firestore.doc(`organizations/${COMPANY.id}`).set(COMPANY);
 });
 
 afterEach(() => new Promise<void>((resolve) => server.close(resolve)));
 
 afterAll(() => deleteApp(getApp()));
 
-/** Resolves once the trigger has given up its first run. */
-async function sendDuringOutage() {
-  const email = `${randomUUID()}@${UNAVAILABLE_EMAIL_DOMAIN}`;
-  const id = await storeNotification(company, { audience: { type: 'address', email } });
-  await waitUntil(async () => {
-    const snapshot = await adminFirestore.doc(`notifications/${id}`).get();
-    return snapshot.get('hasEmailLogs') === true && snapshot.get('claimExpiresAt') === 0;
-  });
-  return { id, email };
+async function storeNotification(createdAt = Date.now()) {
+  const email = `${randomUUID()}@keyroute.example`;
+  const audience = { type: 'address', email } as const;
+  const notification = buildNotification({ logisticsOrgId: COMPANY.id, audience });
+  await firestore.doc(`notifications/${notification.id}`).set({ ...notification, createdAt });
+  return { id: notification.id, email };
 }
 
-test('an email arrives once after an outage that outlasted the three retries', async () => {
-  const { id, email } = await sendDuringOutage();
+async function readEmailLogs(email: string) {
+  const snapshot = await firestore.collection('emailLogs').where('toEmail', '==', email).get();
+  return snapshot.docs.map((document) => document.data());
+}
+
+test('a run during an outage rejects, so that the platform repeats it', async () => {
+  const { id, email } = await storeNotification();
+  isServerDown = true;
+
+  await expect(deliverNotification(id)).rejects.toThrow('An outage delays 1 emails');
+
+  expect(await readEmailLogs(email)).toMatchObject([{ state: 'queued' }]);
+});
+
+test('an email arrives once after the outage, however often the run is repeated', async () => {
+  const { id, email } = await storeNotification();
+  isServerDown = true;
+  await Promise.allSettled([deliverNotification(id)]);
+  isServerDown = false;
 
   await deliverNotification(id);
   await deliverNotification(id);
 
   expect(recipients).toEqual([email]);
-  expect(await readStoredDocuments('emailLogs', 'toEmail', email)).toMatchObject([
-    { state: 'sent', attemptCount: 5 },
-  ]);
+});
+
+test('an email fails once the outage has lasted a day', async () => {
+  const { id, email } = await storeNotification(Date.now() - DAY_MS);
+  isServerDown = true;
+
+  await deliverNotification(id);
+
+  expect(await readEmailLogs(email)).toMatchObject([{ state: 'failed', failure: 'outage' }]);
 });
 
 test('a burst of notifications opens at most three connections', async () => {
-  const notifications = await Promise.all(Array.from({ length: 8 }, sendDuringOutage));
+  const notifications = await Promise.all(Array.from({ length: 12 }, () => storeNotification()));
 
   await Promise.all(notifications.map(({ id }) => deliverNotification(id)));
 
-  expect(recipients).toHaveLength(8);
+  expect(recipients).toHaveLength(12);
   expect(peakConnectionCount).toBeLessThanOrEqual(3);
 });
