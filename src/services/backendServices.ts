@@ -19,6 +19,7 @@ export interface AuthService {
   signIn: (credentials: Credentials) => Promise<AuthUser>;
   signOut: () => Promise<void>;
   sendPasswordReset: (email: string) => Promise<void>;
+  sendEmailVerification: () => Promise<void>;
   /** Checks the current user's password again, as account deletion requires. */
   reauthenticate: (password: string) => Promise<void>;
   deleteUser: () => Promise<void>;

@@ -42,4 +42,4 @@ export const ACCESS_TABLE: Record<CollectionName, Access> = {
   vehicles: { read: CLIENT_DATA_READERS },
 };
 
-export const SERVER_ONLY_COLLECTIONS = ['media', 'rateLimits', 'sequenceCounters'];
+export const SERVER_ONLY_COLLECTIONS = ['media', 'notifications', 'rateLimits', 'sequenceCounters'];

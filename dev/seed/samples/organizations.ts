@@ -3,7 +3,7 @@ import { TEST_LOGINS, type TestLogin } from '../testLogins';
 import { STOPS } from './stops';
 
 export interface SampleOrganization<ExtraFields = unknown> {
-  fields: OrganizationDetails & { id: string } & ExtraFields;
+  fields: Omit<OrganizationDetails, 'distanceUnit'> & { id: string } & ExtraFields;
   /** Creates the organization and invites `members`. */
   dispatcher: TestLogin;
   members: { login: TestLogin; role: Role }[];

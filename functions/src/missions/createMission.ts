@@ -3,7 +3,8 @@ import { requireMemberOrDispatcher } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
 import { findDocument, firestore, getCollection, requireDocument } from '../common/firestore';
 import { takeSequenceNumber } from '../common/sequenceCounter';
-import { queueClientEmails } from './emails/queueMissionEmails';
+import { assertCanRequestTransfers } from '../organizations/organizationAccess';
+import { queueRequestEmails } from './emails/queueMissionEmails';
 import { assertVehicleActive, getRequestFields } from './requestFields';
 
 /** The first reference is `KR-1001`. */
@@ -37,6 +38,7 @@ export const createMission = defineCallable('createMission', ({ id, request }, {
       requireDocument('organizations', vehicle.logisticsOrgId, transaction),
     ]);
     const requester = await requireMemberOrDispatcher(clientOrg, userId, transaction);
+    assertCanRequestTransfers(clientOrg);
     assertVehicleActive(vehicle);
 
     const sequenceNumber = await takeSequenceNumber(transaction, logisticsOrg.id, 'missions');
@@ -69,7 +71,7 @@ export const createMission = defineCallable('createMission', ({ id, request }, {
       updatedAt: now,
     };
     transaction.create(getCollection('missions').doc(id), mission);
-    await queueClientEmails(transaction, mission);
+    queueRequestEmails(transaction, mission);
     return { reference };
   }),
 );

@@ -54,7 +54,7 @@ export const updateMissionRequest = defineCallable(
           updatedAt: commonFields.recordedAt,
         };
         transaction.set(getCollection('missions').doc(missionId), editedMission);
-        await queueDriverEmail(transaction, editedMission, 'request_edited');
+        queueDriverEmail(transaction, editedMission, 'request_edited');
         const reason = describeChanges(mission, request);
         return { ...commonFields, type: 'request_edited', reason };
       },

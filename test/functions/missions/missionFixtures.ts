@@ -4,6 +4,7 @@ import { sendTransition } from '@/dev/seed/missions/sendTransition';
 import type { Mission } from '@/domain';
 import { createTestMember, type TestCompany } from '@/test/support/emulator/createTestCompany';
 import type { TestUser } from '@/test/support/emulator/createTestUser';
+import { readEmailLogs } from '@/test/support/emulator/readInbox';
 
 export async function readStoredMission({ id }: Pick<Mission, 'id'>): Promise<Mission> {
   return (await readStoredDocument('missions', id))!;
@@ -15,7 +16,7 @@ export function readEvents(mission: Mission) {
 
 /** Resolves to the sorted addresses for which an email about `event` is logged. */
 export async function readEmailRecipients({ id }: Pick<Mission, 'id'>, event: string) {
-  const emailLogs = await readStoredDocuments('emailLogs', 'missionId', id);
+  const emailLogs = await readEmailLogs('missionId', id);
   return emailLogs
     .filter((log) => log.event === event)
     .map((log) => log.toEmail)

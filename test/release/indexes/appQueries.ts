@@ -73,6 +73,7 @@ export const APP_QUERIES: Record<string, DocumentQuery[]> = {
   queryMissionProgress: [mission.queryMissionProgress(ID)],
 
   queryClientOrganizations: [organization.queryClientOrganizations(ID)],
+  queryUndeliveredEmails: [organization.queryUndeliveredEmails(ID, { missionId: ID })],
   queryMembers: [organization.queryMembers(OWNER)],
   queryActiveDrivers: [organization.queryActiveDrivers(ID)],
 

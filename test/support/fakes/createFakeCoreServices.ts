@@ -16,6 +16,7 @@ function createFakeAuth() {
     signIn: jest.fn(),
     signOut: jest.fn(() => Promise.resolve(userId.setValue(null))),
     sendPasswordReset: jest.fn().mockResolvedValue(undefined),
+    sendEmailVerification: jest.fn().mockResolvedValue(undefined),
     reauthenticate: jest.fn().mockResolvedValue(undefined),
     deleteUser: jest.fn().mockResolvedValue(undefined),
     getIdToken: () => Promise.resolve('id-token'),

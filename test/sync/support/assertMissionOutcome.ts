@@ -9,6 +9,7 @@ import {
 } from '@/dev/emulators/adminDatabase';
 import { getSamplePhotoFile, type SamplePhotoName } from '@/dev/emulators/getSamplePhotoFile';
 import type { Mission } from '@/domain';
+import { readEmailLogs } from '@/test/support/emulator/readInbox';
 import { EXPECTED_PHOTOS, EXPECTED_RECORDS } from './missionScript';
 
 const DRIVER_ACTIONS = ['accept', 'pick_up', 'start', 'deliver', 'complete'];
@@ -52,20 +53,21 @@ async function assertRecordsArrivedOnce(missionId: string, fixTimes: number[]): 
 }
 
 async function assertOneEmailPerStatus({ id, statusHistory }: Mission, toEmail: string) {
-  const emails = await readStoredDocuments('emailLogs', 'missionId', id);
+  const emails = await readEmailLogs('missionId', id);
   assertSameItems(
     emails.filter((email) => email.toEmail === toEmail).map((email) => email.event),
     statusHistory.map((change) => change.status),
   );
 }
 
-/** The completion's transaction also creates its emails, which gives its commit time. */
+/** The completion is the mission's last write, which gives its commit time. */
 async function assertUploadsPrecededCompletion(missionId: string): Promise<void> {
-  const readDocuments = async (collection: string) =>
-    (await adminFirestore.collection(collection).where('missionId', '==', missionId).get()).docs;
-  const emails = await readDocuments('emailLogs');
-  const completedAt = emails.find((email) => email.get('event') === 'completed')!.createTime;
-  for (const photo of await readDocuments('photos')) {
+  const completedAt = (await adminFirestore.doc(`missions/${missionId}`).get()).updateTime!;
+  const photos = await adminFirestore
+    .collection('photos')
+    .where('missionId', '==', missionId)
+    .get();
+  for (const photo of photos.docs) {
     assert.ok(photo.updateTime < completedAt, `Photo ${photo.id} changed after completion.`);
   }
 }
