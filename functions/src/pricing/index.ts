@@ -1,0 +1,1 @@
+export { deleteRateCard, getClientRates, saveRateCard } from './rateCards';
