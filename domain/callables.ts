@@ -5,6 +5,7 @@ import { invoiceCallables } from './invoices/invoiceCallables';
 import { missionCallables } from './missions/missionCallables';
 import { organizationCallables } from './organizations/organizationCallables';
 import { placeCallables } from './places/placeCallables';
+import { pricingCallables } from './pricing/pricingCallables';
 import { vehicleCallables } from './vehicles/vehicleCallables';
 
 /** The request and response schema of every callable function, by function name. */
@@ -15,6 +16,7 @@ export const callables = {
   ...organizationCallables,
   ...placeCallables,
   ...statusCallables,
+  ...pricingCallables,
   ...vehicleCallables,
 };
 

@@ -6,5 +6,6 @@ export * from './media';
 export * from './missions';
 export * from './organizations';
 export * from './places';
+export * from './pricing';
 export * from './reports';
 export * from './vehicles';

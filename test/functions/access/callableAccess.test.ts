@@ -10,6 +10,7 @@ import { INVOICE_ACCESS } from './invoiceAccess';
 import { MISSION_ACCESS } from './missionAccess';
 import { ORGANIZATION_ACCESS } from './organizationAccess';
 import { PLACE_ACCESS } from './placeAccess';
+import { PRICING_ACCESS } from './pricingAccess';
 import { VEHICLE_ACCESS } from './vehicleAccess';
 
 const ACCESS_TABLE: AccessTable<typeof callables> = {
@@ -25,6 +26,7 @@ const ACCESS_TABLE: AccessTable<typeof callables> = {
   ...MISSION_ACCESS,
   ...ORGANIZATION_ACCESS,
   ...PLACE_ACCESS,
+  ...PRICING_ACCESS,
   ...VEHICLE_ACCESS,
 };
 

@@ -7,6 +7,7 @@ import * as missionList from '@/src/store/queries/missionListQueries';
 import * as mission from '@/src/store/queries/missionQueries';
 import * as organization from '@/src/store/queries/organizationQueries';
 import * as place from '@/src/store/queries/placeQueries';
+import * as pricing from '@/src/store/queries/pricingQueries';
 import * as session from '@/src/store/queries/sessionQueries';
 import type { QueryShape } from './queryShape';
 
@@ -78,6 +79,9 @@ export const APP_QUERIES: Record<string, DocumentQuery[]> = {
   queryActiveDrivers: [organization.queryActiveDrivers(ID)],
 
   querySavedPlaces: [place.querySavedPlaces(ID, ID)],
+
+  queryRateCards: [pricing.queryRateCards(ID, ID)],
+  queryMissionCharges: [pricing.queryMissionCharges({ ...OWNER, clientOrgId: ID })],
 
   queryUser: [session.queryUser(ID)],
   queryUserMemberships: [session.queryUserMemberships(ID)],
