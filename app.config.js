@@ -10,6 +10,8 @@ const LOCATION_USAGE =
   'Keyroute adds your location to inspection photos and shows the client where their vehicle is.';
 const BACKGROUND_LOCATION_USAGE =
   'Keyroute keeps sharing the vehicle’s position during a transfer, while you navigate or the screen is off. It stops at delivery.';
+const MOTION_USAGE =
+  'Keyroute may use motion data to tell a moving vehicle from a parked one during a transfer.';
 
 // Paths are absolute, because `dev/phone` extends this config from another directory.
 const getAssetPath = (fileName) => path.join(__dirname, 'assets', fileName);
@@ -33,10 +35,15 @@ module.exports = {
       monochromeImage: getAssetPath('adaptive-icon-foreground.png'),
       backgroundImage: getAssetPath('adaptive-icon-background.png'),
     },
-    // Background fixes arrive as persisted jobs. Without this permission, the first one crashes.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: [
+      // Android 13 hides the tracking notification without this permission.
+      'android.permission.POST_NOTIFICATIONS',
+      // Background fixes arrive as persisted jobs. Without this permission, the first one crashes.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
   },
   plugins: [
+    'expo-background-task',
     [
       'expo-camera',
       {
@@ -60,12 +67,15 @@ module.exports = {
         locationWhenInUsePermission: LOCATION_USAGE,
         locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_USAGE,
         locationAlwaysPermission: BACKGROUND_LOCATION_USAGE,
-        motionUsagePermission: false,
+        // expo-location links CoreMotion, and App Store Connect rejects that without a purpose.
+        motionUsagePermission: MOTION_USAGE,
+        androidForegroundServiceIcon: getAssetPath('notification-icon.png'),
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
     ],
+    ['expo-notifications', { icon: getAssetPath('notification-icon.png') }],
     [
       'expo-splash-screen',
       {
@@ -75,6 +85,7 @@ module.exports = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_GOOGLE_MAPS_API_KEY }],
+    require.resolve('./plugins/withRequiredMapsKey'),
     [require.resolve('./plugins/withAsyncStorageSize'), { megabytes: 100 }],
     [
       require.resolve('./plugins/withQueriedSchemes'),

@@ -1,15 +1,11 @@
 import '@/global.css';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type PropsWithChildren } from 'react';
-import { AppProviders } from './AppProviders';
-import { createStore } from './createStore';
+import { AppProviders, type AppProvidersProps } from './AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
-import type { Services } from './services/Services';
 import { fontAssets } from './theme/fontAssets';
 
-export function App({ services, children }: PropsWithChildren<{ services: Services }>) {
-  const [store] = useState(() => createStore(services));
+export function App({ services, store, children }: AppProvidersProps) {
   const [hasFonts, fontError] = useFonts(fontAssets);
   if (!hasFonts && !fontError) return null;
 

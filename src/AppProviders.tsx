@@ -11,7 +11,7 @@ import { CrashScreen } from './screens/common/CrashScreen';
 import type { Services } from './services/Services';
 import { colors } from './theme/colors';
 
-type AppProvidersProps = PropsWithChildren<{ services: Services; store: AppStore }>;
+export type AppProvidersProps = PropsWithChildren<{ services: Services; store: AppStore }>;
 
 /** The store sits outside the error boundary, so the queues keep running when a screen crashes. */
 export function AppProviders({ services, store, children }: AppProvidersProps) {

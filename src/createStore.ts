@@ -18,6 +18,7 @@ import { startConnectivityListeners } from './store/connectivity/startConnectivi
 import { appStarted, appStopped } from './store/lifecycle';
 import { sessionSlice } from './store/session/sessionSlice';
 import { startSessionListeners } from './store/session/startSessionListeners';
+import { startBackgroundWorkListeners } from './sync/backgroundWork';
 import { viewedMissionsSlice } from './sync/missions/viewedMissionsSlice';
 import { outboxSlice } from './sync/outbox/outboxSlice';
 import { saveSlice } from './sync/outbox/saveSlice';
@@ -75,6 +76,7 @@ export function createStore(services: CoreServices) {
   startServerStatusListeners(listeners.startListening);
   startEvictionListener(listeners.startListening);
   startSyncListeners(listeners.startListening, services.storage);
+  startBackgroundWorkListeners(listeners.startListening);
   startTrackingListeners(listeners.startListening);
   listeners.startListening({
     actionCreator: appStopped,

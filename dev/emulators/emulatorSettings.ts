@@ -17,3 +17,5 @@ export type EmulatorPorts = typeof EMULATOR_PORTS;
 export function getFunctionsUrl(host = LOOPBACK_HOST, ports = EMULATOR_PORTS): string {
   return `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}`;
 }
+
+export const SAMPLE_PRIVACY_POLICY_URL = 'https://keyroute.example/privacy';

@@ -4,7 +4,7 @@ import { createPhoneServices } from '@/src/createPhoneServices';
 import { registerPhoneApp } from '@/src/registerPhoneApp';
 import { phoneAuthPersistence } from '@/src/services/firebase/phoneAuthPersistence';
 import { createEmulatorClients } from '../emulators/createEmulatorClients';
-import { getFunctionsUrl } from '../emulators/emulatorSettings';
+import { getFunctionsUrl, SAMPLE_PRIVACY_POLICY_URL } from '../emulators/emulatorSettings';
 import { injectFaults } from '../fakes/injectFaults';
 import { UPLOAD_FAULT_PRESETS } from '../fakes/uploadFaultPresets';
 
@@ -27,7 +27,10 @@ const clients = createEmulatorClients({
   host,
   persistence: phoneAuthPersistence,
 });
-const services = createPhoneServices(clients, getFunctionsUrl(host));
+const services = createPhoneServices(clients, {
+  functionsUrl: getFunctionsUrl(host),
+  privacyPolicyUrl: SAMPLE_PRIVACY_POLICY_URL,
+});
 
 registerPhoneApp({
   ...services,

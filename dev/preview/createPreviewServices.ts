@@ -6,6 +6,8 @@ import { createFirebaseServices } from '@/src/services/firebase/createFirebaseSe
 import type { Services } from '@/src/services/Services';
 import { handleLocationFixes } from '@/src/tracking/handleLocationFixes';
 import { createEmulatorClients } from '../emulators/createEmulatorClients';
+import { SAMPLE_PRIVACY_POLICY_URL } from '../emulators/emulatorSettings';
+import { inactiveServices } from '../fakes/inactiveServices';
 import { PreviewMapView } from './map/PreviewMapView';
 import { browserDocumentPicker } from './services/browserDocumentPicker';
 import { browserImageProcessor } from './services/browserImageProcessor';
@@ -27,6 +29,7 @@ export async function createPreviewServices(): Promise<Services> {
     createEmulatorClients({ appName: 'preview', persistence: browserLocalPersistence }),
   );
   const services: Services = {
+    ...inactiveServices,
     appState: fakeAppState,
     auth,
     camera: fakeCamera,
@@ -44,6 +47,7 @@ export async function createPreviewServices(): Promise<Services> {
     location: createFakeLocation((fixes) => handleLocationFixes(services, fixes)),
     mediaStore: createPreviewMediaStore(auth.getIdToken),
     network: fakeNetwork,
+    privacyPolicyUrl: SAMPLE_PRIVACY_POLICY_URL,
     serverClock,
     sharing: fakeSharing,
     storage: browserStorage,

@@ -11,6 +11,7 @@ const devSettingsSchema = z.object({
   cameraPermission: permissionSchema,
   foregroundLocationPermission: permissionSchema,
   backgroundLocationPermission: permissionSchema,
+  isLocationEnabled: z.boolean().default(true),
   isLocationPrecise: z.boolean().default(true),
   uploads: z.enum(['normal', 'slow', 'failing']).default('normal'),
   reads: z.enum(['normal', 'pending', 'failing']).default('normal'),

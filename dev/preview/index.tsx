@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/src/App';
+import { createStore } from '@/src/createStore';
 import { clearPreviousRun } from './clearPreviousRun';
 import { createPreviewServices } from './createPreviewServices';
 import { DevTools } from './DevTools';
@@ -11,10 +12,11 @@ clearPreviousRun();
 blockExternalImages();
 blockRequestsWhileOffline();
 
-void createPreviewServices().then((services) =>
+void createPreviewServices().then((services) => {
+  const store = createStore(services);
   registerRootComponent(() => (
-    <App services={services}>
+    <App services={services} store={store}>
       <DevTools />
     </App>
-  )),
-);
+  ));
+});

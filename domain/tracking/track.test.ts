@@ -1,4 +1,5 @@
-import { buildFix, buildFixes } from '../../test/support/driver/buildFixes';
+import { createRandom } from '@/bench/support/createRandom';
+import { buildFix, buildFixes } from '@/test/support/driver/buildFixes';
 import { getDistanceMeters } from '../places/coordinates';
 import { decodeRoute } from './route';
 import { advanceTrack, trackSchema } from './track';
@@ -83,5 +84,39 @@ describe('after 2,000 points', () => {
     const legs = fixes.slice(1).map((fix, index) => getDistanceMeters(fixes[index]!, fix));
 
     expect(track.distanceMeters).toBeCloseTo(legs.reduce((sum, meters) => sum + meters));
+  });
+});
+
+describe('with 15 m of receiver noise', () => {
+  /** Builds a fix every 2 s of a car that heads north at `metersPerSecond`. */
+  function buildNoisyFixes(durationSeconds: number, metersPerSecond: number, seed = 1) {
+    const getRandomInteger = createRandom(seed);
+    const getUniform = () => (getRandomInteger(1e6) + 0.5) / 1e6;
+    const getNoiseMeters = () =>
+      15 * Math.sqrt(-2 * Math.log(getUniform())) * Math.cos(2 * Math.PI * getUniform());
+    return Array.from({ length: durationSeconds / 2 }, (_, index) =>
+      buildFix(
+        { meters: 2 * index * metersPerSecond + getNoiseMeters(), seconds: 2 * index },
+        { lng: 3.0586 + getNoiseMeters() / 70_500, speedKmh: null, accuracyMeters: 15 },
+      ),
+    );
+  }
+
+  test.each([1, 2, 3, 4, 5])('eight parked hours add less than 500 m (seed %i)', (seed) => {
+    const { track } = advanceTrack(EMPTY_TRACK, buildNoisyFixes(8 * 3600, 0, seed));
+
+    expect(track.distanceMeters).toBeLessThan(500);
+  });
+
+  test('a parked car records a point every 30 s', () => {
+    const { recordedPositions } = advanceTrack(EMPTY_TRACK, buildNoisyFixes(3600, 0));
+
+    expect(recordedPositions).toHaveLength(120);
+  });
+
+  test('a traffic jam at 2 km/h keeps its distance', () => {
+    const { track } = advanceTrack(EMPTY_TRACK, buildNoisyFixes(3600, 2 / 3.6));
+
+    expect(track.distanceMeters / 2000).toBeCloseTo(1, 1);
   });
 });

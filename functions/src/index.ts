@@ -1,3 +1,6 @@
+// A function reads the global options when it is defined, so this import is first.
+import './common/globalOptions';
+
 export * from './accounts';
 export * from './diagnostics';
 export * from './email';

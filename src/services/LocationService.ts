@@ -6,6 +6,8 @@ export interface LocationPermission {
   background: PermissionStatus;
   /** False if the user granted only an approximate location. */
   isPrecise: boolean;
+  /** False while the phone's Location switch is off, whatever the permissions. */
+  isServiceEnabled: boolean;
 }
 
 export interface LocationService {

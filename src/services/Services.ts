@@ -10,6 +10,7 @@ import type { CameraService, CameraViewProps, ImageProcessor } from './CameraSer
 import type { Database } from './Database';
 import type {
   AppStateService,
+  BackgroundSync,
   ClipboardService,
   DateTimePickerProps,
   DocumentPicker,
@@ -17,6 +18,7 @@ import type {
   ImageCache,
   LinkService,
   NetworkService,
+  NotificationService,
   SharingService,
 } from './deviceServices';
 import type { LocationService } from './LocationService';
@@ -27,6 +29,7 @@ import type { FileStore, KeyValueStorage } from './storageServices';
 export interface CoreServices {
   appState: AppStateService;
   auth: AuthService;
+  backgroundSync: BackgroundSync;
   createId: () => string;
   database: Database;
   errorReporter: ErrorReporter;
@@ -36,6 +39,7 @@ export interface CoreServices {
   location: LocationService;
   mediaStore: MediaStore;
   network: NetworkService;
+  notifications: NotificationService;
   serverClock: ServerClock;
   storage: KeyValueStorage;
 }
@@ -48,6 +52,7 @@ export interface Services extends CoreServices {
   haptics: HapticsService;
   imageCache: ImageCache;
   links: LinkService;
+  privacyPolicyUrl: string;
   sharing: SharingService;
   CameraView: ComponentType<CameraViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

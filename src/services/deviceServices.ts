@@ -62,3 +62,22 @@ export interface DateTimePickerProps {
   onConfirm: (value: Date) => void;
   onCancel: () => void;
 }
+
+export interface BackgroundSync {
+  /** Has the system run the entry point's sync task periodically. Safe to repeat. */
+  schedule: () => Promise<void>;
+  cancel: () => Promise<void>;
+}
+
+export interface LocalNotification {
+  title: string;
+  body: string;
+  showAt: number;
+}
+
+/** Notifications that the phone schedules for itself. There is no push service. */
+export interface NotificationService {
+  /** Prompts only if the system still would. */
+  requestPermission: () => Promise<void>;
+  replaceScheduled: (notifications: readonly LocalNotification[]) => Promise<void>;
+}

@@ -2,7 +2,11 @@ import { advanceTrack, trackSchema, type LocationFix } from '@/domain';
 import type { CoreServices } from '@/src/services/Services';
 import { createTrackSender, type TrackingServices } from '@/src/sync/track/createTrackSender';
 import { createTrackStorage } from '@/src/sync/track/createTrackStorage';
-import { readTrackingTarget, type TrackKey } from '@/src/sync/track/trackingTarget';
+import {
+  readTrackingTarget,
+  writeTrackingTarget,
+  type TrackKey,
+} from '@/src/sync/track/trackingTarget';
 
 export async function recordFixes(
   services: Pick<CoreServices, 'createId' | 'storage'>,
@@ -23,6 +27,10 @@ export async function handleLocationFixes(
 ): Promise<void> {
   const target = await readTrackingTarget(services.storage);
   if (!target) return;
+  // A background fix proves that the Location switch is on again.
+  if (target.trackingStatus === 'unavailable') {
+    await writeTrackingTarget(services.storage, { ...target, trackingStatus: 'background' });
+  }
   await recordFixes(services, target, fixes);
   await createTrackSender(services, target).sendTrackIfDue();
 }

@@ -23,7 +23,9 @@ const PROGRESS_TIMEOUT_MS = 2 * SECOND_MS;
 
 /** Starts background updates if the permissions allow them, and returns the resulting status. */
 async function startUpdates(location: LocationService): Promise<TrackingTarget['trackingStatus']> {
-  const { foreground, background } = await location.getPermission();
+  const { foreground, background, isServiceEnabled } = await location.getPermission();
+  // Running updates are left on, so that they resume with the switch, also in the background.
+  if (!isServiceEnabled) return 'unavailable';
   if (foreground !== 'granted' || background !== 'granted') {
     await location.stopBackgroundUpdates();
     return foreground === 'granted' ? 'foreground' : 'unavailable';

@@ -11,7 +11,8 @@ function selectIsRecordingInForeground({ tracking }: RootState): boolean {
 
 function selectShouldWatchFixes(state: RootState): boolean {
   const { permission, watcherCount } = state.tracking;
-  const isRequested = watcherCount > 0 && permission?.foreground === 'granted';
+  const isRequested =
+    watcherCount > 0 && permission?.foreground === 'granted' && permission.isServiceEnabled;
   return isRequested || selectIsRecordingInForeground(state);
 }
 

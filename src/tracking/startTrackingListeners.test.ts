@@ -166,3 +166,37 @@ describe('an unexpected error while tracking starts', () => {
     expect(phone.getState().tracking.hasStorageFailed).toBe(false);
   });
 });
+
+describe('the Location switch', () => {
+  async function setSwitch(phone: FakePhone, isServiceEnabled: boolean) {
+    const { permission } = phone.services.location;
+    permission.setValue({ ...permission.getValue(), isServiceEnabled });
+    await advanceTime(30 * SECOND_MS);
+  }
+
+  test('makes tracking unavailable to the client while it is off', async () => {
+    const phone = await createPhoneInTransit();
+
+    await setSwitch(phone, false);
+
+    expect(getProgress(phone)?.trackingStatus).toBe('unavailable');
+  });
+
+  test('restores tracking when it is on again', async () => {
+    const phone = await createPhoneInTransit();
+    await setSwitch(phone, false);
+
+    await setSwitch(phone, true);
+
+    expect(getProgress(phone)?.trackingStatus).toBe('background');
+  });
+
+  test('is known to be on again from a background fix alone', async () => {
+    const phone = await createPhoneInTransit();
+    await setSwitch(phone, false);
+
+    await handleLocationFixes(phone.services, [buildFix()]);
+
+    expect((await readTrackingTarget(phone.services.storage))?.trackingStatus).toBe('background');
+  });
+});

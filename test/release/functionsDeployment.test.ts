@@ -53,6 +53,10 @@ describe('the manifest', () => {
     expect(otherEndpoints).toEqual([]);
   });
 
+  it('limits the instances of every function', () => {
+    expect(endpoints.filter(([, { maxInstances }]) => !Number(maxInstances))).toEqual([]);
+  });
+
   it('has every parameter, even those of lazily imported modules', () => {
     const names = manifest.params.map(({ name }) => name);
 

@@ -15,6 +15,7 @@ export function PermissionSettings() {
         labels={LABELS}
       />
       <ListCard>
+        <SettingSwitch name="isLocationEnabled" title="Location switch" />
         <SettingSwitch name="isLocationPrecise" title="Precise location" />
       </ListCard>
     </>

@@ -14,12 +14,14 @@ function getPermission(): Promise<LocationPermission> {
     foreground: settings.foregroundLocationPermission,
     background: settings.backgroundLocationPermission,
     isPrecise: settings.isLocationPrecise,
+    isServiceEnabled: settings.isLocationEnabled,
   });
 }
 
 function watchSimulatedFixes(onFix: (fix: LocationFix) => void): Unsubscribe {
   return simulatedFix.watchValue((fix) => {
-    if (fix && devSettings.getValue().foregroundLocationPermission === 'granted') onFix(fix);
+    const { foregroundLocationPermission, isLocationEnabled } = devSettings.getValue();
+    if (fix && isLocationEnabled && foregroundLocationPermission === 'granted') onFix(fix);
   });
 }
 

@@ -6,6 +6,7 @@ const SYSTEM_SETTINGS: (keyof DevSettings)[] = [
   'cameraPermission',
   'foregroundLocationPermission',
   'backgroundLocationPermission',
+  'isLocationEnabled',
   'isLocationPrecise',
 ];
 

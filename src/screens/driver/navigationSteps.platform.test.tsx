@@ -9,7 +9,12 @@ import { buildStatusHistory } from '@/test/support/missionDetailBuilders';
 import { pressControl } from '@/test/support/renderApp';
 import { runInAct } from '@/test/support/runInAct';
 
-const FULL_PERMISSION = { foreground: 'granted', background: 'granted', isPrecise: true } as const;
+const FULL_PERMISSION = {
+  foreground: 'granted',
+  background: 'granted',
+  isPrecise: true,
+  isServiceEnabled: true,
+} as const;
 
 function createServicesWith(permission: Partial<LocationPermission>) {
   const services = createFakeServices();

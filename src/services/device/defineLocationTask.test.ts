@@ -1,6 +1,6 @@
 import { defineTask, type TaskManagerError } from 'expo-task-manager';
 import type { LocationFix } from '@/domain';
-import { defineLocationTask } from './defineLocationTask';
+import { defineLocationTask } from './location';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 

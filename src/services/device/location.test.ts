@@ -1,15 +1,17 @@
 import * as Location from 'expo-location';
-import { LOCATION_TASK_NAME } from './defineLocationTask';
-import { location } from './location';
+import { AppState } from 'react-native';
+import { location, LOCATION_TASK_NAME } from './location';
 
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getBackgroundPermissionsAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
 }));
+jest.mock('expo-task-manager', () => ({}));
 const mockedLocation = jest.mocked(Location);
 
 function grantPermissions(overrides: Partial<Location.LocationPermissionResponse>) {
@@ -35,6 +37,7 @@ test.each([
 test.each([
   ['have no distance filter', { distanceInterval: 0, timeInterval: 2000 }],
   ['never pause', { pausesUpdatesAutomatically: false }],
+  ['open no settings dialog', { mayShowUserSettingsDialog: false }],
   ['run in a foreground service', { foregroundService: expect.any(Object) }],
 ])('background updates %s', async (_title, expectedOptions) => {
   await location.startBackgroundUpdates();
@@ -59,4 +62,21 @@ test('stopping does nothing when background updates never started', async () => 
   await location.stopBackgroundUpdates();
 
   expect(mockedLocation.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+test('the permission reports a Location switch that is off', async () => {
+  grantPermissions({});
+  mockedLocation.hasServicesEnabledAsync.mockResolvedValue(false);
+
+  expect(await location.getPermission()).toMatchObject({ isServiceEnabled: false });
+});
+
+test('running updates are not restarted from the background', async () => {
+  const currentState = AppState.currentState;
+  AppState.currentState = 'background';
+  mockedLocation.hasStartedLocationUpdatesAsync.mockResolvedValue(true);
+
+  await location.startBackgroundUpdates().finally(() => (AppState.currentState = currentState));
+
+  expect(mockedLocation.startLocationUpdatesAsync).not.toHaveBeenCalled();
 });

@@ -1,12 +1,14 @@
 import * as Location from 'expo-location';
-import type { LocationObject } from 'expo-location';
+import { defineTask } from 'expo-task-manager';
 import { convertSpeed } from 'geolib';
+import { AppState } from 'react-native';
 import { SECOND_MS, type LocationFix } from '@/domain';
 import type { LocationPermission, LocationService } from '../LocationService';
-import { LOCATION_TASK_NAME } from './defineLocationTask';
 import { toPermissionStatus } from './toPermissionStatus';
 
-export function toLocationFix({ coords, timestamp }: LocationObject): LocationFix {
+export const LOCATION_TASK_NAME = 'keyroute-location';
+
+function toLocationFix({ coords, timestamp }: Location.LocationObject): LocationFix {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
@@ -22,6 +24,8 @@ const FIX_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,
   distanceInterval: 0,
   timeInterval: 2 * SECOND_MS,
+  // Dismissing Android's dialog resumes the app, whose check on resume would open it again.
+  mayShowUserSettingsDialog: false,
 };
 
 const BACKGROUND_OPTIONS: Location.LocationTaskOptions = {
@@ -37,14 +41,16 @@ const BACKGROUND_OPTIONS: Location.LocationTaskOptions = {
 };
 
 async function getPermission(): Promise<LocationPermission> {
-  const [foreground, background] = await Promise.all([
+  const [foreground, background, isServiceEnabled] = await Promise.all([
     Location.getForegroundPermissionsAsync(),
     Location.getBackgroundPermissionsAsync(),
+    Location.hasServicesEnabledAsync(),
   ]);
   return {
     foreground: toPermissionStatus(foreground),
     background: toPermissionStatus(background),
     isPrecise: foreground.ios?.accuracy !== 'reduced' && foreground.android?.accuracy !== 'coarse',
+    isServiceEnabled,
   };
 }
 
@@ -61,11 +67,27 @@ export const location: LocationService = {
     );
     return () => subscription.remove();
   },
-  startBackgroundUpdates: () =>
-    Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, BACKGROUND_OPTIONS),
+  startBackgroundUpdates: async () => {
+    // Android refuses to start the service from the background, even if it is already running.
+    const isInBackground = AppState.currentState === 'background';
+    if (isInBackground && (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)))
+      return;
+    await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, BACKGROUND_OPTIONS);
+  },
   stopBackgroundUpdates: async () => {
     if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
       await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
     }
   },
 };
+
+/** Call at module scope: a headless start mounts no view, and unregisters an undefined task. */
+export function defineLocationTask(onFixes: (fixes: LocationFix[]) => Promise<void>): void {
+  defineTask<{ locations: Location.LocationObject[] }>(
+    LOCATION_TASK_NAME,
+    async ({ data, error }) => {
+      // An error event carries no locations. The system keeps the task and delivers the next fix.
+      if (!error) await onFixes(data.locations.map(toLocationFix));
+    },
+  );
+}

@@ -30,6 +30,7 @@ function createFakeLocation() {
     foreground: 'granted',
     background: 'granted',
     isPrecise: true,
+    isServiceEnabled: true,
   });
   const fix = createObservable<LocationFix | null>(null);
   return {
@@ -54,6 +55,10 @@ export function createFakeCoreServices() {
       watchForeground: foregroundEvent.subscribe,
     },
     auth: createFakeAuth(),
+    backgroundSync: {
+      schedule: jest.fn().mockResolvedValue(undefined),
+      cancel: jest.fn().mockResolvedValue(undefined),
+    },
     createId: (): string => randomUUID(),
     database: createMemoryDatabase(),
     errorReporter: { reportError: jest.fn() },
@@ -63,6 +68,10 @@ export function createFakeCoreServices() {
     location: createFakeLocation(),
     mediaStore: createMemoryMediaStore(),
     network: { isNetworkConnected, watchConnection: isNetworkConnected.watchValue },
+    notifications: {
+      requestPermission: jest.fn().mockResolvedValue(undefined),
+      replaceScheduled: jest.fn().mockResolvedValue(undefined),
+    },
     serverClock: { fetchTime: jest.fn(() => Promise.resolve(Date.now())) },
     storage: createMemoryStorage(),
   };

@@ -47,6 +47,7 @@ export function createFakeServices() {
       openUrl: jest.fn().mockResolvedValue(true),
       openSettings: jest.fn().mockResolvedValue(undefined),
     },
+    privacyPolicyUrl: 'https://keyroute.example/privacy',
     sharing: {
       shareText: jest.fn().mockResolvedValue(undefined),
       shareCsv: jest.fn().mockResolvedValue(undefined),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { createMemoryStorage } from '@/dev/fakes/createMemoryStorage';
+import { inactiveServices } from '@/dev/fakes/inactiveServices';
 import type { CoreServices } from '@/src/services/Services';
 import { createMemoryFileStore } from '@/test/support/fakes/createMemoryFileStore';
 
@@ -10,12 +11,18 @@ export interface Disk {
   storage: ReturnType<typeof createMemoryStorage>;
 }
 type DeviceServices = Disk &
+  typeof inactiveServices &
   Pick<
     CoreServices,
     'appState' | 'createId' | 'errorReporter' | 'imageProcessor' | 'location' | 'serverClock'
   >;
 
-const GRANTED = { foreground: 'granted', background: 'granted', isPrecise: true } as const;
+const GRANTED = {
+  foreground: 'granted',
+  background: 'granted',
+  isPrecise: true,
+  isServiceEnabled: true,
+} as const;
 
 /** Starts with a copy of `previousDisk`. It needs no Jest, so scripts can use it. */
 export function createDeviceServices(previousDisk?: Disk): DeviceServices {
@@ -25,6 +32,7 @@ export function createDeviceServices(previousDisk?: Disk): DeviceServices {
   previousDisk?.storage.values.forEach((value, key) => storage.values.set(key, value));
 
   return {
+    ...inactiveServices,
     fileStore,
     storage,
     appState: { watchForeground: () => () => {} },

@@ -11,9 +11,16 @@ interface LocationProblem {
 }
 
 function findLocationProblem(
-  { foreground, background, isPrecise }: LocationPermission,
+  { foreground, background, isPrecise, isServiceEnabled }: LocationPermission,
   isBackgroundNeeded: boolean,
 ): LocationProblem | null {
+  if (!isServiceEnabled) {
+    return {
+      title: 'This phone’s Location switch is off',
+      message:
+        'Turn it on, or the client sees “Live tracking unavailable”. Tracking then resumes by itself.',
+    };
+  }
   if (foreground === 'undetermined') {
     return {
       title: 'Keyroute uses your location',
@@ -36,7 +43,7 @@ function findLocationProblem(
   if (isBackgroundNeeded && background !== 'granted') {
     return {
       title: 'Tracking works only while Keyroute is open',
-      message: 'Allow location all the time to keep it running behind Google Maps or Waze.',
+      message: 'With location set to “Always”, it keeps running behind Google Maps or Waze.',
       promptScope: background === 'undetermined' ? 'background' : undefined,
     };
   }
@@ -46,12 +53,15 @@ function findLocationProblem(
 /** Explains whatever limits tracking, with the way to fix it. */
 export function LocationNotice({ isBackgroundNeeded }: { isBackgroundNeeded: boolean }) {
   const { links } = useServices();
-  const { permission, requestPermission } = useLocationPermission();
+  const { permission, requestBackgroundPermission, requestForegroundPermission } =
+    useLocationPermission();
   const problem = permission && findLocationProblem(permission, isBackgroundNeeded);
   const promptScope = problem?.promptScope;
-  const resolveProblem = useAction(() =>
-    promptScope ? requestPermission(promptScope) : links.openSettings(),
-  );
+  const resolveProblem = useAction(async () => {
+    if (promptScope === 'foreground') await requestForegroundPermission();
+    else if (promptScope === 'background') await requestBackgroundPermission();
+    else await links.openSettings();
+  });
   if (!problem) return null;
 
   return (
@@ -62,7 +72,7 @@ export function LocationNotice({ isBackgroundNeeded }: { isBackgroundNeeded: boo
       message={problem.message}
     >
       <Button
-        label={promptScope ? 'Allow location' : 'Open Settings'}
+        label={promptScope ? 'Continue' : 'Open Settings'}
         variant="secondary"
         size="small"
         onPress={resolveProblem.run}

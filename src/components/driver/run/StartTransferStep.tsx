@@ -12,6 +12,7 @@ import {
   useOverlays,
 } from '@/src/components/ui';
 import { useNow } from '@/src/hooks/useNow';
+import { useServices } from '@/src/hooks/useServices';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { transitionMission } from '@/src/sync/actions';
 import { selectTrackedMission } from '@/src/tracking/selectMissionIdToTrack';
@@ -23,7 +24,9 @@ import { useLocationPermission } from '../useLocationPermission';
 function useStartTransfer(missionId: string) {
   const { confirm } = useOverlays();
   const runAction = useDriverAction();
-  const { permission, requestPermission } = useLocationPermission();
+  const { permission, requestBackgroundPermission, requestForegroundPermission } =
+    useLocationPermission();
+  const { notifications } = useServices();
   const missionInTransit = useAppSelector(selectTrackedMission);
 
   async function confirmTrackingSwitch(): Promise<boolean> {
@@ -39,17 +42,11 @@ function useStartTransfer(missionId: string) {
     const { foreground, background } =
       permission && permission.foreground !== 'undetermined'
         ? permission
-        : await requestPermission('foreground');
-    if (foreground !== 'granted' || background !== 'undetermined') return;
-
-    const shouldPrompt = await confirm({
-      title: 'Keep tracking behind other apps?',
-      message:
-        'Allow location all the time, so the client can follow the vehicle while you use Google Maps or Waze. Tracking stops at delivery.',
-      confirmLabel: 'Continue',
-      cancelLabel: 'Not now',
-    });
-    if (shouldPrompt) await requestPermission('background');
+        : await requestForegroundPermission();
+    if (foreground !== 'granted') return;
+    if (background === 'undetermined') await requestBackgroundPermission();
+    // Android 13 hides the tracking notification without this permission.
+    await notifications.requestPermission();
   }
 
   return useAction(async () => {

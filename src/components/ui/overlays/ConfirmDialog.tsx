@@ -31,7 +31,9 @@ export function ConfirmDialog({
             variant={isDestructive ? 'danger' : 'primary'}
             onPress={() => onAnswer(true)}
           />
-          <Button label={cancelLabel} variant="secondary" onPress={() => onAnswer(false)} />
+          {cancelLabel !== null && (
+            <Button label={cancelLabel} variant="secondary" onPress={() => onAnswer(false)} />
+          )}
         </View>
       </View>
     </View>

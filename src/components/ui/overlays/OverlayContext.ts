@@ -4,7 +4,8 @@ export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** `null` omits the button. */
+  cancelLabel?: string | null;
   isDestructive?: boolean;
 }
 

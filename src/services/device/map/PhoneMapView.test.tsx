@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import MapView from 'react-native-maps';
+import { version } from 'react-native-maps/package.json';
 import { PhoneMapView } from './PhoneMapView';
 
 const mockFitToCoordinates = jest.fn();
@@ -7,8 +8,9 @@ jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: class extends jest.requireActual('react').Component {
     fitToCoordinates = mockFitToCoordinates;
-    render = () => null;
+    render = () => this.props.children;
   },
+  Marker: 'Marker',
 }));
 
 const LILLE = { lat: 50.63, lng: 3.06 };
@@ -51,4 +53,16 @@ test('a press reports its coordinates', () => {
   emitMapEvent('press', { nativeEvent: { coordinate: { latitude: 51.22, longitude: 4.4 } } });
 
   expect(onPress).toHaveBeenCalledWith(ANTWERP);
+});
+
+test('a marker’s root view is never flattened', () => {
+  const marker = { id: 'pickup', coordinates: LILLE, accessibilityLabel: 'Pickup', content: <></> };
+
+  render(<PhoneMapView focusPoints={[]} markers={[marker]} />);
+
+  expect(screen.toJSON()).toMatchObject({ children: [{ props: { collapsable: false } }] });
+});
+
+test('the installed library removes old markers on Android', () => {
+  expect(version.localeCompare('1.29.11', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
 });

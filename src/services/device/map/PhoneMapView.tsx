@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, type LatLng } from 'react-native-maps';
 import { SECOND_MS, type Coordinates } from '@/domain';
 import type { MapMarker, MapViewProps } from '@/src/services/MapViewProps';
@@ -34,7 +34,8 @@ function PhoneMapMarker({ marker }: { marker: MapMarker }) {
       accessibilityLabel={marker.accessibilityLabel}
       onPress={marker.onPress}
     >
-      {marker.content}
+      {/* Fabric would flatten a layout-only root, and size the bitmap from its first child. */}
+      <View collapsable={false}>{marker.content}</View>
     </Marker>
   );
 }

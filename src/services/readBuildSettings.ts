@@ -4,11 +4,15 @@ function requireSetting(name: string, value: string | undefined): string {
 }
 
 /** Expo inlines a variable only where its full name is written out, hence the repetition. */
-export function readFirebaseSettings() {
+export function readBuildSettings() {
   return {
     apiKey: requireSetting(
       'EXPO_PUBLIC_FIREBASE_API_KEY',
       process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+    ),
+    privacyPolicyUrl: requireSetting(
+      'EXPO_PUBLIC_PRIVACY_POLICY_URL',
+      process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
     ),
     projectId: requireSetting(
       'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
