@@ -13,8 +13,7 @@ import type { LocalNotification } from '@/src/services/deviceServices';
 import { selectDriverMissions } from './missions/driverMissionSelectors';
 import { selectIsOutboxRestored, selectSaveState } from './outbox/outboxSelectors';
 import { retryRequested } from './queue/attemptsSlice';
-import { selectQueueCounts } from './queue/selectQueueCounts';
-import { selectQueueItems } from './queue/selectQueueItems';
+import { selectHasSendableWork, selectQueueCounts } from './queue/selectQueueCounts';
 import { startSerialListener } from './startSerialListener';
 
 /** Android stops a task after 10 minutes, and iOS can stop it at any time. Sending then resumes. */
@@ -23,10 +22,6 @@ const PICKUP_REMINDER_LEAD_MS = HOUR_MS;
 const UNSENT_WORK_DELAY_MS = 30 * MINUTE_MS;
 /** iOS keeps 64 scheduled notifications. */
 const MAX_PICKUP_REMINDER_COUNT = 60;
-
-function selectHasSendableWork(state: RootState): boolean {
-  return selectQueueItems(state).some((item) => !['blocked', 'refused'].includes(item.state));
-}
 
 function selectIsQueueDrained(state: RootState): boolean {
   if (!state.session.isRestored) return false;

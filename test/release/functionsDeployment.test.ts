@@ -1,6 +1,6 @@
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import type { Metafile } from 'esbuild';
 import { callables } from '@/domain';
 import { dependencies } from '@/functions/package.json';
@@ -64,7 +64,9 @@ describe('the manifest', () => {
   });
 
   it.each(endpoints)('gives %s exactly the secrets that it imports', (name, endpoint) => {
-    const sourcePath = sourcePaths.find((path) => basename(path, '.ts') === name)!;
+    const sourcePath = sourcePaths.find((path) =>
+      readFileSync(path, 'utf8').includes(`export const ${name} =`),
+    )!;
     const filePaths = listReachableFiles(importGraph, sourcePath);
 
     const secretNames = endpoint.secretEnvironmentVariables?.map(({ key }) => key) ?? [];

@@ -6,6 +6,7 @@ import { dependencies } from '@/functions/package.json';
 
 const endpointSchema = z.object({
   region: z.unknown().optional(),
+  maxInstances: z.unknown().optional(),
   callableTrigger: z.object({}).optional(),
   secretEnvironmentVariables: z.array(z.object({ key: z.string() })).nullish(),
 });
