@@ -3,3 +3,4 @@ export * from './missionStep';
 export * from './route';
 export * from './track';
 export * from './trackPoint';
+export * from './whereabouts';

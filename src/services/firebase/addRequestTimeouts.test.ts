@@ -8,8 +8,8 @@ import { createFunctionClient } from './createFunctionClient';
 const FUNCTIONS_URL = 'http://127.0.0.1:1/functions';
 const FIRESTORE_URL = 'http://127.0.0.1:1';
 
-const silentFetch = jest.fn(
-  (..._args: Parameters<typeof fetch>) => new Promise<Response>(() => {}),
+const silentFetch = jest.fn<Promise<Response>, Parameters<typeof fetch>>(
+  () => new Promise(() => {}),
 );
 const timedFetch = addRequestTimeouts(silentFetch, FUNCTIONS_URL);
 const isLastRequestAborted = () => silentFetch.mock.lastCall?.[1]?.signal?.aborted ?? false;

@@ -37,3 +37,20 @@ export function queryMissionEvents(missionId: string): ListQuery<'missionEvents'
 export function queryMissionProgress(missionId: string): ListQuery<'missionProgress'> {
   return { collection: 'missionProgress', ...filterByMission(missionId) };
 }
+
+/** The one track point that is nearest to `time` on the given side. */
+export function queryAdjacentTrackPoint(
+  missionId: string,
+  time: number,
+  side: 'before' | 'after',
+): ListQuery<'trackPoints'> {
+  return {
+    collection: 'trackPoints',
+    filters: [
+      ['missionId', '==', missionId],
+      ['recordedAt', side === 'before' ? '<=' : '>', time],
+    ],
+    orderBy: ['recordedAt', side === 'before' ? 'desc' : 'asc'],
+    limit: 1,
+  };
+}

@@ -72,6 +72,10 @@ export const APP_QUERIES: Record<string, DocumentQuery[]> = {
   querySignatures: [mission.querySignatures(ID)],
   queryMissionEvents: [mission.queryMissionEvents(ID)],
   queryMissionProgress: [mission.queryMissionProgress(ID)],
+  queryAdjacentTrackPoint: [
+    mission.queryAdjacentTrackPoint(ID, 0, 'before'),
+    mission.queryAdjacentTrackPoint(ID, 0, 'after'),
+  ],
 
   queryClientOrganizations: [organization.queryClientOrganizations(ID)],
   queryUndeliveredEmails: [organization.queryUndeliveredEmails(ID, { missionId: ID })],

@@ -51,6 +51,10 @@ export function useDetailActions(mission: Mission, records: MissionRecords | und
     actions.push({ label: 'Edit request', icon: 'create-outline', onPress });
   }
   if (shareReport) actions.push(shareReport);
+  if (!isDriver && !hasStatus(mission, OPEN_STATUSES) && mission.driverIds.length > 0) {
+    const onPress = () => navigation.navigate('Whereabouts', { missionId });
+    actions.push({ label: 'Answer a fine', icon: 'speedometer-outline', onPress });
+  }
   if (!isDriver) {
     actions.push(
       {
