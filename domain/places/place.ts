@@ -6,6 +6,7 @@ import {
   idSchema,
   MAX_ADDRESS_LENGTH,
   phoneSchema,
+  revisionFieldsSchema,
 } from '../common';
 import { coordinatesSchema } from './coordinates';
 
@@ -33,7 +34,7 @@ export type StopKind = keyof typeof STOP_KIND_LABELS;
 /** For each organization. The app loads all of them, to search on the phone. */
 export const MAX_SAVED_PLACE_COUNT = 300;
 
-export const savedPlaceSchema = z.object({
+export const savedPlaceSchema = revisionFieldsSchema.extend({
   id: idSchema,
   organizationId: idSchema,
   logisticsOrgId: idSchema,

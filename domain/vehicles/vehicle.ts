@@ -4,13 +4,14 @@ import {
   createParsedTextSchema,
   createRequiredTextSchema,
   idSchema,
+  revisionFieldsSchema,
   timestampSchema,
   toSearchKey,
 } from '../common';
 import { distanceUnitSchema } from '../inspections/distance';
 import { parseVin } from './parseVin';
 
-export const fleetSchema = z.object({
+export const fleetSchema = revisionFieldsSchema.extend({
   id: idSchema,
   organizationId: idSchema,
   logisticsOrgId: idSchema,
@@ -66,6 +67,7 @@ export const vehicleInputSchema = vehicleDetailsSchema.refine(
 );
 
 export const vehicleSchema = vehicleDetailsSchema.extend({
+  ...revisionFieldsSchema.shape,
   id: idSchema,
   fleetId: idSchema,
   organizationId: idSchema,

@@ -1,16 +1,22 @@
 import { z } from 'zod';
-import { idSchema } from '../common';
+import { editCommandSchema, idSchema } from '../common';
 import { fleetSchema, vehicleInputSchema } from './vehicle';
 import { importPreviewSchema, MAX_IMPORT_ROW_COUNT } from './vehicleImport';
 
 export const vehicleCallables = {
   saveFleet: {
-    input: fleetSchema.pick({ id: true, organizationId: true, name: true }),
+    input: fleetSchema
+      .pick({ id: true, organizationId: true, name: true })
+      .extend(editCommandSchema.shape),
     output: z.null(),
   },
   deleteFleet: { input: z.object({ fleetId: idSchema }), output: z.null() },
   saveVehicle: {
-    input: vehicleInputSchema.safeExtend({ id: idSchema, fleetId: idSchema }),
+    input: vehicleInputSchema.safeExtend({
+      ...editCommandSchema.shape,
+      id: idSchema,
+      fleetId: idSchema,
+    }),
     output: z.null(),
   },
   setVehicleArchived: {

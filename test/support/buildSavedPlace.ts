@@ -9,6 +9,8 @@ export function buildSavedPlace(overrides: Partial<SavedPlace> = {}): SavedPlace
     name: 'Lille depot',
     stop: buildStop(),
     createdBy: 'client-1',
+    revision: 0,
+    lastEdit: null,
     ...overrides,
   };
 }

@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { AppError, MAX_SAVED_PLACE_COUNT } from '@/domain';
+import { AppError, getFirstRevision, MAX_SAVED_PLACE_COUNT, reviseDocument } from '@/domain';
 import { requireClientOrganization, requireMemberOrDispatcher } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
 import { findDocument, firestore, getCollection } from '../common/firestore';
@@ -14,23 +14,39 @@ async function assertBelowLimit(organizationId: string, transaction: Transaction
   );
 }
 
-/** Creates the place `input.id` of a client organization, or replaces it. */
-export const savePlace = defineCallable('savePlace', (input, { userId }) =>
-  firestore.runTransaction(async (transaction) => {
-    const organization = await requireClientOrganization(input.organizationId, userId, transaction);
+/** Creates the place `id` of a client organization, or edits it. */
+export const savePlace = defineCallable(
+  'savePlace',
+  ({ id, organizationId, name, stop, ...command }, { userId }) =>
+    firestore.runTransaction(async (transaction) => {
+      const organization = await requireClientOrganization(organizationId, userId, transaction);
+      const { fullName } = await requireMemberOrDispatcher(organization, userId, transaction);
+      const editor = { userId, fullName };
+      const reference = getCollection('savedPlaces').doc(id);
 
-    const existingPlace = await findDocument('savedPlaces', input.id, transaction);
-    if (existingPlace && existingPlace.organizationId !== organization.id) {
-      throw new AppError('permission_denied', `Place ${input.id} is in another organization.`);
-    }
-    if (!existingPlace) await assertBelowLimit(organization.id, transaction);
-
-    transaction.set(getCollection('savedPlaces').doc(input.id), {
-      ...input,
-      logisticsOrgId: organization.logisticsOrgId,
-      createdBy: existingPlace?.createdBy ?? userId,
-    });
-  }),
+      const existingPlace = await findDocument('savedPlaces', id, transaction);
+      if (!existingPlace) {
+        await assertBelowLimit(organizationId, transaction);
+        const owner = {
+          organizationId,
+          logisticsOrgId: organization.logisticsOrgId,
+          createdBy: userId,
+        };
+        transaction.create(reference, {
+          ...owner,
+          ...getFirstRevision(command, editor),
+          id,
+          name,
+          stop,
+        });
+        return;
+      }
+      if (existingPlace.organizationId !== organizationId) {
+        throw new AppError('permission_denied', `Place ${id} is in another organization.`);
+      }
+      const editedPlace = reviseDocument(existingPlace, { name, stop }, command, editor);
+      if (editedPlace) transaction.set(reference, editedPlace);
+    }),
 );
 
 /** Deleting a place that no longer exists succeeds, so a retry is safe. */

@@ -17,6 +17,8 @@ interface NewVehicle {
 export function buildVehicleDocument({ id, details, fleet, createdBy }: NewVehicle): Vehicle {
   return {
     ...details,
+    revision: 0,
+    lastEdit: null,
     id,
     fleetId: fleet.id,
     organizationId: fleet.organizationId,

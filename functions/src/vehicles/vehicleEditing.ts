@@ -1,8 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import {
   AppError,
+  getFirstRevision,
   getMissionSearchKeys,
+  getPlateSearchKey,
   markDuplicates,
+  reviseDocument,
   UNSTARTED_STATUSES,
   vehicleDetailsSchema,
   type Vehicle,
@@ -52,11 +55,17 @@ async function updateUnstartedMissions(transaction: Transaction, vehicle: Vehicl
 /** Creates, edits or moves a vehicle. Editing another user's vehicle requires an admin. */
 export const saveVehicle = defineCallable(
   'saveVehicle',
-  ({ id, fleetId, ...details }, { userId }) =>
+  ({ id, fleetId, commandId, attemptNumber, expectedRevision, ...details }, { userId }) =>
     firestore.runTransaction(async (transaction) => {
       const fleet = await requireDocument('fleets', fleetId, transaction);
       const { organizationId, logisticsOrgId } = fleet;
-      await requireMemberOrDispatcher({ id: organizationId, logisticsOrgId }, userId, transaction);
+      const { fullName } = await requireMemberOrDispatcher(
+        { id: organizationId, logisticsOrgId },
+        userId,
+        transaction,
+      );
+      const editor = { userId, fullName };
+      const command = { commandId, attemptNumber, expectedRevision };
 
       const existingVehicle = await findDocument('vehicles', id, transaction);
       if (existingVehicle && existingVehicle.organizationId !== organizationId) {
@@ -65,10 +74,18 @@ export const saveVehicle = defineCallable(
           `Vehicle ${id} is not in organization ${organizationId}.`,
         );
       }
-      const { createdBy = userId, archivedAt = null } = existingVehicle ?? {};
-      if (createdBy !== userId) await requireFleetManager(fleet, userId, transaction);
+      if (existingVehicle && existingVehicle.createdBy !== userId) {
+        await requireFleetManager(fleet, userId, transaction);
+      }
 
-      const vehicle = { ...buildVehicleDocument({ id, details, fleet, createdBy }), archivedAt };
+      const changes = { ...details, fleetId, plateSearchKey: getPlateSearchKey(details) };
+      const vehicle = existingVehicle
+        ? reviseDocument(existingVehicle, changes, command, editor)
+        : {
+            ...buildVehicleDocument({ id, details, fleet, createdBy: userId }),
+            ...getFirstRevision(command, editor),
+          };
+      if (!vehicle) return;
       await assertVehicleUnique(transaction, vehicle);
       if (existingVehicle) await updateUnstartedMissions(transaction, vehicle);
       transaction.set(getCollection('vehicles').doc(id), vehicle);

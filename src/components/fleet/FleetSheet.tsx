@@ -4,7 +4,7 @@ import {
   FormSheet,
   FormTextField,
   useAction,
-  useAppForm,
+  useEditForm,
   useOverlays,
 } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
@@ -25,11 +25,13 @@ export function FleetSheet({ organizationId, fleet, onClose }: FleetSheetProps) 
   const deleteFleet = useCallable('deleteFleet');
   const id = useStableId(fleet?.id);
 
-  const form = useAppForm({
+  const form = useEditForm({
+    document: fleet,
+    describeDocument: ({ name }) => ({ Name: name }),
     schema: fleetFormSchema,
     defaultValues: { name: fleet?.name ?? '' },
-    onSubmit: async ({ name }) => {
-      await saveFleet({ id, organizationId, name });
+    onSubmit: async ({ name }, command) => {
+      await saveFleet({ ...command, id, organizationId, name });
       onClose();
     },
   });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ENERGY_TYPE_LABELS, type EnergyType, type Fleet } from '@/domain';
 import { FormTextField, SelectField, Text, toOptions, type Option } from '@/src/components/ui';
 import { toFleetOptions } from './fleetOptions';
-import { FIRST_FLEET_NAME, type useVehicleForm } from './useVehicleForm';
+import { FIRST_FLEET_NAME, ODOMETER_UNIT_LABELS, type useVehicleForm } from './useVehicleForm';
 
 const CODE_INPUT = {
   autoCapitalize: 'characters',
@@ -16,7 +16,6 @@ const ENERGY_OPTIONS: Option<EnergyType | null>[] = [
   { value: null, label: 'Not set' },
   ...toOptions(ENERGY_TYPE_LABELS),
 ];
-const ODOMETER_OPTIONS = toOptions({ km: 'Kilometres', mi: 'Miles' });
 
 interface VehicleFieldsProps {
   form: ReturnType<typeof useVehicleForm>;
@@ -98,7 +97,7 @@ export function VehicleFields({ form, fleets }: VehicleFieldsProps) {
             render={({ field }) => (
               <SelectField
                 label="Odometer"
-                options={ODOMETER_OPTIONS}
+                options={toOptions(ODOMETER_UNIT_LABELS)}
                 value={field.value ?? null}
                 onChange={field.onChange}
               />

@@ -6,7 +6,7 @@ import { usePagedDocuments } from '@/src/hooks/data/usePagedDocuments';
 import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
 import { queryVehicles } from '@/src/store/queries/fleetQueries';
 import { FleetFilterChip } from './FleetFilterChip';
-import { useFleetOwner, useFleets } from './fleetOptions';
+import { getExistingFleetId, useFleetOwner, useFleets } from './fleetOptions';
 import { VehicleCard } from './VehicleSummary';
 
 interface VehicleListProps {
@@ -19,10 +19,11 @@ interface VehicleListProps {
 /** An organization's vehicles in service, with plate search and a fleet filter. */
 export function VehicleList({ organizationId, actions, onSelect }: VehicleListProps) {
   const [typedText, setTypedText] = useState('');
-  const [fleetId, setFleetId] = useState<string | null>(null);
   const searchText = useDebouncedValue(typedText);
   const owner = useFleetOwner(organizationId);
   const fleets = useFleets(organizationId).data ?? [];
+  const [selectedFleetId, setFleetId] = useState<string | null>(null);
+  const fleetId = getExistingFleetId(fleets, selectedFleetId);
   const result = usePagedDocuments(queryVehicles(owner, { searchText, fleetId }));
 
   return (

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import type { Vehicle } from '@/domain';
 import { BottomSheet, Button, FormSheet } from '@/src/components/ui';
 import { useFleets } from './fleetOptions';
-import { useVehicleForm, type VehicleFormOptions } from './useVehicleForm';
+import { useVehicleForm, type VehicleChoice, type VehicleFormOptions } from './useVehicleForm';
 import { VehicleFields } from './VehicleFields';
 import { VehicleList } from './VehicleList';
 
@@ -19,7 +18,7 @@ function NewVehicleSheet({ onClose, ...options }: VehicleFormOptions & { onClose
 interface VehiclePickerSheetProps {
   organizationId: string;
   /** The caller closes the sheet. */
-  onSelect: (vehicle: Vehicle) => void;
+  onSelect: (vehicle: VehicleChoice) => void;
   onClose: () => void;
 }
 

@@ -16,3 +16,8 @@ export function useFleets(organizationId: string) {
 export function toFleetOptions(fleets: readonly Fleet[]): Option<string>[] {
   return fleets.map(({ id, name }) => ({ value: id, label: name }));
 }
+
+/** Returns `null` for a fleet that has been deleted, so that it stops filtering a list. */
+export function getExistingFleetId(fleets: readonly Fleet[] | undefined, fleetId: string | null) {
+  return fleets?.find(({ id }) => id === fleetId)?.id ?? null;
+}

@@ -1,41 +1,65 @@
 import {
-  getPlateSearchKey,
+  ENERGY_TYPE_LABELS,
   idSchema,
   vehicleInputSchema,
   type Fleet,
   type Vehicle,
+  type VehicleDetails,
 } from '@/domain';
-import { useAppForm } from '@/src/components/ui';
+import { useEditForm } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useStableId } from '@/src/hooks/useServices';
-import { useSession } from '@/src/hooks/useSession';
-import { useFleetOwner } from './fleetOptions';
+import { useActiveRole } from '@/src/hooks/useSession';
 
 export const FIRST_FLEET_NAME = 'Main fleet';
 
+export const ODOMETER_UNIT_LABELS = { km: 'Kilometres', mi: 'Miles' };
+
 const vehicleFormSchema = vehicleInputSchema.safeExtend({ fleetId: idSchema });
+
+/** An admin can edit every vehicle, and any other member the ones that they added. */
+export function useCanEditVehicle(vehicle: Vehicle | undefined): boolean {
+  const { role, userId } = useActiveRole().membership;
+  return vehicle !== undefined && (role === 'admin' || vehicle.createdBy === userId);
+}
+
+function describeVehicle(vehicle: Vehicle, fleets: readonly Fleet[]) {
+  return {
+    Plate: vehicle.plate,
+    Country: vehicle.plateCountry,
+    Make: vehicle.make,
+    Model: vehicle.model,
+    Fleet: fleets.find(({ id }) => id === vehicle.fleetId)?.name ?? null,
+    Energy: vehicle.energyType && ENERGY_TYPE_LABELS[vehicle.energyType],
+    Odometer: ODOMETER_UNIT_LABELS[vehicle.odometerUnit],
+    Colour: vehicle.color,
+    VIN: vehicle.vin,
+  };
+}
+
+export type VehicleChoice = VehicleDetails & { id: string };
 
 export interface VehicleFormOptions {
   organizationId: string;
   fleets: readonly Fleet[];
-  /** The vehicle to edit. Without it, the form adds one. */
+  /** The live vehicle to edit. Without it, the form adds one. */
   vehicle?: Vehicle;
-  onSaved: (vehicle: Vehicle) => void;
+  onSaved: (vehicle: VehicleChoice) => void;
 }
 
 /** An organization without fleets gets its first one together with the vehicle. */
 export function useVehicleForm({ organizationId, fleets, vehicle, onSaved }: VehicleFormOptions) {
-  const { user } = useSession();
-  const owner = useFleetOwner(organizationId);
   const saveFleet = useCallable('saveFleet');
   const saveVehicle = useCallable('saveVehicle');
   const id = useStableId(vehicle?.id);
-  const defaultFleetId = useStableId(vehicle?.fleetId ?? fleets[0]?.id);
+  const firstFleetId = useStableId(fleets[0]?.id);
 
-  return useAppForm({
+  return useEditForm({
     schema: vehicleFormSchema,
+    document: vehicle,
+    describeDocument: (document) => describeVehicle(document, fleets),
     defaultValues: {
-      fleetId: defaultFleetId,
+      fleetId: vehicle?.fleetId ?? firstFleetId,
       plate: vehicle?.plate ?? '',
       plateCountry: vehicle?.plateCountry ?? '',
       make: vehicle?.make ?? '',
@@ -45,21 +69,12 @@ export function useVehicleForm({ organizationId, fleets, vehicle, onSaved }: Veh
       energyType: vehicle?.energyType ?? null,
       odometerUnit: vehicle?.odometerUnit ?? 'km',
     },
-    onSubmit: async (values) => {
+    onSubmit: async (values, command) => {
       if (fleets.length === 0) {
         await saveFleet({ id: values.fleetId, organizationId, name: FIRST_FLEET_NAME });
       }
-      await saveVehicle({ ...values, id });
-      const plateSearchKey = getPlateSearchKey(values);
-      onSaved({
-        ...owner,
-        archivedAt: null,
-        createdBy: user.id,
-        ...vehicle,
-        ...values,
-        id,
-        plateSearchKey,
-      });
+      await saveVehicle({ ...values, ...command, id });
+      onSaved({ ...values, id });
     },
   });
 }

@@ -6,7 +6,7 @@ import {
   IconTile,
   ListCard,
   SwitchRow,
-  useAppForm,
+  useEditForm,
 } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useStableId } from '@/src/hooks/useServices';
@@ -39,7 +39,9 @@ export function ContactSheet({
 }: ContactSheetProps) {
   const placeId = useStableId();
   const savePlace = useCallable('savePlace');
-  const form = useAppForm({
+  const form = useEditForm({
+    document: undefined,
+    describeDocument: () => ({}),
     schema: contactFormSchema,
     defaultValues: {
       contactName: stop.contactName,
@@ -47,10 +49,16 @@ export function ContactSheet({
       contactEmail: stop.contactEmail,
       placeName: null,
     },
-    onSubmit: async ({ placeName, ...contact }) => {
+    onSubmit: async ({ placeName, ...contact }, command) => {
       const stopWithContact = { ...stop, ...contact };
       if (placeName !== null) {
-        await savePlace({ id: placeId, organizationId, name: placeName, stop: stopWithContact });
+        await savePlace({
+          ...command,
+          id: placeId,
+          organizationId,
+          name: placeName,
+          stop: stopWithContact,
+        });
       }
       onConfirm(stopWithContact);
     },

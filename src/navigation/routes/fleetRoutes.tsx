@@ -1,4 +1,3 @@
-import type { Vehicle } from '@/domain';
 import { OrganizationFleetScreen } from '@/src/screens/admin/OrganizationFleetScreen';
 import { ArchivedVehiclesScreen } from '@/src/screens/common/ArchivedVehiclesScreen';
 import { ImportVehiclesScreen } from '@/src/screens/common/ImportVehiclesScreen';
@@ -13,7 +12,7 @@ export type FleetRouteParams = {
   ImportVehicles: { organizationId: string };
   ArchivedVehicles: { organizationId: string };
   VehicleDetail: { vehicleId: string };
-  VehicleForm: { organizationId: string; vehicle?: Vehicle };
+  VehicleForm: { organizationId: string; vehicleId?: string };
 };
 
 export const fleetRoutes = (

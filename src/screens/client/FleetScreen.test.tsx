@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AppError, MAX_IMPORT_FILE_BYTES } from '@/domain';
 import { buildFleet, buildMission, buildVehicle } from '@/test/support/builders';
 import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
+import { runInAct } from '@/test/support/runInAct';
 
 const DOCUMENTS = {
   fleets: [buildFleet()],
@@ -78,6 +79,79 @@ test('a vehicle’s page lists its transfers', async () => {
   await pressControl(/GT-482-LM/);
 
   expect(await screen.findByText('KR-1001')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Fleet', 'GT-482-LM'],
+  ['Transfers', 'KR-1001'],
+])('deleting the fleet that filters the %s list shows every row', async (tab, rowText) => {
+  const fleets = [buildFleet(), buildFleet({ id: 'fleet-2', name: 'Vans' })];
+  const { database } = await openFleetTab({ documents: { ...DOCUMENTS, fleets } });
+  await pressControl(tab, 'tab');
+  await pressControl('All fleets');
+  await pressControl('Vans', 'radio');
+
+  await runInAct(() =>
+    database.writeDocuments([{ collection: 'fleets', id: 'fleet-2', fields: null }]),
+  );
+
+  expect(await screen.findByRole('button', { name: new RegExp(rowText) })).toBeOnTheScreen();
+});
+
+describe('editing a vehicle', () => {
+  async function openEditForm(signedInAs = MEMBERS.clientAdmin) {
+    const services = await openFleetTab({ signedInAs });
+    await pressControl(/GT-482-LM/);
+    await pressControl('Edit or move');
+    return services;
+  }
+
+  test('a member who is not an admin can correct a vehicle that they added', async () => {
+    const { functions } = await openEditForm(MEMBERS.client);
+    await fillField('Plate', 'GT-428-LM');
+
+    await pressControl('Save vehicle');
+
+    expect(functions.call.mock.lastCall).toMatchObject(['saveVehicle', { plate: 'GT-428-LM' }]);
+  });
+
+  test('the energy type can be cleared', async () => {
+    const { functions } = await openEditForm();
+    await pressControl(/^Energy:/);
+    await pressControl('Not set', 'radio');
+
+    await pressControl('Save vehicle');
+
+    expect(functions.call.mock.lastCall[1].energyType).toBeNull();
+  });
+
+  test('the odometer unit can be set to miles', async () => {
+    const { functions } = await openEditForm();
+    await pressControl(/^Odometer:/);
+    await pressControl('Miles', 'radio');
+
+    await pressControl('Save vehicle');
+
+    expect(functions.call.mock.lastCall[1].odometerUnit).toBe('mi');
+  });
+
+  test('resubmitting after a conflict keeps the other user’s change', async () => {
+    const { database, functions } = await openEditForm();
+    await fillField('Model', '3008');
+    await runInAct(() =>
+      database.storeDocuments({ vehicles: [buildVehicle({ color: 'Red', revision: 1 })] }),
+    );
+    functions.call.mockRejectedValueOnce(new AppError('revision_conflict', 'Revision 1.'));
+    await pressControl('Save vehicle');
+
+    await pressControl('Save my changes');
+
+    expect(functions.call.mock.lastCall[1]).toMatchObject({
+      model: '3008',
+      color: 'Red',
+      expectedRevision: 1,
+    });
+  });
 });
 
 test('an oversized import file is refused without being read', async () => {

@@ -78,7 +78,7 @@ export function ManageFleetsScreen({ navigation, route }: ScreenProps<'ManageFle
       {sheet && (
         <FleetSheet
           organizationId={organizationId}
-          fleet={sheet.fleet}
+          fleet={result.data?.find(({ id }) => id === sheet.fleet?.id) ?? sheet.fleet}
           onClose={() => setSheet(null)}
         />
       )}

@@ -1,10 +1,18 @@
 import { useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
-import { contactSchema, placeSchema, savedPlaceSchema } from '@/domain';
+import {
+  contactSchema,
+  formatCoordinates,
+  getFullAddress,
+  placeSchema,
+  savedPlaceSchema,
+  type SavedPlace,
+} from '@/domain';
 import { ContactFields } from '@/src/components/request/place/ContactFields';
 import { DeletePlaceButton } from '@/src/components/request/place/DeletePlaceButton';
 import { PlaceField } from '@/src/components/request/place/PlaceField';
-import { FormScreen, FormTextField, useAppForm, useOverlays } from '@/src/components/ui';
+import { useSavedPlaces } from '@/src/components/request/place/useSavedPlaces';
+import { FormScreen, FormTextField, useEditForm, useOverlays } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
 import { useStableId } from '@/src/hooks/useServices';
@@ -15,24 +23,39 @@ const savedPlaceFormSchema = contactSchema.extend({
   location: placeSchema.nullable().refine((location) => location !== null, 'Choose the address.'),
 });
 
+function describePlace({ name, stop }: SavedPlace) {
+  return {
+    Name: name,
+    Address: getFullAddress(stop),
+    Pin: formatCoordinates(stop),
+    Contact: stop.contactName,
+    Phone: stop.contactPhone,
+    Email: stop.contactEmail,
+  };
+}
+
 /** Adds a saved place, or edits `route.params.place`. */
 export function SavedPlaceScreen({ route }: ScreenProps<'SavedPlace'>) {
-  const { organizationId, place } = route.params;
+  const { organizationId, place: openedPlace } = route.params;
+  const savedPlaces = useSavedPlaces(organizationId).data;
+  const place = savedPlaces?.find(({ id }) => id === openedPlace?.id) ?? openedPlace;
   const closeScreen = useCloseScreen();
   const { showSuccess } = useOverlays();
   const id = useStableId(place?.id);
   const savePlace = useCallable('savePlace');
-  const form = useAppForm({
+  const form = useEditForm({
+    document: place,
+    describeDocument: describePlace,
     schema: savedPlaceFormSchema,
     defaultValues: {
       name: place?.name ?? '',
-      location: place?.stop ?? null,
+      location: place ? placeSchema.parse(place.stop) : null,
       contactName: place?.stop.contactName ?? '',
       contactPhone: place?.stop.contactPhone ?? '',
       contactEmail: place?.stop.contactEmail ?? '',
     },
-    onSubmit: async ({ name, location, ...contact }) => {
-      await savePlace({ id, organizationId, name, stop: { ...location, ...contact } });
+    onSubmit: async ({ name, location, ...contact }, command) => {
+      await savePlace({ ...command, id, organizationId, name, stop: { ...location, ...contact } });
       showSuccess('Place saved');
       closeScreen();
     },

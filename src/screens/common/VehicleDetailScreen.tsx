@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { ENERGY_TYPE_LABELS, getPlateLabel, type Vehicle } from '@/domain';
 import { useFleets } from '@/src/components/fleet/fleetOptions';
+import { useCanEditVehicle } from '@/src/components/fleet/useVehicleForm';
 import { VehicleSummary } from '@/src/components/fleet/VehicleSummary';
 import { MissionCard } from '@/src/components/mission/MissionCard';
 import {
@@ -27,11 +28,10 @@ import { useActiveRole } from '@/src/hooks/useSession';
 import type { ScreenProps } from '@/src/navigation/Stack';
 import { queryVehicle, queryVehicleMissions } from '@/src/store/queries/fleetQueries';
 
-function VehicleAdminActions({ vehicle }: { vehicle: Vehicle }) {
-  const navigation = useNavigation();
+function ArchiveButton({ vehicle }: { vehicle: Vehicle }) {
   const { confirm } = useOverlays();
   const setVehicleArchived = useCallable('setVehicleArchived');
-  const { id: vehicleId, organizationId } = vehicle;
+  const vehicleId = vehicle.id;
 
   const restoration = useAction(() => setVehicleArchived({ vehicleId, isArchived: false }));
   const archiving = useAction(async () => {
@@ -47,32 +47,24 @@ function VehicleAdminActions({ vehicle }: { vehicle: Vehicle }) {
   const action = isArchived ? restoration : archiving;
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        label="Edit or move"
-        icon="create-outline"
-        variant="secondary"
-        size="small"
-        className="grow"
-        onPress={() => navigation.navigate('VehicleForm', { organizationId, vehicle })}
-      />
-      <Button
-        label={isArchived ? 'Restore' : 'Archive'}
-        icon={isArchived ? 'arrow-undo-outline' : 'archive-outline'}
-        variant="secondary"
-        size="small"
-        className="grow"
-        isLoading={action.isRunning}
-        onPress={action.run}
-      />
-    </View>
+    <Button
+      label={isArchived ? 'Restore' : 'Archive'}
+      icon={isArchived ? 'arrow-undo-outline' : 'archive-outline'}
+      variant="secondary"
+      size="small"
+      className="grow"
+      isLoading={action.isRunning}
+      onPress={action.run}
+    />
   );
 }
 
 function VehicleDetailsCard({ vehicle }: { vehicle: Vehicle }) {
+  const navigation = useNavigation();
   const isAdmin = useActiveRole().membership.role === 'admin';
+  const canEdit = useCanEditVehicle(vehicle);
   const fleet = useFleets(vehicle.organizationId).data?.find(({ id }) => id === vehicle.fleetId);
-  const { energyType, archivedAt } = vehicle;
+  const { id: vehicleId, organizationId, energyType, archivedAt } = vehicle;
 
   return (
     <Card>
@@ -83,7 +75,19 @@ function VehicleDetailsCard({ vehicle }: { vehicle: Vehicle }) {
       <DetailRow label="Colour" value={vehicle.color} />
       <DetailRow label="VIN" value={vehicle.vin} />
       {archivedAt !== null && <DetailRow label="Archived" value={formatDate(archivedAt)} />}
-      {isAdmin && <VehicleAdminActions vehicle={vehicle} />}
+      {canEdit && (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label="Edit or move"
+            icon="create-outline"
+            variant="secondary"
+            size="small"
+            className="grow"
+            onPress={() => navigation.navigate('VehicleForm', { organizationId, vehicleId })}
+          />
+          {isAdmin && <ArchiveButton vehicle={vehicle} />}
+        </View>
+      )}
     </Card>
   );
 }

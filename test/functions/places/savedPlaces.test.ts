@@ -26,7 +26,10 @@ describe('savePlace', () => {
       await company.client.call('savePlace', place);
 
       const query = querySavedPlaces(company.clientOrg.id, company.logisticsOrg.id);
-      expect(await company[reader].readDocuments(query)).toContainEqual(place);
+      expect(await company[reader].readDocuments(query)).toContainEqual({
+        ...place,
+        lastEdit: expect.anything(),
+      });
     },
   );
 
@@ -35,7 +38,29 @@ describe('savePlace', () => {
 
     await company.clientAdmin.call('savePlace', editedPlace);
 
-    expect(await readStoredDocument('savedPlaces', editedPlace.id)).toEqual(editedPlace);
+    expect(await readStoredDocument('savedPlaces', editedPlace.id)).toEqual({
+      ...editedPlace,
+      revision: 1,
+      lastEdit: expect.anything(),
+    });
+  });
+
+  test('refuses an edit that is based on an earlier revision', async () => {
+    const place = await storeSavedPlace(company);
+    await company.clientAdmin.call('savePlace', { ...place, name: 'Lille station' });
+
+    const call = company.client.call('savePlace', { ...place, name: 'Lille airport' });
+
+    await expect(call).rejects.toMatchObject({ code: 'revision_conflict' });
+  });
+
+  test('stores a corrected retry of the creation', async () => {
+    const input = { ...buildCompanyPlace(company), commandId: 'form-1' };
+    await company.client.call('savePlace', { ...input, name: 'Lile', attemptNumber: 1 });
+
+    await company.client.call('savePlace', { ...input, name: 'Lille', attemptNumber: 2 });
+
+    expect(await readStoredDocument('savedPlaces', input.id)).toMatchObject({ name: 'Lille' });
   });
 
   test('is open to the client’s members and dispatchers only', async () => {

@@ -63,3 +63,21 @@ test('a fleet with a vehicle cannot be deleted', async () => {
 
   await expect(deletion).rejects.toMatchObject({ code: 'fleet_not_empty' });
 });
+
+test('a rename that is based on an earlier revision is refused', async () => {
+  const input = buildInput(company);
+  await company.clientAdmin.call('saveFleet', input);
+  await company.dispatcher.call('saveFleet', { ...input, name: 'Vans' });
+
+  const saving = company.clientAdmin.call('saveFleet', { ...input, name: 'Cars' });
+
+  await expect(saving).rejects.toMatchObject({ code: 'revision_conflict' });
+});
+
+test('a repeated deletion succeeds', async () => {
+  const input = buildInput(company);
+  await company.clientAdmin.call('saveFleet', input);
+  await company.clientAdmin.call('deleteFleet', { fleetId: input.id });
+
+  await expect(company.clientAdmin.call('deleteFleet', { fleetId: input.id })).resolves.toBeNull();
+});

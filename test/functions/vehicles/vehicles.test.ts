@@ -16,7 +16,7 @@ beforeAll(async () => {
   company = await createTestCompany();
 });
 
-async function addVehicle(plate: string, vin: string | null = null) {
+async function addVehicle(plate: string | null, vin: string | null = null) {
   const input = {
     id: randomUUID(),
     fleetId: company.fleet.id,
@@ -64,6 +64,42 @@ test('a replayed request stores one vehicle', async () => {
   await company.client.call('saveVehicle', input);
 
   expect(await searchPlates('re100')).toEqual(['RE-100-PL']);
+});
+
+test('an edit that is based on an earlier revision is refused', async () => {
+  const input = await addVehicle('CF-100-AA');
+  await company.clientAdmin.call('saveVehicle', { ...input, color: 'Red' });
+
+  const saving = company.client.call('saveVehicle', { ...input, model: 'Kuga' });
+
+  await expect(saving).rejects.toMatchObject({ code: 'revision_conflict' });
+});
+
+test('a corrected retry of an edit is stored as corrected', async () => {
+  const edit = { ...(await addVehicle('CR-100-AA')), commandId: 'form-1' };
+  await company.client.call('saveVehicle', { ...edit, model: 'Kugo', attemptNumber: 1 });
+
+  await company.client.call('saveVehicle', { ...edit, model: 'Kuga', attemptNumber: 2 });
+
+  expect(await readStoredDocument('vehicles', edit.id)).toMatchObject({ model: 'Kuga' });
+});
+
+test('an unchanged save keeps the revision', async () => {
+  const input = await addVehicle('UN-100-AA');
+
+  await company.clientAdmin.call('saveVehicle', input);
+
+  expect(await readStoredDocument('vehicles', input.id)).toMatchObject({ revision: 0 });
+});
+
+test('a vehicle with only a VIN is found by its serial number', async () => {
+  await addVehicle(null, 'VF1RJA00X67654321');
+
+  expect(await searchPlates('654321')).toEqual([null]);
+});
+
+test('a vehicle with neither a plate nor a VIN is refused', async () => {
+  await expect(addVehicle(null)).rejects.toMatchObject({ code: 'invalid_input', field: 'plate' });
 });
 
 test('a moved vehicle is listed under its new fleet', async () => {
