@@ -56,6 +56,8 @@ export function buildSampleDocuments(
     id: randomUUID(),
     name: 'Lille branch',
     stop: buildStop(),
+    revision: 0,
+    lastEdit: null,
     createdBy: company.client.id,
   };
   const membership = buildMembership({

@@ -97,6 +97,8 @@ export function buildFleet(overrides: Partial<Fleet> = {}): Fleet {
     organizationId: 'client-org',
     logisticsOrgId: 'logistics-org',
     name: 'Lille branch',
+    revision: 0,
+    lastEdit: null,
     createdBy: 'client-1',
     ...overrides,
   };
@@ -120,6 +122,8 @@ export function buildVehicle(overrides: Partial<RegisteredVehicle> = {}): Regist
     color: 'Silver',
     energyType: 'petrol',
     odometerUnit: 'km',
+    revision: 0,
+    lastEdit: null,
     archivedAt: null,
     createdBy: 'client-1',
     ...overrides,

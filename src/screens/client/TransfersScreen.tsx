@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { MISSION_STATUS_LABELS, type Mission, type MissionStatus } from '@/domain';
 import { FleetFilterChip } from '@/src/components/fleet/FleetFilterChip';
-import { useFleets } from '@/src/components/fleet/fleetOptions';
+import { getExistingFleetId, useFleets } from '@/src/components/fleet/fleetOptions';
 import { MissionSearchList } from '@/src/components/mission/MissionSearchList';
 import { STATUS_STYLES } from '@/src/components/mission/StatusChip';
 import { ActionBar, AppHeader, Button, CountTile, EmptyState, Screen } from '@/src/components/ui';
@@ -68,7 +68,8 @@ export function TransfersScreen() {
   const { membership } = useActiveRole();
   const latestMissions = useDocuments(queryMissions(membership, ALL_MISSIONS));
   const fleets = useFleets(membership.organizationId);
-  const [filter, setFilter] = useTransferFilter(latestMissions.data);
+  const [selection, setFilter] = useTransferFilter(latestMissions.data);
+  const filter = { ...selection, fleetId: getExistingFleetId(fleets.data, selection.fleetId) };
   const openNewRequest = () => navigation.navigate('NewRequest');
 
   /** A tile counts every fleet, so it clears the other filters. A second tap undoes it. */
