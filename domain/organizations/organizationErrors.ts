@@ -4,6 +4,7 @@ export const organizationErrors = {
   password_weak: 'Choose a longer password.',
   password_wrong: 'Wrong password. Try again.',
   reauthentication_required: 'Enter your password again to continue.',
+  browser_unavailable: 'This device has no browser to open that page.',
   invite_invalid: 'That code isn’t valid for this email address. Check your invite.',
   invite_expired: 'That code has expired. Ask your admin to resend the invite.',
   invite_limit_reached: 'That’s too many invite emails for one day. Try again tomorrow.',

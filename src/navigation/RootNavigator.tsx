@@ -1,12 +1,14 @@
 import { useAppSelector } from '@/src/hooks/useStore';
+import { DeletingAccountScreen } from '@/src/screens/auth/DeletingAccountScreen';
 import { selectSession } from '@/src/store/session/sessionSlice';
 import { authRoutes } from './routes/authRoutes';
 import { SignedInNavigator } from './SignedInNavigator';
 import { StackContainer } from './StackContainer';
 
 export function RootNavigator() {
-  const { isRestored, user, selection } = useAppSelector(selectSession);
+  const { isRestored, user, selection, isDeletingAccount } = useAppSelector(selectSession);
   if (!isRestored) return null;
   if (!user) return <StackContainer>{authRoutes}</StackContainer>;
+  if (isDeletingAccount) return <DeletingAccountScreen />;
   return <SignedInNavigator key={user.id} user={user} selection={selection} />;
 }

@@ -1,3 +1,4 @@
+import { getMembershipId } from '@/domain';
 import { expect, test } from '../support/browser/fixtures';
 import {
   addClient,
@@ -16,6 +17,7 @@ import {
   pressButton,
   signIn,
 } from '../support/browser/pageActions';
+import { createTestMember, storeMission } from '../support/emulator/createTestCompany';
 import {
   createTestUser,
   createUniqueEmail,
@@ -59,7 +61,35 @@ test('a removed driver’s open app returns to the invite screen', async ({ comp
 
   await answerDialog(page, 'Remove');
 
-  await expect(findText(driverPage, 'Ask your admin for an invite')).toBeVisible();
+  await expect(findText(driverPage, 'You’re no longer a member')).toBeVisible();
+});
+
+test('a removed dispatcher’s open board closes at once', async ({ company, openAppAs }) => {
+  const colleague = await createTestMember(company.logisticsOrg, { role: 'admin' });
+  await storeMission(company, { status: 'requested' });
+  const page = await openAppAs(company.dispatcher);
+  await findText(page, 'GT-482-LM').first().waitFor();
+
+  await colleague.call('removeMember', {
+    membershipId: getMembershipId(company.logisticsOrg.id, company.dispatcher.id),
+  });
+
+  await expect(findText(page, 'You’re no longer a member')).toBeVisible();
+});
+
+test('a client admin who leaves from the member list is sent out at once', async ({
+  company,
+  openAppAs,
+}) => {
+  const page = await openAppAs(company.clientAdmin);
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Members');
+  await pressButton(page, /^Élise Marchand/);
+  await pressButton(page, 'Leave organization');
+
+  await answerDialog(page, 'Leave');
+
+  await expect(findText(page, 'You’re no longer a member')).toBeVisible();
 });
 
 test('an edited profile and company name reach the member list', async ({ company, openAppAs }) => {

@@ -1,2 +1,2 @@
-export { deleteAccount } from './deleteAccount';
+export { deleteAccount, finishAccountDeletion } from './deleteAccount';
 export { updateProfileCopies } from './updateProfileCopies';

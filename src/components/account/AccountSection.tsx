@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { IconTile, ListCard, ListRow, Section } from '@/src/components/ui';
-import { useIsFormerDriver } from './accountHooks';
+import { Icon, IconTile, ListCard, ListRow, Section } from '@/src/components/ui';
+import { useIsFormerDriver, useOpenPrivacyPolicy } from './accountHooks';
 import { useSignOut } from './useSignOut';
 
 export function AccountSection() {
   const navigation = useNavigation();
   const isFormerDriver = useIsFormerDriver();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   const signOut = useSignOut();
 
   return (
@@ -19,6 +20,12 @@ export function AccountSection() {
             onPress={() => navigation.navigate('DriverInvoices')}
           />
         )}
+        <ListRow
+          title="Privacy policy"
+          leading={<IconTile icon="shield-checkmark-outline" />}
+          trailing={<Icon name="open-outline" />}
+          onPress={openPrivacyPolicy}
+        />
         <ListRow
           title="Sign out"
           leading={<IconTile icon="log-out-outline" color="textSecondary" />}

@@ -15,8 +15,8 @@ import { useProfile } from './accountHooks';
 
 const EMAIL_SUMMARIES: Record<AppRole, string> = {
   client: 'At every status change',
-  driver: 'When a mission is assigned or cancelled',
-  dispatcher: 'For transfers you drive or follow as a client',
+  driver: 'When a mission is assigned, changed or cancelled',
+  dispatcher: 'New requests, declines, problems and who has a car',
 };
 
 export function NotificationSection() {

@@ -1,5 +1,8 @@
+import { AppError } from '@/domain';
+import { useAction } from '@/src/components/ui';
 import { useDocument } from '@/src/hooks/data/documentHooks';
 import { useQueueCounts } from '@/src/hooks/driver/useQueueCounts';
+import { useServices } from '@/src/hooks/useServices';
 import { useSession } from '@/src/hooks/useSession';
 import { queryUser } from '@/src/store/queries/sessionQueries';
 
@@ -21,4 +24,12 @@ export function useIsFormerDriver(): boolean {
 /** The number of photos, records and status changes that exist only on this phone. */
 export function useUnsentWorkCount(): number {
   return useQueueCounts().itemCount;
+}
+
+export function useOpenPrivacyPolicy() {
+  const { links, privacyPolicyUrl } = useServices();
+  return useAction(async () => {
+    if (await links.openUrl(privacyPolicyUrl)) return;
+    throw new AppError('browser_unavailable', 'No app handles privacyPolicyUrl.');
+  }).run;
 }

@@ -2,13 +2,15 @@ import { formatCount } from '@/domain';
 import { useAction, useOverlays } from '@/src/components/ui';
 import { useAppDispatch, useIsOffline } from '@/src/hooks/useStore';
 import { signOut } from '@/src/store/session/sessionThunks';
-import { useUnsentWorkCount } from './accountHooks';
+import { useIsFormerDriver, useUnsentWorkCount } from './accountHooks';
 
-function getWarning(unsentWorkCount: number, isOffline: boolean) {
+function getWarning(unsentWorkCount: number, isOffline: boolean, isFormerDriver: boolean) {
   if (unsentWorkCount > 0) {
     return {
       title: `Sign out with ${formatCount(unsentWorkCount, 'unsent item')}?`,
-      message: 'Your work stays on this phone, and is sent when you sign in here again.',
+      message: isFormerDriver
+        ? 'A company that you no longer drive for accepts your work for a limited time. Stay signed in and online until it’s sent, or call their dispatch.'
+        : 'Your work stays on this phone, and is sent when you sign in here again.',
     };
   }
   if (isOffline) {
@@ -21,7 +23,7 @@ function getWarning(unsentWorkCount: number, isOffline: boolean) {
 export function useSignOut() {
   const dispatch = useAppDispatch();
   const { confirm } = useOverlays();
-  const warning = getWarning(useUnsentWorkCount(), useIsOffline());
+  const warning = getWarning(useUnsentWorkCount(), useIsOffline(), useIsFormerDriver());
 
   return useAction(async () => {
     const isConfirmed =

@@ -1,15 +1,16 @@
 import type { Organization } from '@/domain';
-import { Avatar, ListCard, ListRow } from '@/src/components/ui';
+import { Avatar, Pill } from '@/src/components/ui';
+import { DirectoryRow } from './directoryList';
 
 export function ClientRow({ client, onPress }: { client: Organization; onPress: () => void }) {
+  const isArchived = client.archivedAt !== null;
   return (
-    <ListCard>
-      <ListRow
-        title={client.name}
-        subtitle={client.address ?? undefined}
-        leading={<Avatar name={client.name} color="periwinkle" />}
-        onPress={onPress}
-      />
-    </ListCard>
+    <DirectoryRow
+      title={client.name}
+      subtitle={client.address ?? undefined}
+      leading={<Avatar name={client.name} color={isArchived ? 'textMuted' : 'periwinkle'} />}
+      trailing={isArchived ? <Pill label="Archived" color="textMuted" /> : undefined}
+      onPress={onPress}
+    />
   );
 }

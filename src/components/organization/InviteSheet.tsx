@@ -1,6 +1,14 @@
 import { View } from 'react-native';
 import { getRoleLabel, isInviteExpired, type Invite } from '@/domain';
-import { BottomSheet, Button, Pill, Text, useAction, useOverlays } from '@/src/components/ui';
+import {
+  BottomSheet,
+  Button,
+  Notice,
+  Pill,
+  Text,
+  useAction,
+  useOverlays,
+} from '@/src/components/ui';
 import { formatDateTime } from '@/src/formatting/dates';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useNow } from '@/src/hooks/useNow';
@@ -44,6 +52,14 @@ export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () =
         )
       }
     >
+      {invite.hasEmailFailed && (
+        <Notice
+          color="danger"
+          icon="alert-circle"
+          title="The email wasn’t delivered"
+          message="Check the address and send it again, or share the code yourself."
+        />
+      )}
       <View className="items-center gap-3 rounded-card border border-dashed border-borderStrong bg-card px-4 py-6">
         <Text variant="display" color={isExpired ? 'textMuted' : 'text'} selectable>
           {invite.inviteCode}
@@ -56,7 +72,7 @@ export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () =
       </View>
       <View className="flex-row gap-2">
         <Button
-          label="Resend"
+          label="Send again"
           icon="mail-outline"
           variant="secondary"
           size="small"

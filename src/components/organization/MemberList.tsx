@@ -5,6 +5,7 @@ import {
   getRoleLabel,
   isInvite,
   isInviteExpired,
+  type Invite,
   type Membership,
   type OrganizationKind,
 } from '@/domain';
@@ -13,8 +14,6 @@ import {
   EmptyState,
   FilterChip,
   IconTile,
-  ListCard,
-  ListRow,
   Pill,
   QueryList,
   SearchField,
@@ -24,6 +23,7 @@ import {
 import type { QueryResult } from '@/src/hooks/data/QueryResult';
 import { useNow } from '@/src/hooks/useNow';
 import { useSession } from '@/src/hooks/useSession';
+import { DirectoryRow, TruncationNotice } from './directoryList';
 import { filterMembers, type MemberFilter } from './filterMembers';
 import { ROLE_STYLES } from './roleStyles';
 
@@ -60,6 +60,15 @@ function MemberFilterChip({ kind, value, onChange }: MemberFilterChipProps) {
   );
 }
 
+function getInviteState(invite: Invite, now: number) {
+  if (isInviteExpired(invite, now)) {
+    return { label: 'invite expired', icon: 'time-outline', color: 'danger' } as const;
+  }
+  return invite.hasEmailFailed
+    ? ({ label: 'email not delivered', icon: 'alert-circle-outline', color: 'danger' } as const)
+    : ({ label: 'invited', icon: 'mail-outline', color: 'warning' } as const);
+}
+
 interface MemberRowProps {
   member: Membership;
   now: number;
@@ -71,32 +80,27 @@ function MemberRow({ member, now, onPress }: MemberRowProps) {
   const roleLabel = getRoleLabel(member);
 
   if (isInvite(member)) {
-    const isExpired = isInviteExpired(member, now);
-    const color = isExpired ? 'danger' : 'warning';
+    const { label, icon, color } = getInviteState(member, now);
     return (
-      <ListCard>
-        <ListRow
-          title={member.email}
-          subtitle={`${roleLabel} · ${isExpired ? 'invite expired' : 'invited'}`}
-          subtitleColor={color}
-          leading={<IconTile icon={isExpired ? 'time-outline' : 'mail-outline'} color={color} />}
-          onPress={onPress}
-        />
-      </ListCard>
+      <DirectoryRow
+        title={member.email}
+        subtitle={`${roleLabel} · ${label}`}
+        subtitleColor={color}
+        leading={<IconTile icon={icon} color={color} />}
+        onPress={onPress}
+      />
     );
   }
 
   const isDrivingAdmin = member.role === 'admin' && member.canDrive;
   return (
-    <ListCard>
-      <ListRow
-        title={member.fullName}
-        subtitle={isDrivingAdmin ? `${roleLabel} · also drives` : roleLabel}
-        leading={<Avatar name={member.fullName} color={ROLE_STYLES[member.role].color} />}
-        trailing={member.userId === user.id ? <Pill label="You" color="accent" /> : undefined}
-        onPress={onPress}
-      />
-    </ListCard>
+    <DirectoryRow
+      title={member.fullName}
+      subtitle={isDrivingAdmin ? `${roleLabel} · also drives` : roleLabel}
+      leading={<Avatar name={member.fullName} color={ROLE_STYLES[member.role].color} />}
+      trailing={member.userId === user.id ? <Pill label="You" color="accent" /> : undefined}
+      onPress={onPress}
+    />
   );
 }
 
@@ -115,6 +119,9 @@ export function MemberList({ result, kind, initialFilter, onPressMember }: Membe
 
   const header = (
     <>
+      {result.isTruncated && (
+        <TruncationNotice subject="members" count={result.data?.length ?? 0} />
+      )}
       <SearchField label="Search name or email" value={searchText} onChangeText={setSearchText} />
       <View className="flex-row items-center justify-between gap-3 pr-1">
         <MemberFilterChip kind={kind} value={filter} onChange={setFilter} />
@@ -144,6 +151,7 @@ export function MemberList({ result, kind, initialFilter, onPressMember }: Membe
     <QueryList
       result={{ ...result, data: members }}
       subject="members"
+      isCompact
       header={header}
       emptyState={emptyState}
       renderItem={(member) => (

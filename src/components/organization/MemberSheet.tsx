@@ -1,6 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
-import { memberAccessSchema, normalizeAccess, type MemberAccess, type Membership } from '@/domain';
+import {
+  getRoleLabel,
+  memberAccessSchema,
+  normalizeAccess,
+  type EditCommand,
+  type MemberAccess,
+  type Membership,
+} from '@/domain';
 import {
   Button,
   FormSheet,
@@ -8,29 +15,20 @@ import {
   ListCard,
   ListRow,
   SwitchRow,
-  useAction,
-  useAppForm,
+  useEditForm,
   useOverlays,
   usePhoneCall,
+  type DocumentDescription,
 } from '@/src/components/ui';
 import type { Confirmation } from '@/src/components/ui/overlays/OverlayContext';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useActiveRole } from '@/src/hooks/useSession';
 import { useIsOffline } from '@/src/hooks/useStore';
 import { RoleField } from './RoleField';
+import { RELEASE_MESSAGE, useMemberRemoval } from './useMemberRemoval';
 
-const RELEASE_MESSAGE = 'Unstarted missions go back to Requested, and started ones are flagged.';
-
-function getRemovalConfirmation(member: Membership, isSelf: boolean): Confirmation {
-  const accessMessage = isSelf
-    ? 'You’ll need a new invite to come back.'
-    : 'They lose access at once. You can invite them again later.';
-  return {
-    title: isSelf ? `Leave ${member.organizationName}?` : `Remove ${member.fullName}?`,
-    message: member.canDrive ? `${accessMessage} ${RELEASE_MESSAGE}` : accessMessage,
-    confirmLabel: isSelf ? 'Leave' : 'Remove',
-    isDestructive: true,
-  };
+function describeMember(member: Membership): DocumentDescription {
+  return { Role: getRoleLabel(member), Drives: member.canDrive ? 'Yes' : 'No' };
 }
 
 /** Returns `null` for a change that the admin can simply undo. */
@@ -58,22 +56,24 @@ function getAccessConfirmation(
   return null;
 }
 
-/** `onDone` runs once a change is saved. */
-function useMemberActions(member: Membership, onDone: () => void) {
+export function MemberSheet({ member, onClose }: { member: Membership; onClose: () => void }) {
+  const { fullName, email, phone, organizationKind } = member;
   const navigation = useNavigation();
   const { confirm, showSuccess } = useOverlays();
   const { membership: ownMembership, appRole } = useActiveRole();
-  const callUpdateMember = useCallable('updateMember');
-  const callRemoveMember = useCallable('removeMember');
+  const isOffline = useIsOffline();
+  const callPhone = usePhoneCall();
+  const updateMember = useCallable('updateMember');
+  const removal = useMemberRemoval(member, onClose);
   const isSelf = member.userId === ownMembership.userId;
 
-  async function saveAccess(requestedAccess: MemberAccess) {
-    const access = normalizeAccess(member.organizationKind, requestedAccess);
+  async function saveAccess(requestedAccess: MemberAccess, command: EditCommand) {
+    const access = normalizeAccess(organizationKind, requestedAccess);
     const confirmation = getAccessConfirmation(member, access, isSelf);
     if (confirmation && !(await confirm(confirmation))) return;
 
-    await callUpdateMember({ membershipId: member.id, ...access });
-    onDone();
+    await updateMember({ membershipId: member.id, ...access, ...command });
+    onClose();
     showSuccess('Role saved');
     // A client admin who steps down keeps the same navigator, but can no longer list the members.
     if (isSelf && appRole === 'client' && access.role !== 'admin') {
@@ -81,25 +81,11 @@ function useMemberActions(member: Membership, onDone: () => void) {
     }
   }
 
-  async function removeMember() {
-    if (!(await confirm(getRemovalConfirmation(member, isSelf)))) return;
-    await callRemoveMember({ membershipId: member.id });
-    onDone();
-    showSuccess(isSelf ? `You left ${member.organizationName}` : `${member.fullName} was removed`);
-  }
-
-  return { isSelf, saveAccess, removeMember };
-}
-
-export function MemberSheet({ member, onClose }: { member: Membership; onClose: () => void }) {
-  const { fullName, email, phone, organizationKind } = member;
-  const isOffline = useIsOffline();
-  const callPhone = usePhoneCall();
-  const { isSelf, saveAccess, removeMember } = useMemberActions(member, onClose);
-  const removal = useAction(removeMember);
-  const form = useAppForm({
+  const form = useEditForm({
     schema: memberAccessSchema,
+    document: member,
     defaultValues: { role: member.role, canDrive: member.canDrive },
+    describeDocument: describeMember,
     onSubmit: saveAccess,
   });
   const role = useController({ control: form.control, name: 'role' }).field;

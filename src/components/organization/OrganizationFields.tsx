@@ -1,16 +1,25 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { z } from 'zod';
-import type { OrganizationDetails, organizationDetailsSchema, OrganizationKind } from '@/domain';
+import type {
+  DistanceUnit,
+  Organization,
+  OrganizationDetails,
+  organizationDetailsSchema,
+  OrganizationKind,
+} from '@/domain';
 import {
   CurrencySheet,
   FormTextField,
   PhoneField,
   PickerField,
   Section,
+  SegmentedControl,
   Text,
   TextField,
+  toOptions,
   type AppForm,
+  type DocumentDescription,
   type TextFieldProps,
 } from '@/src/components/ui';
 import { getTimeZoneCity } from './timeZones';
@@ -20,15 +29,31 @@ type OrganizationForm = AppForm<z.input<typeof organizationDetailsSchema>, Organ
 
 export const EMPTY_ORGANIZATION_FIELDS = { name: '', phone: '', address: '', taxId: '' };
 
+const DISTANCE_UNIT_LABELS: Record<DistanceUnit, string> = { km: 'Kilometres', mi: 'Miles' };
+
+export function describeOrganization(organization: Organization): DocumentDescription {
+  return {
+    'Company name': organization.name,
+    Phone: organization.phone,
+    Address: organization.address,
+    'VAT or tax ID': organization.taxId,
+    'Time zone': getTimeZoneCity(organization.timeZone),
+    Currency: organization.defaultCurrency,
+    'Distance unit': DISTANCE_UNIT_LABELS[organization.distanceUnit],
+  };
+}
+
 const REGION_HINTS: Record<OrganizationKind, string> = {
-  logistics: 'Emails and invoices use this time zone. New missions are priced in this currency.',
-  client: 'Status emails show times in this zone.',
+  logistics:
+    'Invoices use this time zone, and new missions this currency. Your team reads distances in this unit.',
+  client: 'Members read distances in this unit. A stop’s times are always in its own time zone.',
 };
 
 /** A client organization has no currency field, because its transport company sets the prices. */
 function RegionFields({ form, kind }: { form: OrganizationForm; kind: OrganizationKind }) {
   const timeZone = useController({ control: form.control, name: 'timeZone' });
   const currency = useController({ control: form.control, name: 'defaultCurrency' });
+  const distanceUnit = useController({ control: form.control, name: 'distanceUnit' });
   const [openSheet, setOpenSheet] = useState<'timeZone' | 'currency' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -50,6 +75,12 @@ function RegionFields({ form, kind }: { form: OrganizationForm; kind: Organizati
           onPress={() => setOpenSheet('currency')}
         />
       )}
+      <SegmentedControl
+        label="Distance unit"
+        options={toOptions(DISTANCE_UNIT_LABELS)}
+        value={distanceUnit.field.value ?? 'km'}
+        onChange={distanceUnit.field.onChange}
+      />
       <Text variant="label" color="textMuted">
         {REGION_HINTS[kind]}
       </Text>

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { getRoleLabel } from '@/domain';
 import { IconTile, ListCard, ListRow, Section, Text } from '@/src/components/ui';
 import { useActiveRole } from '@/src/hooks/useSession';
+import { useMemberRemoval } from './useMemberRemoval';
 
 /** The active organization's rows in Settings. A dispatcher has the Manage tab for the rest. */
 export function OrganizationSection() {
   const navigation = useNavigation();
   const { membership, appRole } = useActiveRole();
   const { organizationId } = membership;
+  const leaving = useMemberRemoval(membership);
   const isClient = appRole === 'client';
   const isClientAdmin = isClient && membership.role === 'admin';
 
@@ -50,6 +52,12 @@ export function OrganizationSection() {
           title="Enter an invite code"
           leading={<IconTile icon="key-outline" />}
           onPress={() => navigation.navigate('JoinOrganization')}
+        />
+        <ListRow
+          title="Leave organization"
+          leading={<IconTile icon="exit-outline" color="textSecondary" />}
+          trailing={null}
+          onPress={leaving.run}
         />
       </ListCard>
     </Section>

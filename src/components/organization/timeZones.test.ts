@@ -1,5 +1,10 @@
 import { organizationDetailsSchema } from '@/domain';
-import { getLocalCurrency, getTimeZoneCity, listTimeZones } from './timeZones';
+import {
+  getLocalCurrency,
+  getLocalDistanceUnit,
+  getTimeZoneCity,
+  listTimeZones,
+} from './timeZones';
 
 test.each([
   ['Europe/Brussels', 'EUR'],
@@ -21,4 +26,12 @@ test('the organization schema accepts every listed time zone', () => {
   const schema = organizationDetailsSchema.shape.timeZone;
 
   expect(listTimeZones().filter(({ id }) => !schema.safeParse(id).success)).toEqual([]);
+});
+
+test.each([
+  ['Europe/Dublin', 'km'],
+  ['Europe/London', 'mi'],
+  ['America/Detroit', 'mi'],
+])('the default distance unit in %s is %s', (timeZone, expectedUnit) => {
+  expect(getLocalDistanceUnit(timeZone)).toBe(expectedUnit);
 });

@@ -1,4 +1,5 @@
 import { StackActions } from '@react-navigation/native';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import {
@@ -6,10 +7,12 @@ import {
   MAX_INVITE_COUNT,
   ROLES_BY_KIND,
   roleSchema,
+  toAppErrorData,
   type Organization,
 } from '@/domain';
 import { OrganizationBoundary } from '@/src/components/organization/OrganizationBoundary';
 import { RoleField } from '@/src/components/organization/RoleField';
+import { VerifyEmailNotice } from '@/src/components/organization/VerifyEmailNotice';
 import { EmailField, FormScreen, FormTextField, useAppForm } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
@@ -23,11 +26,17 @@ function InviteForm({ organization }: { organization: Organization }) {
   const closeScreen = useCloseScreen();
   const inviteMembers = useCallable('inviteMembers');
   const commandId = useStableId();
+  const [isUnverified, setIsUnverified] = useState(false);
   const form = useAppForm({
     schema: inviteFormSchema,
     defaultValues: { emails: '', role: ROLES_BY_KIND[kind][0] },
     onSubmit: async (values) => {
-      const result = await inviteMembers({ ...values, organizationId, commandId });
+      const result = await inviteMembers({ ...values, organizationId, commandId }).catch(
+        (error: unknown) => {
+          setIsUnverified(toAppErrorData(error).code === 'email_unverified');
+          throw error;
+        },
+      );
       closeScreen(StackActions.replace('InvitesSent', { ...result, organizationName }));
     },
   });
@@ -40,6 +49,7 @@ function InviteForm({ organization }: { organization: Organization }) {
       subtitle={organizationName}
       submitLabel="Send invites"
     >
+      {isUnverified && <VerifyEmailNotice />}
       <FormTextField
         form={form}
         name="emails"

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { AppError } from '@/domain';
+import { queryMembers } from '@/src/store/queries/organizationQueries';
 import { buildMembership, buildOrganization } from '@/test/support/builders';
 import type { DocumentsByCollection } from '@/test/support/fakes/createMemoryDatabase';
-import { buildInvite } from '@/test/support/organizationBuilders';
+import { buildFailedEmail, buildInvite } from '@/test/support/organizationBuilders';
 import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
+import { runInAct } from '@/test/support/runInAct';
 
 async function openManage(documents: DocumentsByCollection = {}) {
   const { services } = await renderApp({ signedInAs: MEMBERS.dispatcher, documents });
@@ -36,6 +38,46 @@ describe('clients', () => {
     );
   });
 
+  test('a repeated client name is queried before anything is created', async () => {
+    const { functions } = await openManage();
+    await pressControl('Add client');
+    await fillField('Company name', 'belvoie  RENTAL');
+
+    await pressControl('Create client');
+
+    expect(await screen.findByText('You already have Belvoie Rental')).toBeOnTheScreen();
+    expect(functions.call).not.toHaveBeenCalled();
+  });
+
+  test('a client can be archived', async () => {
+    const { functions } = await openManage();
+    await pressControl(/^Belvoie Rental/);
+    await pressControl('Edit details');
+    await pressControl('Archive client');
+
+    await pressControl('Archive');
+
+    expect(functions.call).toHaveBeenCalledWith('archiveClient', {
+      organizationId: 'client-org',
+      isArchived: true,
+    });
+  });
+
+  test('archived clients are listed only on request', async () => {
+    const archivedClient = buildOrganization({
+      id: 'old',
+      kind: 'client',
+      name: 'Autohaus',
+      archivedAt: 1,
+    });
+    await openManage({ organizations: [archivedClient] });
+    expect(screen.queryByText('Autohaus')).toBeNull();
+
+    await pressControl('Show 1 archived client');
+
+    expect(screen.getByText('Autohaus')).toBeOnTheScreen();
+  });
+
   test('a client can be renamed', async () => {
     const { functions } = await openManage();
     await pressControl(/^Belvoie Rental/);
@@ -51,6 +93,48 @@ describe('clients', () => {
   });
 });
 
+test('an undelivered email can be sent again', async () => {
+  const { functions } = await openManage({ emailLogs: [buildFailedEmail()] });
+
+  await pressControl('Send again to hugo@belvoie.example');
+
+  expect(functions.call).toHaveBeenCalledWith('resendEmail', { emailId: 'email-1' });
+});
+
+describe('the company details', () => {
+  async function openDetails() {
+    const services = await openManage();
+    await pressControl(/Company details$/);
+    return services;
+  }
+
+  test('save the distance unit', async () => {
+    const { functions } = await openDetails();
+    await pressControl('Miles', 'radio');
+
+    await pressControl('Save changes');
+
+    expect(functions.call.mock.lastCall[1]).toMatchObject({ distanceUnit: 'mi' });
+  });
+
+  test('keep both the user’s edit and a colleague’s after a conflict', async () => {
+    const { database, functions } = await openDetails();
+    await fillField('Company name', 'Nordvia Convoy');
+    const organizations = [buildOrganization({ taxId: 'BE0999999922', revision: 1 })];
+    await runInAct(() => database.storeDocuments({ organizations }));
+    functions.call.mockRejectedValueOnce(new AppError('revision_conflict', 'Revision 1.'));
+    await pressControl('Save changes');
+
+    await pressControl('Save my changes');
+
+    expect(functions.call.mock.lastCall[1]).toMatchObject({
+      name: 'Nordvia Convoy',
+      taxId: 'BE0999999922',
+      expectedRevision: 1,
+    });
+  });
+});
+
 describe('members', () => {
   async function openMember(member = MEMBERS.driver) {
     const services = await openManage({ memberships: [member] });
@@ -63,6 +147,18 @@ describe('members', () => {
     await openManage({ memberships: [MEMBERS.driver, buildInvite()] });
 
     expect(await screen.findByRole('button', { name: 'Drivers: 1' })).toBeOnTheScreen();
+  });
+
+  test('a list that reaches its limit says that it is cut', async () => {
+    const { limit } = queryMembers(buildOrganization());
+    const memberships = Array.from({ length: limit }, (_, index) =>
+      buildMembership({ userId: `driver-${index}` }),
+    );
+    await openManage({ memberships });
+
+    await pressControl('Members');
+
+    expect(await screen.findByText('Not all members are shown')).toBeOnTheScreen();
   });
 
   test('search ignores accents', async () => {
@@ -81,11 +177,10 @@ describe('members', () => {
 
     await pressControl('Save role');
 
-    expect(functions.call).toHaveBeenCalledWith('updateMember', {
-      membershipId: MEMBERS.driver.id,
-      role: 'admin',
-      canDrive: true,
-    });
+    expect(functions.call).toHaveBeenCalledWith(
+      'updateMember',
+      expect.objectContaining({ membershipId: MEMBERS.driver.id, role: 'admin', canDrive: true }),
+    );
   });
 
   test('turning off driving warns that missions are released', async () => {
@@ -127,12 +222,18 @@ describe('members', () => {
   test('an expired invite can be resent', async () => {
     const { functions } = await openMember(buildInvite({ inviteExpiresAt: Date.now() - 1 }));
 
-    await pressControl('Resend');
+    await pressControl('Send again');
 
     expect(functions.call).toHaveBeenCalledWith('resendInvite', {
       inviteId: 'invite-1',
       commandId: expect.any(String),
     });
+  });
+
+  test('an invite whose email failed says so', async () => {
+    await openMember(buildInvite({ hasEmailFailed: true }));
+
+    expect(await screen.findByText('The email wasn’t delivered')).toBeOnTheScreen();
   });
 
   test('an invite can be revoked', async () => {
@@ -173,6 +274,16 @@ describe('inviting', () => {
     await pressControl('Send invites');
 
     expect(await screen.findByText('7KQ4-M2XD')).toBeOnTheScreen();
+  });
+
+  test('offers verification to a sender who is over the unverified limit', async () => {
+    const { auth, functions } = await fillAddresses('ana@x.be');
+    functions.call.mockRejectedValue(new AppError('email_unverified', '11 addresses.'));
+    await pressControl('Send invites');
+
+    await pressControl('Send verification link');
+
+    expect(auth.sendEmailVerification).toHaveBeenCalled();
   });
 
   test('names an invalid address', async () => {

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import type { Membership } from '@/domain';
+import { formatCount, type Membership, type Organization } from '@/domain';
 import { IdentityCard } from '@/src/components/account/IdentityCard';
 import { ClientRow } from '@/src/components/organization/ClientRow';
+import { TruncationNotice } from '@/src/components/organization/directoryList';
+import { FailedEmails } from '@/src/components/organization/FailedEmails';
 import { MEMBER_FILTERS } from '@/src/components/organization/filterMembers';
 import {
   ActionBar,
@@ -11,8 +13,6 @@ import {
   Button,
   EmptyState,
   IconTile,
-  ListCard,
-  ListRow,
   QueryList,
   Screen,
   SearchField,
@@ -53,23 +53,33 @@ function TeamSection({ organizationId, members }: TeamSectionProps) {
           />
         ))}
       </View>
-      <ListCard>
-        <ListRow
-          title="Members"
-          leading={<IconTile icon="people-outline" />}
+      <View className="flex-row gap-2">
+        <Button
+          label="Members"
+          icon="people-outline"
+          variant="secondary"
+          size="small"
+          className="flex-1"
           onPress={() => navigation.navigate('Members', { organizationId })}
         />
-        <ListRow
-          title="Invite people"
-          leading={<IconTile icon="person-add-outline" />}
+        <Button
+          label="Invite people"
+          icon="person-add-outline"
+          variant="secondary"
+          size="small"
+          className="flex-1"
           onPress={() => navigation.navigate('InviteMembers', { organizationId })}
         />
-      </ListCard>
+      </View>
     </Section>
   );
 }
 
 const MIN_SEARCHABLE_COUNT = 8;
+
+function isArchived(client: Organization): boolean {
+  return client.archivedAt !== null;
+}
 
 export function ManageScreen() {
   const navigation = useNavigation();
@@ -78,10 +88,19 @@ export function ManageScreen() {
   const members = useDocuments(queryMembers({ id: organizationId, logisticsOrgId }));
   const { data, ...queryState } = combineResults({ clients, members });
   const [searchText, setSearchText] = useState('');
+  const [isArchiveOpen, setIsArchiveOpen] = useState(false);
   const clientCount = clients.data?.length ?? 0;
+  const archivedCount = clients.data?.filter(isArchived).length ?? 0;
+  // A search also finds archived clients, and they always come last.
+  const canListArchived = isArchiveOpen || searchText !== '';
+  const listedClients =
+    data &&
+    searchByName(data.clients, searchText, ({ name }) => name)
+      .filter((client) => canListArchived || !isArchived(client))
+      .sort((first, second) => Number(isArchived(first)) - Number(isArchived(second)));
 
   const header = (
-    <View className="-mb-1 gap-4">
+    <View className="-mb-3 gap-4">
       {clientCount >= MIN_SEARCHABLE_COUNT && (
         <SearchField label="Search clients" value={searchText} onChangeText={setSearchText} />
       )}
@@ -93,10 +112,15 @@ export function ManageScreen() {
             leading={<IconTile icon="business" size="medium" />}
             onPress={() => navigation.navigate('EditOrganization', { organizationId })}
           />
+          <FailedEmails filter={{ missionId: null, inviteId: null }} />
           <TeamSection organizationId={organizationId} members={members.data} />
+          {members.isTruncated && (
+            <TruncationNotice subject="members" count={members.data?.length ?? 0} />
+          )}
         </>
       )}
-      <SectionLabel title="Clients" />
+      {clients.isTruncated && <TruncationNotice subject="clients" count={clientCount} />}
+      <SectionLabel title="Clients" count={listedClients?.length} />
     </View>
   );
   const emptyState = searchText ? (
@@ -122,10 +146,21 @@ export function ManageScreen() {
       <QueryList
         result={{
           ...queryState,
-          data: data && searchByName(data.clients, searchText, ({ name }) => name),
+          data: listedClients,
         }}
         subject="clients"
+        isCompact
         header={header}
+        footer={
+          archivedCount > 0 && !canListArchived ? (
+            <Button
+              label={`Show ${formatCount(archivedCount, 'archived client')}`}
+              variant="link"
+              size="small"
+              onPress={() => setIsArchiveOpen(true)}
+            />
+          ) : undefined
+        }
         emptyState={emptyState}
         renderItem={(client) => (
           <ClientRow

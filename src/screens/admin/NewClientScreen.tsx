@@ -1,26 +1,32 @@
 import { StackActions } from '@react-navigation/native';
 import { organizationDetailsSchema, type Organization } from '@/domain';
+import { useClientNameCheck } from '@/src/components/organization/clientHooks';
 import { OrganizationBoundary } from '@/src/components/organization/OrganizationBoundary';
 import {
+  describeOrganization,
   EMPTY_ORGANIZATION_FIELDS,
   OrganizationFields,
 } from '@/src/components/organization/OrganizationFields';
-import { FormScreen, useAppForm } from '@/src/components/ui';
+import { FormScreen, useEditForm } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
 import { useStableId } from '@/src/hooks/useServices';
 import { useActiveRole } from '@/src/hooks/useSession';
 
 function NewClientForm({ logisticsOrg }: { logisticsOrg: Organization }) {
-  const { id: logisticsOrgId, timeZone, defaultCurrency } = logisticsOrg;
+  const { id: logisticsOrgId, timeZone, defaultCurrency, distanceUnit } = logisticsOrg;
   const closeScreen = useCloseScreen();
   const createOrganization = useCallable('createClientOrganization');
   const id = useStableId();
-  const form = useAppForm({
+  const confirmClientName = useClientNameCheck(id);
+  const form = useEditForm({
     schema: organizationDetailsSchema,
-    defaultValues: { ...EMPTY_ORGANIZATION_FIELDS, timeZone, defaultCurrency },
-    onSubmit: async (details) => {
-      await createOrganization({ ...details, id, logisticsOrgId });
+    document: undefined,
+    describeDocument: describeOrganization,
+    defaultValues: { ...EMPTY_ORGANIZATION_FIELDS, timeZone, defaultCurrency, distanceUnit },
+    onSubmit: async (details, command) => {
+      if (!(await confirmClientName(details.name))) return;
+      await createOrganization({ ...details, ...command, id, logisticsOrgId });
       closeScreen(StackActions.replace('ClientDetail', { organizationId: id }));
     },
   });

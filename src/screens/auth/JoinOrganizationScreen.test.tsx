@@ -46,6 +46,12 @@ test('a user without a membership can reach account deletion', async () => {
   expect(await screen.findByRole('button', { name: 'Delete account' })).toBeOnTheScreen();
 });
 
+test('a removed member is told which organization they have lost', async () => {
+  await renderInviteScreen(MEMBERS.driver);
+
+  expect(await screen.findByText(/no longer have access to Nordvia Transfers/)).toBeOnTheScreen();
+});
+
 test('a removed driver is offered their invoices', async () => {
   await renderInviteScreen(MEMBERS.driver);
 
@@ -88,13 +94,14 @@ describe('setting up a company', () => {
     });
   });
 
-  test('a retry repeats the same request, so it creates no second company', async () => {
+  test('a retry repeats the id and the command id, so it creates no second company', async () => {
     const callFunction = await fillCompanyForm();
     callFunction.mockRejectedValueOnce(new AppError('unexpected', 'The reply was lost.'));
     await pressControl('Create company');
 
     await pressControl('Create company');
 
-    expect(callFunction.mock.calls[1]).toEqual(callFunction.mock.calls[0]);
+    const [[, firstInput], [, secondInput]] = callFunction.mock.calls;
+    expect(secondInput).toEqual({ ...firstInput, attemptNumber: 2 });
   });
 });

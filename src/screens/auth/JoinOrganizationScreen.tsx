@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { callables, normalizeInviteCode } from '@/domain';
+import { callables, normalizeInviteCode, type Membership } from '@/domain';
 import { useIsFormerDriver } from '@/src/components/account/accountHooks';
 import { useSignOut } from '@/src/components/account/useSignOut';
 import { useSelectRole } from '@/src/components/organization/useSelectRole';
@@ -74,18 +74,23 @@ function SignedInCard({ hasAccountLinks, hasIcon }: SignedInCardProps) {
 /** On a shorter screen, the icon would push the code field out of view. */
 const MIN_HEIGHT_WITH_ICON = 780;
 
-function getPageText(isHome: boolean, isFormerMember: boolean) {
+function getPageText(isHome: boolean, formerMemberships: Membership[]) {
   if (!isHome) {
     return {
       title: 'Enter your code',
       message: 'You keep your other organizations, and can switch at any time.',
     };
   }
+  if (formerMemberships.length > 0) {
+    const names = formerMemberships.map(({ organizationName }) => organizationName).join(' or ');
+    return {
+      title: 'You’re no longer\na member',
+      message: `You no longer have access to ${names}. To come back, ask for a new invite and enter its code.`,
+    };
+  }
   return {
     title: 'Ask your admin\nfor an invite',
-    message: isFormerMember
-      ? 'You’re no longer in an organization. Your admin can email you a new code.'
-      : 'You’re not in an organization yet. Your admin can email you a code to join.',
+    message: 'You’re not in an organization yet. Your admin can email you a code to join.',
   };
 }
 
@@ -145,7 +150,7 @@ export function JoinOrganizationScreen() {
     <View className="flex-1" onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
       <Screen header={header} footer={footer}>
         <SignedInCard hasAccountLinks={isHome} hasIcon={height >= MIN_HEIGHT_WITH_ICON} />
-        <PageTitle {...getPageText(isHome, memberships.length > 0)} />
+        <PageTitle {...getPageText(isHome, memberships)} />
         <FormTextField
           form={form}
           name="inviteCode"

@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { getAppRoles, type AppRole } from '@/domain';
+import { getAppRoles, type AppRole, type Role } from '@/domain';
 import { useFullName } from '@/src/components/account/accountHooks';
 import { ROLE_STYLES } from '@/src/components/organization/roleStyles';
 import { useSelectRole } from '@/src/components/organization/useSelectRole';
@@ -34,9 +34,16 @@ const APP_ROLE_DETAILS = {
   driver: { ...ROLE_STYLES.driver, label: 'Driver', summary: 'Run your missions' },
 };
 
+const CLIENT_ADMIN_DETAILS = {
+  ...ROLE_STYLES.client,
+  label: 'Admin',
+  summary: 'Transfers, fleet and members',
+};
+
 interface RoleCardProps {
   organizationName: string;
   appRole: AppRole;
+  memberRole: Role;
   isSelected: boolean;
   selectedLabel: string;
   onPress: () => void;
@@ -45,11 +52,15 @@ interface RoleCardProps {
 function RoleCard({
   organizationName,
   appRole,
+  memberRole,
   isSelected,
   selectedLabel,
   onPress,
 }: RoleCardProps) {
-  const { label, summary, icon, color } = APP_ROLE_DETAILS[appRole];
+  const { label, summary, icon, color } =
+    appRole === 'client' && memberRole === 'admin'
+      ? CLIENT_ADMIN_DETAILS
+      : APP_ROLE_DETAILS[appRole];
   const stateClass = isSelected ? 'border-accent bg-accent/10' : 'border-border bg-card';
   return (
     <Pressable
@@ -134,11 +145,12 @@ export function OrganizationPickerScreen() {
         </View>
       )}
       <Section title="Your organizations">
-        {roles.map(({ organizationId, organizationName, appRole }) => (
+        {roles.map(({ organizationId, organizationName, appRole, role }) => (
           <RoleCard
             key={`${organizationId}/${appRole}`}
             organizationName={organizationName}
             appRole={appRole}
+            memberRole={role}
             isSelected={shallowEqual(lastSelection, { organizationId, appRole })}
             selectedLabel={isHome ? 'Last used' : 'Current'}
             onPress={() => selectRole({ organizationId, appRole })}

@@ -1,18 +1,24 @@
 import { useState } from 'react';
 import { organizationDetailsSchema } from '@/domain';
 import {
+  describeOrganization,
   EMPTY_ORGANIZATION_FIELDS,
   OrganizationFields,
 } from '@/src/components/organization/OrganizationFields';
-import { getLocalCurrency } from '@/src/components/organization/timeZones';
+import { getLocalCurrency, getLocalDistanceUnit } from '@/src/components/organization/timeZones';
 import { useSelectRole } from '@/src/components/organization/useSelectRole';
-import { FormScreen, IconTile, ListCard, SwitchRow, useAppForm } from '@/src/components/ui';
+import { FormScreen, IconTile, ListCard, SwitchRow, useEditForm } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useStableId } from '@/src/hooks/useServices';
 
 function getDefaultValues() {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  return { ...EMPTY_ORGANIZATION_FIELDS, timeZone, defaultCurrency: getLocalCurrency(timeZone) };
+  return {
+    ...EMPTY_ORGANIZATION_FIELDS,
+    timeZone,
+    defaultCurrency: getLocalCurrency(timeZone),
+    distanceUnit: getLocalDistanceUnit(timeZone),
+  };
 }
 
 export function SetUpCompanyScreen() {
@@ -21,11 +27,13 @@ export function SetUpCompanyScreen() {
   const id = useStableId();
   const [defaultValues] = useState(getDefaultValues);
   const [canDrive, setCanDrive] = useState(false);
-  const form = useAppForm({
+  const form = useEditForm({
     schema: organizationDetailsSchema,
+    document: undefined,
+    describeDocument: describeOrganization,
     defaultValues,
-    onSubmit: async (details) => {
-      await createOrganization({ ...details, id, canDrive });
+    onSubmit: async (details, command) => {
+      await createOrganization({ ...details, ...command, id, canDrive });
       selectRole({ organizationId: id, appRole: 'dispatcher' });
     },
   });

@@ -1,5 +1,7 @@
 import { MIN_PASSWORD_LENGTH, signUpSchema } from '@/domain';
+import { useOpenPrivacyPolicy } from '@/src/components/account/accountHooks';
 import {
+  Button,
   EmailField,
   FormScreen,
   FormTextField,
@@ -13,6 +15,7 @@ import { signUp } from '@/src/store/session/sessionThunks';
 
 export function SignUpScreen() {
   const dispatch = useAppDispatch();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   const form = useAppForm({
     schema: signUpSchema,
     defaultValues: { fullName: '', email: '', password: '' },
@@ -45,6 +48,13 @@ export function SignUpScreen() {
         autoComplete="new-password"
         enterKeyHint="done"
         onSubmitEditing={form.submit}
+      />
+      <Button
+        label="Privacy policy"
+        variant="link"
+        size="small"
+        className="self-start"
+        onPress={openPrivacyPolicy}
       />
     </FormScreen>
   );

@@ -8,13 +8,13 @@ import {
   Notice,
   PasswordField,
   Text,
-  useAction,
   useAppForm,
   useOverlays,
 } from '@/src/components/ui';
 import { useSession } from '@/src/hooks/useSession';
 import { useAppDispatch } from '@/src/hooks/useStore';
-import { deleteAccount, reauthenticate } from '@/src/sync/actions/accountThunks';
+import { accountDeletionStarted } from '@/src/store/session/sessionSlice';
+import { reauthenticate } from '@/src/sync/actions/accountThunks';
 
 const passwordSchema = signInSchema.pick({ password: true });
 
@@ -49,14 +49,9 @@ function DeletionEffects() {
 export function DeleteAccountScreen() {
   const dispatch = useAppDispatch();
   const { user } = useSession();
-  const { confirm, showSuccess } = useOverlays();
+  const { confirm } = useOverlays();
   const unsentWorkCount = useUnsentWorkCount();
 
-  // This screen unmounts once the memberships are gone, so a failure is a toast, not a form error.
-  const deletion = useAction(async () => {
-    await dispatch(deleteAccount());
-    showSuccess('Your account was deleted');
-  });
   const form = useAppForm({
     schema: passwordSchema,
     defaultValues: { password: '' },
@@ -68,7 +63,7 @@ export function DeleteAccountScreen() {
         confirmLabel: 'Delete for good',
         isDestructive: true,
       });
-      if (isConfirmed) await deletion.run();
+      if (isConfirmed) dispatch(accountDeletionStarted());
     },
   });
 

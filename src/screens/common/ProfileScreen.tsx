@@ -1,4 +1,4 @@
-import { profileDetailsSchema, type User } from '@/domain';
+import { listFieldChanges, profileDetailsSchema, type User } from '@/domain';
 import { useProfile } from '@/src/components/account/accountHooks';
 import { TaxIdField } from '@/src/components/organization/OrganizationFields';
 import {
@@ -24,8 +24,11 @@ function ProfileForm({ user }: { user: User }) {
   const form = useAppForm({
     schema: profileDetailsSchema,
     defaultValues: user,
-    onSubmit: async (details) => {
-      await dispatch(updateProfile(user.id, details));
+    onSubmit: async (details): Promise<void> => {
+      // Saving only the edited fields keeps a change that the user made on another phone.
+      const changes = listFieldChanges({ ...form.formState.defaultValues }, details);
+      const fields = Object.fromEntries(changes.map(({ field, value }) => [field, value]));
+      if (changes.length > 0) await dispatch(updateProfile(user.id, fields));
       showSuccess('Profile saved');
       closeScreen();
     },

@@ -23,7 +23,7 @@ async function openSettingsWithUnsentPhoto() {
     [...services.storage.values.keys()].filter((key) =>
       key.startsWith(getUserStorageKey('driver-1')),
     );
-  return { getUserKeys };
+  return { getUserKeys, services };
 }
 
 describe('the organization section', () => {
@@ -36,6 +36,25 @@ describe('the organization section', () => {
     await pressControl(/^Belvoie Rental/);
 
     expect(await screen.findByRole('tab', { name: 'Transfers' })).toBeOnTheScreen();
+  });
+
+  test('calls a client’s admin Admin in the switcher', async () => {
+    await openSettings(MEMBERS.clientAdmin);
+
+    await pressControl('Switch');
+
+    expect(await screen.findByRole('button', { name: 'Current' })).toHaveTextContent(/Admin/);
+  });
+
+  test.each(['driver', 'client'] as const)('lets a %s leave', async (role) => {
+    const { services } = await openSettings(MEMBERS[role]);
+    await pressControl('Leave organization');
+
+    await pressControl('Leave');
+
+    expect(services.functions.call).toHaveBeenCalledWith('removeMember', {
+      membershipId: MEMBERS[role].id,
+    });
   });
 
   test('offers a client admin the members', async () => {
@@ -64,6 +83,19 @@ test('the profile saves billing details', async () => {
   ]);
 });
 
+test('saving the profile keeps a field that changed on another phone', async () => {
+  const { services } = await openSettings(MEMBERS.driver);
+  await pressControl(/^Tomas Verbeke/);
+  await fillField('Billing name', 'Verbeke Convoyage');
+  act(() => services.database.storeDocuments({ users: [buildUser({ taxId: 'BE0712345678' })] }));
+
+  await pressControl('Save profile');
+
+  expect(services.database.runQuery(queryUser('driver-1'))).toMatchObject([
+    { billingName: 'Verbeke Convoyage', taxId: 'BE0712345678' },
+  ]);
+});
+
 test('an unedited profile form shows a newer copy from the server', async () => {
   const { services } = await openSettings(MEMBERS.driver);
   await pressControl(/^Tomas Verbeke/);
@@ -71,6 +103,14 @@ test('an unedited profile form shows a newer copy from the server', async () => 
   act(() => services.database.storeDocuments({ users: [buildUser({ taxId: 'BE0712345678' })] }));
 
   expect(await screen.findByDisplayValue('BE0712345678')).toBeOnTheScreen();
+});
+
+test('the privacy policy opens from Settings', async () => {
+  const { services } = await openSettings(MEMBERS.driver);
+
+  await pressControl('Privacy policy');
+
+  expect(services.links.openUrl).toHaveBeenCalledWith(services.privacyPolicyUrl);
 });
 
 describe('the email switch', () => {
@@ -111,6 +151,18 @@ describe('signing out', () => {
     await pressControl('Sign out');
 
     expect(await screen.findByText('Sign out with 1 unsent item?')).toBeOnTheScreen();
+  });
+
+  test('does not promise a removed driver that unsent work is sent later', async () => {
+    const { services } = await openSettingsWithUnsentPhoto();
+    act(() =>
+      services.database.storeDocuments({ memberships: [{ ...MEMBERS.driver, status: 'removed' }] }),
+    );
+    await screen.findByText(/no longer have access/);
+
+    await pressControl('Sign out');
+
+    expect(await screen.findByText(/accepts your work for a limited time/)).toBeOnTheScreen();
   });
 
   test('keeps unsent work on the phone', async () => {
@@ -157,6 +209,18 @@ describe('deleting the account', () => {
 
     expect(await screen.findByText(/Make someone else a dispatcher/)).toBeOnTheScreen();
     expect(services.auth.deleteUser).not.toHaveBeenCalled();
+  });
+
+  test('resumes after a lost reply and a restart', async () => {
+    const { services } = await openSettings(MEMBERS.client);
+    services.functions.call.mockRejectedValueOnce(new AppError('timeout', 'No reply.'));
+    await submitPassword();
+    await pressControl('Delete for good');
+    await screen.findByText('It isn’t finished yet');
+
+    await renderApp({ services });
+
+    expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
   });
 
   test('leaves none of the user’s data on the phone', async () => {

@@ -1,7 +1,7 @@
 import type { EmailLog, Organization } from '@/domain';
 import type { ListQuery, QueryFilter } from '@/src/services/Database';
 
-const MAX_CLIENT_COUNT = 500;
+const MAX_CLIENT_COUNT = 2000;
 const MAX_MEMBER_COUNT = 1000;
 
 // These queries are unordered, because Firestore sorts `Élise` after `Zoe`. Use `sortByName`.

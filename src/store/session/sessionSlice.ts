@@ -13,6 +13,10 @@ export const storedSessionSchema = z.object({
   user: z.object({ id: z.string(), email: z.string(), fullName: z.string() }).nullable(),
   selection: roleSelectionSchema.nullable(),
   lastSelection: roleSelectionSchema.nullable(),
+  /** The last sign-up on this phone, until its profile is stored. */
+  pendingSignUp: z.object({ email: z.string(), fullName: z.string() }).nullable().default(null),
+  /** From the user's confirmation until the deletion succeeds or is refused. */
+  isDeletingAccount: z.boolean().default(false),
 });
 type StoredSession = z.infer<typeof storedSessionSchema>;
 
@@ -27,6 +31,8 @@ const initialState: SessionState = {
   user: null,
   selection: null,
   lastSelection: null,
+  pendingSignUp: null,
+  isDeletingAccount: false,
 };
 
 export const sessionSlice = createSlice({
@@ -41,13 +47,24 @@ export const sessionSlice = createSlice({
     authUserChanged: (state, { payload }: PayloadAction<string | null>) => {
       state.authUserId = payload;
     },
+    signUpStarted: (state, { payload }: PayloadAction<StoredSession['pendingSignUp']>) => {
+      state.pendingSignUp = payload;
+    },
     signedIn: (state, { payload }: PayloadAction<AuthUser>) => {
       state.user = payload;
       state.authUserId = payload.id;
+      if (state.pendingSignUp?.email === payload.email) state.pendingSignUp = null;
     },
     signedOut: (state) => {
       state.user = null;
       state.selection = null;
+      state.isDeletingAccount = false;
+    },
+    accountDeletionStarted: (state) => {
+      state.isDeletingAccount = true;
+    },
+    accountDeletionRefused: (state) => {
+      state.isDeletingAccount = false;
     },
     roleSelected: (state, { payload }: PayloadAction<RoleSelection>) => {
       state.selection = payload;
@@ -65,7 +82,15 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { authUserChanged, roleSelected, sessionRestored, signedIn, signedOut } =
-  sessionSlice.actions;
+export const {
+  accountDeletionRefused,
+  accountDeletionStarted,
+  signUpStarted,
+  authUserChanged,
+  roleSelected,
+  sessionRestored,
+  signedIn,
+  signedOut,
+} = sessionSlice.actions;
 export const { selectIsAuthenticated, selectIsSessionExpired, selectSession, selectUser } =
   sessionSlice.selectors;

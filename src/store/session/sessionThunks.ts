@@ -2,11 +2,14 @@ import { toAppErrorData, type Credentials, type Registration, type User } from '
 import type { AppThunk } from '@/src/createStore';
 import type { AuthUser } from '@/src/services/backendServices';
 import { api } from '../api/api';
-import { signedIn, signedOut } from './sessionSlice';
+import { signedIn, signedOut, signUpStarted } from './sessionSlice';
 
 /** Also runs at sign-in, which repairs a sign-up that lost its connection halfway. */
-function startSession(user: AuthUser): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database }) => {
+function startSession(authUser: AuthUser): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { database }) => {
+    const { pendingSignUp } = getState().session;
+    const user =
+      pendingSignUp?.email === authUser.email ? { ...authUser, ...pendingSignUp } : authUser;
     const profileQuery = { collection: 'users', id: user.id } as const;
     if (!(await database.getDocument(profileQuery))) {
       const profile: User = {
@@ -31,8 +34,16 @@ export function signIn(credentials: Credentials): AppThunk<Promise<void>> {
 }
 
 export function signUp(registration: Registration): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { auth }) => {
-    await dispatch(startSession(await auth.signUp(registration)));
+  return async (dispatch, getState, { auth }) => {
+    const { email, fullName } = registration;
+    const isRetry = getState().session.pendingSignUp?.email === email;
+    dispatch(signUpStarted({ email, fullName }));
+    const user = await auth.signUp(registration).catch((error: unknown) => {
+      // The earlier attempt may have created the Auth user before it lost its connection.
+      if (!isRetry || toAppErrorData(error).code !== 'email_in_use') throw error;
+      return auth.signIn(registration).catch(() => Promise.reject(error as Error));
+    });
+    await dispatch(startSession(user));
   };
 }
 

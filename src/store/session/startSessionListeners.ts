@@ -4,11 +4,14 @@ import { parseJson } from '@/src/services/parseJson';
 import { appStarted, appStopped } from '../lifecycle';
 import { SESSION_STORAGE_KEY } from '../storageKeys';
 import {
+  accountDeletionRefused,
+  accountDeletionStarted,
   authUserChanged,
   roleSelected,
   sessionRestored,
   signedIn,
   signedOut,
+  signUpStarted,
   storedSessionSchema,
 } from './sessionSlice';
 
@@ -25,7 +28,14 @@ export function startSessionListeners(startListening: AppStartListening): void {
   });
 
   startListening({
-    matcher: isAnyOf(signedIn, signedOut, roleSelected),
+    matcher: isAnyOf(
+      signUpStarted,
+      signedIn,
+      signedOut,
+      roleSelected,
+      accountDeletionStarted,
+      accountDeletionRefused,
+    ),
     effect: async (_action, { getState, extra: { storage } }) => {
       const storedSession = storedSessionSchema.parse(getState().session);
       await storage.setItem(SESSION_STORAGE_KEY, JSON.stringify(storedSession));

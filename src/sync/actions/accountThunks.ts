@@ -1,7 +1,8 @@
 import { AppError, toAppErrorData, type Profile } from '@/domain';
 import type { AppThunk } from '@/src/createStore';
+import { accountDeletionRefused } from '@/src/store/session/sessionSlice';
 import { signOut } from '@/src/store/session/sessionThunks';
-import { deleteLocalWork } from '.';
+import { deleteLocalWork } from './.';
 
 export function updateProfile(userId: string, fields: Partial<Profile>): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { database }) =>
@@ -22,11 +23,25 @@ export function reauthenticate(password: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Requires a recent authentication. The Auth user is deleted after their data, so they can retry. */
+/** The server also deletes the Auth user, after which Firebase refuses that user's requests. */
+function ignoreDeletedUser(error: unknown): void {
+  const { code } = toAppErrorData(error);
+  if (code !== 'unauthenticated' && code !== 'credentials_invalid') throw error;
+}
+
+/**
+ * Runs the deletion that `accountDeletionStarted` announced. After a network failure the session
+ * stays marked, so that a later run completes it, also after a restart.
+ */
 export function deleteAccount(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { auth, functions }) => {
-    await functions.call('deleteAccount', {});
-    await auth.deleteUser();
+    try {
+      await functions.call('deleteAccount', {}).catch(ignoreDeletedUser);
+    } catch (error) {
+      if (!toAppErrorData(error).isRetryable) dispatch(accountDeletionRefused());
+      throw error;
+    }
+    await auth.deleteUser().catch(ignoreDeletedUser);
     await dispatch(deleteLocalWork());
     await dispatch(signOut());
   };

@@ -1,4 +1,11 @@
-import { readStoredDocument, readStoredDocuments } from '@/dev/emulators/adminDatabase';
+import { getAuth } from 'firebase-admin/auth';
+import {
+  adminApp,
+  adminFirestore,
+  readStoredDocument,
+  readStoredDocuments,
+} from '@/dev/emulators/adminDatabase';
+import { waitUntil } from '@/dev/waitUntil';
 import { queryMission } from '@/src/store/queries/missionQueries';
 import {
   createTestCompany,
@@ -52,6 +59,18 @@ test('keeps a completed mission readable, with its driver’s name', async () =>
   expect(await company.client.readDocuments(queryMission(id))).toMatchObject([
     { status: 'completed', driverName: 'Tomas Verbeke' },
   ]);
+});
+
+test('a deletion that stopped after its first step completes without the app', async () => {
+  const { driver } = company;
+
+  await adminFirestore.doc(`accountDeletions/${driver.id}`).set({ startedAt: Date.now() });
+
+  await waitUntil(async () => {
+    const { notFound } = await getAuth(adminApp).getUsers([{ uid: driver.id }]);
+    return notFound.length === 1;
+  });
+  expect(await readStoredDocument('users', driver.id)).toBeUndefined();
 });
 
 test('accepts a replay', async () => {

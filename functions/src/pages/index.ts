@@ -1,0 +1,1 @@
+export { handlePageRequest } from './handlePageRequest';
