@@ -8,6 +8,7 @@ export * from './invoices';
 export * from './media';
 export * from './missions';
 export * from './organizations';
+export * from './pages';
 export * from './places';
 export * from './pricing';
 export * from './reports';

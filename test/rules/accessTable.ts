@@ -42,4 +42,10 @@ export const ACCESS_TABLE: Record<CollectionName, Access> = {
   vehicles: { read: CLIENT_DATA_READERS },
 };
 
-export const SERVER_ONLY_COLLECTIONS = ['media', 'notifications', 'rateLimits', 'sequenceCounters'];
+export const SERVER_ONLY_COLLECTIONS = [
+  'accountDeletions',
+  'media',
+  'notifications',
+  'rateLimits',
+  'sequenceCounters',
+];
