@@ -15,7 +15,6 @@ const LAN_CONFIG_PATH = 'firebase.lan.json';
 const CLI_ENV = {
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',
-  NODE_OPTIONS: `--require ${JSON.stringify(join(__dirname, 'disableKeepAlive.js'))}`,
 };
 
 export interface EmulatorOptions {
@@ -23,6 +22,14 @@ export interface EmulatorOptions {
   isParallel?: boolean;
   /** Listens on every network interface, so that a phone can connect. */
   isOpenToLan?: boolean;
+  /** A script that the CLI and each function process load first, and its environment. */
+  instrumentation?: { preloadPath: string; env: Record<string, string> };
+}
+
+function getCliEnv(instrumentation: EmulatorOptions['instrumentation']) {
+  const preloadPaths = [join(__dirname, 'disableKeepAlive.js'), instrumentation?.preloadPath ?? []];
+  const nodeOptions = preloadPaths.flat().map((path) => `--require ${JSON.stringify(path)}`);
+  return { ...CLI_ENV, ...instrumentation?.env, NODE_OPTIONS: nodeOptions.join(' ') };
 }
 
 function buildFunctions(): void {
@@ -43,7 +50,7 @@ function writeLanConfig(addCleanup: AddCleanup): string {
 /** Builds the functions, then starts the mail sink and the emulators and waits until they serve. */
 export async function startEmulators(
   addCleanup: AddCleanup,
-  { isParallel = false, isOpenToLan = false }: EmulatorOptions = {},
+  { isParallel = false, isOpenToLan = false, instrumentation }: EmulatorOptions = {},
 ): Promise<BackgroundProcess> {
   requirePrograms({
     firebase: 'the Firebase CLI: npm install --global firebase-tools@14',
@@ -59,7 +66,12 @@ export async function startEmulators(
   if (isOpenToLan) args.push('--config', writeLanConfig(addCleanup));
   // The debugging mode runs every function in one warm process.
   if (!isParallel) args.push('--inspect-functions');
-  const emulators = startProcess({ name: 'emulators', command: 'firebase', args, env: CLI_ENV });
+  const emulators = startProcess({
+    name: 'emulators',
+    command: 'firebase',
+    args,
+    env: getCliEnv(instrumentation),
+  });
   addCleanup(emulators.stop);
 
   // The CLI reports that it is ready even when the functions failed to load.

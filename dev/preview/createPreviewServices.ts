@@ -7,6 +7,7 @@ import type { Services } from '@/src/services/Services';
 import { handleLocationFixes } from '@/src/tracking/handleLocationFixes';
 import { createEmulatorClients } from '../emulators/createEmulatorClients';
 import { SAMPLE_PRIVACY_POLICY_URL } from '../emulators/emulatorSettings';
+import { createLoggingDatabase, type DatabaseLog } from '../fakes/createLoggingDatabase';
 import { inactiveServices } from '../fakes/inactiveServices';
 import { PreviewMapView } from './map/PreviewMapView';
 import { browserDocumentPicker } from './services/browserDocumentPicker';
@@ -24,6 +25,13 @@ import { fakeSharing } from './services/fakeSharing';
 import { injectReadFaults } from './services/injectReadFaults';
 import { openBrowserFileStore } from './services/openBrowserFileStore';
 
+declare global {
+  interface Window {
+    /** A benchmark sets this before the page loads, to count the screens' reads. */
+    databaseLog?: DatabaseLog;
+  }
+}
+
 export async function createPreviewServices(): Promise<Services> {
   const { auth, database, functions, serverClock } = createFirebaseServices(
     createEmulatorClients({ appName: 'preview', persistence: browserLocalPersistence }),
@@ -35,7 +43,9 @@ export async function createPreviewServices(): Promise<Services> {
     camera: fakeCamera,
     clipboard,
     createId: randomUUID,
-    database: injectReadFaults(database),
+    database: injectReadFaults(
+      window.databaseLog ? createLoggingDatabase(database, window.databaseLog) : database,
+    ),
     documentPicker: browserDocumentPicker,
     errorReporter: createErrorReporter(functions, fakeAppState),
     fileStore: await openBrowserFileStore(),
