@@ -1,5 +1,6 @@
 import { getInspectionId } from '../inspections/inspection';
 import type { Mission, MissionFlag, StatusChange } from './mission';
+import { acknowledgeRevision } from './missionChanges';
 
 export interface Assignment {
   assignmentId: string;
@@ -29,16 +30,27 @@ function getCompletionTime({ statusHistory }: Mission, change: NewStatusChange):
   return isPlausible ? change.occurredAt : change.recordedAt;
 }
 
+/** A driver who may have records from an earlier assignment keeps access to them. */
+function getDriverIdsAfterDecline(mission: Mission, driverId: string): string[] {
+  const hasWorked =
+    mission.statusHistory.some(
+      ({ action, actorId }) => action === 'accept' && actorId === driverId,
+    ) || mission.custodyReports.some((report) => report.driverId === driverId);
+  return mission.driverIds.filter((id) => hasWorked || id !== driverId);
+}
+
 function getActionFields(mission: Mission, change: NewStatusChange): Partial<Mission> {
   const flags = mission.flags.filter((flag) => !DRIVER_NEEDED_FLAGS.includes(flag));
   switch (change.action) {
     case 'assign':
     case 'reassign':
       return { flags };
+    case 'restore':
+      return { flags, endedAt: null, cancelReason: null };
     case 'decline':
       return {
         ...NO_ASSIGNMENT,
-        driverIds: mission.driverIds.filter((driverId) => driverId !== change.actorId),
+        driverIds: getDriverIdsAfterDecline(mission, change.actorId),
         flags: [...flags, 'declined'],
       };
     case 'unassign':
@@ -51,12 +63,14 @@ function getActionFields(mission: Mission, change: NewStatusChange): Partial<Mis
       return { flags, endedAt: getCompletionTime(mission, change) };
     case 'cancel':
       return { flags, endedAt: change.recordedAt, cancelReason: change.reason };
+    case 'close':
+      return { flags, endedAt: change.recordedAt };
     default:
       return {};
   }
 }
 
-/** Returns the mission after an accepted `change`. `assign` and `reassign` take an `assignment`. */
+/** Returns the mission after an accepted `change`. A change of driver takes an `assignment`. */
 export function applyStatusChange(
   mission: Mission,
   change: NewStatusChange,
@@ -64,6 +78,7 @@ export function applyStatusChange(
 ): Mission {
   const assignmentFields = assignment && {
     ...assignment,
+    ...acknowledgeRevision(mission, mission.revision),
     driverIds: [...new Set([...mission.driverIds, assignment.driverId])],
   };
   const nextMission = { ...mission, ...getActionFields(mission, change), ...assignmentFields };

@@ -1,8 +1,11 @@
 import { z } from 'zod';
-import { currencySchema, idSchema, timestampSchema } from '../common';
+import { currencySchema, idSchema, revisionFieldsSchema, timestampSchema } from '../common';
 import { stopSchema } from '../places/place';
 import { vehicleDetailsSchema } from '../vehicles/vehicle';
+import { missionClosureSchema } from './closure';
 import { missionStatusSchema, type MissionStatus } from './missionStatus';
+import { problemSummarySchema } from './problem';
+import { requestChangeSchema } from './requestChange';
 
 export const missionActionSchema = z.enum([
   'assign',
@@ -15,8 +18,38 @@ export const missionActionSchema = z.enum([
   'deliver',
   'complete',
   'cancel',
+  'close',
+  'restore',
 ]);
 export type MissionAction = z.infer<typeof missionActionSchema>;
+
+/** The actions of a driver who has the vehicle, in order. */
+export const custodyActionSchema = missionActionSchema.extract([
+  'pick_up',
+  'start',
+  'deliver',
+  'complete',
+]);
+export type CustodyAction = z.infer<typeof custodyActionSchema>;
+
+export const custodyStateSchema = z.enum(['open', 'accepted', 'kept']);
+
+/** A driver's statement that they took the vehicle, after a conflict refused their transition. */
+const custodyReportSchema = z.object({
+  /** The last `custody_reported` event of the assignment. */
+  eventId: idSchema,
+  assignmentId: idSchema,
+  driverId: idSchema,
+  driverName: z.string(),
+  driverPhone: z.string().nullable(),
+  /** The furthest step that the driver reached, at the device time `occurredAt`. */
+  action: custodyActionSchema,
+  occurredAt: timestampSchema,
+  seenRevision: z.int(),
+  /** `accepted` restored the assignment, and `kept` ended it. */
+  state: custodyStateSchema,
+});
+export type CustodyReport = z.infer<typeof custodyReportSchema>;
 
 const statusChangeSchema = z.object({
   commandId: idSchema,
@@ -38,13 +71,20 @@ export const missionFlagSchema = z.enum([
   'declined',
   'problem_reported',
   'driver_removed',
+  'custody_reported',
+  /** Set only by format version 1, which had no custody reports. */
   'transition_refused',
   'email_failed',
 ]);
 export type MissionFlag = z.infer<typeof missionFlagSchema>;
 
-export const missionSchema = z.object({
+export const MISSION_FORMAT_VERSION = 2;
+
+/** `revision` counts changes of the request and of the fee, and no other write. */
+export const missionSchema = revisionFieldsSchema.extend({
   id: idSchema,
+  /** A version 1 mission has incomplete `problems` until `upgradeMission` has run. */
+  formatVersion: z.int().default(1),
   /** Sequential within the logistics organization: `KR-1042`. */
   reference: z.string(),
   clientReference: z.string().nullable(),
@@ -65,6 +105,7 @@ export const missionSchema = z.object({
   status: missionStatusSchema,
   statusHistory: z.array(statusChangeSchema),
   cancelReason: z.string().nullable(),
+  closure: missionClosureSchema.nullable().default(null),
   driverId: idSchema.nullable(),
   driverName: z.string().nullable(),
   driverPhone: z.string().nullable(),
@@ -72,10 +113,20 @@ export const missionSchema = z.object({
   driverIds: z.array(idSchema),
   /** Changes with every assignment, and is `null` while the mission has no driver. */
   assignmentId: idSchema.nullable(),
+  /** The last `revision` that the current driver has seen, and the request's changes since. */
+  acknowledgedRevision: z.int().default(0),
+  pendingChanges: z.array(requestChangeSchema).default([]),
+  /** At most one for each assignment. */
+  custodyReports: z.array(custodyReportSchema).default([]),
+  /** By driver id, until when a driver who was removed from the organization may store records. */
+  removedDriverDeadlines: z.record(idSchema, timestampSchema).default({}),
   /** Set when `pick_up` and `deliver` are accepted, which locks that inspection. */
   departureInspectionId: idSchema.nullable(),
   arrivalInspectionId: idSchema.nullable(),
   flags: z.array(missionFlagSchema),
+  problems: z.array(problemSummarySchema).default([]),
+  /** By attention reason, until when the board hides it. */
+  snoozes: z.record(z.string(), timestampSchema).default({}),
   searchKeys: z.array(z.string()),
   createdBy: idSchema,
   createdAt: timestampSchema,
@@ -84,21 +135,15 @@ export const missionSchema = z.object({
 });
 export type Mission = z.infer<typeof missionSchema>;
 
-export const priceCentsSchema = z
-  .int()
-  .min(0, 'The price can’t be negative.')
-  .max(100_000_000, 'The price can’t be more than 1,000,000.');
-
-/** The current driver's fee. Its id is the mission's; clients cannot read it. */
-export const missionPriceSchema = z.object({
-  id: idSchema,
-  logisticsOrgId: idSchema,
-  driverId: idSchema,
-  priceCents: priceCentsSchema,
-  currency: currencySchema,
-  invoiceId: idSchema.nullable(),
-});
-export type MissionPrice = z.infer<typeof missionPriceSchema>;
+/** Returns `flags` with `flag` added or removed. */
+export function toggleFlag(
+  flags: readonly MissionFlag[],
+  flag: MissionFlag,
+  isSet: boolean,
+): MissionFlag[] {
+  const otherFlags = flags.filter((otherFlag) => otherFlag !== flag);
+  return isSet ? [...otherFlags, flag] : otherFlags;
+}
 
 export function getRouteName(mission: Pick<Mission, 'pickup' | 'drop'>): string {
   return `${mission.pickup.locality} to ${mission.drop.locality}`;

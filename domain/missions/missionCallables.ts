@@ -3,6 +3,7 @@ import {
   createOptionalTextSchema,
   createRequiredTextSchema,
   createTextSchema,
+  editCommandSchema,
   idSchema,
   MAX_NOTE_LENGTH,
   timestampSchema,
@@ -10,20 +11,34 @@ import {
 import { inspectionKindSchema, odometerKmSchema } from '../inspections/inspection';
 import { signatureSchema } from '../inspections/signature';
 import { signatureFormSchema } from '../inspections/signatureStrokes';
-import { missionActionSchema, missionFlagSchema, priceCentsSchema } from './mission';
-import { problemTypeSchema } from './missionEvent';
+import { missionClosureSchema } from './closure';
+import {
+  custodyActionSchema,
+  custodyStateSchema,
+  missionActionSchema,
+  missionFlagSchema,
+} from './mission';
+import { arrivalSchema } from './missionEvent';
+import { priceCentsSchema } from './missionPrice';
 import { missionRequestSchema } from './missionRequest';
+import { problemTypeSchema } from './problem';
 
 const MAX_REASON_LENGTH = 500;
 
 export const reasonSchema = createRequiredTextSchema('Enter a reason.', MAX_REASON_LENGTH);
 
+export const replySchema = createRequiredTextSchema('Write your reply.', MAX_NOTE_LENGTH);
+
+const { attemptNumber, expectedRevision } = editCommandSchema.shape;
+
 const baseTransitionSchema = z.object({
   missionId: idSchema,
-  /** The idempotency key: a repeated command succeeds and changes nothing. */
+  /** The idempotency key. A repeated payload changes nothing, and a corrected one is applied. */
   commandId: idSchema,
-  /** The mission's `assignmentId` as the caller saw it. */
+  attemptNumber,
+  /** The mission's `assignmentId` and `revision` as the caller saw them. */
   assignmentId: idSchema.nullable(),
+  expectedRevision,
   occurredAt: timestampSchema,
   reason: createOptionalTextSchema(MAX_REASON_LENGTH),
 });
@@ -41,15 +56,31 @@ export const problemFormSchema = z.object({
 });
 
 /** `eventId` is the id of the mission event that the call creates, and its idempotency key. */
-const eventInputSchema = z.object({ missionId: idSchema, eventId: idSchema });
+const eventInputSchema = z.object({ missionId: idSchema, eventId: idSchema, attemptNumber });
 
 export const missionCallables = {
   createMission: {
-    input: z.object({ id: idSchema, request: missionRequestSchema }),
+    input: z.object({ id: idSchema, attemptNumber, request: missionRequestSchema }),
     output: z.object({ reference: z.string() }),
   },
   updateMissionRequest: {
-    input: eventInputSchema.extend({ request: missionRequestSchema }),
+    input: editCommandSchema.extend({ missionId: idSchema, request: missionRequestSchema }),
+    output: z.null(),
+  },
+  correctFee: {
+    input: editCommandSchema.extend({
+      missionId: idSchema,
+      priceCents: priceCentsSchema,
+      reason: reasonSchema,
+    }),
+    output: z.null(),
+  },
+  acknowledgeChanges: {
+    input: z.object({
+      missionId: idSchema,
+      assignmentId: idSchema.nullable(),
+      revision: z.int().min(0),
+    }),
     output: z.null(),
   },
   transitionMission: {
@@ -57,9 +88,56 @@ export const missionCallables = {
       assignmentSchema.extend({ action: z.literal('assign') }),
       assignmentSchema.extend({ action: z.literal('reassign'), reason: reasonSchema }),
       baseTransitionSchema.extend({
-        action: missionActionSchema.exclude(['assign', 'reassign', 'unassign']),
+        ...missionClosureSchema.shape,
+        action: z.literal('close'),
+        reason: reasonSchema,
+        payCents: priceCentsSchema,
+        /** `null` charges the client nothing. */
+        chargeCents: priceCentsSchema.nullable(),
+      }),
+      baseTransitionSchema.extend({
+        action: missionActionSchema.extract([
+          'accept',
+          'decline',
+          ...custodyActionSchema.options,
+          'cancel',
+        ]),
       }),
     ]),
+    output: z.null(),
+  },
+  reportCustody: {
+    input: eventInputSchema.extend({
+      assignmentId: idSchema,
+      action: custodyActionSchema,
+      seenRevision: z.int().min(0),
+      occurredAt: timestampSchema,
+    }),
+    output: z.object({ state: custodyStateSchema }),
+  },
+  settleCustody: {
+    input: eventInputSchema.extend({
+      assignmentId: idSchema,
+      decision: z.enum(['accept', 'keep']),
+      /** For `keep`, the optional pay. For `accept`, the fee, if the server has no copy of it. */
+      amountCents: priceCentsSchema.nullable(),
+    }),
+    output: z.null(),
+  },
+  reportArrival: {
+    input: eventInputSchema.extend({ ...arrivalSchema.shape, occurredAt: timestampSchema }),
+    output: z.null(),
+  },
+  replyToProblem: {
+    input: eventInputSchema.extend({ problemId: idSchema, message: replySchema }),
+    output: z.null(),
+  },
+  markProblemHandled: {
+    input: z.object({ missionId: idSchema, problemId: idSchema }),
+    output: z.null(),
+  },
+  upgradeMission: {
+    input: z.object({ missionId: idSchema }),
     output: z.null(),
   },
   reportProblem: {
@@ -96,7 +174,10 @@ export const missionCallables = {
     output: z.null(),
   },
   clearMissionFlag: {
-    input: z.object({ missionId: idSchema, flag: missionFlagSchema }),
+    input: z.object({
+      missionId: idSchema,
+      flag: missionFlagSchema.exclude(['problem_reported', 'custody_reported']),
+    }),
     output: z.null(),
   },
 };

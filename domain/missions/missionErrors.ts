@@ -1,6 +1,16 @@
 export const missionErrors = {
   mission_cancelled: 'This mission was cancelled.',
   mission_completed: 'This mission is already completed.',
+  mission_closed: 'Dispatch has ended this mission.',
+  mission_changed: 'This mission was changed since you last saw it.',
+  driver_removed: 'You’re no longer a member of the company that runs this mission.',
+  pickup_locked: 'The car has been picked up, so the vehicle and the pickup can’t change.',
+  outcome_impossible: 'The car has been picked up, so this wasn’t a wasted trip.',
+  mission_invoiced: 'This transfer is already on an invoice. Correct it there instead.',
+  fee_required: 'Enter the fee that was agreed with this driver.',
+  custody_settled: 'Someone has already settled this report.',
+  custody_superseded: 'Another driver has taken the car since, so this work can’t be accepted.',
+  custody_driver_removed: 'This driver has left your team. Invite them again to accept their work.',
   mission_reassigned: 'This mission is no longer assigned to you.',
   assignment_changed:
     'Someone else has just changed this mission’s driver. Check it and try again.',

@@ -1,21 +1,11 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../common';
 import { inspectionKindSchema, odometerKmSchema } from '../inspections/inspection';
-
-export const problemTypeSchema = z.enum([
-  'vehicle_not_ready',
-  'breakdown',
-  'accident',
-  'recipient_absent',
-]);
-export type ProblemType = z.infer<typeof problemTypeSchema>;
-
-export const PROBLEM_TYPE_LABELS: Record<ProblemType, string> = {
-  vehicle_not_ready: 'Vehicle not ready',
-  breakdown: 'Breakdown',
-  accident: 'Accident',
-  recipient_absent: 'Recipient absent',
-};
+import { coordinatesSchema } from '../places/coordinates';
+import type { StopKind } from '../places/place';
+import { custodyActionSchema, custodyStateSchema } from './mission';
+import { problemTypeSchema } from './problem';
+import { requestChangeSchema } from './requestChange';
 
 const baseEventSchema = z.object({
   id: idSchema,
@@ -27,8 +17,21 @@ const baseEventSchema = z.object({
   recordedAt: timestampSchema,
 });
 
+export const arrivalSchema = z.object({
+  stopKind: z.enum(['pickup', 'drop']),
+  position: coordinatesSchema.nullable(),
+});
+
 export const missionEventSchema = z.discriminatedUnion('type', [
   baseEventSchema.extend({ type: z.literal('problem_reported'), problemType: problemTypeSchema }),
+  baseEventSchema.extend({ type: z.literal('problem_replied'), problemId: idSchema }),
+  baseEventSchema.extend({ type: z.literal('arrived'), ...arrivalSchema.shape }),
+  baseEventSchema.extend({ type: z.literal('custody_reported'), action: custodyActionSchema }),
+  baseEventSchema.extend({
+    type: z.literal('custody_settled'),
+    driverName: z.string(),
+    state: custodyStateSchema.exclude(['open']),
+  }),
   baseEventSchema.extend({
     type: z.literal('reassigned'),
     previousDriverName: z.string(),
@@ -41,10 +44,40 @@ export const missionEventSchema = z.discriminatedUnion('type', [
     odometerKm: odometerKmSchema,
   }),
   baseEventSchema.extend({ type: z.literal('photos_marked_failed'), photoIds: z.array(idSchema) }),
-  baseEventSchema.extend({ type: z.literal('request_edited') }),
+  baseEventSchema.extend({
+    type: z.literal('request_edited'),
+    /** Empty in format version 1, where `reason` names the fields. */
+    changes: z.array(requestChangeSchema).default([]),
+  }),
   baseEventSchema.extend({ type: z.literal('signed_remotely') }),
 ]);
 export type MissionEvent = z.infer<typeof missionEventSchema>;
+export type MissionEventOf<Type extends MissionEvent['type']> = Extract<
+  MissionEvent,
+  { type: Type }
+>;
+
+/** Their text may name the driver's pay. `firestore.rules` hides the same types from clients. */
+const PRIVATE_EVENT_TYPES: readonly MissionEvent['type'][] = [
+  'problem_reported',
+  'problem_replied',
+];
+
+export const PUBLIC_EVENT_TYPES = missionEventSchema.options
+  .map((schema) => schema.shape.type.value)
+  .filter((type) => !PRIVATE_EVENT_TYPES.includes(type));
+
+/** Returns the last arrival of `driverId` at the stop. A changed drop-off has a second one. */
+export function findArrival(
+  events: readonly MissionEvent[],
+  stopKind: StopKind,
+  driverId: string | null,
+): MissionEventOf<'arrived'> | undefined {
+  return events
+    .filter((event) => event.type === 'arrived')
+    .sort((first, second) => first.recordedAt - second.recordedAt)
+    .findLast((event) => event.stopKind === stopKind && event.actorId === driverId);
+}
 
 /** Stored apart from the mission, which clients read, because it may name the driver's pay. */
 export const declineReasonSchema = z.object({

@@ -1,8 +1,9 @@
+import { buildMission } from '@/test/support/builders';
 import {
   buildCorrectionEvent,
   buildProblemEvent,
   buildStatusChange,
-} from '../../test/support/missionBuilders';
+} from '@/test/support/missionBuilders';
 import { getMissionHistory } from './missionHistory';
 
 describe('getMissionHistory', () => {
@@ -13,20 +14,22 @@ describe('getMissionHistory', () => {
     ];
     const events = [buildProblemEvent({ occurredAt: 5, recordedAt: 2 })];
 
-    const titles = getMissionHistory({ statusHistory }, events).map(({ title }) => title);
+    const titles = getMissionHistory(buildMission({ statusHistory }), events).map(
+      ({ title }) => title,
+    );
 
     expect(titles).toEqual(['In transit', 'Problem reported: breakdown', 'Delivered']);
   });
 
   test('names both readings of a correction', () => {
     const events = [buildCorrectionEvent({ previousOdometerKm: 900, odometerKm: 90 })];
-    expect(getMissionHistory({ statusHistory: [] }, events)).toMatchObject([
+    expect(getMissionHistory(buildMission(), events)).toMatchObject([
       { title: 'Departure odometer corrected from 900 to 90 km' },
     ]);
   });
 
   test('omits the status change of a reassignment, which has its own event', () => {
     const statusHistory = [buildStatusChange({ action: 'reassign' })];
-    expect(getMissionHistory({ statusHistory }, [])).toEqual([]);
+    expect(getMissionHistory(buildMission({ statusHistory }), [])).toEqual([]);
   });
 });

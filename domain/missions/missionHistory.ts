@@ -1,8 +1,12 @@
 import { formatCount } from '../common';
 import { INSPECTION_KIND_LABELS } from '../inspections/inspection';
+import { STOP_KIND_LABELS } from '../places/place';
+import { CLOSURE_OUTCOME_LABELS } from './closure';
+import { CUSTODY_ACTION_LABELS } from './custody';
 import type { Mission, StatusChange } from './mission';
-import { PROBLEM_TYPE_LABELS, type MissionEvent } from './missionEvent';
+import type { MissionEvent } from './missionEvent';
 import { MISSION_STATUS_LABELS } from './missionStatus';
+import { PROBLEM_TYPE_LABELS, type ProblemType } from './problem';
 
 export interface MissionHistoryEntry {
   id: string;
@@ -14,16 +18,36 @@ export interface MissionHistoryEntry {
   recordedAt: number;
 }
 
-function getChangeTitle({ action, status, driverName }: StatusChange): string {
-  if (action === 'assign') return `Assigned to ${driverName}`;
+function getChangeTitle(
+  { action, status, driverName }: StatusChange,
+  { closure }: Mission,
+): string {
+  if (action === 'assign' || action === 'reassign') return `Assigned to ${driverName}`;
   if (action === 'decline') return 'Declined';
+  if (action === 'close' && closure) {
+    return `Closed: ${CLOSURE_OUTCOME_LABELS[closure.outcome].toLowerCase()}`;
+  }
   return action === 'unassign' ? 'Driver removed' : MISSION_STATUS_LABELS[status];
+}
+
+function getProblemTitle(problemType: ProblemType): string {
+  return `Problem reported: ${PROBLEM_TYPE_LABELS[problemType].toLowerCase()}`;
 }
 
 function getEventTitle(event: MissionEvent): string {
   switch (event.type) {
     case 'problem_reported':
-      return `Problem reported: ${PROBLEM_TYPE_LABELS[event.problemType].toLowerCase()}`;
+      return getProblemTitle(event.problemType);
+    case 'problem_replied':
+      return 'Dispatch replied';
+    case 'arrived':
+      return `Arrived at the ${STOP_KIND_LABELS[event.stopKind].toLowerCase()}`;
+    case 'custody_reported':
+      return `${event.actorName} ${CUSTODY_ACTION_LABELS[event.action]} before hearing of a change`;
+    case 'custody_settled':
+      return event.state === 'accepted'
+        ? `${event.driverName}’s work accepted`
+        : `${event.driverName}’s part ended`;
     case 'reassigned':
       return `Reassigned from ${event.previousDriverName} to ${event.driverName}`;
     case 'odometer_corrected': {
@@ -39,19 +63,33 @@ function getEventTitle(event: MissionEvent): string {
   }
 }
 
+/** A restoration, and the replacement of one driver by another, also have an event that says more. */
+function isDescribedByEvent({ action }: StatusChange, previous: StatusChange | undefined): boolean {
+  return action === 'restore' || (action === 'reassign' && previous?.driverName !== null);
+}
+
 /** Returns status changes and events in the order in which the server recorded them. */
 export function getMissionHistory(
-  mission: Pick<Mission, 'statusHistory'>,
+  mission: Mission,
   events: readonly MissionEvent[],
 ): MissionHistoryEntry[] {
   const changeEntries = mission.statusHistory
-    // A reassignment also has an event, which names both drivers.
-    .filter((change) => change.action !== 'reassign')
+    .filter((change, index, history) => !isDescribedByEvent(change, history[index - 1]))
     .map((change) => ({
       ...change,
       id: change.commandId,
       kind: change.action,
-      title: getChangeTitle(change),
+      title: getChangeTitle(change, mission),
+    }));
+  // A client cannot read a problem's event, so its summary takes the event's position.
+  const problemEntries = mission.problems
+    .filter((problem) => !events.some((event) => event.id === problem.id))
+    .map((problem) => ({
+      ...problem,
+      kind: 'problem_reported' as const,
+      title: getProblemTitle(problem.problemType),
+      actorName: problem.driverName,
+      reason: null,
     }));
   const eventEntries = events.map((event) => ({
     ...event,
@@ -59,7 +97,7 @@ export function getMissionHistory(
     title: getEventTitle(event),
     reason: event.reason || null,
   }));
-  return [...changeEntries, ...eventEntries].sort(
+  return [...changeEntries, ...problemEntries, ...eventEntries].sort(
     (first, second) => first.recordedAt - second.recordedAt,
   );
 }

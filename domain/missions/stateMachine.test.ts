@@ -56,9 +56,15 @@ describe('canPerformAction', () => {
 });
 
 describe('canEditRequest', () => {
-  test('holds until the driver accepts', () => {
-    const statuses = missionStatusSchema.options.filter((status) => canEditRequest({ status }));
-    expect(statuses).toEqual(['requested', 'assigned']);
+  test.each([
+    ['client', ['requested', 'assigned']],
+    ['dispatcher', ['requested', 'assigned', 'accepted', 'picked_up', 'in_transit']],
+    ['driver', []],
+  ] as const)('holds for a %s in %j', (role, expectedStatuses) => {
+    const statuses = missionStatusSchema.options.filter((status) =>
+      canEditRequest({ status }, role),
+    );
+    expect(statuses).toEqual(expectedStatuses);
   });
 });
 

@@ -20,7 +20,7 @@ import {
 /** Returns the reason for refusing a transition, or `null` if the precondition holds. */
 type Precondition = (mission: Mission, records: MissionRecords) => ErrorCode | null;
 
-/** `system` is the server, acting on a driver's removal. */
+/** `system` is the server, acting on a driver's removal or on the settlement of a custody report. */
 export type MissionActor = AppRole | 'system';
 
 interface Transition {
@@ -86,6 +86,13 @@ const TRANSITIONS: readonly Transition[] = [
   { action: 'reassign', from: ['assigned', 'accepted'], to: 'assigned', actors: ['dispatcher'] },
   { action: 'reassign', from: STARTED_STATUSES, to: null, actors: ['dispatcher'] },
   { action: 'unassign', from: ['assigned', 'accepted'], to: 'requested', actors: ['system'] },
+  { action: 'unassign', from: STARTED_STATUSES, to: null, actors: ['system'] },
+  {
+    action: 'close',
+    from: ['accepted', ...STARTED_STATUSES],
+    to: 'closed',
+    actors: ['dispatcher'],
+  },
 ];
 
 export function findTransition(mission: Pick<Mission, 'status'>, action: MissionAction) {
@@ -121,6 +128,15 @@ export function checkPreconditions(
   return null;
 }
 
-export function canEditRequest(mission: Pick<Mission, 'status'>): boolean {
-  return hasStatus(mission, ['requested', 'assigned']);
+/** A client edits until the driver accepts, and a dispatcher until delivery. */
+export function canEditRequest(mission: Pick<Mission, 'status'>, role: AppRole): boolean {
+  if (role === 'client') return hasStatus(mission, ['requested', 'assigned']);
+  return (
+    role === 'dispatcher' && hasStatus(mission, [...UNSTARTED_STATUSES, 'picked_up', 'in_transit'])
+  );
+}
+
+/** Whether the vehicle and the pickup's address can still change. */
+export function canEditPickup(mission: Pick<Mission, 'status'>): boolean {
+  return hasStatus(mission, UNSTARTED_STATUSES);
 }

@@ -1,7 +1,12 @@
-import type { MissionEvent, MissionRecords, StatusChange } from '@/domain';
+import type {
+  CustodyReport,
+  MissionEvent,
+  MissionEventOf,
+  MissionRecords,
+  ProblemSummary,
+  StatusChange,
+} from '@/domain';
 import { buildInspection, buildRequiredPhotos, buildSignature } from './builders';
-
-type EventOf<Type extends MissionEvent['type']> = Extract<MissionEvent, { type: Type }>;
 
 /** The mission fields that lock the inspections of `buildCompleteRecords`. */
 export const LOCKED_INSPECTION_IDS = {
@@ -29,7 +34,7 @@ export function buildStatusChange(overrides: Partial<StatusChange> = {}): Status
 }
 
 export function buildProblemEvent(
-  overrides: Partial<EventOf<'problem_reported'>> = {},
+  overrides: Partial<MissionEventOf<'problem_reported'>> = {},
 ): MissionEvent {
   return {
     ...DRIVER_ACTION,
@@ -42,8 +47,38 @@ export function buildProblemEvent(
   };
 }
 
+/** Builds the summary of `buildProblemEvent`'s default. */
+export function buildProblemSummary(overrides: Partial<ProblemSummary> = {}): ProblemSummary {
+  const { actorId, actorName, ...times } = DRIVER_ACTION;
+  return {
+    ...times,
+    id: 'problem-1',
+    problemType: 'breakdown',
+    driverId: actorId,
+    driverName: actorName,
+    repliedAt: null,
+    handledAt: null,
+    ...overrides,
+  };
+}
+
+export function buildCustodyReport(overrides: Partial<CustodyReport> = {}): CustodyReport {
+  return {
+    eventId: 'custody-1',
+    assignmentId: 'assignment-1',
+    driverId: 'driver-1',
+    driverName: 'Tomas Verbeke',
+    driverPhone: '+32 470 00 41 07',
+    action: 'pick_up',
+    occurredAt: DRIVER_ACTION.occurredAt,
+    seenRevision: 0,
+    state: 'open',
+    ...overrides,
+  };
+}
+
 export function buildCorrectionEvent(
-  overrides: Partial<EventOf<'odometer_corrected'>> = {},
+  overrides: Partial<MissionEventOf<'odometer_corrected'>> = {},
 ): MissionEvent {
   return {
     ...DRIVER_ACTION,

@@ -1,8 +1,12 @@
-export { clearMissionFlag } from './missionFlags';
 export { correctOdometer } from './correctOdometer';
 export { createMission } from './createMission';
 export { markPhotosFailed } from './markPhotosFailed';
-export { reportProblem } from './reportProblem';
+export { correctFee } from './missionFees';
+export { clearMissionFlag } from './missionFlags';
+export { markProblemHandled, replyToProblem, reportProblem, upgradeMission } from './problems';
+export { reportArrival } from './reportArrival';
+export { reportCustody } from './reportCustody';
+export { acknowledgeChanges, updateMissionRequest } from './requestEdits';
+export { settleCustody } from './settleCustody';
 export { signDelivery } from './signDelivery';
 export { transitionMission } from './transitionMission';
-export { updateMissionRequest } from './updateMissionRequest';

@@ -1,10 +1,4 @@
-import {
-  AppError,
-  getMissionSearchKeys,
-  vehicleDetailsSchema,
-  type MissionRequest,
-  type Vehicle,
-} from '@/domain';
+import { AppError, vehicleDetailsSchema, type Vehicle } from '@/domain';
 
 export function assertVehicleActive(vehicle: Vehicle): void {
   if (vehicle.archivedAt === null) return;
@@ -13,13 +7,7 @@ export function assertVehicleActive(vehicle: Vehicle): void {
   });
 }
 
-/** Returns the fields of a mission that follow from its request. */
-export function getRequestFields(reference: string, request: MissionRequest, vehicle: Vehicle) {
-  const fields = {
-    ...request,
-    reference,
-    fleetId: vehicle.fleetId,
-    vehicle: vehicleDetailsSchema.parse(vehicle),
-  };
-  return { ...fields, searchKeys: getMissionSearchKeys(fields) };
+/** Returns a mission's copy of `vehicle`. */
+export function getVehicleFields(vehicle: Vehicle) {
+  return { fleetId: vehicle.fleetId, vehicle: vehicleDetailsSchema.parse(vehicle) };
 }

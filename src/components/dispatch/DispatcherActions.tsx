@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { canPerformAction, type Mission } from '@/domain';
+import { canPerformAction, getOpenCustodyReports, getOpenProblems, type Mission } from '@/domain';
 import { Button, type ButtonProps } from '@/src/components/ui';
 import type { MissionDetail } from '@/src/hooks/useMissionDetail';
 import { AssignSheet } from './assign/AssignSheet';
 import { CorrectOdometerSheet } from './exceptions/CorrectOdometerSheet';
+import { CustodyNotice } from './exceptions/CustodyNotice';
 import { FlagNotice } from './exceptions/FlagNotice';
 import { MarkPhotosFailedSheet } from './exceptions/MarkPhotosFailedSheet';
+import { ProblemNotice } from './exceptions/ProblemNotice';
 
 type OpenSheet = { type: 'assign'; mission: Mission } | { type: 'odometer' | 'photos' };
 
@@ -42,9 +44,22 @@ export function DispatcherActions({ mission, records }: MissionDetail) {
 
   return (
     <>
-      {mission.flags.map((flag) => (
-        <FlagNotice key={flag} mission={mission} events={records.events} flag={flag} />
+      {getOpenCustodyReports(mission).map((report) => (
+        <CustodyNotice
+          key={report.assignmentId}
+          mission={mission}
+          records={records}
+          report={report}
+        />
       ))}
+      {getOpenProblems(mission).map((problem) => (
+        <ProblemNotice key={problem.id} mission={mission} records={records} problem={problem} />
+      ))}
+      {mission.flags
+        .filter((flag) => flag !== 'problem_reported' && flag !== 'custody_reported')
+        .map((flag) => (
+          <FlagNotice key={flag} mission={mission} flag={flag} onAssign={openAssignSheet} />
+        ))}
       {buttons.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {buttons.map((button) => (

@@ -61,10 +61,13 @@ describe('content', () => {
 
   test('a problem’s photo opens from the timeline', async () => {
     const problem = { ...buildEventFields('Flat tyre.'), actorId: 'driver-1' };
-    await openDetail({
-      missionEvents: [{ ...problem, type: 'problem_reported', problemType: 'breakdown' }],
-      photos: [buildPhoto({ angle: 'problem', missionEventId: problem.id })],
-    });
+    await openDetail(
+      {
+        missionEvents: [{ ...problem, type: 'problem_reported', problemType: 'breakdown' }],
+        photos: [buildPhoto({ angle: 'problem', missionEventId: problem.id })],
+      },
+      MEMBERS.dispatcher,
+    );
 
     await pressControl('Problem photo 1');
 

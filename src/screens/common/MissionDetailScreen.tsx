@@ -39,7 +39,11 @@ import {
   toOptions,
 } from '@/src/components/ui';
 import { useDocument } from '@/src/hooks/data/documentHooks';
-import { useMissionRecords, type MissionDetail } from '@/src/hooks/useMissionDetail';
+import {
+  useMissionRecords,
+  useMissionUpgrade,
+  type MissionDetail,
+} from '@/src/hooks/useMissionDetail';
 import { useActiveRole } from '@/src/hooks/useSession';
 import type { ScreenProps } from '@/src/navigation/Stack';
 import { queryMission } from '@/src/store/queries/missionQueries';
@@ -120,8 +124,9 @@ function MissionTabs(detail: MissionDetail) {
 /** The records have their own `QueryBoundary`, so a cached mission renders before they load. */
 function MissionDetailContent({ mission }: { mission: Mission }) {
   const { appRole } = useActiveRole();
-  const recordsResult = useMissionRecords(mission.id);
+  const recordsResult = useMissionRecords(mission);
   const [mainAction, ...otherActions] = useDetailActions(mission, recordsResult.data);
+  useMissionUpgrade(mission);
 
   return (
     <Screen

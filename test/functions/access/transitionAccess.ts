@@ -7,7 +7,7 @@ import { storeRecordedMission } from './storeRecordedMission';
 type TransitionCase = AccessCase<'transitionMission'>;
 
 function createTransitionCase(
-  action: Exclude<MissionAction, 'unassign'>,
+  action: Exclude<MissionAction, 'unassign' | 'restore'>,
   status: MissionStatus,
   allowed: CallerKind[],
 ): TransitionCase {
@@ -28,6 +28,10 @@ function createTransitionCase(
         reason: 'Plans changed.',
         driverId: callers.users.unassignedDriver.id,
         priceCents: 15_000,
+        outcome: 'left_at_garage',
+        place: mission.pickup,
+        payCents: 4500,
+        chargeCents: 6000,
       };
     },
   };
@@ -37,6 +41,7 @@ export const TRANSITION_ACCESS: [TransitionCase, ...TransitionCase[]] = [
   createTransitionCase('assign', 'requested', ['dispatcher']),
   createTransitionCase('reassign', 'accepted', ['dispatcher']),
   createTransitionCase('cancel', 'accepted', CLIENT_ORG_USERS),
+  createTransitionCase('close', 'in_transit', ['dispatcher']),
   createTransitionCase('accept', 'assigned', ['driver']),
   createTransitionCase('decline', 'assigned', ['driver']),
   createTransitionCase('pick_up', 'accepted', ['driver']),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { readStoredDocument } from '@/dev/emulators/adminDatabase';
+import { readStoredDocument, storeDocuments } from '@/dev/emulators/adminDatabase';
 import { sendTransition } from '@/dev/seed/missions/sendTransition';
+import type { Mission } from '@/domain';
 import { queryDeclineReason } from '@/src/store/queries/dispatchQueries';
 import {
   createTestCompany,
@@ -12,7 +13,10 @@ import type { TestUser } from '@/test/support/emulator/createTestUser';
 import {
   assignDriver,
   createSecondDriver,
+  editRequest,
+  readEmailRecipients,
   readEvents,
+  readFee,
   readStoredMission,
   reassignDriver,
 } from './missionFixtures';
@@ -65,6 +69,140 @@ describe('assign', () => {
     const mission = await storeMission(company, { status: 'requested' });
     const result = assignDriver(company.clientAdmin, mission, company.driver);
     await expect(result).rejects.toMatchObject({ code: 'permission_denied' });
+  });
+});
+
+test('assign refuses a request that was edited since the dispatcher saw it', async () => {
+  const mission = await storeMission(company, { status: 'requested' });
+  await editRequest(company.client, mission, { drop: { ...mission.drop, lat: 43.3, lng: 5.37 } });
+
+  const result = assignDriver(company.dispatcher, mission, company.driver);
+
+  await expect(result).rejects.toMatchObject({ code: 'revision_conflict' });
+});
+
+describe('an assignment whose reply was lost', () => {
+  async function assignOnce() {
+    const mission = await storeMission(company, { status: 'requested' });
+    const command = {
+      action: 'assign',
+      commandId: randomUUID(),
+      driverId: company.driver.id,
+      priceCents: 15_000,
+      attemptNumber: 1,
+    } as const;
+    await sendTransition(company.dispatcher, mission, command);
+    const retry = (changes: { driverId?: string; priceCents?: number; attemptNumber?: number }) =>
+      sendTransition(company.dispatcher, mission, { ...command, attemptNumber: 2, ...changes });
+    return { mission, retry };
+  }
+
+  test('succeeds again without a second email', async () => {
+    const { mission, retry } = await assignOnce();
+
+    await retry({});
+
+    expect(await readEmailRecipients(mission, 'driver_assigned')).toEqual([company.driver.email]);
+  });
+
+  test('stores a corrected fee', async () => {
+    const { mission, retry } = await assignOnce();
+
+    await retry({ priceCents: 16_000 });
+
+    expect(await readFee(mission)).toMatchObject({ priceCents: 16_000 });
+  });
+
+  test('stores a corrected driver', async () => {
+    const { mission, retry } = await assignOnce();
+
+    await retry({ driverId: secondDriver.id });
+
+    expect(await readStoredMission(mission)).toMatchObject({ driverId: secondDriver.id });
+  });
+
+  test('ignores the first attempt when it arrives after its correction', async () => {
+    const { mission, retry } = await assignOnce();
+    await retry({ priceCents: 16_000 });
+
+    await retry({ attemptNumber: 1 });
+
+    expect(await readFee(mission)).toMatchObject({ priceCents: 16_000 });
+  });
+
+  test('refuses a correction after another command has replaced the driver', async () => {
+    const { mission, retry } = await assignOnce();
+    await reassignDriver(company.dispatcher, await readStoredMission(mission), secondDriver);
+
+    await expect(retry({ priceCents: 16_000 })).rejects.toMatchObject({
+      code: 'assignment_changed',
+    });
+  });
+});
+
+describe('correctFee', () => {
+  function correctFee(mission: Mission, priceCents = 17_500) {
+    const { id: missionId, revision: expectedRevision } = mission;
+    const reason = 'A detour by Ghent.';
+    return company.dispatcher.call('correctFee', {
+      missionId,
+      expectedRevision,
+      priceCents,
+      reason,
+    });
+  }
+
+  test('stores the change with the fee', async () => {
+    const mission = await storeMission(company);
+
+    await correctFee(mission);
+
+    expect(await readFee(mission)).toMatchObject({
+      priceCents: 17_500,
+      feeChanges: [{ previousPriceCents: 15_000, reason: 'A detour by Ghent.' }],
+    });
+  });
+
+  test('writes neither the amount nor the reason where a client reads', async () => {
+    const mission = await storeMission(company);
+
+    await correctFee(mission);
+
+    const publicData = [await readStoredMission(mission), await readEvents(mission)];
+    expect(JSON.stringify(publicData)).not.toMatch(/:17500\b|detour/);
+  });
+
+  test('emails the driver only', async () => {
+    const mission = await storeMission(company);
+
+    await correctFee(mission);
+
+    expect(await readEmailRecipients(mission, 'fee_changed')).toEqual([company.driver.email]);
+  });
+
+  test('refuses a dispatcher who has not seen another correction', async () => {
+    const mission = await storeMission(company);
+    await correctFee(mission);
+
+    await expect(correctFee(mission, 16_000)).rejects.toMatchObject({ code: 'revision_conflict' });
+  });
+
+  test('refuses an invoiced fee', async () => {
+    const mission = await storeMission(company, { status: 'completed' });
+    await storeDocuments('missionPrices', [
+      { ...(await readFee(mission))!, invoiceId: 'invoice-1' },
+    ]);
+
+    await expect(correctFee(mission)).rejects.toMatchObject({ code: 'mission_invoiced' });
+  });
+
+  test('refuses an accept of the previous fee', async () => {
+    const mission = await storeMission(company, { status: 'assigned' });
+    await correctFee(mission);
+
+    const result = sendTransition(company.driver, mission, { action: 'accept' });
+
+    await expect(result).rejects.toMatchObject({ code: 'mission_changed' });
   });
 });
 

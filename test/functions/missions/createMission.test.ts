@@ -3,7 +3,7 @@ import { storeDocuments } from '@/dev/emulators/adminDatabase';
 import type { MissionRequest } from '@/domain';
 import { buildMissionRequest } from '@/test/support/builders';
 import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
-import { readStoredMission } from './missionFixtures';
+import { editRequest, readStoredMission } from './missionFixtures';
 
 let company: TestCompany;
 
@@ -41,6 +41,28 @@ describe('createMission', () => {
     const firstResult = await company.client.call('createMission', input);
 
     expect(await company.client.call('createMission', input)).toEqual(firstResult);
+  });
+
+  test('stores a request that was corrected after a lost reply', async () => {
+    const input = buildInput({ notes: 'Bay 21.' });
+    await company.client.call('createMission', input);
+
+    await company.client.call('createMission', {
+      ...input,
+      request: { ...input.request, notes: 'Bay 12.' },
+    });
+
+    expect(await readStoredMission(input)).toMatchObject({ notes: 'Bay 12.' });
+  });
+
+  test('keeps another user’s edit when the creation is replayed', async () => {
+    const input = buildInput();
+    await company.client.call('createMission', input);
+    await editRequest(company.dispatcher, await readStoredMission(input), { notes: 'Bay 3.' });
+
+    await company.client.call('createMission', input);
+
+    expect(await readStoredMission(input)).toMatchObject({ notes: 'Bay 3.' });
   });
 
   test('refuses the id of another user’s mission', async () => {

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readStoredDocument, readStoredDocuments } from '@/dev/emulators/adminDatabase';
 import { sendTransition } from '@/dev/seed/missions/sendTransition';
-import type { Mission } from '@/domain';
+import {
+  missionRequestSchema,
+  type CustodyAction,
+  type Mission,
+  type MissionRequest,
+} from '@/domain';
 import { createTestMember, type TestCompany } from '@/test/support/emulator/createTestCompany';
 import type { TestUser } from '@/test/support/emulator/createTestUser';
 import { readEmailLogs } from '@/test/support/emulator/readInbox';
@@ -45,5 +50,45 @@ export function reassignDriver(dispatcher: TestUser, mission: Mission, driver: T
     driverId: driver.id,
     priceCents: 9_000,
     reason: 'The driver is ill.',
+  });
+}
+
+/** Sends the request of `mission`, as `user` saw it, with `changes`. */
+export function editRequest(user: TestUser, mission: Mission, changes: Partial<MissionRequest>) {
+  return user.call('updateMissionRequest', {
+    missionId: mission.id,
+    expectedRevision: mission.revision,
+    request: missionRequestSchema.parse({ ...mission, ...changes }),
+  });
+}
+
+export function readFee({ id }: Pick<Mission, 'id'>) {
+  return readStoredDocument('missionPrices', id);
+}
+
+/** Builds the custody report of a driver who last saw `mission`. */
+export function buildCustodyInput(mission: Mission, action: CustodyAction = 'pick_up') {
+  return {
+    ...createEventIds(mission),
+    assignmentId: mission.assignmentId!,
+    action,
+    seenRevision: mission.revision,
+    occurredAt: Date.now(),
+  };
+}
+
+/** Settles the report about the assignment that `mission` had. */
+export function settleCustody(
+  dispatcher: TestUser,
+  mission: Mission,
+  decision: 'accept' | 'keep',
+  fields: { eventId?: string; amountCents?: number } = {},
+) {
+  return dispatcher.call('settleCustody', {
+    ...createEventIds(mission),
+    assignmentId: mission.assignmentId!,
+    decision,
+    amountCents: null,
+    ...fields,
   });
 }

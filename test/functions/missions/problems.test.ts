@@ -1,11 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import type { Mission } from '@/domain';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import { getOpenProblems, type Mission } from '@/domain';
+import {
+  queryMission,
+  queryMissionEvents,
+  queryPublicEvents,
+  queryPublicPhotos,
+} from '@/src/store/queries/missionQueries';
+import { buildPhoto } from '@/test/support/builders';
 import {
   createTestCompany,
   storeMission,
   type TestCompany,
 } from '@/test/support/emulator/createTestCompany';
-import { createEventIds, readEvents, readStoredMission } from './missionFixtures';
+import {
+  createEventIds,
+  readEmailRecipients,
+  readEvents,
+  readStoredMission,
+} from './missionFixtures';
 
 let company: TestCompany;
 
@@ -22,7 +35,44 @@ function buildProblem(mission: Mission) {
   } as const;
 }
 
+function markHandled({ missionId, eventId }: { missionId: string; eventId: string }) {
+  return company.dispatcher.call('markProblemHandled', { missionId, problemId: eventId });
+}
+
+async function storeMissionWithProblem() {
+  const mission = await storeMission(company, { status: 'in_transit' });
+  const problem = buildProblem(mission);
+  await company.driver.call('reportProblem', problem);
+  return { mission, problem };
+}
+
 describe('reportProblem', () => {
+  test('emails the dispatchers and nobody else', async () => {
+    const { mission } = await storeMissionWithProblem();
+    expect(await readEmailRecipients(mission, 'problem_reported')).toEqual([
+      company.dispatcher.email,
+    ]);
+  });
+
+  test('does not reopen a handled problem', async () => {
+    const { mission, problem } = await storeMissionWithProblem();
+    await markHandled(problem);
+
+    await company.driver.call('reportProblem', { ...buildProblem(mission), problemType: 'other' });
+
+    expect(getOpenProblems(await readStoredMission(mission))).toMatchObject([
+      { problemType: 'other' },
+    ]);
+  });
+
+  test('replaces the note that a retry corrects', async () => {
+    const { mission, problem } = await storeMissionWithProblem();
+
+    await company.driver.call('reportProblem', { ...problem, note: 'Two flat tyres.' });
+
+    expect(await readEvents(mission)).toMatchObject([{ reason: 'Two flat tyres.' }]);
+  });
+
   test('flags the mission and keeps its status', async () => {
     const mission = await storeMission(company, { status: 'in_transit' });
 
@@ -55,10 +105,7 @@ describe('reportProblem', () => {
     const mission = await storeMission(company);
     const problem = buildProblem(mission);
     await company.driver.call('reportProblem', problem);
-    await company.dispatcher.call('clearMissionFlag', {
-      missionId: mission.id,
-      flag: 'problem_reported',
-    });
+    await markHandled(problem);
 
     await company.driver.call('reportProblem', problem);
 
@@ -79,6 +126,82 @@ describe('reportProblem', () => {
     const result = company.client.call('reportProblem', buildProblem(await storeMission(company)));
     await expect(result).rejects.toMatchObject({ code: 'permission_denied' });
   });
+});
+
+test('markProblemHandled keeps the flag while another problem is open', async () => {
+  const { mission, problem } = await storeMissionWithProblem();
+  await company.driver.call('reportProblem', buildProblem(mission));
+
+  await markHandled(problem);
+
+  expect((await readStoredMission(mission)).flags).toEqual(['problem_reported']);
+});
+
+describe('a problem with a reply and a photo', () => {
+  let mission: Mission;
+  let problemId: string;
+  let photoId: string;
+
+  beforeAll(async () => {
+    const report = await storeMissionWithProblem();
+    mission = report.mission;
+    problemId = report.problem.eventId;
+    photoId = randomUUID();
+    const ids = { id: photoId, missionId: mission.id, ownerId: company.driver.id };
+    await storeDocuments('photos', [
+      buildPhoto({ ...ids, angle: 'problem', missionEventId: problemId }),
+    ]);
+    await company.dispatcher.call('replyToProblem', {
+      ...createEventIds(mission),
+      problemId,
+      message: 'Help is coming.',
+    });
+  });
+
+  test('shows the driver the reply', async () => {
+    const events = await company.driver.readDocuments(queryMissionEvents(mission.id));
+    expect(events).toContainEqual(
+      expect.objectContaining({ problemId, reason: 'Help is coming.' }),
+    );
+  });
+
+  test('emails the driver the reply', async () => {
+    expect(await readEmailRecipients(mission, 'problem_replied')).toEqual([company.driver.email]);
+  });
+
+  test('shows the client its type and no text', async () => {
+    const [missions, events, photos] = await Promise.all([
+      company.client.readDocuments(queryMission(mission.id)),
+      company.client.readDocuments(queryPublicEvents(mission.id)),
+      company.client.readDocuments(queryPublicPhotos(mission.id)),
+    ]);
+
+    expect(missions).toMatchObject([{ problems: [{ problemType: 'breakdown' }] }]);
+    expect(JSON.stringify(missions)).not.toMatch(/Flat tyre|Help is coming/);
+    expect([...events, ...photos]).toEqual([]);
+  });
+
+  test.each(['missionEvents', 'photos'] as const)(
+    'refuses the client its document in %s',
+    async (collection) => {
+      const id = collection === 'photos' ? photoId : problemId;
+      const result = company.client.database.getDocument({ collection, id });
+      await expect(result).rejects.toMatchObject({ code: 'permission_denied' });
+    },
+  );
+});
+
+test('reportArrival stores the stop, the position and the device time', async () => {
+  const mission = await storeMission(company);
+  const arrival = {
+    stopKind: 'pickup',
+    position: { lat: 50.63, lng: 3.06 },
+    occurredAt: 1000,
+  } as const;
+
+  await company.driver.call('reportArrival', { ...createEventIds(mission), ...arrival });
+
+  expect(await readEvents(mission)).toMatchObject([{ type: 'arrived', ...arrival }]);
 });
 
 describe('clearMissionFlag', () => {

@@ -1,70 +1,84 @@
-import {
-  DRIVER_NEEDED_FLAGS,
-  PROBLEM_TYPE_LABELS,
-  type Mission,
-  type MissionEvent,
-  type MissionFlag,
-} from '@/domain';
+import { View } from 'react-native';
+import { DRIVER_NEEDED_FLAGS, getMembershipId, type Mission, type MissionFlag } from '@/domain';
 import { Button, Notice, useAction } from '@/src/components/ui';
-import { useDocuments } from '@/src/hooks/data/documentHooks';
+import { useDocument, useDocuments } from '@/src/hooks/data/documentHooks';
 import { useCallable } from '@/src/hooks/data/useCallable';
-import { queryDeclineReason, queryFailedEmails } from '@/src/store/queries/dispatchQueries';
+import { queryDeclineReason } from '@/src/store/queries/dispatchQueries';
 import { ATTENTION_STYLES } from '../attentionStyles';
+import { CallDriverButton } from './CallDriverButton';
 
 interface FlagNoticeProps {
   mission: Mission;
-  events: readonly MissionEvent[];
-  flag: MissionFlag;
+  /** Problems and custody reports have notices of their own. */
+  flag: Exclude<MissionFlag, 'problem_reported' | 'custody_reported'>;
+  onAssign: () => void;
 }
 
-function useFlagMessage({ mission, events, flag }: FlagNoticeProps): string {
+/** Format version 1 did not store whose transition it refused, so this is the last replaced driver. */
+function useRefusedDriver({ mission, flag }: FlagNoticeProps) {
+  const driverId =
+    mission.status === 'cancelled'
+      ? mission.driverId
+      : mission.driverIds.findLast((id) => id !== mission.driverId);
+  const id =
+    flag === 'transition_refused' && driverId && getMembershipId(mission.logisticsOrgId, driverId);
+  return useDocument(id ? { collection: 'memberships', id } : null).data;
+}
+
+function useFlagMessage({ mission, flag }: FlagNoticeProps): string {
   const decline = mission.statusHistory.findLast(({ action }) => action === 'decline');
   const declineReason = useDocuments(
     flag === 'declined' && decline ? queryDeclineReason(mission, decline.commandId) : null,
   ).data?.[0];
-  const failedEmails =
-    useDocuments(flag === 'email_failed' ? queryFailedEmails(mission) : null).data ?? [];
-  const failedAddresses = [...new Set(failedEmails.map(({ toEmail }) => toEmail))];
 
   switch (flag) {
-    case 'problem_reported':
-      return events
-        .filter((event) => event.type === 'problem_reported')
-        .map(({ problemType, reason }) =>
-          [PROBLEM_TYPE_LABELS[problemType], reason].filter(Boolean).join(': '),
-        )
-        .join('\n');
     case 'declined':
       return `${decline?.actorName ?? 'The driver'} turned it down. ${declineReason?.text ?? ''}`.trim();
     case 'driver_removed':
-      return 'The driver left your team after pickup. Choose a driver to take over.';
+      return mission.driverId === null
+        ? 'The car has been picked up, and has no driver. Choose one to take over, or end the transfer.'
+        : 'The driver left your team after pickup. Invite them again, or choose one to take over.';
     case 'transition_refused':
-      return 'A driver without signal carried on after this transfer was cancelled or reassigned. Call them.';
+      return 'A driver without signal carried on after this transfer was cancelled or reassigned.';
     case 'email_failed':
-      return `A status email didn’t reach ${failedAddresses.join(', ') || 'its recipient'}.`;
+      return 'An email about this transfer didn’t reach its recipient.';
   }
 }
 
 export function FlagNotice(props: FlagNoticeProps) {
-  const { mission, flag } = props;
+  const { mission, flag, onAssign } = props;
   const { label, icon, color } = ATTENTION_STYLES[flag];
   const clearMissionFlag = useCallable('clearMissionFlag');
   const clearing = useAction(() => clearMissionFlag({ missionId: mission.id, flag }));
   const message = useFlagMessage(props);
-  const isClearedByAssignment = DRIVER_NEEDED_FLAGS.includes(flag);
+  const refusedDriver = useRefusedDriver(props);
 
   return (
     <Notice title={label} icon={icon} color={color} message={message}>
-      {!isClearedByAssignment && (
-        <Button
-          label="Mark as handled"
-          accessibilityLabel={`Mark as handled: ${label}`}
-          variant="secondary"
-          size="small"
-          isLoading={clearing.isRunning}
-          onPress={clearing.run}
-        />
-      )}
+      <View className="flex-row flex-wrap gap-2">
+        {refusedDriver && (
+          <CallDriverButton name={refusedDriver.fullName} phone={refusedDriver.phone} />
+        )}
+        {DRIVER_NEEDED_FLAGS.includes(flag) ? (
+          <Button
+            label="Choose a driver"
+            variant="secondary"
+            size="small"
+            className="grow"
+            onPress={onAssign}
+          />
+        ) : (
+          <Button
+            label="Mark as handled"
+            accessibilityLabel={`Mark as handled: ${label}`}
+            variant="secondary"
+            size="small"
+            className="grow"
+            isLoading={clearing.isRunning}
+            onPress={clearing.run}
+          />
+        )}
+      </View>
     </Notice>
   );
 }

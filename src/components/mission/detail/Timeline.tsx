@@ -1,32 +1,12 @@
-import { Pressable, View } from 'react-native';
-import type { Photo } from '@/domain';
-import { Thumbnail } from '@/src/components/inspection/photos/Thumbnail';
-import { usePhotoViewer } from '@/src/components/inspection/photos/usePhotoViewer';
+import { View } from 'react-native';
 import { Icon, Text } from '@/src/components/ui';
 import type { MissionDetail } from '@/src/hooks/useMissionDetail';
+import { ChangeList } from '../ChangeList';
 import { getTimelineItems, type TimelineItem } from './getTimelineItems';
-
-function ProblemPhotos({ photos }: { photos: Photo[] }) {
-  const openPhotos = usePhotoViewer();
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      {photos.map((photo, index) => (
-        <Pressable
-          key={photo.id}
-          role="button"
-          aria-label={`Problem photo ${index + 1}`}
-          onPress={() => openPhotos(photos, photo)}
-          className="active:opacity-70"
-        >
-          <Thumbnail photo={photo} className="h-12 w-16" />
-        </Pressable>
-      ))}
-    </View>
-  );
-}
+import { ProblemPhotos } from './ProblemPhotos';
 
 function TimelineRow({ item, isLast }: { item: TimelineItem; isLast: boolean }) {
-  const { icon, iconColor, title, titleColor, timeText, actorName, reason, photos = [] } = item;
+  const { icon, iconColor, title, titleColor, timeText, actorName, reason, changes, photos } = item;
   return (
     <View className="flex-row gap-3">
       <View className="items-center">
@@ -57,8 +37,9 @@ function TimelineRow({ item, isLast }: { item: TimelineItem; isLast: boolean }) 
               {reason}
             </Text>
           ) : null}
+          {changes && <ChangeList changes={changes} />}
         </View>
-        {photos.length > 0 && <ProblemPhotos photos={photos} />}
+        {photos && <ProblemPhotos photos={photos} />}
       </View>
     </View>
   );

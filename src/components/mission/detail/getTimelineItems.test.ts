@@ -50,7 +50,11 @@ test('after a decline, the assignment is to come again', () => {
 });
 
 test('an event shows its actor and reason', () => {
-  const event = { ...buildEventFields('New gate code.'), type: 'request_edited' } as const;
+  const event = {
+    ...buildEventFields('New gate code.'),
+    type: 'request_edited' as const,
+    changes: [],
+  };
 
   expect(getTimelineItems(assigned, { ...NO_RECORDS, events: [event] })[2]).toMatchObject({
     title: 'Request edited',

@@ -1,10 +1,14 @@
 import {
+  getDistanceMeters,
   getEventPhotos,
   getMissionHistory,
   hasStatus,
   MISSION_STATUS_LABELS,
   OPEN_STATUSES,
+  type ChangeDescription,
   type Mission,
+  type MissionEvent,
+  type MissionEventOf,
   type MissionHistoryEntry,
   type MissionRecords,
   type MissionStatus,
@@ -12,6 +16,7 @@ import {
 } from '@/domain';
 import type { IconName } from '@/src/components/ui';
 import { formatShortDateTime } from '@/src/formatting/dates';
+import { describeChanges } from '@/src/formatting/requestChanges';
 import type { ColorName } from '@/src/theme/colors';
 
 interface ItemStyle {
@@ -26,6 +31,7 @@ export interface TimelineItem extends ItemStyle {
   timeText?: string;
   actorName?: string;
   reason?: string | null;
+  changes?: ChangeDescription[];
   photos?: Photo[];
 }
 
@@ -44,9 +50,14 @@ const UPCOMING_STYLE: ItemStyle = {
 /** Entries outside the normal sequence of statuses. Each shows its actor. */
 const EXCEPTION_STYLES: Partial<Record<MissionHistoryEntry['kind'], ItemStyle>> = {
   cancel: { icon: 'close-circle', iconColor: 'danger', titleColor: 'danger' },
+  close: { icon: 'stop-circle', iconColor: 'warning', titleColor: 'warning' },
   decline: { icon: 'arrow-undo-circle', iconColor: 'warning' },
   unassign: { icon: 'remove-circle', iconColor: 'warning' },
   problem_reported: { icon: 'alert-circle', iconColor: 'warning', titleColor: 'warning' },
+  problem_replied: { icon: 'chatbubble-ellipses', iconColor: 'periwinkle' },
+  custody_reported: { icon: 'key', iconColor: 'warning', titleColor: 'warning' },
+  custody_settled: { icon: 'person-circle', iconColor: 'violet' },
+  arrived: { icon: 'location', iconColor: 'success' },
   photos_marked_failed: { icon: 'alert-circle', iconColor: 'warning' },
   reassigned: { icon: 'person-circle', iconColor: 'violet' },
   odometer_corrected: { icon: 'information-circle', iconColor: 'periwinkle' },
@@ -54,7 +65,27 @@ const EXCEPTION_STYLES: Partial<Record<MissionHistoryEntry['kind'], ItemStyle>> 
   signed_remotely: PAST_STYLE,
 };
 
+const MAX_ARRIVAL_DISTANCE_METERS = 1000;
+
 const STATUS_SEQUENCE: readonly MissionStatus[] = [...OPEN_STATUSES, 'completed'];
+
+function describeArrival(mission: Mission, { stopKind, position }: MissionEventOf<'arrived'>) {
+  if (!position) return 'The phone had no position.';
+  const distanceMeters = getDistanceMeters(position, mission[stopKind]);
+  const isAtStop = distanceMeters < MAX_ARRIVAL_DISTANCE_METERS;
+  const coordinates = `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`;
+  return isAtStop ? `At ${coordinates}` : `At ${coordinates}, away from the stop’s pin`;
+}
+
+function getEventDetails(
+  mission: Mission,
+  event: MissionEvent,
+  photos: readonly Photo[],
+): Partial<TimelineItem> {
+  if (event.type === 'request_edited') return { changes: describeChanges(mission, event.changes) };
+  if (event.type === 'arrived') return { reason: describeArrival(mission, event) };
+  return { photos: getEventPhotos(event, photos) };
+}
 
 function getRecordedItems(mission: Mission, { events, photos }: MissionRecords): TimelineItem[] {
   const currentChange = hasStatus(mission, OPEN_STATUSES)
@@ -73,7 +104,7 @@ function getRecordedItems(mission: Mission, { events, photos }: MissionRecords):
           ...item,
           ...exceptionStyle,
           actorName,
-          photos: event && getEventPhotos(event, photos),
+          ...(event && getEventDetails(mission, event, photos)),
         };
       }
       return id === currentChange?.commandId
@@ -86,8 +117,8 @@ function getRecordedItems(mission: Mission, { events, photos }: MissionRecords):
 function getUpcomingItems(mission: Mission): TimelineItem[] {
   if (!hasStatus(mission, OPEN_STATUSES)) return [];
   const timeTexts: Partial<Record<MissionStatus, string>> = {
-    picked_up: `From ${formatShortDateTime(mission.earliestPickup)}`,
-    delivered: `Due by ${formatShortDateTime(mission.deadline)}`,
+    picked_up: `From ${formatShortDateTime(mission.earliestPickup, Date.now(), mission.pickup)}`,
+    delivered: `Due by ${formatShortDateTime(mission.deadline, Date.now(), mission.drop)}`,
   };
   return STATUS_SEQUENCE.slice(STATUS_SEQUENCE.indexOf(mission.status) + 1).map((status) => ({
     ...UPCOMING_STYLE,

@@ -46,7 +46,7 @@ export function useDetailActions(mission: Mission, records: MissionRecords | und
     const onPress = () => callPhone(driverPhone);
     actions.push({ label: `Call ${getFirstName(driverName)}`, icon: 'call', onPress });
   }
-  if (!isDriver && canEditRequest(mission)) {
+  if (canEditRequest(mission, appRole)) {
     const onPress = () => navigation.navigate('EditRequest', { missionId });
     actions.push({ label: 'Edit request', icon: 'create-outline', onPress });
   }

@@ -1,0 +1,164 @@
+import { Controller, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { z } from 'zod';
+import {
+  createAmountTextSchema,
+  CUSTODY_ACTION_LABELS,
+  formatMoney,
+  getEndedAssignmentId,
+  getErrorMessage,
+  getFirstName,
+  getRestoredStatus,
+  getRestoreRefusal,
+  isCurrentAssignment,
+  listRequestChanges,
+  priceCentsSchema,
+  undoConflictingEdits,
+  type CustodyReport,
+  type EndedAssignment,
+  type Mission,
+} from '@/domain';
+import { ChangeList } from '@/src/components/mission/ChangeList';
+import {
+  AmountField,
+  Card,
+  FieldError,
+  FormSheet,
+  FormTextField,
+  Notice,
+  RadioCard,
+  Text,
+  useAppForm,
+  useOverlays,
+} from '@/src/components/ui';
+import { describeChanges } from '@/src/formatting/requestChanges';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useEventAttempts } from '@/src/hooks/useEventAttempts';
+import type { MissionDetail } from '@/src/hooks/useMissionDetail';
+
+const SUBMIT_LABELS = { accept: 'Accept the work', keep: 'Keep the change' };
+
+function createSettlementSchema(currency: string) {
+  return z.object({
+    decision: z
+      .enum(['accept', 'keep'])
+      .nullable()
+      .pipe(z.enum(['accept', 'keep'], 'Choose one.')),
+    amountCents: z
+      .string()
+      .transform((text) => text.trim() || null)
+      .pipe(createAmountTextSchema(currency).pipe(priceCentsSchema).nullable()),
+  });
+}
+
+function describeAcceptance(mission: Mission, report: CustodyReport): string {
+  if (mission.status === 'cancelled') return 'The cancellation is undone.';
+  const isReplacing = mission.driverId !== null && mission.driverId !== report.driverId;
+  return isReplacing
+    ? `${mission.driverName} is taken off the transfer.`
+    : 'They carry on with the transfer.';
+}
+
+interface SettleCustodySheetProps extends MissionDetail {
+  report: CustodyReport;
+  endedAssignments: readonly EndedAssignment[];
+  onClose: () => void;
+}
+
+export function SettleCustodySheet({
+  mission,
+  records,
+  report,
+  endedAssignments,
+  onClose,
+}: SettleCustodySheetProps) {
+  const { showSuccess } = useOverlays();
+  const settleCustody = useCallable('settleCustody');
+  const createAttempt = useEventAttempts();
+  const { assignmentId, driverName } = report;
+  const form = useAppForm({
+    schema: createSettlementSchema(mission.currency),
+    defaultValues: { decision: null, amountCents: '' },
+    onSubmit: async (values) => {
+      await settleCustody({ ...createAttempt(), ...values, missionId: mission.id, assignmentId });
+      onClose();
+      showSuccess(values.decision === 'accept' ? 'Work accepted' : 'Change kept');
+    },
+  });
+  const decision = useWatch({ control: form.control, name: 'decision' });
+
+  const endedAssignment = endedAssignments.find(
+    ({ id }) => id === getEndedAssignmentId(mission.id, assignmentId),
+  );
+  const refusal = getRestoreRefusal(mission, report, endedAssignment);
+  const status = getRestoredStatus(mission, report, endedAssignment);
+  const undoneChanges = listRequestChanges(
+    mission,
+    undoConflictingEdits(mission, records.events, report, status),
+  );
+  const feeText =
+    endedAssignment && formatMoney(endedAssignment.fee.priceCents, endedAssignment.fee.currency);
+  const isFeeMissing = !endedAssignment && !isCurrentAssignment(mission, report);
+
+  return (
+    <FormSheet
+      form={form}
+      title="Who has the car?"
+      subtitle={`${driverName} ${CUSTODY_ACTION_LABELS[report.action]}`}
+      submitLabel={decision ? SUBMIT_LABELS[decision] : 'Confirm'}
+      onClose={onClose}
+    >
+      <Controller
+        control={form.control}
+        name="decision"
+        render={({ field, fieldState }) => (
+          <View role="radiogroup" aria-label="Decision" className="gap-2">
+            {refusal ? (
+              <Notice
+                color="warning"
+                icon="lock-closed"
+                title="Their work can’t be accepted"
+                message={getErrorMessage(refusal)}
+              />
+            ) : (
+              <RadioCard
+                title="Accept this driver’s work"
+                subtitle={`${describeAcceptance(mission, report)}${feeText ? ` The fee stays ${feeText}.` : ''}`}
+                isSelected={field.value === 'accept'}
+                onPress={() => field.onChange('accept')}
+              />
+            )}
+            <RadioCard
+              title="Keep the change"
+              subtitle={`${getFirstName(driverName)}’s part ends. Their photos, signatures and expenses are kept.`}
+              isSelected={field.value === 'keep'}
+              onPress={() => field.onChange('keep')}
+            />
+            <FieldError message={fieldState.error?.message} />
+          </View>
+        )}
+      />
+      {decision === 'accept' && undoneChanges.length > 0 && (
+        <Card>
+          <Text variant="labelStrong">The request goes back to what they saw</Text>
+          <ChangeList changes={describeChanges(mission, undoneChanges)} />
+        </Card>
+      )}
+      {(decision === 'keep' || (decision === 'accept' && isFeeMissing)) && (
+        <FormTextField
+          form={form}
+          name="amountCents"
+          label={decision === 'keep' ? 'Pay for their part (optional)' : 'Agreed fee'}
+          hint={feeText && `The agreed fee was ${feeText}. The client doesn’t see this.`}
+          icon="wallet-outline"
+          trailing={
+            <Text variant="labelStrong" color="textMuted">
+              {mission.currency}
+            </Text>
+          }
+          Field={AmountField}
+        />
+      )}
+    </FormSheet>
+  );
+}
