@@ -46,10 +46,6 @@ service cloud.firestore {
       return isMember(mission.logisticsOrgId) && request.auth.uid in mission.driverIds;
     }
 
-    function isParticipantOf(mission) {
-      return isDispatcherOf(mission) || isDriverOf(mission) || isClientOf(mission);
-    }
-
     function getMission(missionId) {
       return get(/databases/$(database)/documents/missions/$(missionId)).data;
     }
@@ -177,8 +173,16 @@ service cloud.firestore {
       allow read: if isClientOf(resource.data);
     }
 
+    // A problem's note and its replies may name the driver's pay. Clients read `missions.problems`.
     match /missionEvents/{eventId} {
-      allow read: if isParticipantOf(getMission(resource.data.missionId));
+      allow read: if isDispatcherOf(getMission(resource.data.missionId))
+        || isDriverOf(getMission(resource.data.missionId));
+      allow read: if isClientOf(getMission(resource.data.missionId))
+        && !(resource.data.type in ['problem_reported', 'problem_replied']);
+    }
+
+    match /endedAssignments/{endedAssignmentId} {
+      allow read: if isDispatcherOf(resource.data);
     }
 
     // The driver's pay, which clients never see. A mission without a driver has no price.
@@ -221,16 +225,26 @@ service cloud.firestore {
     // ----- Records: the documents that a mission's drivers write -----
 
     // A replaced driver reads only their own records.
-    function canReadRecord() {
+    function canCarrierReadRecord() {
       let mission = getMission(resource.data.missionId);
       return isDispatcherOf(mission)
         || isAssignedDriverOf(mission)
-        || isClientOf(mission)
         || (isCaller(resource.data.ownerId) && isMember(mission.logisticsOrgId));
     }
 
+    function canReadRecord() {
+      return canCarrierReadRecord() || isClientOf(getMission(resource.data.missionId));
+    }
+
+    // A removed driver reads nothing, but their phone may still hold work on this mission.
+    function isRemovedDriverOf(mission) {
+      let deadline = mission.get('removedDriverDeadlines', {}).get(request.auth.uid, 0);
+      return request.time.toMillis() < deadline;
+    }
+
     function isOwnerOf(record) {
-      return isCaller(record.ownerId) && isDriverOf(getMission(record.missionId));
+      let mission = getMission(record.missionId);
+      return isCaller(record.ownerId) && (isDriverOf(mission) || isRemovedDriverOf(mission));
     }
 
     function isCompleted(record) {
@@ -357,7 +371,9 @@ service cloud.firestore {
           || (photo.expenseId != null && isExpenseInvoiced(photo.expenseId));
       }
 
-      allow read: if canReadRecord();
+      allow read: if canCarrierReadRecord();
+      allow read: if isClientOf(getMission(resource.data.missionId))
+        && resource.data.angle != 'problem';
       allow create: if canAddRecord(request.resource.data)
         && !isInLockedInspection(request.resource.data)
         && isValidPhoto(request.resource.data);

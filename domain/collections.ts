@@ -6,8 +6,9 @@ import { photoSchema } from './inspections/photo';
 import { signatureSchema } from './inspections/signature';
 import { invoiceSchema } from './invoices/invoice';
 import { emailLogSchema } from './missions/emailLog';
-import { missionPriceSchema, missionSchema } from './missions/mission';
+import { missionSchema } from './missions/mission';
 import { declineReasonSchema, missionEventSchema } from './missions/missionEvent';
+import { endedAssignmentSchema, missionPriceSchema } from './missions/missionPrice';
 import { membershipSchema } from './organizations/membership';
 import { organizationSchema } from './organizations/organization';
 import { userSchema } from './organizations/user';
@@ -22,6 +23,7 @@ const collectionSchemas = {
   declineReasons: declineReasonSchema,
   emailLogs: emailLogSchema,
   expenseReviews: expenseReviewSchema,
+  endedAssignments: endedAssignmentSchema,
   expenses: expenseSchema,
   fleets: fleetSchema,
   inspections: inspectionSchema,

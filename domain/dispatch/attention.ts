@@ -11,6 +11,7 @@ const SIGNING_GRACE_PERIOD_MS = 15 * MINUTE_MS;
 
 /** Most urgent first. It includes every `MissionFlag`. */
 export const ATTENTION_REASONS = [
+  'custody_reported',
   'problem_reported',
   'transition_refused',
   'driver_removed',

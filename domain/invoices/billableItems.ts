@@ -1,5 +1,6 @@
 import type { Expense } from '../expenses/expense';
-import { getRouteName, type Mission, type MissionPrice } from '../missions/mission';
+import { getRouteName, type Mission } from '../missions/mission';
+import type { MissionPrice } from '../missions/missionPrice';
 import { getPlateLabel } from '../vehicles/vehicle';
 import { compareLines, MAX_INVOICE_LINE_COUNT, type InvoiceLine } from './invoiceLine';
 import { isDateInPeriod, type InvoicePeriod } from './invoicePeriod';

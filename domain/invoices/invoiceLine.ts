@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { calendarDateSchema, createRequiredTextSchema, idSchema } from '../common';
 import { EXPENSE_CATEGORY_LABELS, expenseSchema } from '../expenses/expense';
-import { priceCentsSchema } from '../missions/mission';
+import { priceCentsSchema } from '../missions/missionPrice';
 
 /** With every text at its longest, this many lines fit Firestore's 1 MiB for a document. */
 export const MAX_INVOICE_LINE_COUNT = 500;

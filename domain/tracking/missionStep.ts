@@ -20,6 +20,7 @@ const STEP_RANGES: Record<MissionStatus, readonly [number, number]> = {
   in_transit: [STEPS.dropNavigation, STEPS.arrivalInspection],
   delivered: [STEPS.signatures, STEPS.complete],
   completed: [STEPS.complete, STEPS.complete],
+  closed: [0, STEPS.complete],
   cancelled: [0, STEPS.complete],
 };
 

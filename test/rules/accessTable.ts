@@ -23,6 +23,7 @@ export const ACCESS_TABLE: Record<CollectionName, Access> = {
   declineReasons: { read: ['dispatcher'] },
   emailLogs: { read: ['dispatcher'] },
   expenseReviews: { read: ['dispatcher', 'driver'] },
+  endedAssignments: { read: ['dispatcher'] },
   expenses: EDITABLE_RECORD,
   fleets: { read: CLIENT_DATA_READERS },
   inspections: EDITABLE_RECORD,
@@ -42,7 +43,7 @@ export const ACCESS_TABLE: Record<CollectionName, Access> = {
   vehicles: { read: CLIENT_DATA_READERS },
 };
 
-export const SERVER_ONLY_COLLECTIONS = [
+export const SERVER_ONLY_COLLECTIONS = ['commandReceipts', 
   'accountDeletions',
   'media',
   'notifications',

@@ -5,6 +5,8 @@ import {
   queryMissionEvents,
   queryMissionProgress,
   queryPhotos,
+  queryPublicEvents,
+  queryPublicPhotos,
   querySignatures,
 } from '@/src/store/queries/missionQueries';
 import { queryUserMemberships } from '@/src/store/queries/sessionQueries';
@@ -63,8 +65,8 @@ it.each<[CollectionName, FilterName[], CallerKind[]]>([
   ['missions', ['logisticsOrg', 'replacedDriver'], ['dispatcher', 'replacedDriver']],
   ['missions', ['logisticsOrg', 'removedDriver'], ['dispatcher']],
   ['organizations', ['logisticsOrg'], ['dispatcher']],
-  ['photos', ['mission', 'replacedOwner'], MISSION_READERS],
-  ['photos', ['mission', 'removedOwner'], RECORD_READERS],
+  ['inspections', ['mission', 'replacedOwner'], MISSION_READERS],
+  ['inspections', ['mission', 'removedOwner'], RECORD_READERS],
   ['savedPlaces', ['logisticsOrg'], ['dispatcher']],
   ['savedPlaces', ['logisticsOrg', 'organization'], CLIENT_DATA_READERS],
   ['trackPoints', ['mission'], RECORD_READERS],
@@ -80,10 +82,12 @@ it.each<[CollectionName, FilterName[], CallerKind[]]>([
 });
 
 it.each([
-  ['events', MISSION_READERS, queryMissionEvents],
+  ['events', ['dispatcher', 'driver', 'replacedDriver'], queryMissionEvents],
+  ['public events', MISSION_READERS, queryPublicEvents],
   ['expenses', RECORD_READERS, queryExpenses],
   ['inspections', RECORD_READERS, queryInspections],
-  ['photos', RECORD_READERS, queryPhotos],
+  ['photos', ['dispatcher', 'driver'], queryPhotos],
+  ['public photos', RECORD_READERS, queryPublicPhotos],
   ['progress', RECORD_READERS, queryMissionProgress],
   ['signatures', RECORD_READERS, querySignatures],
 ])('lists a mission’s %s only for %j', async (_, expectedReaders, createQuery) => {

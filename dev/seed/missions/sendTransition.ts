@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Mission, MissionAction } from '@/domain';
+import type { CustodyAction, Mission, MissionClosure } from '@/domain';
 import type { Services } from '@/src/services/Services';
 
 /** A signed-in user, who reaches the emulators through the app's own adapters. */
@@ -11,7 +11,8 @@ export interface SignedInUser extends Pick<Services, 'auth' | 'database' | 'func
 type TransitionFields =
   | { action: 'assign'; driverId: string; priceCents: number }
   | { action: 'reassign'; driverId: string; priceCents: number; reason: string }
-  | { action: Exclude<MissionAction, 'assign' | 'reassign' | 'unassign'>; reason?: string };
+  | ({ action: 'close'; payCents: number; chargeCents: number | null } & MissionClosure)
+  | { action: 'accept' | 'decline' | CustodyAction | 'cancel'; reason?: string };
 
 export async function readMission(user: SignedInUser, id: string): Promise<Mission> {
   const mission = await user.database.getDocument({ collection: 'missions', id });
@@ -23,11 +24,12 @@ export async function readMission(user: SignedInUser, id: string): Promise<Missi
 export function sendTransition(
   user: SignedInUser,
   mission: Mission,
-  fields: TransitionFields & { commandId?: string; occurredAt?: number },
+  fields: TransitionFields & { commandId?: string; attemptNumber?: number; occurredAt?: number },
 ): Promise<null> {
   return user.functions.call('transitionMission', {
     missionId: mission.id,
     assignmentId: mission.assignmentId,
+    expectedRevision: mission.revision,
     commandId: randomUUID(),
     occurredAt: Date.now(),
     ...fields,

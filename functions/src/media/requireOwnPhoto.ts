@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError, getPhotoKey, parsePhotoKey, type Mission, type Photo } from '@/domain';
-import { requireMissionParticipant } from '../common/authorization';
 import { requireDocument } from '../common/firestore';
+import { requireMissionRole, type MissionRole } from '../missions/requireMissionRole';
 
 /** Returns the photo whose original is `key`, if `userId` owns it and is a driver of its mission. */
 export async function requireOwnPhoto(
@@ -18,8 +18,11 @@ export async function requireOwnPhoto(
     requireDocument('photos', photoIds.id, transaction),
     requireDocument('missions', photoIds.missionId, transaction),
   ]);
-  const { roles } = await requireMissionParticipant(mission, userId, transaction);
-  if (!roles.includes('driver') || photo.ownerId !== userId || photo.missionId !== mission.id) {
+  // A removed driver may always finish an upload.
+  const roles: MissionRole[] =
+    photo.uploadState === 'pending' ? ['driver', 'removed_driver'] : ['driver'];
+  await requireMissionRole(mission, userId, roles, transaction);
+  if (photo.ownerId !== userId || photo.missionId !== mission.id) {
     throw new AppError('permission_denied', `User ${userId} does not own ${key}.`);
   }
   return { photo, mission };

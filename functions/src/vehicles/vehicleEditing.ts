@@ -2,12 +2,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 import {
   AppError,
   getFirstRevision,
-  getMissionSearchKeys,
   getPlateSearchKey,
   markDuplicates,
   reviseDocument,
-  UNSTARTED_STATUSES,
-  vehicleDetailsSchema,
   type Vehicle,
 } from '@/domain';
 import { requireMemberOrDispatcher } from '../common/authorization';
@@ -19,6 +16,7 @@ import {
   listDocuments,
   requireDocument,
 } from '../common/firestore';
+import { updateVehicleMissions } from '../missions/requestEdits';
 import { requireFleetManager } from './fleets';
 import { buildVehicleDocument } from './vehicleDocuments';
 
@@ -34,21 +32,6 @@ async function assertVehicleUnique(transaction: Transaction, vehicle: Vehicle): 
     const code =
       otherVehicle.archivedAt === null ? 'vehicle_duplicate' : 'vehicle_duplicate_archived';
     throw new AppError(code, `Vehicle ${otherVehicle.id} has the same ${field}.`, { field });
-  }
-}
-
-/** Copies `vehicle` into its missions before pickup, so that their drivers see a corrected plate. */
-async function updateUnstartedMissions(transaction: Transaction, vehicle: Vehicle): Promise<void> {
-  const missions = await listDocuments(
-    getCollection('missions')
-      .where('vehicleId', '==', vehicle.id)
-      .where('status', 'in', UNSTARTED_STATUSES),
-    transaction,
-  );
-  const changes = { fleetId: vehicle.fleetId, vehicle: vehicleDetailsSchema.parse(vehicle) };
-  for (const mission of missions) {
-    const searchKeys = getMissionSearchKeys({ ...mission, ...changes });
-    transaction.update(getCollection('missions').doc(mission.id), { ...changes, searchKeys });
   }
 }
 
@@ -87,7 +70,7 @@ export const saveVehicle = defineCallable(
           };
       if (!vehicle) return;
       await assertVehicleUnique(transaction, vehicle);
-      if (existingVehicle) await updateUnstartedMissions(transaction, vehicle);
+      if (existingVehicle) await updateVehicleMissions(transaction, vehicle, editor);
       transaction.set(getCollection('vehicles').doc(id), vehicle);
     }),
 );

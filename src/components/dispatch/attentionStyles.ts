@@ -3,6 +3,7 @@ import type { PillProps } from '@/src/components/ui';
 
 export const ATTENTION_STYLES: Record<AttentionReason, Required<PillProps>> = {
   problem_reported: { label: 'Problem reported', icon: 'warning', color: 'danger' },
+  custody_reported: { label: 'Check who has the car', icon: 'key', color: 'danger' },
   transition_refused: { label: 'Check who has the car', icon: 'key', color: 'danger' },
   driver_removed: { label: 'Driver has left', icon: 'person-remove', color: 'danger' },
   late: { label: 'Late', icon: 'alarm', color: 'danger' },

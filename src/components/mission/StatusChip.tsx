@@ -10,6 +10,7 @@ export const STATUS_STYLES: Record<MissionStatus, { color: ColorName; icon: Icon
   in_transit: { color: 'accent', icon: 'navigate' },
   delivered: { color: 'lime', icon: 'flag' },
   completed: { color: 'success', icon: 'checkmark-circle' },
+  closed: { color: 'textSecondary', icon: 'stop-circle' },
   cancelled: { color: 'danger', icon: 'close-circle' },
 };
 

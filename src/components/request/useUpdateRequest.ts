@@ -12,6 +12,6 @@ export function useUpdateRequest(missionId: string) {
   return async (request: MissionRequest): Promise<void> => {
     const json = JSON.stringify(request);
     if (lastAttempt.current?.json !== json) lastAttempt.current = { json, eventId: createId() };
-    await updateMissionRequest({ missionId, eventId: lastAttempt.current.eventId, request });
+    await updateMissionRequest({ missionId, commandId: lastAttempt.current.eventId, request });
   };
 }

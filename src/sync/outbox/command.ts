@@ -49,7 +49,14 @@ export const commandSchema = z.discriminatedUnion('type', [
   }),
   baseCommandSchema.extend({
     type: z.literal('transition'),
-    action: missionActionSchema.exclude(['assign', 'reassign', 'unassign', 'cancel']),
+    action: missionActionSchema.exclude([
+      'assign',
+      'reassign',
+      'unassign',
+      'cancel',
+      'close',
+      'restore',
+    ]),
     assignmentId: idSchema.nullable(),
     reason: z.string().nullable(),
   }),

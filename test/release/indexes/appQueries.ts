@@ -71,6 +71,9 @@ export const APP_QUERIES: Record<string, DocumentQuery[]> = {
   queryExpenses: [mission.queryExpenses(ID)],
   querySignatures: [mission.querySignatures(ID)],
   queryMissionEvents: [mission.queryMissionEvents(ID)],
+  queryPublicEvents: [mission.queryPublicEvents(ID)],
+  queryPublicPhotos: [mission.queryPublicPhotos(ID)],
+  queryEndedAssignments: [mission.queryEndedAssignments({ id: ID, logisticsOrgId: ID })],
   queryMissionProgress: [mission.queryMissionProgress(ID)],
   queryAdjacentTrackPoint: [
     mission.queryAdjacentTrackPoint(ID, 0, 'before'),

@@ -1,4 +1,10 @@
-import { MISSION_STATUS_LABELS, type Mission, type MissionStatus } from '@/domain';
+import {
+  CLOSURE_OUTCOME_LABELS,
+  getFullAddress,
+  MISSION_STATUS_LABELS,
+  type Mission,
+  type MissionStatus,
+} from '@/domain';
 import type { EmailContentInput, NotificationInput } from '@/functions/src/email/notification';
 
 export interface MissionEmail
@@ -52,6 +58,13 @@ const CLIENT_WORDING: Record<MissionStatus, Wording> = {
     heading: 'Your transfer is complete',
     getSummary: () =>
       'The driver and the recipient have both signed. The condition report is attached, with the photos from both inspections.',
+  },
+  closed: {
+    heading: 'Your transfer has ended',
+    getSummary: ({ closure }) =>
+      closure
+        ? `${CLOSURE_OUTCOME_LABELS[closure.outcome]}: ${closure.reason} The vehicle is at ${getFullAddress(closure.place)}.`
+        : '',
   },
   cancelled: {
     heading: 'Your transfer was cancelled',

@@ -41,6 +41,7 @@ export function useAssignForm(mission: Mission, onAssigned: () => void) {
         action: isReassignment ? 'reassign' : 'assign',
         missionId: mission.id,
         assignmentId: mission.assignmentId,
+        expectedRevision: mission.revision,
         // New for each attempt: a replay would report success for a driver chosen since then.
         commandId: createId(),
         occurredAt: Date.now(),

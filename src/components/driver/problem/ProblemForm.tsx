@@ -37,6 +37,7 @@ const PROBLEM_ICONS: Record<ProblemType, IconName> = {
   breakdown: 'construct-outline',
   accident: 'warning-outline',
   recipient_absent: 'person-remove-outline',
+  other: 'ellipsis-horizontal-circle-outline',
 };
 
 const PROBLEM_OPTIONS = toOptions(PROBLEM_TYPE_LABELS).map((option) => ({
