@@ -1,11 +1,16 @@
 import { MINUTE_MS } from '../common';
+import { getInspectionId } from '../inspections/inspection';
 import type { Mission } from '../missions/mission';
+import { findArrival } from '../missions/missionEvent';
+import type { MissionRecords } from '../missions/missionRecords';
 import type { WaitingRate } from './rateCard';
+
+const INSPECTION_KINDS = { pickup: 'departure', drop: 'arrival' } as const;
 
 /** A drop-off has no earliest time, so waiting there starts on arrival. */
 export function getWaitingStart(
   mission: Pick<Mission, 'earliestPickup'>,
-  stopKind: 'pickup' | 'drop',
+  stopKind: keyof typeof INSPECTION_KINDS,
   arrivedAt: number,
 ): number {
   return stopKind === 'pickup' ? Math.max(arrivedAt, mission.earliestPickup) : arrivedAt;
@@ -18,4 +23,46 @@ export function getPaidWaitingMinutes(durationMs: number, rate: WaitingRate): nu
 
 export function getWaitingCents(paidMinutes: number, rate: WaitingRate): number {
   return Math.round((paidMinutes * rate.waitingPerHourCents) / 60);
+}
+
+export interface WaitingPeriod {
+  driverId: string;
+  durationMs: number;
+}
+
+/**
+ * Returns one period for each stop at which a driver reported an arrival. It ends with the first
+ * photo of that driver's inspection there, so an arrival without an inspection has none.
+ */
+export function listWaitingPeriods(
+  mission: Mission,
+  { events, photos }: Pick<MissionRecords, 'events' | 'photos'>,
+): WaitingPeriod[] {
+  return mission.driverIds.flatMap((driverId) =>
+    (['pickup', 'drop'] as const).flatMap((stopKind) => {
+      const arrival = findArrival(events, stopKind, driverId);
+      const inspectionId = getInspectionId(mission.id, INSPECTION_KINDS[stopKind], driverId);
+      const photoTimes = photos
+        .filter((photo) => photo.inspectionId === inspectionId)
+        .map((photo) => photo.takenAt);
+      if (!arrival || photoTimes.length === 0) return [];
+
+      const startTime = getWaitingStart(mission, stopKind, arrival.occurredAt);
+      return { driverId, durationMs: Math.min(...photoTimes) - startTime };
+    }),
+  );
+}
+
+/** Each period has its own grace period. */
+export function getWaitingTotal(periods: readonly WaitingPeriod[], rate: WaitingRate) {
+  const waitingMinutes = periods.reduce(
+    (total, { durationMs }) => total + getPaidWaitingMinutes(durationMs, rate),
+    0,
+  );
+  return { waitingMinutes, amountCents: getWaitingCents(waitingMinutes, rate) };
+}
+
+/** The id of a mission's waiting amount, in `clientCharges` and in `missionPrices`. */
+export function getWaitingId(missionId: string): string {
+  return `${missionId}_waiting`;
 }

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { Mission } from '@/domain';
-import { buildClientCharge, buildExpenseReview, buildRateCard } from '../support/pricingBuilders';
+import { createMissionRecord, type Mission } from '@/domain';
+import {
+  buildClientCharge,
+  buildExpenseReview,
+  buildMissionAccounts,
+  buildMonthlyTotals,
+  buildRateCard,
+} from '../support/pricingBuilders';
 import type { Fields } from './ruleFixtures';
 
 /** The entries of `buildSampleDocuments` for the collections that hold prices and totals. */
@@ -9,9 +15,14 @@ export function buildPricingSamples(mission: Mission, driverId: string) {
   const charge = buildClientCharge({ missionId, logisticsOrgId, clientOrgId });
   const review = buildExpenseReview({ id: randomUUID(), missionId, logisticsOrgId, driverId });
   const rateCard = buildRateCard({ logisticsOrgId, organizationId: clientOrgId });
+  const accounts = buildMissionAccounts({ mission: { ...mission, endedAt: Date.now() } });
+  const backfill = { id: logisticsOrgId, cursor: null };
   return {
     clientCharges: [charge, { amountCents: 1 }],
     expenseReviews: [review, { decision: 'approved' }],
+    ledgerBackfills: [backfill, { cursor: missionId }],
+    ledgerRecords: [createMissionRecord(accounts, 'UTC')!, { isOnTime: true }],
+    monthlyTotals: [buildMonthlyTotals('2027-01', { logisticsOrgId }), { month: '2027-02' }],
     rateCards: [rateCard, { perKmCents: 1 }],
   } satisfies Record<string, [Fields, object]>;
 }

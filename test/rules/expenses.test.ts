@@ -1,5 +1,6 @@
 import { MAX_EXPENSE_CENTS } from '@/domain';
 import { createTestCompany, type TestCompany } from '../support/emulator/createTestCompany';
+import { buildExpenseReview } from '../support/pricingBuilders';
 import {
   recordBuilders,
   storeFields,
@@ -83,4 +84,23 @@ describe.each([
   it('a write that changes nothing is allowed', async () => {
     expect(await tryWrite(company.driver, 'expenses', expense)).toBe('allowed');
   });
+});
+
+it.each([
+  ['pending', 'allowed'],
+  ['rejected', 'denied'],
+] as const)('with a %s review, editing an expense is %s', async (decision, outcome) => {
+  const ownerIds = await storeOwnMission(company, { status: 'cancelled' });
+  const photo = recordBuilders.photos(ownerIds);
+  const expense = { ...recordBuilders.expenses(ownerIds), receiptPhotoId: photo.id };
+  await storeFields('photos', { ...photo, angle: 'receipt', expenseId: expense.id });
+  await storeFields('expenses', expense);
+  await storeFields(
+    'expenseReviews',
+    buildExpenseReview({ id: expense.id, missionId: ownerIds.missionId, decision }),
+  );
+
+  expect(await tryWrite(company.driver, 'expenses', { ...expense, amountCents: 9900 })).toBe(
+    outcome,
+  );
 });

@@ -2,10 +2,13 @@ import {
   getRateCardId,
   type ClientCharge,
   type ExpenseReview,
+  type MissionAccounts,
+  type MonthlyTotals,
+  type PartyTotals,
   type RateCard,
   type Rates,
 } from '@/domain';
-import { buildMission } from './builders';
+import { buildMission, buildMissionPrice } from './builders';
 
 /** 50 EUR plus 1 EUR a km, at least 85 EUR. Waiting costs 36 EUR an hour after 15 minutes. */
 export function buildRates(overrides: Partial<Rates> = {}): Rates {
@@ -73,6 +76,46 @@ export function buildExpenseReview(overrides: Partial<ExpenseReview> = {}): Expe
     currency: 'EUR',
     reason: null,
     createdAt: updatedAt,
+    ...overrides,
+  };
+}
+
+/** A completed mission with a fee of 150 EUR and a price of 200 EUR that is not settled yet. */
+export function buildMissionAccounts(overrides: Partial<MissionAccounts> = {}): MissionAccounts {
+  return {
+    mission: buildMission({ status: 'completed', endedAt: Date.parse('2027-01-12T15:00Z') }),
+    charges: [buildClientCharge()],
+    fees: [buildMissionPrice()],
+    expenses: [],
+    reviews: [],
+    receipts: [],
+    ...overrides,
+  };
+}
+
+/** Ten transfers, nine of them on time, with a revenue of 2,000 EUR and a cost of 1,500 EUR. */
+export function buildPartyTotals(name: string, overrides: Partial<PartyTotals> = {}): PartyTotals {
+  return {
+    name,
+    transferCount: 10,
+    deliveredCount: 10,
+    onTimeCount: 9,
+    currencies: { EUR: { revenueCents: 200_000, costCents: 150_000 } },
+    ...overrides,
+  };
+}
+
+export function buildMonthlyTotals(
+  month: string,
+  overrides: Partial<MonthlyTotals> = {},
+): MonthlyTotals {
+  const { logisticsOrgId = buildMission().logisticsOrgId } = overrides;
+  return {
+    id: `${logisticsOrgId}_${month}`,
+    logisticsOrgId,
+    month,
+    clients: { 'client-org': buildPartyTotals('Belvoie Rental') },
+    drivers: { 'driver-1': buildPartyTotals('Tomas Verbeke') },
     ...overrides,
   };
 }

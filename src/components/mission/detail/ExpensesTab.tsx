@@ -1,15 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import type { Expense } from '@/domain';
 import { usePhotoViewer } from '@/src/components/inspection/photos/usePhotoViewer';
 import { EmptyState, QueryBoundary, Text } from '@/src/components/ui';
 import { useDocuments } from '@/src/hooks/data/documentHooks';
 import type { MissionDetail } from '@/src/hooks/useMissionDetail';
+import { useActiveRole } from '@/src/hooks/useSession';
 import { queryExpenses } from '@/src/store/queries/missionQueries';
 import { ExpenseList } from '../ExpenseList';
 
 export function ExpensesTab({ mission, records }: MissionDetail) {
   const result = useDocuments(queryExpenses(mission.id));
+  const navigation = useNavigation();
   const openPhotos = usePhotoViewer();
+  const canReview = useActiveRole().appRole === 'dispatcher' && mission.endedAt !== null;
+
+  function openReview(expense: Expense) {
+    navigation.navigate('ReviewExpenses', { expenseId: expense.id });
+  }
 
   function openReceipt(expense: Expense) {
     const receipt = records.photos.find((photo) => photo.id === expense.receiptPhotoId);
@@ -27,9 +35,13 @@ export function ExpensesTab({ mission, records }: MissionDetail) {
           />
         ) : (
           <View className="gap-2">
-            <ExpenseList expenses={expenses} onPressExpense={openReceipt} />
+            <ExpenseList
+              expenses={expenses}
+              photos={records.photos}
+              onPressExpense={canReview ? openReview : openReceipt}
+            />
             <Text variant="caption" color="textMuted" className="px-1">
-              Tap an expense to see its receipt.
+              {canReview ? 'Tap an expense to review it.' : 'Tap an expense to see its receipt.'}
             </Text>
           </View>
         )

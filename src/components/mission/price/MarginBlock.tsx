@@ -4,6 +4,7 @@ import { Text } from '@/src/components/ui';
 import { useTransferCharge } from './priceHooks';
 
 interface MarginRowProps {
+  label?: string;
   priceCents: number;
   priceCurrency: string;
   feeCents: number;
@@ -11,13 +12,14 @@ interface MarginRowProps {
 }
 
 /** Amounts in different currencies have no margin, since nothing is ever converted. */
-export function MarginRow({ priceCents, priceCurrency, feeCents, feeCurrency }: MarginRowProps) {
+export function MarginRow(props: MarginRowProps) {
+  const { label = 'Margin', priceCents, priceCurrency, feeCents, feeCurrency } = props;
   const marginCents = priceCents - feeCents;
   const percent = getMarginPercent(priceCents, feeCents);
   return (
     <View accessible className="flex-row flex-wrap items-center justify-between gap-x-2">
       <Text variant="label" color="textMuted">
-        Margin
+        {label}
       </Text>
       {priceCurrency === feeCurrency ? (
         <Text variant="labelStrong" color={marginCents < 0 ? 'danger' : 'success'}>

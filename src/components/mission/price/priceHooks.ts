@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { ClientCharge, Mission, RateCard, RateCardKey } from '@/domain';
 import { useDocuments } from '@/src/hooks/data/documentHooks';
 import type { QueryResult } from '@/src/hooks/data/QueryResult';
@@ -20,4 +21,17 @@ export function useDriverRates(logisticsOrgId: string): QueryResult<RateCard | n
 export function useTransferCharge(mission: Mission): QueryResult<ClientCharge | null> {
   const { data, error, retry } = useDocuments(queryMissionCharges(mission));
   return { data: data && (data.find(({ kind }) => kind === 'transfer') ?? null), error, retry };
+}
+
+/**
+ * Returns the amounts that a sheet's command states as seen: `liveAmounts` as they were when it
+ * opened, and after a first submission, the current ones, which the sheet shows.
+ */
+export function useSeenAmounts<Amounts>(liveAmounts: Amounts): () => Amounts {
+  const [openedAmounts] = useState(liveAmounts);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  return () => {
+    setHasSubmitted(true);
+    return hasSubmitted ? liveAmounts : openedAmounts;
+  };
 }

@@ -1,0 +1,48 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { onDocumentUpdated, onDocumentWritten, type Change } from 'firebase-functions/firestore';
+import { ZodError } from 'zod';
+import { AppError } from '@/domain';
+import { logFailure } from '../common/logFailure';
+import { region } from '../common/region';
+import { settleIfEnded, settleMission } from './accountStore';
+
+// Events can be late or repeated, so each handler reads the current documents.
+
+type DocumentChange = Change<DocumentSnapshot>;
+
+const OPTIONS = { region, retry: true };
+
+function hasChanged({ before, after }: DocumentChange, fields: readonly string[]): boolean {
+  return fields.some((field) => before.get(field) !== after.get(field));
+}
+
+/** Rethrows an unexpected error, so that the event is retried. A retry cannot fix the others. */
+function withLogging(handleChange: (change: DocumentChange) => Promise<void>) {
+  return async ({ data: change, document }: { data?: DocumentChange; document: string }) => {
+    try {
+      if (change) await handleChange(change);
+    } catch (error) {
+      logFailure(error, { path: document });
+      if (!(error instanceof AppError || error instanceof ZodError)) throw error;
+    }
+  };
+}
+
+/** A fee correction and a custody settlement also write the mission, so this covers them. */
+export const settleChangedMission = onDocumentUpdated(
+  { ...OPTIONS, document: 'missions/{missionId}' },
+  withLogging(async (change) => {
+    const fields = ['endedAt', 'pickup.lat', 'pickup.lng', 'drop.lat', 'drop.lng'];
+    const isEnded = change.after.get('endedAt') !== null;
+    if (isEnded || hasChanged(change, fields)) await settleMission(change.after.id);
+  }),
+);
+
+export const settleChangedExpense = onDocumentWritten(
+  { ...OPTIONS, document: 'expenses/{expenseId}' },
+  withLogging(async (change) => {
+    if (!hasChanged(change, ['amountCents', 'currency', 'receiptPhotoId'])) return;
+    const snapshot = change.after.exists ? change.after : change.before;
+    await settleIfEnded(snapshot.get('missionId') as string);
+  }),
+);

@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+import { readStoredDocument } from '@/dev/emulators/adminDatabase';
+import { sendTransition } from '@/dev/seed/missions/sendTransition';
+import { getQuote, getWaitingId, MINUTE_MS } from '@/domain';
+import { buildMissionRequest, buildStop } from '@/test/support/builders';
+import { advanceMission } from '@/test/support/emulator/advanceMission';
+import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
+import { storeRateCard, waitForDocument } from '@/test/support/emulator/pricingFixtures';
+import { readEmailLogs } from '@/test/support/emulator/readInbox';
+import { buildRates } from '@/test/support/pricingBuilders';
+
+let company: TestCompany;
+beforeEach(async () => {
+  company = await createTestCompany();
+});
+
+test('a request has no price without a rate card', async () => {
+  const { id } = await advanceMission(company, 'requested');
+
+  expect(await readStoredDocument('clientCharges', id)).toBeUndefined();
+});
+
+describe('with a rate card', () => {
+  beforeEach(() => storeRateCard(company));
+
+  it('a request stores the quoted price', async () => {
+    const mission = await advanceMission(company, 'requested');
+
+    expect(await readStoredDocument('clientCharges', mission.id)).toMatchObject({
+      amountCents: getQuote(buildRates(), mission).priceCents,
+      billableAt: null,
+    });
+  });
+
+  it('a changed route is priced at the rates of the request, not at later ones', async () => {
+    const mission = await advanceMission(company, 'requested');
+    await storeRateCard(company, { perKmCents: 999 });
+    const drop = buildStop({ locality: 'Marseille', lat: 43.3, lng: 5.4 });
+    const request = buildMissionRequest({ vehicleId: mission.vehicleId, drop });
+
+    await company.client.call('updateMissionRequest', { missionId: mission.id, request });
+
+    const { priceCents, distanceKm } = getQuote(buildRates(), request);
+    const charge = await waitForDocument(
+      'clientCharges',
+      mission.id,
+      (stored) => stored.distanceKm === distanceKm,
+    );
+    expect(charge.amountCents).toBe(priceCents);
+  });
+
+  it('closing a mission bills the dispatcher’s charge in place of the price', async () => {
+    const mission = await advanceMission(company, 'accepted');
+
+    await sendTransition(company.dispatcher, mission, {
+      action: 'close',
+      outcome: 'wasted_trip',
+      place: mission.pickup,
+      reason: 'The car was not there.',
+      payCents: 4000,
+      chargeCents: 6000,
+    });
+
+    const charge = await waitForDocument(
+      'clientCharges',
+      mission.id,
+      (stored) => stored.billableAt !== null,
+    );
+    expect(charge.amountCents).toBe(6000);
+  });
+});
+
+describe('a completed mission with 45 minutes of waiting at the pickup', () => {
+  let missionId: string;
+
+  beforeEach(async () => {
+    await storeRateCard(company);
+    await storeRateCard(company, { kind: 'driver', waitingPerHourCents: 2400 });
+    const earliestPickup = Date.now() - 60 * MINUTE_MS;
+    const request = { earliestPickup, deadline: Date.now() + 60 * MINUTE_MS };
+    missionId = (await advanceMission(company, 'accepted', { request, priceCents: 12_345 })).id;
+    await company.driver.call('reportArrival', {
+      missionId,
+      eventId: randomUUID(),
+      stopKind: 'pickup',
+      position: null,
+      occurredAt: earliestPickup,
+    });
+    // The first photo of a sample inspection is taken 200 seconds before `occurredAt`.
+    const occurredAt = earliestPickup + 49 * MINUTE_MS;
+    await advanceMission(company, 'completed', { missionId, occurredAt });
+  });
+
+  it('charges the client and pays the driver for 30 minutes', async () => {
+    const charge = await waitForDocument('clientCharges', getWaitingId(missionId));
+    const fee = await readStoredDocument('missionPrices', getWaitingId(missionId));
+
+    expect([charge, fee]).toMatchObject([
+      { amountCents: 1800, waitingMinutes: 30 },
+      { priceCents: 1200, waitingMinutes: 30 },
+    ]);
+  });
+
+  it('does not restore a charge that a dispatcher has removed', async () => {
+    const command = { missionId, expectedPayCents: 1200, payCents: 1200, reason: 'Goodwill' };
+    await company.dispatcher.call('correctWaiting', {
+      ...command,
+      expectedChargeCents: 1800,
+      chargeCents: 0,
+    });
+
+    await company.dispatcher.call('correctWaiting', {
+      ...command,
+      expectedChargeCents: 0,
+      chargeCents: 0,
+    });
+
+    expect(await readStoredDocument('clientCharges', getWaitingId(missionId))).toBeUndefined();
+  });
+
+  it('emails no fee to the client and no price to the driver', async () => {
+    const { amountCents } = (await readStoredDocument('clientCharges', missionId))!;
+    const emails = await readEmailLogs('missionId', missionId);
+    const getTextFor = ({ email }: { email: string }) =>
+      JSON.stringify(emails.filter(({ toEmail }) => toEmail === email));
+
+    expect(getTextFor(company.client)).not.toContain('123.45');
+    expect(getTextFor(company.driver)).not.toContain((amountCents / 100).toFixed(2));
+  });
+});
