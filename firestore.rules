@@ -206,6 +206,10 @@ service cloud.firestore {
       allow read: if isDispatcherOf(resource.data);
     }
 
+    match /monthlyTotals/{totalsId} {
+      allow read: if isDispatcherOf(resource.data);
+    }
+
     match /declineReasons/{declineReasonId} {
       allow read: if isDispatcherOf(resource.data);
     }
@@ -402,8 +406,13 @@ service cloud.firestore {
           && isId(expense.receiptPhotoId);
       }
 
+      function isDecided() {
+        let path = /databases/$(database)/documents/expenseReviews/$(expenseId);
+        return exists(path) && get(path).data.decision != 'pending';
+      }
+
       function isExpenseLocked(expense) {
-        return isCompleted(expense) || expense.get('invoiceId', null) != null;
+        return isCompleted(expense) || expense.get('invoiceId', null) != null || isDecided();
       }
 
       allow read: if canReadRecord();

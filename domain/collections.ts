@@ -14,6 +14,8 @@ import { organizationSchema } from './organizations/organization';
 import { userSchema } from './organizations/user';
 import { savedPlaceSchema } from './places/place';
 import { clientChargeSchema } from './pricing/clientCharge';
+import { ledgerBackfillSchema, ledgerRecordSchema } from './pricing/ledger';
+import { monthlyTotalsSchema } from './pricing/monthlyTotals';
 import { rateCardSchema } from './pricing/rateCard';
 import { missionProgressSchema, trackPointSchema } from './tracking/trackPoint';
 import { fleetSchema, vehicleSchema } from './vehicles/vehicle';
@@ -28,11 +30,14 @@ const collectionSchemas = {
   fleets: fleetSchema,
   inspections: inspectionSchema,
   invoices: invoiceSchema,
+  ledgerBackfills: ledgerBackfillSchema,
+  ledgerRecords: ledgerRecordSchema,
   memberships: membershipSchema,
   missionEvents: missionEventSchema,
   missionPrices: missionPriceSchema,
   missionProgress: missionProgressSchema,
   missions: missionSchema,
+  monthlyTotals: monthlyTotalsSchema,
   organizations: organizationSchema,
   photos: photoSchema,
   rateCards: rateCardSchema,

@@ -6,6 +6,7 @@ import { mediaErrors } from '../media/mediaErrors';
 import { missionErrors } from '../missions/missionErrors';
 import { organizationErrors } from '../organizations/organizationErrors';
 import { placeErrors } from '../places/placeErrors';
+import { pricingErrors } from '../pricing/pricingErrors';
 import { vehicleErrors } from '../vehicles/vehicleErrors';
 import { syncErrors } from './syncErrors';
 
@@ -17,6 +18,7 @@ const errorMessages = {
   ...missionErrors,
   ...organizationErrors,
   ...placeErrors,
+  ...pricingErrors,
   ...syncErrors,
   ...vehicleErrors,
 };

@@ -21,6 +21,7 @@ import { driverRoutes } from './routes/driverRoutes';
 import { fleetRoutes } from './routes/fleetRoutes';
 import { invoiceRoutes } from './routes/invoiceRoutes';
 import { missionRoutes } from './routes/missionRoutes';
+import { moneyRoutes } from './routes/moneyRoutes';
 import { organizationRoutes } from './routes/organizationRoutes';
 import { requestRoutes } from './routes/requestRoutes';
 import { Stack } from './Stack';
@@ -103,6 +104,7 @@ export function SignedInNavigator({ user, selection }: SignedInNavigatorProps) {
         {fleetRoutes}
         {invoiceRoutes}
         {missionRoutes}
+        {moneyRoutes}
         {organizationRoutes}
         {requestRoutes}
       </StackContainer>

@@ -8,6 +8,7 @@ import type { DriverRouteParams } from './routes/driverRoutes';
 import type { FleetRouteParams } from './routes/fleetRoutes';
 import type { InvoiceRouteParams } from './routes/invoiceRoutes';
 import type { MissionRouteParams } from './routes/missionRoutes';
+import type { MoneyRouteParams } from './routes/moneyRoutes';
 import type { OrganizationRouteParams } from './routes/organizationRoutes';
 import type { RequestRouteParams } from './routes/requestRoutes';
 
@@ -17,6 +18,7 @@ export type RouteParams = { Home: undefined } & AuthRouteParams &
   FleetRouteParams &
   InvoiceRouteParams &
   MissionRouteParams &
+  MoneyRouteParams &
   OrganizationRouteParams &
   RequestRouteParams;
 

@@ -28,11 +28,14 @@ export const ACCESS_TABLE: Record<CollectionName, Access> = {
   fleets: { read: CLIENT_DATA_READERS },
   inspections: EDITABLE_RECORD,
   invoices: { read: ['dispatcher', 'driver'] },
+  ledgerBackfills: {},
+  ledgerRecords: {},
   memberships: { read: ['dispatcher', 'client', 'clientAdmin'] },
   missionEvents: { read: MISSION_READERS },
   missionPrices: { read: ['dispatcher', 'driver'] },
   missionProgress: { ...CREATE_ONLY_RECORD, update: ['driver'] },
   missions: { read: MISSION_READERS },
+  monthlyTotals: { read: ['dispatcher'] },
   organizations: { read: CLIENT_DATA_READERS },
   photos: EDITABLE_RECORD,
   rateCards: { read: ['dispatcher'] },
@@ -43,7 +46,8 @@ export const ACCESS_TABLE: Record<CollectionName, Access> = {
   vehicles: { read: CLIENT_DATA_READERS },
 };
 
-export const SERVER_ONLY_COLLECTIONS = ['commandReceipts', 
+export const SERVER_ONLY_COLLECTIONS = [
+  'commandReceipts',
   'accountDeletions',
   'media',
   'notifications',

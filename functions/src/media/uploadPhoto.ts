@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { AppError, getPhotoKey, type Photo } from '@/domain';
 import { findDocument, firestore, getCollection } from '../common/firestore';
+import { settleIfEnded } from '../pricing/accountStore';
 import { mediaStore } from './mediaStore';
 import { removePhotoFiles } from './photoRemoval';
 import { requireOwnPhoto } from './requireOwnPhoto';
@@ -43,5 +44,7 @@ export async function uploadPhoto(key: string, bytes: Buffer, userId: string): P
     await removePhotoFiles(photo);
     throw new AppError('not_found', `Photo ${photo.id} was deleted during its upload.`);
   }
+  // An expense counts as a cost only once its receipt has arrived.
+  if (photo.expenseId !== null) await settleIfEnded(photo.missionId);
   return sha256;
 }

@@ -88,6 +88,11 @@ export const APP_QUERIES: Record<string, DocumentQuery[]> = {
   querySavedPlaces: [place.querySavedPlaces(ID, ID)],
 
   queryRateCards: [pricing.queryRateCards(ID, ID)],
+  queryMissionFees: [pricing.queryMissionFees({ ...OWNER, clientOrgId: ID }, ID)],
+  queryExpenseReviews: [pricing.queryExpenseReviews(OWNER, ID)],
+  queryPendingReviews: [pricing.queryPendingReviews(ID)],
+  queryExpense: [pricing.queryExpense(ID)],
+  queryMonthlyTotals: [pricing.queryMonthlyTotals(ID, ['2027-01'])],
   queryMissionCharges: [pricing.queryMissionCharges({ ...OWNER, clientOrgId: ID })],
 
   queryUser: [session.queryUser(ID)],
