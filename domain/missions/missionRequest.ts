@@ -6,14 +6,37 @@ import {
   MAX_NOTE_LENGTH,
   timestampSchema,
 } from '../common';
-import { getDistanceMeters } from '../places/coordinates';
+import { getDistanceMeters, type Coordinates } from '../places/coordinates';
 import { stopSchema } from '../places/place';
 
 const MIN_ROUTE_METERS = 100;
 
-export const missionRequestSchema = z
+/** The local times of a request whose sender gave only a day. */
+export const DEFAULT_PICKUP_TIME = '09:00';
+export const DEFAULT_DEADLINE_TIME = '17:00';
+
+interface TripOutline {
+  pickup: Coordinates;
+  drop: Coordinates;
+  earliestPickup: number;
+  deadline: number;
+}
+
+/** The rules between a request's fields. */
+export function checkTrip(trip: TripOutline, context: z.RefinementCtx): void {
+  if (trip.deadline <= trip.earliestPickup) {
+    const message = 'The deadline must be later than the earliest pickup.';
+    context.addIssue({ code: 'custom', path: ['deadline'], message });
+  }
+  if (getDistanceMeters(trip.pickup, trip.drop) < MIN_ROUTE_METERS) {
+    const message = `Pickup and drop-off must be at least ${MIN_ROUTE_METERS} m apart. Set a pin for each on the map.`;
+    context.addIssue({ code: 'custom', path: ['drop'], message });
+  }
+}
+
+/** A request without its vehicle. */
+export const tripSchema = z
   .object({
-    vehicleId: idSchema,
     pickup: stopSchema,
     drop: stopSchema,
     earliestPickup: timestampSchema,
@@ -21,12 +44,8 @@ export const missionRequestSchema = z
     clientReference: createOptionalTextSchema(),
     notes: createTextSchema(MAX_NOTE_LENGTH),
   })
-  .refine((request) => request.deadline > request.earliestPickup, {
-    path: ['deadline'],
-    message: 'The deadline must be later than the earliest pickup.',
-  })
-  .refine((request) => getDistanceMeters(request.pickup, request.drop) >= MIN_ROUTE_METERS, {
-    path: ['drop'],
-    message: `Pickup and drop-off must be at least ${MIN_ROUTE_METERS} m apart. Set a pin for each on the map.`,
-  });
+  .superRefine(checkTrip);
+export type Trip = z.infer<typeof tripSchema>;
+
+export const missionRequestSchema = tripSchema.safeExtend({ vehicleId: idSchema });
 export type MissionRequest = z.infer<typeof missionRequestSchema>;

@@ -24,6 +24,7 @@ export const contactSchema = z.object({
   contactPhone: phoneSchema,
   contactEmail: createOptionalTextSchema(MAX_ADDRESS_LENGTH).pipe(emailSchema.nullable()),
 });
+export type Contact = z.infer<typeof contactSchema>;
 
 export const stopSchema = placeSchema.extend(contactSchema.shape);
 export type Stop = z.infer<typeof stopSchema>;

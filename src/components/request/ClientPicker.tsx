@@ -1,24 +1,24 @@
 import { useState } from 'react';
 import type { Organization } from '@/domain';
+import { useActiveClients } from '@/src/components/organization/clientHooks';
 import { ClientRow } from '@/src/components/organization/ClientRow';
 import { EmptyState, NavHeader, QueryList, Screen, SearchField } from '@/src/components/ui';
 import { searchByName } from '@/src/formatting/names';
-import { useDocuments } from '@/src/hooks/data/documentHooks';
-import { useActiveRole } from '@/src/hooks/useSession';
-import { queryClientOrganizations } from '@/src/store/queries/organizationQueries';
 
-/** A dispatcher's first step in a request: the client that it is for. */
-export function ClientPicker({ onSelect }: { onSelect: (client: Organization) => void }) {
-  const { logisticsOrgId } = useActiveRole().membership;
-  const result = useDocuments(queryClientOrganizations(logisticsOrgId));
+interface ClientPickerProps {
+  title: string;
+  onSelect: (client: Organization) => void;
+}
+
+/** A dispatcher's first step in a request or an import: the client that it is for. */
+export function ClientPicker({ title, onSelect }: ClientPickerProps) {
+  const result = useActiveClients();
   const [searchText, setSearchText] = useState('');
   const matches = result.data && searchByName(result.data, searchText, ({ name }) => name);
 
   return (
     <Screen
-      header={
-        <NavHeader title="New request" subtitle="Which client is it for?" backAction="close" />
-      }
+      header={<NavHeader title={title} subtitle="Which client is it for?" backAction="close" />}
       isScrollable={false}
     >
       <QueryList

@@ -1,17 +1,16 @@
 import { useController } from 'react-hook-form';
-import { contactSchema, getFullAddress, savedPlaceSchema, type Stop } from '@/domain';
+import { contactSchema, savedPlaceSchema, type Contact, type Place } from '@/domain';
 import {
   FormSheet,
   FormTextField,
   IconTile,
   ListCard,
   SwitchRow,
-  useEditForm,
+  useAppForm,
+  useRevisionGuard,
 } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
-import { useStableId } from '@/src/hooks/useServices';
 import { ContactFields } from './place/ContactFields';
-import { hasPlace } from './place/placeDraft';
 
 /** `placeName` is `null` unless the user asks to save the place. */
 const contactFormSchema = contactSchema.extend({
@@ -20,47 +19,36 @@ const contactFormSchema = contactSchema.extend({
 
 interface ContactSheetProps {
   title: string;
-  stop: Stop;
+  subtitle?: string;
+  contact: Contact;
   organizationId: string;
-  canSavePlace: boolean;
+  /** The sheet offers to store it, with the contact, as a saved place. */
+  placeToSave?: Place;
   /** The caller closes the sheet. */
-  onConfirm: (stop: Stop) => void;
+  onConfirm: (contact: Contact) => void;
   onClose: () => void;
 }
 
-/** Edits the contact of `stop`, and optionally stores the stop as a saved place. */
 export function ContactSheet({
-  title,
-  stop,
+  contact,
   organizationId,
-  canSavePlace,
+  placeToSave,
   onConfirm,
-  onClose,
+  ...sheet
 }: ContactSheetProps) {
-  const placeId = useStableId();
   const savePlace = useCallable('savePlace');
-  const form = useEditForm({
-    document: undefined,
-    describeDocument: () => ({}),
+  const { sendCommand } = useRevisionGuard(undefined, () => ({}));
+  const form = useAppForm({
     schema: contactFormSchema,
-    defaultValues: {
-      contactName: stop.contactName,
-      contactPhone: stop.contactPhone,
-      contactEmail: stop.contactEmail,
-      placeName: null,
-    },
-    onSubmit: async ({ placeName, ...contact }, command) => {
-      const stopWithContact = { ...stop, ...contact };
-      if (placeName !== null) {
-        await savePlace({
-          ...command,
-          id: placeId,
-          organizationId,
-          name: placeName,
-          stop: stopWithContact,
-        });
+    defaultValues: { ...contact, placeName: null },
+    onSubmit: async ({ placeName: name, ...nextContact }) => {
+      if (placeToSave && name !== null) {
+        const stop = { ...placeToSave, ...nextContact };
+        await sendCommand((command) =>
+          savePlace({ ...command, id: command.commandId, organizationId, name, stop }),
+        );
       }
-      onConfirm(stopWithContact);
+      onConfirm(nextContact);
     },
   });
   const { field: placeName } = useController({ control: form.control, name: 'placeName' });
@@ -68,22 +56,20 @@ export function ContactSheet({
 
   return (
     <FormSheet
+      {...sheet}
       form={form}
-      title={title}
-      subtitle={hasPlace(stop) ? getFullAddress(stop) : undefined}
       submitLabel="Use this contact"
       canSubmitOffline={!shouldSavePlace}
-      onClose={onClose}
     >
       <ContactFields form={form} />
-      {canSavePlace && (
+      {placeToSave && (
         <ListCard>
           <SwitchRow
             title="Save this place"
             subtitle="With its contact, for next time"
             leading={<IconTile icon="bookmark" color="violet" />}
             isOn={shouldSavePlace}
-            onChange={(isOn) => placeName.onChange(isOn ? stop.locality : null)}
+            onChange={(isOn) => placeName.onChange(isOn ? placeToSave.locality : null)}
           />
         </ListCard>
       )}

@@ -1,48 +1,49 @@
-import type { MissionRequest, VehicleDetails } from '@/domain';
-import { FormScreen, FormTextField, Section, useAppForm } from '@/src/components/ui';
-import { requestFormSchema } from './requestValues';
+import { canEditPickup, type EditCommand, type MissionRequest } from '@/domain';
+import { FormScreen, FormTextField, Section, useEditForm } from '@/src/components/ui';
+import {
+  createRequestFormSchema,
+  describeRequest,
+  toFormValues,
+  type RequestSectionProps,
+} from './requestValues';
 import { RouteSection } from './RouteSection';
 import { TimeSection } from './TimeSection';
 import { VehicleSection } from './VehicleSection';
 
-export interface RequestFormProps {
+export interface RequestFormProps extends Omit<RequestSectionProps, 'form'> {
   title: string;
   subtitle?: string;
   submitLabel: string;
-  /** The client organization whose vehicles and saved places are offered. */
-  organizationId: string;
-  initialRequest: MissionRequest;
-  /** The vehicle that `initialRequest.vehicleId` refers to. */
-  initialVehicle?: VehicleDetails;
-  onSubmit: (request: MissionRequest) => Promise<void>;
+  request: MissionRequest;
+  onSubmit: (request: MissionRequest, command: EditCommand) => Promise<void>;
 }
 
 export function RequestForm({
   organizationId,
-  initialRequest,
-  initialVehicle,
+  mission,
+  request,
   onSubmit,
   ...screen
 }: RequestFormProps) {
-  const form = useAppForm({
-    schema: requestFormSchema,
-    defaultValues: { request: initialRequest },
-    onSubmit: ({ request }) => onSubmit(request),
+  const form = useEditForm({
+    schema: createRequestFormSchema(mission?.deadline),
+    document: mission,
+    describeDocument: describeRequest,
+    defaultValues: toFormValues(request),
+    onSubmit,
   });
+  const sectionProps = { form, organizationId, mission };
+  const isPickupLocked = mission !== undefined && !canEditPickup(mission);
 
   return (
     <FormScreen form={form} hasErrorSummary {...screen}>
-      <VehicleSection
-        control={form.control}
-        organizationId={organizationId}
-        initialVehicle={initialVehicle}
-      />
-      <RouteSection control={form.control} organizationId={organizationId} />
-      <TimeSection control={form.control} />
+      <VehicleSection {...sectionProps} isLocked={isPickupLocked} />
+      <RouteSection form={form} organizationId={organizationId} isPickupLocked={isPickupLocked} />
+      <TimeSection {...sectionProps} />
       <Section title="Notes for the driver">
         <FormTextField
           form={form}
-          name="request.notes"
+          name="notes"
           label="Notes for the driver"
           isLabelHidden
           icon="chatbox-outline"
@@ -53,7 +54,7 @@ export function RequestForm({
       <Section title="Client reference">
         <FormTextField
           form={form}
-          name="request.clientReference"
+          name="clientReference"
           label="Client reference"
           isLabelHidden
           icon="pricetag-outline"

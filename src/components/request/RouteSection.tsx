@@ -1,32 +1,48 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { STOP_KIND_LABELS, type StopKind } from '@/domain';
+import { STOP_KIND_LABELS, type Place, type StopKind } from '@/domain';
 import { StopMarker } from '@/src/components/mission/RouteSummary';
 import { Button, Divider, FieldError, Section } from '@/src/components/ui';
+import { fromLocalTime, toLocalTime } from '@/src/formatting/dates';
 import { ConfirmPlaceSheet } from './place/ConfirmPlaceSheet';
-import { hasPlace, toPlaceDraft } from './place/placeDraft';
-import type { RequestControl } from './requestValues';
-import { StopField, type StopFieldProps } from './StopField';
+import { toPlaceDraft } from './place/placeDraft';
+import { findChosenPlace, type RequestFormState } from './requestValues';
+import { StopField, type StopValue } from './StopField';
 
-function useStopField(control: RequestControl, kind: StopKind) {
+const TIME_FIELDS = { pickup: 'earliestPickup', drop: 'deadline' } as const;
+
+function useStopValue(form: RequestFormState, kind: StopKind) {
+  const { control } = form;
   // The distance rule reports on the drop-off, whichever end changes.
-  const { field, fieldState } = useController({
-    control,
-    name: `request.${kind}`,
-    rules: { deps: 'request.drop' },
-  });
-  const props: StopFieldProps = {
+  const place = useController({ control, name: kind, rules: { deps: 'drop' } });
+  const contact = useController({ control, name: `${kind}Contact` });
+  const chosenPlace = findChosenPlace(place.field.value);
+
+  /** The stop's time stays as the user entered it, and moves to the new place's time zone. */
+  function changePlace(nextPlace: Place) {
+    const timestamp = form.getValues(TIME_FIELDS[kind]);
+    const localTime = toLocalTime(timestamp, chosenPlace);
+    if (localTime !== toLocalTime(timestamp, nextPlace)) {
+      form.setValue(TIME_FIELDS[kind], fromLocalTime(localTime, nextPlace), { shouldDirty: true });
+    }
+    place.field.onChange(nextPlace);
+  }
+
+  const value: StopValue = {
     label: STOP_KIND_LABELS[kind],
-    stop: { ...field.value, contactEmail: field.value.contactEmail ?? null },
-    isInvalid: fieldState.invalid,
-    onChange: field.onChange,
+    place: chosenPlace,
+    contact: { ...contact.field.value, contactEmail: contact.field.value.contactEmail ?? null },
+    isInvalid: place.fieldState.invalid || contact.fieldState.invalid,
+    onChangePlace: changePlace,
+    onChangeContact: contact.field.onChange,
   };
-  return { props, errorMessage: fieldState.error?.message };
+  return { value, errorMessage: place.fieldState.error?.message };
 }
 
-function SetPinButton({ label, stop, onChange }: StopFieldProps) {
+function SetPinButton({ label, place, onChangePlace }: StopValue) {
   const [isOpen, setIsOpen] = useState(false);
+  if (!place) return null;
   return (
     <>
       <Button
@@ -40,11 +56,11 @@ function SetPinButton({ label, stop, onChange }: StopFieldProps) {
       {isOpen && (
         <ConfirmPlaceSheet
           title={`${label} pin`}
-          draft={toPlaceDraft(stop)}
+          draft={toPlaceDraft(place)}
           onClose={() => setIsOpen(false)}
-          onConfirm={(place) => {
+          onConfirm={(nextPlace) => {
             setIsOpen(false);
-            onChange({ ...stop, ...place });
+            onChangePlace(nextPlace);
           }}
         />
       )}
@@ -53,16 +69,16 @@ function SetPinButton({ label, stop, onChange }: StopFieldProps) {
 }
 
 interface RouteSectionProps {
-  control: RequestControl;
+  form: RequestFormState;
   organizationId: string;
+  isPickupLocked: boolean;
 }
 
-export function RouteSection({ control, organizationId }: RouteSectionProps) {
-  const pickup = useStopField(control, 'pickup');
-  const drop = useStopField(control, 'drop');
-  const distanceError = hasPlace(drop.props.stop) ? drop.errorMessage : undefined;
-  const borderClass =
-    pickup.props.isInvalid || drop.props.isInvalid ? 'border-danger/50' : 'border-border';
+export function RouteSection({ form, organizationId, isPickupLocked }: RouteSectionProps) {
+  const { value: pickup } = useStopValue(form, 'pickup');
+  const { value: drop, errorMessage } = useStopValue(form, 'drop');
+  const distanceError = drop.place ? errorMessage : undefined;
+  const borderClass = pickup.isInvalid || drop.isInvalid ? 'border-danger/50' : 'border-border';
 
   return (
     <Section title="Route">
@@ -73,7 +89,12 @@ export function RouteSection({ control, organizationId }: RouteSectionProps) {
             <View className="w-0.5 flex-1 bg-borderStrong" />
           </View>
           <View className="flex-1">
-            <StopField {...pickup.props} organizationId={organizationId} />
+            <StopField
+              {...pickup}
+              organizationId={organizationId}
+              otherPlace={drop.place}
+              isPlaceLocked={isPickupLocked}
+            />
             <Divider />
           </View>
         </View>
@@ -83,15 +104,15 @@ export function RouteSection({ control, organizationId }: RouteSectionProps) {
             <StopMarker kind="drop" />
           </View>
           <View className="flex-1">
-            <StopField {...drop.props} organizationId={organizationId} />
+            <StopField {...drop} organizationId={organizationId} otherPlace={pickup.place} />
           </View>
         </View>
       </View>
       <FieldError message={distanceError} />
       {distanceError !== undefined && (
         <View className="flex-row flex-wrap gap-2">
-          <SetPinButton {...pickup.props} />
-          <SetPinButton {...drop.props} />
+          {!isPickupLocked && <SetPinButton {...pickup} />}
+          <SetPinButton {...drop} />
         </View>
       )}
     </Section>

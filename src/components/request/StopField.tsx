@@ -1,59 +1,71 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { getFullAddress, type Place, type Stop } from '@/domain';
+import { getFullAddress, getTownSpellings, type Contact, type Place, type Stop } from '@/domain';
 import { Button, Icon, Text } from '@/src/components/ui';
 import { ContactSheet } from './ContactSheet';
-import { hasContact, hasPlace } from './place/placeDraft';
 import { PlaceSheet } from './place/PlaceSheet';
 import { useSavedPlaces } from './place/useSavedPlaces';
+import { formatContact, splitStop } from './requestValues';
 
-const NO_BREAK_SPACE = '\u00a0';
-
-interface StopRowProps {
+export interface StopValue {
   /** "Pickup" or "Drop-off". */
   label: string;
-  stop: Stop;
+  /** `undefined` until the user chooses one. */
+  place: Place | undefined;
+  contact: Contact;
   /** Turns the prompt of a row without a value into an error. */
   isInvalid: boolean;
-  onPress: () => void;
+  onChangePlace: (place: Place) => void;
+  onChangeContact: (contact: Contact) => void;
 }
 
-function describePlace({ label, stop, isInvalid }: StopRowProps) {
-  if (hasPlace(stop)) return { text: getFullAddress(stop), color: 'text' } as const;
+function describePlace({ label, place, isInvalid }: StopValue) {
+  if (place) return { text: getFullAddress(place), color: 'text' } as const;
   if (isInvalid) {
     return { text: `Choose the ${label.toLowerCase()} address.`, color: 'danger' } as const;
   }
   return { text: 'Search for a place', color: 'textSecondary' } as const;
 }
 
-function StopPlaceRow(props: StopRowProps) {
-  const { label, stop, onPress } = props;
-  const { text, color } = describePlace(props);
+function StopPlaceRow({
+  stop,
+  isLocked,
+  onPress,
+}: {
+  stop: StopValue;
+  isLocked: boolean;
+  onPress: () => void;
+}) {
+  const { text, color } = describePlace(stop);
   return (
     <Pressable
       role="button"
-      aria-label={`${label}: ${text}`}
+      aria-label={`${stop.label}: ${text}`}
+      disabled={isLocked}
       onPress={onPress}
       className="min-h-12 flex-row items-center gap-3 active:opacity-70"
     >
       <View className="flex-1">
         <Text variant="caption" color="textMuted">
-          {label}
+          {stop.label}
         </Text>
-        <Text variant={hasPlace(stop) ? 'bodyStrong' : 'body'} color={color} numberOfLines={3}>
+        <Text variant={stop.place ? 'bodyStrong' : 'body'} color={color} numberOfLines={3}>
           {text}
         </Text>
       </View>
-      <Icon name="search-outline" />
+      <Icon name={isLocked ? 'lock-closed-outline' : 'search-outline'} />
     </Pressable>
   );
 }
 
-function describeContact({ label, stop, isInvalid }: StopRowProps) {
-  if (hasContact(stop)) {
-    const text = `${stop.contactName} · ${stop.contactPhone.replaceAll(' ', NO_BREAK_SPACE)}`;
-    return { text, icon: 'person-outline', color: 'textSecondary' } as const;
+function describeContact({ label, contact, isInvalid }: StopValue) {
+  if (contact.contactName !== '') {
+    return {
+      text: formatContact(contact),
+      icon: 'person-outline',
+      color: 'textSecondary',
+    } as const;
   }
   if (isInvalid) {
     const text = `Add the ${label.toLowerCase()} contact.`;
@@ -62,13 +74,13 @@ function describeContact({ label, stop, isInvalid }: StopRowProps) {
   return { text: 'Add a contact', icon: 'person-add-outline', color: 'textMuted' } as const;
 }
 
-function StopContactRow(props: StopRowProps) {
-  const { text, icon, color } = describeContact(props);
+function StopContactRow({ stop, onPress }: { stop: StopValue; onPress: () => void }) {
+  const { text, icon, color } = describeContact(stop);
   return (
     <Pressable
       role="button"
-      aria-label={`${props.label} contact: ${text}`}
-      onPress={props.onPress}
+      aria-label={`${stop.label} contact: ${text}`}
+      onPress={onPress}
       className="min-h-12 flex-row items-center gap-2 py-2 active:opacity-70"
     >
       <Icon name={icon} size={16} color={color} />
@@ -80,26 +92,49 @@ function StopContactRow(props: StopRowProps) {
   );
 }
 
-export interface StopFieldProps extends Omit<StopRowProps, 'onPress'> {
-  onChange: (stop: Stop) => void;
+interface StopFieldProps extends StopValue {
+  organizationId: string;
+  /** Towns near it rank first in the search. */
+  otherPlace: Place | undefined;
+  isPlaceLocked?: boolean;
 }
 
 /** One end of the route, with the sheets that choose its place and its contact. */
 export function StopField({
   organizationId,
-  onChange,
-  ...row
-}: StopFieldProps & { organizationId: string }) {
-  const { label, stop } = row;
+  otherPlace,
+  isPlaceLocked = false,
+  ...stop
+}: StopFieldProps) {
+  const { label, place, contact } = stop;
   const navigation = useNavigation();
   const savedPlaces = useSavedPlaces(organizationId).data;
   const [openSheet, setOpenSheet] = useState<'place' | 'contact' | null>(null);
-  const isSaved = savedPlaces?.some((place) => place.stop.address === stop.address);
+  // The town that `contact` was entered for, once the place has changed without it.
+  const [contactTown, setContactTown] = useState<string>();
+  const isContactFromOtherTown =
+    contactTown !== undefined &&
+    place !== undefined &&
+    !getTownSpellings(contactTown).includes(place.locality);
+  const isSaved = savedPlaces?.some((savedPlace) => savedPlace.stop.address === place?.address);
   const closeSheet = () => setOpenSheet(null);
 
-  function updateStop(changes: Place | Stop) {
+  function changeContact(nextContact: Contact) {
     closeSheet();
-    onChange({ ...stop, ...changes });
+    setContactTown(undefined);
+    stop.onChangeContact(nextContact);
+  }
+
+  function selectPlace(selection: Place | Stop) {
+    if ('contactName' in selection) {
+      const savedStop = splitStop(selection);
+      stop.onChangePlace(savedStop.place);
+      changeContact(savedStop.contact);
+      return;
+    }
+    closeSheet();
+    if (contact.contactName !== '') setContactTown(contactTown ?? place?.locality);
+    stop.onChangePlace(selection);
   }
 
   function openSavedPlaces() {
@@ -110,15 +145,25 @@ export function StopField({
   return (
     <>
       <View className="pb-1 pt-3">
-        <StopPlaceRow {...row} onPress={() => setOpenSheet('place')} />
-        <StopContactRow {...row} onPress={() => setOpenSheet('contact')} />
+        <StopPlaceRow stop={stop} isLocked={isPlaceLocked} onPress={() => setOpenSheet('place')} />
+        <StopContactRow stop={stop} onPress={() => setOpenSheet('contact')} />
+        {isContactFromOtherTown && (
+          <View role="alert" className="flex-row gap-2 pb-2">
+            <Icon name="warning" size={16} color="warning" />
+            <Text variant="caption" color="warning" className="flex-1">
+              This contact was for {contactTown}. Check that they’re also right for {place.locality}
+              .
+            </Text>
+          </View>
+        )}
       </View>
       {openSheet === 'place' && (
         <PlaceSheet
           title={label}
-          currentPlace={hasPlace(stop) ? stop : null}
+          currentPlace={place ?? null}
+          near={otherPlace}
           savedPlaces={savedPlaces}
-          onSelect={updateStop}
+          onSelect={selectPlace}
           onClose={closeSheet}
         >
           <Button
@@ -132,10 +177,11 @@ export function StopField({
       {openSheet === 'contact' && (
         <ContactSheet
           title={`${label} contact`}
-          stop={stop}
+          subtitle={place && getFullAddress(place)}
+          contact={contact}
           organizationId={organizationId}
-          canSavePlace={hasPlace(stop) && !isSaved}
-          onConfirm={updateStop}
+          placeToSave={isSaved ? undefined : place}
+          onConfirm={changeContact}
           onClose={closeSheet}
         />
       )}

@@ -6,7 +6,14 @@ import { SavedPlacesScreen } from '@/src/screens/common/SavedPlacesScreen';
 import { Stack } from '../Stack';
 
 export type RequestRouteParams = {
-  NewRequest: { vehicleId?: string; sourceMissionId?: string } | undefined;
+  NewRequest:
+    | {
+        vehicleId?: string;
+        sourceMissionId?: string;
+        onwardMissionId?: string;
+        clientOrgId?: string;
+      }
+    | undefined;
   EditRequest: { missionId: string };
   SavedPlaces: { organizationId: string };
   SavedPlace: { organizationId: string; place?: SavedPlace };

@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { AppError, missionRequestSchema } from '@/domain';
-import { buildMission } from '@/test/support/builders';
+import { AppError, HOUR_MS, missionRequestSchema } from '@/domain';
+import { buildMission, buildStop } from '@/test/support/builders';
+import { openRoute } from '@/test/support/openRoute';
 import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 import { runInAct } from '@/test/support/runInAct';
 
 const MISSION = buildMission({ status: 'requested', clientReference: 'PO-88' });
 
-async function editNotes() {
+async function editNotes(mission = MISSION) {
   const { services } = await renderApp({
     signedInAs: MEMBERS.client,
-    documents: { missions: [MISSION] },
+    documents: { missions: [mission] },
   });
   await pressControl(/KR-1001/);
   await pressControl('Edit request');
@@ -47,4 +48,44 @@ test('a request that was accepted meanwhile says why it can’t be saved', async
   await pressControl('Save changes');
 
   expect(screen.getByText(/has moved on/)).toBeOnTheScreen();
+});
+
+test('resubmitting after a conflict keeps the other user’s drop-off and deadline', async () => {
+  const { database, functions } = await editNotes();
+  const changes = {
+    drop: buildStop({ address: 'Vieux Port', locality: 'Marseille', lat: 43.3, lng: 5.37 }),
+    deadline: MISSION.deadline + 24 * HOUR_MS,
+  };
+  await runInAct(() =>
+    database.storeDocuments({ missions: [{ ...MISSION, ...changes, revision: 1 }] }),
+  );
+  functions.call.mockRejectedValueOnce(new AppError('revision_conflict', 'Revision 1.'));
+  await pressControl('Save changes');
+
+  await pressControl('Save my changes');
+
+  expect(functions.call.mock.lastCall[1]).toMatchObject({
+    expectedRevision: 1,
+    request: { ...changes, notes: 'Gate code 4821' },
+  });
+});
+
+test('a request whose deadline has passed can still be edited', async () => {
+  const times = { earliestPickup: Date.now() - 3 * HOUR_MS, deadline: Date.now() - HOUR_MS };
+  const { functions } = await editNotes({ ...MISSION, ...times });
+
+  await pressControl('Save changes');
+
+  expect(functions.call.mock.lastCall[1].request).toMatchObject(times);
+});
+
+test('a dispatcher cannot change the pickup address after pickup', async () => {
+  await renderApp({
+    signedInAs: MEMBERS.dispatcher,
+    documents: { missions: [buildMission({ status: 'in_transit' })] },
+  });
+
+  await openRoute('EditRequest', { missionId: 'mission-1' });
+
+  expect(await screen.findByRole('button', { name: /^Pickup:/ })).toBeDisabled();
 });

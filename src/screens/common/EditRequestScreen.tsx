@@ -1,8 +1,7 @@
 import { RequestForm } from '@/src/components/request/RequestForm';
-import { getCurrentRequest } from '@/src/components/request/requestValues';
-import { useUpdateRequest } from '@/src/components/request/useUpdateRequest';
 import { QueryScreen, useOverlays } from '@/src/components/ui';
 import { useDocument } from '@/src/hooks/data/documentHooks';
+import { useCallable } from '@/src/hooks/data/useCallable';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
 import type { ScreenProps } from '@/src/navigation/Stack';
 import { queryMission } from '@/src/store/queries/missionQueries';
@@ -12,20 +11,24 @@ export function EditRequestScreen({ route }: ScreenProps<'EditRequest'>) {
   const closeScreen = useCloseScreen();
   const { showSuccess } = useOverlays();
   const result = useDocument(queryMission(missionId));
-  const updateRequest = useUpdateRequest(missionId);
+  const updateMissionRequest = useCallable('updateMissionRequest');
 
   return (
     <QueryScreen title="Edit request" subject="this transfer" result={result}>
       {(mission) => (
         <RequestForm
           title="Edit request"
-          subtitle={mission.reference}
+          subtitle={
+            mission.driverName
+              ? `${mission.reference} · ${mission.driverName} will be told`
+              : mission.reference
+          }
           submitLabel="Save changes"
           organizationId={mission.clientOrgId}
-          initialRequest={getCurrentRequest(mission)}
-          initialVehicle={mission.vehicle}
-          onSubmit={async (request) => {
-            await updateRequest(request);
+          mission={mission}
+          request={mission}
+          onSubmit={async (request, command) => {
+            await updateMissionRequest({ ...command, missionId, request });
             showSuccess('Request updated');
             closeScreen();
           }}

@@ -1,10 +1,13 @@
 import { StackActions } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import { toAppErrorData, type MissionRequest, type Organization } from '@/domain';
+import { useState } from 'react';
+import type { Mission, MissionRequest } from '@/domain';
 import { ClientPicker } from '@/src/components/request/ClientPicker';
 import { RequestForm, type RequestFormProps } from '@/src/components/request/RequestForm';
-import { createBlankRequest, createRepeatRequest } from '@/src/components/request/requestValues';
-import { useUpdateRequest } from '@/src/components/request/useUpdateRequest';
+import {
+  createOnwardRequest,
+  createRepeatRequest,
+  createRequest,
+} from '@/src/components/request/requestValues';
 import { QueryScreen, useOverlays } from '@/src/components/ui';
 import { useDocument } from '@/src/hooks/data/documentHooks';
 import { useCallable } from '@/src/hooks/data/useCallable';
@@ -14,43 +17,27 @@ import { useActiveRole } from '@/src/hooks/useSession';
 import type { ScreenProps } from '@/src/navigation/Stack';
 import { queryVehicle } from '@/src/store/queries/fleetQueries';
 import { queryMission } from '@/src/store/queries/missionQueries';
+import { queryOrganization } from '@/src/store/queries/sessionQueries';
 
-/** Returns a function that creates one mission, even if it is retried, and resolves to its reference. */
-function useCreateRequest() {
-  const missionId = useStableId();
-  const createMission = useCallable('createMission');
-  const updateRequest = useUpdateRequest(missionId);
-  const unansweredAttempts = useRef<string[]>([]);
-
-  return async (request: MissionRequest): Promise<string> => {
-    const json = JSON.stringify(request);
-    try {
-      const { reference } = await createMission({ id: missionId, request });
-      // An attempt whose reply was lost may have created the mission with values since corrected.
-      const hasChanged = unansweredAttempts.current.some((attempt) => attempt !== json);
-      if (hasChanged) await updateRequest(request);
-      return reference;
-    } catch (error) {
-      if (toAppErrorData(error).isRetryable) unansweredAttempts.current.push(json);
-      throw error;
-    }
-  };
-}
-
-interface NewRequestFormProps extends Omit<RequestFormProps, 'title' | 'submitLabel' | 'onSubmit'> {
+interface NewRequestFormProps extends Pick<
+  RequestFormProps,
+  'subtitle' | 'organizationId' | 'request'
+> {
   onCreated: () => void;
 }
 
+/** Every submission has the same `missionId`, so a retry after a lost reply corrects that mission. */
 function NewRequestForm({ onCreated, ...formProps }: NewRequestFormProps) {
   const { showSuccess } = useOverlays();
-  const createRequest = useCreateRequest();
+  const missionId = useStableId();
+  const createMission = useCallable('createMission');
   return (
     <RequestForm
       {...formProps}
       title="New request"
       submitLabel="Request transfer"
-      onSubmit={async (request) => {
-        const reference = await createRequest(request);
+      onSubmit={async (request, { attemptNumber }) => {
+        const { reference } = await createMission({ id: missionId, attemptNumber, request });
         showSuccess(`Transfer ${reference} requested`);
         onCreated();
       }}
@@ -58,18 +45,23 @@ function NewRequestForm({ onCreated, ...formProps }: NewRequestFormProps) {
   );
 }
 
+interface PrefilledRequestProps {
+  missionId: string;
+  subtitlePrefix: string;
+  createPrefill: (mission: Mission) => MissionRequest;
+}
+
 /** Navigates to the list after submission, because the previous screen shows the source mission. */
-function RepeatRequest({ sourceMissionId }: { sourceMissionId: string }) {
+function PrefilledRequest({ missionId, subtitlePrefix, createPrefill }: PrefilledRequestProps) {
   const closeScreen = useCloseScreen();
-  const result = useDocument(queryMission(sourceMissionId));
+  const result = useDocument(queryMission(missionId));
   return (
     <QueryScreen title="New request" subject="this transfer" result={result}>
       {(mission) => (
         <NewRequestForm
-          subtitle={`Based on ${mission.reference}`}
+          subtitle={`${subtitlePrefix} ${mission.reference}`}
           organizationId={mission.clientOrgId}
-          initialRequest={createRepeatRequest(mission)}
-          initialVehicle={mission.vehicle}
+          request={createPrefill(mission)}
           onCreated={() => closeScreen(StackActions.popToTop())}
         />
       )}
@@ -82,11 +74,10 @@ function VehicleRequest({ vehicleId }: { vehicleId: string }) {
   const result = useDocument(queryVehicle(vehicleId));
   return (
     <QueryScreen title="New request" subject="this vehicle" result={result}>
-      {(vehicle) => (
+      {({ organizationId }) => (
         <NewRequestForm
-          organizationId={vehicle.organizationId}
-          initialRequest={createBlankRequest(vehicle.id)}
-          initialVehicle={vehicle}
+          organizationId={organizationId}
+          request={createRequest({ vehicleId })}
           onCreated={closeScreen}
         />
       )}
@@ -94,23 +85,47 @@ function VehicleRequest({ vehicleId }: { vehicleId: string }) {
   );
 }
 
-function BlankRequest() {
+function BlankRequest({ initialClientOrgId }: { initialClientOrgId: string | undefined }) {
   const closeScreen = useCloseScreen();
   const { appRole, membership } = useActiveRole();
-  const [client, setClient] = useState<Organization | null>(null);
-  if (appRole === 'dispatcher' && !client) return <ClientPicker onSelect={setClient} />;
+  const [clientOrgId, setClientOrgId] = useState(initialClientOrgId);
+  const client = useDocument(clientOrgId ? queryOrganization(clientOrgId) : null).data;
+  if (appRole === 'dispatcher' && !clientOrgId) {
+    return <ClientPicker title="New request" onSelect={({ id }) => setClientOrgId(id)} />;
+  }
   return (
     <NewRequestForm
-      subtitle={client ? `For ${client.name}` : undefined}
-      organizationId={client?.id ?? membership.organizationId}
-      initialRequest={createBlankRequest()}
+      subtitle={client && `For ${client.name}`}
+      organizationId={clientOrgId ?? membership.organizationId}
+      request={createRequest()}
       onCreated={closeScreen}
     />
   );
 }
 
 export function NewRequestScreen({ route }: ScreenProps<'NewRequest'>) {
-  const { sourceMissionId, vehicleId } = route.params ?? {};
-  if (sourceMissionId) return <RepeatRequest sourceMissionId={sourceMissionId} />;
-  return vehicleId ? <VehicleRequest vehicleId={vehicleId} /> : <BlankRequest />;
+  const { sourceMissionId, onwardMissionId, vehicleId, clientOrgId } = route.params ?? {};
+  if (sourceMissionId) {
+    return (
+      <PrefilledRequest
+        missionId={sourceMissionId}
+        subtitlePrefix="Based on"
+        createPrefill={createRepeatRequest}
+      />
+    );
+  }
+  if (onwardMissionId) {
+    return (
+      <PrefilledRequest
+        missionId={onwardMissionId}
+        subtitlePrefix="Onward from"
+        createPrefill={createOnwardRequest}
+      />
+    );
+  }
+  return vehicleId ? (
+    <VehicleRequest vehicleId={vehicleId} />
+  ) : (
+    <BlankRequest initialClientOrgId={clientOrgId} />
+  );
 }

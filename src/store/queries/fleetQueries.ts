@@ -70,3 +70,12 @@ export function queryVehicleMissions(owner: FleetOwner, vehicleId: string): List
     limit: 20,
   };
 }
+
+/** Unordered. A vehicle has few open missions, however long its history is. */
+export function queryOpenVehicleMissions(
+  owner: FleetOwner,
+  vehicleId: string,
+): ListQuery<'missions'> {
+  const { filters } = queryVehicleMissions(owner, vehicleId);
+  return { collection: 'missions', filters: [...filters, ['endedAt', '==', null]], limit: 200 };
+}
