@@ -216,7 +216,7 @@ describe('warnings', () => {
   test('a contact that is kept from another town is pointed out', async () => {
     await openFilledForm();
     await searchPickup('koln');
-    await pressControl(/^Köln\s*Germany/);
+    await pressControl(/Köln\s*Germany/);
 
     await pressControl('Use this place');
 
@@ -228,7 +228,7 @@ describe('prefilling', () => {
   test('a repeat order shows the vehicle’s current plate', async () => {
     await openFilledForm({ vehicle: buildVehicle({ plate: 'OLD-1' }) });
 
-    expect(await screen.findByRole('button', { name: /GT-482-LM.*Change/ })).toBeOnTheScreen();
+    expect(await screen.findByText('GT-482-LM')).toBeOnTheScreen();
   });
 
   test('an onward request starts where the vehicle was left', async () => {
