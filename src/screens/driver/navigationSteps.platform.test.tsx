@@ -38,8 +38,8 @@ test('a deadline of tomorrow becomes today at midnight', async () => {
 });
 
 test('a pickup time of tomorrow becomes today at midnight', async () => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 12, 23, 59) });
-  const earliestPickup = new Date(2027, 0, 13, 6).getTime();
+  jest.useFakeTimers({ now: Date.parse('2027-01-12T23:59+01:00') });
+  const earliestPickup = Date.parse('2027-01-13T06:00+01:00');
   await renderStep('startTransfer', { mission: { earliestPickup } });
   expect(screen.getByText(/^Tomorrow from/)).toBeOnTheScreen();
 

@@ -48,6 +48,7 @@ export const APP_QUERIES: Record<string, DocumentQuery[]> = {
   queryVehicle: [fleet.queryVehicle(ID)],
   queryVehicles: VEHICLE_FILTERS.map((filter) => fleet.queryVehicles(OWNER, filter)),
   queryArchivedVehicles: [fleet.queryArchivedVehicles(OWNER)],
+  queryOpenVehicleMissions: [fleet.queryOpenVehicleMissions(OWNER, ID)],
   queryVehicleMissions: [fleet.queryVehicleMissions(OWNER, ID)],
 
   queryInvoice: [invoice.queryInvoice(ID)],

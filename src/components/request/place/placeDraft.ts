@@ -13,29 +13,8 @@ import {
   type Coordinates,
   type ListedPlace,
   type Place,
-  type Stop,
 } from '@/domain';
 import { getPlaceList } from './placeList';
-
-/** A form's stop before anything is chosen. Its blank texts fail `stopSchema`. */
-export const EMPTY_STOP: Stop = {
-  address: '',
-  locality: '',
-  lat: 0,
-  lng: 0,
-  precision: 'locality',
-  contactName: '',
-  contactPhone: '',
-  contactEmail: null,
-};
-
-export function hasPlace(stop: Stop): boolean {
-  return stop.address !== '';
-}
-
-export function hasContact(stop: Stop): boolean {
-  return stop.contactName !== '';
-}
 
 /** Within this distance of where it started, a pin is still in the town that the user chose. */
 const SAME_TOWN_METERS = 5000;
