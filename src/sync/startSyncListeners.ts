@@ -4,13 +4,15 @@ import type { KeyValueStorage } from '@/src/services/storageServices';
 import { api } from '@/src/store/api/api';
 import { retryFailedQueries } from '@/src/store/api/retryFailedQueries';
 import { connectionRestored } from '@/src/store/connectivity/connectivitySlice';
-import { selectIsAuthenticated } from '@/src/store/session/sessionSlice';
+import { selectIsAuthenticated, signedIn } from '@/src/store/session/sessionSlice';
 import { applyMissionSnapshots, applyRecordSnapshots } from './missions/applySnapshots';
 import { removeMission, selectRemovableMissionId } from './missions/removeMission';
+import { resendRemovedWork, resolveConflicts } from './missions/resolveConflicts';
 import { selectMemberships, selectMissionQueries } from './missions/snapshotSelectors';
 import { recordWorker, startRecordListeners } from './missions/syncRecords';
 import { selectViewedMissionIds } from './missions/viewedMissionsSlice';
-import { selectOutbox } from './outbox/outboxSelectors';
+import { selectCommandsById, selectOutbox, selectStoredMissions } from './outbox/outboxSelectors';
+import { outboxRestored } from './outbox/outboxSlice';
 import { startPersistenceListener } from './outbox/startPersistenceListener';
 import { retryRequested } from './queue/attemptsSlice';
 import { commandWorker } from './queue/commandWorker';
@@ -64,6 +66,16 @@ function startMissionListeners(startListening: AppStartListening): void {
   startSerialListener(startListening, {
     selectors: [(state) => selectOutbox(state).records],
     effect: ({ dispatch }) => dispatch(applyRecordSnapshots()),
+  });
+
+  startSerialListener(startListening, {
+    selectors: [selectCommandsById, selectStoredMissions],
+    effect: ({ dispatch }) => dispatch(resolveConflicts()),
+  });
+
+  startListening({
+    matcher: isAnyOf(connectionRestored, outboxRestored, signedIn),
+    effect: (_action, { dispatch }) => dispatch(resendRemovedWork()),
   });
 
   startSerialListener(startListening, {

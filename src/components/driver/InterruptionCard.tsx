@@ -1,49 +1,150 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { getRouteName, getVehicleName, type Mission } from '@/domain';
+import {
+  CLOSURE_OUTCOME_LABELS,
+  CUSTODY_ACTION_LABELS,
+  formatMoney,
+  getFullAddress,
+  getRouteName,
+  getVehicleName,
+  type MissionClosure,
+  type MissionPrice,
+} from '@/domain';
+import { ChangeList, describeChanges } from '@/src/components/mission/ChangeList';
 import { ContactRow } from '@/src/components/mission/ContactRow';
-import { Button, Card, Divider, Pill, PlateBadge, Text, useOverlays } from '@/src/components/ui';
+import {
+  Button,
+  Card,
+  DetailRow,
+  Divider,
+  formatDraftList,
+  Notice,
+  Pill,
+  PlateBadge,
+  Text,
+  useOverlays,
+} from '@/src/components/ui';
 import { useOpenDrafts } from '@/src/hooks/driver/useDraft';
+import { useAppDispatch } from '@/src/hooks/useStore';
+import { dismissMission } from '@/src/sync/actions';
+import type { DriverMissionSummary } from '@/src/sync/missions/driverMissionSelectors';
+import { isUnsent, type CustodyCommand } from '@/src/sync/outbox/command';
 import type { Interruption } from '@/src/sync/outbox/storedMission';
 
-const INTERRUPTION_TEXTS: Record<Interruption, { label: string; message: string }> = {
-  cancelled: { label: 'Cancelled', message: 'This mission was cancelled.' },
-  reassigned: { label: 'Reassigned', message: 'This mission is no longer assigned to you.' },
-  removed: { label: 'Withdrawn', message: 'You no longer have access to this mission.' },
-};
+const INTERRUPTION_TEXTS = {
+  cancelled: { label: 'Cancelled', color: 'danger', message: 'This mission was cancelled.' },
+  changed: {
+    label: 'On hold',
+    color: 'warning',
+    message: 'This mission was changed while you worked on it.',
+  },
+  closed: { label: 'Ended', color: 'warning', message: 'Dispatch has ended this mission.' },
+  reassigned: {
+    label: 'Reassigned',
+    color: 'danger',
+    message: 'This mission is no longer assigned to you.',
+  },
+  removed: {
+    label: 'Withdrawn',
+    color: 'danger',
+    message: 'You no longer have access to this mission.',
+  },
+} as const;
 
-const DISCARD_CONFIRMATION = {
-  title: 'Discard what you haven’t saved?',
-  message: 'You left a form unfinished on this mission. Dismissing deletes it and its photos.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep it',
-  isDestructive: true,
-};
-
-interface InterruptionCardProps {
-  mission: Mission;
-  interruption: Interruption;
-  onDismiss: () => void;
+/** Where the report stands that tells dispatch about the driver's refused work. */
+export function CustodyNotice({ custody }: { custody: CustodyCommand }) {
+  const deed = CUSTODY_ACTION_LABELS[custody.action];
+  if (custody.reportState === 'kept') {
+    return (
+      <Notice
+        color="accent"
+        icon="information-circle"
+        title="Dispatch has ended your part"
+        message="Your photos, signatures and expenses stay on the record. Ask dispatch what to do with the car if you still have it."
+      />
+    );
+  }
+  if (isUnsent(custody)) {
+    return (
+      <Notice
+        color="warning"
+        icon="cloud-upload"
+        title={`Telling dispatch that you ${deed}`}
+        message="Your work is saved on this phone. Keep Keyroute open while you have signal."
+      />
+    );
+  }
+  return (
+    <Notice
+      color="accent"
+      icon="hourglass"
+      title={`Dispatch knows that you ${deed}`}
+      message="Nothing is lost. If they accept your work, this mission carries on by itself."
+    />
+  );
 }
 
-export function InterruptionCard({ mission, interruption, onDismiss }: InterruptionCardProps) {
+function ClosureDetails({
+  closure,
+  price,
+}: {
+  closure: MissionClosure;
+  price: MissionPrice | null;
+}) {
+  return (
+    <>
+      <DetailRow label="Outcome" value={CLOSURE_OUTCOME_LABELS[closure.outcome]} />
+      <DetailRow label="The car is at" value={getFullAddress(closure.place)} />
+      <DetailRow label="Your pay" value={price && formatMoney(price.priceCents, price.currency)} />
+    </>
+  );
+}
+
+interface InterruptionCardProps {
+  summary: DriverMissionSummary;
+  interruption: Interruption;
+  onDismissed?: () => void;
+}
+
+export function InterruptionCard({ summary, interruption, onDismissed }: InterruptionCardProps) {
+  const { mission, price, custody } = summary;
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { confirm } = useOverlays();
-  const hasDrafts = useOpenDrafts(mission.id).length > 0;
-  const { label, message } = INTERRUPTION_TEXTS[interruption];
-  const reason =
-    mission.cancelReason ??
-    mission.statusHistory.findLast(({ action }) => action === 'reassign')?.reason;
+  const drafts = useOpenDrafts(mission.id);
+  const { label, color, message } = INTERRUPTION_TEXTS[interruption];
+  const reason = {
+    cancelled: mission.cancelReason,
+    changed: null,
+    closed: mission.closure?.reason,
+    reassigned: mission.statusHistory.findLast(({ action }) => action === 'reassign')?.reason,
+    removed: null,
+  }[interruption];
 
   async function dismissIfConfirmed() {
-    if (!hasDrafts || (await confirm(DISCARD_CONFIRMATION))) onDismiss();
+    const isConfirmed =
+      drafts.length === 0 ||
+      (await confirm({
+        title: 'Discard what you haven’t saved?',
+        message: `You haven’t finished ${formatDraftList(drafts)}. Dismissing deletes what you entered there.`,
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep it',
+        isDestructive: true,
+      }));
+    if (!isConfirmed) return;
+    dispatch(dismissMission(mission.id));
+    onDismissed?.();
   }
 
   return (
-    <Card accentColor="danger">
+    <Card accentColor={color}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <PlateBadge vehicle={mission.vehicle} />
-        <Pill label={label} color="danger" icon="close-circle" />
+        <Pill
+          label={label}
+          color={color}
+          icon={color === 'danger' ? 'close-circle' : 'pause-circle'}
+        />
       </View>
       <View>
         <Text variant="bodyStrong">{message}</Text>
@@ -52,9 +153,18 @@ export function InterruptionCard({ mission, interruption, onDismiss }: Interrupt
         </Text>
       </View>
       {reason ? <Text variant="label">{`“${reason}”`}</Text> : null}
-      <Text variant="label" color="textSecondary">
-        If you already have the vehicle, call dispatch before you drive on.
-      </Text>
+      {interruption === 'changed' && (
+        <ChangeList changes={describeChanges(mission, mission.pendingChanges)} />
+      )}
+      {interruption === 'closed' && mission.closure && (
+        <ClosureDetails closure={mission.closure} price={price} />
+      )}
+      {custody && <CustodyNotice custody={custody} />}
+      {!custody && interruption !== 'closed' && (
+        <Text variant="label" color="textSecondary">
+          If you already have the vehicle, call dispatch before you drive on.
+        </Text>
+      )}
       <View className="-mb-2">
         <Divider />
         <ContactRow
@@ -73,13 +183,15 @@ export function InterruptionCard({ mission, interruption, onDismiss }: Interrupt
             onPress={() => navigation.navigate('Expenses', { missionId: mission.id })}
           />
         )}
-        <Button
-          label="Dismiss"
-          variant="secondary"
-          size="small"
-          className="flex-1"
-          onPress={dismissIfConfirmed}
-        />
+        {interruption !== 'changed' && (
+          <Button
+            label="Dismiss"
+            variant="secondary"
+            size="small"
+            className="flex-1"
+            onPress={dismissIfConfirmed}
+          />
+        )}
       </View>
     </Card>
   );

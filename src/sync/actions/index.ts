@@ -9,7 +9,13 @@ export {
   saveDamage,
   updateInspection,
 } from './inspectionActions';
-export { dismissMission, setMissionStep, transitionMission } from './missionActions';
+export {
+  acknowledgeChanges,
+  dismissMission,
+  reportArrival,
+  setMissionStep,
+  transitionMission,
+} from './missionActions';
 export { discardQueueItem, retryQueueItem } from './queueActions';
 export { reportProblem } from './reportProblem';
 export { saveSignature } from './saveSignature';

@@ -1,14 +1,23 @@
-import { checkPreconditions, findTransition, type ErrorCode } from '@/domain';
+import {
+  checkPreconditions,
+  findTransition,
+  getPhotoStamp,
+  isCustodyAction,
+  STEPS,
+  type ErrorCode,
+  type Mission,
+  type StopKind,
+} from '@/domain';
 import type { AppThunk } from '@/src/createStore';
 import {
   selectDriverMission,
   selectMissionCommands,
-  selectMissionSummary,
   type DriverMission,
 } from '../missions/driverMissionSelectors';
 import type { DriverAction } from '../outbox/command';
 import { selectStoredMissions } from '../outbox/outboxSelectors';
-import { commandDiscarded, storedMissionUpdated } from '../outbox/outboxSlice';
+import { commandsQueued, storedMissionUpdated } from '../outbox/outboxSlice';
+import type { Interruption } from '../outbox/storedMission';
 import { queueRecordChanges, type DriverThunk } from './queueRecordChanges';
 import { createStepChange, queueTransition, retryTransition } from './queueTransition';
 
@@ -17,9 +26,22 @@ export function setMissionStep(missionId: string, step: number): DriverThunk {
     dispatch(queueRecordChanges(missionId, [createStepChange(getState(), missionId, step)]));
 }
 
+const INTERRUPTION_ERRORS: Record<Interruption, ErrorCode> = {
+  cancelled: 'mission_cancelled',
+  changed: 'mission_changed',
+  closed: 'mission_closed',
+  reassigned: 'mission_reassigned',
+  removed: 'driver_removed',
+};
+
+/** A transition confirms the vehicle and the stops, so the driver must have read a change of them. */
+function hasUnreadChange({ pendingChanges }: Mission): boolean {
+  return pendingChanges.some(({ field }) => ['vehicle', 'pickup', 'drop'].includes(field));
+}
+
 function checkTransition(driverMission: DriverMission, action: DriverAction): ErrorCode | null {
-  if (driverMission.interruption === 'cancelled') return 'mission_cancelled';
-  if (driverMission.interruption) return 'mission_reassigned';
+  if (driverMission.interruption) return INTERRUPTION_ERRORS[driverMission.interruption];
+  if (isCustodyAction(action) && hasUnreadChange(driverMission.mission)) return 'change_unread';
   const transition = findTransition(driverMission.mission, action);
   if (!transition) return 'status_changed';
 
@@ -38,7 +60,7 @@ export function transitionMission(
     const driverMission = selectDriverMission(getState(), missionId);
     const storedMission = selectStoredMissions(getState())[missionId];
     if (!driverMission || !storedMission) return 'not_found';
-    const { assignmentId } = storedMission.mission;
+    const { assignmentId, revision: expectedRevision } = storedMission.mission;
     const earlier = selectMissionCommands(getState(), missionId)
       .filter((command) => command.type === 'transition')
       .find((command) => command.action === action && command.assignmentId === assignmentId);
@@ -56,6 +78,7 @@ export function transitionMission(
       missionId,
       action,
       assignmentId,
+      expectedRevision,
       reason,
       queuedAt: Date.now(),
     };
@@ -63,23 +86,36 @@ export function transitionMission(
   };
 }
 
-/** Discards the refused transitions of `missionId`, and the later ones that depended on them. */
-export function discardRefusedTransitions(missionId: string): AppThunk {
-  return (dispatch, getState) => {
-    const history = selectMissionSummary(getState(), missionId)?.mission.statusHistory ?? [];
-    const unapplied = selectMissionCommands(getState(), missionId)
-      .filter((command) => command.type === 'transition')
-      .filter((command) => !history.some(({ commandId }) => commandId === command.id));
-    // Until one has been refused, the server has not flagged the mission for the dispatcher.
-    if (!unapplied.some((command) => command.state === 'refused')) return;
-    for (const command of unapplied) dispatch(commandDiscarded(command.id));
+/** Confirms that the driver has read the changes of `mission` up to `revision`. */
+export function acknowledgeChanges(
+  { id: missionId, assignmentId }: Mission,
+  revision: number,
+): AppThunk {
+  return (dispatch) => {
+    const command = { id: `acknowledgement/${missionId}`, missionId, assignmentId, revision };
+    dispatch(commandsQueued([{ ...command, type: 'acknowledgement', queuedAt: Date.now() }]));
   };
 }
 
-/** Hides an interrupted mission. Its photos, expenses and other records are still sent. */
-export function dismissMission(missionId: string): AppThunk {
-  return (dispatch) => {
-    dispatch(discardRefusedTransitions(missionId));
-    dispatch(storedMissionUpdated({ id: missionId, isPinned: false }));
+/** Records the time and, if it is known, the position. It also marks the mission as started. */
+export function reportArrival(missionId: string, stopKind: StopKind): DriverThunk {
+  return (dispatch, getState, { createId }) => {
+    const step = stopKind === 'pickup' ? STEPS.pickupNavigation : STEPS.dropNavigation;
+    const errorCode = dispatch(setMissionStep(missionId, step));
+    if (errorCode) return errorCode;
+
+    const { takenAt, lat, lng } = getPhotoStamp(getState().tracking.currentPosition, Date.now());
+    const position = lat === null || lng === null ? null : { lat, lng };
+    dispatch(
+      commandsQueued([
+        { type: 'arrival', id: createId(), missionId, stopKind, position, queuedAt: takenAt },
+      ]),
+    );
+    return null;
   };
+}
+
+/** Only hides an interrupted mission. Its records are still sent, and its custody report stands. */
+export function dismissMission(missionId: string): AppThunk {
+  return (dispatch) => void dispatch(storedMissionUpdated({ id: missionId, isPinned: false }));
 }

@@ -1,4 +1,5 @@
 import type { AppThunk, RootState } from '@/src/createStore';
+import { selectUnsentTransitions } from '../missions/resolveConflicts';
 import type { Command } from '../outbox/command';
 import {
   selectCaptures,
@@ -8,7 +9,6 @@ import {
 import { captureUpdated, commandDiscarded, commandRetried } from '../outbox/outboxSlice';
 import type { QueueItem } from '../queue/selectQueueItems';
 import { deletePhoto } from './inspectionActions';
-import { discardRefusedTransitions } from './missionActions';
 
 function getExpenseId(command: Command | undefined): string | null {
   if (command?.type !== 'write') return null;
@@ -45,7 +45,11 @@ export function retryQueueItem(item: QueueItem): AppThunk {
 
 function discardCommand(command: Command): AppThunk {
   return (dispatch, getState) => {
-    if (command.type === 'transition') dispatch(discardRefusedTransitions(command.missionId));
+    if (command.type === 'transition' || command.type === 'custody') {
+      // The assignment's other unsent transitions depend on this command.
+      for (const { id } of selectUnsentTransitions(getState(), command))
+        dispatch(commandDiscarded(id));
+    }
     if (command.type === 'write') {
       const capture = selectCaptures(getState())[command.record.document.id];
       const isOrphaned = capture !== undefined && !capture.hasDocument;

@@ -1,5 +1,5 @@
 import type { Mission } from '@/domain';
-import type { AppThunk } from '@/src/createStore';
+import type { AppThunk, RootState } from '@/src/createStore';
 import { queryMission } from '@/src/store/queries/missionQueries';
 import { selectIsAuthenticated } from '@/src/store/session/sessionSlice';
 import { isUnsent } from '../outbox/command';
@@ -16,12 +16,29 @@ import {
   missionsReceived,
   storedMissionUpdated,
 } from '../outbox/outboxSlice';
+import { retryDeniedWork } from './resolveConflicts';
 import {
+  selectMemberships,
   selectOpenMissions,
   selectUnlistedMissionIds,
   selectWatchResult,
 } from './snapshotSelectors';
 import { selectViewedMissionIds } from './viewedMissionsSlice';
+
+/** A listener reports a lost permission late or never, so the membership is checked too. */
+function selectIsRemoved(state: RootState, { logisticsOrgId }: Mission): boolean {
+  const memberships =
+    selectMemberships(state)?.filter(({ organizationId }) => organizationId === logisticsOrgId) ??
+    [];
+  return memberships.length > 0 && memberships.every(({ status }) => status !== 'active');
+}
+
+function selectIsReadRefused(state: RootState, missionId: string): boolean {
+  const result = selectWatchResult(state, queryMission(missionId));
+  return (
+    result?.error?.code === 'permission_denied' && !result.documents && selectIsAuthenticated(state)
+  );
+}
 
 /** Stores the open missions from the list query, and each other mission from its own query. */
 export function applyMissionSnapshots(): AppThunk {
@@ -35,17 +52,21 @@ export function applyMissionSnapshots(): AppThunk {
       .flatMap((id) => (selectWatchResult(state, queryMission(id))?.documents ?? []) as Mission[])
       .concat(selectOpenMissions(state))
       .filter((mission) => {
-        const storedCopy = storedMissions[mission.id]?.mission;
-        if (!storedCopy) return mission.driverId === userId || viewedIds.includes(mission.id);
+        const storedMission = storedMissions[mission.id];
+        if (selectIsRemoved(state, mission)) return false;
+        if (!storedMission) return mission.driverId === userId || viewedIds.includes(mission.id);
+        const isChanged = mission !== storedMission.mission || !storedMission.hasAccess;
         // A result from the query cache can be older than the stored copy.
-        return mission !== storedCopy && mission.updatedAt >= storedCopy.updatedAt;
+        return isChanged && mission.updatedAt >= storedMission.mission.updatedAt;
       });
     if (changedMissions.length > 0) dispatch(missionsReceived(changedMissions));
+    for (const { id } of changedMissions) {
+      if (storedMissions[id]?.hasAccess === false) dispatch(retryDeniedWork(id));
+    }
 
-    for (const id of unlistedIds) {
-      const result = selectWatchResult(state, queryMission(id));
-      const isRevoked = result?.error?.code === 'permission_denied' && !result.documents;
-      if (isRevoked && storedMissions[id]?.hasAccess && selectIsAuthenticated(state)) {
+    for (const [id, { mission, hasAccess }] of Object.entries(storedMissions)) {
+      const isRefused = unlistedIds.includes(id) && selectIsReadRefused(state, id);
+      if (hasAccess && (isRefused || selectIsRemoved(state, mission))) {
         dispatch(storedMissionUpdated({ id, hasAccess: false }));
       }
     }

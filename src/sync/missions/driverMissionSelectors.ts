@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
+  findSignature,
   getCurrentStep,
   hasStatus,
   parseDocument,
@@ -13,7 +14,12 @@ import {
 import type { RootState } from '@/src/createStore';
 import type { AuthUser } from '@/src/services/backendServices';
 import { selectUser } from '@/src/store/session/sessionSlice';
-import { isUnsent, type Command, type RecordCollection } from '../outbox/command';
+import {
+  isUnsent,
+  type Command,
+  type CustodyCommand,
+  type RecordCollection,
+} from '../outbox/command';
 import {
   selectCommands,
   selectStoredMissions,
@@ -29,7 +35,15 @@ export interface DriverMissionSummary {
   /** 1 to 7, or 0 before the driver has started. */
   currentStep: number;
   price: MissionPrice | null;
+  /** False until `price` has been read for the mission's current version. */
+  isPriceCurrent: boolean;
   interruption: Interruption | null;
+  /** The last custody report, unless dispatch has accepted that work. */
+  custody: CustodyCommand | null;
+  /** True once the recipient has signed, on this phone or remotely. */
+  isSigned: boolean;
+  /** When the driver last changed a record on this phone, or 0. */
+  lastEditedAt: number;
 }
 
 export interface DriverMission extends DriverMissionSummary {
@@ -63,27 +77,39 @@ function mergeRecords<Name extends RecordCollection>(
   return [...documentsById.values()];
 }
 
-/** Adds the problem reports in `commands` that `serverEvents` does not include yet. */
-function mergeEvents(
-  serverEvents: readonly MissionEvent[],
-  commands: readonly Command[],
-  driver: AuthUser,
-): MissionEvent[] {
-  const localEvents = commands
-    .filter((command) => command.type === 'problem')
-    .filter((command) => !serverEvents.some((event) => event.id === command.id))
-    .map(({ id, missionId, problemType, note, queuedAt }) => ({
-      id,
-      missionId,
-      type: 'problem_reported' as const,
-      problemType,
-      actorId: driver.id,
-      actorName: driver.fullName,
-      reason: note,
-      occurredAt: queuedAt,
-      recordedAt: queuedAt,
-    }));
-  return [...serverEvents, ...localEvents];
+/** Returns the event that the server will record for `command`, if it records one. */
+function createLocalEvents(command: Command, mission: Mission, driver: AuthUser): MissionEvent[] {
+  const { id, missionId, queuedAt: occurredAt } = command;
+  // The server records it after everything that the snapshot holds, whatever the device's clock.
+  const recordedAt = Math.max(occurredAt, mission.updatedAt);
+  const event = {
+    id,
+    missionId,
+    actorId: driver.id,
+    actorName: driver.fullName,
+    occurredAt,
+    recordedAt,
+  };
+  if (command.type === 'problem') {
+    return [
+      {
+        ...event,
+        type: 'problem_reported',
+        problemType: command.problemType,
+        reason: command.note,
+      },
+    ];
+  }
+  if (command.type !== 'arrival') return [];
+  return [
+    {
+      ...event,
+      type: 'arrived',
+      stopKind: command.stopKind,
+      position: command.position,
+      reason: '',
+    },
+  ];
 }
 
 export const selectMissionSummary = createSelector(
@@ -95,18 +121,28 @@ export const selectMissionSummary = createSelector(
   ],
   (driver, commands, storedMission, storedRecords): DriverMissionSummary | undefined => {
     if (!driver || !storedMission) return undefined;
-    const interruption = getInterruption(storedMission, driver.id);
     const mission = applyLocalTransitions(storedMission.mission, commands, driver);
     const progress = mergeRecords('missionProgress', storedRecords.missionProgress, commands).find(
       ({ ownerId }) => ownerId === driver.id,
     );
-    const currentStep = getCurrentStep(mission.status, progress?.currentStep ?? 0);
+    const signatures = mergeRecords('signatures', storedRecords.signatures, commands);
+    const custody = commands.findLast((command) => command.type === 'custody') ?? null;
+    const isOnHold = custody?.assignmentId === storedMission.mission.assignmentId;
+    const isPriceCurrent =
+      storedRecords.missionVersion === getMissionVersion(storedMission.mission);
     // An offer never pairs its request with a fee that was read for an earlier version of it.
-    const isPriceOutdated =
-      mission.status === 'assigned' &&
-      storedRecords.missionVersion !== getMissionVersion(storedMission.mission);
-    const price = isPriceOutdated ? null : (storedRecords.missionPrices[0] ?? null);
-    return { mission, currentStep, price, interruption };
+    const hasPrice = isPriceCurrent || mission.status !== 'assigned';
+
+    return {
+      mission,
+      currentStep: getCurrentStep(mission.status, progress?.currentStep ?? 0),
+      price: (hasPrice ? storedRecords.missionPrices[0] : null) ?? null,
+      isPriceCurrent,
+      interruption: getInterruption(storedMission, driver.id) ?? (isOnHold ? 'changed' : null),
+      custody,
+      isSigned: findSignature(mission, signatures, 'recipient') !== undefined,
+      lastEditedAt: commands.findLast(({ type }) => type === 'write')?.queuedAt ?? 0,
+    };
   },
 );
 
@@ -115,28 +151,57 @@ export const selectDriverMission = createSelector(
   (driver, commands, summary, storedRecords): DriverMission | undefined => {
     if (!driver || !summary) return undefined;
     const { inspections, photos, signatures, missionEvents, expenses } = storedRecords;
+    const localEvents = commands
+      .filter((command) => !missionEvents.some((event) => event.id === command.id))
+      .flatMap((command) => createLocalEvents(command, summary.mission, driver));
     return {
       ...summary,
       records: {
         inspections: mergeRecords('inspections', inspections, commands),
         photos: mergeRecords('photos', photos, commands),
         signatures: mergeRecords('signatures', signatures, commands),
-        events: mergeEvents(missionEvents, commands, driver),
+        events: [...missionEvents, ...localEvents],
       },
       expenses: mergeRecords('expenses', expenses, commands),
     };
   },
 );
 
+function selectSummaries(state: RootState): DriverMissionSummary[] {
+  return Object.keys(selectStoredMissions(state))
+    .flatMap((id) => selectMissionSummary(state, id) ?? [])
+    .sort((first, second) => first.mission.earliestPickup - second.mission.earliestPickup);
+}
+
+function selectIsInActiveOrganization(state: RootState, mission: Mission): boolean {
+  return mission.logisticsOrgId === state.session.selection?.organizationId;
+}
+
+// The selectors below return a new array of memoized items, so compare their results shallowly.
+
 /** The open missions in the active organization, and the interrupted ones not yet dismissed. */
 export function selectDriverMissions(state: RootState): DriverMissionSummary[] {
-  return Object.values(selectStoredMissions(state))
-    .filter(({ mission }) => mission.logisticsOrgId === state.session.selection?.organizationId)
-    .flatMap(({ mission, isPinned }) => {
-      const summary = selectMissionSummary(state, mission.id);
-      if (!summary) return [];
-      const isOpen = !hasStatus(summary.mission, ['requested', 'completed']);
-      return (summary.interruption ? isPinned : isOpen) ? [summary] : [];
-    })
-    .sort((first, second) => first.mission.earliestPickup - second.mission.earliestPickup);
+  return selectSummaries(state).filter(({ mission, interruption }) => {
+    if (!selectIsInActiveOrganization(state, mission)) return false;
+    if (interruption) return selectStoredMissions(state)[mission.id]?.isPinned;
+    return !hasStatus(mission, ['requested', 'completed']);
+  });
+}
+
+/** The missions that the driver has completed, and that the server has not completed yet. */
+export function selectLocallyCompletedMissions(state: RootState): Mission[] {
+  return selectSummaries(state)
+    .map(({ mission }) => mission)
+    .filter(
+      (mission) => selectIsInActiveOrganization(state, mission) && mission.status === 'completed',
+    )
+    .filter(({ id }) => selectStoredMissions(state)[id]?.mission.status !== 'completed');
+}
+
+/** The missions that the driver had accepted when they were removed from the organization. */
+export function selectRemovedMissions(state: RootState): DriverMissionSummary[] {
+  return selectSummaries(state).filter(
+    ({ mission, interruption }) =>
+      interruption === 'removed' && selectStoredMissions(state)[mission.id]?.isPinned,
+  );
 }

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 import {
+  arrivalSchema,
+  custodyActionSchema,
+  custodyStateSchema,
   errorCodeSchema,
   expenseOwnerFieldsSchema,
   idSchema,
@@ -35,8 +38,11 @@ const baseCommandSchema = z.object({
   /** The index in the queue. An edit replaces its document's command and takes a new index. */
   sequence: z.int(),
   queuedAt: timestampSchema,
-  /** An acknowledged command stays until its mission ends, since snapshots can lag or be missed. */
-  state: z.enum(['queued', 'acknowledged', 'refused']),
+  /**
+   * An `acknowledged` command stays until its mission ends, since snapshots can lag or be missed.
+   * A `held` transition waits for a dispatcher to settle its custody report.
+   */
+  state: z.enum(['queued', 'acknowledged', 'refused', 'held']),
   /** The last refusal. A retry keeps it. */
   errorCode: errorCodeSchema.nullable(),
 });
@@ -49,17 +55,28 @@ export const commandSchema = z.discriminatedUnion('type', [
   }),
   baseCommandSchema.extend({
     type: z.literal('transition'),
-    action: missionActionSchema.exclude([
-      'assign',
-      'reassign',
-      'unassign',
-      'cancel',
-      'close',
-      'restore',
-    ]),
+    action: missionActionSchema.extract(['accept', 'decline', ...custodyActionSchema.options]),
     assignmentId: idSchema.nullable(),
+    /** The mission's `revision` that the driver saw. */
+    expectedRevision: z.int().default(0),
     reason: z.string().nullable(),
   }),
+  /** Tells the dispatchers that a conflict refused the work of a driver who has the vehicle. */
+  baseCommandSchema.extend({
+    type: z.literal('custody'),
+    assignmentId: idSchema,
+    action: custodyActionSchema,
+    occurredAt: timestampSchema,
+    seenRevision: z.int(),
+    reportState: custodyStateSchema,
+  }),
+  /** Confirms that the driver has read the mission's changes up to `revision`. */
+  baseCommandSchema.extend({
+    type: z.literal('acknowledgement'),
+    assignmentId: idSchema.nullable(),
+    revision: z.int(),
+  }),
+  baseCommandSchema.extend({ type: z.literal('arrival'), ...arrivalSchema.shape }),
   baseCommandSchema.extend({
     type: z.literal('problem'),
     problemType: problemTypeSchema,
@@ -71,6 +88,7 @@ export const commandSchema = z.discriminatedUnion('type', [
 export type Command = z.infer<typeof commandSchema>;
 export type WriteCommand = Extract<Command, { type: 'write' }>;
 export type TransitionCommand = Extract<Command, { type: 'transition' }>;
+export type CustodyCommand = Extract<Command, { type: 'custody' }>;
 export type DriverAction = TransitionCommand['action'];
 
 /** A command without the fields that the queue assigns. */

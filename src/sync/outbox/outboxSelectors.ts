@@ -91,7 +91,8 @@ export const selectUnsentCaptures = createSelector(
 );
 
 export function selectHasUnsentWork(state: RootState, missionId: string): boolean {
-  return [...selectUnsentCommands(state), ...selectUnsentCaptures(state)].some(
+  const commands = selectUnsentCommands(state).filter((command) => command.state !== 'held');
+  return [...commands, ...selectUnsentCaptures(state)].some(
     (entry) => entry.missionId === missionId,
   );
 }

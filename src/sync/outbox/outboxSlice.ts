@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { hasStatus, STARTED_STATUSES, type ErrorCode, type Mission } from '@/domain';
 import { signedOut } from '@/src/store/session/sessionSlice';
 import type { Capture } from './capture';
-import type { Command, CommandInput } from './command';
+import type { Command, CommandInput, CustodyCommand } from './command';
 import { getDraftId, type Draft, type DraftKey } from './draft';
 import { FORMAT_VERSION, type StoredMission } from './storedMission';
 import { EMPTY_RECORDS, type StoredRecords } from './storedRecords';
@@ -76,6 +76,19 @@ export const outboxSlice = createSlice({
       if (command?.type !== 'write') return;
       const { document } = command.record;
       document.revision = Math.max(document.revision, payload.minRevision ?? 0);
+    },
+    commandsHeld: (outbox, { payload: commandIds }: PayloadAction<string[]>) => {
+      for (const id of commandIds) {
+        const command = outbox.commands[id];
+        if (command) command.state = 'held';
+      }
+    },
+    custodyStateReceived: (
+      outbox,
+      { payload }: PayloadAction<Pick<CustodyCommand, 'id' | 'reportState'>>,
+    ) => {
+      const command = outbox.commands[payload.id];
+      if (command?.type === 'custody') command.reportState = payload.reportState;
     },
     commandDiscarded: (outbox, { payload: commandId }: PayloadAction<string>) => {
       delete outbox.commands[commandId];
@@ -158,7 +171,9 @@ export const {
   commandRefused,
   commandRetried,
   commandsAcknowledged,
+  commandsHeld,
   commandsQueued,
+  custodyStateReceived,
   draftChanged,
   draftRemoved,
   missionRemoved,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { missionSchema } from '@/domain';
+import { findCustodyReport, missionSchema } from '@/domain';
 
 export const FORMAT_VERSION = 2;
 
@@ -17,14 +17,16 @@ export const storedMissionSchema = z.object({
 });
 export type StoredMission = z.infer<typeof storedMissionSchema>;
 
-/** Why a mission is no longer this driver's to finish. */
-export type Interruption = 'cancelled' | 'reassigned' | 'removed';
+/** Why the driver cannot continue a mission. `changed` is an edit that conflicts with their work. */
+export type Interruption = 'cancelled' | 'closed' | 'reassigned' | 'removed' | 'changed';
 
 export function getInterruption(
-  storedMission: StoredMission,
+  { mission, hasAccess }: StoredMission,
   driverId: string,
 ): Interruption | null {
-  if (storedMission.mission.status === 'cancelled') return 'cancelled';
-  if (!storedMission.hasAccess) return 'removed';
-  return storedMission.mission.driverId === driverId ? null : 'reassigned';
+  if (!hasAccess) return 'removed';
+  if (mission.status === 'cancelled') return 'cancelled';
+  if (mission.driverId !== driverId) return 'reassigned';
+  if (mission.status === 'closed') return 'closed';
+  return findCustodyReport(mission, mission.assignmentId)?.state === 'open' ? 'changed' : null;
 }

@@ -41,6 +41,6 @@ export const EMPTY_RECORDS: Omit<StoredRecords, 'missionId'> = {
 };
 
 /** Changes with each server write that can concern the driver's copy of the records or the fee. */
-export function getMissionVersion({ assignmentId, status, updatedAt }: Mission): string {
-  return [assignmentId, status, updatedAt].join('/');
+export function getMissionVersion({ assignmentId, revision, status, updatedAt }: Mission): string {
+  return [assignmentId, revision, status, updatedAt].join('/');
 }

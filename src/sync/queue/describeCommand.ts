@@ -55,6 +55,14 @@ function describeRecord({ collection, document }: OwnedRecord): QueueItemLabel {
 
 export function describeCommand(command: Command): QueueItemLabel {
   switch (command.type) {
+    case 'acknowledgement':
+      return { title: 'Changes read' };
+    case 'arrival':
+      return {
+        title: command.stopKind === 'pickup' ? 'Arrival at the pickup' : 'Arrival at the drop-off',
+      };
+    case 'custody':
+      return { title: 'Tell dispatch that you took the car' };
     case 'problem':
       return { title: PROBLEM_TYPE_LABELS[command.problemType], context: 'Problem report' };
     case 'track':

@@ -2,15 +2,22 @@ import type { Command } from '../outbox/command';
 
 const MAX_BATCH_SIZE = 50;
 
-/** A refusal blocks the mission's later transitions, unless it was of an earlier assignment. */
+/** An earlier refused write blocks a transition, as does a failed transition of its assignment. */
 export function isBlocked(command: Command, unsentCommands: readonly Command[]): boolean {
   if (command.type !== 'transition') return false;
-  return unsentCommands.some(
-    (other) =>
-      other.state === 'refused' &&
-      other.missionId === command.missionId &&
-      other.sequence < command.sequence &&
-      (other.type !== 'transition' || other.assignmentId === command.assignmentId),
+  return unsentCommands.some((other) => {
+    if (other.missionId !== command.missionId || other.sequence >= command.sequence) return false;
+    if (other.type === 'write') return other.state === 'refused';
+    const isSameAssignment =
+      other.type === 'transition' && other.assignmentId === command.assignmentId;
+    return isSameAssignment && (other.state === 'refused' || other.state === 'held');
+  });
+}
+
+/** `complete` locks the mission's records, so every other command is sent first. */
+function isLast(command: Command, unsentCommands: readonly Command[]): boolean {
+  return unsentCommands.every(
+    (other) => other === command || (other.state !== 'queued' && other.type !== 'write'),
   );
 }
 
@@ -20,7 +27,7 @@ export function isCompletion(command: Command): boolean {
 
 /**
  * Returns the next request for one mission's `unsentCommands`: consecutive writes, or one other
- * command. `complete` locks the mission, so it goes last, and only if `canComplete`.
+ * command. It returns `complete` only if `canComplete`.
  */
 export function getNextCommands(
   unsentCommands: readonly Command[],
@@ -28,7 +35,9 @@ export function getNextCommands(
 ): Command[] {
   const sendable = unsentCommands
     .filter((command) => command.state === 'queued' && !isBlocked(command, unsentCommands))
-    .filter((command) => !isCompletion(command) || (canComplete && unsentCommands.length === 1));
+    .filter(
+      (command) => !isCompletion(command) || (canComplete && isLast(command, unsentCommands)),
+    );
   const [first] = sendable;
   if (!first) return [];
 

@@ -15,7 +15,7 @@ import {
 export function selectCommandError(state: RootState, command: Command): ErrorCode | null {
   const storedMission = selectStoredMissions(state)[command.missionId];
   if (command.errorCode !== 'permission_denied' || !storedMission) return command.errorCode;
-  if (!storedMission.hasAccess) return 'mission_reassigned';
+  if (!storedMission.hasAccess) return 'driver_removed';
   if (command.type !== 'write') return command.errorCode;
 
   const { expenses } = selectStoredRecords(state, command.missionId);

@@ -28,5 +28,7 @@ export const selectQueueCounts = createSelector(
 
 /** False once all that remains waits for the driver or a dispatcher, not for the network. */
 export function selectHasSendableWork(state: RootState): boolean {
-  return selectQueueItems(state).some((item) => !['blocked', 'refused'].includes(item.state));
+  return selectQueueItems(state).some(
+    (item) => !['blocked', 'held', 'refused'].includes(item.state),
+  );
 }

@@ -20,8 +20,8 @@ import {
 } from './refusalSelectors';
 
 interface QueueItemStatus {
-  /** A `blocked` item waits for the driver to retry or discard a `refused` one. */
-  state: 'waiting' | 'sending' | 'retrying' | 'blocked' | 'refused';
+  /** A `blocked` item waits for the driver to resolve a `refused` one, and a `held` one for dispatch. */
+  state: 'waiting' | 'sending' | 'retrying' | 'blocked' | 'held' | 'refused';
   /** Set while the state is `retrying` or `refused`. */
   errorCode: ErrorCode | null;
 }
@@ -50,6 +50,7 @@ function createCommandItems(state: RootState, missionId: string): QueueItem[] {
   );
 
   function getStatus(command: Command): QueueItemStatus {
+    if (command.state === 'held') return { state: 'held', errorCode: null };
     if (command.state === 'refused') {
       return { state: 'refused', errorCode: selectCommandError(state, command) };
     }

@@ -46,8 +46,8 @@ function MissingAppSheet({ appName, webUrl, installUrl, onClose }: MissingAppShe
 
 interface HandoffButtonsProps {
   place: Place;
-  isDisabled: boolean;
-  onHandoff: () => void;
+  isDisabled?: boolean;
+  onHandoff?: () => void;
 }
 
 export function HandoffButtons({ place, isDisabled, onHandoff }: HandoffButtonsProps) {
@@ -55,7 +55,7 @@ export function HandoffButtons({ place, isDisabled, onHandoff }: HandoffButtonsP
   const [missingApp, setMissingApp] = useState<NavigationApp | null>(null);
 
   async function openApp(app: NavigationApp) {
-    onHandoff();
+    onHandoff?.();
     const isOpened = await links.openUrl(app.getLinks(place, Platform.OS).appUrl);
     if (!isOpened) setMissingApp(app);
   }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { MINUTE_MS, STOP_KIND_LABELS, type Mission, type StopKind } from '@/domain';
+import { getFullAddress, MINUTE_MS, STOP_KIND_LABELS, type Mission, type StopKind } from '@/domain';
 import { ContactRow } from '@/src/components/mission/ContactRow';
 import { ListCard, Text } from '@/src/components/ui';
 import { formatRelativeDay, formatTime } from '@/src/formatting/dates';
@@ -13,37 +13,50 @@ const STOP_TIMES = {
   drop: { timeField: 'deadline', preposition: 'by' },
 } as const;
 
-export function StopDetails({ mission, kind }: { mission: Mission; kind: StopKind }) {
+interface StopProps {
+  mission: Mission;
+  kind: StopKind;
+}
+
+export function StopHeading({ mission, kind }: StopProps) {
   const now = useNow(MINUTE_MS);
-  const name = STOP_KIND_LABELS[kind];
   const { timeField, preposition } = STOP_TIMES[kind];
   const stop = mission[kind];
   const time = mission[timeField];
+  const address = getFullAddress(stop);
 
   return (
+    <View className="gap-1">
+      <Text variant="overline" color="textMuted">
+        {`${STOP_KIND_LABELS[kind]} · ${formatRelativeDay(time, now, stop)} ${preposition} ${formatTime(time, stop)}`}
+      </Text>
+      <Text variant={address.length > MAX_TITLE_LENGTH ? 'bodyStrong' : 'heading'} selectable>
+        {address}
+      </Text>
+      <Text variant="label" color="textMuted" numberOfLines={1}>
+        {`For ${mission.clientOrgName}`}
+      </Text>
+    </View>
+  );
+}
+
+export function StopContact({ mission, kind }: StopProps) {
+  const { contactName, contactPhone } = mission[kind];
+  return (
+    <ContactRow
+      name={contactName}
+      description={`${STOP_KIND_LABELS[kind]} contact`}
+      phone={contactPhone}
+    />
+  );
+}
+
+export function StopDetails({ mission, kind }: StopProps) {
+  return (
     <>
-      <View className="gap-1">
-        <Text variant="overline" color="textMuted">
-          {`${name} · ${formatRelativeDay(time, now)} ${preposition} ${formatTime(time)}`}
-        </Text>
-        <Text variant={stop.address.length > MAX_TITLE_LENGTH ? 'bodyStrong' : 'title'} selectable>
-          {stop.address}
-        </Text>
-        <Text variant="label" color="textMuted" numberOfLines={2}>
-          {`${stop.locality} · ${mission.clientOrgName}`}
-        </Text>
-        {stop.precision === 'locality' && (
-          <Text variant="label" color="warning">
-            The pin marks the town. Navigation uses the address.
-          </Text>
-        )}
-      </View>
+      <StopHeading mission={mission} kind={kind} />
       <ListCard>
-        <ContactRow
-          name={stop.contactName}
-          description={`${name} contact`}
-          phone={stop.contactPhone}
-        />
+        <StopContact mission={mission} kind={kind} />
         {mission.notes !== '' && <MissionNotes notes={mission.notes} />}
       </ListCard>
     </>

@@ -1,72 +1,107 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, View } from 'react-native';
-import { formatMoneyShort, getRouteName, getVehicleName } from '@/domain';
-import { EmptyState, Section, Text } from '@/src/components/ui';
+import { useState } from 'react';
+import {
+  formatMoneyShort,
+  getOpenProblems,
+  hasUnacknowledgedChanges,
+  PROBLEM_TYPE_LABELS,
+} from '@/domain';
+import { Button, EmptyState, formatDraftList, Section, Text } from '@/src/components/ui';
 import { formatDay, formatShortDateTime, formatTime } from '@/src/formatting/dates';
+import { useOpenDrafts } from '@/src/hooks/driver/useDraft';
 import { useNow } from '@/src/hooks/useNow';
-import { useAppDispatch } from '@/src/hooks/useStore';
-import { dismissMission } from '@/src/sync/actions';
 import type { DriverMissionSummary } from '@/src/sync/missions/driverMissionSelectors';
 import { InterruptionCard } from '../InterruptionCard';
+import { MissionRow, type RowNote } from '../MissionRow';
 import { getHomeSections } from './homeSections';
 import { OfferCard } from './OfferCard';
 
-interface ScheduleRowProps extends Pick<DriverMissionSummary, 'mission' | 'price'> {
+const PAGE_SIZE = 10;
+
+interface HomeItemProps {
+  summary: DriverMissionSummary;
   isOverdue: boolean;
 }
 
-function ScheduleRow({ mission, price, isOverdue }: ScheduleRowProps) {
+function ScheduleRow({ summary: { mission, price }, isOverdue }: HomeItemProps) {
   const navigation = useNavigation();
-  const borderClass = isOverdue ? 'border-danger/50' : 'border-border';
+  const now = useNow();
+  const drafts = useOpenDrafts(mission.id);
+  const { earliestPickup, deadline, pickup, drop } = mission;
+  const problem = getOpenProblems(mission).at(-1);
+
+  const notes: RowNote[] = [];
+  if (isOverdue)
+    notes.push({ text: `Was due ${formatShortDateTime(deadline, now, drop)}`, color: 'danger' });
+  if (problem) {
+    const status = problem.repliedAt ? 'Dispatch replied' : 'Dispatch has it';
+    notes.push({
+      text: `${PROBLEM_TYPE_LABELS[problem.problemType]} · ${status}`,
+      color: 'warning',
+    });
+  }
+  if (hasUnacknowledgedChanges(mission))
+    notes.push({ text: 'Changed by dispatch', color: 'warning' });
+  if (drafts.length > 0)
+    notes.push({ text: `Draft: ${formatDraftList(drafts)}`, color: 'warning' });
+
   return (
-    <Pressable
-      role="button"
+    <MissionRow
+      mission={mission}
+      dateLines={[formatTime(earliestPickup, pickup), formatDay(earliestPickup, pickup)]}
+      trailing={
+        price && (
+          <Text variant="bodyStrong">{formatMoneyShort(price.priceCents, price.currency)}</Text>
+        )
+      }
+      notes={notes}
       onPress={() => navigation.navigate('MissionRun', { missionId: mission.id })}
-      className={`min-h-16 flex-row items-center gap-3 rounded-tile border bg-card px-4 py-3 active:opacity-70 ${borderClass}`}
-    >
-      <View className="min-w-[52px]">
-        <Text variant="bodyStrong">{formatTime(mission.earliestPickup)}</Text>
-        <Text variant="caption" color="textMuted">
-          {formatDay(mission.earliestPickup)}
-        </Text>
-      </View>
-      <View className="w-px self-stretch bg-border" />
-      <View className="flex-1">
-        <View className="flex-row gap-2">
-          <Text variant="bodyStrong" className="flex-1" numberOfLines={2}>
-            {getRouteName(mission)}
-          </Text>
-          {price && (
-            <Text variant="bodyStrong">{formatMoneyShort(price.priceCents, price.currency)}</Text>
-          )}
-        </View>
-        <Text variant="label" color="textMuted" numberOfLines={2}>
-          {`${mission.vehicle.plate} · ${getVehicleName(mission.vehicle)}`}
-        </Text>
-        {isOverdue && (
-          <Text variant="labelStrong" color="danger">
-            {`Was due ${formatShortDateTime(mission.deadline)}`}
-          </Text>
-        )}
-      </View>
-    </Pressable>
+    />
   );
 }
 
-function HomeItem({ summary, isOverdue }: { summary: DriverMissionSummary; isOverdue: boolean }) {
-  const dispatch = useAppDispatch();
-  const { mission, price, interruption } = summary;
-  if (interruption) {
-    return (
-      <InterruptionCard
-        mission={mission}
-        interruption={interruption}
-        onDismiss={() => dispatch(dismissMission(mission.id))}
-      />
-    );
-  }
-  if (mission.status === 'assigned') return <OfferCard mission={mission} price={price} />;
-  return <ScheduleRow mission={mission} price={price} isOverdue={isOverdue} />;
+function HomeItem({ summary, isOverdue }: HomeItemProps) {
+  const navigation = useNavigation();
+  const { mission, interruption } = summary;
+  if (interruption) return <InterruptionCard summary={summary} interruption={interruption} />;
+  if (mission.status !== 'assigned') return <ScheduleRow summary={summary} isOverdue={isOverdue} />;
+  return (
+    <OfferCard
+      summary={summary}
+      onOpen={() => navigation.navigate('MissionRun', { missionId: mission.id })}
+    />
+  );
+}
+
+function HomeSection({
+  title,
+  summaries,
+}: {
+  title: string;
+  summaries: readonly DriverMissionSummary[];
+}) {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const hiddenCount = summaries.length - visibleCount;
+  const isOverdue = title === 'Overdue';
+  return (
+    <Section
+      title={title}
+      count={summaries.length > PAGE_SIZE ? summaries.length : undefined}
+      color={isOverdue ? 'danger' : undefined}
+    >
+      {summaries.slice(0, visibleCount).map((summary) => (
+        <HomeItem key={summary.mission.id} summary={summary} isOverdue={isOverdue} />
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          label={`Show ${Math.min(hiddenCount, PAGE_SIZE)} more`}
+          variant="link"
+          size="small"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Section>
+  );
 }
 
 export function HomeSectionList({ summaries }: { summaries: readonly DriverMissionSummary[] }) {
@@ -79,15 +114,7 @@ export function HomeSectionList({ summaries }: { summaries: readonly DriverMissi
       />
     );
   }
-
-  return getHomeSections(summaries, now).map((section) => {
-    const isOverdue = section.title === 'Overdue';
-    return (
-      <Section key={section.title} title={section.title} color={isOverdue ? 'danger' : undefined}>
-        {section.summaries.map((summary) => (
-          <HomeItem key={summary.mission.id} summary={summary} isOverdue={isOverdue} />
-        ))}
-      </Section>
-    );
-  });
+  return getHomeSections(summaries, now).map((section) => (
+    <HomeSection key={section.title} {...section} />
+  ));
 }

@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import {
   declineFormSchema,
+  estimateRoadKm,
+  formatDistance,
   formatMoneyShort,
   getRouteName,
   getVehicleName,
   type Mission,
 } from '@/domain';
 import { RouteSummary } from '@/src/components/mission/RouteSummary';
-import { StatusChip } from '@/src/components/mission/StatusChip';
 import {
   Button,
   Card,
@@ -21,10 +21,18 @@ import {
   useDriverAction,
   useOverlays,
 } from '@/src/components/ui';
+import { useDistanceUnit } from '@/src/hooks/useSession';
 import { transitionMission } from '@/src/sync/actions';
 import type { DriverMissionSummary } from '@/src/sync/missions/driverMissionSelectors';
+import { ChangeCard } from '../ChangeCard';
 
-function DeclineSheet({ mission, onClose }: { mission: Mission; onClose: () => void }) {
+interface DeclineSheetProps {
+  mission: Mission;
+  onClose: () => void;
+  onDeclined?: () => void;
+}
+
+function DeclineSheet({ mission, onClose, onDeclined }: DeclineSheetProps) {
   const { showSuccess } = useOverlays();
   const runAction = useDriverAction();
   const form = useAppForm({
@@ -33,6 +41,7 @@ function DeclineSheet({ mission, onClose }: { mission: Mission; onClose: () => v
     onSubmit: ({ reason }) => {
       if (!runAction(transitionMission(mission.id, 'decline', reason))) return;
       onClose();
+      onDeclined?.();
       showSuccess('Mission declined');
     },
   });
@@ -58,8 +67,40 @@ function DeclineSheet({ mission, onClose }: { mission: Mission; onClose: () => v
   );
 }
 
-export function OfferCard({ mission, price }: Pick<DriverMissionSummary, 'mission' | 'price'>) {
-  const navigation = useNavigation();
+function OfferSummary({ mission, price }: DriverMissionSummary) {
+  const distance = formatDistance(estimateRoadKm(mission.pickup, mission.drop), useDistanceUnit());
+  return (
+    <View className="gap-3">
+      <View className="flex-row items-start gap-3">
+        <View className="flex-1 items-start gap-1.5">
+          <PlateBadge vehicle={mission.vehicle} />
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {getVehicleName(mission.vehicle)}
+          </Text>
+        </View>
+        <View className="items-end">
+          {price && (
+            <Text variant="display">{formatMoneyShort(price.priceCents, price.currency)}</Text>
+          )}
+          <Text variant="caption" color="textMuted">
+            {price ? `Your fee · about ${distance}` : `About ${distance}`}
+          </Text>
+        </View>
+      </View>
+      <RouteSummary mission={mission} />
+    </View>
+  );
+}
+
+interface OfferCardProps {
+  summary: DriverMissionSummary;
+  /** Opens the offer's detail. It is absent on that detail. */
+  onOpen?: () => void;
+  onDeclined?: () => void;
+}
+
+export function OfferCard({ summary, onOpen, onDeclined }: OfferCardProps) {
+  const { mission } = summary;
   const { showSuccess } = useOverlays();
   const runAction = useDriverAction();
   const [isDeclining, setIsDeclining] = useState(false);
@@ -70,31 +111,19 @@ export function OfferCard({ mission, price }: Pick<DriverMissionSummary, 'missio
 
   return (
     <Card accentColor="accent">
-      <Pressable
-        role="button"
-        accessibilityHint="Opens the addresses and notes"
-        onPress={() => navigation.navigate('MissionDetail', { missionId: mission.id })}
-        className="gap-3 active:opacity-70"
-      >
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <PlateBadge vehicle={mission.vehicle} />
-          <StatusChip status={mission.status} />
-        </View>
-        <View className="-mt-1 flex-row items-center gap-3">
-          <Text variant="bodyStrong" className="flex-1" numberOfLines={2}>
-            {getVehicleName(mission.vehicle)}
-          </Text>
-          {price && (
-            <View className="items-end">
-              <Text variant="display">{formatMoneyShort(price.priceCents, price.currency)}</Text>
-              <Text variant="caption" color="textMuted">
-                Your fee
-              </Text>
-            </View>
-          )}
-        </View>
-        <RouteSummary mission={mission} />
-      </Pressable>
+      {onOpen ? (
+        <Pressable
+          role="button"
+          accessibilityHint="Opens the addresses and notes"
+          onPress={onOpen}
+          className="active:opacity-70"
+        >
+          <OfferSummary {...summary} />
+        </Pressable>
+      ) : (
+        <OfferSummary {...summary} />
+      )}
+      <ChangeCard summary={summary} />
       <View className="flex-row gap-2 pt-1">
         <Button
           label="Decline"
@@ -110,7 +139,13 @@ export function OfferCard({ mission, price }: Pick<DriverMissionSummary, 'missio
           onPress={acceptMission}
         />
       </View>
-      {isDeclining && <DeclineSheet mission={mission} onClose={() => setIsDeclining(false)} />}
+      {isDeclining && (
+        <DeclineSheet
+          mission={mission}
+          onClose={() => setIsDeclining(false)}
+          onDeclined={onDeclined}
+        />
+      )}
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
-import { getVehicleName } from '@/domain';
+import { getPlateLabel } from '@/domain';
 import { GradientFill, Icon, Text } from '@/src/components/ui';
 import type { DriverMissionSummary } from '@/src/sync/missions/driverMissionSelectors';
 import { gradients } from '@/src/theme/colors';
@@ -10,7 +10,7 @@ export function ResumeBanner({ summary }: { summary: DriverMissionSummary }) {
   const navigation = useNavigation();
   const { mission, currentStep } = summary;
   const title = getStepTitle(currentStep);
-  const subtitle = `${formatStepCount(currentStep)} · ${getVehicleName(mission.vehicle)}`;
+  const subtitle = `${getPlateLabel(mission.vehicle)} · ${formatStepCount(currentStep)}`;
 
   return (
     <Pressable

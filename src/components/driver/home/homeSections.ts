@@ -15,10 +15,11 @@ const SECTION_TITLES = [
 type SectionTitle = (typeof SECTION_TITLES)[number];
 
 function getSectionTitle(summary: DriverMissionSummary, now: number): SectionTitle {
-  const { mission, currentStep, interruption } = summary;
+  const { mission, currentStep, interruption, isSigned } = summary;
   if (interruption) return 'Needs attention';
   if (mission.status === 'assigned') return 'New offers';
-  if (currentStep === STEPS.complete) return 'Ready to complete';
+  const isSignedFor = mission.status === 'delivered' && isSigned;
+  if (isSignedFor || currentStep === STEPS.complete) return 'Ready to complete';
   if (mission.deadline < now && mission.status !== 'delivered') return 'Overdue';
   if (currentStep >= STEPS.pickupNavigation) return 'In progress';
   return dayjs(mission.earliestPickup).isAfter(now, 'day') ? 'Upcoming' : 'Today';
@@ -31,10 +32,18 @@ export function getHomeSections(summaries: readonly DriverMissionSummary[], now:
   })).filter((section) => section.summaries.length > 0);
 }
 
-/** Prefers the furthest mission that is not yet delivered, because a delivered one can wait. */
+/**
+ * Returns the started mission that was last edited on this phone. If none was, it prefers the
+ * furthest that is not yet delivered, because a delivered one can wait.
+ */
 export function findMissionToResume(summaries: readonly DriverMissionSummary[]) {
-  const started = summaries
+  const getProgress = ({ mission, currentStep }: DriverMissionSummary) =>
+    mission.status === 'delivered' ? 0 : currentStep;
+  return summaries
     .filter(({ currentStep, interruption }) => currentStep > 0 && !interruption)
-    .sort((first, second) => second.currentStep - first.currentStep);
-  return started.find(({ mission }) => mission.status !== 'delivered') ?? started.at(-1);
+    .sort(
+      (first, second) =>
+        second.lastEditedAt - first.lastEditedAt || getProgress(second) - getProgress(first),
+    )
+    .at(0);
 }

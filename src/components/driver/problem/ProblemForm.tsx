@@ -16,21 +16,19 @@ import {
   FieldError,
   InlineLabelField,
   ListCard,
-  ListRow,
   Section,
-  Text,
   toOptions,
   useDriverAction,
   useOverlays,
   type IconName,
 } from '@/src/components/ui';
-import { formatShortDateTime } from '@/src/formatting/dates';
 import { useDraft } from '@/src/hooks/driver/useDraft';
 import { useDraftValidation } from '@/src/hooks/driver/useDraftValidation';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
 import { useIsOffline } from '@/src/hooks/useStore';
 import { reportProblem } from '@/src/sync/actions';
 import { getProblemDraftKey } from '@/src/sync/outbox/draft';
+import { getCurrentProblems, ProblemStatus } from './ProblemStatus';
 
 const PROBLEM_ICONS: Record<ProblemType, IconName> = {
   vehicle_not_ready: 'hourglass-outline',
@@ -44,32 +42,6 @@ const PROBLEM_OPTIONS = toOptions(PROBLEM_TYPE_LABELS).map((option) => ({
   ...option,
   icon: PROBLEM_ICONS[option.value],
 }));
-
-function ReportedProblems({ events }: { events: readonly MissionEvent[] }) {
-  const problems = events
-    .filter((event) => event.type === 'problem_reported')
-    .sort((first, second) => second.occurredAt - first.occurredAt);
-  if (problems.length === 0) return null;
-
-  return (
-    <Section title="Already reported">
-      <ListCard>
-        {problems.map(({ id, problemType, reason, occurredAt }) => (
-          <ListRow
-            key={id}
-            title={PROBLEM_TYPE_LABELS[problemType]}
-            subtitle={reason}
-            trailing={
-              <Text variant="label" color="textMuted">
-                {formatShortDateTime(occurredAt)}
-              </Text>
-            }
-          />
-        ))}
-      </ListCard>
-    </Section>
-  );
-}
 
 interface ProblemFormProps {
   mission: Mission;
@@ -86,6 +58,7 @@ export function ProblemForm({ mission, events }: ProblemFormProps) {
     { problemType: null, note: '' },
   );
   const { validate, getError, hasErrors } = useDraftValidation(problemFormSchema, draft.values);
+  const openProblems = getCurrentProblems(mission, events).filter(({ isHandled }) => !isHandled);
 
   function submitReport() {
     const report = validate();
@@ -138,7 +111,13 @@ export function ProblemForm({ mission, events }: ProblemFormProps) {
           />
         </ListCard>
       )}
-      <ReportedProblems events={events} />
+      {openProblems.length > 0 && (
+        <Section title="Already reported">
+          {openProblems.map((problem) => (
+            <ProblemStatus key={problem.report.id} problem={problem} />
+          ))}
+        </Section>
+      )}
     </DraftScreen>
   );
 }

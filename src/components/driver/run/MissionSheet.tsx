@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getRouteName, getVehicleName, STEPS, type Mission } from '@/domain';
+import { getFullAddress, getRouteName, getVehicleName, STEPS, type Mission } from '@/domain';
 import { ContactRow } from '@/src/components/mission/ContactRow';
 import { BottomSheet, IconTile, ListCard, ListRow, useDriverAction } from '@/src/components/ui';
 import { useMissionDrafts } from '@/src/hooks/driver/useDraft';
@@ -71,12 +71,12 @@ export function MissionSheet({ mission, step, onClose }: MissionSheetProps) {
         {mission.notes !== '' && <MissionNotes notes={mission.notes} />}
         <ContactRow
           name={pickup.contactName}
-          description={`Pickup · ${pickup.address}`}
+          description={`Pickup · ${getFullAddress(pickup)}`}
           phone={pickup.contactPhone}
         />
         <ContactRow
           name={drop.contactName}
-          description={`Drop-off · ${drop.address}`}
+          description={`Drop-off · ${getFullAddress(drop)}`}
           phone={drop.contactPhone}
         />
         <ContactRow

@@ -1,29 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
-import {
-  getDistanceMeters,
-  STEPS,
-  type Mission,
-  type Place,
-  type StopKind,
-  type TrackingStatus,
-} from '@/domain';
-import { createStopMarker, createVehicleMarker } from '@/src/components/mission/map/mapMarkers';
+import { STEPS, type Mission, type StopKind, type TrackingStatus } from '@/domain';
 import {
   ActionBar,
   Button,
   IconButton,
   Notice,
   ScreenBody,
-  Text,
   useDriverAction,
 } from '@/src/components/ui';
-import { formatKilometers } from '@/src/formatting/formatKilometers';
-import { usePositionWatch } from '@/src/hooks/driver/usePositionWatch';
-import { useServices } from '@/src/hooks/useServices';
 import { useAppSelector } from '@/src/hooks/useStore';
-import { setMissionStep } from '@/src/sync/actions';
+import { reportArrival, setMissionStep } from '@/src/sync/actions';
 import { selectMissionIdToTrack } from '@/src/tracking/selectMissionIdToTrack';
+import { DestinationMap } from '../directions/DestinationMap';
 import { HandoffButtons } from '../directions/HandoffButtons';
 import { LocationNotice } from '../directions/LocationNotice';
 import { StopDetails } from '../directions/StopDetails';
@@ -42,44 +31,6 @@ function useTrackingStatus(missionId: string): TrackingStatus | 'starting' {
   });
 }
 
-const MAP_INSETS = { top: 36, bottom: 24 };
-
-function describeDistance(distanceMeters: number): string {
-  const distanceKm = distanceMeters / 1000;
-  return distanceKm < 1 ? 'Less than 1 km away' : `About ${formatKilometers(distanceKm)} away`;
-}
-
-/** Fills its parent. It shows the phone's position only if the permission is already granted. */
-function DestinationMap({ kind, place }: { kind: StopKind; place: Place }) {
-  const { MapView } = useServices();
-  usePositionWatch();
-  const position = useAppSelector((state) => state.tracking.currentPosition);
-  const stopMarker = createStopMarker(kind, place);
-  const points = position ? [position, place] : [place];
-
-  return (
-    <>
-      <MapView
-        focusPoints={points}
-        markers={
-          position
-            ? [stopMarker, createVehicleMarker({ position, destination: place })]
-            : [stopMarker]
-        }
-        lines={position ? [{ id: 'remainder', pattern: 'dotted', points }] : []}
-        insets={MAP_INSETS}
-      />
-      {position && (
-        <View className="absolute left-4 top-3 rounded-full bg-paper px-3 py-1.5">
-          <Text variant="captionStrong" color="ink">
-            {describeDistance(getDistanceMeters(position, place))}
-          </Text>
-        </View>
-      )}
-    </>
-  );
-}
-
 export function NavigationStep({ mission, kind }: { mission: Mission; kind: StopKind }) {
   const navigation = useNavigation();
   const runAction = useDriverAction();
@@ -96,10 +47,7 @@ export function NavigationStep({ mission, kind }: { mission: Mission; kind: Stop
             isDisabled={trackingStatus === 'starting'}
             onHandoff={() => runAction(setMissionStep(mission.id, step))}
           />
-          <Button
-            label={arrivalLabel}
-            onPress={() => runAction(setMissionStep(mission.id, step + 1))}
-          />
+          <Button label={arrivalLabel} onPress={() => runAction(reportArrival(mission.id, kind))} />
         </ActionBar>
       }
     >

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import type { Mission } from '@/domain';
+import { getVehicleName, type Mission, type StopKind } from '@/domain';
 import {
   IconButton,
   NavHeader,
@@ -12,7 +12,16 @@ import {
 import { formatStepCount, getStepTitle, Stepper } from '../Stepper';
 import { MissionSheet } from './MissionSheet';
 
-export function StepHeader({ mission, step }: { mission: Mission; step: number }) {
+const ARRIVED_TITLES = { pickup: 'At the pickup', drop: 'At the drop-off' };
+
+interface StepHeaderProps {
+  mission: Mission;
+  step: number;
+  /** The stop that the driver has reached, during a navigation step. */
+  reachedStop?: StopKind;
+}
+
+export function StepHeader({ mission, step, reachedStop }: StepHeaderProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function openSheet() {
@@ -24,7 +33,7 @@ export function StepHeader({ mission, step }: { mission: Mission; step: number }
   return (
     <>
       <NavHeader
-        title={getStepTitle(step)}
+        title={reachedStop ? ARRIVED_TITLES[reachedStop] : getStepTitle(step)}
         subtitle={formatStepCount(step)}
         trailing={
           <IconButton
@@ -39,7 +48,7 @@ export function StepHeader({ mission, step }: { mission: Mission; step: number }
         <View className="flex-row items-center gap-2">
           <PlateBadge vehicle={mission.vehicle} />
           <Text variant="label" color="textMuted" className="flex-1" numberOfLines={1}>
-            {mission.reference}
+            {getVehicleName(mission.vehicle)}
           </Text>
           <SaveIndicator />
         </View>

@@ -14,11 +14,13 @@ const STATE_APPEARANCES = {
   sending: { icon: 'arrow-up-circle-outline', color: 'accent', label: 'Sending' },
   retrying: { icon: 'refresh', color: 'warning', label: 'Retrying' },
   blocked: { icon: 'pause-circle-outline', color: 'textMuted', label: 'On hold' },
+  held: { icon: 'pause-circle-outline', color: 'textMuted', label: 'On hold' },
   refused: { icon: 'alert-circle', color: 'danger', label: 'Refused' },
 } as const;
 
 function describeDelay({ state, errorCode }: QueueItem): string | null {
   if (state === 'blocked') return 'Waits until you retry or discard the refused item.';
+  if (state === 'held') return 'Sent if dispatch accepts your work on this mission.';
   return errorCode && getErrorMessage(errorCode);
 }
 

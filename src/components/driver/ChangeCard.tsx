@@ -1,0 +1,83 @@
+import { View } from 'react-native';
+import {
+  formatMoneyShort,
+  hasUnacknowledgedChanges,
+  type ChangeDescription,
+  type FeeChange,
+} from '@/domain';
+import { ChangeList, describeChanges } from '@/src/components/mission/ChangeList';
+import { Button, Icon, Text } from '@/src/components/ui';
+import { useAppDispatch } from '@/src/hooks/useStore';
+import { acknowledgeChanges } from '@/src/sync/actions';
+import type { DriverMissionSummary } from '@/src/sync/missions/driverMissionSelectors';
+import { getTintStyle } from '@/src/theme/colors';
+
+function describeFeeChanges(
+  feeChanges: readonly FeeChange[],
+  currency: string,
+): ChangeDescription[] {
+  const [firstChange] = feeChanges;
+  const lastChange = feeChanges.at(-1);
+  if (!firstChange || !lastChange) return [];
+  return [
+    {
+      label: 'Your fee',
+      previousText: formatMoneyShort(firstChange.previousPriceCents, currency),
+      newText: formatMoneyShort(lastChange.priceCents, currency),
+    },
+  ];
+}
+
+/** The old and new values that the driver has not confirmed. Accepting an offer confirms them. */
+export function ChangeCard({ summary }: { summary: DriverMissionSummary }) {
+  const dispatch = useAppDispatch();
+  const { mission, price, isPriceCurrent } = summary;
+  const feeChanges = (price?.feeChanges ?? []).filter(
+    ({ revision }) => revision > mission.acknowledgedRevision,
+  );
+  const changes = [
+    ...describeChanges(mission, mission.pendingChanges),
+    ...describeFeeChanges(feeChanges, price?.currency ?? mission.currency),
+  ];
+  const isOffer = mission.status === 'assigned';
+  const isVisible = changes.length > 0 || (isPriceCurrent && !isOffer);
+  if (!hasUnacknowledgedChanges(mission) || !isVisible) return null;
+
+  // Until the fee has been read again, a later revision may be a change of it that is not shown.
+  const shownRevision = isPriceCurrent
+    ? mission.revision
+    : Math.max(...[...mission.pendingChanges, ...feeChanges].map(({ revision }) => revision));
+  const feeReason = feeChanges.at(-1)?.reason;
+
+  return (
+    <View
+      className="flex-row items-center gap-3 rounded-tile border px-4 py-3"
+      style={getTintStyle('warning')}
+    >
+      <View className="flex-1 gap-1">
+        <View className="flex-row items-center gap-2">
+          <Icon name="notifications" size={16} color="warning" />
+          <Text variant="labelStrong" color="warning" className="shrink">
+            {isOffer ? 'Changed since it was offered' : 'Changed by dispatch'}
+          </Text>
+        </View>
+        {changes.length > 0 ? (
+          <ChangeList changes={changes} />
+        ) : (
+          <Text variant="label" color="textSecondary">
+            The route, times and fee are as you know them.
+          </Text>
+        )}
+        {feeReason ? <Text variant="label" color="textSecondary">{`“${feeReason}”`}</Text> : null}
+      </View>
+      {!isOffer && (
+        <Button
+          label="Got it"
+          variant="warning"
+          size="small"
+          onPress={() => dispatch(acknowledgeChanges(mission, shownRevision))}
+        />
+      )}
+    </View>
+  );
+}
