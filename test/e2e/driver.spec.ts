@@ -9,6 +9,7 @@ import {
   openMissionAction,
   signAsDriver,
   signAsRecipient,
+  startInspection,
   takeInspectionPhotos,
 } from '../support/browser/driverActions';
 import { expect, test } from '../support/browser/fixtures';
@@ -30,7 +31,7 @@ test('acceptance 5: an inspection with 7 of 8 angles is blocked and highlights t
   await storeMission(company);
   const page = await openAppAs(company.driver);
   await openMission(page);
-  await pressButton(page, 'I’m at the pickup');
+  await startInspection(page, 'pickup');
   await takeInspectionPhotos(page, ['rear_right']);
   await enterReadings(page, '50000');
 
@@ -47,7 +48,7 @@ test('acceptance 7: an arrival odometer below the departure reading is an error'
   await advanceMission(company, 'in_transit', { shouldUploadPhotos: false });
   const page = await openAppAs(company.driver);
   await openMission(page);
-  await pressButton(page, 'I’m at the drop-off');
+  await startInspection(page, 'drop-off');
   await findText(page, 'At departure: 50,000 km').waitFor();
   await fillField(page, 'Odometer', '49,900');
 

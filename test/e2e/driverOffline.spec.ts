@@ -11,6 +11,7 @@ import {
   runInspection,
   signAsDriver,
   signAsRecipient,
+  startInspection,
   takeInspectionPhotos,
 } from '../support/browser/driverActions';
 import { expect, test } from '../support/browser/fixtures';
@@ -45,7 +46,7 @@ test('acceptance 6: an offline inspection survives a restart and can be resumed'
   await storeMission(company);
   const page = await openAppAs(company.driver);
   await openMissionOffline(page);
-  await pressButton(page, 'I’m at the pickup');
+  await startInspection(page, 'pickup');
   await takeInspectionPhotos(page, ['right', 'front_right', 'dashboard', 'interior']);
   await enterReadings(page, '50 000');
 
@@ -93,13 +94,13 @@ test('a mission run offline with a restart at every step completes after reconne
   await pressButton(page, 'Accept');
   await page.reload();
   await openMission(page);
-  await pressButton(page, 'I’m at the pickup');
+  await startInspection(page, 'pickup');
   await restartAtStep(page, 2);
   await runInspection(page, '50000');
   await restartAtStep(page, 3);
   await pressButton(page, 'Start transfer');
   await restartAtStep(page, 4);
-  await pressButton(page, 'I’m at the drop-off');
+  await startInspection(page, 'drop-off');
   await restartAtStep(page, 5);
   await runInspection(page, '50125');
   await restartAtStep(page, 6);

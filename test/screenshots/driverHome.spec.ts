@@ -3,6 +3,7 @@ import {
   completeMission,
   fillExpenseForm,
   openMission,
+  startInspection,
   takeInspectionPhotos,
 } from '../support/browser/driverActions';
 import { test } from '../support/browser/fixtures';
@@ -52,7 +53,7 @@ test('home', async ({ company, openApp }) => {
   await storeMission(company, OVERDUE);
   const mission = await storeMission(company, TODAY);
   await openMission(page, 'Antwerp to Lille');
-  await pressButton(page, 'I’m at the pickup');
+  await startInspection(page, 'pickup');
   await pressButton(page, 'Back');
   await captureScreen(page, 'driver/home');
 
@@ -130,7 +131,7 @@ test('permissions', async ({ company, openAppAs }) => {
   await setDevSettings(page, { foregroundLocationPermission: 'denied' });
   await captureScreen(page, 'driver/location-denied');
 
-  await pressButton(page, 'I’m at the drop-off');
+  await startInspection(page, 'drop-off');
   await pressButton(page, 'Take photos');
   await captureScreen(page, 'driver/camera-explanation');
 
@@ -162,7 +163,7 @@ test('uploads', async ({ company, openAppAs }) => {
   await pressButton(page, 'Back to missions');
   await openMission(page, 'Antwerp to Lille');
   await setDevSettings(page, { isStorageFull: true });
-  await pressButton(page, 'I’m at the pickup');
+  await startInspection(page, 'pickup');
   await findText(page, 'Not saved').waitFor();
   await captureScreen(page, 'driver/storage-full');
 

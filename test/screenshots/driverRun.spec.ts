@@ -6,6 +6,7 @@ import {
   fillExpenseForm,
   openMission,
   openMissionAction,
+  startInspection,
   takeInspectionPhotos,
 } from '../support/browser/driverActions';
 import { test } from '../support/browser/fixtures';
@@ -31,7 +32,7 @@ test('pickup', async ({ company, openAppAs }) => {
   await captureScreen(page, 'driver/waze-missing');
   await pressButton(page, 'Close');
 
-  await pressButton(page, 'I’m at the pickup');
+  await startInspection(page, 'pickup');
   await captureScreen(page, 'driver/inspection-empty');
 
   await pressButton(page, 'Contacts, expenses and problems');
@@ -62,7 +63,7 @@ test('arrival', async ({ company, openAppAs }) => {
   await page.getByLabel('Current position').waitFor();
   await captureScreen(page, 'driver/go-to-drop-off');
 
-  await pressButton(page, 'I’m at the drop-off');
+  await startInspection(page, 'drop-off');
   await takeInspectionPhotos(page, ['front', 'front_left']);
   await pressButton(page, 'Front photo, not taken');
   await pressButton(page, 'Take photo');

@@ -21,9 +21,13 @@ runScript(async () => {
   // The SDK logs each refusal of a delayed request.
   setLogLevel('silent');
   console.log(`Running ${runCount} missions with seed ${seed}…`);
-  const { completed, cancelled } = await withEmulators(() =>
+  const outcomes = await withEmulators(() =>
     checkFaultProperty({ runCount, seed, afterEachRun: clearDatabase }),
   );
-  console.log(`${completed} completed and ${cancelled} cancelled. Nothing was lost or duplicated.`);
+  const countRuns = (key: keyof (typeof outcomes)[number]) =>
+    outcomes.filter((outcome) => outcome[key]).length;
+  console.log(
+    `All passed: ${countRuns('hasConflict')} with a conflict, ${countRuns('hasCustodyReport')} with a custody report, ${countRuns('isCompleted')} completed.`,
+  );
   return 0;
 });

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getUserStorageKey } from '@/src/store/storageKeys';
 import { updateDraft } from '@/src/sync/actions';
-import { buildMission, buildMissionPrice } from '@/test/support/builders';
+import { getDamageDraftKey, getProblemDraftKey } from '@/src/sync/outbox/draft';
+import { buildMembership, buildMission, buildMissionPrice } from '@/test/support/builders';
 import { renderStep } from '@/test/support/driverScreens';
 import { createFakeServices } from '@/test/support/fakes/createFakeServices';
 import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
@@ -118,4 +119,102 @@ test('a stored entry that cannot be parsed is reported', async () => {
   await renderApp({ signedInAs: MEMBERS.driver, services });
 
   expect(await screen.findByText('1 saved item can’t be read')).toBeOnTheScreen();
+});
+
+test('Resume names the plate', async () => {
+  await renderStep('arrivalInspection');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('GT-482-LM · Step 5 of 7')).toBeOnTheScreen();
+});
+
+test('an offer’s detail has the fee, the distance and both answers', async () => {
+  await renderOffer();
+
+  await pressControl(/Peugeot 308/);
+
+  expect(await screen.findByText('New offer')).toBeOnTheScreen();
+  for (const text of ['€150', /about \d+ km/, 'Accept', 'Decline']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('an unreadable mission costs only its own row', async () => {
+  const unreadable = { ...buildMission({ id: 'mission-2' }), currency: 978 as never };
+
+  await renderApp({
+    signedInAs: MEMBERS.driver,
+    documents: { missions: [buildMission(), unreadable] },
+  });
+
+  expect(await screen.findByText('Lille to Antwerp')).toBeOnTheScreen();
+  expect(screen.getByText('1 item can’t be shown')).toBeOnTheScreen();
+});
+
+test('a long section shows its total, and its missions by page', async () => {
+  const missions = Array.from({ length: 12 }, (_, index) =>
+    buildMission({ id: `mission-${index}` }),
+  );
+  await renderApp({ signedInAs: MEMBERS.driver, documents: { missions } });
+
+  await pressControl('Show 2 more');
+
+  expect(screen.getAllByText('Lille to Antwerp')).toHaveLength(12);
+});
+
+test('a draft is marked on its mission’s row', async () => {
+  const { store } = await renderApp({
+    signedInAs: MEMBERS.driver,
+    documents: { missions: [buildMission()] },
+  });
+  await screen.findByText('Lille to Antwerp');
+
+  await runInAct(() =>
+    store.dispatch(updateDraft(getProblemDraftKey('mission-1'), { note: 'Hit' })),
+  );
+
+  expect(await screen.findByText('Draft: a problem report')).toBeOnTheScreen();
+});
+
+test('a replaced driver’s mission moves to History on Dismiss, with no warning about a damage draft', async () => {
+  const { services, store } = await renderApp({
+    signedInAs: MEMBERS.driver,
+    documents: { missions: [buildMission()] },
+  });
+  await screen.findByText('Lille to Antwerp');
+  await runInAct(() => {
+    store.dispatch(updateDraft(getDamageDraftKey('mission-1', 'departure'), {}));
+    const missions = [buildMission({ driverId: 'driver-2', driverIds: ['driver-1', 'driver-2'] })];
+    services.database.storeDocuments({ missions });
+  });
+
+  await pressControl('Dismiss');
+  await pressControl('History', 'tab');
+
+  expect(await screen.findByText('Reassigned')).toBeOnTheScreen();
+});
+
+test('a mission completed offline is in History, marked as waiting to send', async () => {
+  const services = await renderStep('complete');
+  await runInAct(() => services.network.isNetworkConnected.setValue(false));
+  await pressControl('Complete mission');
+  await pressControl('Yes, complete');
+  await pressControl('Back to missions');
+
+  await pressControl('History', 'tab');
+
+  expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
+});
+
+test('a removed driver who has the vehicle is told so', async () => {
+  const services = await renderStep('dropNavigation');
+
+  await runInAct(() =>
+    services.database.storeDocuments({ memberships: [buildMembership({ status: 'removed' })] }),
+  );
+
+  expect(
+    await screen.findByText('Nordvia Transfers removed you during this mission'),
+  ).toBeOnTheScreen();
 });

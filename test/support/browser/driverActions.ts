@@ -32,6 +32,12 @@ export async function openMissionAction(page: Page, name: string | RegExp): Prom
   await pressButton(page.getByRole('dialog'), name);
 }
 
+/** Reports the arrival at a stop, and opens its inspection. */
+export async function startInspection(page: Page, stopName: 'pickup' | 'drop-off'): Promise<void> {
+  await pressButton(page, `I’m at the ${stopName}`);
+  await pressButton(page, 'Start inspection');
+}
+
 /** Runs the camera session of an inspection that has no input yet. */
 export async function takeInspectionPhotos(
   page: Page,
@@ -115,10 +121,10 @@ export async function completeMission(page: Page): Promise<void> {
 
 /** Takes the open mission from its first step to its finished screen. */
 export async function runAllSteps(page: Page): Promise<void> {
-  await pressButton(page, 'I’m at the pickup');
+  await startInspection(page, 'pickup');
   await runInspection(page, '50000');
   await pressButton(page, 'Start transfer');
-  await pressButton(page, 'I’m at the drop-off');
+  await startInspection(page, 'drop-off');
   await runInspection(page, '50125');
   await signAsDriver(page);
   await signAsRecipient(page);

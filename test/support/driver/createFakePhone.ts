@@ -1,4 +1,4 @@
-import { AppError, type ErrorCode } from '@/domain';
+import { AppError, type CallableInput, type CallableName, type ErrorCode } from '@/domain';
 import type { AppDispatch, AppStore, AppThunk } from '@/src/createStore';
 import type { DocumentQuery, DocumentWrite } from '@/src/services/Database';
 import { appStopped } from '@/src/store/lifecycle';
@@ -70,6 +70,11 @@ export async function createFakePhone(documents: DocumentsByCollection = {}) {
   let store = await launchApp();
   const dispatch = ((action: never) => store.dispatch(action)) as AppDispatch;
 
+  function getSentInputs<Name extends CallableName>(name: Name) {
+    const calls = services.functions.call.mock.calls as [CallableName, CallableInput<Name>][];
+    return calls.filter(([calledName]) => calledName === name).map(([, input]) => input);
+  }
+
   return {
     server,
     services,
@@ -78,7 +83,8 @@ export async function createFakePhone(documents: DocumentsByCollection = {}) {
     getMission: (missionId = MISSION_ID) => selectDriverMission(store.getState(), missionId)!,
     getActiveQueries: () => [...activeQueries],
     getQueueItems: () => selectQueueItems(store.getState()),
-    getSentActions: () => services.functions.call.mock.calls.map(([, input]) => input.action),
+    getSentInputs,
+    getSentActions: () => getSentInputs('transitionMission').map(({ action }) => action),
 
     /** Dispatches `thunk`, and lets the queues do all that they can without time passing. */
     async runAction<Result>(thunk: AppThunk<Result>): Promise<Awaited<Result>> {

@@ -6,6 +6,7 @@ import { appStopped } from '@/src/store/lifecycle';
 import { retryRequested } from '@/src/sync/actions';
 import { selectDriverMission } from '@/src/sync/missions/driverMissionSelectors';
 import { selectIsOutboxRestored, selectSaveState } from '@/src/sync/outbox/outboxSelectors';
+import { selectHasSendableWork } from '@/src/sync/queue/selectQueueCounts';
 import { selectQueueItems } from '@/src/sync/queue/selectQueueItems';
 import { launchDriverApp } from '@/test/support/driver/launchDriverApp';
 import { storeMission, type TestCompany } from '@/test/support/emulator/createTestCompany';
@@ -33,7 +34,7 @@ export async function createEmulatorPhone(company: TestCompany, disk?: Disk) {
   let store = await launchApp();
 
   const getQueueItems = () => selectQueueItems(store.getState());
-  const isIdle = () => getQueueItems().every(({ state }) => ['blocked', 'refused'].includes(state));
+  const isIdle = () => !selectHasSendableWork(store.getState());
 
   /** Skips every backoff, until nothing more can be sent or `shouldStop` returns true. */
   async function runQueues(shouldStop = () => false): Promise<void> {
@@ -56,6 +57,7 @@ export async function createEmulatorPhone(company: TestCompany, disk?: Disk) {
     network,
     getQueueItems,
     getServices,
+    isIdle,
     runQueues,
     waitForSnapshot,
     getState: () => store.getState(),

@@ -3,7 +3,7 @@ import { AppError } from '@/domain';
 import type { CoreServices } from '@/src/services/Services';
 
 export const REQUEST_FAULTS = ['dropped', 'reply_lost', 'duplicated', 'delayed'] as const;
-type RequestFault = (typeof REQUEST_FAULTS)[number] | null;
+export type RequestFault = (typeof REQUEST_FAULTS)[number] | null;
 
 type RemoteServices = Pick<CoreServices, 'database' | 'functions' | 'mediaStore'>;
 
@@ -28,15 +28,18 @@ export function createFaultyNetwork({ database, functions, mediaStore }: RemoteS
 
   const watchDocuments: typeof database.watchDocuments = (query, onResult, onError) => {
     let reportLatest = () => {};
-    const reportIfLinked = () => isNetworkConnected.getValue() && reportLatest();
-    const stopWatchingLink = isNetworkConnected.subscribe(reportIfLinked);
+    const reportIfConnected = () => isNetworkConnected.getValue() && reportLatest();
+    const stopWatchingLink = isNetworkConnected.subscribe(reportIfConnected);
     const stopWatchingQuery = database.watchDocuments(
       query,
-      (documents) => {
-        reportLatest = () => onResult(documents);
-        reportIfLinked();
+      (...result) => {
+        reportLatest = () => onResult(...result);
+        reportIfConnected();
       },
-      onError,
+      (error) => {
+        reportLatest = () => onError(error);
+        reportIfConnected();
+      },
     );
     return () => {
       stopWatchingLink();

@@ -7,7 +7,16 @@ const NOON = new Date(2027, 0, 12, 12).getTime();
 
 function buildSummary(currentStep: number, fields: Partial<Mission> = {}): DriverMissionSummary {
   const mission = buildMission({ earliestPickup: NOON, deadline: NOON + 2 * DAY_MS, ...fields });
-  return { mission, currentStep, price: null, interruption: null };
+  return {
+    mission,
+    currentStep,
+    price: null,
+    isPriceCurrent: true,
+    interruption: null,
+    custody: null,
+    isSigned: false,
+    lastEditedAt: 0,
+  };
 }
 
 test.each([
@@ -18,6 +27,11 @@ test.each([
   ['a mission past its deadline', 'Overdue', buildSummary(0, { deadline: NOON - DAY_MS })],
   ['a started mission', 'In progress', buildSummary(2)],
   ['a signed mission', 'Ready to complete', buildSummary(7, { status: 'delivered', deadline: 0 })],
+  [
+    'a delivery signed remotely',
+    'Ready to complete',
+    { ...buildSummary(6, { status: 'delivered' }), isSigned: true },
+  ],
 ])('%s is listed under "%s"', (_description, expectedTitle, summary) => {
   expect(getHomeSections([summary], NOON)).toEqual([
     { title: expectedTitle, summaries: [summary] },
@@ -36,4 +50,11 @@ test('the running mission is resumed before one that waits at delivered', () => 
   const running = buildSummary(2);
 
   expect(findMissionToResume([buildSummary(7, { status: 'delivered' }), running])).toBe(running);
+});
+
+test('the mission that was last edited is resumed before one that is further along', () => {
+  const lastEdited = { ...buildSummary(2), lastEditedAt: NOON };
+  const furthest = { ...buildSummary(5, { status: 'in_transit' }), lastEditedAt: NOON - 1 };
+
+  expect(findMissionToResume([furthest, lastEdited])).toBe(lastEdited);
 });
