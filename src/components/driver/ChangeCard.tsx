@@ -5,8 +5,9 @@ import {
   type ChangeDescription,
   type FeeChange,
 } from '@/domain';
-import { ChangeList, describeChanges } from '@/src/components/mission/ChangeList';
+import { ChangeList } from '@/src/components/mission/ChangeList';
 import { Button, Icon, Text } from '@/src/components/ui';
+import { describeChanges } from '@/src/formatting/requestChanges';
 import { useAppDispatch } from '@/src/hooks/useStore';
 import { acknowledgeChanges } from '@/src/sync/actions';
 import type { DriverMissionSummary } from '@/src/sync/missions/driverMissionSelectors';

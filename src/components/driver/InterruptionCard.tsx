@@ -10,7 +10,7 @@ import {
   type MissionClosure,
   type MissionPrice,
 } from '@/domain';
-import { ChangeList, describeChanges } from '@/src/components/mission/ChangeList';
+import { ChangeList } from '@/src/components/mission/ChangeList';
 import { ContactRow } from '@/src/components/mission/ContactRow';
 import {
   Button,
@@ -24,6 +24,7 @@ import {
   Text,
   useOverlays,
 } from '@/src/components/ui';
+import { describeChanges } from '@/src/formatting/requestChanges';
 import { useOpenDrafts } from '@/src/hooks/driver/useDraft';
 import { useAppDispatch } from '@/src/hooks/useStore';
 import { dismissMission } from '@/src/sync/actions';

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { getRouteName, hasStatus, STARTED_STATUSES } from '@/domain';
 import { ContactRow } from '@/src/components/mission/ContactRow';
 import { Button, Card, Divider, IconText, PlateBadge, Text } from '@/src/components/ui';
@@ -75,7 +74,7 @@ function RemovedMissionCard({ summary: { mission, custody } }: { summary: Driver
 
 /** Tells a removed driver about each mission for which they have the vehicle or unsent work. */
 export function RemovedDriverNotice() {
-  const summaries = useAppSelector(selectRemovedMissions, shallowEqual);
+  const summaries = useAppSelector(selectRemovedMissions);
   return summaries.map((summary) => (
     <RemovedMissionCard key={summary.mission.id} summary={summary} />
   ));

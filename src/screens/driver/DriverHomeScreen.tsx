@@ -1,4 +1,3 @@
-import { shallowEqual } from 'react-redux';
 import { HomeSectionList } from '@/src/components/driver/home/HomeSectionList';
 import { findMissionToResume } from '@/src/components/driver/home/homeSections';
 import { ResumeBanner } from '@/src/components/driver/home/ResumeBanner';
@@ -27,7 +26,7 @@ import {
 /** The driver's open missions, and the interrupted ones not yet dismissed, by pickup time. */
 function useDriverMissions(): QueryResult<DriverMissionSummary[]> {
   const dispatch = useAppDispatch();
-  const missions = useAppSelector(selectDriverMissions, shallowEqual);
+  const missions = useAppSelector(selectDriverMissions);
   const listResult = useAppSelector(selectOpenMissionsResult);
   const isTruncated = useAppSelector(selectIsOpenListTruncated);
   return {

@@ -15,7 +15,7 @@ export function ExpensesScreen({ route }: ScreenProps<'Expenses'>) {
   const { missionId } = route.params;
   return (
     <DriverMissionBoundary missionId={missionId} title="Expenses">
-      {({ mission, expenses }) => (
+      {({ mission, records, expenses }) => (
         <Screen
           header={<NavHeader title="Expenses" subtitle={getRouteName(mission)} />}
           footer={
@@ -26,6 +26,8 @@ export function ExpensesScreen({ route }: ScreenProps<'Expenses'>) {
         >
           <SaveFailureNotice />
           <OwnExpenseList
+            mission={mission}
+            records={records}
             expenses={expenses}
             emptyState={
               <EmptyState

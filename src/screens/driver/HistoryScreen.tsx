@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { shallowEqual } from 'react-redux';
 import { CLOSURE_OUTCOME_LABELS, MISSION_STATUS_LABELS, type Mission } from '@/domain';
 import { MissionRow, type RowNote } from '@/src/components/driver/MissionRow';
 import { STATUS_STYLES } from '@/src/components/mission/StatusChip';
@@ -45,7 +44,7 @@ export function HistoryScreen() {
   const { user } = useSession();
   const { membership } = useActiveRole();
   const result = usePagedDocuments(queryEndedDriverMissions(membership.organizationId, user.id));
-  const unsentMissions = useAppSelector(selectLocallyCompletedMissions, shallowEqual);
+  const unsentMissions = useAppSelector(selectLocallyCompletedMissions);
   const replacedMissions = useAppSelector(selectOpenMissions).filter(
     ({ driverId }) => driverId !== user.id,
   );

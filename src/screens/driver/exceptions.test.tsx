@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS, type Mission, type MissionEvent, type RequestChange } from '@/domain';
-import { buildMission, buildMissionPrice, buildStop } from '@/test/support/builders';
+import { buildExpense, buildMission, buildMissionPrice, buildStop } from '@/test/support/builders';
 import { openMissionAction, renderStep } from '@/test/support/driverScreens';
-import { pressControl } from '@/test/support/renderApp';
+import { fillField, pressControl } from '@/test/support/renderApp';
 import { runInAct } from '@/test/support/runInAct';
 
 const EVENT_FIELDS = {
@@ -40,7 +40,11 @@ const DROP_CHANGE: RequestChange = {
   previousValue: buildStop({ address: 'Meir 1', locality: 'Antwerp' }),
   newValue: buildStop({ address: 'Rue Neuve 2', locality: 'Brussels' }),
 };
-const CHANGED_DROP: Partial<Mission> = { revision: 1, pendingChanges: [DROP_CHANGE] };
+const CHANGED_DROP: Partial<Mission> = {
+  revision: 1,
+  acknowledgedRevision: 0,
+  pendingChanges: [DROP_CHANGE],
+};
 
 describe('a change by dispatch', () => {
   test('shows the old and the new value', async () => {
@@ -87,7 +91,10 @@ describe('a change by dispatch', () => {
     ];
     const missionPrices = [buildMissionPrice({ priceCents: 17_000, feeChanges })];
 
-    await renderStep('dropNavigation', { mission: { revision: 1 }, documents: { missionPrices } });
+    await renderStep('dropNavigation', {
+      mission: { revision: 1, acknowledgedRevision: 0 },
+      documents: { missionPrices },
+    });
 
     expect(await screen.findByLabelText('Your fee was €150, and is now €170')).toBeOnTheScreen();
   });
@@ -241,8 +248,8 @@ test('an ordinary address names its town once, with no warning', async () => {
 
   await renderStep('pickupNavigation', { mission: { pickup } });
 
-  expect(await screen.findAllByText(/Lille/)).toHaveLength(1);
-  expect(screen.queryByText(/The pin marks the town/)).toBeNull();
+  expect(await screen.findByText('18 rue des Tisserands, Lille')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Lille ·|The pin marks the town/)).toBeNull();
 });
 
 test('a stop’s time is shown in the stop’s time zone', async () => {
@@ -253,4 +260,27 @@ test('a stop’s time is shown in the stop’s time zone', async () => {
   });
 
   expect(await screen.findByText(/^Pickup · .* from 09:30/)).toBeOnTheScreen();
+});
+
+describe('an unsaved change to an expense', () => {
+  async function leaveExpenseDraft() {
+    await renderStep('complete', { documents: { expenses: [buildExpense({ category: 'fuel' })] } });
+    await pressControl(/^Fuel/);
+    await fillField('Amount', '91.40');
+    await pressControl('Close');
+  }
+
+  test('is marked on its row', async () => {
+    await leaveExpenseDraft();
+
+    expect(await screen.findByText(/Your change isn’t saved yet/)).toBeOnTheScreen();
+  });
+
+  test('is named before completion', async () => {
+    await leaveExpenseDraft();
+
+    await pressControl('Complete mission');
+
+    expect(await screen.findByText(/a change to an expense\. Completing/)).toBeOnTheScreen();
+  });
 });

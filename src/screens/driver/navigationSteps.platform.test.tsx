@@ -27,8 +27,8 @@ afterEach(() => {
 });
 
 test('a deadline of tomorrow becomes today at midnight', async () => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 12, 23, 59) });
-  const deadline = new Date(2027, 0, 13, 6).getTime();
+  jest.useFakeTimers({ now: Date.parse('2027-01-12T23:59+01:00') });
+  const deadline = Date.parse('2027-01-13T06:00+01:00');
   await renderStep('dropNavigation', { mission: { deadline } });
   expect(screen.getByText(/^Drop-off · Tomorrow by/)).toBeOnTheScreen();
 

@@ -22,11 +22,12 @@ import {
 } from '../outbox/command';
 import {
   selectCommands,
+  selectOutbox,
   selectStoredMissions,
   selectStoredRecords,
 } from '../outbox/outboxSelectors';
-import { getInterruption, type Interruption } from '../outbox/storedMission';
-import { getMissionVersion } from '../outbox/storedRecords';
+import { getInterruption, type Interruption, type StoredMission } from '../outbox/storedMission';
+import { EMPTY_RECORDS, getMissionVersion } from '../outbox/storedRecords';
 import { applyLocalTransitions } from './applyLocalTransitions';
 
 export interface DriverMissionSummary {
@@ -112,44 +113,45 @@ function createLocalEvents(command: Command, mission: Mission, driver: AuthUser)
   ];
 }
 
-export const selectMissionSummary = createSelector(
+function summarizeMission(
+  driver: AuthUser,
+  commands: readonly Command[],
+  storedMission: StoredMission,
+  storedRecords: typeof EMPTY_RECORDS,
+): DriverMissionSummary {
+  const mission = applyLocalTransitions(storedMission.mission, commands, driver);
+  const progress = mergeRecords('missionProgress', storedRecords.missionProgress, commands).find(
+    ({ ownerId }) => ownerId === driver.id,
+  );
+  const signatures = mergeRecords('signatures', storedRecords.signatures, commands);
+  const custody = commands.findLast((command) => command.type === 'custody') ?? null;
+  const isOnHold = custody?.assignmentId === storedMission.mission.assignmentId;
+  const isPriceCurrent = storedRecords.missionVersion === getMissionVersion(storedMission.mission);
+  // An offer never pairs its request with a fee that was read for an earlier version of it.
+  const hasPrice = isPriceCurrent || mission.status !== 'assigned';
+
+  return {
+    mission,
+    currentStep: getCurrentStep(mission.status, progress?.currentStep ?? 0),
+    price: (hasPrice ? storedRecords.missionPrices[0] : null) ?? null,
+    isPriceCurrent,
+    interruption: getInterruption(storedMission, driver.id) ?? (isOnHold ? 'changed' : null),
+    custody,
+    isSigned: findSignature(mission, signatures, 'recipient') !== undefined,
+    lastEditedAt: commands.findLast(({ type }) => type === 'write')?.queuedAt ?? 0,
+  };
+}
+
+export const selectDriverMission = createSelector(
   [
     selectUser,
     selectMissionCommands,
     (state: RootState, id: string) => selectStoredMissions(state)[id],
     selectStoredRecords,
   ],
-  (driver, commands, storedMission, storedRecords): DriverMissionSummary | undefined => {
+  (driver, commands, storedMission, storedRecords): DriverMission | undefined => {
     if (!driver || !storedMission) return undefined;
-    const mission = applyLocalTransitions(storedMission.mission, commands, driver);
-    const progress = mergeRecords('missionProgress', storedRecords.missionProgress, commands).find(
-      ({ ownerId }) => ownerId === driver.id,
-    );
-    const signatures = mergeRecords('signatures', storedRecords.signatures, commands);
-    const custody = commands.findLast((command) => command.type === 'custody') ?? null;
-    const isOnHold = custody?.assignmentId === storedMission.mission.assignmentId;
-    const isPriceCurrent =
-      storedRecords.missionVersion === getMissionVersion(storedMission.mission);
-    // An offer never pairs its request with a fee that was read for an earlier version of it.
-    const hasPrice = isPriceCurrent || mission.status !== 'assigned';
-
-    return {
-      mission,
-      currentStep: getCurrentStep(mission.status, progress?.currentStep ?? 0),
-      price: (hasPrice ? storedRecords.missionPrices[0] : null) ?? null,
-      isPriceCurrent,
-      interruption: getInterruption(storedMission, driver.id) ?? (isOnHold ? 'changed' : null),
-      custody,
-      isSigned: findSignature(mission, signatures, 'recipient') !== undefined,
-      lastEditedAt: commands.findLast(({ type }) => type === 'write')?.queuedAt ?? 0,
-    };
-  },
-);
-
-export const selectDriverMission = createSelector(
-  [selectUser, selectMissionCommands, selectMissionSummary, selectStoredRecords],
-  (driver, commands, summary, storedRecords): DriverMission | undefined => {
-    if (!driver || !summary) return undefined;
+    const summary = summarizeMission(driver, commands, storedMission, storedRecords);
     const { inspections, photos, signatures, missionEvents, expenses } = storedRecords;
     const localEvents = commands
       .filter((command) => !missionEvents.some((event) => event.id === command.id))
@@ -167,41 +169,65 @@ export const selectDriverMission = createSelector(
   },
 );
 
-function selectSummaries(state: RootState): DriverMissionSummary[] {
-  return Object.keys(selectStoredMissions(state))
-    .flatMap((id) => selectMissionSummary(state, id) ?? [])
-    .sort((first, second) => first.mission.earliestPickup - second.mission.earliestPickup);
-}
+/** Every stored mission, by pickup time. */
+const selectSummaries = createSelector(
+  [
+    selectUser,
+    selectCommands,
+    selectStoredMissions,
+    (state: RootState) => selectOutbox(state).records,
+  ],
+  (driver, commands, storedMissions, records) => {
+    if (!driver) return [];
+    return Object.entries(storedMissions)
+      .map(([id, storedMission]) => {
+        const missionCommands = commands.filter(({ missionId }) => missionId === id);
+        return summarizeMission(
+          driver,
+          missionCommands,
+          storedMission,
+          records[id] ?? EMPTY_RECORDS,
+        );
+      })
+      .sort((first, second) => first.mission.earliestPickup - second.mission.earliestPickup);
+  },
+);
 
-function selectIsInActiveOrganization(state: RootState, mission: Mission): boolean {
-  return mission.logisticsOrgId === state.session.selection?.organizationId;
-}
-
-// The selectors below return a new array of memoized items, so compare their results shallowly.
+const selectOrganizationSummaries = createSelector(
+  [selectSummaries, (state: RootState) => state.session.selection?.organizationId],
+  (summaries, organizationId) =>
+    summaries.filter(({ mission }) => mission.logisticsOrgId === organizationId),
+);
 
 /** The open missions in the active organization, and the interrupted ones not yet dismissed. */
-export function selectDriverMissions(state: RootState): DriverMissionSummary[] {
-  return selectSummaries(state).filter(({ mission, interruption }) => {
-    if (!selectIsInActiveOrganization(state, mission)) return false;
-    if (interruption) return selectStoredMissions(state)[mission.id]?.isPinned;
-    return !hasStatus(mission, ['requested', 'completed']);
-  });
-}
+export const selectDriverMissions = createSelector(
+  [selectOrganizationSummaries, selectStoredMissions],
+  (summaries, storedMissions) =>
+    summaries.filter(({ mission, interruption }) =>
+      interruption
+        ? storedMissions[mission.id]?.isPinned
+        : !hasStatus(mission, ['requested', 'completed']),
+    ),
+);
 
 /** The missions that the driver has completed, and that the server has not completed yet. */
-export function selectLocallyCompletedMissions(state: RootState): Mission[] {
-  return selectSummaries(state)
-    .map(({ mission }) => mission)
-    .filter(
-      (mission) => selectIsInActiveOrganization(state, mission) && mission.status === 'completed',
-    )
-    .filter(({ id }) => selectStoredMissions(state)[id]?.mission.status !== 'completed');
-}
+export const selectLocallyCompletedMissions = createSelector(
+  [selectOrganizationSummaries, selectStoredMissions],
+  (summaries, storedMissions) =>
+    summaries
+      .map(({ mission }) => mission)
+      .filter(
+        ({ id, status }) =>
+          status === 'completed' && storedMissions[id]?.mission.status !== 'completed',
+      ),
+);
 
 /** The missions that the driver had accepted when they were removed from the organization. */
-export function selectRemovedMissions(state: RootState): DriverMissionSummary[] {
-  return selectSummaries(state).filter(
-    ({ mission, interruption }) =>
-      interruption === 'removed' && selectStoredMissions(state)[mission.id]?.isPinned,
-  );
-}
+export const selectRemovedMissions = createSelector(
+  [selectSummaries, selectStoredMissions],
+  (summaries, storedMissions) =>
+    summaries.filter(
+      ({ mission, interruption }) =>
+        interruption === 'removed' && storedMissions[mission.id]?.isPinned,
+    ),
+);

@@ -95,7 +95,7 @@ test('a transition is repeated after a restart with the same command id', async 
 });
 
 test.each([
-  ['is refused', () => Promise.reject(createError('mission_cancelled'))],
+  ['is refused', () => Promise.reject(createError('status_changed'))],
   ['hangs', () => new Promise(() => {})],
 ])('other missions keep syncing when one mission’s command %s', async (_description, respond) => {
   const phone = await createFakePhone({ missions: TWO_OFFERS });

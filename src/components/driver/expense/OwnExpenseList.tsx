@@ -4,21 +4,21 @@ import type { Expense } from '@/domain';
 import { ExpenseList } from '@/src/components/mission/ExpenseList';
 import { Button, useOverlays, type ButtonProps } from '@/src/components/ui';
 import { toRefusalError } from '@/src/hooks/driver/toRefusalError';
-import { useHasDraft } from '@/src/hooks/driver/useDraft';
+import { useHasDraft, useMissionDrafts } from '@/src/hooks/driver/useDraft';
 import { useSession } from '@/src/hooks/useSession';
+import type { DriverMission } from '@/src/sync/missions/driverMissionSelectors';
 import { getExpenseDraftKey } from '@/src/sync/outbox/draft';
 
-interface OwnExpenseListProps {
-  /** May include a former driver's expenses, which are left out. */
-  expenses: readonly Expense[];
+interface OwnExpenseListProps extends Pick<DriverMission, 'mission' | 'records' | 'expenses'> {
   emptyState: ReactNode;
 }
 
-/** The signed-in driver's expenses. A row opens the form that edits it. */
-export function OwnExpenseList({ expenses, emptyState }: OwnExpenseListProps) {
+/** The signed-in driver's expenses, without a former driver's. A row opens the form that edits it. */
+export function OwnExpenseList({ mission, records, expenses, emptyState }: OwnExpenseListProps) {
   const navigation = useNavigation();
   const { user } = useSession();
   const { showError } = useOverlays();
+  const drafts = useMissionDrafts(mission.id, 'expense');
   const ownExpenses = expenses.filter((expense) => expense.ownerId === user.id);
 
   function editExpense({ id: expenseId, missionId, invoiceId }: Expense) {
@@ -26,8 +26,20 @@ export function OwnExpenseList({ expenses, emptyState }: OwnExpenseListProps) {
     else navigation.navigate('Expense', { missionId, expenseId });
   }
 
+  function getDraftNote({ id }: Expense): string | undefined {
+    const hasDraft = drafts.some(({ name }) => name === getExpenseDraftKey(mission.id, id).name);
+    return hasDraft ? 'Your change isn’t saved yet' : undefined;
+  }
+
   if (ownExpenses.length === 0) return emptyState;
-  return <ExpenseList expenses={ownExpenses} onPressExpense={editExpense} />;
+  return (
+    <ExpenseList
+      expenses={ownExpenses}
+      photos={records.photos}
+      getNote={getDraftNote}
+      onPressExpense={editExpense}
+    />
+  );
 }
 
 interface AddExpenseButtonProps extends Pick<ButtonProps, 'variant' | 'size'> {

@@ -80,7 +80,7 @@ export function CompleteStep({ mission, records, expenses }: CompleteStepProps) 
         message="Add your trip back first. If you don’t have that receipt yet, finish later: this mission waits while you run the next one."
       />
       <Section title="Expenses">
-        <OwnExpenseList expenses={expenses} emptyState={null} />
+        <OwnExpenseList mission={mission} records={records} expenses={expenses} emptyState={null} />
         <AddExpenseButton missionId={mission.id} variant="secondary" size="small" />
       </Section>
       <Section title="Signatures">
