@@ -6,6 +6,7 @@ export const syncErrors = {
     'The photo file is no longer on this phone. Ask dispatch to mark the photo as failed.',
   upload_missing:
     'One of this mission’s photos never arrived and isn’t on this phone. Ask dispatch to mark it as failed.',
+  change_unread: 'This mission has changed. Read the change at the top and tap “Got it” first.',
   record_inspection_locked: 'That inspection is already completed, so it can’t be changed.',
   record_expense_locked: 'That mission is already completed, so its expenses are locked.',
   record_invoiced: 'That expense is already on an invoice, so it can’t be changed.',

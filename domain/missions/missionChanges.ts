@@ -1,4 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
+import type { Place } from '../places/place';
 import type { Mission, MissionAction } from './mission';
 import type { MissionEvent } from './missionEvent';
 import {
@@ -85,11 +86,13 @@ export function getRequestAtRevision(
 const PLACE_KEYS = ['address', 'locality', 'lat', 'lng'] as const;
 const VEHICLE_KEYS = ['plate', 'vin', 'make', 'model'] as const;
 
+export function isSamePlace(first: Place, second: Place): boolean {
+  return PLACE_KEYS.every((key) => first[key] === second[key]);
+}
+
 /** A colour or a contact can be corrected without sending the driver to another car or address. */
 function isSameField(field: RequestField, first: RequestValues, second: RequestValues): boolean {
-  if (field === 'pickup' || field === 'drop') {
-    return PLACE_KEYS.every((key) => first[field][key] === second[field][key]);
-  }
+  if (field === 'pickup' || field === 'drop') return isSamePlace(first[field], second[field]);
   if (field !== 'vehicle') return first[field] === second[field];
   const hasSameDetails = VEHICLE_KEYS.every((key) => first.vehicle[key] === second.vehicle[key]);
   return hasSameDetails && first.vehicleId === second.vehicleId;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { callables, normalizeInviteCode, type Membership } from '@/domain';
 import { useIsFormerDriver } from '@/src/components/account/accountHooks';
 import { useSignOut } from '@/src/components/account/useSignOut';
+import { RemovedDriverNotice } from '@/src/components/driver/RemovedDriverNotice';
 import { useSelectRole } from '@/src/components/organization/useSelectRole';
 import {
   ActionBar,
@@ -149,6 +150,7 @@ export function JoinOrganizationScreen() {
   return (
     <View className="flex-1" onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
       <Screen header={header} footer={footer}>
+        <RemovedDriverNotice />
         <SignedInCard hasAccountLinks={isHome} hasIcon={height >= MIN_HEIGHT_WITH_ICON} />
         <PageTitle {...getPageText(isHome, memberships)} />
         <FormTextField

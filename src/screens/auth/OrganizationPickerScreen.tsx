@@ -4,6 +4,7 @@ import { shallowEqual } from 'react-redux';
 import { getAppRoles, type AppRole, type Role } from '@/domain';
 import { useFullName } from '@/src/components/account/accountHooks';
 import { ROLE_STYLES } from '@/src/components/organization/roleStyles';
+import { RemovedDriverNotice } from '@/src/components/driver/RemovedDriverNotice';
 import { useSelectRole } from '@/src/components/organization/useSelectRole';
 import {
   ActionBar,
@@ -144,6 +145,7 @@ export function OrganizationPickerScreen() {
           />
         </View>
       )}
+      <RemovedDriverNotice />
       <Section title="Your organizations">
         {roles.map(({ organizationId, organizationName, appRole, role }) => (
           <RoleCard
