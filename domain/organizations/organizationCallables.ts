@@ -62,5 +62,14 @@ export const organizationCallables = {
     output: z.null(),
   },
   removeMember: { input: z.object({ membershipId: idSchema }), output: z.null() },
+  shareTrackingLink: {
+    input: z.object({ missionId: idSchema }),
+    output: z.object({ url: z.string() }),
+  },
+  /** `token` keeps a delayed or repeated request from revoking a newer link. */
+  revokeTrackingLink: {
+    input: z.object({ missionId: idSchema, token: z.string() }),
+    output: z.null(),
+  },
   deleteAccount: { input: z.object({}), output: z.null() },
 };

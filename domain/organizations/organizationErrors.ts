@@ -9,6 +9,8 @@ export const organizationErrors = {
   invite_expired: 'That code has expired. Ask your admin to resend the invite.',
   invite_limit_reached: 'That’s too many invite emails for one day. Try again tomorrow.',
   email_unverified: 'Verify your email address to email more than 10 people a day.',
+  link_unavailable: 'That link is for an organization that this account isn’t in.',
+  tracking_link_expired: 'Tracking links stop working a week after a transfer ends.',
   role_unavailable: 'That role doesn’t exist in this organization.',
   last_admin: 'A transport company needs a dispatcher. Make someone else a dispatcher first.',
   open_transfers: 'Transfers are still open. Finish or cancel them first.',

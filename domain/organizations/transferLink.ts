@@ -8,7 +8,7 @@ const APP_URL_PREFIX = 'keyroute://';
 const PATH_PATTERN = /^open\/([^/]+)\/([^/]+)\/transfers\/([^/?#]+)/;
 
 /** A mission, with the organization and the role in which the link's recipient sees it. */
-export const transferLinkSchema = z.object({
+const transferLinkSchema = z.object({
   organizationId: idSchema,
   appRole: appRoleSchema,
   missionId: idSchema,

@@ -27,6 +27,7 @@ import { requestRoutes } from './routes/requestRoutes';
 import { Stack } from './Stack';
 import { StackContainer } from './StackContainer';
 import { RoleTabs } from './tabs/RoleTabs';
+import { PendingLinkHandler } from './transferLinks';
 
 function ClientTabs() {
   return <RoleTabs screens={{ Transfers: TransfersScreen, Fleet: FleetScreen }} />;
@@ -97,7 +98,7 @@ export function SignedInNavigator({ user, selection }: SignedInNavigatorProps) {
   const home = getHomeRoute(session);
   return (
     <SessionContext value={session}>
-      <StackContainer key={home.key}>
+      <StackContainer key={home.key} linkHandler={<PendingLinkHandler />}>
         <Stack.Screen name="Home" component={home.component} />
         {dispatchRoutes}
         {driverRoutes}

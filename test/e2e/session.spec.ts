@@ -54,6 +54,23 @@ test('a reset link sets a new password', async ({ openApp }) => {
   await expect(auth.signIn({ email, password })).resolves.toMatchObject({ email });
 });
 
+test('a verification link lifts the limit on invites', async ({ company, page }) => {
+  const { dispatcher, logisticsOrg } = company;
+  await dispatcher.auth.sendEmailVerification();
+  await page.goto(`${INBOX_URL}/?to=${dispatcher.email}`);
+  const message = page.frameLocator('iframe');
+
+  await message.getByRole('button', { name: 'Verify email address' }).click();
+  await message.getByText('successfully verified').waitFor();
+
+  const { invites } = await dispatcher.call('inviteMembers', {
+    organizationId: logisticsOrg.id,
+    emails: Array.from({ length: 11 }, createUniqueEmail),
+    role: 'driver',
+  });
+  expect(invites).toHaveLength(11);
+});
+
 test('a stored session opens offline', async ({ company, openAppAs }) => {
   const page = await openAppAs(company.client);
   await setDevSettings(page, { isOffline: true });

@@ -15,7 +15,7 @@ import {
 import { buildMembership, buildOrganization } from '../support/builders';
 import type { TestCompany } from '../support/emulator/createTestCompany';
 import { createTestUser } from '../support/emulator/createTestUser';
-import { buildInvite } from '../support/organizationBuilders';
+import { buildFailedEmail, buildInvite } from '../support/organizationBuilders';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
 import { LONG_TEXT } from './longText';
@@ -28,6 +28,7 @@ function storeTeam({ logisticsOrg }: TestCompany) {
     buildMember({ fullName: 'Sanne Kuiper', email: 'sanne@nordvia.example' }),
     buildMember({ fullName: LONG_TEXT.person, role: 'admin', canDrive: true }),
     buildInvite({ ...ids, id: randomUUID() }),
+    buildInvite({ ...ids, id: randomUUID(), email: 'lea@nordvia.exmaple', hasEmailFailed: true }),
     buildInvite({
       ...ids,
       id: randomUUID(),
@@ -100,6 +101,36 @@ test('manage', async ({ company, openAppAs }) => {
   await captureScreen(page, 'organizations/members-empty');
 });
 
+test('archived clients, repeated names and undelivered emails', async ({ company, openAppAs }) => {
+  const logisticsOrgId = company.logisticsOrg.id;
+  await storeDocuments('emailLogs', [
+    buildFailedEmail({ id: randomUUID(), logisticsOrgId, subject: 'Invoice 2027-0012' }),
+    buildFailedEmail({
+      id: randomUUID(),
+      logisticsOrgId,
+      toEmail: 'accounts@delcourt.example',
+      subject: 'Invoice 2027-0013',
+      failure: 'sender_unverified',
+    }),
+  ]);
+  const page = await openAppAs(company.dispatcher);
+  await openTab(page, 'Manage');
+  await findText(page, 'Undelivered emails').waitFor();
+  await captureScreen(page, 'organizations/manage-failed-emails');
+
+  await pressButton(page, 'Add client');
+  await fillField(page, 'Company name', 'belvoie rental');
+  await pressButton(page, 'Create client');
+  await captureScreen(page, 'organizations/new-client-repeated');
+  await answerDialog(page, 'Use this name anyway');
+
+  await pressButton(page, 'Edit details');
+  await pressButton(page, 'Archive client');
+  await answerDialog(page, 'Archive');
+  await findButton(page, 'Restore client').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'organizations/client-archived');
+});
+
 test('members', async ({ company, openAppAs }) => {
   await storeTeam(company);
   const page = await openAppAs(company.dispatcher);
@@ -108,7 +139,12 @@ test('members', async ({ company, openAppAs }) => {
   await findText(page, 'Sanne Kuiper').waitFor();
   await captureScreen(page, 'organizations/members');
 
-  const sheetNamesByRow = { Maximiliane: 'member-long', jonas: 'invite-expired', matteo: 'invite' };
+  const sheetNamesByRow = {
+    Maximiliane: 'member-long',
+    jonas: 'invite-expired',
+    lea: 'invite-failed',
+    matteo: 'invite',
+  };
   for (const [rowName, sheetName] of Object.entries(sheetNamesByRow)) {
     await pressButton(page, new RegExp(`^${rowName}`));
     await captureScreen(page, `organizations/${sheetName}`);
@@ -143,6 +179,12 @@ test('invite people', async ({ company, openAppAs }) => {
   await fillField(page, 'Email addresses', 'ines@nordvia.example\npiotr.nordvia.example\nlea@');
   await pressButton(page, 'Send invites');
   await captureScreen(page, 'organizations/invite-form-validation');
+
+  const manyAddresses = Array.from({ length: 11 }, (_, index) => `d${index}@nordvia.example`);
+  await fillField(page, 'Email addresses', manyAddresses.join(', '));
+  await pressButton(page, 'Send invites');
+  await findButton(page, 'Send verification link').waitFor();
+  await captureScreen(page, 'organizations/invite-form-unverified');
 
   await fillField(
     page,

@@ -1,4 +1,4 @@
-import { DAY_MS, type EmailLog, type Invite } from '@/domain';
+import { DAY_MS, type EmailLog, type Invite, type Mission, type TrackingLink } from '@/domain';
 import { buildMembership } from './builders';
 
 export function buildInvite(overrides: Partial<Invite> = {}): Invite {
@@ -29,4 +29,8 @@ export function buildFailedEmail(overrides: Partial<EmailLog> = {}): EmailLog {
     sentAt: null,
     ...overrides,
   };
+}
+
+export function buildTrackingLink({ id, logisticsOrgId, clientOrgId }: Mission): TrackingLink {
+  return { id, logisticsOrgId, clientOrgId, token: `token-${id}`, createdAt: Date.now() };
 }

@@ -1,1 +1,2 @@
 export { handlePageRequest } from './handlePageRequest';
+export { revokeTrackingLink, shareTrackingLink } from './trackingLinks';

@@ -14,3 +14,7 @@ function getPageUrl(path: string): string {
 export function getOpenTransferUrl(link: TransferLink): string {
   return getPageUrl(getTransferLinkPath(link));
 }
+
+export function getTrackingUrl(token: string): string {
+  return getPageUrl(`track/${token}`);
+}

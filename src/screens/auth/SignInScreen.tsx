@@ -15,7 +15,7 @@ import {
   SubmitButton,
   useAppForm,
 } from '@/src/components/ui';
-import { useAppDispatch } from '@/src/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
 import type { ScreenProps } from '@/src/navigation/Stack';
 import { signIn } from '@/src/store/session/sessionThunks';
 import { gradients } from '@/src/theme/colors';
@@ -49,6 +49,7 @@ function WelcomeArtwork() {
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const dispatch = useAppDispatch();
+  const hasPendingLink = useAppSelector((state) => state.session.pendingLink !== null);
   const form = useAppForm({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },
@@ -70,7 +71,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       }
     >
       <WelcomeArtwork />
-      <PageTitle title="Welcome back" message="Every transfer, from keys to signature." />
+      <PageTitle
+        title="Welcome back"
+        message={
+          hasPendingLink
+            ? 'Sign in to open the transfer.'
+            : 'Every transfer, from keys to signature.'
+        }
+      />
       <FormTextField
         form={form}
         name="email"

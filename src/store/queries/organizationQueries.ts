@@ -1,5 +1,5 @@
 import type { EmailLog, Organization } from '@/domain';
-import type { ListQuery, QueryFilter } from '@/src/services/Database';
+import type { IdQuery, ListQuery, QueryFilter } from '@/src/services/Database';
 
 const MAX_CLIENT_COUNT = 2000;
 const MAX_MEMBER_COUNT = 1000;
@@ -64,4 +64,8 @@ export function queryUndeliveredEmails(
     ],
     limit: 20,
   };
+}
+
+export function queryTrackingLink(missionId: string): IdQuery<'trackingLinks'> {
+  return { collection: 'trackingLinks', id: missionId };
 }

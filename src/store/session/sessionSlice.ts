@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { appRoleSchema } from '@/domain';
+import { appRoleSchema, type TransferLink } from '@/domain';
 import type { AuthUser } from '@/src/services/backendServices';
 
 const roleSelectionSchema = z.object({
@@ -24,6 +24,8 @@ interface SessionState extends StoredSession {
   isRestored: boolean;
   /** Firebase's user: `undefined` until it has loaded, which can take a minute without signal. */
   authUserId?: string | null;
+  /** An email's link, which waits for sign-in and for its organization. It is not stored. */
+  pendingLink: TransferLink | null;
 }
 
 const initialState: SessionState = {
@@ -33,6 +35,7 @@ const initialState: SessionState = {
   lastSelection: null,
   pendingSignUp: null,
   isDeletingAccount: false,
+  pendingLink: null,
 };
 
 export const sessionSlice = createSlice({
@@ -66,6 +69,9 @@ export const sessionSlice = createSlice({
     accountDeletionRefused: (state) => {
       state.isDeletingAccount = false;
     },
+    pendingLinkChanged: (state, { payload }: PayloadAction<TransferLink | null>) => {
+      state.pendingLink = payload;
+    },
     roleSelected: (state, { payload }: PayloadAction<RoleSelection>) => {
       state.selection = payload;
       state.lastSelection = payload;
@@ -87,6 +93,7 @@ export const {
   accountDeletionStarted,
   signUpStarted,
   authUserChanged,
+  pendingLinkChanged,
   roleSelected,
   sessionRestored,
   signedIn,

@@ -3,12 +3,14 @@ import { storeDocuments } from '@/dev/emulators/adminDatabase';
 import type { CallableInput, CallableName, Organization } from '@/domain';
 import type { organizationCallables } from '@/domain/organizations/organizationCallables';
 import { buildMembership } from '@/test/support/builders';
+import { storeMission } from '@/test/support/emulator/createTestCompany';
 import { createUniqueEmail } from '@/test/support/emulator/createTestUser';
 import { buildInvite } from '@/test/support/organizationBuilders';
 import { storeFailedEmail } from '../email/emailFixtures';
 import { ORGANIZATION_DETAILS } from '../organizations/organizationFixtures';
 import {
   CLIENT_ORG_ADMINS,
+  CLIENT_ORG_USERS,
   SIGNED_IN_CALLERS,
   type AccessCase,
   type AccessTable,
@@ -105,6 +107,23 @@ export const ORGANIZATION_ACCESS: AccessTable<typeof organizationCallables> = {
     canDrive: true,
   })),
   removeMember: createManagementCases(storeAdmin),
+  shareTrackingLink: [
+    {
+      subject: 'for an open mission',
+      allowed: CLIENT_ORG_USERS,
+      arrangeInput: async ({ company }) => ({ missionId: (await storeMission(company)).id }),
+    },
+  ],
+  revokeTrackingLink: [
+    {
+      subject: 'for an open mission',
+      allowed: CLIENT_ORG_USERS,
+      arrangeInput: async ({ company }) => ({
+        missionId: (await storeMission(company)).id,
+        token: 'token',
+      }),
+    },
+  ],
   deleteAccount: [
     {
       subject: 'for the caller’s own account',

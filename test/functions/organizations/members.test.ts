@@ -1,7 +1,8 @@
 import { readStoredDocument, storeDocuments } from '@/dev/emulators/adminDatabase';
+import { waitUntil } from '@/dev/waitUntil';
 import { getMembershipId, type MemberAccess } from '@/domain';
-import { queryActiveDrivers } from '@/src/store/queries/organizationQueries';
-import { queryOrganization } from '@/src/store/queries/sessionQueries';
+import { queryActiveDrivers, queryMembers } from '@/src/store/queries/organizationQueries';
+import { queryOrganization, queryUserMemberships } from '@/src/store/queries/sessionQueries';
 import { advanceMission } from '@/test/support/emulator/advanceMission';
 import {
   createTestCompany,
@@ -136,6 +137,25 @@ describe('removeMember', () => {
     await user.call('removeMember', { membershipId: getMembershipId(organization.id, user.id) });
 
     expect(await readMembership(organization, user)).toMatchObject({ status: 'removed' });
+  });
+
+  test('reaches a removed dispatcher who also listens to the member list', async () => {
+    const { dispatcher, logisticsOrg } = company;
+    const colleague = await createTestMember(logisticsOrg, { role: 'admin' });
+    const [onMembers, onOwnMemberships] = [jest.fn(), jest.fn()];
+    dispatcher.database.watchDocuments(queryMembers(logisticsOrg), onMembers, jest.fn());
+    dispatcher.database.watchDocuments(
+      queryUserMemberships(dispatcher.id),
+      onOwnMemberships,
+      jest.fn(),
+    );
+    await waitUntil(() => onMembers.mock.lastCall && onOwnMemberships.mock.lastCall);
+
+    await removeMember(dispatcher, colleague);
+
+    await expect(
+      waitUntil(() => onOwnMemberships.mock.lastCall[0][0].status === 'removed'),
+    ).resolves.toBe(true);
   });
 
   test('emails a removed driver', async () => {

@@ -1,10 +1,13 @@
 import {
   CLOSURE_OUTCOME_LABELS,
   getFullAddress,
+  getTimeZone,
+  getVehicleName,
   MISSION_STATUS_LABELS,
   type Mission,
   type MissionStatus,
 } from '@/domain';
+import { formatDateTime } from '@/functions/src/common/formatDateTime';
 import type { EmailContentInput, NotificationInput } from '@/functions/src/email/notification';
 
 export interface MissionEmail
@@ -14,11 +17,17 @@ export interface MissionEmail
 }
 
 export type DriverEmailEvent =
-  'driver_assigned' | 'driver_replaced' | 'driver_cancelled' | 'request_edited';
+  'driver_assigned' | 'driver_replaced' | 'driver_cancelled' | 'driver_closed' | 'request_edited';
 
 interface Wording {
   heading: string;
   getSummary: (mission: Mission) => string;
+}
+
+function describeClosure({ closure }: Mission): string {
+  if (!closure) return 'Dispatch has ended this transfer.';
+  const { outcome, reason, place } = closure;
+  return `${CLOSURE_OUTCOME_LABELS[outcome]}: ${reason}\nThe vehicle is at ${getFullAddress(place)}.`;
 }
 
 const CLIENT_WORDING: Record<MissionStatus, Wording> = {
@@ -59,13 +68,7 @@ const CLIENT_WORDING: Record<MissionStatus, Wording> = {
     getSummary: () =>
       'The driver and the recipient have both signed. The condition report is attached, with the photos from both inspections.',
   },
-  closed: {
-    heading: 'Your transfer has ended',
-    getSummary: ({ closure }) =>
-      closure
-        ? `${CLOSURE_OUTCOME_LABELS[closure.outcome]}: ${closure.reason} The vehicle is at ${getFullAddress(closure.place)}.`
-        : '',
-  },
+  closed: { heading: 'Your transfer has ended', getSummary: describeClosure },
   cancelled: {
     heading: 'Your transfer was cancelled',
     getSummary: () => 'Nobody will collect the vehicle. You can request a new transfer in the app.',
@@ -85,6 +88,7 @@ const DRIVER_WORDING: Record<DriverEmailEvent, Wording> = {
     getSummary: ({ logisticsOrgName }) =>
       `${logisticsOrgName} has given this transfer to another driver. Your photos and expenses are kept. If you have the vehicle or its keys, call dispatch.`,
   },
+  driver_closed: { heading: 'Mission ended by dispatch', getSummary: describeClosure },
   driver_cancelled: {
     heading: 'Mission cancelled',
     getSummary: () => 'Don’t collect this vehicle. If you already have it, call dispatch.',
@@ -99,12 +103,43 @@ function getText(event: string, wording: Wording, mission: Mission): MissionEmai
   return { event, heading: wording.heading, paragraphs: [wording.getSummary(mission)] };
 }
 
-export function getClientEmailText(mission: Mission): MissionEmail {
-  const { status } = mission;
+/** `previous` is the mission before the change, which may also have replaced its driver. */
+export function getClientEmailText(mission: Mission, previous?: Mission): MissionEmail {
+  const { status, driverId, departureInspectionId, endedAt } = mission;
+  const text = getText(status, CLIENT_WORDING[status], mission);
+  const isDriverReplaced = previous?.driverId && driverId && previous.driverId !== driverId;
+  const hasReport = endedAt !== null && departureInspectionId !== null;
   return {
-    ...getText(status, CLIENT_WORDING[status], mission),
+    ...text,
+    paragraphs: isDriverReplaced
+      ? [`${previous.driverName} is no longer your driver.`, ...text.paragraphs]
+      : text.paragraphs,
     subjectPrefix: MISSION_STATUS_LABELS[status],
-    attachments: status === 'completed' ? ['condition_report'] : [],
+    attachments: hasReport ? ['condition_report'] : [],
+  };
+}
+
+export function getRestoreText({ driverName, status }: Mission): MissionEmail {
+  return {
+    event: status,
+    heading: 'Your transfer goes ahead',
+    paragraphs: [
+      `${driverName} had already collected the vehicle, without signal, when this transfer was changed. It continues with them, as they last saw it.`,
+    ],
+  };
+}
+
+export function getTrackingText(mission: Mission, url: string): MissionEmail {
+  const { clientOrgName, deadline, drop, logisticsOrgName, pickup, vehicle } = mission;
+  return {
+    event: 'tracking_link',
+    heading: 'A car is on its way to you',
+    paragraphs: [
+      `${logisticsOrgName} has picked up a ${getVehicleName(vehicle)} in ${pickup.locality} for ${clientOrgName}, who named you as the contact in ${drop.locality}.`,
+      'You need no account to follow it.',
+    ],
+    action: { label: 'Follow the transfer', url },
+    details: [{ label: 'Due by', value: formatDateTime(deadline, getTimeZone(drop)) }],
   };
 }
 

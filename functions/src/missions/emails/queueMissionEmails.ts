@@ -1,36 +1,51 @@
-import getTimeZone from '@photostructure/tz-lookup';
 import type { Transaction } from 'firebase-admin/firestore';
-import { getFullAddress, getRouteName, getVehicleName, type Mission } from '@/domain';
+import {
+  getFullAddress,
+  getPlateLabel,
+  getRouteName,
+  getTimeZone,
+  getVehicleName,
+  type Mission,
+} from '@/domain';
 import { formatDateTime } from '@/functions/src/common/formatDateTime';
 import type { Audience, EmailContent } from '@/functions/src/email/notification';
 import { queueNotification } from '@/functions/src/email/queueNotification';
+import { ensureTrackingUrl } from '@/functions/src/pages/trackingLinks';
 import {
   getClientEmailText,
   getDeclineText,
   getDriverChangeText,
   getDriverEmailText,
   getNewRequestText,
+  getRestoreText,
+  getTrackingText,
   type DriverEmailEvent,
   type MissionEmail,
 } from './missionEmailText';
 
 // These functions read nothing in `transaction`, so they can run after its first write.
 
-function listMissionDetails(mission: Mission): EmailContent['details'] {
+/** Someone without an account is not told the stops' addresses or the client's own fields. */
+const OUTSIDE_DETAIL_LABELS = ['Reference', 'Vehicle', 'Plate', 'VIN'];
+
+function listMissionDetails(mission: Mission, audience: Audience): EmailContent['details'] {
   const { pickup, drop } = mission;
   const valuesByLabel = {
     Reference: mission.reference,
     'Client reference': mission.clientReference,
     Vehicle: getVehicleName(mission.vehicle),
     Plate: mission.vehicle.plate,
+    VIN: mission.vehicle.plate ? null : mission.vehicle.vin,
     Pickup: getFullAddress(pickup),
-    'Earliest pickup': formatDateTime(mission.earliestPickup, getTimeZone(pickup.lat, pickup.lng)),
+    'Earliest pickup': formatDateTime(mission.earliestPickup, getTimeZone(pickup)),
     'Drop-off': getFullAddress(drop),
-    Deadline: formatDateTime(mission.deadline, getTimeZone(drop.lat, drop.lng)),
+    Deadline: formatDateTime(mission.deadline, getTimeZone(drop)),
     'Reason for cancelling': mission.cancelReason,
     Dispatch: mission.dispatchPhone,
   };
-  return Object.entries(valuesByLabel).flatMap(([label, value]) => (value ? { label, value } : []));
+  return Object.entries(valuesByLabel)
+    .filter(([label]) => audience.type !== 'outside' || OUTSIDE_DETAIL_LABELS.includes(label))
+    .flatMap(([label, value]) => (value ? { label, value } : []));
 }
 
 /** Emails `audience` about `mission`. It adds the subject, and the trip after `email.details`. */
@@ -47,8 +62,11 @@ export function queueMissionEmail(
     audience,
     excludedUserId,
     event,
-    subject: `${subjectPrefix}: ${mission.reference} · ${mission.vehicle.plate} · ${getRouteName(mission)}`,
-    content: { ...content, details: [...(content.details ?? []), ...listMissionDetails(mission)] },
+    subject: `${subjectPrefix}: ${mission.reference} · ${getPlateLabel(mission.vehicle)} · ${getRouteName(mission)}`,
+    content: {
+      ...content,
+      details: [...(content.details ?? []), ...listMissionDetails(mission, audience)],
+    },
     attachments,
   });
 }
@@ -76,26 +94,39 @@ export function queueRequestEmails(transaction: Transaction, mission: Mission): 
   queueMissionEmail(transaction, mission, { type: 'dispatchers' }, email);
 }
 
-export function queueTransitionEmails(
+/** The link has its own transaction. It stays unshared and unused if `transaction` fails. */
+async function queueTrackingEmail(transaction: Transaction, mission: Mission): Promise<void> {
+  const email = mission.drop.contactEmail;
+  if (!email) return;
+  const text = getTrackingText(mission, await ensureTrackingUrl(mission));
+  queueMissionEmail(transaction, mission, { type: 'outside', email }, text);
+}
+
+export async function queueTransitionEmails(
   transaction: Transaction,
   before: Mission,
   after: Mission,
 ): Promise<void> {
+  const action = after.statusHistory.at(-1)?.action;
   const hasNewDriver = after.driverId !== null && after.driverId !== before.driverId;
-  if (after.status !== before.status) {
-    queueClientEmail(transaction, after, getClientEmailText(after));
+  if (action === 'restore') {
+    queueClientEmail(transaction, after, getRestoreText(after));
+  } else if (after.status !== before.status) {
+    queueClientEmail(transaction, after, getClientEmailText(after, before));
   } else if (hasNewDriver) {
     queueClientEmail(transaction, after, getDriverChangeText(after));
   }
 
-  if (after.status === 'cancelled') queueDriverEmail(transaction, after, 'driver_cancelled');
   if (hasNewDriver) {
-    queueDriverEmail(transaction, after, 'driver_assigned');
     queueDriverEmail(transaction, before, 'driver_replaced');
+    // The settlement that restores an assignment emails its driver.
+    if (action !== 'restore') queueDriverEmail(transaction, after, 'driver_assigned');
   }
-  if (after.statusHistory.at(-1)?.action === 'decline') {
+  if (action === 'cancel') queueDriverEmail(transaction, after, 'driver_cancelled');
+  if (action === 'close') queueDriverEmail(transaction, after, 'driver_closed');
+  if (action === 'decline') {
     const email = { ...getDeclineText(before), excludedUserId: before.driverId };
     queueMissionEmail(transaction, after, { type: 'dispatchers' }, email);
   }
-  return Promise.resolve();
+  if (action === 'pick_up') await queueTrackingEmail(transaction, after);
 }
