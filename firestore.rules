@@ -222,6 +222,11 @@ service cloud.firestore {
       allow get: if isSignedIn() && isMissing();
     }
 
+    // The token opens the public page, which only the client and dispatchers may share.
+    match /trackingLinks/{missionId} {
+      allow get: if isDispatcherOf(getMission(missionId)) || isClientOf(getMission(missionId));
+    }
+
     match /emailLogs/{emailLogId} {
       allow read: if isDispatcherOf(resource.data);
     }

@@ -11,6 +11,7 @@ import { declineReasonSchema, missionEventSchema } from './missions/missionEvent
 import { endedAssignmentSchema, missionPriceSchema } from './missions/missionPrice';
 import { membershipSchema } from './organizations/membership';
 import { organizationSchema } from './organizations/organization';
+import { trackingLinkSchema } from './organizations/trackingLink';
 import { userSchema } from './organizations/user';
 import { savedPlaceSchema } from './places/place';
 import { clientChargeSchema } from './pricing/clientCharge';
@@ -43,6 +44,7 @@ const collectionSchemas = {
   rateCards: rateCardSchema,
   savedPlaces: savedPlaceSchema,
   signatures: signatureSchema,
+  trackingLinks: trackingLinkSchema,
   trackPoints: trackPointSchema,
   users: userSchema,
   vehicles: vehicleSchema,

@@ -18,6 +18,8 @@ export interface LinkService {
   /** Resolves to `false` if no installed app handles `url`. */
   openUrl: (url: string) => Promise<boolean>;
   openSettings: () => Promise<void>;
+  /** Reports the URL that launched the app, if any, and then each one that reopens it. */
+  watchIncomingUrls: (onUrl: (url: string) => void) => Unsubscribe;
 }
 
 export interface ClipboardService {

@@ -41,6 +41,7 @@ export const ACCESS_TABLE: Record<CollectionName, Access> = {
   rateCards: { read: ['dispatcher'] },
   savedPlaces: { read: CLIENT_DATA_READERS },
   signatures: EDITABLE_RECORD,
+  trackingLinks: { read: CLIENT_DATA_READERS },
   trackPoints: CREATE_ONLY_RECORD,
   users: { read: ['driver'], create: ['driver'], update: ['driver'] },
   vehicles: { read: CLIENT_DATA_READERS },

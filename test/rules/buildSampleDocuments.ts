@@ -3,6 +3,7 @@ import type { CollectionName, EmailLog, Mission, MissionEvent, SavedPlace } from
 import { buildMembership, buildMissionPrice, buildStop, buildUser } from '../support/builders';
 import type { TestCompany } from '../support/emulator/createTestCompany';
 import { buildInvoice } from '../support/invoiceBuilders';
+import { buildTrackingLink } from '../support/organizationBuilders';
 import { buildPricingSamples } from './buildPricingSamples';
 import { recordBuilders, type Fields } from './ruleFixtures';
 
@@ -98,6 +99,7 @@ export function buildSampleDocuments(
     photos: [recordBuilders.photos(ownerIds), { lat: 50.7 }],
     savedPlaces: [savedPlace, { name: 'Ghent branch' }],
     signatures: [recordBuilders.signatures(ownerIds), { remarks: 'One key only' }],
+    trackingLinks: [buildTrackingLink(mission), { token: 'another-token' }],
     trackPoints: [recordBuilders.trackPoints(ownerIds), { lat: 50.7 }],
     users: [buildUser({ id: driverId, email }), { emailNotifications: false }],
     vehicles: [company.vehicle, { color: 'Blue' }],

@@ -12,4 +12,11 @@ export const fakeLinks: LinkService = {
     previewNotice.setValue('A phone would open Settings. Here, permissions are in the dev menu.');
     return Promise.resolve();
   },
+  // A browser has no app scheme, so the preview takes the URL from its own: `/#keyroute://…`.
+  watchIncomingUrls: (onUrl) => {
+    const reportHash = () => onUrl(location.hash.slice(1));
+    reportHash();
+    addEventListener('hashchange', reportHash);
+    return () => removeEventListener('hashchange', reportHash);
+  },
 };

@@ -21,6 +21,7 @@ import {
   useDetailActions,
   type DetailAction,
 } from '@/src/components/mission/detail/useDetailActions';
+import { TrackingLinkCard } from '@/src/components/organization/TrackingLinkCard';
 import {
   ActionBar,
   Button,
@@ -160,6 +161,7 @@ function MissionDetailContent({ mission }: { mission: Mission }) {
         )}
       </QueryBoundary>
       <StopsSection mission={mission} />
+      <TrackingLinkCard mission={mission} />
       <CarrierSection mission={mission} />
       <DetailsSection mission={mission} />
       <ActionList actions={otherActions} />

@@ -14,3 +14,15 @@ test('openUrl resolves to false when no app handles the URL', async () => {
 
   expect(await links.openUrl(WAZE_URL)).toBe(false);
 });
+
+test('watchIncomingUrls reports the launch URL and then each later one', async () => {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue('keyroute://first');
+  const addEventListener = jest.spyOn(Linking, 'addEventListener');
+  const onUrl = jest.fn();
+
+  links.watchIncomingUrls(onUrl);
+  await Promise.resolve();
+  addEventListener.mock.lastCall?.[1]({ url: 'keyroute://second' });
+
+  expect(onUrl.mock.calls).toEqual([['keyroute://first'], ['keyroute://second']]);
+});

@@ -9,4 +9,9 @@ export const links: LinkService = {
       () => false,
     ),
   openSettings: () => Linking.openSettings(),
+  watchIncomingUrls: (onUrl) => {
+    void Linking.getInitialURL().then((url) => url && onUrl(url));
+    const subscription = Linking.addEventListener('url', ({ url }) => onUrl(url));
+    return () => subscription.remove();
+  },
 };

@@ -61,9 +61,21 @@ function getWrittenFields({ fields, serverTimeField }: DocumentWrite) {
 }
 
 export function createDatabase({ firestore, liteFirestore }: FirebaseClients): Database {
+  async function reconnect() {
+    await disableNetwork(firestore);
+    await enableNetwork(firestore);
+  }
+
   return {
     watchDocuments: (query, onResult, onError, onDisconnect) => {
-      const handleError = (error: unknown) => onError(toAppError(error));
+      let hasResult = false;
+      const handleError = (cause: unknown) => {
+        const error = toAppError(cause);
+        onError(error);
+        // The write that revokes a listener can fail to reach the others that match its document,
+        // such as a removed dispatcher's own membership. A new stream delivers it.
+        if (hasResult && error.code === 'permission_denied') void Promise.allSettled([reconnect()]);
+      };
       // A board can hold thousands of documents, so each is parsed once for each change.
       const parsedById = new Map<string, ParsedDocuments<typeof query.collection>>();
       const handleChange = (
@@ -82,6 +94,7 @@ export function createDatabase({ firestore, liteFirestore }: FirebaseClients): D
           parsedById.set(snapshot.id, parsed);
           return parsed;
         });
+        hasResult = true;
         onResult(
           results.flatMap(({ documents }) => documents),
           results.flatMap(({ unreadableIds }) => unreadableIds),
@@ -109,9 +122,6 @@ export function createDatabase({ firestore, liteFirestore }: FirebaseClients): D
         }
         return batch.commit();
       }),
-    reconnect: async () => {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
-    },
+    reconnect,
   };
 }

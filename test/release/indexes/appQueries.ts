@@ -83,6 +83,7 @@ export const APP_QUERIES: Record<string, DocumentQuery[]> = {
 
   queryClientOrganizations: [organization.queryClientOrganizations(ID)],
   queryUndeliveredEmails: [organization.queryUndeliveredEmails(ID, { missionId: ID })],
+  queryTrackingLink: [organization.queryTrackingLink(ID)],
   queryMembers: [organization.queryMembers(OWNER)],
   queryActiveDrivers: [organization.queryActiveDrivers(ID)],
 

@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle } from 'react';
 import { Pressable, View } from 'react-native';
+import { createObservable } from '@/dev/fakes/createObservable';
 import type { CameraViewProps } from '@/src/services/CameraService';
 import type { DateTimePickerProps } from '@/src/services/deviceServices';
 import type { MapViewProps } from '@/src/services/MapViewProps';
@@ -32,6 +33,7 @@ function FakeMapView({ markers, ...props }: MapViewProps) {
 }
 
 export function createFakeServices() {
+  const incomingUrl = createObservable('');
   return {
     ...createFakeCoreServices(),
     camera: {
@@ -46,6 +48,8 @@ export function createFakeServices() {
     links: {
       openUrl: jest.fn().mockResolvedValue(true),
       openSettings: jest.fn().mockResolvedValue(undefined),
+      receiveUrl: incomingUrl.setValue,
+      watchIncomingUrls: incomingUrl.watchValue,
     },
     privacyPolicyUrl: 'https://keyroute.example/privacy',
     sharing: {
