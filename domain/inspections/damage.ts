@@ -8,14 +8,27 @@ const damageZoneSchema = z.enum([
   'roof',
   'rear_window',
   'rear_bumper',
+  'interior',
+  'left_headlight',
   'left_front_wing',
+  'left_front_wheel',
+  'left_mirror',
   'left_front_door',
+  'left_side_window',
   'left_rear_door',
+  'left_rear_wheel',
   'left_rear_wing',
+  'left_tail_light',
+  'right_headlight',
   'right_front_wing',
+  'right_front_wheel',
+  'right_mirror',
   'right_front_door',
+  'right_side_window',
   'right_rear_door',
+  'right_rear_wheel',
   'right_rear_wing',
+  'right_tail_light',
 ]);
 export type DamageZone = z.infer<typeof damageZoneSchema>;
 
@@ -45,19 +58,36 @@ export const DAMAGE_ZONE_LABELS: Record<DamageZone, string> = {
   roof: 'Roof',
   rear_window: 'Rear window',
   rear_bumper: 'Tailgate and rear bumper',
+  interior: 'Interior',
+  left_headlight: 'Left headlight',
   left_front_wing: 'Left front wing',
+  left_front_wheel: 'Left front wheel',
+  left_mirror: 'Left mirror',
   left_front_door: 'Left front door',
+  left_side_window: 'Left side window',
   left_rear_door: 'Left rear door',
+  left_rear_wheel: 'Left rear wheel',
   left_rear_wing: 'Left rear wing',
+  left_tail_light: 'Left tail light',
+  right_headlight: 'Right headlight',
   right_front_wing: 'Right front wing',
+  right_front_wheel: 'Right front wheel',
+  right_mirror: 'Right mirror',
   right_front_door: 'Right front door',
+  right_side_window: 'Right side window',
   right_rear_door: 'Right rear door',
+  right_rear_wheel: 'Right rear wheel',
   right_rear_wing: 'Right rear wing',
+  right_tail_light: 'Right tail light',
 };
 
+export function getDamageNoun({ type }: Damage): string {
+  return type === 'other' ? 'damage' : type;
+}
+
 /** Returns severity and type as a phrase: "Minor scratch". */
-export function describeDamage({ severity, type }: Damage): string {
-  return `${DAMAGE_SEVERITY_LABELS[severity]} ${type === 'other' ? 'damage' : type}`;
+export function describeDamage(damage: Damage): string {
+  return `${DAMAGE_SEVERITY_LABELS[damage.severity]} ${getDamageNoun(damage)}`;
 }
 
 export const DAMAGE_TYPE_LABELS: Record<Damage['type'], string> = {
@@ -72,8 +102,15 @@ export const damageFormSchema = z.object({
     { x: damageSchema.shape.x, y: damageSchema.shape.y },
     'Tap the car where you see the damage.',
   ),
+  zone: damageZoneSchema.nullable(),
   type: z.enum(damageSchema.shape.type.options, 'Choose the type of damage.'),
   severity: z.enum(damageSchema.shape.severity.options, 'Choose how severe it is.'),
   note: createTextSchema(MAX_NOTE_LENGTH),
   photoCount: z.int().min(1, 'Add a close-up of the damage.'),
+});
+
+/** The part of a damage's draft that locates it. Without `zone`, `position` decides it. */
+export const damageDraftSchema = z.object({
+  position: damageFormSchema.shape.position.nullish(),
+  zone: damageZoneSchema.nullish(),
 });

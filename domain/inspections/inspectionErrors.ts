@@ -6,5 +6,6 @@ export const inspectionErrors = {
   odometer_has_decimals: 'Enter the reading without decimals.',
   odometer_too_large: 'That odometer reading has too many digits.',
   odometer_below_departure: 'The arrival odometer can’t be lower than the departure reading.',
+  statement_changed: 'The record changed while you were signing. Check it again, then confirm.',
   signatures_missing: 'Both the driver and the recipient must sign first.',
 };

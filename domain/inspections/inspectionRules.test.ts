@@ -73,3 +73,12 @@ test('close-ups of one damage form one record', () => {
     { ...damage, photos: closeUps },
   ]);
 });
+
+test('a photo that was marked as failed is reported as missing', () => {
+  const inspection = buildInspection();
+  const photos = buildRequiredPhotos(inspection).map((photo) =>
+    photo.angle === 'rear' ? { ...photo, uploadState: 'failed' as const } : photo,
+  );
+
+  expect(getMissingItems(inspection, photos)).toEqual(['rear']);
+});

@@ -19,9 +19,14 @@ export function findAnglePhoto(inspectionPhotos: readonly Photo[], angle: PhotoA
   return inspectionPhotos.findLast((photo) => photo.angle === angle);
 }
 
-/** Returns what the inspection still lacks, in checklist order. Empty means complete. */
+/** A close-up is kept, because it stores its damage. */
+export function omitFailedAngles(photos: readonly Photo[]): Photo[] {
+  return photos.filter(({ uploadState, damage }) => uploadState !== 'failed' || damage !== null);
+}
+
+/** Returns the items that an unlocked inspection lacks, in checklist order. */
 export function getMissingItems(inspection: Inspection, photos: readonly Photo[]) {
-  const inspectionPhotos = getInspectionPhotos(inspection, photos);
+  const inspectionPhotos = omitFailedAngles(getInspectionPhotos(inspection, photos));
   const missingItems: InspectionItem[] = REQUIRED_ANGLES.filter(
     (angle) => !findAnglePhoto(inspectionPhotos, angle),
   );

@@ -1,6 +1,12 @@
 import simplify from 'simplify-js';
 import { z } from 'zod';
-import { createRequiredTextSchema, createTextSchema, MAX_NOTE_LENGTH } from '../common';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  emailSchema,
+  MAX_NOTE_LENGTH,
+} from '../common';
 import { MAX_STROKES_SVG_LENGTH, SIGNATURE_VIEW_BOX } from './signature';
 
 /** In the units of `SIGNATURE_VIEW_BOX`. */
@@ -10,6 +16,7 @@ export interface StrokePoint {
 }
 
 const SIMPLIFY_TOLERANCE = 0.4;
+const MAX_EMAIL_LENGTH = 254;
 const MIN_STROKE_EXTENT = 24;
 
 function normalizeCoordinate(value: number, maximum: number): number {
@@ -43,6 +50,7 @@ export function isSignatureDrawn(strokesSvg: string): boolean {
 
 export const signatureFormSchema = z.object({
   signerName: createRequiredTextSchema('Enter your full name.'),
+  signerEmail: createOptionalTextSchema(MAX_EMAIL_LENGTH).pipe(emailSchema.nullable()),
   strokesSvg: z
     .string()
     .min(1, 'Sign in the box with your finger.')

@@ -22,8 +22,14 @@ export function parsePhotoKey(key: string): PhotoIds | null {
   return id && missionId ? { id, missionId } : null;
 }
 
-export function getConditionReportKey(missionId: string): string {
-  return `missions/${missionId}/condition-report.pdf`;
+/** A `public` report is for someone without an account. It has no coordinates and no reasons. */
+export type ReportAudience = 'member' | 'public';
+
+export function getConditionReportKey(
+  missionId: string,
+  audience: ReportAudience = 'member',
+): string {
+  return `missions/${missionId}/reports/${audience}.pdf`;
 }
 
 export function getInvoicePdfKey(invoiceId: string): string {

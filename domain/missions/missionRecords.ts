@@ -1,3 +1,4 @@
+import type { DistanceUnit } from '../inspections/distance';
 import type { Inspection, InspectionKind } from '../inspections/inspection';
 import type { Photo } from '../inspections/photo';
 import type { Signature, SignatureRole } from '../inspections/signature';
@@ -43,14 +44,20 @@ export function getOdometerKm(
   return (correction ?? findInspection(mission, records.inspections, kind))?.odometerKm ?? null;
 }
 
+/** Returns the vehicle's unit, unless the driver corrected it at departure. */
+export function getOdometerUnit(
+  mission: Mission,
+  inspections: readonly Inspection[],
+): DistanceUnit {
+  const departure = findInspection(mission, inspections, 'departure');
+  return departure?.odometerUnit ?? mission.vehicle.odometerUnit;
+}
+
 /**
  * Returns the recipients' signatures by precedence: the client's remote one, which no driver can
  * alter, then the one that the current driver collected, then those of replaced drivers.
  */
-export function getRecipientSignatures(
-  mission: Mission,
-  signatures: readonly Signature[],
-): Signature[] {
+function getRecipientSignatures(mission: Mission, signatures: readonly Signature[]): Signature[] {
   function getRank({ ownerId }: Signature): number {
     if (ownerId === mission.driverId) return 1;
     return mission.driverIds.includes(ownerId) ? 2 : 0;
@@ -64,7 +71,7 @@ export function getRecipientSignatures(
 export function findSignature(
   mission: Mission,
   signatures: readonly Signature[],
-  role: SignatureRole,
+  role: Exclude<SignatureRole, 'releaser'>,
 ): Signature | undefined {
   if (role === 'recipient') return getRecipientSignatures(mission, signatures)[0];
   return signatures.find(
@@ -81,4 +88,9 @@ export function getBlockingPhotos(mission: Mission, photos: readonly Photo[]): P
   return photos.filter(
     (photo) => photo.ownerId === mission.driverId && photo.uploadState === 'pending',
   );
+}
+
+/** A closed mission has a report even without an inspection: it states the outcome. */
+export function isReportAvailable(mission: Mission): boolean {
+  return mission.departureInspectionId !== null || mission.status === 'closed';
 }

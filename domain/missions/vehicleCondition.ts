@@ -1,7 +1,9 @@
+import type { DistanceUnit } from '../inspections/distance';
 import type { Inspection, InspectionKind } from '../inspections/inspection';
 import {
   getDamageRecords,
   getInspectionPhotos,
+  omitFailedAngles,
   type DamageRecord,
 } from '../inspections/inspectionRules';
 import type { Photo } from '../inspections/photo';
@@ -11,6 +13,7 @@ import {
   findInspection,
   getLockedInspectionId,
   getOdometerKm,
+  getOdometerUnit,
   type MissionRecords,
 } from './missionRecords';
 
@@ -19,6 +22,8 @@ export interface InspectionDetails extends Inspection {
   enteredOdometerKm: number | null;
   inspectorName: string | null;
   isLocked: boolean;
+  /** Server time, unlike `completedAt`. */
+  lockedAt: number | null;
   photos: Photo[];
 }
 
@@ -29,6 +34,7 @@ export interface NumberedDamage extends DamageRecord {
 
 export interface VehicleCondition extends Record<InspectionKind, InspectionDetails | null> {
   damages: NumberedDamage[];
+  odometerUnit: DistanceUnit;
 }
 
 function getInspectionDetails(
@@ -40,15 +46,21 @@ function getInspectionDetails(
   if (!inspection) return null;
 
   const lockingAction = kind === 'departure' ? 'pick_up' : 'deliver';
-  const lockingChange = mission.statusHistory.find(({ action }) => action === lockingAction);
+  const isLocked = getLockedInspectionId(mission, kind) !== null;
+  const lockingChange = mission.statusHistory.findLast(
+    ({ action, actorId }) => action === lockingAction && actorId === inspection.ownerId,
+  );
+  const photos = getInspectionPhotos(inspection, records.photos);
   return {
     ...inspection,
-    odometerKm: getOdometerKm(mission, records, kind),
+    // A correction refers to the locked inspection, never to another driver's.
+    odometerKm: isLocked ? getOdometerKm(mission, records, kind) : inspection.odometerKm,
     enteredOdometerKm: inspection.odometerKm,
     completedAt: lockingChange?.occurredAt ?? inspection.completedAt,
     inspectorName: lockingChange?.actorName ?? mission.driverName,
-    isLocked: getLockedInspectionId(mission, kind) !== null,
-    photos: getInspectionPhotos(inspection, records.photos),
+    isLocked,
+    lockedAt: lockingChange?.recordedAt ?? null,
+    photos: isLocked ? photos : omitFailedAngles(photos),
   };
 }
 
@@ -60,7 +72,12 @@ export function getVehicleCondition(mission: Mission, records: MissionRecords): 
   const damages = [...existingDamages, ...getDamageRecords(arrival?.photos ?? [])].map(
     (damage, index) => ({ ...damage, number: index + 1, isNew: index >= existingDamages.length }),
   );
-  return { departure, arrival, damages };
+  return {
+    departure,
+    arrival,
+    damages,
+    odometerUnit: getOdometerUnit(mission, records.inspections),
+  };
 }
 
 /** Returns the photos that the event's actor attached to it, oldest first. */
@@ -68,4 +85,9 @@ export function getEventPhotos(event: MissionEvent, photos: readonly Photo[]): P
   return photos
     .filter((photo) => photo.missionEventId === event.id && photo.ownerId === event.actorId)
     .sort((first, second) => first.takenAt - second.takenAt);
+}
+
+/** A confirmed inspection stays unlocked if its transition was refused. */
+export function isInspectionConfirmed({ isLocked, completedAt }: InspectionDetails): boolean {
+  return isLocked || completedAt !== null;
 }

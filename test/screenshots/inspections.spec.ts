@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { readStoredDocuments, storeDocuments } from '@/dev/emulators/adminDatabase';
 import type { Mission } from '@/domain';
 import { drawSignature } from '../support/browser/driverActions';
-import { expect, test } from '../support/browser/fixtures';
+import { test } from '../support/browser/fixtures';
 import { findViewerPhoto, openMissionDetail } from '../support/browser/missionDetailActions';
 import {
   chooseOption,
@@ -15,13 +15,8 @@ import {
 } from '../support/browser/pageActions';
 import { advanceMission } from '../support/emulator/advanceMission';
 import { captureScreen } from './captureScreen';
+import { captureWithPhotos } from './captureWithPhotos';
 import { scrollToTop, storeLongText } from './missionDetailData';
-
-async function captureWithPhotos(page: Page, name: string): Promise<void> {
-  const spinners = page.locator('[role=progressbar][aria-hidden]').filter({ visible: true });
-  await expect(spinners).toHaveCount(0);
-  await captureScreen(page, name);
-}
 
 /** These screens open on data that the detail has loaded, so only a loss of access reloads it. */
 async function captureAccessLoss(page: Page, name: string, mission: Mission): Promise<void> {
@@ -48,7 +43,7 @@ test('inspections with damage', async ({ company, openAppAs }) => {
 
   await pressButton(page, 'Compare side by side');
   await captureWithPhotos(page, 'inspections/compare');
-  await pressButton(page, 'View new damage');
+  await pressButton(page, /scratch/);
   await findViewerPhoto(page).waitFor();
   await captureWithPhotos(page, 'inspections/viewer-damage');
   await pressButton(page, 'Close');
@@ -101,6 +96,9 @@ test('remote signing', async ({ company, openAppAs }) => {
   await captureScreen(page, 'detail/delivered');
 
   await pressButton(page, 'Review and sign');
+  await captureWithPhotos(page, 'detail/sign-review');
+
+  await pressButton(page, 'Continue to sign');
   await pressButton(page, 'Confirm delivery');
   await captureWithPhotos(page, 'detail/sign-validation');
 

@@ -1,6 +1,6 @@
-import { AppError } from '@/domain';
+import { AppError, getConditionReportKey, getMediaScope, parsePhotoKey } from '@/domain';
 import { requireDispatcher, requireMissionParticipant } from '../common/authorization';
-import { requireDocument } from '../common/firestore';
+import { findDocument, requireDocument } from '../common/firestore';
 import type { MediaGrant } from './mediaToken';
 
 const SCOPE_PATTERN = /^(missions|invoices)\/([\w-]{1,200})$/;
@@ -14,11 +14,27 @@ export async function authorizeScope(scope: string, userId: string): Promise<Med
     const invoice = await requireDocument('invoices', id);
     const isIssuedToUser = invoice.driverId === userId && invoice.status !== 'draft';
     if (!isIssuedToUser) await requireDispatcher(invoice.logisticsOrgId, userId);
-    return { scope, photoOwnerId: null };
+    return { scope, photoOwnerId: null, isClient: false };
   }
 
   const mission = await requireDocument('missions', id);
   const { roles } = await requireMissionParticipant(mission, userId);
+  const isClient =
+    mission.driverId !== userId && !roles.includes('dispatcher') && roles.includes('client');
   const canReadAllFiles = mission.driverId === userId || roles.some((role) => role !== 'driver');
-  return { scope, photoOwnerId: canReadAllFiles ? null : userId };
+  return { scope, photoOwnerId: canReadAllFiles ? null : userId, isClient };
+}
+
+export async function isKeyGranted(key: string, grant: MediaGrant): Promise<boolean> {
+  const [, collection, id = ''] = SCOPE_PATTERN.exec(grant.scope) ?? [];
+  if (getMediaScope(key) !== grant.scope) return false;
+  if (collection === 'invoices') return true;
+
+  const photoIds = parsePhotoKey(key);
+  // A version 1 report has another key, and prints the problem notes that clients may not read.
+  if (!photoIds) return grant.photoOwnerId === null && key === getConditionReportKey(id);
+  if (grant.photoOwnerId === null && !grant.isClient) return true;
+
+  const photo = await findDocument('photos', photoIds.id);
+  return grant.isClient ? photo?.angle !== 'problem' : photo?.ownerId === grant.photoOwnerId;
 }

@@ -4,7 +4,6 @@ import { onRequest, type HttpsFunction, type Request } from 'firebase-functions/
 import {
   AppError,
   getLockReason,
-  getMediaScope,
   MEDIA_URL_LIFETIME_MS,
   parsePhotoKey,
   SECOND_MS,
@@ -13,7 +12,7 @@ import {
 } from '@/domain';
 import { findDocument, firestore, getCollection } from '../common/firestore';
 import { region } from '../common/region';
-import { authorizeScope } from './authorizeScope';
+import { authorizeScope, isKeyGranted } from './authorizeScope';
 import { mediaStore } from './mediaStore';
 import { mediaUrlSecret, signMediaToken, verifyMediaToken, type MediaGrant } from './mediaToken';
 import { removePhotoFiles } from './photoRemoval';
@@ -65,15 +64,6 @@ async function removeUpload(key: string, userId: string): Promise<void> {
     return photo;
   });
   await removePhotoFiles(pendingPhoto);
-}
-
-async function isKeyGranted(key: string, grant: MediaGrant): Promise<boolean> {
-  if (getMediaScope(key) !== grant.scope) return false;
-  if (!grant.photoOwnerId) return true;
-
-  const photoIds = parsePhotoKey(key);
-  const photo = photoIds && (await findDocument('photos', photoIds.id));
-  return photo?.ownerId === grant.photoOwnerId;
 }
 
 async function readGrantedFile(key: string, grant: MediaGrant): Promise<Buffer> {

@@ -1,7 +1,11 @@
 import { MEDIA_URL_LIFETIME_MS, SECOND_MS } from '@/domain';
 import { signMediaToken, verifyMediaToken, type MediaGrant } from './mediaToken';
 
-const GRANT: MediaGrant = { scope: 'missions/mission-1', photoOwnerId: 'driver-1' };
+const GRANT: MediaGrant = {
+  scope: 'missions/mission-1',
+  photoOwnerId: 'driver-1',
+  isClient: false,
+};
 
 beforeEach(() => {
   jest.useFakeTimers();

@@ -11,6 +11,8 @@ const mediaGrantSchema = z.object({
   scope: z.string(),
   /** Restricts the grant to this user's photos. `null` grants every file in the scope. */
   photoOwnerId: z.string().nullable(),
+  /** A problem's photos are for the transport company only. */
+  isClient: z.boolean(),
 });
 export type MediaGrant = z.infer<typeof mediaGrantSchema>;
 

@@ -1,6 +1,6 @@
 import { BRAND_COLORS } from '../common/brand';
 import { CONTENT_LEFT, CONTENT_WIDTH, reserveSpace, type PdfDocument } from './pageLayout';
-import { getCellText, type TextBox, type TextRun } from './pdfText';
+import { layOutRun, type TextBox, type TextRun } from './pdfText';
 
 const CELL_PADDING = { left: 8, right: 8, top: 6, bottom: 3.5 };
 const EMPTY_RUN: TextRun = { text: '', style: 'body' };
@@ -36,7 +36,7 @@ function toPdfkitRows(
   return Array.from({ length: lineCount }, (_, lineIndex) => {
     const isLastLine = lineIndex === lineCount - 1;
     return columns.map((column, columnIndex) => ({
-      ...getCellText(document, cells[columnIndex]?.[lineIndex] ?? EMPTY_RUN, getTextWidth(column)),
+      ...layOutRun(document, cells[columnIndex]?.[lineIndex] ?? EMPTY_RUN, getTextWidth(column)),
       border: { top: 0, right: 0, bottom: isLastLine ? RULE_WIDTH : 0, left: 0 },
       borderColor: BRAND_COLORS.border,
       padding: {
@@ -55,7 +55,7 @@ export function drawTable(
   rows: readonly (readonly TableCell[])[],
 ): void {
   const headerRow = columns.map((column) => ({
-    ...getCellText(
+    ...layOutRun(
       document,
       { text: column.title.toUpperCase(), style: 'label' },
       getTextWidth(column),

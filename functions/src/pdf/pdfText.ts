@@ -7,6 +7,8 @@ import {
   reserveSpace,
   type PdfDocument,
 } from './pageLayout';
+import { getFontName } from './pdfFonts';
+import { hasRightToLeftText, toRightToLeftRun } from './rightToLeft';
 import { wrapText } from './wrapText';
 
 const TEXT_STYLES = {
@@ -34,58 +36,57 @@ export interface TextBox {
   align?: 'left' | 'center' | 'right';
 }
 
-function applyStyle(document: PdfDocument, run: TextRun): PdfDocument {
-  const { font, size, color } = TEXT_STYLES[run.style];
-  return document.font(font, size).fillColor(BRAND_COLORS[run.color ?? color]);
-}
-
-/** The fonts have no glyph for a tab or a carriage return. */
-function toPrintableText(text: string): string {
-  return text.replace(/\r\n?/g, '\n').replaceAll('\t', ' ');
-}
-
-/** Returns `run` as the text options of a pdfkit table cell whose content is `width` wide. */
-export function getCellText(
-  document: PdfDocument,
-  run: TextRun,
-  width: number,
-): PDFKit.Mixins.CellOptions {
-  const { font, size, color } = TEXT_STYLES[run.style];
-  applyStyle(document, run);
-  const lines = toPrintableText(run.text)
-    .split('\n')
+/**
+ * Selects the font of `run`, and returns its text broken into lines of at most `width`. The lines are
+ * broken here because right-to-left text is reordered line by line, and because pdfkit wraps a table
+ * cell twice and drops the lines that its second pass adds.
+ */
+export function layOutRun(document: PdfDocument, run: TextRun, width: number) {
+  const style = TEXT_STYLES[run.style];
+  const font = getFontName(style.font, run.text);
+  document.font(font, style.size);
+  const lines = run.text
+    .normalize()
+    .replaceAll('\t', ' ')
+    .split(/\r\n?|\n/)
     .flatMap((paragraph) => wrapText(paragraph, (text) => document.widthOfString(text) <= width));
+  const options: PDFKit.Mixins.TextOptions = {
+    lineGap: LINE_GAP,
+    lineBreak: false,
+    ellipsis: false,
+    // With a list of features, pdfkit shapes each line as one run instead of word by word.
+    features: hasRightToLeftText(run.text) ? [] : undefined,
+  };
   return {
-    text: lines.join('\n'),
-    font: { src: font, size },
-    textColor: BRAND_COLORS[run.color ?? color],
-    // pdfkit wraps a cell twice, at different widths, and drops the lines that the second pass adds.
-    textOptions: { lineGap: LINE_GAP, lineBreak: false, ellipsis: false },
+    text: lines.map(toRightToLeftRun).join('\n'),
+    font: { src: font, size: style.size },
+    textColor: BRAND_COLORS[run.color ?? style.color],
+    textOptions: options,
   };
 }
 
-function measureText(document: PdfDocument, runs: readonly TextRun[], width: number) {
-  const options = { width, lineGap: LINE_GAP };
-  return runs
-    .map((run) => applyStyle(document, run).heightOfString(toPrintableText(run.text), options))
-    .reduce((total, height) => total + height, 0);
+export function measureText(document: PdfDocument, runs: readonly TextRun[], width: number) {
+  return runs.reduce((totalHeight, run) => {
+    const { text, textOptions } = layOutRun(document, run, width);
+    return totalHeight + document.heightOfString(text, { ...textOptions, width });
+  }, 0);
+}
+
+function drawRun(document: PdfDocument, run: TextRun, box: Omit<TextBox, 'y'>, height?: number) {
+  const { x, width, align } = box;
+  const { text, textColor, textOptions } = layOutRun(document, run, width);
+  document.fillColor(textColor).text(text, x, document.y, { ...textOptions, width, align, height });
 }
 
 /** Stacks `runs` in `box`, clipped at the page's bottom margin, and moves the cursor below them. */
 export function drawText(document: PdfDocument, runs: readonly TextRun[], box: TextBox): void {
-  const { x, width, align } = box;
   document.y = box.y;
-  for (const run of runs) {
-    const height = Math.max(CONTENT_BOTTOM - document.y, 1);
-    const options = { width, align, height, lineGap: LINE_GAP };
-    applyStyle(document, run).text(toPrintableText(run.text), x, document.y, options);
-  }
+  for (const run of runs) drawRun(document, run, box, Math.max(CONTENT_BOTTOM - document.y, 1));
 }
 
 /** Draws `run` across the page at the cursor. A long text continues on the next page. */
 export function drawParagraph(document: PdfDocument, run: TextRun): void {
-  const options = { width: CONTENT_WIDTH, lineGap: LINE_GAP };
-  applyStyle(document, run).text(toPrintableText(run.text), CONTENT_LEFT, document.y, options);
+  drawRun(document, run, { x: CONTENT_LEFT, width: CONTENT_WIDTH });
 }
 
 /** Draws equally wide columns of text at the cursor, and moves the cursor below the longest. */

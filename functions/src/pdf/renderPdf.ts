@@ -9,14 +9,8 @@ import {
   PAGE_SIZE,
   type PdfDocument,
 } from './pageLayout';
+import { FONT_PATHS } from './pdfFonts';
 import { drawText } from './pdfText';
-
-/** The standard PDF fonts cover Western European letters only. */
-const FONT_PATHS = {
-  regular: require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf'),
-  bold: require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf'),
-  mono: require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansMono.ttf'),
-};
 
 const PAGE_LABEL_WIDTH = 150;
 

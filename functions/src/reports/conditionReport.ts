@@ -3,22 +3,34 @@ import {
   CHECKLIST_ANGLES,
   findAnglePhoto,
   findSignature,
-  getEventPhotos,
+  formatCoordinates,
+  getConditionStatement,
   getLockedInspectionId,
   getMissionHistory,
-  getRecipientSignatures,
-  getVehicleCondition,
+  getSignatureLabel,
+  getSignedInspectionKind,
   INSPECTION_KIND_LABELS,
   inspectionKindSchema,
+  omitPrivateRecords,
   PHOTO_ANGLE_LABELS,
-  PROBLEM_TYPE_LABELS,
+  sortSignatures,
+  toSignedStatement,
+  type ConditionStatement,
   type InspectionKind,
   type Mission,
   type MissionRecords,
-  type NumberedDamage,
   type Photo,
-  type VehicleCondition,
+  type ReportAudience,
 } from '@/domain';
+import { formatDateTime } from '../common/formatDateTime';
+import {
+  CLOCK_TOLERANCE_MS,
+  getPhotoTime,
+  getReportTime,
+  getSignatureTime,
+  getStopTimeZone,
+  type ReportTime,
+} from './reportTimes';
 
 /** Everything that the report prints. It has no access to the driver's pay. */
 export type ConditionReport = ReturnType<typeof createConditionReport>;
@@ -26,67 +38,124 @@ export type ConditionReport = ReturnType<typeof createConditionReport>;
 /** A frame in a photo grid. It is empty if only the other inspection has that angle. */
 export interface PhotoSlot {
   label: string;
-  photo: Photo | undefined;
+  photo?: Photo;
+  time?: ReportTime;
+  positionText?: string;
 }
 
-/** Returns a departure slot and an arrival slot for each angle that was photographed. */
-function getAngleSlots(inspections: Pick<VehicleCondition, InspectionKind>): PhotoSlot[] {
-  return CHECKLIST_ANGLES.flatMap((angle) => {
-    const slots = inspectionKindSchema.options.map((kind) => ({
-      label: `${PHOTO_ANGLE_LABELS[angle]} · ${INSPECTION_KIND_LABELS[kind]}`,
-      photo: findAnglePhoto(inspections[kind]?.photos ?? [], angle),
-    }));
+function getPhotoSlots(mission: Mission, statement: ConditionStatement, audience: ReportAudience) {
+  function createSlot(name: string, kind: InspectionKind, photo: Photo | undefined): PhotoSlot {
+    const label = `${name} · ${INSPECTION_KIND_LABELS[kind]}`;
+    if (!photo) return { label };
+    const { lat, lng } = photo;
+    const position = lat === null || lng === null ? 'No position' : formatCoordinates({ lat, lng });
+    const time = getPhotoTime(mission, statement, photo);
+    return { label, photo, time, positionText: audience === 'member' ? position : undefined };
+  }
+
+  const angleSlots = CHECKLIST_ANGLES.flatMap((angle) => {
+    const slots = inspectionKindSchema.options.map((kind) => {
+      const photo = findAnglePhoto(statement[kind]?.photos ?? [], angle);
+      return createSlot(PHOTO_ANGLE_LABELS[angle], kind, photo);
+    });
     return slots.some(({ photo }) => photo) ? slots : [];
   });
+  const closeUpSlots = statement.damages.flatMap(({ number, isNew, photos }) =>
+    photos.map((photo) => createSlot(`Damage ${number}`, isNew ? 'arrival' : 'departure', photo)),
+  );
+  return { angleSlots, closeUpSlots };
 }
 
-function getDamageSlots({ number, isNew, photos }: NumberedDamage): PhotoSlot[] {
-  const label = `Damage ${number} · ${INSPECTION_KIND_LABELS[isNew ? 'arrival' : 'departure']}`;
-  return photos.map((photo) => ({ label, photo }));
+/** `changedLines` are those that the signer saw and that the report no longer states. */
+function listSignatures(mission: Mission, records: MissionRecords) {
+  return sortSignatures(records.signatures).map((signature) => {
+    const { role, signerName, strokesSvg, remarks, unsignedReason, statement } = signature;
+    const currentStatement = getConditionStatement(mission, records, getSignedInspectionKind(role));
+    const currentLines = toSignedStatement(mission, currentStatement, role).lines;
+    return {
+      role,
+      signerName,
+      strokesSvg,
+      remarks,
+      unsignedReason,
+      label: getSignatureLabel(mission, signature),
+      time: getSignatureTime(mission, signature),
+      sentence: statement?.sentence ?? '',
+      changedLines: statement?.lines.filter((line) => !currentLines.includes(line)) ?? [],
+    };
+  });
 }
 
-function getProblems({ events, photos }: MissionRecords) {
-  return events
-    .filter((event) => event.type === 'problem_reported')
-    .sort((first, second) => first.recordedAt - second.recordedAt)
-    .map((event) => {
-      const label = PROBLEM_TYPE_LABELS[event.problemType];
-      const slots = getEventPhotos(event, photos).map((photo): PhotoSlot => ({ label, photo }));
-      return { ...event, label, slots };
-    });
+function listMissingRoles(mission: Mission, { signatures }: MissionRecords) {
+  const hasReleaser = signatures.some(({ role }) => role === 'releaser');
+  const deliveryRoles = (['driver', 'recipient'] as const).filter(
+    (role) => mission.arrivalInspectionId && !findSignature(mission, signatures, role),
+  );
+  return mission.departureInspectionId && !hasReleaser
+    ? (['releaser', ...deliveryRoles] as const)
+    : deliveryRoles;
 }
 
-export function createConditionReport(mission: Mission, records: MissionRecords, timeZone: string) {
+/** Entries are in the pickup's time zone until the driver reaches the drop-off. */
+function listHistory(mission: Mission, { events }: MissionRecords, audience: ReportAudience) {
+  const history = getMissionHistory(mission, events);
+  const dropArrival = events.find((event) => event.type === 'arrived' && event.stopKind === 'drop');
+  const dropIndex = history.findIndex(
+    ({ id, kind }) => id === dropArrival?.id || kind === 'deliver',
+  );
+
+  return history.map(({ title, actorName, reason, occurredAt, recordedAt }, index) => {
+    const kind = dropIndex !== -1 && index >= dropIndex ? 'arrival' : 'departure';
+    const isDelayed = Math.abs(recordedAt - occurredAt) > CLOCK_TOLERANCE_MS;
+    return {
+      title,
+      actorName,
+      reason: audience === 'member' ? reason : null,
+      time: getReportTime(mission, kind, occurredAt, recordedAt),
+      receivedText: isDelayed ? formatDateTime(recordedAt, getStopTimeZone(mission, kind)) : null,
+    };
+  });
+}
+
+/** Clients get the report too, so no audience sees a problem's note or photos. */
+export function createConditionReport(
+  mission: Mission,
+  allRecords: MissionRecords,
+  audience: ReportAudience,
+) {
   const { flags, updatedAt, ...printedFields } = mission;
   // An inspection that is not locked can still change, so the report leaves it out.
-  const lockedInspections = records.inspections.filter(
+  const inspections = allRecords.inspections.filter(
     ({ id, kind }) => id === getLockedInspectionId(mission, kind),
   );
-  const { damages, ...inspections } = getVehicleCondition(mission, {
-    ...records,
-    inspections: lockedInspections,
-  });
+  const records = omitPrivateRecords({ ...allRecords, inspections });
+  const statement = getConditionStatement(mission, records, 'arrival');
+
+  function getInspectionTime(kind: InspectionKind): ReportTime | null {
+    const inspection = statement[kind];
+    if (!inspection?.completedAt) return null;
+    return getReportTime(mission, kind, inspection.completedAt, inspection.lockedAt);
+  }
+
   return {
     mission: printedFields,
-    timeZone,
-    inspections,
-    angleSlots: getAngleSlots(inspections),
-    damages: damages.map((damage) => ({ ...damage, slots: getDamageSlots(damage) })),
-    problems: getProblems(records),
-    signatures: {
-      driver: findSignature(mission, records.signatures, 'driver'),
-      recipient: findSignature(mission, records.signatures, 'recipient'),
+    audience,
+    statement,
+    timeZone: getStopTimeZone(mission, statement.arrival ? 'arrival' : 'departure'),
+    inspectionTimes: {
+      departure: getInspectionTime('departure'),
+      arrival: getInspectionTime('arrival'),
     },
-    // A client can sign remotely while the driver's phone, offline, holds another signature.
-    otherSignatures: getRecipientSignatures(mission, records.signatures).slice(1),
-    history: getMissionHistory(mission, records.events),
+    ...getPhotoSlots(mission, statement, audience),
+    signatures: listSignatures(mission, records),
+    missingRoles: listMissingRoles(mission, records),
+    history: listHistory(mission, records, audience),
   };
 }
 
 /** Returns every photo in the report, with its label. */
-export function listReportPhotos({ angleSlots, damages, problems }: ConditionReport) {
-  const otherSlots = [...damages, ...problems].flatMap(({ slots }) => slots);
-  return [...otherSlots, ...angleSlots].flatMap(({ label, photo }) =>
+export function listReportPhotos({ angleSlots, closeUpSlots }: ConditionReport) {
+  return [...closeUpSlots, ...angleSlots].flatMap(({ label, photo }) =>
     photo ? { label, photo } : [],
   );
 }

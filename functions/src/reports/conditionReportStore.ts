@@ -1,4 +1,11 @@
-import { AppError, getConditionReportKey, getPhotoKey, type Mission } from '@/domain';
+import {
+  AppError,
+  getConditionReportKey,
+  getPhotoKey,
+  isReportAvailable,
+  type Mission,
+  type ReportAudience,
+} from '@/domain';
 import { defineCallable } from '../common/defineCallable';
 import { requireDocument } from '../common/firestore';
 import { authorizeScope } from '../media/authorizeScope';
@@ -7,14 +14,16 @@ import { readMissionRecords } from '../missions/readMissionRecords';
 import { createConditionReport, getReportFingerprint } from './conditionReport';
 
 /** Resolves to the mission's current report, and builds and stores it if its content changed. */
-export async function ensureConditionReport(mission: Mission): Promise<Buffer> {
-  const key = getConditionReportKey(mission.id);
-  const [records, clientOrg, storedPdf] = await Promise.all([
+export async function ensureConditionReport(
+  mission: Mission,
+  audience: ReportAudience,
+): Promise<Buffer> {
+  const key = getConditionReportKey(mission.id, audience);
+  const [records, storedPdf] = await Promise.all([
     readMissionRecords(mission.id),
-    requireDocument('organizations', mission.clientOrgId),
     mediaStore.read(key),
   ]);
-  const report = createConditionReport(mission, records, clientOrg.timeZone);
+  const report = createConditionReport(mission, records, audience);
   // The PDF's own metadata holds the fingerprint, so concurrent builds cannot mismatch the two.
   if (storedPdf?.includes(getReportFingerprint(report))) return storedPdf;
 
@@ -34,10 +43,10 @@ export const prepareConditionReport = defineCallable(
     }
 
     const mission = await requireDocument('missions', missionId);
-    if (!mission.departureInspectionId) {
+    if (!isReportAvailable(mission)) {
       throw new AppError('report_not_ready', `Mission ${missionId} has no locked inspection.`);
     }
-    await ensureConditionReport(mission);
+    await ensureConditionReport(mission, 'member');
   },
   { memory: '1GiB', concurrency: 4, timeoutSeconds: 120 },
 );

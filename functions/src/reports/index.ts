@@ -1,1 +1,2 @@
 export { prepareConditionReport } from './conditionReportStore';
+export { sendSignerCopy } from './signerCopies';

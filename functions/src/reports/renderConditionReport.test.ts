@@ -1,13 +1,21 @@
 import '@/test/support/loadPdfkitNatively';
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
-import type { Damage, Mission, MissionRecords, Photo } from '@/domain';
+import {
+  DAY_MS,
+  type Damage,
+  type Mission,
+  type MissionRecords,
+  type Photo,
+  type ReportAudience,
+} from '@/domain';
 import { buildInspection, buildMission, buildPhoto, buildSignature } from '@/test/support/builders';
 import { extractPdfPages } from '@/test/support/extractPdfPages';
 import {
   buildCompleteRecords,
   buildCorrectionEvent,
   buildProblemEvent,
+  buildStatusChange,
   LOCKED_INSPECTION_IDS,
 } from '@/test/support/missionBuilders';
 import { createConditionReport } from './conditionReport';
@@ -35,13 +43,21 @@ function buildArrivalPhoto(overrides: Partial<Photo>): Photo {
   return buildPhoto({ inspectionId, uploadState: 'uploaded', ...overrides });
 }
 
-function buildReport(records: Partial<MissionRecords>, overrides: Partial<Mission> = {}) {
+function buildReport(
+  records: Partial<MissionRecords>,
+  overrides: Partial<Mission> = {},
+  audience: ReportAudience = 'member',
+) {
   const mission = buildMission({ status: 'completed', ...LOCKED_INSPECTION_IDS, ...overrides });
-  return createConditionReport(mission, buildCompleteRecords(records), 'Europe/Brussels');
+  return createConditionReport(mission, buildCompleteRecords(records), audience);
 }
 
-async function renderText(records: Partial<MissionRecords>, overrides?: Partial<Mission>) {
-  const pdf = await renderConditionReport(buildReport(records, overrides), () =>
+async function renderText(
+  records: Partial<MissionRecords>,
+  overrides?: Partial<Mission>,
+  audience?: ReportAudience,
+) {
+  const pdf = await renderConditionReport(buildReport(records, overrides, audience), () =>
     createNoiseJpeg(8, 6),
   );
   return (await extractPdfPages(pdf)).join('\n');
@@ -58,7 +74,7 @@ describe('renderConditionReport', () => {
 
   test('compares the readings', async () => {
     expect(await renderText({})).toContain(
-      'Odometer 50,000 km 50,125 km +125 km\nFuel 75% 65% -10%',
+      'Odometer 50,000 km 50,125 km +125 km\nFuel 75% 65% −10%',
     );
   });
 
@@ -68,7 +84,7 @@ describe('renderConditionReport', () => {
       buildInspection({ kind: 'arrival', keyCount: 1, hasPapers: false }),
     ];
     expect(await renderText({ inspections })).toContain(
-      'Keys 2 1 -1\nPapers Present Absent Missing',
+      'Keys 2 keys 1 key 1 lost\nPapers Present Absent Missing',
     );
   });
 
@@ -105,10 +121,10 @@ describe('renderConditionReport', () => {
 
   test('gives no verdict before the arrival inspection is locked', async () => {
     const text = await renderText({}, { status: 'in_transit', arrivalInspectionId: null });
-    expect(text).toContain('Not yet inspected at arrival');
+    expect(text).toContain('No arrival inspection');
   });
 
-  test('stamps a photo with its position and its time in the organization’s zone', async () => {
+  test('stamps a photo with its position and its time in the stop’s time zone', async () => {
     const photos = [buildArrivalPhoto({ takenAt: Date.parse('2027-01-12T23:30Z') })];
     expect(await renderText({ photos })).toContain('13 Jan 2027, 00:30 CET · 50.63290, 3.05860');
   });
@@ -126,17 +142,110 @@ describe('renderConditionReport', () => {
     );
   });
 
-  test('shows a problem’s note above its photo', async () => {
-    const event = buildProblemEvent({ reason: 'Flat tyre.' });
+  test('prints a problem’s type without its note or photo', async () => {
+    const event = buildProblemEvent({ reason: 'I want 50 more on my fee.' });
     const photo = buildPhoto({
       angle: 'problem',
       missionEventId: event.id,
+      sha256: 'f'.repeat(64),
       uploadState: 'uploaded',
     });
-    expect(await renderText({ events: [event], photos: [photo] })).toContain(
-      'Flat tyre.\nBreakdown',
+
+    const text = await renderText({ events: [event], photos: [photo] });
+
+    expect(text).toContain('Problem reported: breakdown');
+    expect(text).not.toMatch(/50 more|ffff/);
+  });
+
+  test('states a loss in the banner instead of an all-clear', async () => {
+    const inspections = [
+      buildInspection({ kind: 'departure', keyCount: 2 }),
+      buildInspection({ kind: 'arrival', keyCount: 1, notes: 'Warning light on.' }),
+    ];
+
+    const text = await renderText({ inspections });
+
+    expect(text).toContain('1 key lost · 1 note from the driver');
+    expect(text).not.toContain('No new damage');
+  });
+
+  test.each([
+    ['nobody', 'Nobody to sign'],
+    ['refused', 'Refused to sign'],
+  ] as const)('prints the unsigned pickup "%s"', async (unsignedReason, expectedText) => {
+    const signatures = [
+      buildSignature({ role: 'releaser', unsignedReason, signerName: '', strokesSvg: '' }),
+    ];
+    expect(await renderText({ signatures })).toContain(`Pickup contact\n${expectedText}`);
+  });
+
+  test('prints a signed line that a later correction changed', async () => {
+    const statement = { sentence: 'I handed over the car.', lines: ['Odometer: 50,000 km'] };
+    const signatures = [buildSignature({ role: 'releaser', statement })];
+
+    const text = await renderText({ signatures, events: [buildCorrectionEvent()] });
+
+    expect(text).toContain('AS RECORDED AT THE TIME OF SIGNING\nOdometer: 50,000 km');
+  });
+
+  test('prints a closed transfer’s outcome, place and reason', async () => {
+    const place = { ...buildMission().drop, address: 'Garage Maes', locality: 'Aalter' };
+    const closure = { outcome: 'left_at_garage', place, reason: 'Engine won’t start.' } as const;
+
+    const text = await renderText({}, { status: 'closed', closure, arrivalInspectionId: null });
+
+    expect(text).toContain(
+      'Transfer ended: left at a garage\nThe vehicle is at Garage Maes, Aalter.\nEngine won’t start.',
     );
   });
+
+  test('prints the odometer in the vehicle’s unit', async () => {
+    const vehicle = { ...buildMission().vehicle, odometerUnit: 'mi' as const };
+    expect(await renderText({}, { vehicle })).toContain('Odometer 31,069 mi 31,146 mi +77 mi');
+  });
+
+  test('uses each stop’s own time zone', async () => {
+    const drop = { ...buildMission().drop, lat: 51.5072, lng: -0.1276 };
+    const takenAt = Date.parse('2027-01-12T09:00Z');
+    const photos = [
+      buildPhoto({
+        id: 'at-pickup',
+        inspectionId: LOCKED_INSPECTION_IDS.departureInspectionId,
+        takenAt,
+      }),
+      buildArrivalPhoto({ takenAt }),
+    ];
+    expect(await renderText({ photos }, { drop })).toMatch(/10:00 CET.*09:00 GMT/s);
+  });
+
+  test.each([
+    ['a day ahead', DAY_MS],
+    ['a year behind', -365 * DAY_MS],
+  ])('marks the time of a phone whose clock is %s', async (_, offsetMs) => {
+    const change = { action: 'deliver', recordedAt: Date.now(), occurredAt: Date.now() } as const;
+    const photos = [buildArrivalPhoto({ takenAt: Date.now() + offsetMs })];
+
+    const text = await renderText({ photos }, { statusHistory: [buildStatusChange(change)] });
+
+    expect(text).toContain('3.05860\nThe phone’s clock was wrong');
+  });
+
+  test('marks no time of a phone whose clock is right', async () => {
+    expect(await renderText({})).not.toContain('clock was wrong');
+  });
+
+  test('omits coordinates for someone without an account', async () => {
+    expect(await renderText({}, {}, 'public')).not.toContain('50.63290');
+  });
+
+  test.each(['דוד בן גוריון', 'محمد بن علي', '王小明'])(
+    'prints the name %s legibly',
+    async (signerName) => {
+      const signatures = [buildSignature({ role: 'recipient', signerName })];
+      const text = await renderText({ signatures });
+      expect(text.normalize('NFKC')).toContain(signerName);
+    },
+  );
 
   test.each(['Łukasz Тарас', 'First line\nSecond line', '<b>=1+1</b>'])(
     'prints the remarks %j unchanged',
@@ -153,7 +262,7 @@ describe('renderConditionReport', () => {
 
   test('says when the client signed remotely', async () => {
     const signatures = [buildSignature({ role: 'recipient', ownerId: 'client-1' })];
-    expect(await renderText({ signatures })).toContain('Signed remotely');
+    expect(await renderText({ signatures })).toContain('Recipient, signed remotely');
   });
 
   test('renders despite malformed signature strokes', async () => {

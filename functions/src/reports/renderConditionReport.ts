@@ -6,7 +6,7 @@ import { getReportFingerprint, listReportPhotos, type ConditionReport } from './
 import { loadReportImages, type ReadPhotoFile } from './loadReportImages';
 import { drawChecksums } from './sections/drawChecksums';
 import { drawDamage } from './sections/drawDamage';
-import { drawPhotoSections } from './sections/drawPhotoSections';
+import { drawPhotoGrid } from './sections/drawPhotoGrid';
 import { drawReadings } from './sections/drawReadings';
 import { drawSignatures } from './sections/drawSignatures';
 import { drawSummary } from './sections/drawSummary';
@@ -31,11 +31,15 @@ export async function renderConditionReport(
       `${mission.reference} · ${getRouteName(mission)}`,
     );
     drawSummary(document, report);
-    drawReadings(document, report);
-    drawDamage(document, report);
-    drawSignatures(document, report);
+    // A transfer can end before its departure inspection.
+    if (report.statement.departure) {
+      drawReadings(document, report);
+      drawDamage(document, report);
+    }
+    if (report.signatures.length + report.missingRoles.length > 0) drawSignatures(document, report);
     drawTimeline(document, report);
-    drawPhotoSections(document, report, images);
-    drawChecksums(document, report);
+    drawPhotoGrid(document, 'Damage close-ups', report.closeUpSlots, images);
+    drawPhotoGrid(document, 'Departure and arrival photos', report.angleSlots, images);
+    if (photos.length > 0) drawChecksums(document, report);
   });
 }

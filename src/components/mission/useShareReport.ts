@@ -1,4 +1,4 @@
-import { getConditionReportKey, type Mission } from '@/domain';
+import { getConditionReportKey, isReportAvailable, type Mission } from '@/domain';
 import { useAction } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useServices } from '@/src/hooks/useServices';
@@ -16,7 +16,7 @@ export function useShareReport(mission: Mission) {
   });
 
   const isReplacedDriver = appRole === 'driver' && mission.driverId !== membership.userId;
-  if (mission.departureInspectionId === null || isReplacedDriver) return null;
+  if (!isReportAvailable(mission) || isReplacedDriver) return null;
   return {
     label: 'Share condition report',
     icon: 'share-outline',

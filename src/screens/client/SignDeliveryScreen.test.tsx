@@ -15,8 +15,9 @@ async function openDelivery() {
 
 async function signAndConfirm() {
   await pressControl('Review and sign');
+  await pressControl('Continue to sign');
   await fillField('Your full name', 'Élise Marchand');
-  await fillField('Remarks', 'Left in bay 4.');
+  await fillField('Remarks (optional)', 'Left in bay 4.');
   await drawStroke([
     { x: 80, y: 200 },
     { x: 300, y: 90 },
@@ -32,6 +33,9 @@ test('the signature is sent with the name and the remarks', async () => {
   expect(services.functions.call).toHaveBeenCalledWith('signDelivery', {
     missionId: 'mission-1',
     eventId: expect.any(String),
+    attemptNumber: 1,
+    statement: { sentence: expect.stringMatching(/^I received/), lines: expect.any(Array) },
+    signerEmail: null,
     signerName: 'Élise Marchand',
     remarks: 'Left in bay 4.',
     strokesSvg: 'M80 200L300 90',
@@ -41,6 +45,7 @@ test('the signature is sent with the name and the remarks', async () => {
 test('an empty form asks for the name and the signature', async () => {
   await openDelivery();
   await pressControl('Review and sign');
+  await pressControl('Continue to sign');
 
   await pressControl('Confirm delivery');
 

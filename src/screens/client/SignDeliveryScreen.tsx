@@ -1,88 +1,83 @@
-import { Controller } from 'react-hook-form';
-import { getRouteName, signatureFormSchema } from '@/domain';
-import { ConditionSummary } from '@/src/components/inspection/condition/ConditionSummary';
-import { SignaturePad } from '@/src/components/inspection/signature/SignaturePad';
-import { SigningLayout } from '@/src/components/inspection/signature/SigningLayout';
+import { useController } from 'react-hook-form';
+import { getConditionStatement, signatureFormSchema, toSignedStatement } from '@/domain';
+import { SIGNER_FIELDS } from '@/src/components/inspection/signature/signerFields';
+import { SigningPages } from '@/src/components/inspection/signature/SigningPages';
 import {
-  FormScreen,
   FormTextField,
   InlineLabelField,
   QueryScreen,
-  Text,
+  SubmitButton,
   useAppForm,
+  useLeavePrompt,
   useOverlays,
 } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
-import { useMissionDetail } from '@/src/hooks/useMissionDetail';
+import { useMissionDetail, type MissionDetail } from '@/src/hooks/useMissionDetail';
 import { useStableId } from '@/src/hooks/useServices';
 import type { ScreenProps } from '@/src/navigation/Stack';
 
-export function SignDeliveryScreen({ route }: ScreenProps<'SignDelivery'>) {
-  const { missionId } = route.params;
-  const result = useMissionDetail(missionId);
+function RemoteSigningForm({ mission, records }: MissionDetail) {
   const closeScreen = useCloseScreen();
   const { showSuccess } = useOverlays();
   const signDelivery = useCallable('signDelivery');
   const eventId = useStableId();
+  const statement = getConditionStatement(mission, records, 'arrival');
   const form = useAppForm({
     schema: signatureFormSchema,
-    defaultValues: { signerName: '', remarks: '', strokesSvg: '' },
+    defaultValues: { signerName: '', signerEmail: '', remarks: '', strokesSvg: '' },
     onSubmit: async (signature) => {
-      await signDelivery({ missionId, eventId, ...signature });
+      await signDelivery({
+        ...signature,
+        missionId: mission.id,
+        eventId,
+        statement: toSignedStatement(mission, statement, 'recipient'),
+      });
       closeScreen();
       showSuccess('Delivery signed');
     },
   });
-
-  const pad = (
-    <Controller
-      control={form.control}
-      name="strokesSvg"
-      render={({ field: { value, onChange }, fieldState: { error } }) => (
-        <SignaturePad value={value} onChange={onChange} error={error?.message} />
-      )}
-    />
-  );
+  useLeavePrompt(form);
+  const { field, fieldState } = useController({ control: form.control, name: 'strokesSvg' });
+  const fieldProps = { form, Field: InlineLabelField };
 
   return (
-    <QueryScreen title="Review and sign" subject="this delivery" result={result}>
-      {({ mission, records }) => (
-        <FormScreen
-          title="Review and sign"
-          subtitle={getRouteName(mission)}
-          form={form}
-          submitLabel="Confirm delivery"
-          isScrollable={false}
-        >
-          <SigningLayout pad={pad}>
-            <ConditionSummary mission={mission} records={records} />
-            <FormTextField
-              form={form}
-              name="signerName"
-              nextName="remarks"
-              label="Your full name"
-              Field={InlineLabelField}
-              icon="person-outline"
-              autoComplete="name"
-              autoCorrect={false}
-              autoCapitalize="words"
-            />
-            <FormTextField
-              form={form}
-              name="remarks"
-              label="Remarks"
-              placeholder="Optional"
-              Field={InlineLabelField}
-              icon="chatbox-outline"
-              enterKeyHint="done"
-            />
-            <Text variant="caption" color="textMuted" className="px-1">
-              By signing, you accept the vehicle in this condition for {mission.clientOrgName}.
-            </Text>
-          </SigningLayout>
-        </FormScreen>
-      )}
+    <SigningPages
+      mission={mission}
+      statement={statement}
+      role="recipient"
+      pad={{ value: field.value, onChange: field.onChange, error: fieldState.error?.message }}
+      submitButton={<SubmitButton form={form} submitLabel="Confirm delivery" />}
+    >
+      <FormTextField
+        {...fieldProps}
+        {...SIGNER_FIELDS.signerName}
+        name="signerName"
+        nextName="signerEmail"
+        autoComplete="name"
+      />
+      <FormTextField
+        {...fieldProps}
+        {...SIGNER_FIELDS.signerEmail}
+        name="signerEmail"
+        nextName="remarks"
+        autoComplete="email"
+      />
+      <FormTextField
+        {...fieldProps}
+        {...SIGNER_FIELDS.remarks}
+        name="remarks"
+        enterKeyHint="done"
+      />
+    </SigningPages>
+  );
+}
+
+export function SignDeliveryScreen({ route }: ScreenProps<'SignDelivery'>) {
+  const result = useMissionDetail(route.params.missionId);
+  return (
+    <QueryScreen title="Check the car" subject="this delivery" result={result}>
+      {(detail) => <RemoteSigningForm {...detail} />}
     </QueryScreen>
   );
 }

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import type { RouteParams } from '@/src/navigation/Stack';
-import { buildInspection, buildMission, buildPhoto, buildVehicle } from '@/test/support/builders';
+import {
+  buildInspection,
+  buildMission,
+  buildPhoto,
+  buildSignature,
+  buildVehicle,
+} from '@/test/support/builders';
 import type { DocumentsByCollection } from '@/test/support/fakes/createMemoryDatabase';
+import { buildStatusChange } from '@/test/support/missionBuilders';
 import {
   buildDamagePhoto,
   buildDeliveredDocuments,
@@ -106,7 +113,13 @@ describe('comparison', () => {
 
     await openInspections('compare', documents);
 
-    expect(screen.getByText('Keys: 2 at departure, 1 at arrival')).toBeOnTheScreen();
+    expect(screen.getByText('1 key lost')).toBeOnTheScreen();
+  });
+
+  test('it offers the report beside new damage', async () => {
+    await openInspections('compare', damagedOnTheWay);
+
+    expect(screen.getByRole('button', { name: 'Share condition report' })).toBeOnTheScreen();
   });
 
   test('it waits until the arrival inspection is locked', async () => {
@@ -132,8 +145,48 @@ describe('viewer', () => {
   test('a close-up shows its damage note', async () => {
     await openInspections('compare', damagedOnTheWay);
 
-    await pressControl('View new damage');
+    await pressControl(/Minor scratch/);
 
     expect(await screen.findByText('About 15 cm, paint only.')).toBeOnTheScreen();
+  });
+});
+
+describe('a mission that was reassigned while its first driver was offline', () => {
+  async function openDetail() {
+    const mission = buildMission({
+      driverId: 'driver-2',
+      driverName: 'Sofia Ricci',
+      driverIds: ['driver-1', 'driver-2'],
+      statusHistory: [buildStatusChange()],
+    });
+    const documents = {
+      missions: [mission],
+      inspections: [departure, arrival].map((inspection) => ({ ...inspection, completedAt: 1 })),
+      signatures: [buildSignature({ role: 'recipient', remarks: 'Deep dent on the boot' })],
+    };
+    await renderApp({ signedInAs: MEMBERS.dispatcher, documents });
+    await openRoute('MissionDetail', { missionId: mission.id });
+    await pressControl('Inspections', 'radio');
+  }
+
+  test('shows the dispatcher that driver’s inspections under their name', async () => {
+    await openDetail();
+
+    expect(await screen.findByText('Recorded by Tomas Verbeke')).toBeOnTheScreen();
+  });
+
+  test('opens that driver’s inspection', async () => {
+    await openDetail();
+
+    await pressControl(/^Arrival inspection/);
+
+    expect(await screen.findByText('50,125 km')).toBeOnTheScreen();
+  });
+
+  test('shows the signature that the driver collected, with its remarks', async () => {
+    await openDetail();
+
+    expect(await screen.findByText(/collected by Tomas Verbeke \(replaced\)/)).toBeOnTheScreen();
+    expect(screen.getByText('Deep dent on the boot')).toBeOnTheScreen();
   });
 });

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import {
-  getVehicleCondition,
+  focusOnDriver,
+  getConditionStatement,
   getVehicleName,
   INSPECTION_KIND_LABELS,
   type InspectionKind,
 } from '@/domain';
 import { ComparisonView } from '@/src/components/inspection/condition/ComparisonView';
 import { InspectionView } from '@/src/components/inspection/condition/InspectionView';
-import { usePhotoViewer } from '@/src/components/inspection/photos/usePhotoViewer';
 import { useShareReport } from '@/src/components/mission/useShareReport';
 import {
   ActionBar,
@@ -26,38 +26,42 @@ const TAB_OPTIONS = toOptions({ ...INSPECTION_KIND_LABELS, compare: 'Compare' })
 
 interface InspectionTabsProps extends MissionDetail {
   initialTab: InspectionKind | 'compare';
+  /** Shows the inspections of this replaced driver, which the report does not include. */
+  driverId?: string;
 }
 
-function InspectionTabs({ mission, records, initialTab }: InspectionTabsProps) {
+function InspectionTabs({ records, initialTab, driverId, ...props }: InspectionTabsProps) {
   const [tab, setTab] = useState(initialTab);
-  const openPhotos = usePhotoViewer();
+  const mission = driverId ? focusOnDriver(props.mission, records, driverId) : props.mission;
   const shareReport = useShareReport(mission);
   const { vehicle } = mission;
-  const condition = getVehicleCondition(mission, records);
-  const newDamagePhotos = condition.damages.flatMap(({ isNew, photos }) => (isNew ? photos : []));
-  const mainAction =
-    tab === 'compare' && newDamagePhotos.length > 0 ? (
-      <Button label="View new damage" icon="search" onPress={() => openPhotos(newDamagePhotos)} />
-    ) : (
-      shareReport && <Button {...shareReport} />
-    );
 
   return (
     <Screen
       header={
         <NavHeader
           title="Inspections"
-          subtitle={getVehicleName(vehicle)}
+          subtitle={driverId ? `By ${mission.driverName}` : getVehicleName(vehicle)}
           badge={<PlateBadge vehicle={vehicle} />}
         />
       }
-      footer={mainAction && <ActionBar>{mainAction}</ActionBar>}
+      footer={
+        shareReport &&
+        !driverId && (
+          <ActionBar>
+            <Button {...shareReport} />
+          </ActionBar>
+        )
+      }
     >
       <SegmentedControl label="Inspection" options={TAB_OPTIONS} value={tab} onChange={setTab} />
       {tab === 'compare' ? (
-        <ComparisonView condition={condition} vehicle={vehicle} />
+        <ComparisonView
+          mission={mission}
+          statement={getConditionStatement(mission, records, 'arrival')}
+        />
       ) : (
-        <InspectionView kind={tab} condition={condition} vehicle={vehicle} />
+        <InspectionView kind={tab} mission={mission} records={records} />
       )}
     </Screen>
   );
@@ -67,7 +71,7 @@ export function InspectionsScreen({ route }: ScreenProps<'Inspections'>) {
   const result = useMissionDetail(route.params.missionId);
   return (
     <QueryScreen title="Inspections" subject="the inspections" result={result}>
-      {(detail) => <InspectionTabs {...detail} initialTab={route.params.initialTab} />}
+      {(detail) => <InspectionTabs {...detail} {...route.params} />}
     </QueryScreen>
   );
 }

@@ -3,9 +3,7 @@ import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import {
   DAMAGE_ZONE_LABELS,
   describeDamage,
-  getInspectionId,
-  INSPECTION_KIND_LABELS,
-  inspectionKindSchema,
+  findInspectionName,
   PHOTO_ANGLE_LABELS,
   type Photo,
 } from '@/domain';
@@ -15,18 +13,13 @@ import type { Size } from '@/src/components/inspection/photos/zoom';
 import { ActionBar, Button, IconText, NavHeader, Notice, Screen, Text } from '@/src/components/ui';
 import { formatDate, formatTime } from '@/src/formatting/dates';
 import { useDocument } from '@/src/hooks/data/documentHooks';
+import { useDistanceUnit } from '@/src/hooks/useSession';
 import type { ScreenProps } from '@/src/navigation/Stack';
 import { queryMission } from '@/src/store/queries/missionQueries';
 
-function getInspectionName({ missionId, ownerId, inspectionId }: Photo): string | undefined {
-  const kind = inspectionKindSchema.options.find(
-    (candidate) => getInspectionId(missionId, candidate, ownerId) === inspectionId,
-  );
-  return kind && `${INSPECTION_KIND_LABELS[kind]} inspection`;
-}
-
 function PhotoCaption({ photo }: { photo: Photo }) {
   const mission = useDocument(queryMission(photo.missionId)).data;
+  const distanceUnit = useDistanceUnit();
   const { damage, takenAt } = photo;
   return (
     <View className="gap-2">
@@ -41,7 +34,10 @@ function PhotoCaption({ photo }: { photo: Photo }) {
         </ScrollView>
       )}
       <IconText icon="time-outline" text={`${formatDate(takenAt)}, ${formatTime(takenAt)}`} />
-      <IconText icon="location-outline" text={describePhotoLocation(photo, mission)} />
+      <IconText
+        icon="location-outline"
+        text={describePhotoLocation(photo, mission, distanceUnit)}
+      />
     </View>
   );
 }
@@ -63,7 +59,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
       header={
         <NavHeader
           title={PHOTO_ANGLE_LABELS[photo.angle]}
-          subtitle={getInspectionName(photo)}
+          subtitle={findInspectionName(photo)}
           backAction="close"
           trailing={
             <Text variant="labelStrong" color="textSecondary" aria-live="polite">

@@ -15,21 +15,70 @@ function renderWithScratch(kind: InspectionKind) {
   });
 }
 
-async function describeCrack() {
+async function describeCrack(zoneLabel = 'Windscreen') {
   await pressControl('Add damage');
   await pressControl('Or choose the part from a list');
-  await pressControl('Windscreen', 'radio');
+  await pressControl(zoneLabel, 'radio');
   await pressControl('Crack', 'radio');
   await pressControl('Severe', 'radio');
 }
 
-test('a tap on the checklist’s diagram starts damage in that zone', async () => {
-  await renderStep('departureInspection');
+/** `x` and `y` are in the diagram's view box. */
+async function tapDiagram(x: number, y: number) {
   const diagram = await screen.findByLabelText('Car diagram');
+  fireEvent(diagram, 'responderRelease', { nativeEvent: { locationX: x, locationY: y } });
+}
 
-  fireEvent(diagram, 'responderRelease', { nativeEvent: { locationX: 30, locationY: 250 } });
+test.each([
+  ['Left rear door', 30, 250],
+  ['Left front wheel', 24, 83],
+])('a tap on the checklist’s diagram starts damage on the %s', async (zoneLabel, x, y) => {
+  await renderStep('departureInspection');
 
-  expect(await screen.findByText('Left rear door')).toBeOnTheScreen();
+  await tapDiagram(x, y);
+
+  expect(await screen.findByText(zoneLabel)).toBeOnTheScreen();
+});
+
+test('a tap elsewhere starts a new damage and leaves the draft in its zone', async () => {
+  await renderStep('departureInspection');
+  await tapDiagram(100, 70);
+  await pressControl('Close');
+  await tapDiagram(30, 250);
+
+  await pressControl('Close');
+
+  const rows = await screen.findAllByRole('button', { name: /Unfinished damage/ });
+  expect(rows).toHaveLength(2);
+  expect(rows[0]).toHaveTextContent(/Bonnet/);
+});
+
+test('a tap on a marker opens its damage', async () => {
+  await renderWithScratch('departure');
+
+  await tapDiagram(30, 250);
+
+  expect(await screen.findByText('Edit damage')).toBeOnTheScreen();
+});
+
+test('an edit that was closed unsaved is marked on its row', async () => {
+  await renderWithScratch('departure');
+  await pressControl(/Minor scratch/);
+  await pressControl('Severe', 'radio');
+
+  await pressControl('Close');
+
+  expect(await screen.findByRole('button', { name: /Minor scratch/ })).toHaveTextContent(/Draft/);
+});
+
+test('damage to the interior is chosen from the list', async () => {
+  await renderStep('departureInspection');
+  await describeCrack('Interior');
+  await addFormPhoto();
+
+  await pressControl('Save damage');
+
+  expect(await screen.findByRole('button', { name: /Severe crack/ })).toHaveTextContent(/Interior/);
 });
 
 test('damage needs a close-up', async () => {

@@ -91,3 +91,9 @@ test('a camera that fails to start can be tried again', async () => {
 
   expect(screen.getByTestId('camera')).toBeOnTheScreen();
 });
+
+test('the preview has the sensor’s 3:4 shape, to which iOS crops the photo', async () => {
+  await renderCamera();
+
+  expect(await screen.findByTestId('camera-preview')).toHaveStyle({ aspectRatio: 3 / 4 });
+});

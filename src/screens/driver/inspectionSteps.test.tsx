@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { CHECKLIST_ANGLES, type Inspection, type MissionEvent } from '@/domain';
 import { buildInspection, buildMission, buildRequiredPhotos } from '@/test/support/builders';
-import { renderStep, tapLevelSlider } from '@/test/support/driverScreens';
+import { readServerDocuments, renderStep, tapLevelSlider } from '@/test/support/driverScreens';
 import { fillField, pressControl } from '@/test/support/renderApp';
 
 /** Opens an arrival inspection that has its required photos. The departure reading is 50,000 km. */
@@ -90,7 +90,7 @@ test('the dispatcher’s correction of the departure reading counts', async () =
 
   await pressControl('Complete inspection');
 
-  expect(screen.getByText('125 km')).toBeOnTheScreen();
+  expect(screen.getByText('+125 km')).toBeOnTheScreen();
 });
 
 test('the summary warns about damage that is still a draft', async () => {
@@ -101,5 +101,59 @@ test('the summary warns about damage that is still a draft', async () => {
 
   await pressControl('Complete inspection');
 
-  expect(screen.getByText('One damage is still a draft')).toBeOnTheScreen();
+  expect(screen.getByText('You haven’t finished a new damage')).toBeOnTheScreen();
+});
+
+test('the summary names a key that is missing since the departure', async () => {
+  const inspection = buildInspection({ kind: 'arrival', keyCount: 1 });
+  const inspections = [buildInspection({ keyCount: 2 }), inspection];
+  await renderStep('arrivalInspection', {
+    documents: { inspections, photos: buildRequiredPhotos(inspection) },
+  });
+
+  await pressControl('Complete inspection');
+
+  expect(screen.getByText('1 key lost')).toBeOnTheScreen();
+});
+
+test('the summary offers keys and papers that were not checked', async () => {
+  await renderArrival();
+
+  await pressControl('Complete inspection');
+
+  const sheet = within(screen.getByLabelText('Is this right?'));
+  expect(sheet.getByLabelText('Keys')).toBeOnTheScreen();
+});
+
+test('a reading below the departure’s tells the driver to ask dispatch', async () => {
+  await renderArrival({ odometerKm: 49_900 });
+
+  await pressControl('Complete inspection');
+
+  expect(screen.getByText(/^Ask dispatch to correct it/)).toBeOnTheScreen();
+});
+
+test('photos that were marked as failed must be retaken', async () => {
+  const inspection = buildInspection();
+  const photos = buildRequiredPhotos(inspection, { uploadState: 'failed' });
+
+  await renderStep('departureInspection', { documents: { inspections: [inspection], photos } });
+
+  expect(await screen.findByText('Retake 9 photos')).toBeOnTheScreen();
+  expect(screen.getByText('0 of 8')).toBeOnTheScreen();
+});
+
+test('switching the unit at departure reads the typed number as miles', async () => {
+  const services = await renderStep('departureInspection');
+  await fillField('Odometer', '31,200');
+
+  await pressControl('mi', 'radio');
+
+  await waitFor(
+    () =>
+      expect(readServerDocuments(services, 'inspections')).toMatchObject([
+        { odometerKm: 50_212, odometerUnit: 'mi' },
+      ]),
+    { timeout: 10_000 },
+  );
 });

@@ -19,6 +19,7 @@ import { queueRecordChanges, type DriverThunk, type RecordChange } from './queue
 
 const EMPTY_READINGS = {
   odometerKm: null,
+  odometerUnit: null,
   fuelPercent: null,
   keyCount: null,
   hasPapers: null,

@@ -77,6 +77,19 @@ it.each<[CallerKind, CallerKind[]]>([
   expect(await listDownloaders(getPhotoKey(photo, 'thumbnail'))).toEqual(expectedReaders);
 });
 
+it('serves a problem’s photo to no client', async () => {
+  const photo = await storeUploadedPhoto(mission, callers.users.driver, { angle: 'problem' });
+
+  expect(await listDownloaders(getPhotoKey(photo))).toEqual(['dispatcher', 'driver']);
+});
+
+it('serves a version 1 report, which prints problem notes, to nobody', async () => {
+  const key = `missions/${mission.id}/condition-report.pdf`;
+  await serverMediaStore.put(key, Buffer.from('%PDF-1.3'));
+
+  expect(await listDownloaders(key)).toEqual([]);
+});
+
 it('serves the condition report only to those who read every photo', async () => {
   const key = getConditionReportKey(mission.id);
   await serverMediaStore.put(key, Buffer.from('%PDF-1.3'));

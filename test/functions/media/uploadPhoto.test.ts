@@ -80,6 +80,15 @@ describe('an accepted upload', () => {
 });
 
 describe('different bytes for one photo', () => {
+  it('are refused for a pending photo whose document holds a hash', async () => {
+    const sha256 = getSha256(readSamplePhoto('front'));
+    const photo = await storePhoto(mission, company.driver, { sha256 });
+
+    const upload = uploadSample(company.driver, photo, 'rear');
+
+    await expect(upload).rejects.toMatchObject({ code: 'media_conflict' });
+  });
+
   it('are refused after the first upload', async () => {
     const photo = await storeUploadedPhoto(mission, company.driver);
 

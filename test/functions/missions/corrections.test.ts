@@ -47,6 +47,30 @@ describe('correctOdometer', () => {
     ]);
   });
 
+  test('stores a retry with another reading in place of its first attempt', async () => {
+    const mission = await storeMistypedMission();
+    const input = {
+      ...createEventIds(mission),
+      inspectionKind: 'departure',
+      reason: 'Mistyped.',
+    } as const;
+    await company.dispatcher.call('correctOdometer', {
+      ...input,
+      attemptNumber: 1,
+      odometerKm: 5000,
+    });
+
+    await company.dispatcher.call('correctOdometer', {
+      ...input,
+      attemptNumber: 2,
+      odometerKm: 50_000,
+    });
+
+    expect(await readEvents(mission)).toMatchObject([
+      { previousOdometerKm: 500_000, odometerKm: 50_000 },
+    ]);
+  });
+
   test('leaves the locked inspection unchanged', async () => {
     const mission = await storeMistypedMission();
 

@@ -26,7 +26,10 @@ function getDamageRow(damage: NumberedDamage): TableCell[] {
   ];
 }
 
-export function drawDamage(document: PdfDocument, { damages }: ConditionReport): void {
+export function drawDamage(
+  document: PdfDocument,
+  { statement: { damages } }: ConditionReport,
+): void {
   drawHeading(document, 'Damage', DIAGRAM_HEIGHT);
   drawDamageDiagram(document, damages);
   document.y += DIAGRAM_GAP;

@@ -1,36 +1,38 @@
-import { formatCoordinates, type Photo } from '@/domain';
+import type { Photo } from '@/domain';
 import { BRAND_COLORS } from '@/functions/src/common/brand';
-import { formatDateTime } from '@/functions/src/common/formatDateTime';
 import { getColumnBox, reserveSpace, type PdfDocument } from '@/functions/src/pdf/pageLayout';
-import { drawText, type TextRun } from '@/functions/src/pdf/pdfText';
+import { drawHeading, drawText, type TextRun } from '@/functions/src/pdf/pdfText';
 import type { PhotoSlot } from '../conditionReport';
 import type { ReportImages } from '../loadReportImages';
+import { getClockWarning } from './reportText';
 
 const COLUMN_COUNT = 2;
 const FRAME_HEIGHT = (getColumnBox(0, COLUMN_COUNT).width * 3) / 4;
-const CAPTION = { gap: 6, height: 38 };
+const CAPTION = { gap: 6, height: 42 };
 
-export const PHOTO_ROW_HEIGHT = FRAME_HEIGHT + CAPTION.gap + CAPTION.height;
+const PHOTO_ROW_HEIGHT = FRAME_HEIGHT + CAPTION.gap + CAPTION.height;
 
 export function describeMissingFile(photo: Photo | undefined): string {
   if (!photo) return 'No photo';
   return photo.uploadState === 'failed' ? 'Never uploaded: marked as failed' : 'Not uploaded yet';
 }
 
-function getCaption({ label, photo }: PhotoSlot, timeZone: string): TextRun[] {
-  const title: TextRun = { text: label, style: 'strong' };
-  if (!photo) return [title];
-  const { lat, lng, takenAt } = photo;
-  const position = lat === null || lng === null ? 'No position' : formatCoordinates({ lat, lng });
-  return [title, { text: `${formatDateTime(takenAt, timeZone)} · ${position}`, style: 'caption' }];
+function getCaption({ label, time, positionText }: PhotoSlot): TextRun[] {
+  return [
+    { text: label, style: 'strong' },
+    { text: [time?.text, positionText].filter(Boolean).join(' · '), style: 'caption' },
+    ...getClockWarning(time),
+  ];
 }
 
-/** Draws `slots` two to a row. A photo is fitted into its frame, never cropped. */
+/** Draws `slots` under `heading`, two to a row. A photo is fitted into its frame, never cropped. */
 export function drawPhotoGrid(
   document: PdfDocument,
+  heading: string,
   slots: readonly PhotoSlot[],
-  { images, timeZone }: { images: ReportImages; timeZone: string },
+  images: ReportImages,
 ): void {
+  if (slots.length > 0) drawHeading(document, heading, PHOTO_ROW_HEIGHT);
   for (let startIndex = 0; startIndex < slots.length; startIndex += COLUMN_COUNT) {
     reserveSpace(document, PHOTO_ROW_HEIGHT);
     const { y } = document;
@@ -55,7 +57,7 @@ export function drawPhotoGrid(
         drawText(document, [notice], { x, y: y + FRAME_HEIGHT / 2 - 6, width, align: 'center' });
       }
       document.restore();
-      drawText(document, getCaption(slot, timeZone), {
+      drawText(document, getCaption(slot), {
         x,
         y: y + FRAME_HEIGHT + CAPTION.gap,
         width,

@@ -1,12 +1,16 @@
-import { getEnergyLevelLabel, type InspectionDetails } from '@/domain';
-import { DOCUMENT_LOCALE } from '@/functions/src/common/formatDateTime';
+import {
+  formatDistance,
+  STATEMENT_LOCALE,
+  type ConditionReading,
+  type ConditionStatement,
+  type InspectionKind,
+} from '@/domain';
 import { drawTable, type TableCell, type TableColumn } from '@/functions/src/pdf/drawTable';
 import type { PdfDocument } from '@/functions/src/pdf/pageLayout';
 import { drawHeading } from '@/functions/src/pdf/pdfText';
 import type { ConditionReport } from '../conditionReport';
-import { drawNote } from './drawNote';
-
-type Reading<Value> = Value | null | undefined;
+import { SEVERITY_COLORS } from './drawSummary';
+import { drawNote } from './reportText';
 
 const NOT_RECORDED = '–';
 
@@ -17,63 +21,46 @@ const COLUMNS: TableColumn[] = [
   { title: 'Change', widthFraction: 0.22, align: 'right' },
 ];
 
-function formatQuantity(value: Reading<number>, unit: string): string {
-  return typeof value === 'number' ? value.toLocaleString(DOCUMENT_LOCALE) + unit : NOT_RECORDED;
-}
-
-function formatChange(
-  departure: Reading<number>,
-  arrival: Reading<number>,
-  unit: string,
+function getValueCell(
+  statement: ConditionStatement,
+  reading: ConditionReading,
+  kind: InspectionKind,
 ): TableCell {
-  if (typeof departure !== 'number' || typeof arrival !== 'number') return NOT_RECORDED;
-  if (arrival === departure) return 'None';
-  const change = (arrival - departure).toLocaleString(DOCUMENT_LOCALE, { signDisplay: 'always' });
-  return [{ text: change + unit, style: 'strong' }];
-}
-
-function getQuantityCells(departure: Reading<number>, arrival: Reading<number>, unit = '') {
-  const values = [departure, arrival].map((value) => formatQuantity(value, unit));
-  return [...values, formatChange(departure, arrival, unit)];
-}
-
-function formatPresence(isPresent: Reading<boolean>): string {
-  if (typeof isPresent !== 'boolean') return NOT_RECORDED;
-  return isPresent ? 'Present' : 'Absent';
-}
-
-function getPresenceCells(departure: Reading<boolean>, arrival: Reading<boolean>): TableCell[] {
-  const values = [departure, arrival].map(formatPresence);
-  if (values.includes(NOT_RECORDED)) return [...values, NOT_RECORDED];
-  if (departure === arrival) return [...values, 'None'];
-  return [...values, arrival ? 'Added' : [{ text: 'Missing', style: 'strong', color: 'danger' }]];
-}
-
-function getOdometerCell(inspection: InspectionDetails | null): TableCell {
-  const text = formatQuantity(inspection?.odometerKm, ' km');
-  if (inspection?.odometerKm === inspection?.enteredOdometerKm) return text;
-  const correction = `Corrected from ${formatQuantity(inspection?.enteredOdometerKm, ' km')}`;
+  const text = reading[`${kind}Text`] ?? NOT_RECORDED;
+  const { odometerKm, enteredOdometerKm = null } = statement[kind] ?? {};
+  if (
+    reading.item !== 'odometer' ||
+    enteredOdometerKm === null ||
+    enteredOdometerKm === odometerKm
+  ) {
+    return text;
+  }
+  const enteredText = formatDistance(enteredOdometerKm, statement.odometerUnit, STATEMENT_LOCALE);
   return [
     { text, style: 'body' },
-    { text: correction, style: 'caption', color: 'warning' },
+    { text: `Corrected from ${enteredText}`, style: 'caption', color: 'warning' },
   ];
 }
 
-export function drawReadings(document: PdfDocument, report: ConditionReport): void {
-  const { departure, arrival } = report.inspections;
-  const odometerChange = formatChange(departure?.odometerKm, arrival?.odometerKm, ' km');
-  const energyLabel = getEnergyLevelLabel(report.mission.vehicle);
-  const rows = [
-    ['Odometer', getOdometerCell(departure), getOdometerCell(arrival), odometerChange],
-    [energyLabel, ...getQuantityCells(departure?.fuelPercent, arrival?.fuelPercent, '%')],
-    ['Keys', ...getQuantityCells(departure?.keyCount, arrival?.keyCount)],
-    ['Papers', ...getPresenceCells(departure?.hasPapers, arrival?.hasPapers)],
-    ['Charging cable', ...getPresenceCells(departure?.hasChargingCable, arrival?.hasChargingCable)],
-  ];
-  const recordedRows = rows.filter(([, ...cells]) => cells.some((cell) => cell !== NOT_RECORDED));
+function getChangeCell({
+  changeText,
+  departureText,
+  arrivalText,
+  finding,
+}: ConditionReading): TableCell {
+  if (changeText === null) return departureText && arrivalText ? 'None' : NOT_RECORDED;
+  const color = finding ? SEVERITY_COLORS[finding.severity] : undefined;
+  return [{ text: changeText, style: 'strong', color }];
+}
 
+export function drawReadings(document: PdfDocument, { statement }: ConditionReport): void {
+  const rows = statement.readings.map((reading) => [
+    reading.label,
+    getValueCell(statement, reading, 'departure'),
+    getValueCell(statement, reading, 'arrival'),
+    getChangeCell(reading),
+  ]);
   drawHeading(document, 'Readings');
-  drawTable(document, COLUMNS, recordedRows);
-  drawNote(document, 'Notes at departure', departure?.notes);
-  drawNote(document, 'Notes at arrival', arrival?.notes);
+  drawTable(document, COLUMNS, rows);
+  for (const { label, text } of statement.notes) drawNote(document, label.toUpperCase(), text);
 }

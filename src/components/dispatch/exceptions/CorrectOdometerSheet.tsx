@@ -2,30 +2,35 @@ import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import {
   createParsedTextSchema,
+  formatDistance,
   getOdometerKm,
+  getOdometerUnit,
   INSPECTION_KIND_LABELS,
   inspectionKindSchema,
   parseOdometerKm,
   reasonSchema,
+  type DistanceUnit,
 } from '@/domain';
 import {
   FormSheet,
   FormTextField,
   SegmentedControl,
+  Text,
   toOptions,
   useAppForm,
   useOverlays,
 } from '@/src/components/ui';
-import { formatKilometers } from '@/src/formatting/formatKilometers';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import type { MissionDetail } from '@/src/hooks/useMissionDetail';
 import { useStableId } from '@/src/hooks/useServices';
 
-const correctionSchema = z.object({
-  inspectionKind: inspectionKindSchema,
-  odometerKm: createParsedTextSchema(parseOdometerKm),
-  reason: reasonSchema,
-});
+function createCorrectionSchema(unit: DistanceUnit) {
+  return z.object({
+    inspectionKind: inspectionKindSchema,
+    odometerKm: createParsedTextSchema((text) => parseOdometerKm(text, unit)),
+    reason: reasonSchema,
+  });
+}
 
 export function CorrectOdometerSheet({
   mission,
@@ -35,8 +40,9 @@ export function CorrectOdometerSheet({
   const { showSuccess } = useOverlays();
   const correctOdometer = useCallable('correctOdometer');
   const eventId = useStableId();
+  const unit = getOdometerUnit(mission, records.inspections);
   const form = useAppForm({
-    schema: correctionSchema,
+    schema: createCorrectionSchema(unit),
     defaultValues: { inspectionKind: 'departure', odometerKm: '', reason: '' },
     onSubmit: async (correction) => {
       await correctOdometer({ ...correction, missionId: mission.id, eventId });
@@ -73,7 +79,8 @@ export function CorrectOdometerSheet({
         label="Correct reading"
         icon="speedometer-outline"
         inputMode="numeric"
-        hint={`Recorded at ${kind}: ${formatKilometers(recordedKm)}`}
+        trailing={<Text color="textMuted">{unit}</Text>}
+        hint={`Recorded at ${kind}: ${formatDistance(recordedKm, unit)}`}
       />
       <FormTextField
         form={form}

@@ -1,6 +1,12 @@
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
-import { formatCount, PHOTO_ANGLE_LABELS, reasonSchema, type Photo } from '@/domain';
+import {
+  findInspectionName,
+  formatCount,
+  PHOTO_ANGLE_LABELS,
+  reasonSchema,
+  type Photo,
+} from '@/domain';
 import {
   FieldError,
   FormSheet,
@@ -69,14 +75,16 @@ export function MarkPhotosFailedSheet({
       <Section title="Waiting to upload" count={pendingPhotos.length}>
         <FieldError message={fieldState.error?.message} />
         <ListCard>
-          {pendingPhotos.map(({ id, angle, takenAt }) => (
+          {pendingPhotos.map((photo) => (
             <SwitchRow
-              key={id}
-              title={PHOTO_ANGLE_LABELS[angle]}
-              subtitle={formatDateTime(takenAt)}
-              isOn={photoIds.includes(id)}
+              key={photo.id}
+              title={PHOTO_ANGLE_LABELS[photo.angle]}
+              subtitle={[findInspectionName(photo), formatDateTime(photo.takenAt)]
+                .filter(Boolean)
+                .join(' · ')}
+              isOn={photoIds.includes(photo.id)}
               onChange={(isOn) =>
-                onChange(isOn ? [...photoIds, id] : photoIds.filter((otherId) => otherId !== id))
+                onChange(isOn ? [...photoIds, photo.id] : photoIds.filter((id) => id !== photo.id))
               }
             />
           ))}

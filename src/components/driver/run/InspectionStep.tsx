@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import type { InspectionKind, Mission, MissionRecords } from '@/domain';
+import { MAX_NOTE_LENGTH, type InspectionKind, type Mission, type MissionRecords } from '@/domain';
 import { CameraDeniedNotice } from '@/src/components/inspection/camera/cameraPermission';
 import { DamageSection } from '@/src/components/inspection/checklist/DamageSection';
 import { EnergyLevelField } from '@/src/components/inspection/checklist/EnergyLevelField';
+import { EquipmentFields } from '@/src/components/inspection/checklist/EquipmentFields';
 import { getChecklist } from '@/src/components/inspection/checklist/getChecklist';
 import { InspectionActionBar } from '@/src/components/inspection/checklist/InspectionActionBar';
 import { OdometerField } from '@/src/components/inspection/checklist/OdometerField';
-import { OptionalFields } from '@/src/components/inspection/checklist/OptionalFields';
 import { PhotoChecklist } from '@/src/components/inspection/checklist/PhotoChecklist';
-import { ScreenBody, useDriverAction } from '@/src/components/ui';
+import { useDamageList } from '@/src/components/inspection/checklist/useDamageList';
+import { InlineLabelField, ScreenBody, useDriverAction } from '@/src/components/ui';
 import { usePositionWatch } from '@/src/hooks/driver/usePositionWatch';
 import { updateInspection } from '@/src/sync/actions';
 import type { InspectionReadings } from '@/src/sync/actions/inspectionActions';
@@ -27,6 +28,7 @@ export function InspectionStep({ mission, records, kind }: InspectionStepProps) 
   usePositionWatch();
 
   const checklist = getChecklist(mission, records, kind);
+  const damageList = useDamageList(checklist);
   const { inspection } = checklist;
 
   function saveReadings(readings: Partial<InspectionReadings>) {
@@ -45,11 +47,15 @@ export function InspectionStep({ mission, records, kind }: InspectionStepProps) 
     >
       <CameraDeniedNotice />
       <View className="gap-2">
-        <PhotoChecklist checklist={checklist} shouldShowErrors={shouldShowErrors} />
+        <PhotoChecklist
+          checklist={checklist}
+          damageList={damageList}
+          shouldShowErrors={shouldShowErrors}
+        />
         <OdometerField
           checklist={checklist}
           shouldShowErrors={shouldShowErrors}
-          onChange={(odometerKm) => saveReadings({ odometerKm })}
+          onChange={saveReadings}
         />
         <EnergyLevelField
           vehicle={mission.vehicle}
@@ -57,9 +63,18 @@ export function InspectionStep({ mission, records, kind }: InspectionStepProps) 
           shouldShowErrors={shouldShowErrors}
           onChange={saveReadings}
         />
-        <DamageSection checklist={checklist} />
+        <DamageSection damageList={damageList} />
+        <EquipmentFields checklist={checklist} />
+        <InlineLabelField
+          label="Notes"
+          placeholder="Anything else about its condition"
+          icon="create-outline"
+          multiline
+          maxLength={MAX_NOTE_LENGTH}
+          value={inspection?.notes ?? ''}
+          onChangeText={(notes) => saveReadings({ notes })}
+        />
       </View>
-      <OptionalFields checklist={checklist} onChange={saveReadings} />
     </ScreenBody>
   );
 }

@@ -1,23 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
-import { findSignature, STEPS, type Mission, type MissionRecords } from '@/domain';
-import { ConditionSummary } from '@/src/components/inspection/condition/ConditionSummary';
+import {
+  findSignature,
+  getConditionStatement,
+  getSigningSentence,
+  STEPS,
+  type Mission,
+  type MissionRecords,
+} from '@/domain';
+import { ConditionReview } from '@/src/components/inspection/condition/ConditionReview';
+import { usePhotoViewer } from '@/src/components/inspection/photos/usePhotoViewer';
 import { SignatureList } from '@/src/components/inspection/signature/SignatureList';
-import { SignaturePad } from '@/src/components/inspection/signature/SignaturePad';
 import { SigningLayout } from '@/src/components/inspection/signature/SigningLayout';
-import { ActionBar, Button, Notice, ScreenBody, Text, useDriverAction } from '@/src/components/ui';
+import { ActionBar, Button, Notice, ScreenBody, useDriverAction } from '@/src/components/ui';
+import { useHasDraft } from '@/src/hooks/driver/useDraft';
 import { useActiveRole } from '@/src/hooks/useSession';
 import { setMissionStep } from '@/src/sync/actions';
-import { useSignatureForm } from '../handover/useSignatureForm';
+import { getSignatureDraftKey, useSignatureForm } from '../handover/useSignatureForm';
 import { StepIntro } from '../Stepper';
 
-interface DriverSignatureFormProps {
+interface SignaturesStepProps {
   mission: Mission;
   records: MissionRecords;
 }
 
-function DriverSignatureForm({ mission, records }: DriverSignatureFormProps) {
+function DriverSignatureForm({ mission, records }: SignaturesStepProps) {
   const { membership } = useActiveRole();
   const form = useSignatureForm(mission.id, 'driver', membership.fullName);
+  const openPhotos = usePhotoViewer();
+  const statement = getConditionStatement(mission, records, 'arrival');
 
   return (
     <ScreenBody
@@ -28,34 +38,34 @@ function DriverSignatureForm({ mission, records }: DriverSignatureFormProps) {
         </ActionBar>
       }
     >
-      <SigningLayout pad={<SignaturePad {...form.padProps} />}>
-        <Text variant="title" role="heading">
-          You sign first
-        </Text>
-        <Text variant="label" color="textSecondary" className="-mt-2">
-          You confirm that you delivered the vehicle in this condition.
-        </Text>
-        <ConditionSummary mission={mission} records={records} />
+      <SigningLayout
+        sentence={getSigningSentence(mission, statement, 'driver')}
+        pad={{ ...form.padProps, signerName: membership.fullName }}
+      >
+        <ConditionReview mission={mission} statement={statement} onOpenPhotos={openPhotos} />
       </SigningLayout>
     </ScreenBody>
   );
 }
 
-export function SignaturesStep({
-  mission,
-  records,
-}: {
-  mission: Mission;
-  records: MissionRecords;
-}) {
+export function SignaturesStep({ mission, records }: SignaturesStepProps) {
   const navigation = useNavigation();
   const runAction = useDriverAction();
   const missionId = mission.id;
+  const hasRecipientDraft = useHasDraft(getSignatureDraftKey(missionId, 'recipient'));
   if (!findSignature(mission, records.signatures, 'driver')) {
     return <DriverSignatureForm mission={mission} records={records} />;
   }
 
   const recipientSignature = findSignature(mission, records.signatures, 'recipient');
+  const isSignedOnPhone = records.signatures.some(
+    ({ role, ownerId }) => role === 'recipient' && ownerId === mission.driverId,
+  );
+
+  function openSigning() {
+    navigation.navigate('Signing', { missionId, role: 'recipient' });
+  }
+
   return (
     <ScreenBody
       footer={
@@ -66,10 +76,7 @@ export function SignaturesStep({
               onPress={() => runAction(setMissionStep(missionId, STEPS.complete))}
             />
           ) : (
-            <Button
-              label="Hand to recipient"
-              onPress={() => navigation.navigate('RecipientSignature', { missionId })}
-            />
+            <Button label="Hand to recipient" onPress={openSigning} />
           )}
         </ActionBar>
       }
@@ -89,6 +96,23 @@ export function SignaturesStep({
         />
       )}
       <SignatureList mission={mission} signatures={records.signatures} />
+      {recipientSignature && !isSignedOnPhone && (
+        <Notice
+          color={hasRecipientDraft ? 'warning' : 'accent'}
+          icon="create-outline"
+          title={
+            hasRecipientDraft ? 'The recipient hasn’t finished signing' : 'Is someone with you?'
+          }
+          message="They can sign too. Every signature is kept, with its remarks."
+        >
+          <Button
+            label="Hand to recipient"
+            variant="secondary"
+            size="small"
+            onPress={openSigning}
+          />
+        </Notice>
+      )}
       {!recipientSignature && (
         <Notice
           color="accent"

@@ -9,6 +9,9 @@ import type { CameraHandle } from '@/src/services/CameraService';
 import type { LocalFile } from '@/src/services/storageServices';
 import { CameraOverlay } from './CameraOverlay';
 
+/** iOS crops each photo to the preview's shape, so the preview has the sensor's own. */
+const PREVIEW_STYLE = { width: '100%', aspectRatio: 3 / 4 } as const;
+
 interface ShutterButtonProps {
   isDisabled: boolean;
   onPress: () => void;
@@ -58,16 +61,20 @@ export function Viewfinder(props: ViewfinderProps) {
   });
 
   return (
-    <View className="flex-1 bg-scrim">
-      {isFocused && (
-        <CameraView
-          ref={cameraRef}
-          angle={angle}
-          isTorchOn={isTorchOn}
-          onReady={() => setIsReady(true)}
-          onError={onError}
-        />
-      )}
+    <View className="flex-1 overflow-hidden bg-scrim">
+      <View className="absolute inset-0 justify-center">
+        <View testID="camera-preview" style={PREVIEW_STYLE}>
+          {isFocused && (
+            <CameraView
+              ref={cameraRef}
+              angle={angle}
+              isTorchOn={isTorchOn}
+              onReady={() => setIsReady(true)}
+              onError={onError}
+            />
+          )}
+        </View>
+      </View>
       <View className="gap-3 bg-scrim/80 px-4 pb-3" style={{ paddingTop: insets.top + 8 }}>
         <View className="flex-row items-center gap-3">
           <IconButton icon="close" label="Close camera" onPress={() => navigation.goBack()} />

@@ -1,53 +1,61 @@
-import { useNavigation } from '@react-navigation/native';
 import { Pressable } from 'react-native';
 import { DAMAGE_ZONE_LABELS, describeDamage, type NumberedDamage } from '@/domain';
 import { Icon, ListCard, ListRow, Pill, Text } from '@/src/components/ui';
-import { useHasDraft } from '@/src/hooks/driver/useDraft';
-import { getDamageDraftKey } from '@/src/sync/outbox/draft';
 import { toDiagramMarker } from '../damage/CarDiagram';
 import { DamageMarker } from '../damage/DamageMarker';
-import { usePhotoViewer } from '../photos/usePhotoViewer';
-import type { Checklist } from './getChecklist';
+import type { DamageList } from './useDamageList';
 
-function OriginPill({ isNew }: { isNew: boolean }) {
-  return isNew ? <Pill label="New" color="danger" /> : <Pill label="At pickup" color="warning" />;
+const DRAFT_PILL = <Pill label="Draft" color="warning" icon="create-outline" />;
+
+function describeRow({ zone, photos }: NumberedDamage): string {
+  const hasCloseUp = photos.some(({ uploadState }) => uploadState !== 'failed');
+  return DAMAGE_ZONE_LABELS[zone] + (hasCloseUp ? '' : ' · Retake the close-up');
 }
 
-export function DamageSection({ checklist: { mission, kind, damages } }: { checklist: Checklist }) {
-  const navigation = useNavigation();
-  const openPhotos = usePhotoViewer();
-  const hasDraft = useHasDraft(getDamageDraftKey(mission.id, kind));
+export function DamageSection({ damageList }: { damageList: DamageList }) {
+  const { kind, damages, newDrafts, hasDraft, openDamage, startDamage } = damageList;
 
-  function openDamage({ id: damageId, isNew, photos }: NumberedDamage) {
-    const isLocked = kind === 'arrival' && !isNew;
-    if (isLocked) openPhotos(photos);
-    else navigation.navigate('Damage', { missionId: mission.id, kind, damageId });
+  function renderPill(damage: NumberedDamage) {
+    if (hasDraft(damage)) return DRAFT_PILL;
+    if (kind === 'departure') return undefined;
+    if (damage.isNew) return <Pill label="New" color="danger" />;
+    return <Pill label="At pickup" color="warning" />;
   }
 
   return (
     <>
-      {damages.length > 0 && (
+      {damages.length + newDrafts.length > 0 && (
         <ListCard>
           {damages.map((damage) => (
             <ListRow
               key={damage.id}
               title={describeDamage(damage)}
-              subtitle={DAMAGE_ZONE_LABELS[damage.zone]}
+              subtitle={describeRow(damage)}
               leading={<DamageMarker {...toDiagramMarker(damage)} />}
-              trailing={kind === 'arrival' ? <OriginPill isNew={damage.isNew} /> : undefined}
+              trailing={renderPill(damage)}
               onPress={() => openDamage(damage)}
+            />
+          ))}
+          {newDrafts.map(({ marker, zone, open }) => (
+            <ListRow
+              key={marker.number}
+              title="Unfinished damage"
+              subtitle={zone ? DAMAGE_ZONE_LABELS[zone] : 'No part chosen'}
+              leading={<DamageMarker {...marker} />}
+              trailing={DRAFT_PILL}
+              onPress={open}
             />
           ))}
         </ListCard>
       )}
       <Pressable
         role="button"
-        onPress={() => navigation.navigate('Damage', { missionId: mission.id, kind })}
-        className="min-h-14 flex-row items-center justify-center gap-2 rounded-field border border-dashed border-outline bg-card active:opacity-70"
+        onPress={() => startDamage()}
+        className="min-h-12 flex-row items-center justify-center gap-2 rounded-field border border-dashed border-outline bg-card active:opacity-70"
       >
-        <Icon name={hasDraft ? 'create-outline' : 'add'} color="accent" />
+        <Icon name="add" color="accent" />
         <Text variant="labelStrong" color="accent">
-          {hasDraft ? 'Finish damage draft' : 'Add damage'}
+          Add damage
         </Text>
       </Pressable>
     </>

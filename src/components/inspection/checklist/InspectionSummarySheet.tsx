@@ -1,36 +1,31 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { getEnergyLevelLabel } from '@/domain';
+import { useState } from 'react';
+import { formatDistance, getPlateLabel } from '@/domain';
 import {
   BottomSheet,
   Button,
-  ListCard,
   Notice,
-  PlateBadge,
-  Text,
+  Section,
+  UnfinishedDraftsNotice,
   useDriverAction,
 } from '@/src/components/ui';
-import { formatKilometers } from '@/src/formatting/formatKilometers';
-import { useHasDraft } from '@/src/hooks/driver/useDraft';
 import { useServices } from '@/src/hooks/useServices';
 import { transitionMission } from '@/src/sync/actions';
-import { getDamageDraftKey } from '@/src/sync/outbox/draft';
+import { ConditionReview } from '../condition/ConditionReview';
+import { EquipmentFields } from './EquipmentFields';
 import type { Checklist } from './getChecklist';
+import { useDamageList } from './useDamageList';
 
 const INSPECTION_KINDS = {
-  departure: { action: 'pick_up', confirmLabel: 'Confirm pickup', damageLabel: 'Damage' },
-  arrival: { action: 'deliver', confirmLabel: 'Confirm arrival', damageLabel: 'New damage' },
+  departure: { action: 'pick_up', confirmLabel: 'Confirm pickup' },
+  arrival: { action: 'deliver', confirmLabel: 'Confirm arrival' },
 } as const;
 
-function SummaryRow({ label, children }: { label: string; children: ReactNode }) {
+function hasUncheckedEquipment({ inspection, statement }: Checklist): boolean {
+  const hadCable = statement.departure?.hasChargingCable === true;
   return (
-    <View
-      accessible
-      className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-3 py-3"
-    >
-      <Text color="textMuted">{label}</Text>
-      {children}
-    </View>
+    inspection?.keyCount === null ||
+    inspection?.hasPapers === null ||
+    (hadCable && inspection?.hasChargingCable === null)
   );
 }
 
@@ -42,12 +37,13 @@ interface InspectionSummarySheetProps {
 export function InspectionSummarySheet({ checklist, onClose }: InspectionSummarySheetProps) {
   const { haptics } = useServices();
   const runAction = useDriverAction();
-  const { mission, kind, inspection, odometerKm, drivenKm, photos, damages } = checklist;
-  const { action, confirmLabel, damageLabel } = INSPECTION_KINDS[kind];
-  const damageCount = damages.filter(({ isNew }) => isNew === (kind === 'arrival')).length;
-  const hasDamageDraft = useHasDraft(getDamageDraftKey(mission.id, kind));
+  const { drafts, openDraft } = useDamageList(checklist);
+  // Decided once, so that the fields do not disappear under the driver's finger.
+  const [shouldOfferEquipment] = useState(hasUncheckedEquipment(checklist));
+  const { mission, kind, statement, drivenKm } = checklist;
+  const { action, confirmLabel } = INSPECTION_KINDS[kind];
   const isLongDistance = checklist.odometerCheck === 'needs_confirmation';
-  const distanceText = drivenKm === null ? null : formatKilometers(drivenKm);
+  const distanceText = formatDistance(drivenKm ?? 0, statement.odometerUnit);
 
   function lockInspection() {
     if (!runAction(transitionMission(mission.id, action))) return;
@@ -58,7 +54,7 @@ export function InspectionSummarySheet({ checklist, onClose }: InspectionSummary
   return (
     <BottomSheet
       title="Is this right?"
-      subtitle="You can’t change it after you confirm."
+      subtitle={`${getPlateLabel(mission.vehicle)} · You can’t change it after you confirm.`}
       onClose={onClose}
       footer={
         <Button
@@ -72,43 +68,22 @@ export function InspectionSummarySheet({ checklist, onClose }: InspectionSummary
           color="warning"
           icon="warning"
           title={`Did you really drive ${distanceText}?`}
-          message="That’s unusually far. Check the odometer before you confirm."
+          message="That’s unusually far. Check the odometer before you confirm. If the departure reading is mistyped, ask dispatch to correct it."
         />
       )}
-      {hasDamageDraft && (
-        <Notice
-          color="warning"
-          icon="create"
-          title="One damage is still a draft"
-          message="It won’t be recorded unless you go back and save it."
-        />
+      <UnfinishedDraftsNotice
+        drafts={drafts}
+        onOpen={(draft) => {
+          onClose();
+          openDraft(draft);
+        }}
+      />
+      {shouldOfferEquipment && (
+        <Section title="Did you check these?">
+          <EquipmentFields checklist={checklist} />
+        </Section>
       )}
-      <ListCard>
-        <SummaryRow label="Plate">
-          <PlateBadge vehicle={mission.vehicle} />
-        </SummaryRow>
-        {odometerKm !== null && (
-          <SummaryRow label="Odometer">
-            <Text variant="title">{formatKilometers(odometerKm)}</Text>
-          </SummaryRow>
-        )}
-        {distanceText !== null && (
-          <SummaryRow label="Driven">
-            <Text variant="bodyStrong">{distanceText}</Text>
-          </SummaryRow>
-        )}
-        <SummaryRow label={getEnergyLevelLabel(mission.vehicle)}>
-          <Text variant="bodyStrong">{`${inspection?.fuelPercent}%`}</Text>
-        </SummaryRow>
-        <SummaryRow label="Photos">
-          <Text variant="bodyStrong">{photos.length}</Text>
-        </SummaryRow>
-        <SummaryRow label={damageLabel}>
-          <Text variant="bodyStrong" color={damageCount > 0 ? 'warning' : 'text'}>
-            {damageCount > 0 ? `${damageCount} recorded` : 'None'}
-          </Text>
-        </SummaryRow>
-      </ListCard>
+      <ConditionReview mission={mission} statement={statement} />
     </BottomSheet>
   );
 }

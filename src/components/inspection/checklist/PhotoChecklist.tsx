@@ -4,20 +4,18 @@ import { View } from 'react-native';
 import {
   EXTERIOR_ANGLES,
   findAnglePhoto,
+  formatCount,
   PHOTO_ANGLE_LABELS,
   type ChecklistAngle,
-  type DiagramPosition,
   type Photo,
 } from '@/domain';
-import { BottomSheet, Button, Text } from '@/src/components/ui';
+import { BottomSheet, Button, Notice, Text } from '@/src/components/ui';
 import { formatShortDateTime } from '@/src/formatting/dates';
-import { useAppDispatch } from '@/src/hooks/useStore';
-import { updateDraft } from '@/src/sync/actions';
-import { getDamageDraftKey } from '@/src/sync/outbox/draft';
-import { CarDiagram, toDiagramMarker } from '../damage/CarDiagram';
+import { CarDiagram } from '../damage/CarDiagram';
 import { PhotoImage } from '../photos/PhotoImage';
 import type { Checklist } from './getChecklist';
 import { PhotoSlot } from './PhotoSlot';
+import type { DamageList } from './useDamageList';
 
 const LEFT_ANGLES = ['front_left', 'left', 'rear_left'] as const;
 const RIGHT_ANGLES = ['front_right', 'right', 'rear_right'] as const;
@@ -45,32 +43,14 @@ function PhotoReviewSheet({ photo, onRetake, onClose }: PhotoReviewSheetProps) {
   );
 }
 
-/** Shows the recorded damage. A tap starts a new one at that position. */
-function DamageDiagram({ checklist: { mission, kind, damages } }: { checklist: Checklist }) {
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-
-  function startDamage(position: DiagramPosition) {
-    dispatch(updateDraft(getDamageDraftKey(mission.id, kind), { position }));
-    navigation.navigate('Damage', { missionId: mission.id, kind });
-  }
-
-  return (
-    <CarDiagram
-      orientation="upright"
-      markers={damages.map(toDiagramMarker)}
-      onPressPosition={startDamage}
-    />
-  );
-}
-
 interface PhotoChecklistProps {
   checklist: Checklist;
+  damageList: DamageList;
   shouldShowErrors: boolean;
 }
 
-export function PhotoChecklist({ checklist, shouldShowErrors }: PhotoChecklistProps) {
-  const { mission, kind, photos } = checklist;
+export function PhotoChecklist({ checklist, damageList, shouldShowErrors }: PhotoChecklistProps) {
+  const { mission, kind, photos, failedPhotoCount } = checklist;
   const navigation = useNavigation();
   const [reviewedAngle, setReviewedAngle] = useState<ChecklistAngle | null>(null);
   const reviewedPhoto = reviewedAngle && findAnglePhoto(photos, reviewedAngle);
@@ -97,6 +77,14 @@ export function PhotoChecklist({ checklist, shouldShowErrors }: PhotoChecklistPr
 
   return (
     <View className="gap-2">
+      {failedPhotoCount > 0 && (
+        <Notice
+          color="warning"
+          icon="camera"
+          title={`Retake ${formatCount(failedPhotoCount, 'photo')}`}
+          message="Dispatch marked them as failed because they never uploaded. Tap an empty tile to start."
+        />
+      )}
       <View className="flex-row justify-between rounded-card border border-border bg-card px-4 py-3.5">
         <Text variant="overline" color="textMuted" className="absolute left-4 top-3">
           {`${takenCount} of ${EXTERIOR_ANGLES.length}`}
@@ -106,7 +94,11 @@ export function PhotoChecklist({ checklist, shouldShowErrors }: PhotoChecklistPr
         </View>
         <View className="w-24 gap-1.5">
           {renderSlot('front')}
-          <DamageDiagram checklist={checklist} />
+          <CarDiagram
+            orientation="upright"
+            markers={damageList.markers}
+            onPressPosition={damageList.startDamage}
+          />
           {renderSlot('rear')}
         </View>
         <View className="justify-between py-8">

@@ -1,7 +1,7 @@
 import {
   checkArrivalOdometer,
+  getConditionStatement,
   getMissingItems,
-  getVehicleCondition,
   INSPECTION_ITEMS,
   type InspectionKind,
   type Mission,
@@ -12,22 +12,28 @@ export type Checklist = ReturnType<typeof getChecklist>;
 
 /** Derives what the inspection screen shows. `inspection` is `null` until its first input. */
 export function getChecklist(mission: Mission, records: MissionRecords, kind: InspectionKind) {
-  const condition = getVehicleCondition(mission, records);
-  const inspection = condition[kind];
+  const statement = getConditionStatement(mission, records, kind);
+  const inspection = statement[kind];
   const odometerKm = inspection?.odometerKm ?? null;
-  const departureKm = kind === 'arrival' ? (condition.departure?.odometerKm ?? null) : null;
+  const departureKm = kind === 'arrival' ? (statement.departure?.odometerKm ?? null) : null;
   const hasBothReadings = departureKm !== null && odometerKm !== null;
+  const failedAnglePhotos = records.photos.filter(
+    ({ inspectionId, uploadState, damage }) =>
+      inspectionId === inspection?.id && uploadState === 'failed' && !damage,
+  );
 
   return {
     mission,
     kind,
+    statement,
     inspection,
     odometerKm,
     departureKm,
     drivenKm: hasBothReadings ? odometerKm - departureKm : null,
     odometerCheck: hasBothReadings ? checkArrivalOdometer(departureKm, odometerKm) : null,
     photos: inspection?.photos ?? [],
-    damages: condition.damages,
+    damages: statement.damages,
+    failedPhotoCount: failedAnglePhotos.length,
     missingItems: inspection ? getMissingItems(inspection, records.photos) : [...INSPECTION_ITEMS],
   };
 }

@@ -1,85 +1,41 @@
 import { View } from 'react-native';
 import {
-  getEnergyLevelLabel,
   INSPECTION_KIND_LABELS,
-  type InspectionDetails,
-  type VehicleCondition,
-  type VehicleDetails,
+  inspectionKindSchema,
+  isInspectionConfirmed,
+  PHOTO_ANGLE_LABELS,
+  type ConditionStatement,
+  type InspectionKind,
+  type Mission,
 } from '@/domain';
-import { EmptyState, Notice, Text } from '@/src/components/ui';
-import { formatShortDateTime } from '@/src/formatting/dates';
+import { EmptyState, Text } from '@/src/components/ui';
+import { PHOTO_TILE_STYLE, PhotoTile } from '../photos/PhotoTile';
 import { usePhotoViewer } from '../photos/usePhotoViewer';
-import { getPhotoPairs } from './anglePhotos';
-import { describeEquipmentChanges } from './inspectionReadings';
-import { NewDamageSummary } from './NewDamageSummary';
-import { PhotoPairRow } from './PhotoPairRow';
+import { getPhotoPairs, type PhotoPair } from './anglePhotos';
+import { ConditionReview } from './ConditionReview';
 
-function ColumnHeader({ inspection: { kind, completedAt } }: { inspection: InspectionDetails }) {
+function EmptyTile() {
   return (
-    <View className="flex-1 flex-row flex-wrap gap-x-2 px-1">
-      <Text variant="overline" color="textMuted">
-        {INSPECTION_KIND_LABELS[kind]}
+    <View
+      className="w-full items-center justify-center rounded-thumbnail border border-dashed border-borderStrong"
+      style={PHOTO_TILE_STYLE}
+    >
+      <Text variant="caption" color="textMuted">
+        No photo taken
       </Text>
-      {completedAt !== null && (
-        <Text variant="caption" color="textMuted">
-          {formatShortDateTime(completedAt)}
-        </Text>
-      )}
-    </View>
-  );
-}
-
-interface DifferenceTileProps {
-  label: string;
-  departureValue: number | null;
-  arrivalValue: number | null;
-  /** Follows the number directly, so it includes any space. */
-  unit: string;
-  isCorrected?: boolean;
-}
-
-/** Hermes on iOS lacks `signDisplay`. */
-function formatSigned(value: number): string {
-  const magnitude = Math.abs(value).toLocaleString();
-  if (value === 0) return magnitude;
-  return value > 0 ? `+${magnitude}` : `−${magnitude}`;
-}
-
-function DifferenceTile({
-  label,
-  departureValue,
-  arrivalValue,
-  unit,
-  isCorrected = false,
-}: DifferenceTileProps) {
-  if (departureValue === null || arrivalValue === null) return null;
-  return (
-    <View accessible className="flex-1 gap-1 rounded-card border border-border bg-card px-4 py-3">
-      <Text variant="overline" color="textMuted">
-        {label}
-      </Text>
-      <Text variant="heading">{formatSigned(arrivalValue - departureValue) + unit}</Text>
-      <Text variant="label" color="textMuted">
-        {`${departureValue.toLocaleString()} to ${arrivalValue.toLocaleString()}${unit}`}
-      </Text>
-      {isCorrected && (
-        <Text variant="caption" color="warning">
-          Corrected by dispatch
-        </Text>
-      )}
     </View>
   );
 }
 
 interface ComparisonViewProps {
-  condition: VehicleCondition;
-  vehicle: VehicleDetails;
+  mission: Mission;
+  statement: ConditionStatement;
 }
 
-export function ComparisonView({ condition, vehicle }: ComparisonViewProps) {
+export function ComparisonView({ mission, statement }: ComparisonViewProps) {
   const openPhotos = usePhotoViewer();
-  const { departure, arrival, damages } = condition;
-  if (!departure || !arrival?.isLocked) {
+  const { departure, arrival } = statement;
+  if (!departure || !arrival || !isInspectionConfirmed(arrival)) {
     return (
       <EmptyState
         icon="git-compare-outline"
@@ -89,49 +45,46 @@ export function ComparisonView({ condition, vehicle }: ComparisonViewProps) {
     );
   }
 
-  const equipmentChanges = describeEquipmentChanges(departure, arrival);
-  const pairs = getPhotoPairs(condition);
+  const pairs = getPhotoPairs(statement);
   // In this order, one swipe in the viewer goes from an angle's departure photo to its arrival photo.
   const photos = pairs.flatMap((pair) => [pair.departure ?? [], pair.arrival ?? []].flat());
+
+  function renderTile(pair: PhotoPair, kind: InspectionKind) {
+    const photo = pair[kind];
+    const label = PHOTO_ANGLE_LABELS[pair.angle];
+    if (!photo) return <EmptyTile />;
+    return (
+      <PhotoTile
+        photo={photo}
+        label={label}
+        accessibilityLabel={`${label} at ${kind}`}
+        hasNewDamage={kind === 'arrival' && pair.hasNewDamage}
+        onPress={() => openPhotos(photos, photo)}
+      />
+    );
+  }
+
   return (
-    <View className="gap-2">
-      <NewDamageSummary damages={damages} />
-      <View className="flex-row gap-2">
-        <DifferenceTile
-          label="Odometer"
-          departureValue={departure.odometerKm}
-          arrivalValue={arrival.odometerKm}
-          unit=" km"
-          isCorrected={[departure, arrival].some(
-            ({ odometerKm, enteredOdometerKm }) => odometerKm !== enteredOdometerKm,
-          )}
-        />
-        <DifferenceTile
-          label={getEnergyLevelLabel(vehicle)}
-          departureValue={departure.fuelPercent}
-          arrivalValue={arrival.fuelPercent}
-          unit="%"
-        />
+    <>
+      <ConditionReview mission={mission} statement={statement} onOpenPhotos={openPhotos} />
+      <View className="gap-2">
+        <View className="flex-row gap-2">
+          {inspectionKindSchema.options.map((kind) => (
+            <Text key={kind} variant="overline" color="textMuted" className="flex-1 px-1">
+              {`${INSPECTION_KIND_LABELS[kind]} photos`}
+            </Text>
+          ))}
+        </View>
+        {pairs.map((pair) => (
+          <View key={pair.angle} className="flex-row gap-2">
+            {inspectionKindSchema.options.map((kind) => (
+              <View key={kind} className="flex-1">
+                {renderTile(pair, kind)}
+              </View>
+            ))}
+          </View>
+        ))}
       </View>
-      {equipmentChanges.length > 0 && (
-        <Notice
-          color="warning"
-          icon="key"
-          title="Equipment changed"
-          message={equipmentChanges.join('\n')}
-        />
-      )}
-      <View className="flex-row gap-2 pt-2">
-        <ColumnHeader inspection={departure} />
-        <ColumnHeader inspection={arrival} />
-      </View>
-      {pairs.map((pair) => (
-        <PhotoPairRow
-          key={pair.angle}
-          pair={pair}
-          onPressPhoto={(photo) => openPhotos(photos, photo)}
-        />
-      ))}
-    </View>
+    </>
   );
 }

@@ -2,13 +2,18 @@ import { View } from 'react-native';
 import {
   DAMAGE_ZONE_LABELS,
   describeDamage,
+  formatDistance,
+  getConditionStatement,
+  isInspectionConfirmed,
   PHOTO_ANGLE_LABELS,
+  type ConditionStatement,
   type InspectionDetails,
   type InspectionKind,
+  type Mission,
+  type MissionRecords,
   type NumberedDamage,
   type Photo,
-  type VehicleCondition,
-  type VehicleDetails,
+  type Stop,
 } from '@/domain';
 import {
   Card,
@@ -22,14 +27,13 @@ import {
   Text,
 } from '@/src/components/ui';
 import { formatDateTime } from '@/src/formatting/dates';
-import { formatKilometers } from '@/src/formatting/formatKilometers';
-import { CarDiagram, toDiagramMarker } from '../damage/CarDiagram';
+import { toDiagramMarker } from '../damage/CarDiagram';
 import { DamageMarker } from '../damage/DamageMarker';
 import { PhotoTile } from '../photos/PhotoTile';
 import { Thumbnail } from '../photos/Thumbnail';
 import { usePhotoViewer } from '../photos/usePhotoViewer';
 import { getAnglePhotos } from './anglePhotos';
-import { getEquipmentReadings, getGaugeReadings } from './inspectionReadings';
+import { ConditionHeadline } from './ConditionHeadline';
 
 const STOP_NAMES = { departure: 'pickup', arrival: 'drop-off' };
 
@@ -52,22 +56,25 @@ function PhotoGrid({ photos }: { photos: Photo[] }) {
 
 interface ReadingsCardProps {
   inspection: InspectionDetails;
-  vehicle: VehicleDetails;
+  statement: ConditionStatement;
+  stop: Stop;
 }
 
-function ReadingsCard({ inspection, vehicle }: ReadingsCardProps) {
-  const { enteredOdometerKm, odometerKm, completedAt, inspectorName, notes } = inspection;
-  const readings = [...getGaugeReadings(inspection, vehicle), ...getEquipmentReadings(inspection)];
+function ReadingsCard({ inspection, statement, stop }: ReadingsCardProps) {
+  const { kind, enteredOdometerKm, odometerKm, completedAt, inspectorName, notes } = inspection;
   return (
     <Card>
-      {readings.map((reading) => (
-        <DetailRow key={reading.label} {...reading} />
+      {statement.readings.map((reading) => (
+        <DetailRow key={reading.item} label={reading.label} value={reading[`${kind}Text`]} />
       ))}
       <DetailRow label="Inspected by" value={inspectorName} />
-      {completedAt !== null && <DetailRow label="Finished" value={formatDateTime(completedAt)} />}
+      {completedAt !== null && (
+        <DetailRow label="Finished" value={formatDateTime(completedAt, stop)} />
+      )}
       {enteredOdometerKm !== null && enteredOdometerKm !== odometerKm && (
         <Text variant="label" color="warning">
-          Dispatch corrected the odometer. The driver entered {formatKilometers(enteredOdometerKm)}.
+          Dispatch corrected the odometer. The driver entered{' '}
+          {formatDistance(enteredOdometerKm, statement.odometerUnit)}.
         </Text>
       )}
       {notes !== '' && (
@@ -97,28 +104,23 @@ function DamageRow({ damage }: { damage: NumberedDamage }) {
   );
 }
 
-/** The diagram with a marker for each damage, and a row that opens its close-ups. */
-function DamageCard({ damages }: { damages: readonly NumberedDamage[] }) {
-  return (
-    <ListCard>
-      <View className="w-3/4 self-center py-3">
-        <CarDiagram orientation="sideways" markers={damages.map(toDiagramMarker)} />
-      </View>
-      {damages.map((damage) => (
-        <DamageRow key={damage.number} damage={damage} />
-      ))}
-    </ListCard>
-  );
-}
+const UNLOCKED_NOTICES = {
+  unfinished: { title: 'Not finished', message: 'These photos and readings can still change.' },
+  refused: {
+    title: 'Not accepted',
+    message: 'The driver confirmed this inspection, but the transfer hasn’t accepted it.',
+  },
+};
 
 interface InspectionViewProps {
   kind: InspectionKind;
-  condition: VehicleCondition;
-  vehicle: VehicleDetails;
+  mission: Mission;
+  records: MissionRecords;
 }
 
-export function InspectionView({ kind, condition, vehicle }: InspectionViewProps) {
-  const inspection = condition[kind];
+export function InspectionView({ kind, mission, records }: InspectionViewProps) {
+  const statement = getConditionStatement(mission, records, kind);
+  const inspection = statement[kind];
   if (!inspection) {
     return (
       <EmptyState
@@ -129,25 +131,29 @@ export function InspectionView({ kind, condition, vehicle }: InspectionViewProps
   }
 
   const photos = getAnglePhotos(inspection);
-  const damages = condition.damages.filter((damage) => kind === 'arrival' || !damage.isNew);
+  const { damages } = statement;
+  const stop = kind === 'departure' ? mission.pickup : mission.drop;
   return (
     <>
       {!inspection.isLocked && (
         <Notice
           color="warning"
           icon="time"
-          title="Not finished"
-          message="These photos and readings can still change."
+          {...UNLOCKED_NOTICES[isInspectionConfirmed(inspection) ? 'refused' : 'unfinished']}
         />
       )}
-      <ReadingsCard inspection={inspection} vehicle={vehicle} />
+      {isInspectionConfirmed(inspection) && (
+        <ConditionHeadline statement={statement} vehicle={mission.vehicle} />
+      )}
+      <ReadingsCard inspection={inspection} statement={statement} stop={stop} />
       {damages.length > 0 && (
         <Section title="Damage" count={damages.length}>
-          <DamageCard damages={damages} />
+          <ListCard>
+            {damages.map((damage) => (
+              <DamageRow key={damage.number} damage={damage} />
+            ))}
+          </ListCard>
         </Section>
-      )}
-      {damages.length === 0 && inspection.isLocked && (
-        <Notice color="success" icon="shield-checkmark" title="No damage recorded" />
       )}
       {photos.length > 0 && (
         <Section title="Photos" count={photos.length}>

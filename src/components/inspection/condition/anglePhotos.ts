@@ -17,15 +17,34 @@ const ZONE_ANGLES: Record<DamageZone, ChecklistAngle | null> = {
   roof: null,
   rear_window: 'rear',
   rear_bumper: 'rear',
+  interior: 'interior',
+  left_headlight: 'front_left',
   left_front_wing: 'front_left',
+  left_front_wheel: 'front_left',
+  left_mirror: 'front_left',
   left_front_door: 'left',
+  left_side_window: 'left',
   left_rear_door: 'left',
+  left_rear_wheel: 'rear_left',
   left_rear_wing: 'rear_left',
+  left_tail_light: 'rear_left',
+  right_headlight: 'front_right',
   right_front_wing: 'front_right',
+  right_front_wheel: 'front_right',
+  right_mirror: 'front_right',
   right_front_door: 'right',
+  right_side_window: 'right',
   right_rear_door: 'right',
+  right_rear_wheel: 'rear_right',
   right_rear_wing: 'rear_right',
+  right_tail_light: 'rear_right',
 };
+
+/** Returns the photo of `inspection` that shows `zone` best. */
+export function findZonePhoto(inspection: InspectionDetails | null, zone: DamageZone) {
+  const angle = ZONE_ANGLES[zone];
+  return inspection && angle ? findAnglePhoto(inspection.photos, angle) : undefined;
+}
 
 export interface PhotoPair extends Record<InspectionKind, Photo | undefined> {
   angle: ChecklistAngle;

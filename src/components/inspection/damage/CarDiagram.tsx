@@ -11,7 +11,9 @@ import {
 import { colors } from '@/src/theme/colors';
 import { DamageMarker, type DamageMarkerProps } from './DamageMarker';
 
-export type DiagramMarker = DiagramPosition & DamageMarkerProps;
+export type DiagramMarker = DiagramPosition & DamageMarkerProps & { onPress?: () => void };
+
+const MARKER_RADIUS_PX = 18;
 
 const ORIENTATIONS = {
   upright: {
@@ -59,7 +61,15 @@ export function CarDiagram({ orientation, markers = [], onPressPosition }: CarDi
   function handleRelease({ nativeEvent }: GestureResponderEvent) {
     const x = toFraction(nativeEvent.locationX, layout.width);
     const y = toFraction(nativeEvent.locationY, layout.height);
-    onPressPosition?.(fromViewPosition({ x, y }));
+    const getDistancePx = (marker: DiagramMarker) => {
+      const center = toViewPosition(marker);
+      return Math.hypot((center.x - x) * layout.width, (center.y - y) * layout.height);
+    };
+    const [pressedMarker] = markers
+      .filter((marker) => marker.onPress && getDistancePx(marker) <= MARKER_RADIUS_PX)
+      .sort((first, second) => getDistancePx(first) - getDistancePx(second));
+    if (pressedMarker) pressedMarker.onPress?.();
+    else onPressPosition?.(fromViewPosition({ x, y }));
   }
 
   return (

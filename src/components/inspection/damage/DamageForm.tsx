@@ -31,12 +31,21 @@ import { DamagePositionField } from './DamagePositionField';
 const TYPE_OPTIONS = toOptions(DAMAGE_TYPE_LABELS);
 const SEVERITY_OPTIONS = toOptions(DAMAGE_SEVERITY_LABELS);
 
+interface DamageFormProps {
+  missionId: string;
+  kind: InspectionKind;
+  /** The damage to edit. An id that is not among `damages` names the draft of a new one. */
+  damageId?: string;
+  damages: readonly NumberedDamage[];
+}
+
 /** Edits `damage`, or adds one if it is undefined. */
-function useDamageForm(missionId: string, kind: InspectionKind, damage?: NumberedDamage) {
+function useDamageForm({ missionId, kind, damageId }: DamageFormProps, damage?: NumberedDamage) {
   const closeScreen = useCloseScreen();
   const runAction = useDriverAction();
-  const draft = useDraft(getDamageDraftKey(missionId, kind, damage?.id), {
+  const draft = useDraft(getDamageDraftKey(missionId, kind, damageId), {
     position: damage ? { x: damage.x, y: damage.y } : null,
+    zone: damage?.zone ?? null,
     type: damage?.type ?? null,
     severity: damage?.severity ?? null,
     note: damage?.note ?? '',
@@ -61,11 +70,11 @@ function useDamageForm(missionId: string, kind: InspectionKind, damage?: Numbere
   function submitForm() {
     const values = validation.validate();
     if (!values) return;
-    const { position, type, severity, note } = values;
+    const { position, zone, type, severity, note } = values;
     const fields = {
       id: damage?.id,
       ...position,
-      zone: getDamageZone(position),
+      zone: zone ?? getDamageZone(position),
       type,
       severity,
       note,
@@ -78,17 +87,10 @@ function useDamageForm(missionId: string, kind: InspectionKind, damage?: Numbere
   return { ...validation, draft, photos, removePhoto, submitForm };
 }
 
-interface DamageFormProps {
-  missionId: string;
-  kind: InspectionKind;
-  /** The damage to edit. Without it, the form adds one. */
-  damageId?: string;
-  damages: readonly NumberedDamage[];
-}
-
-export function DamageForm({ missionId, kind, damageId, damages }: DamageFormProps) {
+export function DamageForm(props: DamageFormProps) {
+  const { missionId, kind, damageId, damages } = props;
   const damage = damages.find(({ id }) => id === damageId);
-  const form = useDamageForm(missionId, kind, damage);
+  const form = useDamageForm(props, damage);
   const { values, setValues } = form.draft;
 
   const markers = damages.filter((other) => other !== damage).map(toDiagramMarker);
@@ -99,7 +101,7 @@ export function DamageForm({ missionId, kind, damageId, damages }: DamageFormPro
 
   return (
     <DraftScreen
-      title={damageId ? 'Edit damage' : 'Add damage'}
+      title={damage ? 'Edit damage' : 'Add damage'}
       subtitle="Tap it on the car"
       draft={form.draft}
       hasErrors={form.hasErrors}
@@ -107,10 +109,10 @@ export function DamageForm({ missionId, kind, damageId, damages }: DamageFormPro
       onSubmit={form.submitForm}
     >
       <DamagePositionField
-        position={values.position}
+        zone={values.zone ?? (values.position && getDamageZone(values.position))}
         markers={markers}
         error={form.getError('position')}
-        onChange={(position) => setValues({ position })}
+        onChange={setValues}
       />
       <Section title="Type">
         <ChipGroup

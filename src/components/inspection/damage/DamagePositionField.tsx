@@ -4,6 +4,7 @@ import {
   DAMAGE_ZONE_CENTERS,
   DAMAGE_ZONE_LABELS,
   getDamageZone,
+  type DamageZone,
   type DiagramPosition,
 } from '@/domain';
 import { Button, FieldError, OptionSheet, Text, toOptions } from '@/src/components/ui';
@@ -12,21 +13,15 @@ import { CarDiagram, type DiagramMarker } from './CarDiagram';
 const ZONE_OPTIONS = toOptions(DAMAGE_ZONE_LABELS);
 
 interface DamagePositionFieldProps {
-  position: DiagramPosition | null;
+  zone: DamageZone | null;
   markers: readonly DiagramMarker[];
   error: string | undefined;
-  onChange: (position: DiagramPosition) => void;
+  onChange: (location: { position: DiagramPosition; zone: DamageZone }) => void;
 }
 
-/** The list of zones is the alternative to the diagram for a screen reader. */
-export function DamagePositionField({
-  position,
-  markers,
-  error,
-  onChange,
-}: DamagePositionFieldProps) {
+/** The list of zones offers the interior, and replaces the diagram for a screen reader. */
+export function DamagePositionField({ zone, markers, error, onChange }: DamagePositionFieldProps) {
   const [isListOpen, setIsListOpen] = useState(false);
-  const zone = position && getDamageZone(position);
 
   return (
     <View className="gap-2">
@@ -38,7 +33,11 @@ export function DamagePositionField({
             Front
           </Text>
           <View className="flex-1">
-            <CarDiagram orientation="sideways" markers={markers} onPressPosition={onChange} />
+            <CarDiagram
+              orientation="sideways"
+              markers={markers}
+              onPressPosition={(position) => onChange({ position, zone: getDamageZone(position) })}
+            />
           </View>
           <Text variant="caption" color="textMuted" aria-hidden>
             Rear
@@ -59,7 +58,9 @@ export function DamagePositionField({
           label="Damaged part"
           options={ZONE_OPTIONS}
           value={zone}
-          onChange={(newZone) => onChange(DAMAGE_ZONE_CENTERS[newZone])}
+          onChange={(newZone) =>
+            onChange({ position: DAMAGE_ZONE_CENTERS[newZone], zone: newZone })
+          }
           onClose={() => setIsListOpen(false)}
         />
       )}

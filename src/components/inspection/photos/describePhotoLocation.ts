@@ -1,10 +1,19 @@
-import { getDistanceMeters, type Mission, type Photo } from '@/domain';
-import { formatKilometers } from '@/src/formatting/formatKilometers';
+import {
+  formatDistance,
+  getDistanceMeters,
+  type DistanceUnit,
+  type Mission,
+  type Photo,
+} from '@/domain';
 
 const AT_STOP_METERS = 500;
 
 /** Gives the photo's coordinates, after their relation to the nearer stop if `mission` is loaded. */
-export function describePhotoLocation({ lat, lng }: Photo, mission: Mission | undefined): string {
+export function describePhotoLocation(
+  { lat, lng }: Photo,
+  mission: Mission | undefined,
+  unit: DistanceUnit,
+): string {
   if (lat === null || lng === null) return 'Location not recorded';
   const coordinatesText = `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
   if (!mission) return coordinatesText;
@@ -15,5 +24,5 @@ export function describePhotoLocation({ lat, lng }: Photo, mission: Mission | un
   const distanceMeters = Math.min(pickupMeters, dropMeters);
   return distanceMeters <= AT_STOP_METERS
     ? `${locality} · ${coordinatesText}`
-    : `${formatKilometers(distanceMeters / 1000)} from ${locality} · ${coordinatesText}`;
+    : `${formatDistance(distanceMeters / 1000, unit)} from ${locality} · ${coordinatesText}`;
 }

@@ -1,53 +1,90 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
-import { findSignature, SIGNATURE_VIEW_BOX, type Mission, type Signature } from '@/domain';
-import { ListCard, ListRow, Notice, Pill } from '@/src/components/ui';
+import {
+  findSignature,
+  getSignatureLabel,
+  SIGNATURE_ROLE_LABELS,
+  SIGNATURE_VIEW_BOX,
+  sortSignatures,
+  UNSIGNED_REASON_LABELS,
+  type Mission,
+  type Signature,
+  type SignedStatement,
+} from '@/domain';
+import { BottomSheet, ListCard, ListRow, Notice, Pill, Text } from '@/src/components/ui';
 import { formatShortDateTime } from '@/src/formatting/dates';
+import { useNow } from '@/src/hooks/useNow';
 import { SignaturePath } from './SignaturePath';
 
 const { width, height } = SIGNATURE_VIEW_BOX;
 
-/** Takes its parent's width. */
 function SignatureImage({ signature }: { signature: Signature }) {
   return (
     <View
       accessible
       role="img"
       aria-label={`Signature of ${signature.signerName}`}
-      className="w-full overflow-hidden rounded-thumbnail bg-paper"
+      className="w-24 overflow-hidden rounded-thumbnail bg-paper"
       style={{ aspectRatio: width / height }}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-        <SignaturePath strokesSvg={signature.strokesSvg} strokeWidth={7} />
+        <SignaturePath strokesSvg={signature.strokesSvg} strokeWidth={8} />
       </Svg>
     </View>
   );
 }
 
-function SignatureRow({ label, signature }: { label: string; signature: Signature | undefined }) {
-  if (!signature) {
-    return (
-      <ListRow
-        title={label}
-        trailing={<Pill label="Not signed yet" color="warning" icon="time" />}
-      />
-    );
+interface SignedStatementSheetProps {
+  signerName: string;
+  statement: SignedStatement;
+  onClose: () => void;
+}
+
+function SignedStatementSheet({ signerName, statement, onClose }: SignedStatementSheetProps) {
+  return (
+    <BottomSheet title="What was signed" subtitle={signerName} onClose={onClose}>
+      <Text>{statement.sentence}</Text>
+      <ListCard>
+        {statement.lines.map((line, index) => (
+          <Text key={index} variant="label" color="textSecondary" className="py-2.5">
+            {line}
+          </Text>
+        ))}
+      </ListCard>
+    </BottomSheet>
+  );
+}
+
+function SignatureRow({ mission, signature }: { mission: Mission; signature: Signature }) {
+  const now = useNow();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { role, signerName, signedAt, unsignedReason, statement, remarks } = signature;
+  const stop = role === 'releaser' ? mission.pickup : mission.drop;
+  const subtitle = `${getSignatureLabel(mission, signature)} · ${formatShortDateTime(signedAt, now, stop)}`;
+  if (unsignedReason) {
+    const title = UNSIGNED_REASON_LABELS[unsignedReason];
+    return <ListRow title={title} titleColor="warning" subtitle={subtitle} />;
   }
   return (
     <View>
       <ListRow
-        title={signature.signerName}
-        subtitle={`${label} · ${formatShortDateTime(signature.signedAt)}`}
-        trailing={
-          <View className="w-32 py-1">
-            <SignatureImage signature={signature} />
-          </View>
-        }
+        title={signerName}
+        subtitle={subtitle}
+        trailing={<SignatureImage signature={signature} />}
+        onPress={statement ? () => setIsSheetOpen(true) : undefined}
       />
-      {signature.remarks !== '' && (
-        <View className="pb-4">
-          <Notice color="warning" icon="chatbox" title="Remarks" message={signature.remarks} />
+      {remarks !== '' && (
+        <View className="pb-3">
+          <Notice color="warning" icon="chatbox" title="Remarks" message={remarks} />
         </View>
+      )}
+      {isSheetOpen && statement && (
+        <SignedStatementSheet
+          signerName={signerName}
+          statement={statement}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </View>
   );
@@ -58,11 +95,23 @@ interface SignatureListProps {
   signatures: readonly Signature[];
 }
 
+/** Shows every signature with its remarks, then those that a delivered mission still needs. */
 export function SignatureList({ mission, signatures }: SignatureListProps) {
+  const missingRoles = (['driver', 'recipient'] as const).filter(
+    (role) => mission.status === 'delivered' && !findSignature(mission, signatures, role),
+  );
   return (
     <ListCard>
-      <SignatureRow label="Driver" signature={findSignature(mission, signatures, 'driver')} />
-      <SignatureRow label="Recipient" signature={findSignature(mission, signatures, 'recipient')} />
+      {sortSignatures(signatures).map((signature) => (
+        <SignatureRow key={signature.id} mission={mission} signature={signature} />
+      ))}
+      {missingRoles.map((role) => (
+        <ListRow
+          key={role}
+          title={SIGNATURE_ROLE_LABELS[role]}
+          trailing={<Pill label="Not signed yet" color="warning" icon="time" />}
+        />
+      ))}
     </ListCard>
   );
 }

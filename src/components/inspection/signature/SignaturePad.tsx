@@ -21,13 +21,22 @@ function createPointBuffer() {
 }
 
 /** Collects the points of one stroke, multiplied by `scale`. */
-function useStrokeGesture(scale: number, onStrokeEnd: (points: StrokePoint[]) => void) {
+function useStrokeGesture(
+  scale: number,
+  onStrokeStart: (() => void) | undefined,
+  onStrokeEnd: (points: StrokePoint[]) => void,
+) {
   const [buffer] = useState(createPointBuffer);
   const [activePoints, setActivePoints] = useState<StrokePoint[]>([]);
 
   function addPoint({ x, y }: StrokePoint) {
     buffer.addPoint({ x: x * scale, y: y * scale });
     setActivePoints(buffer.copyPoints());
+  }
+
+  function startStroke(point: StrokePoint) {
+    onStrokeStart?.();
+    addPoint(point);
   }
 
   function endStroke() {
@@ -40,7 +49,7 @@ function useStrokeGesture(scale: number, onStrokeEnd: (points: StrokePoint[]) =>
     .minDistance(0)
     .maxPointers(1)
     .runOnJS(true)
-    .onBegin(addPoint)
+    .onBegin(startStroke)
     .onUpdate(addPoint)
     .onEnd(addPoint)
     .onFinalize(endStroke);
@@ -48,19 +57,25 @@ function useStrokeGesture(scale: number, onStrokeEnd: (points: StrokePoint[]) =>
   return { gesture, activePoints };
 }
 
-interface SignaturePadProps {
+export interface SignaturePadProps {
   /** The signature's `strokesSvg`, which is `''` while the pad is empty. */
   value: string;
   /** Called at the end of each stroke. */
   onChange: (strokesSvg: string) => void;
   error?: string;
+  /** Printed under the baseline. */
+  signerName?: string;
+  onStrokeStart?: () => void;
 }
 
 /** Render it outside any scroll view, which would compete for vertical strokes. */
-export function SignaturePad({ value, onChange, error }: SignaturePadProps) {
+export function SignaturePad(props: SignaturePadProps) {
+  const { value, onChange, error, signerName, onStrokeStart } = props;
   const [widthPx, setWidthPx] = useState(VIEW_WIDTH);
-  const { gesture, activePoints } = useStrokeGesture(VIEW_WIDTH / widthPx, (points) =>
-    onChange(appendStroke(value, points)),
+  const { gesture, activePoints } = useStrokeGesture(
+    VIEW_WIDTH / widthPx,
+    onStrokeStart,
+    (points) => onChange(appendStroke(value, points)),
   );
 
   return (
@@ -98,6 +113,11 @@ export function SignaturePad({ value, onChange, error }: SignaturePadProps) {
             </Svg>
           </View>
         </GestureDetector>
+        <View aria-hidden className="absolute inset-x-5 bottom-2" style={{ pointerEvents: 'none' }}>
+          <Text variant="caption" color="inkMuted" numberOfLines={1}>
+            {signerName}
+          </Text>
+        </View>
       </View>
       <FieldError message={error} />
     </View>

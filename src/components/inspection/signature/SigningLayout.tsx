@@ -1,16 +1,49 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { SentencePart } from '@/domain';
 import { Icon, Text } from '@/src/components/ui';
+import { SEVERITY_COLORS } from '../condition/ConditionHeadline';
+import { SignaturePad, type SignaturePadProps } from './SignaturePad';
 
-const CONTENT_STYLE = { gap: 12, paddingHorizontal: 16, paddingTop: 4, paddingBottom: 8 };
+const CONTENT_STYLE = { gap: 8, paddingHorizontal: 16, paddingTop: 4, paddingBottom: 4 };
 
-/** Room under the focused field for the action bar and an error message. */
+/** The space under the focused field for the action bar and an error message. */
 const FOCUSED_FIELD_MARGIN = 136;
 const MIN_HIDDEN_HEIGHT = 32;
 
-/** Scrolls `children` above a pinned signature pad. It fills a `Screen` that does not scroll. */
-export function SigningLayout({ pad, children }: { pad: ReactNode; children: ReactNode }) {
+function SignedSentence({ parts }: { parts: readonly SentencePart[] }) {
+  return (
+    <Text color="textSecondary" className="pb-1">
+      {parts.map(({ text, emphasis }, index) =>
+        emphasis ? (
+          <Text
+            key={index}
+            variant="bodyStrong"
+            color={emphasis === 'fact' ? 'text' : SEVERITY_COLORS[emphasis]}
+          >
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
+}
+
+interface SigningLayoutProps {
+  sentence: readonly SentencePart[];
+  pad: SignaturePadProps;
+  children: ReactNode;
+}
+
+/**
+ * Scrolls `sentence` and `children` above a pinned signature pad, and returns to `sentence` when a
+ * stroke starts. It fills a `Screen` that does not scroll.
+ */
+export function SigningLayout({ sentence, pad, children }: SigningLayoutProps) {
+  const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [hasScrolled, setHasScrolled] = useState(false);
@@ -20,6 +53,7 @@ export function SigningLayout({ pad, children }: { pad: ReactNode; children: Rea
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         style={{ flex: 1 }}
         contentContainerStyle={CONTENT_STYLE}
         bottomOffset={FOCUSED_FIELD_MARGIN}
@@ -28,14 +62,15 @@ export function SigningLayout({ pad, children }: { pad: ReactNode; children: Rea
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         onScroll={() => setHasScrolled(true)}
       >
+        <SignedSentence parts={sentence} />
         {children}
       </KeyboardAwareScrollView>
-      <View className="gap-2 px-4 pb-3 pt-2">
-        {pad}
+      <View className="px-4 pb-2 pt-1">
+        <SignaturePad {...pad} onStrokeStart={() => scrollViewRef.current?.scrollTo({ y: 0 })} />
         {hasHiddenContent && (
           <View
             aria-hidden
-            className="absolute -top-5 flex-row items-center gap-1 self-center rounded-full border border-accent bg-selected px-3 py-1"
+            className="absolute -top-1 flex-row items-center gap-1 self-center rounded-full border border-accent bg-selected px-3 py-1"
             style={{ pointerEvents: 'none' }}
           >
             <Text variant="captionStrong">Scroll for more</Text>

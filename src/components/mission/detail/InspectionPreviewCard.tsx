@@ -1,64 +1,58 @@
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import {
   formatCount,
+  formatDistance,
   getDamageRecords,
   INSPECTION_KIND_LABELS,
+  isInspectionConfirmed,
+  type DistanceUnit,
   type InspectionDetails,
-  type VehicleDetails,
 } from '@/domain';
 import { getAnglePhotos } from '@/src/components/inspection/condition/anglePhotos';
-import { getGaugeReadings } from '@/src/components/inspection/condition/inspectionReadings';
-import { PhotoImage } from '@/src/components/inspection/photos/PhotoImage';
-import { PHOTO_TILE_STYLE } from '@/src/components/inspection/photos/PhotoTile';
-import { Card, Icon, Pill, Text } from '@/src/components/ui';
-
-const PREVIEW_PHOTO_COUNT = 3;
+import { Thumbnail } from '@/src/components/inspection/photos/Thumbnail';
+import { Icon, Text } from '@/src/components/ui';
 
 interface InspectionPreviewCardProps {
   inspection: InspectionDetails;
-  vehicle: VehicleDetails;
+  odometerUnit: DistanceUnit;
   onPress: () => void;
 }
 
-export function InspectionPreviewCard({
-  inspection,
-  vehicle,
-  onPress,
-}: InspectionPreviewCardProps) {
-  const damageCount = getDamageRecords(inspection.photos).length;
-  const summaryParts = getGaugeReadings(inspection, vehicle).flatMap(({ label, value }) =>
-    value === null ? [] : `${label} ${value}`,
-  );
-  if (damageCount > 0) summaryParts.push(formatCount(damageCount, 'damage'));
+export function InspectionPreviewCard(props: InspectionPreviewCardProps) {
+  const { inspection, odometerUnit, onPress } = props;
+  const { kind, inspectorName, odometerKm, photos, notes, isLocked } = inspection;
+  const [firstPhoto] = getAnglePhotos(inspection);
+  const damageCount = getDamageRecords(photos).length;
+  const facts = [
+    inspectorName,
+    odometerKm !== null && formatDistance(odometerKm, odometerUnit),
+    formatCount(photos.length, 'photo'),
+  ];
+  const warnings = [
+    !isLocked && (isInspectionConfirmed(inspection) ? 'Not accepted' : 'Not finished'),
+    damageCount > 0 && formatCount(damageCount, 'damage'),
+    notes.trim() !== '' && 'Has a note',
+  ].filter(Boolean);
 
   return (
-    <Card onPress={onPress}>
-      <View>
-        <View className="flex-row items-center gap-2">
-          <Text variant="bodyStrong" className="flex-1">
-            {INSPECTION_KIND_LABELS[inspection.kind]} inspection
-          </Text>
-          {!inspection.isLocked && <Pill label="Not finished" color="warning" />}
-          <Icon name="chevron-forward" />
-        </View>
-        <Text variant="label" color="textMuted">
-          {summaryParts.join(' · ')}
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="flex-row items-center gap-3 rounded-tile border border-border bg-card p-3 active:opacity-70"
+    >
+      <View className="flex-1 pl-1">
+        <Text variant="bodyStrong">{`${INSPECTION_KIND_LABELS[kind]} inspection`}</Text>
+        <Text variant="caption" color="textMuted">
+          {facts.filter(Boolean).join(' · ')}
         </Text>
+        {warnings.length > 0 && (
+          <Text variant="captionStrong" color="warning">
+            {warnings.join(' · ')}
+          </Text>
+        )}
       </View>
-      <View className="-mx-1 flex-row">
-        {getAnglePhotos(inspection)
-          .slice(0, PREVIEW_PHOTO_COUNT)
-          .map((photo) => (
-            <View key={photo.id} className="w-1/3 px-1">
-              <View
-                className="w-full overflow-hidden rounded-thumbnail bg-raised"
-                style={PHOTO_TILE_STYLE}
-              >
-                <PhotoImage photo={photo} size="thumbnail" />
-              </View>
-            </View>
-          ))}
-      </View>
-    </Card>
+      {firstPhoto && <Thumbnail photo={firstPhoto} className="h-12 w-16" />}
+      <Icon name="chevron-forward" />
+    </Pressable>
   );
 }

@@ -1,21 +1,61 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { getVehicleCondition, type InspectionKind } from '@/domain';
-import { NewDamageSummary } from '@/src/components/inspection/condition/NewDamageSummary';
-import { Button, EmptyState } from '@/src/components/ui';
+import {
+  focusOnDriver,
+  getConditionStatement,
+  getDriverName,
+  getVehicleCondition,
+  listOtherInspections,
+  type InspectionKind,
+} from '@/domain';
+import { ConditionReview } from '@/src/components/inspection/condition/ConditionReview';
+import { usePhotoViewer } from '@/src/components/inspection/photos/usePhotoViewer';
+import { Button, EmptyState, Section } from '@/src/components/ui';
 import type { MissionDetail } from '@/src/hooks/useMissionDetail';
+import { useActiveRole } from '@/src/hooks/useSession';
 import { InspectionPreviewCard } from './InspectionPreviewCard';
+
+/** The inspections of one replaced driver that the mission did not accept. */
+function OtherDriverSection({ mission, records, driverId }: MissionDetail & { driverId: string }) {
+  const navigation = useNavigation();
+  const condition = getVehicleCondition(focusOnDriver(mission, records, driverId), records);
+  const inspections = [condition.departure, condition.arrival]
+    .filter((inspection) => inspection !== null)
+    .filter(({ isLocked }) => !isLocked);
+  return (
+    <Section title={`Recorded by ${getDriverName(mission, driverId)}`}>
+      {inspections.map((inspection) => (
+        <InspectionPreviewCard
+          key={inspection.id}
+          inspection={inspection}
+          odometerUnit={condition.odometerUnit}
+          onPress={() =>
+            navigation.navigate('Inspections', {
+              missionId: mission.id,
+              initialTab: inspection.kind,
+              driverId,
+            })
+          }
+        />
+      ))}
+    </Section>
+  );
+}
 
 export function InspectionsTab({ mission, records }: MissionDetail) {
   const navigation = useNavigation();
-  const { departure, arrival, damages } = getVehicleCondition(mission, records);
-  const inspections = [departure, arrival].filter((inspection) => inspection !== null);
+  const openPhotos = usePhotoViewer();
+  const { appRole } = useActiveRole();
+  const statement = getConditionStatement(mission, records, 'arrival');
+  const inspections = [statement.departure, statement.arrival].filter((item) => item !== null);
+  const otherInspections = appRole === 'client' ? [] : listOtherInspections(mission, records);
+  const otherDriverIds = [...new Set(otherInspections.map(({ ownerId }) => ownerId))];
 
   function openInspections(initialTab: InspectionKind | 'compare') {
     navigation.navigate('Inspections', { missionId: mission.id, initialTab });
   }
 
-  if (inspections.length === 0) {
+  if (inspections.length + otherInspections.length === 0) {
     return (
       <EmptyState
         icon="camera-outline"
@@ -26,9 +66,9 @@ export function InspectionsTab({ mission, records }: MissionDetail) {
   }
   return (
     <View className="gap-2">
-      {arrival?.isLocked && (
+      {statement.arrival?.isLocked && (
         <>
-          <NewDamageSummary damages={damages} />
+          <ConditionReview mission={mission} statement={statement} onOpenPhotos={openPhotos} />
           <Button
             label="Compare side by side"
             icon="git-compare-outline"
@@ -42,8 +82,16 @@ export function InspectionsTab({ mission, records }: MissionDetail) {
         <InspectionPreviewCard
           key={inspection.kind}
           inspection={inspection}
-          vehicle={mission.vehicle}
+          odometerUnit={statement.odometerUnit}
           onPress={() => openInspections(inspection.kind)}
+        />
+      ))}
+      {otherDriverIds.map((driverId) => (
+        <OtherDriverSection
+          key={driverId}
+          mission={mission}
+          records={records}
+          driverId={driverId}
         />
       ))}
     </View>

@@ -1,10 +1,12 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { findSignature, getFirstName } from '@/domain';
+import { getDriverStatement, getFirstName } from '@/domain';
 import { DriverMissionBoundary } from '@/src/components/driver/DriverMissionBoundary';
-import { RecipientSignatureForm } from '@/src/components/driver/handover/RecipientSignatureForm';
+import { SignerForm } from '@/src/components/driver/handover/SignerForm';
 import { StepIntro } from '@/src/components/driver/Stepper';
 import { ActionBar, Button, Screen, useOverlays } from '@/src/components/ui';
+import { useActiveRole } from '@/src/hooks/useSession';
 import type { ScreenProps } from '@/src/navigation/Stack';
 
 const DRIVER_CONFIRMATION = {
@@ -14,12 +16,12 @@ const DRIVER_CONFIRMATION = {
   cancelLabel: 'Stay here',
 };
 
-interface RecipientThanksProps {
+interface SignerThanksProps {
   signerName: string;
   onPressDriver: () => void;
 }
 
-function RecipientThanks({ signerName, onPressDriver }: RecipientThanksProps) {
+function SignerThanks({ signerName, onPressDriver }: SignerThanksProps) {
   return (
     <Screen
       footer={
@@ -33,16 +35,19 @@ function RecipientThanks({ signerName, onPressDriver }: RecipientThanksProps) {
           icon="checkmark-circle"
           color="success"
           title={`Thank you, ${getFirstName(signerName)}`}
-          message="The delivery is confirmed. Please hand the phone back to the driver."
+          message="Your signature is saved. Please hand the phone back to the driver."
         />
       </View>
     </Screen>
   );
 }
 
-/** The recipient holds the phone, so nothing here links to a screen that shows the driver's fee. */
-export function RecipientSignatureScreen({ navigation, route }: ScreenProps<'RecipientSignature'>) {
-  const { missionId } = route.params;
+/** The signer holds the phone, so nothing here links to a screen that shows the driver's fee. */
+export function SigningScreen({ navigation, route }: ScreenProps<'Signing'>) {
+  const { missionId, role } = route.params;
+  const { userId } = useActiveRole().membership;
+  // Not read from the records, where a remote signature can arrive while the signer is typing.
+  const [signerName, setSignerName] = useState<string | null>(null);
   const { confirm } = useOverlays();
 
   /** Only the driver's own button dispatches `POP_TO`. Both back buttons dispatch `GO_BACK`. */
@@ -52,18 +57,24 @@ export function RecipientSignatureScreen({ navigation, route }: ScreenProps<'Rec
   }
   usePreventRemove(true, ({ data }) => void leaveIfDriver(data.action));
 
+  if (signerName !== null) {
+    return (
+      <SignerThanks
+        signerName={signerName}
+        onPressDriver={() => navigation.popTo('MissionRun', { missionId })}
+      />
+    );
+  }
   return (
-    <DriverMissionBoundary missionId={missionId} title="Review and sign">
-      {({ mission, records }) => {
-        const signature = findSignature(mission, records.signatures, 'recipient');
-        if (!signature) return <RecipientSignatureForm mission={mission} records={records} />;
-        return (
-          <RecipientThanks
-            signerName={signature.signerName}
-            onPressDriver={() => navigation.popTo('MissionRun', { missionId })}
-          />
-        );
-      }}
+    <DriverMissionBoundary missionId={missionId} title="Check the car">
+      {({ mission, records }) => (
+        <SignerForm
+          mission={mission}
+          statement={getDriverStatement(mission, records, userId, role)}
+          role={role}
+          onSigned={setSignerName}
+        />
+      )}
     </DriverMissionBoundary>
   );
 }
