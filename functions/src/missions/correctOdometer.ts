@@ -1,4 +1,4 @@
-import { AppError, checkOdometerCorrection, getOdometerKm } from '@/domain';
+import { AppError, checkOdometerCorrection, getOdometerKm, getOdometerUnit } from '@/domain';
 import { defineCallable } from '../common/defineCallable';
 import { listMissionChildren } from './readMissionRecords';
 import { recordMissionEvent } from './recordMissionEvent';
@@ -23,7 +23,13 @@ export const correctOdometer = defineCallable('correctOdometer', (input, { userI
         throw new AppError(refusal, message, { field: 'odometerKm' });
       }
       const previousOdometerKm = getOdometerKm(mission, records, inspectionKind) ?? 0;
-      return { ...commonFields, ...correction, type: 'odometer_corrected', previousOdometerKm };
+      return {
+        ...commonFields,
+        ...correction,
+        type: 'odometer_corrected',
+        previousOdometerKm,
+        odometerUnit: getOdometerUnit(mission, inspections),
+      };
     },
   ),
 );

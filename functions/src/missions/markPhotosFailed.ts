@@ -1,12 +1,13 @@
 import { AppError } from '@/domain';
 import { defineCallable } from '../common/defineCallable';
 import { getCollection } from '../common/firestore';
+import { queueSignerCopies } from '../reports/signerCopies';
 import { listMissionChildren } from './readMissionRecords';
 import { recordMissionEvent } from './recordMissionEvent';
 
 /** Skips a photo whose upload finished while the dispatcher was deciding. */
-export const markPhotosFailed = defineCallable('markPhotosFailed', (input, { userId }) =>
-  recordMissionEvent(
+export const markPhotosFailed = defineCallable('markPhotosFailed', async (input, { userId }) => {
+  await recordMissionEvent(
     { input, userId, roles: ['dispatcher'] },
     async ({ transaction, commonFields, previousEvent }) => {
       const { missionId, photoIds, reason } = input;
@@ -31,5 +32,6 @@ export const markPhotosFailed = defineCallable('markPhotosFailed', (input, { use
         reason,
       };
     },
-  ),
-);
+  );
+  await queueSignerCopies(input.missionId);
+});

@@ -34,7 +34,7 @@ test('the signature is sent with the name and the remarks', async () => {
     missionId: 'mission-1',
     eventId: expect.any(String),
     attemptNumber: 1,
-    statement: { sentence: expect.stringMatching(/^I received/), lines: expect.any(Array) },
+    expectedLines: expect.arrayContaining(['Photos: 9 at departure, 9 at arrival']),
     signerEmail: null,
     signerName: 'Élise Marchand',
     remarks: 'Left in bay 4.',
@@ -65,7 +65,7 @@ describe('a refusal', () => {
   test('shows its reason', async () => {
     await submitRefusedSignature();
 
-    expect(await screen.findByText(/^Someone has already signed/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^You’ve already signed/)).toBeOnTheScreen();
   });
 
   test('keeps the signature', async () => {

@@ -13,15 +13,15 @@ import {
 } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import { useEventAttempts } from '@/src/hooks/useEventAttempts';
 import { useMissionDetail, type MissionDetail } from '@/src/hooks/useMissionDetail';
-import { useStableId } from '@/src/hooks/useServices';
 import type { ScreenProps } from '@/src/navigation/Stack';
 
 function RemoteSigningForm({ mission, records }: MissionDetail) {
   const closeScreen = useCloseScreen();
   const { showSuccess } = useOverlays();
   const signDelivery = useCallable('signDelivery');
-  const eventId = useStableId();
+  const createAttempt = useEventAttempts();
   const statement = getConditionStatement(mission, records, 'arrival');
   const form = useAppForm({
     schema: signatureFormSchema,
@@ -30,8 +30,8 @@ function RemoteSigningForm({ mission, records }: MissionDetail) {
       await signDelivery({
         ...signature,
         missionId: mission.id,
-        eventId,
-        statement: toSignedStatement(mission, statement, 'recipient'),
+        ...createAttempt(),
+        expectedLines: toSignedStatement(mission, statement, 'recipient').lines,
       });
       closeScreen();
       showSuccess('Delivery signed');

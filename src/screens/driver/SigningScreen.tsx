@@ -6,8 +6,9 @@ import { DriverMissionBoundary } from '@/src/components/driver/DriverMissionBoun
 import { SignerForm } from '@/src/components/driver/handover/SignerForm';
 import { StepIntro } from '@/src/components/driver/Stepper';
 import { ActionBar, Button, Screen, useOverlays } from '@/src/components/ui';
-import { useActiveRole } from '@/src/hooks/useSession';
+import { useAppSelector } from '@/src/hooks/useStore';
 import type { ScreenProps } from '@/src/navigation/Stack';
+import { selectDriverId } from '@/src/sync/outbox/outboxSelectors';
 
 const DRIVER_CONFIRMATION = {
   title: 'Hand the phone back',
@@ -45,7 +46,7 @@ function SignerThanks({ signerName, onPressDriver }: SignerThanksProps) {
 /** The signer holds the phone, so nothing here links to a screen that shows the driver's fee. */
 export function SigningScreen({ navigation, route }: ScreenProps<'Signing'>) {
   const { missionId, role } = route.params;
-  const { userId } = useActiveRole().membership;
+  const userId = useAppSelector(selectDriverId);
   // Not read from the records, where a remote signature can arrive while the signer is typing.
   const [signerName, setSignerName] = useState<string | null>(null);
   const { confirm } = useOverlays();

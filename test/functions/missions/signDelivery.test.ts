@@ -1,6 +1,6 @@
-import { readStoredDocuments } from '@/dev/emulators/adminDatabase';
-import { recordSignature } from '@/dev/seed/missions/recordSignature';
+import { readStoredDocuments, storeDocuments } from '@/dev/emulators/adminDatabase';
 import type { Mission } from '@/domain';
+import { buildSignature } from '@/test/support/builders';
 import { advanceMission } from '@/test/support/emulator/advanceMission';
 import {
   createTestCompany,
@@ -24,6 +24,11 @@ beforeEach(async () => {
 
 function signDelivery(user = company.client, eventIds = createEventIds(mission)) {
   return user.call('signDelivery', { ...eventIds, ...SIGNATURE });
+}
+
+async function readRemarks(): Promise<string[]> {
+  const signatures = await readStoredDocuments('signatures', 'missionId', mission.id);
+  return signatures.map(({ remarks }) => remarks);
 }
 
 describe('signDelivery', () => {
@@ -55,8 +60,61 @@ describe('signDelivery', () => {
     expect(await readEvents(mission)).toMatchObject([{ type: 'signed_remotely' }]);
   });
 
-  test('refuses once the recipient has signed on the driver’s phone', async () => {
-    await recordSignature({ driver: company.driver, mission }, 'recipient');
+  test('keeps its remarks beside a signature from the driver’s phone', async () => {
+    const ownerIds = { missionId: mission.id, ownerId: company.driver.id };
+    await storeDocuments('signatures', [
+      buildSignature({ ...ownerIds, role: 'recipient', remarks: 'Deep dent.' }),
+    ]);
+
+    await signDelivery();
+
+    expect((await readRemarks()).sort()).toEqual(['Deep dent.', 'Dirty.']);
+  });
+
+  test('accepts a mission that the driver completed meanwhile', async () => {
+    mission = await storeMission(company, { status: 'completed' });
+
+    await signDelivery();
+
+    expect(await readRemarks()).toEqual(['Dirty.']);
+  });
+
+  test('stores a corrected retry beside the first attempt', async () => {
+    const eventIds = createEventIds(mission);
+    await signDelivery(company.client, eventIds);
+
+    await company.client.call('signDelivery', {
+      ...eventIds,
+      ...SIGNATURE,
+      attemptNumber: 2,
+      remarks: 'Very dirty.',
+    });
+
+    expect((await readRemarks()).sort()).toEqual(['Dirty.', 'Very dirty.']);
+  });
+
+  test('stores the statement that was signed', async () => {
+    const expectedLines = ['Photos: None'];
+
+    await company.client.call('signDelivery', {
+      ...createEventIds(mission),
+      ...SIGNATURE,
+      expectedLines,
+    });
+
+    expect(await readStoredDocuments('signatures', 'missionId', mission.id)).toMatchObject([
+      { statement: { lines: expectedLines } },
+    ]);
+  });
+
+  test('refuses a statement that changed after the signer saw it', async () => {
+    const input = { ...createEventIds(mission), ...SIGNATURE, expectedLines: ['Odometer: 1 km'] };
+    const result = company.client.call('signDelivery', input);
+    await expect(result).rejects.toMatchObject({ code: 'statement_changed' });
+  });
+
+  test('refuses a second signature of the same user', async () => {
+    await signDelivery();
     await expect(signDelivery()).rejects.toMatchObject({ code: 'delivery_already_signed' });
   });
 

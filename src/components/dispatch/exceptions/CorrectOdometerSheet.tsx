@@ -21,8 +21,8 @@ import {
   useOverlays,
 } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
+import { useEventAttempts } from '@/src/hooks/useEventAttempts';
 import type { MissionDetail } from '@/src/hooks/useMissionDetail';
-import { useStableId } from '@/src/hooks/useServices';
 
 function createCorrectionSchema(unit: DistanceUnit) {
   return z.object({
@@ -39,13 +39,13 @@ export function CorrectOdometerSheet({
 }: MissionDetail & { onClose: () => void }) {
   const { showSuccess } = useOverlays();
   const correctOdometer = useCallable('correctOdometer');
-  const eventId = useStableId();
+  const createAttempt = useEventAttempts();
   const unit = getOdometerUnit(mission, records.inspections);
   const form = useAppForm({
     schema: createCorrectionSchema(unit),
     defaultValues: { inspectionKind: 'departure', odometerKm: '', reason: '' },
     onSubmit: async (correction) => {
-      await correctOdometer({ ...correction, missionId: mission.id, eventId });
+      await correctOdometer({ ...correction, missionId: mission.id, ...createAttempt() });
       onClose();
       showSuccess('Odometer corrected');
     },

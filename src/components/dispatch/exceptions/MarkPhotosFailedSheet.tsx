@@ -20,7 +20,7 @@ import {
 } from '@/src/components/ui';
 import { formatDateTime } from '@/src/formatting/dates';
 import { useCallable } from '@/src/hooks/data/useCallable';
-import { useStableId } from '@/src/hooks/useServices';
+import { useEventAttempts } from '@/src/hooks/useEventAttempts';
 
 const failureSchema = z.object({
   photoIds: z.array(z.string()).min(1, 'Choose at least one photo.'),
@@ -40,12 +40,12 @@ export function MarkPhotosFailedSheet({
 }: MarkPhotosFailedSheetProps) {
   const { showSuccess } = useOverlays();
   const markPhotosFailed = useCallable('markPhotosFailed');
-  const eventId = useStableId();
+  const createAttempt = useEventAttempts();
   const form = useAppForm({
     schema: failureSchema,
     defaultValues: { photoIds: pendingPhotos.map(({ id }) => id), reason: '' },
     onSubmit: async (values) => {
-      await markPhotosFailed({ ...values, missionId, eventId });
+      await markPhotosFailed({ ...values, missionId, ...createAttempt() });
       onClose();
       showSuccess('Marked as failed');
     },
