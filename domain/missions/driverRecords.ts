@@ -10,7 +10,7 @@ import type { Mission } from './mission';
 import { findInspection, type MissionRecords } from './missionRecords';
 
 /** The mission stores no list of names, so this reads them from what each driver did. */
-export function getDriverName(mission: Mission, driverId: string): string {
+export function getMissionDriverName(mission: Mission, driverId: string): string {
   const name =
     (mission.driverId === driverId ? mission.driverName : null) ??
     mission.statusHistory.find(({ actorId }) => actorId === driverId)?.actorName ??
@@ -37,7 +37,7 @@ export function focusOnDriver(
   return {
     ...mission,
     driverId,
-    driverName: getDriverName(mission, driverId),
+    driverName: getMissionDriverName(mission, driverId),
     departureInspectionId: ownKinds.includes('departure') ? null : mission.departureInspectionId,
     arrivalInspectionId: null,
   };
@@ -50,7 +50,7 @@ export function getDriverStatement(
   driverId: string,
   role: SignatureRole,
 ): ConditionStatement {
-  const ownMission = { ...mission, driverId, driverName: getDriverName(mission, driverId) };
+  const ownMission = { ...mission, driverId, driverName: getMissionDriverName(mission, driverId) };
   return getConditionStatement(ownMission, records, getSignedInspectionKind(role));
 }
 
@@ -65,7 +65,7 @@ export function getSignatureLabel(mission: Mission, signature: Signature): strin
   if (isRemoteSignature(mission, signature)) return `${label}, signed remotely`;
   if (ownerId === mission.driverId) return label;
   if (role === 'driver') return 'Replaced driver';
-  return `${label}, collected by ${getDriverName(mission, ownerId)} (replaced)`;
+  return `${label}, collected by ${getMissionDriverName(mission, ownerId)} (replaced)`;
 }
 
 const ROLE_ORDER = Object.keys(SIGNATURE_ROLE_LABELS);

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import {
   focusOnDriver,
   getConditionStatement,
-  getDriverName,
+  getMissionDriverName,
   getVehicleCondition,
   listOtherInspections,
   type InspectionKind,
@@ -23,7 +23,7 @@ function OtherDriverSection({ mission, records, driverId }: MissionDetail & { dr
     .filter((inspection) => inspection !== null)
     .filter(({ isLocked }) => !isLocked);
   return (
-    <Section title={`Recorded by ${getDriverName(mission, driverId)}`}>
+    <Section title={`Recorded by ${getMissionDriverName(mission, driverId)}`}>
       {inspections.map((inspection) => (
         <InspectionPreviewCard
           key={inspection.id}
