@@ -279,6 +279,14 @@ service cloud.firestore {
       return request.resource.data == resource.data && isOwnerOf(resource.data);
     }
 
+    // A write that a version 1 app queued gains the defaults of newer fields when it is repeated.
+    function isRepeatedWriteWith(defaults) {
+      let changes = request.resource.data.diff(resource.data);
+      return isOwnerOf(resource.data)
+        && changes.affectedKeys() == changes.addedKeys()
+        && request.resource.data.diff(defaults).unchangedKeys().hasAll(changes.addedKeys());
+    }
+
     function isRepeatedDelete() {
       return isSignedIn() && isMissing();
     }
@@ -300,14 +308,15 @@ service cloud.firestore {
     match /inspections/{inspectionId} {
       function isValidInspection(inspection) {
         return changesOnly([
-            'id', 'missionId', 'ownerId', 'revision', 'kind', 'odometerKm', 'fuelPercent',
-            'keyCount', 'hasPapers', 'hasChargingCable', 'notes', 'completedAt'
+            'id', 'missionId', 'ownerId', 'revision', 'kind', 'odometerKm', 'odometerUnit',
+            'fuelPercent', 'keyCount', 'hasPapers', 'hasChargingCable', 'notes', 'completedAt'
           ])
           && inspection.id == inspectionId
           && inspection.id == getOwnedId(inspection, inspection.kind)
           && isRevision(inspection.revision)
           && inspection.kind in ['departure', 'arrival']
           && (inspection.odometerKm == null || isInteger(inspection.odometerKm, 0, 9999999))
+          && inspection.get('odometerUnit', null) in [null, 'km', 'mi']
           && (inspection.fuelPercent == null || isInteger(inspection.fuelPercent, 0, 100))
           && (inspection.keyCount == null || isInteger(inspection.keyCount, 0, 9))
           && (inspection.hasPapers == null || inspection.hasPapers is bool)
@@ -319,7 +328,7 @@ service cloud.firestore {
       allow read: if canReadRecord();
       allow create: if canAddRecord(request.resource.data)
         && isValidInspection(request.resource.data);
-      allow update: if isRepeatedWrite();
+      allow update: if isRepeatedWriteWith({'odometerUnit': null});
       allow update: if canEditRecord(request.resource.data)
         && !isInspectionLocked(resource.data.missionId, inspectionId)
         && isValidInspection(request.resource.data);
@@ -333,8 +342,11 @@ service cloud.firestore {
           && isId(damage.id)
           && damage.zone in [
             'front_bumper', 'bonnet', 'windscreen', 'roof', 'rear_window', 'rear_bumper',
-            'left_front_wing', 'left_front_door', 'left_rear_door', 'left_rear_wing',
-            'right_front_wing', 'right_front_door', 'right_rear_door', 'right_rear_wing'
+            'interior', 'left_headlight', 'left_front_wing', 'left_front_wheel', 'left_mirror',
+            'left_front_door', 'left_side_window', 'left_rear_door', 'left_rear_wheel',
+            'left_rear_wing', 'left_tail_light', 'right_headlight', 'right_front_wing',
+            'right_front_wheel', 'right_mirror', 'right_front_door', 'right_side_window',
+            'right_rear_door', 'right_rear_wheel', 'right_rear_wing', 'right_tail_light'
           ]
           && damage.type in ['scratch', 'dent', 'crack', 'other']
           && damage.severity in ['minor', 'moderate', 'severe']
@@ -343,12 +355,20 @@ service cloud.firestore {
           && isNumber(damage.y, 0, 1);
       }
 
-      // `storageKey`, `sha256` and `uploadState` are the server's.
+      // The server accepts only the bytes of this hash. Without one, it stores the first upload's.
+      function isValidHash(photo) {
+        let storedHash = getStoredData().get('sha256', null);
+        return photo.get('sha256', null) == storedHash
+          || (storedHash == null && photo.sha256.matches('[0-9a-f]{64}'));
+      }
+
+      // `storageKey` and `uploadState` are the server's.
       function isValidPhoto(photo) {
         return changesOnly([
             'id', 'missionId', 'ownerId', 'revision', 'angle', 'inspectionId', 'expenseId',
-            'missionEventId', 'takenAt', 'lat', 'lng', 'damage'
+            'missionEventId', 'takenAt', 'lat', 'lng', 'damage', 'sha256'
           ])
+          && isValidHash(photo)
           && photo.id == photoId && isId(photoId)
           && isRevision(photo.revision)
           && photo.angle in [
@@ -373,7 +393,7 @@ service cloud.firestore {
         return exists(path) && get(path).data.get('invoiceId', null) != null;
       }
 
-      // Repeats `isPhotoLocked` in domain/media, which guards the photo's files.
+      // Repeats `getLockReason` in domain/inspections, which guards the photo's files.
       function isPhotoLocked(photo) {
         return isInLockedInspection(photo)
           || (photo.inspectionId == null && isCompleted(photo))
@@ -396,6 +416,15 @@ service cloud.firestore {
     }
 
     match /expenses/{expenseId} {
+      // The receipt's document comes first, or in the same batch. Its file may upload later.
+      function hasReceipt(expense) {
+        let path = /databases/$(database)/documents/photos/$(expense.receiptPhotoId);
+        return expense.receiptPhotoId == getStoredData().get('receiptPhotoId', null)
+          || (getAfter(path).data.expenseId == expense.id
+            && getAfter(path).data.ownerId == expense.ownerId
+            && getAfter(path).data.missionId == expense.missionId);
+      }
+
       // `invoiceId` is the server's.
       function isValidExpense(expense) {
         return changesOnly([
@@ -408,7 +437,7 @@ service cloud.firestore {
           && isInteger(expense.amountCents, 1, 1000000)
           && expense.currency.matches('[A-Z]{3}')
           && isCalendarDate(expense.spentAt)
-          && isId(expense.receiptPhotoId);
+          && isId(expense.receiptPhotoId) && hasReceipt(expense);
       }
 
       function isDecided() {
@@ -431,30 +460,80 @@ service cloud.firestore {
     }
 
     match /signatures/{signatureId} {
+      function isValidStatement(statement) {
+        return statement.keys().hasOnly(['sentence', 'lines'])
+          && isText(statement.sentence, 2000)
+          && isText(statement.lines.join(''), 500000);
+      }
+
+      function isSigned(signature) {
+        return signature.get('unsignedReason', null) == null
+          && isText(signature.signerName, 100) && signature.signerName != ''
+          && isText(signature.strokesSvg, 50000) && signature.strokesSvg.matches('M[ML0-9. ]+');
+      }
+
+      function isUnsignedPickup(signature) {
+        return signature.role == 'releaser'
+          && signature.unsignedReason in ['nobody', 'refused']
+          && signature.signerName == '' && signature.strokesSvg == ''
+          && signature.signerEmail == null;
+      }
+
+      // A driver has one signature of their own, and can collect several of each other role.
+      function hasOwnedId(signature) {
+        let suffixPattern = signature.role == 'driver' ? '' : '(_[A-Za-z0-9-]+)?';
+        return isId(signature.id)
+          && signature.id.matches(getOwnedId(signature, signature.role) + suffixPattern);
+      }
+
+      // `copyQueuedAt` is the server's.
       function isValidSignature(signature) {
         return changesOnly([
-            'id', 'missionId', 'ownerId', 'revision', 'role', 'signerName', 'strokesSvg',
-            'remarks', 'signedAt'
+            'id', 'missionId', 'ownerId', 'revision', 'role', 'unsignedReason', 'signerName',
+            'strokesSvg', 'remarks', 'signerEmail', 'statement', 'signedAt'
           ])
-          && signature.id == signatureId
-          && signature.id == getOwnedId(signature, signature.role)
+          && signature.role in ['releaser', 'driver', 'recipient']
+          && signature.id == signatureId && hasOwnedId(signature)
           && isRevision(signature.revision)
-          && signature.role in ['driver', 'recipient']
-          && isText(signature.signerName, 100) && signature.signerName != ''
-          && isText(signature.strokesSvg, 50000) && signature.strokesSvg.matches('M[ML0-9. ]+')
+          && (isSigned(signature) || isUnsignedPickup(signature))
           && isText(signature.remarks, 2000)
+          && (signature.get('signerEmail', null) == null
+            || (isText(signature.signerEmail, 254) && signature.signerEmail.matches('[^@ ,;]+@[^@ ,;]+')))
+          && (signature.get('statement', null) == null || isValidStatement(signature.statement))
           && isTimestamp(signature.signedAt);
+      }
+
+      // Not the mission's status, so that a refused transition never refuses a signature.
+      function isInspectionConfirmed(signature) {
+        let kind = signature.role == 'releaser' ? 'departure' : 'arrival';
+        let path = /databases/$(database)/documents/inspections/$(getOwnedId(signature, kind));
+        return (existsAfter(path) && getAfter(path).data.completedAt != null)
+          || isTakenOverAfterArrival(signature);
+      }
+
+      // A driver who takes over a delivered mission collects signatures for the locked inspection.
+      function isTakenOverAfterArrival(signature) {
+        let mission = getMission(signature.missionId);
+        return signature.role != 'releaser'
+          && mission.arrivalInspectionId != null
+          && isCaller(mission.driverId);
+      }
+
+      // Only the driver's own signature can be replaced or deleted.
+      function isEditable(signature) {
+        return signature.role == 'driver' && !isCompleted(signature);
       }
 
       allow read: if canReadRecord();
       allow create: if canAddRecord(request.resource.data)
-        && isValidSignature(request.resource.data);
-      allow update: if isRepeatedWrite();
+        && isValidSignature(request.resource.data)
+        && (request.resource.data.role == 'driver' || isInspectionConfirmed(request.resource.data));
+      allow update: if isRepeatedWriteWith(
+        {'unsignedReason': null, 'signerEmail': null, 'statement': null});
       allow update: if canEditRecord(request.resource.data)
-        && !isCompleted(resource.data)
+        && isEditable(resource.data)
         && isValidSignature(request.resource.data);
-      allow delete: if isRepeatedDelete()
-        || (isOwnerOf(resource.data) && !isCompleted(resource.data));
+      allow delete: if isRepeatedDelete() || (isOwnerOf(resource.data) && isEditable(resource.data));
     }
 
     // Tracking sends independently of the command queue, so its points and its progress may

@@ -9,7 +9,7 @@ import {
   timestampSchema,
 } from '../common';
 import { inspectionKindSchema, odometerKmSchema } from '../inspections/inspection';
-import { signatureSchema } from '../inspections/signature';
+import { strokesSvgSchema } from '../inspections/signature';
 import { signatureFormSchema } from '../inspections/signatureStrokes';
 import { missionClosureSchema } from './closure';
 import {
@@ -165,7 +165,9 @@ export const missionCallables = {
   signDelivery: {
     input: eventInputSchema.extend({
       ...signatureFormSchema.shape,
-      strokesSvg: signatureSchema.shape.strokesSvg.pipe(signatureFormSchema.shape.strokesSvg),
+      strokesSvg: strokesSvgSchema.pipe(signatureFormSchema.shape.strokesSvg),
+      /** The statement's lines as the signer saw them. */
+      expectedLines: z.array(z.string()).optional(),
     }),
     output: z.null(),
   },

@@ -20,7 +20,7 @@ export const missionErrors = {
   inspection_not_locked: 'This inspection isn’t finished, so the driver can still fix the reading.',
   odometer_above_arrival: 'The departure odometer can’t be higher than the arrival reading.',
   photos_not_pending: 'These photos are no longer waiting to upload.',
-  delivery_already_signed: 'Someone has already signed for this delivery.',
+  delivery_already_signed: 'You’ve already signed for this delivery.',
   report_not_ready: 'The condition report is available once the departure inspection is done.',
   uploads_pending: 'Photos are still uploading. The mission completes once they’re in.',
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../common';
+import { distanceUnitSchema } from '../inspections/distance';
 import { inspectionKindSchema, odometerKmSchema } from '../inspections/inspection';
 import { coordinatesSchema } from '../places/coordinates';
 import type { StopKind } from '../places/place';
@@ -42,6 +43,8 @@ export const missionEventSchema = z.discriminatedUnion('type', [
     inspectionKind: inspectionKindSchema,
     previousOdometerKm: odometerKmSchema,
     odometerKm: odometerKmSchema,
+    /** The unit in which both readings are shown. It is absent in format version 1, which means km. */
+    odometerUnit: distanceUnitSchema.optional(),
   }),
   baseEventSchema.extend({ type: z.literal('photos_marked_failed'), photoIds: z.array(idSchema) }),
   baseEventSchema.extend({

@@ -1,4 +1,5 @@
 import { formatCount } from '../common';
+import { formatDistance, fromKm } from '../inspections/distance';
 import { INSPECTION_KIND_LABELS } from '../inspections/inspection';
 import { STOP_KIND_LABELS } from '../places/place';
 import { CLOSURE_OUTCOME_LABELS } from './closure';
@@ -51,7 +52,8 @@ function getEventTitle(event: MissionEvent): string {
     case 'reassigned':
       return `Reassigned from ${event.previousDriverName} to ${event.driverName}`;
     case 'odometer_corrected': {
-      const readings = `${event.previousOdometerKm.toLocaleString()} to ${event.odometerKm.toLocaleString()} km`;
+      const { previousOdometerKm, odometerKm, odometerUnit = 'km' } = event;
+      const readings = `${fromKm(previousOdometerKm, odometerUnit).toLocaleString()} to ${formatDistance(odometerKm, odometerUnit)}`;
       return `${INSPECTION_KIND_LABELS[event.inspectionKind]} odometer corrected from ${readings}`;
     }
     case 'photos_marked_failed':

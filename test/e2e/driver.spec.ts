@@ -121,7 +121,7 @@ test('a fast vertical touch draws a line and does not scroll the screen', async 
   const page = await openAppAs(company.driver);
   await page.setViewportSize({ width: 360, height: 640 });
   await openMission(page);
-  const heading = findText(page, 'You sign first');
+  const heading = findText(page, /^I delivered the/);
   const headingBox = await heading.boundingBox();
   const pad = (await findSignaturePad(page).boundingBox())!;
   const session = await page.context().newCDPSession(page);

@@ -128,8 +128,9 @@ test('a client signs remotely, which lets the driver complete', async ({ company
   const page = await openAppAs(company.client);
   await openMissionDetail(page, mission);
   await pressButton(page, 'Review and sign');
+  await pressButton(page, 'Continue to sign');
   await fillField(page, 'Your full name', 'Hugo Lefèvre');
-  await fillField(page, 'Remarks', 'Left in bay 4.');
+  await fillField(page, 'Remarks (optional)', 'Left in bay 4.');
   await drawSignature(page);
 
   await pressButton(page, 'Confirm delivery');

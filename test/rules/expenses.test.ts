@@ -2,6 +2,7 @@ import { MAX_EXPENSE_CENTS } from '@/domain';
 import { createTestCompany, type TestCompany } from '../support/emulator/createTestCompany';
 import { buildExpenseReview } from '../support/pricingBuilders';
 import {
+  prepareRecord,
   recordBuilders,
   storeFields,
   storeOwnMission,
@@ -18,7 +19,7 @@ beforeAll(async () => {
 
 describe('an expense’s fields', () => {
   async function tryCreateExpense(fields: object) {
-    const expense = recordBuilders.expenses(await storeOwnMission(company));
+    const expense = await prepareRecord('expenses', await storeOwnMission(company));
     return tryWrite(company.driver, 'expenses', { ...expense, ...fields });
   }
 

@@ -6,7 +6,14 @@ import {
   type TestCallers,
 } from '../support/emulator/createTestCallers';
 import type { TestUser } from '../support/emulator/createTestUser';
-import { recordBuilders, storeFields, tryDelete, tryWrite } from './ruleFixtures';
+import {
+  prepareRecord,
+  recordBuilders,
+  storeFields,
+  tryDelete,
+  tryWrite,
+  type Fields,
+} from './ruleFixtures';
 
 // What holds for every kind of record. Each collection's own file has its fields and its lock.
 
@@ -25,15 +32,15 @@ beforeAll(async () => {
 
 async function buildRecord(collection: RecordCollection, owner: TestUser, status?: MissionStatus) {
   const mission = await storeReassignedMission(callers, status && { status });
-  return recordBuilders[collection]({ missionId: mission.id, ownerId: owner.id });
+  return prepareRecord(collection, { missionId: mission.id, ownerId: owner.id });
 }
 
 describe.each(RECORD_COLLECTIONS)('creating a document of %s', (collection) => {
   it('is open only to the mission’s active drivers, each in their own name', async () => {
     const mission = await storeReassignedMission(callers);
 
-    const writers = await listAllowedCallers(callers, (user) => {
-      const fields = recordBuilders[collection]({ missionId: mission.id, ownerId: user.id });
+    const writers = await listAllowedCallers(callers, async (user) => {
+      const fields = await prepareRecord(collection, { missionId: mission.id, ownerId: user.id });
       return user.database.writeDocuments([{ collection, id: fields.id, fields }]);
     });
 
@@ -120,7 +127,10 @@ describe.each(DELETABLE_COLLECTIONS)('a document of %s', (collection) => {
 
   it('cannot be created without a revision', async () => {
     const { id: missionId } = await storeReassignedMission(callers);
-    const { revision, ...fields } = recordBuilders[collection]({ missionId, ownerId: driver.id });
+    const { revision, ...fields }: Fields = await prepareRecord(collection, {
+      missionId,
+      ownerId: driver.id,
+    });
 
     expect(await tryWrite(driver, collection, fields)).toBe('denied');
   });

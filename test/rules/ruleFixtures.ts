@@ -78,3 +78,12 @@ export async function storeFields<Stored extends Fields>(collection: string, fie
   await adminFirestore.collection(collection).doc(fields.id).set(fields, { merge: true });
   return fields;
 }
+
+/** Builds a record, and stores the receipt without which the rules refuse an expense. */
+export async function prepareRecord(collection: keyof typeof recordBuilders, ids: OwnerIds) {
+  if (collection !== 'expenses') return recordBuilders[collection](ids);
+  const expense = { ...recordBuilders.expenses(ids), receiptPhotoId: randomUUID() };
+  const receipt = { id: expense.receiptPhotoId, angle: 'receipt', expenseId: expense.id };
+  await storeFields('photos', { ...recordBuilders.photos(ids), ...receipt });
+  return expense;
+}

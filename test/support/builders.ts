@@ -237,6 +237,7 @@ export function buildInspection(overrides: Partial<Inspection> = {}): Inspection
     id: getInspectionId(missionId, kind, ownerId),
     kind,
     odometerKm: kind === 'departure' ? 50_000 : 50_125,
+    odometerUnit: null,
     fuelPercent: kind === 'departure' ? 75 : 65,
     keyCount: null,
     hasPapers: null,
@@ -304,6 +305,9 @@ export function buildSignature(overrides: Partial<Signature> = {}): Signature {
     signerName: role === 'driver' ? 'Tomas Verbeke' : 'Lotte Claes',
     strokesSvg: 'M80 200L160 80L220 210L300 110L380 190L520 120',
     remarks: '',
+    unsignedReason: null,
+    signerEmail: null,
+    statement: null,
     signedAt: Date.now(),
     ...overrides,
   };

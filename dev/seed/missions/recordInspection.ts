@@ -63,6 +63,7 @@ export async function recordInspection(
     id: getInspectionId(mission.id, kind, driver.id),
     kind,
     odometerKm: odometer.departureKm + (kind === 'arrival' ? odometer.drivenKm : 0),
+    odometerUnit: null,
     fuelPercent: FUEL_PERCENT[kind],
     keyCount: 2,
     hasPapers: true,

@@ -72,6 +72,9 @@ export async function recordSignature(
     signerName,
     strokesSvg: createSignatureStrokes(signerName),
     remarks: role === 'driver' ? '' : recipientRemarks,
+    unsignedReason: null,
+    signerEmail: null,
+    statement: null,
     signedAt: occurredAt,
   };
   await driver.database.writeDocuments([

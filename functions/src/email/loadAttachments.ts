@@ -7,11 +7,15 @@ interface Attachment {
   content: Buffer;
 }
 
-async function loadConditionReport({ missionId }: StoredEmail): Promise<Attachment[]> {
+async function loadConditionReport({
+  missionId,
+  isOutsideAddress,
+}: StoredEmail): Promise<Attachment[]> {
   if (!missionId) throw new Error('A condition_report attachment requires a missionId.');
   const mission = await requireDocument('missions', missionId);
   const filename = `${mission.reference}-condition-report.pdf`;
-  return [{ filename, content: await ensureConditionReport(mission) }];
+  const content = await ensureConditionReport(mission, isOutsideAddress ? 'public' : 'member');
+  return [{ filename, content }];
 }
 
 const LOADERS: Record<AttachmentKind, (email: StoredEmail) => Promise<Attachment[]>> = {

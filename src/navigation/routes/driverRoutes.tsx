@@ -5,8 +5,8 @@ import { ExpenseScreen } from '@/src/screens/driver/ExpenseScreen';
 import { ExpensesScreen } from '@/src/screens/driver/ExpensesScreen';
 import { InspectionCameraScreen } from '@/src/screens/driver/InspectionCameraScreen';
 import { MissionRunScreen } from '@/src/screens/driver/MissionRunScreen';
-import { RecipientSignatureScreen } from '@/src/screens/driver/RecipientSignatureScreen';
 import { ReportProblemScreen } from '@/src/screens/driver/ReportProblemScreen';
+import { SigningScreen } from '@/src/screens/driver/SigningScreen';
 import { UploadsScreen } from '@/src/screens/driver/UploadsScreen';
 import type { DraftKey } from '@/src/sync/outbox/draft';
 import { Stack } from '../Stack';
@@ -18,7 +18,7 @@ export type DriverRouteParams = {
   Damage: { missionId: string; kind: InspectionKind; damageId?: string };
   Expenses: { missionId: string };
   Expense: { missionId: string; expenseId?: string };
-  RecipientSignature: { missionId: string };
+  Signing: { missionId: string; role: 'releaser' | 'recipient' };
   ReportProblem: { missionId: string };
   Uploads: undefined;
 };
@@ -34,11 +34,7 @@ export const driverRoutes = (
     <Stack.Screen name="Damage" component={DamageScreen} />
     <Stack.Screen name="Expenses" component={ExpensesScreen} />
     <Stack.Screen name="Expense" component={ExpenseScreen} />
-    <Stack.Screen
-      name="RecipientSignature"
-      component={RecipientSignatureScreen}
-      options={WITHOUT_BACK_GESTURE}
-    />
+    <Stack.Screen name="Signing" component={SigningScreen} options={WITHOUT_BACK_GESTURE} />
     <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
     <Stack.Screen name="Uploads" component={UploadsScreen} />
   </>

@@ -8,7 +8,7 @@ import { Stack } from '../Stack';
 
 export type MissionRouteParams = {
   MissionDetail: { missionId: string };
-  Inspections: { missionId: string; initialTab: InspectionKind | 'compare' };
+  Inspections: { missionId: string; initialTab: InspectionKind | 'compare'; driverId?: string };
   PhotoViewer: { photos: Photo[]; initialIndex: number };
   Whereabouts: { missionId: string };
   SignDelivery: { missionId: string };

@@ -152,7 +152,7 @@ describe('actions', () => {
     await pressControl('Share condition report');
 
     expect(services.sharing.sharePdf).toHaveBeenCalledWith(
-      'memory://missions/mission-1/condition-report.pdf',
+      'memory://missions/mission-1/reports/member.pdf',
       'condition-report-KR-1001.pdf',
     );
   });

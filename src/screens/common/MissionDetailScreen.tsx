@@ -152,7 +152,7 @@ function MissionDetailContent({ mission }: { mission: Mission }) {
           <>
             {appRole === 'dispatcher' && <DispatcherActions mission={mission} records={records} />}
             <MissionTabs mission={mission} records={records} />
-            {hasStatus(mission, ['delivered', 'completed']) && (
+            {(records.signatures.length > 0 || hasStatus(mission, ['delivered'])) && (
               <Section title="Signatures">
                 <SignatureList mission={mission} signatures={records.signatures} />
               </Section>

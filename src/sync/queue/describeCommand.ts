@@ -5,6 +5,7 @@ import {
   inspectionKindSchema,
   PHOTO_ANGLE_LABELS,
   PROBLEM_TYPE_LABELS,
+  SIGNATURE_ROLE_LABELS,
   type Expense,
   type InspectionKind,
 } from '@/domain';
@@ -49,7 +50,12 @@ function describeRecord({ collection, document }: OwnedRecord): QueueItemLabel {
       return { title: PHOTO_ANGLE_LABELS[angle], context: kind && getInspectionTitle(kind) };
     }
     case 'signatures':
-      return { title: document.role === 'driver' ? 'Your signature' : 'Recipient’s signature' };
+      return {
+        title:
+          document.role === 'driver'
+            ? 'Your signature'
+            : `${SIGNATURE_ROLE_LABELS[document.role]}’s signature`,
+      };
   }
 }
 

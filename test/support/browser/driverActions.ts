@@ -108,6 +108,7 @@ export async function signAsDriver(page: Page): Promise<void> {
 
 export async function signAsRecipient(page: Page, signerName = 'Lotte Claes'): Promise<void> {
   await pressButton(page, 'Hand to recipient');
+  await pressButton(page, 'Continue to sign');
   await fillField(page, 'Your full name', signerName);
   await drawSignature(page);
   await pressButton(page, 'Confirm delivery');

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { getRouteName, type Mission } from '@/domain';
+import { getRouteName, type Mission, type MissionRecords } from '@/domain';
 import { RouteMap } from '@/src/components/mission/map/RouteMap';
 import { MissionSummaryCard } from '@/src/components/mission/MissionSummaryCard';
 import {
@@ -17,6 +17,7 @@ import { useAppSelector } from '@/src/hooks/useStore';
 import { transitionMission } from '@/src/sync/actions';
 import { selectTrackedMission } from '@/src/tracking/selectMissionIdToTrack';
 import { LocationNotice } from '../directions/LocationNotice';
+import { PickupSignatureCard } from '../handover/PickupSignatureCard';
 import { UploadsBanner } from '../uploads/UploadsBanner';
 import { useLocationPermission } from '../useLocationPermission';
 
@@ -56,7 +57,13 @@ function useStartTransfer(missionId: string) {
   });
 }
 
-export function StartTransferStep({ mission }: { mission: Mission }) {
+export function StartTransferStep({
+  mission,
+  records,
+}: {
+  mission: Mission;
+  records: MissionRecords;
+}) {
   const { permission } = useLocationPermission();
   const startTransfer = useStartTransfer(mission.id);
   const now = useNow();
@@ -73,6 +80,7 @@ export function StartTransferStep({ mission }: { mission: Mission }) {
         title="Ready to drive"
         message={`${mission.clientOrgName} and dispatch see your position until you finish the arrival inspection.`}
       />
+      <PickupSignatureCard mission={mission} records={records} />
       {/* Starting asks for a permission that is still undetermined, so only a denial is a warning. */}
       <LocationNotice isBackgroundNeeded={permission?.background === 'denied'} />
       <View className="min-h-44 grow overflow-hidden rounded-card border border-border bg-field">

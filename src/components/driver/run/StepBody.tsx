@@ -15,7 +15,7 @@ export function StepBody({ step, mission, records, expenses }: StepBodyProps) {
     case STEPS.departureInspection:
       return <InspectionStep mission={mission} records={records} kind="departure" />;
     case STEPS.startTransfer:
-      return <StartTransferStep mission={mission} />;
+      return <StartTransferStep mission={mission} records={records} />;
     case STEPS.dropNavigation:
       return <NavigationStep mission={mission} kind="drop" />;
     case STEPS.arrivalInspection:

@@ -1,10 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { NavHeader } from '../structure/NavHeader';
 import { ActionBar, Screen } from '../structure/Screen';
 import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
-import { useDiscardPrompt } from './useDiscardPrompt';
+import { useLeavePrompt } from './useDiscardPrompt';
 
 interface FormScreenProps<Input extends FieldValues, Output> extends SubmitButtonProps<
   Input,
@@ -24,14 +23,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   children,
   ...submitProps
 }: FormScreenProps<Input, Output>) {
-  const navigation = useNavigation();
-  const { hasUnsavedChanges, confirmDiscard } = useDiscardPrompt(submitProps.form);
-
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    void confirmDiscard().then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
-  });
+  useLeavePrompt(submitProps.form);
 
   return (
     <Screen

@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useOverlays } from '../overlays/OverlayContext';
 import type { AppForm } from './useAppForm';
@@ -16,4 +17,16 @@ export function useDiscardPrompt<Input extends FieldValues, Output>(form: AppFor
         isDestructive: true,
       }),
   };
+}
+
+/** Asks before the screen is left while `form` has unsaved changes. */
+export function useLeavePrompt<Input extends FieldValues, Output>(form: AppForm<Input, Output>) {
+  const navigation = useNavigation();
+  const { hasUnsavedChanges, confirmDiscard } = useDiscardPrompt(form);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    void confirmDiscard().then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
 }
