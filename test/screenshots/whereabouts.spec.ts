@@ -18,6 +18,7 @@ test('answering a fine', async ({ company, openAppAs }) => {
   await storePoint('kortrijk', -HOUR_MS, 50.82, 3.26);
   await storePoint('lokeren', HOUR_MS, 51.1, 3.99);
   const page = await openAppAs(company.client);
+  await pressButton(page, /^Completed: /);
   await openMissionDetail(page, mission);
 
   await captureQueryStates(page, 'detail/fine', () => pressButton(page, 'Answer a fine'));
