@@ -555,12 +555,19 @@ service cloud.firestore {
         return point.keys().hasOnly(['lat', 'lng', 'speedKmh', 'recordedAt']) && isPosition(point);
       }
 
+      function hasMissionValue(progress, field) {
+        return !(field in progress) || progress[field] == getMission(progress.missionId)[field];
+      }
+
       // The command queue and tracking each merge their own fields, so the other's may be absent.
       function isValidProgress(progress) {
         return changesOnly([
             'id', 'missionId', 'ownerId', 'revision', 'currentStep', 'trackingStatus', 'lastPoint',
-            'routePolyline', 'distanceMeters', 'sentAt', 'receivedAt'
+            'routePolyline', 'distanceMeters', 'sentAt', 'receivedAt', 'logisticsOrgId',
+            'clientOrgId'
           ])
+          && hasMissionValue(progress, 'logisticsOrgId')
+          && hasMissionValue(progress, 'clientOrgId')
           && (progress.get('sentAt', null) == null || isTimestamp(progress.sentAt))
           && progress.get('receivedAt', null) in [request.time, getStoredData().get('receivedAt', null)]
           && progress.id == progressId
@@ -587,6 +594,11 @@ service cloud.firestore {
           || (newTime > 0 && isInFuture(storedTime) && !isInFuture(newTime));
       }
 
+      // A listener is billed the rule's lookups on every position, so this one avoids the mission's.
+      allow get: if 'clientOrgId' in resource.data
+        && (isDispatcherOf(resource.data) || isClientOf(resource.data));
+      // A listener can start before the driver's first write.
+      allow get: if isSignedIn() && isMissing();
       allow read: if canReadRecord();
       allow create: if isOwnerOf(request.resource.data) && isValidProgress(request.resource.data);
       allow update: if canEditRecord(request.resource.data)

@@ -44,17 +44,34 @@ test('sends the position, the route and the distance', async () => {
   ]);
 });
 
-test.each([
-  { seconds: 9, expectedCount: 1 },
-  { seconds: 10, expectedCount: 2 },
-])(
-  '$seconds s after a batch, the server has $expectedCount',
-  async ({ seconds, expectedCount }) => {
-    const { services, countPoints } = await createTaskServices();
-    await handleLocationFixes(services, buildFixes(1));
-    await advanceTime(seconds * SECOND_MS);
+async function sendSecondFixAfter(seconds: number) {
+  const task = await createTaskServices();
+  await handleLocationFixes(task.services, buildFixes(1));
+  await advanceTime(seconds * SECOND_MS);
+  await handleLocationFixes(task.services, buildFixes(1, 1));
+  return task;
+}
 
-    await handleLocationFixes(services, buildFixes(1, 1));
+test.each([
+  { seconds: 11, fixIndex: 0 },
+  { seconds: 12, fixIndex: 1 },
+])(
+  '$seconds s after a send, the server’s position is fix $fixIndex',
+  async ({ seconds, fixIndex }) => {
+    const { services } = await sendSecondFixAfter(seconds);
+
+    const [progress] = services.database.runQuery(queryMissionProgress('mission-1'));
+    expect(progress?.lastPoint?.recordedAt).toBe(buildFixes(2)[fixIndex]?.recordedAt);
+  },
+);
+
+test.each([
+  { seconds: 59, expectedCount: 1 },
+  { seconds: 60, expectedCount: 2 },
+])(
+  '$seconds s after a batch, the server has $expectedCount points',
+  async ({ seconds, expectedCount }) => {
+    const { countPoints } = await sendSecondFixAfter(seconds);
 
     expect(countPoints()).toBe(expectedCount);
   },
@@ -74,7 +91,7 @@ test('20,000 points recorded offline are stored in small values and all arrive',
   jest.spyOn(services.database, 'writeDocuments').mockRejectedValueOnce(createError('network'));
   await handleLocationFixes(services, buildFixes(20_000));
   const valueLengths = [...services.storage.values.values()].map((value) => value.length);
-  await advanceTime(10 * SECOND_MS);
+  await advanceTime(12 * SECOND_MS);
 
   await handleLocationFixes(services, []);
 

@@ -87,7 +87,15 @@ export async function reconcileTracking(listenerApi: ListenerApi): Promise<void>
   dispatch(storedMissionUpdated({ id: missionId, isTracked: true }));
   try {
     await initializeTrack(listenerApi, trackKey);
-    const target = { ...trackKey, trackingStatus: await startUpdates(extra.location) };
+    const mission = selectStoredMissions(getState())[missionId]?.mission;
+    const target = {
+      ...trackKey,
+      organizationIds: mission && {
+        logisticsOrgId: mission.logisticsOrgId,
+        clientOrgId: mission.clientOrgId,
+      },
+      trackingStatus: await startUpdates(extra.location),
+    };
     await writeTrackingTarget(extra.storage, target);
     dispatch(targetChanged(target));
   } catch (error) {

@@ -83,3 +83,40 @@ it('denies the id of another driver’s progress', async () => {
 
   expect(await tryWriteProgress({ ...QUEUE_FIELDS, id })).toBe('denied');
 });
+
+describe('the organization ids, which grant reading', () => {
+  const getOrganizationIds = () => ({
+    logisticsOrgId: company.logisticsOrg.id,
+    clientOrgId: company.clientOrg.id,
+  });
+  const getQuery = () => ({ collection: 'missionProgress', id: String(ids.id) }) as const;
+
+  it('can be the mission’s', async () => {
+    expect(await tryWriteProgress(getOrganizationIds())).toBe('allowed');
+  });
+
+  it.each(['logisticsOrgId', 'clientOrgId'])('cannot have another %s', async (field) => {
+    const fields = { ...getOrganizationIds(), [field]: 'another-org' };
+
+    expect(await tryWriteProgress(fields)).not.toBe('allowed');
+  });
+
+  it('let the client read the position', async () => {
+    await tryWriteProgress(getOrganizationIds());
+
+    expect(await company.client.readDocuments(getQuery())).toHaveLength(1);
+  });
+
+  it('let no other company read it', async () => {
+    const otherCompany = await createTestCompany();
+    await tryWriteProgress(getOrganizationIds());
+
+    await expect(otherCompany.client.readDocuments(getQuery())).rejects.toMatchObject({
+      code: 'permission_denied',
+    });
+  });
+});
+
+it('refuses a receivedAt that is not the server’s time', async () => {
+  expect(await tryWriteProgress({ receivedAt: 1_800_000_000_000 })).not.toBe('allowed');
+});

@@ -2,6 +2,7 @@ import {
   AppError,
   getMissionProgressId,
   isUnexpectedError,
+  MINUTE_MS,
   SECOND_MS,
   toAppErrorData,
   type Track,
@@ -9,10 +10,13 @@ import {
 import type { DocumentWrite } from '@/src/services/Database';
 import { REQUEST_TIMEOUT_MS } from '@/src/services/runWithTimeout';
 import type { CoreServices } from '@/src/services/Services';
-import { createTrackStorage } from './createTrackStorage';
+import { createTrackStorage, type SendState } from './createTrackStorage';
 import { readTrackingTarget, type TrackKey } from './trackingTarget';
 
-const SEND_INTERVAL_MS = 10 * SECOND_MS;
+/** Each position costs every viewer two or three reads. This keeps a marker under 15 s old. */
+const POSITION_INTERVAL_MS = 12 * SECOND_MS;
+/** No screen shows the points live, and each request costs the rules two reads. */
+const POINTS_INTERVAL_MS = MINUTE_MS;
 /** About 120 KB, which a 2G link delivers within the request timeout. */
 const BATCH_POINT_COUNT = 200;
 
@@ -23,6 +27,12 @@ function getRouteFields(track: Track | undefined) {
   if (!track?.lastPoint) return {};
   const { lastPoint, routePolyline, distanceMeters } = track;
   return { lastPoint, routePolyline, distanceMeters, sentAt: Date.now() };
+}
+
+/** True if `time` is ahead by at most `maxWaitMs`. A longer wait means that the clock was set back. */
+function isWithin(time: number, maxWaitMs: number): boolean {
+  const waitMs = time - Date.now();
+  return waitMs > 0 && waitMs <= maxWaitMs;
 }
 
 /** Sends a stored track. Every write is idempotent, so concurrent senders duplicate nothing. */
@@ -40,12 +50,20 @@ export function createTrackSender(services: TrackingServices, trackKey: TrackKey
   async function sendProgress(): Promise<void> {
     const target = await readTrackingTarget(services.storage);
     const track = await trackStorage.readTrack();
-    const trackingStatus = target?.missionId === missionId ? target.trackingStatus : 'off';
+    const ownTarget = target?.missionId === missionId ? target : undefined;
+    const trackingStatus = ownTarget?.trackingStatus ?? 'off';
     const version = `${trackingStatus}/${track?.lastPoint?.recordedAt ?? 0}`;
     if (version === (await trackStorage.readSentVersion())) return;
 
     const id = getMissionProgressId(missionId, ownerId);
-    const fields = { id, missionId, ownerId, trackingStatus, ...getRouteFields(track) };
+    const fields = {
+      id,
+      missionId,
+      ownerId,
+      trackingStatus,
+      ...ownTarget?.organizationIds,
+      ...getRouteFields(track),
+    };
     const serverTimeField = track?.lastPoint ? 'receivedAt' : undefined;
     try {
       await writeDocuments([{ collection: 'missionProgress', id, fields, serverTimeField }]);
@@ -80,31 +98,35 @@ export function createTrackSender(services: TrackingServices, trackKey: TrackKey
     await sendProgress();
   }
 
-  /** Sends the newest position first, then every stored point. */
-  async function sendTrack(): Promise<void> {
-    const nextSendAt = Date.now() + SEND_INTERVAL_MS;
-    let hasFailed = true;
-    try {
-      await renewLeaseAndSendProgress();
-      const keys = await trackStorage.findChunkKeys();
-      while (keys.length > 0) {
-        await sendChunks(keys.splice(0, BATCH_POINT_COUNT));
-        if (keys.length > 0) await renewLeaseAndSendProgress();
-      }
-      hasFailed = false;
-    } finally {
-      await trackStorage.writeSendState({ nextSendAt, hasFailed });
+  async function sendPoints(): Promise<void> {
+    const keys = await trackStorage.findChunkKeys();
+    while (keys.length > 0) {
+      await sendChunks(keys.splice(0, BATCH_POINT_COUNT));
+      if (keys.length > 0) await renewLeaseAndSendProgress();
     }
   }
 
-  /** Sends at most once in `SEND_INTERVAL_MS`. A failed request leaves its points for the next. */
+  /** Sends the newest position first, then every stored point unless `pointsDueAt` is still ahead. */
+  async function sendTrack(pointsDueAt = 0): Promise<void> {
+    const startedAt = Date.now();
+    const shouldSendPoints = !isWithin(pointsDueAt, POINTS_INTERVAL_MS);
+    let sendState: SendState = { nextSendAt: startedAt + POSITION_INTERVAL_MS, hasFailed: true };
+    try {
+      await renewLeaseAndSendProgress();
+      if (shouldSendPoints) await sendPoints();
+      const nextPointsAt = shouldSendPoints ? startedAt + POINTS_INTERVAL_MS : pointsDueAt;
+      sendState = { ...sendState, nextPointsAt, hasFailed: false };
+    } finally {
+      await trackStorage.writeSendState(sendState);
+    }
+  }
+
+  /** Sends at most once in `POSITION_INTERVAL_MS`. A failed request leaves its points for the next. */
   async function sendTrackIfDue(): Promise<void> {
     const sendState = await trackStorage.readSendState();
-    const waitMs = (sendState?.nextSendAt ?? 0) - Date.now();
-    // A wait above `REQUEST_TIMEOUT_MS` means that the clock was set back.
-    if (waitMs > 0 && waitMs <= REQUEST_TIMEOUT_MS) return;
+    if (isWithin(sendState?.nextSendAt ?? 0, REQUEST_TIMEOUT_MS)) return;
     try {
-      await sendTrack();
+      await sendTrack(sendState?.nextPointsAt);
     } catch (error) {
       if (isUnexpectedError(error) || toAppErrorData(error).code === 'storage_failed') throw error;
     }

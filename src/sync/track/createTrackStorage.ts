@@ -13,9 +13,10 @@ const chunkSchema = z.array(positionSchema.extend({ id: idSchema }));
 const sendStateSchema = z.object({
   /** Periodic sends wait until this instant, which also keeps them from overlapping. */
   nextSendAt: z.number(),
+  nextPointsAt: z.number().optional(),
   hasFailed: z.boolean(),
 });
-type SendState = z.infer<typeof sendStateSchema>;
+export type SendState = z.infer<typeof sendStateSchema>;
 
 /** The stored track of one driver on one mission. The app and the background task share it. */
 export function createTrackStorage(

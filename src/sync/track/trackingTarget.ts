@@ -11,6 +11,8 @@ const TARGET_STORAGE_KEY = `${SESSION_STORAGE_KEY}/tracking`;
 const trackingTargetSchema = z.object({
   userId: idSchema,
   missionId: idSchema,
+  /** Copied to `missionProgress`, so that its read rule need not look up the mission. */
+  organizationIds: z.object({ logisticsOrgId: idSchema, clientOrgId: idSchema }).optional(),
   trackingStatus: z.enum(['background', 'foreground', 'unavailable']),
 });
 
