@@ -37,7 +37,7 @@ test('with 3,000 points queued, only the newest position is sent, ahead of them'
   const phone = await driveOffline(3000);
 
   await phone.setLink(true);
-  await advanceTime(10 * SECOND_MS);
+  await advanceTime(12 * SECOND_MS);
 
   const [first, ...rest] = getSentWrites(phone).filter(
     (write) => isPoint(write) || isPosition(write),

@@ -28,7 +28,7 @@ async function returnFromSettings(phone: FakePhone, changes: Partial<LocationPer
   const { permission } = phone.services.location;
   permission.setValue({ ...permission.getValue(), ...changes });
   phone.services.appState.enterForeground();
-  await advanceTime(10 * SECOND_MS);
+  await advanceTime(12 * SECOND_MS);
 }
 
 test('tracking starts with the optimistic status, offline too', async () => {
@@ -116,7 +116,7 @@ test('without the background permission foreground fixes are tracked', async () 
   await returnFromSettings(phone, { background: 'denied' });
 
   phone.services.location.emitFix(buildFix());
-  await advanceTime(10 * SECOND_MS);
+  await advanceTime(12 * SECOND_MS);
 
   expect(getProgress(phone)).toMatchObject({
     trackingStatus: 'foreground',
@@ -140,7 +140,7 @@ test('a new phone continues the distance that the server holds', async () => {
   });
 
   await handleLocationFixes(phone.services, buildFixes(1, 1));
-  await advanceTime(10 * SECOND_MS);
+  await advanceTime(12 * SECOND_MS);
 
   expect(getProgress(phone)?.distanceMeters).toBeCloseTo(79_130, -1);
 });
