@@ -72,7 +72,7 @@ export async function serveTrackingRoute(
   } else if (photo) {
     response.type('jpg').send(photo);
   } else if (mission && fileName === REPORT_FILE_NAME && hasReport(mission)) {
-    const report = await ensureConditionReport(mission);
+    const report = await ensureConditionReport(mission, 'public');
     response.attachment(`${mission.reference}-condition-report.pdf`).send(report);
   } else {
     sendUnavailablePage(response);
