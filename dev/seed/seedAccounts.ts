@@ -22,7 +22,7 @@ const BILLING_DETAILS: Record<string, Partial<Profile>> = {
 
 function createAccount({ id, email, fullName }: TestLogin) {
   const account = { uid: id, email, displayName: fullName, password: TEST_LOGIN_PASSWORD };
-  return getAuth(adminApp).createUser(account);
+  return getAuth(adminApp).createUser({ ...account, emailVerified: true });
 }
 
 function buildProfile({ id, email, fullName, phone }: TestLogin): User {

@@ -1,16 +1,20 @@
 import dayjs from 'dayjs';
+import { buildPastMissions } from './samples/buildPastMissions';
 import { buildSampleMissions } from './samples/buildSampleMissions';
 import { seedAccounts } from './seedAccounts';
 import { seedFleets } from './seedFleets';
+import { seedHistory } from './seedHistory';
 import { seedInvoices } from './seedInvoices';
 import { seedMissions } from './seedMissions';
-import { seedOrganizations, seedPendingInvite } from './seedOrganizations';
+import { seedOrganizations, seedPendingInvite, seedRateCards } from './seedOrganizations';
 
-/** Fills freshly started emulators with a week of sample data, through the real functions. */
+/** Fills freshly started emulators with six months of history, then a week through the real functions. */
 export async function seedEmulators(): Promise<void> {
   const now = dayjs();
   await seedAccounts();
+  await seedHistory(buildPastMissions(now));
   await seedOrganizations();
+  await seedRateCards();
   await seedFleets();
   await seedMissions(buildSampleMissions(now));
   await seedInvoices(now);

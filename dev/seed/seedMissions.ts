@@ -65,6 +65,19 @@ async function reportBreakdown({ id, sample, users }: MissionRun, note: string) 
   await recordPhotos(context, [{ missionEventId: eventId, angle: 'problem', sample: 'dashboard' }]);
 }
 
+async function reportArrival({ id: missionId, sample, users }: MissionRun): Promise<void> {
+  const eventId = randomUUID();
+  const { earliestPickup: occurredAt, pickup: position } = sample;
+  await users.driver.functions.call('reportArrival', {
+    missionId,
+    eventId,
+    stopKind: 'pickup',
+    position,
+    occurredAt,
+  });
+  await backdateEvent(eventId, occurredAt);
+}
+
 async function runSchedule(run: MissionRun): Promise<void> {
   const { id, sample, users } = run;
   const odometer = {
@@ -74,6 +87,7 @@ async function runSchedule(run: MissionRun): Promise<void> {
   for (const { status, occurredAt } of getMissionSchedule(sample)) {
     const mission = await continueMission(users, id, { ...sample, status, occurredAt, odometer });
     await backdateLastChange(mission, occurredAt);
+    if (status === 'accepted' && sample.delayMinutes) await reportArrival(run);
     if (status === sample.status) await recordTrack({ driver: users.driver, mission });
   }
   if (sample.currentStep) await recordCurrentStep(run, sample.currentStep);

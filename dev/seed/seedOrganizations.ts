@@ -1,5 +1,6 @@
 import type { Role } from '@/domain';
 import { CLIENTS, COMPANIES, type SampleOrganization } from './samples/organizations';
+import { RATE_CARDS } from './samples/rates';
 import { signInOnce } from './signInOnce';
 import { TEST_LOGINS, type TestLogin } from './testLogins';
 
@@ -27,6 +28,11 @@ export async function seedOrganizations(): Promise<void> {
     await functions.call('createClientOrganization', fields);
   }
   await Promise.all(Object.values({ ...COMPANIES, ...CLIENTS }).map(addMembers));
+}
+
+export async function seedRateCards(): Promise<void> {
+  const { functions } = await signInOnce(COMPANIES.nordvia.dispatcher);
+  for (const rateCard of RATE_CARDS) await functions.call('saveRateCard', rateCard);
 }
 
 export async function seedPendingInvite(): Promise<void> {

@@ -38,7 +38,7 @@ const BASELINE_Y = 205;
 const BASELINE_SLOPE = 0.06;
 
 /** Returns `strokesSvg` for the signer's first name in joined handwriting, with an underline. */
-function createSignatureStrokes(fullName: string): string {
+export function createSignatureStrokes(fullName: string): string {
   const [firstName = ''] = fullName.split(' ');
   const namePoints: Point[] = [];
   let width = 0;

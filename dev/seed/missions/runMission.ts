@@ -6,6 +6,7 @@ import { recordSignature } from './recordSignature';
 import { readMission, sendTransition, type SignedInUser } from './sendTransition';
 
 const DEFAULT_PRICE_CENTS = 15_000;
+const WASTED_TRIP_AMOUNTS = { payCents: 4000, chargeCents: 7500 };
 
 export interface MissionUsers {
   requester: SignedInUser;
@@ -14,7 +15,7 @@ export interface MissionUsers {
 }
 
 export interface MissionPlan {
-  /** The final status. `cancelled` cancels from the current status. */
+  /** The final status. `cancelled` cancels from the current status, and `closed` is a wasted trip. */
   status: MissionStatus;
   /** The device time of the driver's records and transitions. The default is the current time. */
   occurredAt?: number;
@@ -39,6 +40,15 @@ async function runNextStep(users: MissionUsers, mission: Mission, plan: MissionP
   if (plan.status === 'cancelled') {
     const reason = 'The vehicle is no longer needed there.';
     return sendTransition(requester, mission, { action: 'cancel', reason });
+  }
+  if (plan.status === 'closed' && mission.status === 'accepted') {
+    const reason = 'The car was still in the workshop.';
+    const closure = { outcome: 'wasted_trip', place: mission.pickup, reason } as const;
+    return sendTransition(dispatcher, mission, {
+      action: 'close',
+      ...closure,
+      ...WASTED_TRIP_AMOUNTS,
+    });
   }
 
   switch (mission.status) {

@@ -51,6 +51,7 @@ export function buildEndedMissions(now: Dayjs): SampleMission[] {
       earliestPickup: getTimeOnDay(now, -3, '14:30'),
       driver: TEST_LOGINS.tomas,
       priceCents: 15_000,
+      delayMinutes: 40,
     },
     {
       status: 'completed',
@@ -76,6 +77,16 @@ export function buildEndedMissions(now: Dayjs): SampleMission[] {
       earliestPickup: getTimeOnDay(now, -2, '11:00'),
       driver: TEST_LOGINS.katrin,
       priceCents: 13_500,
+    },
+    {
+      status: 'closed',
+      vehicle: VEHICLES.leon,
+      pickup: STOPS.bruges,
+      drop: STOPS.brussels,
+      requestedAt: getTimeOnDay(now, -4, '16:21'),
+      earliestPickup: getTimeOnDay(now, -2, '14:00'),
+      driver: TEST_LOGINS.ines,
+      priceCents: 8_500,
     },
     {
       status: 'cancelled',

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { missionRequestSchema, missionStatusSchema, vehicleDetailsSchema } from '@/domain';
 import { planTrip } from '../trips/planTrip';
+import { buildPastMissions } from './buildPastMissions';
 import { buildSampleMissions } from './buildSampleMissions';
 import { getMissionSchedule, toMissionRequest } from './sampleMission';
 
@@ -20,6 +21,20 @@ test('every sample vehicle passes the server’s schema', () => {
   const vehicles = buildSampleMissions(dayjs()).map(({ vehicle }) => vehicle);
 
   expect(vehicleDetailsSchema.array().safeParse(vehicles).error).toBeUndefined();
+});
+
+describe('the past missions', () => {
+  const samples = buildPastMissions(dayjs('2027-01-12T08:14'));
+
+  test('cover the last six whole months and the current one', () => {
+    const months = samples.map(({ earliestPickup }) => dayjs(earliestPickup).format('MM'));
+
+    expect([...new Set(months)]).toEqual(['07', '08', '09', '10', '11', '12', '01']);
+  });
+
+  test('never take an odometer below zero', () => {
+    expect(Math.min(...samples.map(({ odometer }) => odometer.departureKm))).toBeGreaterThan(0);
+  });
 });
 
 describe.each(['00:00', '08:14', '23:59'])('seeded at %s', (time) => {

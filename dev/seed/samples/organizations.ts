@@ -87,6 +87,23 @@ export const CLIENTS = {
     requester: hugo,
     savedPlaces: { 'Bruges showroom': STOPS.bruges, 'Liège workshop': STOPS.liege },
   },
+  // Has no members: it orders by phone, and the dispatcher enters its requests.
+  flandre: {
+    fields: {
+      id: 'flandre',
+      logisticsOrgId: COMPANIES.nordvia.fields.id,
+      name: 'Flandre Lease',
+      taxId: 'FR 47 999 730 158',
+      phone: '+33 3 53 01 58 42',
+      address: '3 avenue des Filatures, 59100 Roubaix',
+      timeZone: 'Europe/Paris',
+      defaultCurrency: 'EUR',
+    },
+    dispatcher: nadia,
+    members: [],
+    requester: nadia,
+    savedPlaces: {},
+  },
   belvoieRheinland: {
     fields: {
       id: 'belvoie-rheinland',

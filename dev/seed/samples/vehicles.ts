@@ -11,6 +11,7 @@ export const FLEETS = {
   france: { id: 'fleet-france', name: 'Northern France', client: CLIENTS.belvoie },
   benelux: { id: 'fleet-benelux', name: 'Benelux', client: CLIENTS.belvoie },
   stock: { id: 'fleet-stock', name: 'Used stock', client: CLIENTS.delcourt },
+  lease: { id: 'fleet-lease', name: 'Lease returns', client: CLIENTS.flandre },
   cologne: { id: 'fleet-cologne', name: 'Cologne', client: CLIENTS.belvoieRheinland },
 } satisfies Record<string, SampleFleet>;
 
@@ -27,7 +28,7 @@ function buildVehicle(
 }
 export type SampleVehicle = ReturnType<typeof buildVehicle>;
 
-const { france, benelux, stock, cologne } = FLEETS;
+const { france, benelux, stock, lease, cologne } = FLEETS;
 
 export const VEHICLES = {
   peugeot308: buildVehicle(france, ['F', 'GT-482-LM'], ['Peugeot', '308'], 'petrol', 38_214),
@@ -43,6 +44,9 @@ export const VEHICLES = {
   leon: buildVehicle(stock, ['B', '2-FBW-271'], ['Seat', 'Leon'], 'petrol', 62_480),
   ceed: buildVehicle(stock, ['B', '2-GXP-118'], ['Kia', 'Ceed'], 'petrol', 30_918),
   focus: buildVehicle(stock, ['B', '1-YRC-836'], ['Ford', 'Focus'], 'diesel', 88_115),
+  megane: buildVehicle(lease, ['F', 'GP-318-VS'], ['Renault', 'Mégane'], 'diesel', 71_342),
+  yaris: buildVehicle(lease, ['F', 'GN-604-HF'], ['Toyota', 'Yaris'], 'hybrid', 54_086),
+  tucson: buildVehicle(lease, ['F', 'GQ-925-EW'], ['Hyundai', 'Tucson'], 'hybrid', 66_719),
   bmw118i: buildVehicle(cologne, ['D', 'K BV 2041'], ['BMW', '118i'], 'petrol', 24_602),
   mazda3: buildVehicle(cologne, ['D', 'K BV 1187'], ['Mazda', '3'], 'hybrid', 12_958),
 };
