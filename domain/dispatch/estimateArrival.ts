@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '../common';
+import { isStatusContradicted } from '../missions/custody';
 import { getStatusTime, type Mission } from '../missions/mission';
-import { isPositionStale, type MissionProgress } from '../tracking/trackPoint';
-import { getTripProgress } from './getTripProgress';
+import type { MissionProgress } from '../tracking/trackPoint';
+import { getStaleTime, getTripProgress } from './getTripProgress';
 import { estimateDrivingMs } from './roadEstimate';
 
 /** Added to the actual and the typical duration, so that a trip's first minutes weigh little. */
@@ -16,7 +17,6 @@ export interface ArrivalEstimate {
   arrivalAt: number;
   /** True if `arrivalAt` is after the deadline, or less than `RISK_MARGIN_MS` before it. */
   isAtRisk: boolean;
-  isStale: boolean;
 }
 
 /** Returns how much longer than typical the trip has taken so far. */
@@ -36,15 +36,16 @@ export function estimateArrival(
   now: number,
 ): ArrivalEstimate | null {
   const progress = getTripProgress(mission, tracks);
-  if (mission.status !== 'in_transit' || !progress) return null;
+  if (mission.status !== 'in_transit' || !progress || isStatusContradicted(mission)) return null;
 
   const { recordedAt } = progress.position;
   const elapsedMs = recordedAt - (getStatusTime(mission, 'in_transit') ?? recordedAt);
   const paceRatio = getPaceRatio(progress.drivenMeters, elapsedMs);
-  const projectedAt = recordedAt + estimateDrivingMs(progress.remainingMeters / 1000) * paceRatio;
-  const isStale = isPositionStale(recordedAt, now);
+  const projectedAt =
+    progress.positionTime + estimateDrivingMs(progress.remainingMeters / 1000) * paceRatio;
+  const isStale = getStaleTime(mission, tracks, now) !== null;
   if (isStale && projectedAt < now) return null;
 
   const arrivalAt = Math.round(Math.max(projectedAt, now));
-  return { arrivalAt, isAtRisk: arrivalAt > mission.deadline - RISK_MARGIN_MS, isStale };
+  return { arrivalAt, isAtRisk: arrivalAt > mission.deadline - RISK_MARGIN_MS };
 }

@@ -1,17 +1,38 @@
-import { buildMission } from '../../test/support/builders';
-import { getMissionSearchKeys, toMissionSearchKey } from './missionSearch';
+import { buildMission, buildStop, buildVehicle } from '@/test/support/builders';
+import { getQueryKeys, isSearchMatch } from './missionSearch';
 
-describe('getMissionSearchKeys', () => {
-  const searchKeys = getMissionSearchKeys(buildMission({ clientReference: 'PO/88213' }));
+const MISSION = buildMission({
+  clientReference: 'PO/88213',
+  vehicle: buildVehicle({ make: 'Mercedes-Benz', model: 'Sprinter', vin: 'W1V9076351P123456' }),
+  pickup: buildStop({ locality: 'Villeneuve-d’Ascq' }),
+  drop: buildStop({ locality: 'Gent' }),
+});
 
-  test.each(['GT-482-LM', 'gt 48', '482', 'kr-1001', '1001', '88213', 'Peugeot 308', 'antw'])(
-    'matches the search text %j',
-    (text) => {
-      expect(searchKeys).toContain(toMissionSearchKey(text));
-    },
-  );
+function isFound(text: string): boolean {
+  const isIndexed = getQueryKeys(text).some((key) => MISSION.searchKeys.includes(key));
+  return isIndexed && isSearchMatch(MISSION, text);
+}
 
-  test('does not match another reference', () => {
-    expect(searchKeys).not.toContain(toMissionSearchKey('KR-1002'));
-  });
+test.each([
+  'GT-482-LM',
+  'gt482',
+  'gt 48',
+  '482',
+  'kr-1001',
+  '1001',
+  '88213',
+  'W1V9076351P123456',
+  '123456',
+  'Mercedes Sprinter',
+  'Ascq',
+  'Ghent',
+  'belvoie',
+  'Verbeke',
+  'tomas ghent',
+])('the search text %j finds the mission', (text) => {
+  expect(isFound(text)).toBe(true);
+});
+
+test.each(['KR-1002', 'Mercedes Vito', 'g'])('the search text %j does not find it', (text) => {
+  expect(isFound(text)).toBe(false);
 });

@@ -1,11 +1,23 @@
 import { useMemo } from 'react';
-import type { CollectionName, Mission, MissionStatus } from '@/domain';
+import {
+  buildDriverDays,
+  type CollectionName,
+  type DriverDay,
+  type Mission,
+  type MissionStatus,
+} from '@/domain';
 import { sortByName } from '@/src/formatting/names';
 import { useDocuments } from '@/src/hooks/data/documentHooks';
+import { combineResults, type QueryResult } from '@/src/hooks/data/QueryResult';
 import { useActiveRole } from '@/src/hooks/useSession';
 import type { DocumentQuery } from '@/src/services/Database';
-import { queryOpenMissions } from '@/src/store/queries/dispatchQueries';
+import {
+  queryDriverProfiles,
+  queryFinishedMissions,
+  queryOpenMissions,
+} from '@/src/store/queries/dispatchQueries';
 import { queryActiveDrivers } from '@/src/store/queries/organizationQueries';
+import { toPlanDay } from './planDay';
 
 /** Returns one memoized query for each of `missions` that has `status`. */
 export function useQueriesByStatus<Name extends CollectionName>(
@@ -27,9 +39,31 @@ export function useOpenMissions() {
   return useDocuments(queryOpenMissions(logisticsOrgId));
 }
 
-export function useActiveDrivers() {
+export function useFinishedMissions(date: string) {
   const { logisticsOrgId } = useActiveRole().membership;
-  const { data, ...result } = useDocuments(queryActiveDrivers(logisticsOrgId));
-  const drivers = useMemo(() => data && sortByName(data, (driver) => driver.fullName), [data]);
-  return { ...result, data: drivers };
+  return useDocuments(queryFinishedMissions(logisticsOrgId, toPlanDay(date)));
+}
+
+/** Returns each driver's work on `date`, by name, as if the mission `excludedId` did not exist. */
+export function useDriverDays(
+  date: string,
+  now: number,
+  excludedId?: string,
+): QueryResult<DriverDay[]> {
+  const { logisticsOrgId } = useActiveRole().membership;
+  const result = combineResults({
+    drivers: useDocuments(queryActiveDrivers(logisticsOrgId)),
+    profiles: useDocuments(queryDriverProfiles(logisticsOrgId)),
+    openMissions: useOpenMissions(),
+    finishedMissions: useFinishedMissions(date),
+  });
+  const { drivers, profiles, openMissions, finishedMissions } = result.data ?? {};
+
+  const data = useMemo(() => {
+    if (!drivers || !profiles || !openMissions || !finishedMissions) return undefined;
+    const missions = [...openMissions, ...finishedMissions].filter(({ id }) => id !== excludedId);
+    const sortedDrivers = sortByName(drivers, ({ fullName }) => fullName);
+    return buildDriverDays({ drivers: sortedDrivers, profiles, missions, now }, toPlanDay(date));
+  }, [date, drivers, excludedId, finishedMissions, now, openMissions, profiles]);
+  return { ...result, data };
 }

@@ -1,40 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ComponentProps } from 'react';
-import { estimateArrival, MINUTE_MS, type Mission } from '@/domain';
-import { formatShortDateTime } from '@/src/formatting/dates';
-import { useDocuments } from '@/src/hooks/data/documentHooks';
-import { useNow } from '@/src/hooks/useNow';
+import { getVehicleName, type Mission } from '@/domain';
+import { Text } from '@/src/components/ui';
+import { formatRelativeDay, formatTime } from '@/src/formatting/dates';
 import { useActiveRole } from '@/src/hooks/useSession';
-import { queryMissionProgress } from '@/src/store/queries/missionQueries';
-import { MissionCard } from './MissionCard';
+import { StatusChip } from './StatusChip';
+import { TransferRow } from './TransferRow';
+import { useTripHeadline } from './useTripHeadline';
 
-function InTransitCard(props: ComponentProps<typeof MissionCard>) {
-  const tracks = useDocuments(queryMissionProgress(props.mission.id)).data;
-  const estimate = estimateArrival(props.mission, tracks ?? [], useNow(MINUTE_MS));
-  if (!estimate) return <MissionCard {...props} />;
-
-  const time = formatShortDateTime(estimate.arrivalAt);
-  return (
-    <MissionCard
-      {...props}
-      dropTime={
-        estimate.isAtRisk
-          ? { text: `Arrives about ${time} · at risk`, color: 'warning' }
-          : { text: `Arrives about ${time}`, color: 'accent' }
-      }
-    />
-  );
-}
-
-/** A card that opens its mission. */
+/** A row that opens its mission. It leads with the time that matters in the mission's status. */
 export function MissionListItem({ mission }: { mission: Mission }) {
   const navigation = useNavigation();
   const { appRole } = useActiveRole();
-  const StatusCard = mission.status === 'in_transit' ? InTransitCard : MissionCard;
+  const { timestamp, stop, punctuality, isEstimate, now } = useTripHeadline(mission);
+  const note = mission.endedAt === null ? punctuality : undefined;
+
   return (
-    <StatusCard
+    <TransferRow
       mission={mission}
-      caption={appRole === 'dispatcher' ? mission.clientOrgName : mission.reference}
+      time={{
+        text: `${isEstimate ? '~' : ''}${formatTime(timestamp, stop)}`,
+        caption: formatRelativeDay(timestamp, now, stop),
+      }}
+      caption={appRole === 'dispatcher' ? mission.clientOrgName : getVehicleName(mission.vehicle)}
+      trailing={
+        <>
+          <StatusChip status={mission.status} />
+          <Text variant="caption" color={note?.color ?? 'textMuted'} numberOfLines={1}>
+            {note?.text ?? mission.reference}
+          </Text>
+        </>
+      }
       onPress={() => navigation.navigate('MissionDetail', { missionId: mission.id })}
     />
   );

@@ -1,45 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { canPerformAction, type Mission } from '@/domain';
-import { AssignSheet } from '@/src/components/dispatch/assign/AssignSheet';
+import { View } from 'react-native';
 import { Board } from '@/src/components/dispatch/board/Board';
-import { useOpenMissions } from '@/src/components/dispatch/dispatchHooks';
-import { ActionBar, AppHeader, Button, Screen } from '@/src/components/ui';
+import { PartyFilterChips } from '@/src/components/dispatch/PartyFilterChips';
+import { AppHeader, IconButton, Screen } from '@/src/components/ui';
+import { ALL_PARTIES, type PartyFilter } from '@/src/store/queries/missionListQueries';
 
 export function DispatchScreen() {
-  const requests = (useOpenMissions().data ?? []).filter((mission) =>
-    canPerformAction(mission, 'assign', 'dispatcher'),
-  );
-  const [missionToAssign, setMissionToAssign] = useState<Mission>();
+  const navigation = useNavigation();
+  // `null` hides the filter chips, so a filter is never in force unseen.
+  const [filter, setFilter] = useState<PartyFilter | null>(null);
 
-  /** The sheet stays closed if the user closed it before the reply. */
-  function openNextRequest() {
-    setMissionToAssign((current) => current && requests.find(({ id }) => id !== current.id));
-  }
+  const actions = (
+    <View className="flex-row gap-1">
+      <IconButton
+        icon="search"
+        label="Search"
+        onPress={() => navigation.navigate('MissionSearch', filter ?? {})}
+      />
+      <IconButton
+        icon="options-outline"
+        label={filter ? 'Clear filters' : 'Filter'}
+        color={filter ? 'accent' : undefined}
+        onPress={() => setFilter(filter ? null : ALL_PARTIES)}
+      />
+      <IconButton
+        icon="add"
+        label="New request"
+        onPress={() => navigation.navigate('NewRequest')}
+      />
+    </View>
+  );
 
   return (
-    <Screen
-      header={<AppHeader title="Dispatch" />}
-      isScrollable={false}
-      footer={
-        requests.length > 0 && (
-          <ActionBar variant="plain">
-            <Button
-              label="Assign next request"
-              icon="person-add"
-              onPress={() => setMissionToAssign(requests[0])}
-            />
-          </ActionBar>
-        )
-      }
-    >
-      <Board />
-      {missionToAssign && (
-        <AssignSheet
-          mission={missionToAssign}
-          onAssigned={openNextRequest}
-          onClose={() => setMissionToAssign(undefined)}
-        />
-      )}
+    <Screen header={<AppHeader title="Dispatch" trailing={actions} />} isScrollable={false}>
+      <Board
+        filter={filter ?? ALL_PARTIES}
+        header={
+          filter && (
+            <View className="flex-row gap-2">
+              <PartyFilterChips
+                filter={filter}
+                onChange={(changes) => setFilter({ ...filter, ...changes })}
+              />
+            </View>
+          )
+        }
+      />
     </Screen>
   );
 }

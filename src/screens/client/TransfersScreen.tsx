@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { MISSION_STATUS_LABELS, type Mission, type MissionStatus } from '@/domain';
 import { FleetFilterChip } from '@/src/components/fleet/FleetFilterChip';
 import { getExistingFleetId, useFleets } from '@/src/components/fleet/fleetOptions';
-import { MissionSearchList } from '@/src/components/mission/MissionSearchList';
+import { MissionSearchList } from '@/src/components/mission/list/MissionSearchList';
 import { STATUS_STYLES } from '@/src/components/mission/StatusChip';
 import { ActionBar, AppHeader, Button, CountTile, EmptyState, Screen } from '@/src/components/ui';
 import { useDocuments } from '@/src/hooks/data/documentHooks';
@@ -108,7 +108,7 @@ export function TransfersScreen() {
             onSelect={toggleStatus}
           />
         }
-        extraFilter={
+        extraFilters={
           <FleetFilterChip
             fleets={fleets.data ?? []}
             fleetId={filter.fleetId}

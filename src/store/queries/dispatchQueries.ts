@@ -1,8 +1,12 @@
 import { missionFlagSchema, OPEN_STATUSES, type Mission } from '@/domain';
 import type { ListQuery } from '@/src/services/Database';
+import type { TimeRange } from './missionListQueries';
 
-export const MAX_OPEN_MISSION_COUNT = 500;
+export const MAX_OPEN_MISSION_COUNT = 5000;
+const MAX_ENDED_MISSION_COUNT = 1000;
+const MAX_DRIVER_COUNT = 1000;
 
+/** The board, the map and every driver's availability all derive from this one subscription. */
 export function queryOpenMissions(logisticsOrgId: string): ListQuery<'missions'> {
   return {
     collection: 'missions',
@@ -15,7 +19,25 @@ export function queryOpenMissions(logisticsOrgId: string): ListQuery<'missions'>
   };
 }
 
-/** Includes ended missions: a cancelled one is flagged if its driver drove on without signal. */
+/** The missions with a pickup in `range` that a driver worked on, and that have ended. */
+export function queryFinishedMissions(
+  logisticsOrgId: string,
+  range: TimeRange,
+): ListQuery<'missions'> {
+  return {
+    collection: 'missions',
+    filters: [
+      ['logisticsOrgId', '==', logisticsOrgId],
+      ['status', 'in', ['completed', 'closed']],
+      ['earliestPickup', '>=', range.startAt],
+      ['earliestPickup', '<', range.endAt],
+    ],
+    orderBy: ['earliestPickup', 'asc'],
+    limit: MAX_ENDED_MISSION_COUNT,
+  };
+}
+
+/** Includes ended missions: a cancelled one is flagged if its driver reports that they have the car. */
 export function queryFlaggedMissions(logisticsOrgId: string): ListQuery<'missions'> {
   return {
     collection: 'missions',
@@ -24,7 +46,31 @@ export function queryFlaggedMissions(logisticsOrgId: string): ListQuery<'mission
       ['flags', 'array-contains-any', missionFlagSchema.options],
     ],
     orderBy: ['updatedAt', 'desc'],
-    limit: 50,
+    limit: MAX_ENDED_MISSION_COUNT,
+  };
+}
+
+export function queryPendingPhotos(missionId: string): ListQuery<'photos'> {
+  return {
+    collection: 'photos',
+    filters: [
+      ['missionId', '==', missionId],
+      ['uploadState', '==', 'pending'],
+    ],
+    limit: 200,
+  };
+}
+
+/** Without `driverId`, it lists every driver's profile, which only a dispatcher may do. */
+export function queryDriverProfiles(
+  logisticsOrgId: string,
+  driverId?: string,
+): ListQuery<'driverProfiles'> {
+  const byOrganization = ['logisticsOrgId', '==', logisticsOrgId] as const;
+  return {
+    collection: 'driverProfiles',
+    filters: driverId ? [byOrganization, ['driverId', '==', driverId]] : [byOrganization],
+    limit: MAX_DRIVER_COUNT,
   };
 }
 

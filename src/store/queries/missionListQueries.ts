@@ -1,9 +1,9 @@
 import {
+  getQueryKeys,
   hasStatus,
-  MIN_SEARCH_KEY_LENGTH,
+  isSearchMatch,
   missionStatusSchema,
   OPEN_STATUSES,
-  toMissionSearchKey,
   type Membership,
   type Mission,
   type MissionStatus,
@@ -14,25 +14,44 @@ type MissionOwner = Pick<Membership, 'organizationId' | 'organizationKind'>;
 
 export type StatusFilter = 'all' | 'active' | MissionStatus;
 
-/** A search spans the whole history, so it overrides `status` and `fleetId`. */
-export interface MissionFilter {
+/** `endAt` is exclusive. */
+export interface TimeRange {
+  startAt: number;
+  endAt: number;
+}
+
+export interface PartyFilter {
+  clientOrgId: string | null;
+  driverId: string | null;
+}
+
+/** A mission must match every field. Clients filter by fleet, and dispatchers by party. */
+export interface MissionFilter extends PartyFilter {
   searchText: string;
   status: StatusFilter;
   fleetId: string | null;
+  pickupRange: TimeRange | null;
 }
 
-export const ALL_MISSIONS: MissionFilter = { searchText: '', status: 'all', fleetId: null };
+export const ALL_PARTIES: PartyFilter = { clientOrgId: null, driverId: null };
+export const ALL_MISSIONS: MissionFilter = {
+  ...ALL_PARTIES,
+  searchText: '',
+  status: 'all',
+  fleetId: null,
+  pickupRange: null,
+};
 export const ACTIVE_MISSIONS: MissionFilter = { ...ALL_MISSIONS, status: 'active' };
 
 const PAGE_SIZE = 25;
+/** For a filter that the phone must finish applying, which may discard most of a page. */
+const WIDE_PAGE_SIZE = 200;
 
 /** Firestore bills one read for each 1,000 counted documents. */
 const MISSION_COUNT_LIMIT = 1000;
 
-/** Returns `null` while `searchText` is too short to search by. */
-export function getSearchKey({ searchText }: MissionFilter): string | null {
-  const searchKey = toMissionSearchKey(searchText);
-  return searchKey.length >= MIN_SEARCH_KEY_LENGTH ? searchKey : null;
+export function hasSearchText({ searchText }: MissionFilter): boolean {
+  return getQueryKeys(searchText).length > 0;
 }
 
 function getStatuses(status: StatusFilter): readonly MissionStatus[] {
@@ -45,30 +64,61 @@ function filterByOwner(owner: MissionOwner): QueryFilter<'missions'> {
   return [field, '==', owner.organizationId];
 }
 
-/** Filters by status even when every status matches, so that all of them share one index. */
-function toQueryFilters(filter: MissionFilter): QueryFilter<'missions'>[] {
-  const searchKey = getSearchKey(filter);
-  if (searchKey) return [['searchKeys', 'array-contains', searchKey]];
-  const byStatus = ['status', 'in', getStatuses(filter.status)] as const;
-  return filter.fleetId ? [byStatus, ['fleetId', '==', filter.fleetId]] : [byStatus];
+/** The most selective first. A query uses only one, since each combination would need an index. */
+function listSelectiveFilters(filter: MissionFilter): QueryFilter<'missions'>[] {
+  const idFilters = (['driverId', 'clientOrgId', 'fleetId'] as const)
+    .filter((field) => filter[field] !== null)
+    .map((field) => [field, '==', filter[field]] as const);
+  const keys = getQueryKeys(filter.searchText);
+  return keys.length > 0 ? [['searchKeys', 'array-contains-any', keys], ...idFilters] : idFilters;
 }
 
-/** Lists the organization's missions that match `filter`, the most recently changed first. */
+/** True if `queryMissions` also returns missions that fail `isMissionMatch`. */
+export function isFilteredOnPhone(filter: MissionFilter): boolean {
+  return listSelectiveFilters(filter).length > 1 || getQueryKeys(filter.searchText).length > 1;
+}
+
+/** Lists the latest change first, or the latest pickup if `filter` has a `pickupRange`. */
 export function queryMissions(owner: MissionOwner, filter: MissionFilter): ListQuery<'missions'> {
+  const { status, pickupRange } = filter;
+  const rangeFilters: QueryFilter<'missions'>[] = pickupRange
+    ? [
+        ['earliestPickup', '>=', pickupRange.startAt],
+        ['earliestPickup', '<', pickupRange.endAt],
+      ]
+    : [];
   return {
     collection: 'missions',
-    filters: [filterByOwner(owner), ...toQueryFilters(filter)],
-    orderBy: ['updatedAt', 'desc'],
-    limit: PAGE_SIZE,
+    filters: [
+      filterByOwner(owner),
+      // Present even when every status matches, so that all statuses share one index.
+      ['status', 'in', getStatuses(status)],
+      ...listSelectiveFilters(filter).slice(0, 1),
+      ...rangeFilters,
+    ],
+    orderBy: [pickupRange ? 'earliestPickup' : 'updatedAt', 'desc'],
+    limit: isFilteredOnPhone(filter) ? WIDE_PAGE_SIZE : PAGE_SIZE,
   };
 }
 
-/** Applies `filter` on the phone, as `queryMissions` does on the server. */
+export function isPartyMatch(mission: Mission, { clientOrgId, driverId }: PartyFilter): boolean {
+  return (
+    (clientOrgId === null || mission.clientOrgId === clientOrgId) &&
+    (driverId === null || mission.driverId === driverId)
+  );
+}
+
 export function isMissionMatch(mission: Mission, filter: MissionFilter): boolean {
-  const searchKey = getSearchKey(filter);
-  if (searchKey) return mission.searchKeys.includes(searchKey);
-  const isInFleet = filter.fleetId === null || mission.fleetId === filter.fleetId;
-  return isInFleet && hasStatus(mission, getStatuses(filter.status));
+  const { fleetId, pickupRange } = filter;
+  const { earliestPickup } = mission;
+  return (
+    hasStatus(mission, getStatuses(filter.status)) &&
+    isPartyMatch(mission, filter) &&
+    (fleetId === null || mission.fleetId === fleetId) &&
+    (!pickupRange ||
+      (earliestPickup >= pickupRange.startAt && earliestPickup < pickupRange.endAt)) &&
+    (!hasSearchText(filter) || isSearchMatch(mission, filter.searchText))
+  );
 }
 
 export function queryMissionCount(

@@ -1,118 +1,75 @@
-import { useMemo } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useMemo, useState } from 'react';
 import {
   formatMoneyShort,
+  getCurrentRoute,
   getFirstName,
-  parseAmountCents,
   rankDrivers,
-  type Membership,
+  type DriverOption,
   type Mission,
 } from '@/domain';
-import { MissionSummaryCard } from '@/src/components/mission/MissionSummaryCard';
-import {
-  AmountField,
-  FieldError,
-  FormSheet,
-  FormTextField,
-  QueryBoundary,
-  Section,
-  Text,
-} from '@/src/components/ui';
+import { FormSheet, FormTextField } from '@/src/components/ui';
+import { useDocument } from '@/src/hooks/data/documentHooks';
 import { useNow } from '@/src/hooks/useNow';
-import { useActiveDrivers, useOpenMissions } from '../dispatchHooks';
-import { DriverRadioGroup } from './DriverRadioGroup';
+import { queryMission } from '@/src/store/queries/missionQueries';
+import { useDriverDays } from '../dispatchHooks';
+import { formatPlanDate, getWorkDate } from '../planDay';
+import { AssignFields, useAssignment } from './AssignFields';
 import { useAssignForm } from './useAssignForm';
 
 function getSubmitLabel(
-  driver: Membership | undefined,
-  priceText: string,
+  option: DriverOption | undefined,
+  feeCents: number | null,
   currency: string,
-): string {
-  if (!driver) return 'Assign';
-  const price = parseAmountCents(priceText);
-  const label = `Assign ${getFirstName(driver.fullName)}`;
-  return price.isValid ? `${label} for ${formatMoneyShort(price.value, currency)}` : label;
+) {
+  if (!option) return 'Assign';
+  const label = `Assign ${getFirstName(option.route.driverDay.driver.fullName)}`;
+  return feeCents === null ? label : `${label} for ${formatMoneyShort(feeCents, currency)}`;
 }
 
-function useDriverLoads(mission: Mission) {
-  const now = useNow();
-  const { data: drivers, ...result } = useActiveDrivers();
-  const { data: openMissions, error } = useOpenMissions();
+/** `driverId` is the driver to replace. After a lost reply, `mission` already names the new one. */
+function useDriverOptions(mission: Mission, driverId: string | null, now: number) {
+  const result = useDriverDays(getWorkDate(mission, now), now, mission.id);
+  const driverDays = result.data;
   const data = useMemo(
-    () => drivers && openMissions && rankDrivers(mission, { drivers, openMissions, now }),
-    [drivers, mission, now, openMissions],
+    () => driverDays && rankDrivers({ ...mission, driverId }, driverDays.map(getCurrentRoute)),
+    [driverDays, driverId, mission],
   );
-  return { ...result, data, error: result.error ?? error };
+  return { ...result, data };
 }
 
 interface AssignSheetProps {
-  /** As it was when the sheet opened, so that the server can refuse a concurrent assignment. */
   mission: Mission;
   onAssigned: () => void;
   onClose: () => void;
 }
 
-/** Assigns a requested mission, or reassigns one that has a driver. */
+/** Assigns a requested mission, or reassigns one that is further along. */
 export function AssignSheet({ mission, onAssigned, onClose }: AssignSheetProps) {
-  const form = useAssignForm(mission, onAssigned);
-  const loadsResult = useDriverLoads(mission);
-  const [driverId, priceText] = useWatch({
-    control: form.control,
-    name: ['driverId', 'priceCents'],
+  const now = useNow();
+  const [openedMission] = useState(mission);
+  const liveMission = useDocument(queryMission(mission.id)).data ?? openedMission;
+  const { form, change, isReassignment } = useAssignForm({
+    openedMission,
+    liveMission,
+    onAssigned,
   });
-  const driver = loadsResult.data?.find((load) => load.driver.userId === driverId)?.driver;
-  const { currency, driverName } = mission;
+  const optionsResult = useDriverOptions(liveMission, openedMission.driverId, now);
+  const { option, feeCents } = useAssignment(form.control, optionsResult.data);
+  const { driverName, clientOrgName, currency } = openedMission;
+  const party = driverName ? `Takes over from ${driverName}` : clientOrgName;
 
   return (
     <FormSheet
       form={form}
       title={driverName ? 'Change driver' : 'Assign a driver'}
-      subtitle={
-        driverName
-          ? `Takes over from ${driverName}`
-          : `${mission.clientOrgName} · ${mission.reference}`
-      }
-      submitLabel={getSubmitLabel(driver, priceText, currency)}
+      subtitle={`${party} · ${formatPlanDate(getWorkDate(liveMission, now), now)}`}
+      submitLabel={getSubmitLabel(option, feeCents, currency)}
       hasErrorSummary
+      change={change}
       onClose={onClose}
     >
-      <MissionSummaryCard mission={mission} />
-      <Section title="Drivers">
-        <QueryBoundary result={loadsResult} subject="drivers">
-          {(loads) => (
-            <Controller
-              control={form.control}
-              name="driverId"
-              render={({ field, fieldState }) => (
-                <>
-                  <FieldError message={fieldState.error?.message} />
-                  <DriverRadioGroup
-                    key={mission.id}
-                    loads={loads}
-                    driverId={field.value}
-                    onChange={field.onChange}
-                  />
-                </>
-              )}
-            />
-          )}
-        </QueryBoundary>
-      </Section>
-      <FormTextField
-        form={form}
-        name="priceCents"
-        nextName={driverName === null ? undefined : 'reason'}
-        label="Price"
-        icon="pricetag-outline"
-        hint="The driver sees this as their fee. Expenses are extra."
-        trailing={
-          <Text variant="labelStrong" color="textMuted">
-            {currency}
-          </Text>
-        }
-        Field={AmountField}
-      />
-      {driverName !== null && (
+      <AssignFields control={form.control} mission={liveMission} optionsResult={optionsResult} />
+      {isReassignment && (
         <FormTextField
           form={form}
           name="reason"

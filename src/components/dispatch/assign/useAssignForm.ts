@@ -1,59 +1,83 @@
 import { useEffect } from 'react';
-import { z } from 'zod';
 import {
-  createParsedTextSchema,
-  parseAmountCents,
-  priceCentsSchema,
+  getDriverFeeCents,
+  getFullAddress,
+  getPlateLabel,
+  getVehicleName,
   reasonSchema,
   toAmountText,
   type Mission,
 } from '@/domain';
-import { useAppForm, useOverlays } from '@/src/components/ui';
+import { useDriverRates } from '@/src/components/mission/price/priceHooks';
+import { useAppForm, useOverlays, useRevisionGuard } from '@/src/components/ui';
+import { formatDateTime } from '@/src/formatting/dates';
 import { useDocument } from '@/src/hooks/data/documentHooks';
 import { useCallable } from '@/src/hooks/data/useCallable';
-import { useServices } from '@/src/hooks/useServices';
 import { queryMissionPrice } from '@/src/store/queries/missionQueries';
+import { createAssignmentSchema } from './AssignFields';
 
-const assignmentSchema = z.object({
-  driverId: z.string().nullable().pipe(z.string('Choose a driver.')),
-  priceCents: createParsedTextSchema(parseAmountCents).pipe(priceCentsSchema),
-  reason: z.string(),
-});
-const reassignmentSchema = assignmentSchema.extend({ reason: reasonSchema });
+function describeRequest(mission: Mission) {
+  const { vehicle, pickup, drop } = mission;
+  return {
+    Vehicle: `${getVehicleName(vehicle)}, ${getPlateLabel(vehicle)}`,
+    Pickup: getFullAddress(pickup),
+    'Drop-off': getFullAddress(drop),
+    'Earliest pickup': formatDateTime(mission.earliestPickup, pickup),
+    Deadline: formatDateTime(mission.deadline, drop),
+    Notes: mission.notes,
+  };
+}
 
-export function useAssignForm(mission: Mission, onAssigned: () => void) {
-  const { createId } = useServices();
+/** Returns the current driver's fee if there is one, and else the rate card's. */
+function useSuggestedFeeText(mission: Mission, hasDriver: boolean): string {
+  const rates = useDriverRates(mission.logisticsOrgId).data ?? null;
+  const price = useDocument(hasDriver ? queryMissionPrice(mission.id) : null).data;
+  const feeCents = price?.priceCents ?? getDriverFeeCents(rates, mission);
+  return feeCents === null ? '' : toAmountText(feeCents);
+}
+
+interface AssignFormOptions {
+  /** As it was when the sheet opened, so that the server can refuse a concurrent assignment. */
+  openedMission: Mission;
+  liveMission: Mission;
+  onAssigned: () => void;
+}
+
+export function useAssignForm({ openedMission, liveMission, onAssigned }: AssignFormOptions) {
   const { showSuccess } = useOverlays();
   const transitionMission = useCallable('transitionMission');
-  const isReassignment = mission.driverId !== null;
-  const price = useDocument(isReassignment ? queryMissionPrice(mission.id) : null).data;
+  const { change, sendCommand } = useRevisionGuard(liveMission, describeRequest);
+  const { id: missionId, assignmentId, status, currency } = openedMission;
+  const isReassignment = status !== 'requested';
+  const schema = createAssignmentSchema(currency);
+  const suggestedFeeText = useSuggestedFeeText(liveMission, openedMission.driverId !== null);
 
   const form = useAppForm({
-    schema: isReassignment ? reassignmentSchema : assignmentSchema,
-    defaultValues: {
-      driverId: null,
-      priceCents: price ? toAmountText(price.priceCents) : '',
-      reason: '',
-    },
+    schema: isReassignment ? schema.extend({ reason: reasonSchema }) : schema,
+    defaultValues: { driverId: null, priceCents: suggestedFeeText, reason: '' },
     onSubmit: async (values) => {
-      await transitionMission({
-        ...values,
-        action: isReassignment ? 'reassign' : 'assign',
-        missionId: mission.id,
-        assignmentId: mission.assignmentId,
-        expectedRevision: mission.revision,
-        // New for each attempt: a replay would report success for a driver chosen since then.
-        commandId: createId(),
-        occurredAt: Date.now(),
-      });
-      showSuccess(`${mission.vehicle.plate} assigned`);
+      const action = isReassignment ? 'reassign' : 'assign';
+      await sendCommand((command) =>
+        transitionMission({
+          ...values,
+          ...command,
+          action,
+          missionId,
+          assignmentId,
+          occurredAt: Date.now(),
+        }),
+      );
+      showSuccess(`${getPlateLabel(liveMission.vehicle)} assigned`);
       onAssigned();
     },
   });
 
-  // The sheet stays open when it moves on to the next request.
-  const { reset } = form;
-  useEffect(() => reset(), [reset, mission.id]);
+  // The suggestion loads late, and follows a changed route. A fee that the user typed stays.
+  const { resetField, getFieldState } = form;
+  useEffect(() => {
+    if (getFieldState('priceCents').isDirty) return;
+    resetField('priceCents', { defaultValue: suggestedFeeText });
+  }, [getFieldState, resetField, suggestedFeeText]);
 
-  return form;
+  return { form, change, isReassignment };
 }

@@ -1,109 +1,124 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  getRouteName,
-  getStaleTimes,
-  getVehicleName,
-  hasStatus,
-  STARTED_STATUSES,
-  type Mission,
-} from '@/domain';
-import { StatusChip } from '@/src/components/mission/StatusChip';
-import { Card, EmptyState, QueryList, SectionLabel, Text } from '@/src/components/ui';
-import { formatRelativeDay, formatShortDateTime, formatTime } from '@/src/formatting/dates';
-import {
-  useDocuments,
-  useMergedDocuments,
-  useMergedSelector,
-} from '@/src/hooks/data/documentHooks';
-import type { QueryResult } from '@/src/hooks/data/QueryResult';
+import { type Mission } from '@/domain';
+import { Button, EmptyState, QueryList, SectionLabel } from '@/src/components/ui';
+import { toCalendarDate } from '@/src/formatting/dates';
 import { useNow } from '@/src/hooks/useNow';
-import { useActiveRole } from '@/src/hooks/useSession';
-import { queryFlaggedMissions } from '@/src/store/queries/dispatchQueries';
-import { queryMissionProgress, querySignatures } from '@/src/store/queries/missionQueries';
-import { useOpenMissions, useQueriesByStatus } from '../dispatchHooks';
-import { AttentionCard } from './AttentionCard';
-import { BoardHeader } from './BoardHeader';
-import { getBoardItems, type BoardItem } from './getBoardItems';
+import { isPartyMatch, type PartyFilter } from '@/src/store/queries/missionListQueries';
+import { AssignSheet } from '../assign/AssignSheet';
+import { useFinishedMissions, useOpenMissions } from '../dispatchHooks';
+import { PartialListNotice } from '../PartialListNotice';
+import { toPlanDay } from '../planDay';
+import { AttentionStrip } from './AttentionStrip';
+import { BoardRow } from './BoardRow';
+import { DayStrip } from './DayStrip';
+import { getBoardDays, getBoardItems, type BoardItem } from './getBoardDays';
+import { useAttentionItems } from './useAttentionItems';
 
-function describeSchedule(mission: Mission): string {
-  if (hasStatus(mission, STARTED_STATUSES)) return `Due ${formatShortDateTime(mission.deadline)}`;
-  return `${formatRelativeDay(mission.earliestPickup)} ${formatTime(mission.earliestPickup)}`;
-}
-
-function BoardRow({ mission }: { mission: Mission }) {
+function BoardFooter({ date, filter }: { date: string; filter: PartyFilter }) {
   const navigation = useNavigation();
-  const { vehicle } = mission;
+  const completedCount = (useFinishedMissions(date).data ?? []).filter(
+    (mission) => mission.status === 'completed' && isPartyMatch(mission, filter),
+  ).length;
+  if (completedCount === 0) return null;
+  const { startAt, endAt } = toPlanDay(date);
   return (
-    <Card onPress={() => navigation.navigate('MissionDetail', { missionId: mission.id })}>
-      <View className="gap-0.5">
-        <View className="flex-row items-center gap-3">
-          <Text variant="bodyStrong" className="flex-1" numberOfLines={2}>
-            {getRouteName(mission)}
-          </Text>
-          <StatusChip status={mission.status} />
-        </View>
-        <Text variant="label" color="textSecondary" numberOfLines={1}>
-          {vehicle.plate} · {getVehicleName(vehicle)}
-        </Text>
-        <Text variant="label" color="textMuted" numberOfLines={1}>
-          {describeSchedule(mission)} · {mission.driverName ?? mission.clientOrgName}
-        </Text>
-      </View>
-    </Card>
+    <View className="pt-3">
+      <Button
+        label={`Completed · ${completedCount.toLocaleString()}`}
+        icon="checkmark-circle"
+        variant="secondary"
+        size="small"
+        onPress={() =>
+          navigation.navigate('MissionSearch', {
+            ...filter,
+            status: 'completed',
+            pickupRange: { startAt, endAt },
+          })
+        }
+      />
+    </View>
   );
 }
 
-function renderBoardItem(item: BoardItem, now: number) {
-  switch (item.type) {
-    case 'heading':
-      return <SectionLabel {...item} />;
-    case 'attention':
-      return <AttentionCard attention={item} now={now} />;
-    case 'mission':
-      return <BoardRow mission={item.mission} />;
+function describeEmptyDay(hasOpenMissions: boolean, hasMatches: boolean) {
+  if (!hasOpenMissions) {
+    return {
+      title: 'No open transfers',
+      message: 'Your clients’ requests appear here as soon as they send them.',
+    };
   }
+  return hasMatches
+    ? { title: 'Nothing open on this day', message: 'Choose another day above.' }
+    : { title: 'No matching transfers', message: 'Nothing open matches these filters.' };
 }
 
-function useBoardItems(now: number): QueryResult<BoardItem[]> {
-  const { logisticsOrgId } = useActiveRole().membership;
-  const { data: openMissions, ...result } = useOpenMissions();
-  const flaggedMissions = useDocuments(queryFlaggedMissions(logisticsOrgId)).data ?? [];
-  const signatures = useMergedDocuments(
-    useQueriesByStatus(openMissions, 'delivered', querySignatures),
-  );
-  // Selecting only the stale times keeps position updates from rendering the board.
-  const staleTimes = useMergedSelector(
-    useQueriesByStatus(openMissions, 'in_transit', queryMissionProgress),
-    (tracks) => getStaleTimes(openMissions ?? [], tracks, now),
-  );
-  if (!openMissions) return { ...result, data: undefined };
-
-  const otherMissions = flaggedMissions.filter(
-    ({ id }) => !openMissions.some((mission) => mission.id === id),
-  );
-  return {
-    ...result,
-    data: getBoardItems([...openMissions, ...otherMissions], { now, signatures, staleTimes }),
-  };
+interface BoardProps {
+  filter: PartyFilter;
+  /** Drawn above the day strip. */
+  header?: ReactNode;
 }
 
-export function Board() {
+/** One day's open transfers, under what needs attention on any day. It fills its parent. */
+export function Board({ filter, header }: BoardProps) {
   const now = useNow();
-  const result = useBoardItems(now);
+  const result = useOpenMissions();
+  const attentionResult = useAttentionItems(now);
+  const [chosenDate, setChosenDate] = useState<string>();
+  const [missionToAssign, setMissionToAssign] = useState<Mission>();
+  const closeSheet = () => setMissionToAssign(undefined);
+
+  const matches = (result.data ?? []).filter((mission) => isPartyMatch(mission, filter));
+  const days = getBoardDays(matches, now);
+  const day =
+    days.find(({ date }) => date === chosenDate) ??
+    days.find(({ missions }) => missions.length > 0);
+  const date = day?.date ?? toCalendarDate(now);
+  const attentionItems = attentionResult.data?.filter(({ mission }) =>
+    isPartyMatch(mission, filter),
+  );
+
+  function renderItem(item: BoardItem) {
+    if (item.type === 'mission') {
+      const { mission } = item;
+      return (
+        <BoardRow mission={mission} date={date} onAssign={() => setMissionToAssign(mission)} />
+      );
+    }
+    return (
+      <View className="-mx-1 pt-2">
+        <SectionLabel title={item.title} count={item.count} />
+      </View>
+    );
+  }
+
   return (
-    <QueryList
-      result={result}
-      subject="the board"
-      header={<BoardHeader now={now} />}
-      emptyState={
-        <EmptyState
-          title="No open transfers"
-          message="Your clients’ requests appear here as soon as they send them."
-        />
-      }
-      getItemType={(item) => item.type}
-      renderItem={(item) => renderBoardItem(item, now)}
-    />
+    <>
+      <QueryList
+        result={{ ...result, data: result.data && getBoardItems(day?.missions ?? []) }}
+        subject="the board"
+        isCompact
+        header={
+          <>
+            {header}
+            {result.data && (
+              <DayStrip days={days} selectedDate={date} now={now} onSelect={setChosenDate} />
+            )}
+            <PartialListNotice result={result.isTruncated ? result : attentionResult} />
+            <AttentionStrip result={{ ...attentionResult, data: attentionItems }} now={now} />
+          </>
+        }
+        footer={<BoardFooter date={date} filter={filter} />}
+        emptyState={
+          <EmptyState {...describeEmptyDay(result.data?.length !== 0, matches.length > 0)} />
+        }
+        getItemType={(item) => item.type}
+        renderItem={renderItem}
+      />
+      {missionToAssign && (
+        <AssignSheet mission={missionToAssign} onAssigned={closeSheet} onClose={closeSheet} />
+      )}
+    </>
   );
 }

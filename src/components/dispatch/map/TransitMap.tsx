@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { getPlateLabel, getTripProgress, isPositionStale, type Mission } from '@/domain';
+import { getPlateLabel, getStaleTime, getTripProgress, type Mission } from '@/domain';
 import { RouteMap } from '@/src/components/mission/map/RouteMap';
 import { Icon, Text } from '@/src/components/ui';
 import { useMergedDocuments } from '@/src/hooks/data/documentHooks';
@@ -45,7 +45,7 @@ export function TransitMap({ missions, selectedMission, onSelect }: TransitMapPr
   const otherMarkers = missions.flatMap((mission): MapMarker[] => {
     const position = getTripProgress(mission, getTracks(mission))?.position;
     if (!position || mission.id === selectedMission.id) return [];
-    const isStale = isPositionStale(position.recordedAt, now);
+    const isStale = getStaleTime(mission, getTracks(mission), now) !== null;
     return [
       {
         id: `${mission.id}/${isStale}`,

@@ -24,7 +24,7 @@ export function TransitOverview({ missions }: { missions: readonly Mission[] }) 
       </View>
       <ScrollView
         className="max-h-[50%] grow-0 rounded-t-sheet border-t border-border bg-background"
-        contentContainerClassName="gap-3 p-4"
+        contentContainerClassName="gap-1 px-4 pb-2 pt-4"
       >
         <View className="flex-row items-center gap-2">
           <View className="flex-1">

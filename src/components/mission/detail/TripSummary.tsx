@@ -1,14 +1,14 @@
-import dayjs from 'dayjs';
 import { View } from 'react-native';
 import {
   estimateArrival,
+  formatDistance,
+  getStaleTime,
   getTripProgress,
-  isPositionStale,
+  isStatusContradicted,
+  isTrackingUnavailable,
   SECOND_MS,
   type Mission,
   type MissionProgress,
-  type Position,
-  type TrackingStatus,
   type TripProgress,
 } from '@/domain';
 import { Notice, ProgressBar, Text } from '@/src/components/ui';
@@ -17,33 +17,37 @@ import {
   formatRelativeDay,
   formatShortDateTime,
   formatTime,
+  toCalendarDate,
 } from '@/src/formatting/dates';
-import { formatKilometers } from '@/src/formatting/formatKilometers';
 import { useNow } from '@/src/hooks/useNow';
+import { useDistanceUnit } from '@/src/hooks/useSession';
 import { useIsOffline } from '@/src/hooks/useStore';
 import { StatusChip } from '../StatusChip';
 import { getTripHeadline } from './getTripHeadline';
 
-function PositionAge({ recordedAt }: { recordedAt: number }) {
+function PositionAge({ positionTime }: { positionTime: number }) {
   const now = useNow(SECOND_MS);
   return (
     <Text variant="caption" color="textMuted">
-      Updated {formatDuration(now - recordedAt)} ago
+      Updated {formatDuration(now - positionTime)} ago
     </Text>
   );
 }
 
 function TripProgressBar({ progress }: { progress: TripProgress }) {
+  const distanceUnit = useDistanceUnit();
   const remainingKm = progress.remainingMeters / 1000;
   return (
     <View className="gap-2">
       <ProgressBar label="Trip progress" fraction={progress.completedFraction} />
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="label" color="textMuted">
-          {formatKilometers(progress.drivenMeters / 1000)} driven
+          {formatDistance(progress.drivenMeters / 1000, distanceUnit)} driven
         </Text>
         <Text variant="label" color="textMuted">
-          {remainingKm < 1 ? 'Almost there' : `About ${formatKilometers(remainingKm)} to go`}
+          {remainingKm < 1
+            ? 'Almost there'
+            : `About ${formatDistance(remainingKm, distanceUnit)} to go`}
         </Text>
       </View>
     </View>
@@ -51,21 +55,22 @@ function TripProgressBar({ progress }: { progress: TripProgress }) {
 }
 
 interface TrackingNoticeProps {
-  /** The tracking status of the current driver. */
-  trackingStatus: TrackingStatus | undefined;
-  position: Position | undefined;
+  mission: Mission;
+  tracks: readonly MissionProgress[];
   now: number;
 }
 
 /** Says why the map of a mission in transit is not live. Renders nothing while it is. */
-function TrackingNotice({ trackingStatus, position, now }: TrackingNoticeProps) {
+function TrackingNotice({ mission, tracks, now }: TrackingNoticeProps) {
   const isOffline = useIsOffline();
+  const hasPosition = getTripProgress(mission, tracks) !== null;
+  const staleTime = hasPosition ? getStaleTime(mission, tracks, now) : null;
   const staleText =
-    position && isPositionStale(position.recordedAt, now)
-      ? `Position not updated since ${formatShortDateTime(position.recordedAt)}`
-      : undefined;
+    staleTime === null
+      ? undefined
+      : `Position not updated since ${formatShortDateTime(staleTime, now)}`;
 
-  if (trackingStatus === 'unavailable') {
+  if (isTrackingUnavailable(mission, tracks)) {
     return (
       <Notice
         color="warning"
@@ -75,7 +80,7 @@ function TrackingNotice({ trackingStatus, position, now }: TrackingNoticeProps) 
       />
     );
   }
-  if (!position) {
+  if (!hasPosition) {
     return <Notice color="accent" icon="locate" title="Waiting for the first position" />;
   }
   if (!staleText) return null;
@@ -99,10 +104,16 @@ interface TripSummaryProps {
 }
 
 export function TripSummary({ mission, tracks, now }: TripSummaryProps) {
-  const isTracked = mission.status === 'in_transit' && tracks !== undefined;
+  const isTracked =
+    mission.status === 'in_transit' && tracks !== undefined && !isStatusContradicted(mission);
   const progress = isTracked ? getTripProgress(mission, tracks) : null;
   const estimate = isTracked ? estimateArrival(mission, tracks, now) : null;
-  const { label, timestamp, punctuality } = getTripHeadline(mission, estimate, now);
+  const isStale = isTracked && getStaleTime(mission, tracks, now) !== null;
+  const { label, timestamp, stop, punctuality } = getTripHeadline(
+    mission,
+    { estimate, isStale },
+    now,
+  );
 
   return (
     <View className="gap-3">
@@ -112,10 +123,10 @@ export function TripSummary({ mission, tracks, now }: TripSummaryProps) {
             {label}
           </Text>
           <View className="flex-row flex-wrap items-baseline gap-x-2">
-            <Text variant="display">{formatTime(timestamp)}</Text>
-            {!dayjs(timestamp).isSame(now, 'day') && (
+            <Text variant="display">{formatTime(timestamp, stop)}</Text>
+            {toCalendarDate(timestamp, stop) !== toCalendarDate(now, stop) && (
               <Text variant="labelStrong" color="textSecondary">
-                {formatRelativeDay(timestamp)}
+                {formatRelativeDay(timestamp, now, stop)}
               </Text>
             )}
             {punctuality && (
@@ -127,19 +138,11 @@ export function TripSummary({ mission, tracks, now }: TripSummaryProps) {
         </View>
         <View className="items-end gap-2">
           <StatusChip status={mission.status} />
-          {progress && <PositionAge recordedAt={progress.position.recordedAt} />}
+          {progress && <PositionAge positionTime={progress.positionTime} />}
         </View>
       </View>
       {progress && <TripProgressBar progress={progress} />}
-      {isTracked && (
-        <TrackingNotice
-          trackingStatus={
-            tracks.find(({ ownerId }) => ownerId === mission.driverId)?.trackingStatus
-          }
-          position={progress?.position}
-          now={now}
-        />
-      )}
+      {isTracked && <TrackingNotice mission={mission} tracks={tracks} now={now} />}
     </View>
   );
 }

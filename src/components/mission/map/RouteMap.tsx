@@ -1,8 +1,8 @@
 import {
   decodeRoute,
+  getStaleTime,
   getTripProgress,
   hasStatus,
-  isPositionStale,
   type Coordinates,
   type Mission,
   type MissionProgress,
@@ -42,13 +42,13 @@ export function RouteMap({ mission, tracks, now, insets, otherMarkers = [] }: Ro
     mission.status === 'in_transit' ? getTripProgress(mission, tracks)?.position : undefined;
 
   const lines = tracks.map(createTrackLine).filter((line) => line.points.length > 1);
-  if (lines.length === 0 || !hasStatus(mission, ['delivered', 'completed'])) {
+  if (lines.length === 0 || !hasStatus(mission, ['delivered', 'completed', 'closed'])) {
     lines.push({ id: 'remainder', pattern: 'dotted', points: [position ?? pickup, drop] });
   }
 
   const markers = [...otherMarkers, ...createEndpointMarkers(mission)];
   if (position) {
-    const isStale = isPositionStale(position.recordedAt, now);
+    const isStale = getStaleTime(mission, tracks, now) !== null;
     markers.push(createVehicleMarker({ position, destination: drop, isStale }));
   }
 
