@@ -1,4 +1,5 @@
 import { buildMission, buildMissionProgress } from '../../test/support/builders';
+import { buildCustodyReport } from '../../test/support/missionBuilders';
 import { buildStatusHistory } from '../../test/support/missionDetailBuilders';
 import { HOUR_MS, MINUTE_MS } from '../common';
 import type { Mission } from '../missions/mission';
@@ -91,6 +92,12 @@ test('there is no estimate without a position', () => {
 
 test('there is no estimate after delivery', () => {
   const mission = buildTrip({ status: 'delivered' });
+
+  expect(estimateArrival(mission, buildTracks(GHENT, 75, START), START)).toBeNull();
+});
+
+test('there is no estimate while a custody report is open', () => {
+  const mission = buildTrip({ custodyReports: [buildCustodyReport()] });
 
   expect(estimateArrival(mission, buildTracks(GHENT, 75, START), START)).toBeNull();
 });

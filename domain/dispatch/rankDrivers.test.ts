@@ -1,10 +1,11 @@
+import { buildProblemSummary } from '@/test/support/missionBuilders';
 import {
   buildPlanDrivers,
   buildPlanMission,
   getPlanTime,
   TOWNS,
 } from '@/test/support/planBuilders';
-import type { Mission, ProblemSummary, StatusChange } from '../missions';
+import type { Mission, StatusChange } from '../missions';
 import type { DriverDetails } from './driverProfile';
 import { getCurrentRoute, rankDrivers } from './rankDrivers';
 
@@ -67,7 +68,7 @@ test('a driver on a long trip since yesterday cannot arrive in time', () => {
 });
 
 test('a driver with a broken-down car is stuck, even after that mission’s deadline', () => {
-  const problems = [{ problemType: 'breakdown', handledAt: null } as ProblemSummary];
+  const problems = [buildProblemSummary({ problemType: 'breakdown' })];
   const overrides = { status: 'in_transit', driverId: 'ana', problems } as const;
 
   const options = rankOptions([buildPlanMission([lille, antwerp], [3, 6], overrides)]);

@@ -85,6 +85,7 @@ export function searchRoutes(
   }
 
   function exchangeTails(first: Route, second: Route): boolean {
+    if (!first.missions.some(isRequest) && !second.missions.some(isRequest)) return false;
     const maxKm = getKm(first, first.missions) + getKm(second, second.missions) - MIN_SAVING_KM;
     for (const firstIndex of listTailIndexes(first)) {
       for (const secondIndex of listTailIndexes(second)) {

@@ -36,7 +36,7 @@ function chooseSolution(first: Solution, second: Solution): Solution {
 
 /**
  * Places as many of `requests` as can be done in time, then minimizes the empty distance. It is a
- * deterministic heuristic: it searches from three orders of the requests and keeps the best result.
+ * deterministic heuristic: while a request is unplaced, it tries up to two more insertion orders.
  */
 export function suggestPlan(
   requests: readonly Mission[],
@@ -45,20 +45,21 @@ export function suggestPlan(
 ): Plan {
   const estimateKm = createDistanceCache();
   const getDurationMs = (mission: Mission) => estimateMissionMs(mission, estimateKm);
-  const sortKeys: ((mission: Mission) => number)[] = [
-    (mission) => mission.earliestPickup,
-    (mission) => mission.deadline - getDurationMs(mission),
-    getDurationMs,
-  ];
-  const sortRequests = (getKey: (mission: Mission) => number) =>
-    [...requests].sort(
+  const currentRoutes = driverDays.map(getCurrentRoute);
+
+  function searchInOrder(getKey: (mission: Mission) => number): Solution {
+    const sortedRequests = [...requests].sort(
       (first, second) => getKey(first) - getKey(second) || (first.id < second.id ? -1 : 1),
     );
+    return searchRoutes(currentRoutes, sortedRequests, estimateKm);
+  }
 
-  const currentRoutes = driverDays.map(getCurrentRoute);
-  const { routes, unplaced } = sortKeys
-    .map((getKey) => searchRoutes(currentRoutes, sortRequests(getKey), estimateKm))
-    .reduce(chooseSolution);
+  let solution = searchInOrder((mission) => mission.earliestPickup);
+  const getLatestStart = (mission: Mission) => mission.deadline - getDurationMs(mission);
+  for (const getKey of [getLatestStart, getDurationMs]) {
+    if (solution.unplaced.length > 0) solution = chooseSolution(solution, searchInOrder(getKey));
+  }
+  const { routes, unplaced } = solution;
   return {
     routes,
     unplaced: unplaced.map((mission) => ({

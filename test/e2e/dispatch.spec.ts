@@ -122,5 +122,5 @@ test('a request that a dispatcher enters for a client appears on the board', asy
 
   await submitRequest(page);
 
-  await expect(page.getByLabel('To assign: 1')).toBeVisible();
+  await expect(findText(page, 'To assign · 1')).toBeVisible();
 });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { storeDocuments } from '@/dev/emulators/adminDatabase';
-import { DAY_MS, encodeRoute, HOUR_MS, MINUTE_MS, type Coordinates, type Mission } from '@/domain';
+import { expect, test } from '../support/browser/fixtures';
 import { fillAssignment } from '../support/browser/dispatchActions';
-import { test } from '../support/browser/fixtures';
 import {
   answerDialog,
+  chooseOption,
+  fillField,
   findButton,
   findText,
   openTab,
@@ -12,103 +12,103 @@ import {
   setDevSettings,
   signIn,
 } from '../support/browser/pageActions';
-import { buildMission, buildMissionProgress, buildStop } from '../support/builders';
+import { buildMission, buildStop } from '../support/builders';
 import { advanceMission } from '../support/emulator/advanceMission';
-import {
-  createTestMember,
-  storeMission,
-  type TestCompany,
-} from '../support/emulator/createTestCompany';
+import { createTestMember, storeMission } from '../support/emulator/createTestCompany';
+import { storeBusyDay, storeTomorrowRequests } from './busyDay';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
 import { LONG_TEXT } from './longText';
 
-const GHENT = buildStop({ locality: 'Ghent', lat: 51.05, lng: 3.72 });
-const ROTTERDAM = buildStop({ locality: 'Rotterdam', lat: 51.92, lng: 4.48 });
-
-function buildVehicleDetails(plate: string, make: string, model: string) {
-  return { ...buildMission().vehicle, plateCountry: 'B', plate, make, model };
-}
-
-function storePosition(mission: Mission, coordinates: Coordinates, ageMs: number) {
-  const lastPoint = { ...coordinates, speedKmh: 100, recordedAt: Date.now() - ageMs };
-  const routePolyline = encodeRoute([mission.pickup, { lat: 50.83, lng: 3.27 }, coordinates]);
-  return storeDocuments('missionProgress', [
-    buildMissionProgress({
-      missionId: mission.id,
-      ownerId: mission.driverId!,
-      lastPoint,
-      routePolyline,
-    }),
-  ]);
-}
-
-async function storeBusyDay(company: TestCompany) {
-  const [jonas] = await Promise.all(
-    ['Jonas Reuter', 'Sanne Kuiper'].map((fullName) =>
-      createTestMember(company.logisticsOrg, { role: 'driver', fullName }),
-    ),
-  );
-  const tomorrow = {
-    earliestPickup: Date.now() + DAY_MS,
-    deadline: Date.now() + DAY_MS + 6 * HOUR_MS,
-  };
-  await storeMission(company, {
-    status: 'requested',
-    pickup: GHENT,
-    drop: ROTTERDAM,
-    vehicle: buildVehicleDetails('2-KDR-615', 'Volkswagen', 'Golf'),
-    earliestPickup: Date.now() + 2 * HOUR_MS,
-  });
-  await storeMission(company, {
-    status: 'requested',
-    drop: GHENT,
-    vehicle: buildVehicleDetails('1-TRE-204', 'Fiat', '500'),
-    ...tomorrow,
-  });
-  const moving = await storeMission(company, { status: 'in_transit' });
-  const stale = await storeMission(company, {
-    status: 'in_transit',
-    driverId: jonas!.id,
-    driverName: 'Jonas Reuter',
-    vehicle: buildVehicleDetails('2-MPX-348', 'Audi', 'A3'),
-  });
-  await storePosition(moving, { lat: 51.02, lng: 3.73 }, 0);
-  await storePosition(stale, { lat: 50.72, lng: 4.2 }, 17 * MINUTE_MS);
-}
-
-test('board, assign sheet and map', async ({ company, openAppAs }) => {
+test('board and assign sheet', async ({ company, openAppAs }) => {
   await storeBusyDay(company);
   const page = await openAppAs(company.dispatcher);
   await findText(page, /Position not updated/).waitFor();
   await captureScreen(page, 'dispatch/board');
+  await expect(page.getByRole('button', { name: /\d-[A-Z]{3}-\d{3}/ }).nth(4)).toBeInViewport({
+    ratio: 1,
+  });
 
-  await pressButton(page, /^Drivers free/);
-  await captureScreen(page, 'dispatch/free-drivers');
+  await pressButton(page, /Position not updated/);
+  await captureScreen(page, 'dispatch/attention');
   await pressButton(page, 'Close');
 
-  await pressButton(page, 'Assign next request');
+  await findButton(page, /^Assign KR-/)
+    .first()
+    .click();
   await pressButton(page, 'Assign');
   await captureScreen(page, 'dispatch/assign-validation');
-  await fillAssignment(page, 'Sanne Kuiper', '130');
+  await fillAssignment(page, 'Jonas Reuter', '130');
   await captureScreen(page, 'dispatch/assign');
+  await expect(page.getByLabel('Driver fee')).toBeInViewport({ ratio: 1 });
   await setDevSettings(page, { isOffline: true });
   await captureScreen(page, 'dispatch/assign-offline');
   await setDevSettings(page, { isOffline: false });
   await pressButton(page, 'Close');
   await answerDialog(page, 'Discard');
 
-  await pressButton(page, 'Search');
-  await findText(page, 'Fiat 500').waitFor();
-  await captureScreen(page, 'dispatch/search');
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Filter');
+  await pressButton(page, 'All drivers');
+  await captureScreen(page, 'dispatch/driver-filter');
+  await chooseOption(page, 'Sanne Kuiper');
+  await captureScreen(page, 'dispatch/board-filtered');
+  await pressButton(page, 'Clear filters');
 
-  await openTab(page, 'Map');
-  await findButton(page, 'Show 2-MPX-348').waitFor();
+  await pressButton(page, 'Search');
+  await findText(page, 'KR-1001').waitFor();
+  await captureScreen(page, 'dispatch/search');
+  await pressButton(page, 'All dates');
+  await captureScreen(page, 'dispatch/search-dates');
+});
+
+test('plan, driver profile and map', async ({ company, openAppAs }) => {
+  await storeBusyDay(company);
+  const page = await openAppAs(company.dispatcher);
+  await openTab(page, 'Plan');
+  await findButton(page, /^Tomas Verbeke: /).waitFor();
+  await captureScreen(page, 'dispatch/plan');
+
+  await pressButton(page, /^Tomas Verbeke: /);
+  await captureScreen(page, 'dispatch/plan-driver');
+  await pressButton(page, 'Days off and licence');
+  await pressButton(page, 'Add days off');
+  await captureScreen(page, 'dispatch/days-off');
+  await pressButton(page, 'Add these days');
+  await captureScreen(page, 'dispatch/driver-profile');
+  await pressButton(page, 'Save');
+
+  await chooseOption(page, 'Map');
+  await findButton(page, /^Show \d-/)
+    .first()
+    .waitFor();
   await captureScreen(page, 'dispatch/map');
 });
 
-test('empty board and map', async ({ company, openApp }) => {
+test('suggested plan', async ({ company, openAppAs }) => {
+  await storeTomorrowRequests(company);
+  const page = await openAppAs(company.dispatcher);
+  await openTab(page, 'Plan');
+  await pressButton(page, 'Suggest a plan');
+  await findText(page, /^Not placed/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'dispatch/suggestion');
+
+  await pressButton(page, /^Tomas Verbeke: \d transfer/);
+  await captureScreen(page, 'dispatch/suggestion-route');
+  await findButton(page, /km empty/)
+    .first()
+    .click();
+  await captureScreen(page, 'dispatch/suggestion-edit');
+  await fillField(page, 'Driver fee', '140');
+  await pressButton(page, 'Keep in the plan');
+
+  await pressButton(page, /^Offer \d+ transfers/);
+  await findText(page, /\d+ transfers offered/).waitFor();
+  await captureScreen(page, 'dispatch/plan-offered');
+});
+
+test('empty board, plan and map', async ({ company, openApp }) => {
   const page = await openApp();
   await signIn(page, company.dispatcher);
   await findButton(page, /Assign drivers/).waitFor();
@@ -121,16 +121,20 @@ test('empty board and map', async ({ company, openApp }) => {
   await captureScreen(page, 'dispatch/search-empty');
   await pressButton(page, 'Back');
 
-  await openTab(page, 'Map');
+  await captureQueryStates(page, 'dispatch/plan', () => openTab(page, 'Plan'));
+  await findButton(page, 'Tomas Verbeke: Free').waitFor();
+  await captureScreen(page, 'dispatch/plan-empty');
+  await chooseOption(page, 'Map');
   await captureScreen(page, 'dispatch/map-empty');
 });
 
 test('long text', async ({ company, openAppAs }) => {
   await createTestMember(company.logisticsOrg, { role: 'driver', fullName: LONG_TEXT.person });
+  const { plate, make, model } = LONG_TEXT;
   const fields = {
     clientOrgName: LONG_TEXT.organization,
     pickup: buildStop({ locality: LONG_TEXT.locality }),
-    vehicle: buildVehicleDetails(LONG_TEXT.plate, LONG_TEXT.make, LONG_TEXT.model),
+    vehicle: { ...buildMission().vehicle, plate, make, model },
   };
   await storeMission(company, { ...fields, status: 'requested' });
   await storeMission(company, fields);
@@ -138,7 +142,7 @@ test('long text', async ({ company, openAppAs }) => {
   await findText(page, /No driver/).waitFor();
   await captureScreen(page, 'dispatch/board-long-text');
 
-  await pressButton(page, 'Assign next request');
+  await pressButton(page, /^Assign KR-/);
   await captureScreen(page, 'dispatch/assign-long-text');
 });
 

@@ -60,7 +60,7 @@ async function storeTransfers(company: TestCompany) {
 test('transfers', async ({ company, openAppAs }) => {
   await storeTransfers(company);
   const page = await openAppAs(company.clientAdmin);
-  await findText(page, /^Arrives about/).waitFor();
+  await findText(page, /^~\d/).waitFor();
   await findButton(page, 'Completed: 1').waitFor();
   await captureScreen(page, 'transfers/list');
 

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import {
   buildDriverDays,
   DAY_MS,
@@ -34,6 +35,12 @@ type Town = Coordinates & { name: string };
 
 export function getPlanTime(hour: number): number {
   return Math.round(START_AT + hour * HOUR_MS);
+}
+
+/** For tests on the real clock: a window in local hours that is never in the past. */
+export function getTomorrowWindow(startHour: number, endHour: number) {
+  const getTime = (hour: number) => dayjs().add(1, 'day').hour(hour).startOf('hour').valueOf();
+  return { earliestPickup: getTime(startHour), deadline: getTime(endHour) };
 }
 
 export function buildDriverProfile(overrides: Partial<DriverProfile> = {}): DriverProfile {

@@ -1,4 +1,3 @@
-import { FieldPath } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { AppError, getMissionSearchKeys, missionSchema } from '@/domain';
 import { findActiveMembership } from '../common/authorization';
@@ -30,13 +29,13 @@ export const indexMissions = defineCallable('indexMissions', async (input, { use
     const cursor = cursorSchema.parse((await transaction.get(cursorReference)).data());
     if (cursor.isDone) return { isDone: true };
 
-    const missions = firestore
-      .collection('missions')
-      .where('logisticsOrgId', '==', logisticsOrgId)
-      .orderBy(FieldPath.documentId())
-      .limit(PAGE_SIZE);
+    // Unparsed, so that an unreadable mission is skipped. The default order is by id.
+    const collection = firestore.collection('missions');
+    const missions = collection.where('logisticsOrgId', '==', logisticsOrgId).limit(PAGE_SIZE);
+    const lastSnapshot =
+      cursor.lastMissionId && (await transaction.get(collection.doc(cursor.lastMissionId)));
     const { docs } = await transaction.get(
-      cursor.lastMissionId ? missions.startAfter(cursor.lastMissionId) : missions,
+      lastSnapshot ? missions.startAfter(lastSnapshot) : missions,
     );
     for (const snapshot of docs) {
       const { data: mission } = missionSchema.safeParse(snapshot.data());

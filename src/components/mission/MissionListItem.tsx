@@ -12,7 +12,8 @@ export function MissionListItem({ mission }: { mission: Mission }) {
   const navigation = useNavigation();
   const { appRole } = useActiveRole();
   const { timestamp, stop, punctuality, isEstimate, now } = useTripHeadline(mission);
-  const note = mission.endedAt === null ? punctuality : undefined;
+  const warning =
+    mission.endedAt === null && punctuality?.color !== 'success' ? punctuality : undefined;
 
   return (
     <TransferRow
@@ -25,8 +26,8 @@ export function MissionListItem({ mission }: { mission: Mission }) {
       trailing={
         <>
           <StatusChip status={mission.status} />
-          <Text variant="caption" color={note?.color ?? 'textMuted'} numberOfLines={1}>
-            {note?.text ?? mission.reference}
+          <Text variant="caption" color={warning?.color ?? 'textMuted'} numberOfLines={1}>
+            {warning?.text ?? mission.reference}
           </Text>
         </>
       }

@@ -1,5 +1,6 @@
 import { estimateArrival, getStaleTime, getTripProgress, type Mission } from '@/domain';
 import { useDocuments } from '@/src/hooks/data/documentHooks';
+import { useRecordOwnerId } from '@/src/hooks/useMissionDetail';
 import { useNow } from '@/src/hooks/useNow';
 import { queryMissionProgress } from '@/src/store/queries/missionQueries';
 import { getTripHeadline } from './detail/getTripHeadline';
@@ -8,7 +9,8 @@ import { getTripHeadline } from './detail/getTripHeadline';
 export function useTripHeadline(mission: Mission) {
   const now = useNow();
   const isInTransit = mission.status === 'in_transit';
-  const tracks = useDocuments(isInTransit ? queryMissionProgress(mission.id) : null).data ?? [];
+  const query = queryMissionProgress(mission.id, useRecordOwnerId(mission));
+  const tracks = useDocuments(isInTransit ? query : null).data ?? [];
   const estimate = estimateArrival(mission, tracks, now);
   const isStale = getStaleTime(mission, tracks, now) !== null;
   return {

@@ -1,17 +1,24 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppError, DAY_MS, HOUR_MS, type Mission } from '@/domain';
-import { buildMission, buildMissionProgress } from '@/test/support/builders';
+import { act, screen } from '@testing-library/react-native';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Mission } from '@/domain';
+import {
+  buildMembership,
+  buildMission,
+  buildMissionProgress,
+  buildPhoto,
+  buildSignature,
+  buildStop,
+} from '@/test/support/builders';
 import type { DocumentsByCollection } from '@/test/support/fakes/createMemoryDatabase';
-import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
+import { buildCustodyReport, buildProblemSummary } from '@/test/support/missionBuilders';
+import { buildStatusHistory } from '@/test/support/missionDetailBuilders';
+import { MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 
-const NEXT_WEEK = { earliestPickup: Date.now() + 7 * DAY_MS, deadline: Date.now() + 8 * DAY_MS };
-const URGENT_REQUEST = buildMission({ id: 'urgent', status: 'requested' });
-const LATER_REQUEST = buildMission({
-  id: 'later',
-  reference: 'KR-1002',
-  status: 'requested',
-  ...NEXT_WEEK,
-});
+const IN_THREE_DAYS = {
+  earliestPickup: Date.now() + 3 * DAY_MS,
+  deadline: Date.now() + 4 * DAY_MS,
+};
+const TO_PARIS = { id: 'paris', drop: buildStop({ locality: 'Paris' }) };
+const IN_TRANSIT = buildMission({ status: 'in_transit' });
 
 async function renderBoard(missions: Mission[], documents: DocumentsByCollection = {}) {
   const { services } = await renderApp({
@@ -21,114 +28,170 @@ async function renderBoard(missions: Mission[], documents: DocumentsByCollection
   return services;
 }
 
-async function fillAssignment(priceText = '130') {
-  await pressControl('Assign next request');
-  await pressControl(/Tomas Verbeke/, 'radio');
-  await fillField('Price', priceText);
+function renderStalePosition() {
+  const lastPoint = { lat: 51, lng: 3.7, speedKmh: 0, recordedAt: Date.now() - 30 * MINUTE_MS };
+  return renderBoard([IN_TRANSIT], { missionProgress: [buildMissionProgress({ lastPoint })] });
 }
 
-test('missions that need attention come before the others', async () => {
-  await renderBoard([LATER_REQUEST, URGENT_REQUEST]);
+describe('the day', () => {
+  test('transfers are grouped by stage, requests first', async () => {
+    await renderBoard([
+      IN_TRANSIT,
+      buildMission({ id: 'a' }),
+      buildMission({ id: 'b', status: 'requested' }),
+    ]);
 
-  const headings = await screen.findAllByText(/^(Needs attention|To assign later)/);
+    const headings = await screen.findAllByText(/^(To assign|On the road|Scheduled) ·/);
 
-  expect(headings.map((heading) => heading.props.children)).toEqual([
-    'Needs attention · 1',
-    'To assign later · 1',
-  ]);
-});
-
-test('a cancelled mission stays on the board while it is flagged', async () => {
-  await renderBoard([buildMission({ status: 'cancelled', flags: ['transition_refused'] })]);
-
-  expect(await screen.findByText('Check who has the car')).toBeOnTheScreen();
-});
-
-test('a stale position offers a call to the driver', async () => {
-  const lastPoint = { lat: 51, lng: 3.7, speedKmh: 0, recordedAt: Date.now() - HOUR_MS };
-  const { links } = await renderBoard([buildMission({ status: 'in_transit' })], {
-    missionProgress: [buildMissionProgress({ lastPoint })],
+    expect(headings.map((heading) => heading.props.children)).toEqual([
+      'To assign · 1',
+      'On the road · 1',
+      'Scheduled · 1',
+    ]);
   });
 
-  await pressControl('Call Tomas Verbeke');
+  test('a day in the strip lists only its own transfers', async () => {
+    await renderBoard([
+      IN_TRANSIT,
+      buildMission({ ...TO_PARIS, ...IN_THREE_DAYS, status: 'requested' }),
+    ]);
 
-  expect(links.openUrl).toHaveBeenCalledWith('tel:+32470004107');
-});
+    await pressControl(/1 transfer, 1 to assign/, 'radio');
 
-test('three taps and a price assign the next request', async () => {
-  const { functions } = await renderBoard([LATER_REQUEST, URGENT_REQUEST]);
-  await fillAssignment('130,50');
-
-  await pressControl(/^Assign Tomas for/);
-
-  expect(functions.call).toHaveBeenCalledWith(
-    'transitionMission',
-    expect.objectContaining({
-      action: 'assign',
-      missionId: 'urgent',
-      driverId: 'driver-1',
-      priceCents: 13050,
-    }),
-  );
-});
-
-test('after an assignment the sheet moves on to the next request with an empty price', async () => {
-  await renderBoard([LATER_REQUEST, URGENT_REQUEST]);
-  await fillAssignment();
-
-  await pressControl(/^Assign Tomas for/);
-
-  expect(await screen.findByText('Belvoie Rental · KR-1002')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Price')).toHaveDisplayValue('');
-});
-
-test('the sheet names a driver’s overlapping mission', async () => {
-  await renderBoard([URGENT_REQUEST, buildMission()]);
-
-  await pressControl('Assign next request');
-
-  expect(await screen.findByText(/Busy · 1 open mission\sLille to Antwerp/)).toBeOnTheScreen();
-});
-
-test('the sheet sends the assignment that the dispatcher saw', async () => {
-  const { database, functions } = await renderBoard([URGENT_REQUEST]);
-  await fillAssignment();
-  act(() =>
-    database.storeDocuments({
-      missions: [buildMission({ id: 'urgent', status: 'assigned', driverId: 'driver-2' })],
-    }),
-  );
-
-  await pressControl(/^Assign Tomas for/);
-
-  expect(functions.call).toHaveBeenCalledWith(
-    'transitionMission',
-    expect.objectContaining({ assignmentId: null }),
-  );
-});
-
-test('a refused assignment shows the reason', async () => {
-  const { functions } = await renderBoard([URGENT_REQUEST]);
-  functions.call.mockRejectedValue(new AppError('assignment_changed', 'Stale assignmentId.'));
-  await fillAssignment();
-
-  await pressControl(/^Assign Tomas for/);
-
-  expect(await screen.findByText(/Someone else has just changed/)).toBeOnTheScreen();
-});
-
-test('pressing a vehicle on the map selects its mission', async () => {
-  const vehicle = { ...URGENT_REQUEST.vehicle, plate: '2-KDR-615' };
-  const missions = [
-    buildMission({ status: 'in_transit' }),
-    buildMission({ id: 'other', status: 'in_transit', vehicle, ...NEXT_WEEK }),
-  ];
-  await renderBoard(missions, {
-    missionProgress: missions.map(({ id }) => buildMissionProgress({ missionId: id })),
+    expect(screen.getByText('Lille to Paris')).toBeOnTheScreen();
+    expect(screen.queryByText('Lille to Antwerp')).toBeNull();
   });
-  await pressControl('Map', 'tab');
 
-  fireEvent.press(await screen.findByLabelText('Show 2-KDR-615'));
+  test('the driver filter keeps that driver’s transfers', async () => {
+    const sanne = buildMembership({ userId: 'driver-2', fullName: 'Sanne Kuiper' });
+    await renderBoard([IN_TRANSIT, buildMission({ ...TO_PARIS, driverId: 'driver-2' })], {
+      memberships: [MEMBERS.driver, sanne],
+    });
+    await pressControl('Filter');
+    await pressControl('All drivers');
 
-  expect(screen.getByText('2 of 2 in transit')).toBeOnTheScreen();
+    await pressControl('Sanne Kuiper', 'radio');
+
+    expect(screen.getByText('Lille to Paris')).toBeOnTheScreen();
+    expect(screen.queryByText('Lille to Antwerp')).toBeNull();
+  });
+
+  test('the client filter keeps that client’s transfers', async () => {
+    await renderBoard([IN_TRANSIT, buildMission({ ...TO_PARIS, clientOrgId: 'other-client' })]);
+    await pressControl('Filter');
+    await pressControl('All clients');
+
+    await pressControl('Belvoie Rental', 'radio');
+
+    expect(screen.getByText('Lille to Antwerp')).toBeOnTheScreen();
+    expect(screen.queryByText('Lille to Paris')).toBeNull();
+  });
+
+  test('a transfer with a stale position is marked as not live', async () => {
+    await renderStalePosition();
+
+    expect(await screen.findByText('Not live')).toBeOnTheScreen();
+  });
+
+  test('an unreadable mission costs only its own row', async () => {
+    const unreadable = { ...buildMission(TO_PARIS), flags: ['unknown'] } as unknown as Mission;
+
+    await renderBoard([IN_TRANSIT, unreadable]);
+
+    expect(await screen.findByText('Lille to Antwerp')).toBeOnTheScreen();
+    expect(screen.getByText(/^1 .*(can’t|couldn’t) be/)).toBeOnTheScreen();
+  });
+});
+
+describe('needs attention', () => {
+  const custody = {
+    flags: ['custody_reported' as const],
+    custodyReports: [buildCustodyReport({ driverName: 'Jonas Reuter', driverPhone: '+32 470 11' })],
+  };
+
+  test('a cancelled mission with a custody report is listed', async () => {
+    await renderBoard([buildMission({ status: 'cancelled', ...custody })]);
+
+    expect(await screen.findByText('Check who has the car')).toBeOnTheScreen();
+  });
+
+  test('a custody report calls the driver who has the car, not the assigned one', async () => {
+    const { links } = await renderBoard([buildMission(custody)]);
+
+    await pressControl('Call Jonas Reuter');
+
+    expect(links.openUrl).toHaveBeenCalledWith('tel:+3247011');
+  });
+
+  test('a problem is named by its type', async () => {
+    await renderBoard([
+      { ...IN_TRANSIT, flags: ['problem_reported'], problems: [buildProblemSummary()] },
+    ]);
+
+    expect(await screen.findByText('Problem reported: breakdown')).toBeOnTheScreen();
+  });
+
+  test('an unseen change names the driver, and a confirmation by phone acknowledges it', async () => {
+    const { functions } = await renderBoard([{ ...IN_TRANSIT, revision: 2 }]);
+    await pressControl(/Tomas hasn’t seen a change/);
+
+    await pressControl('The driver confirmed by phone');
+
+    expect(functions.call).toHaveBeenCalledWith('acknowledgeChanges', {
+      missionId: 'mission-1',
+      assignmentId: 'assignment-1',
+      revision: 2,
+    });
+  });
+
+  test('a stale position offers a call to the driver', async () => {
+    const { links } = await renderStalePosition();
+    await pressControl(/Position not updated since/);
+
+    await pressControl('Call Tomas Verbeke');
+
+    expect(links.openUrl).toHaveBeenCalledWith('tel:+32470004107');
+  });
+
+  test('a stale position can be snoozed', async () => {
+    const { functions } = await renderStalePosition();
+    await pressControl(/Position not updated since/);
+
+    await pressControl('Hide for an hour');
+
+    expect(functions.call).toHaveBeenCalledWith('snoozeAttention', {
+      missionId: 'mission-1',
+      reason: 'stale_position',
+    });
+  });
+
+  test('a delivery that waits for an upload offers to mark the photo as failed', async () => {
+    const statusHistory = buildStatusHistory('delivered', Date.now() - 3 * HOUR_MS);
+    await renderBoard([buildMission({ status: 'delivered', statusHistory })], {
+      photos: [buildPhoto()],
+      signatures: [buildSignature(), buildSignature({ role: 'recipient' })],
+    });
+    await pressControl(/Waiting for 1 photo/);
+
+    await pressControl('Mark photos as failed');
+
+    expect(await screen.findByRole('button', { name: 'Mark 1 photo as failed' })).toBeOnTheScreen();
+  });
+
+  test('an item leaves once its cause is gone', async () => {
+    const { database } = await renderStalePosition();
+    await screen.findByText(/Position not updated since/);
+
+    act(() => database.storeDocuments({ missionProgress: [buildMissionProgress()] }));
+
+    expect(screen.queryByText(/Position not updated since/)).toBeNull();
+  });
+
+  test('all of 120 flagged missions are counted', async () => {
+    const flagged = buildMission({ status: 'completed', flags: ['email_failed'] });
+
+    await renderBoard(Array.from({ length: 120 }, (_, index) => ({ ...flagged, id: `m${index}` })));
+
+    expect(await screen.findByText('117 more need attention')).toBeOnTheScreen();
+  });
 });

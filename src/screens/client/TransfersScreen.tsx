@@ -6,6 +6,10 @@ import { FleetFilterChip } from '@/src/components/fleet/FleetFilterChip';
 import { getExistingFleetId, useFleets } from '@/src/components/fleet/fleetOptions';
 import { MissionSearchList } from '@/src/components/mission/list/MissionSearchList';
 import { STATUS_STYLES } from '@/src/components/mission/StatusChip';
+import {
+  RequestRefusalNotice,
+  useRequestRefusal,
+} from '@/src/components/organization/ClientStatus';
 import { ActionBar, AppHeader, Button, CountTile, EmptyState, Screen } from '@/src/components/ui';
 import { useDocuments } from '@/src/hooks/data/documentHooks';
 import { useActiveRole, useSession } from '@/src/hooks/useSession';
@@ -70,6 +74,7 @@ export function TransfersScreen() {
   const fleets = useFleets(membership.organizationId);
   const [selection, setFilter] = useTransferFilter(latestMissions.data);
   const filter = { ...selection, fleetId: getExistingFleetId(fleets.data, selection.fleetId) };
+  const canRequest = useRequestRefusal() === null;
   const openNewRequest = () => navigation.navigate('NewRequest');
 
   /** A tile counts every fleet, so it clears the other filters. A second tap undoes it. */
@@ -82,8 +87,11 @@ export function TransfersScreen() {
   if (latestMissions.data?.length === 0) {
     return (
       <Screen header={<AppHeader title="Transfers" />}>
+        <RequestRefusalNotice />
         <EmptyState title="No transfers yet" message="Request one and follow it live here.">
-          <Button label="New request" icon="add" size="small" onPress={openNewRequest} />
+          {canRequest && (
+            <Button label="New request" icon="add" size="small" onPress={openNewRequest} />
+          )}
         </EmptyState>
       </Screen>
     );
@@ -94,19 +102,24 @@ export function TransfersScreen() {
       header={<AppHeader title="Transfers" />}
       isScrollable={false}
       footer={
-        <ActionBar variant="plain">
-          <Button label="New request" icon="add" onPress={openNewRequest} />
-        </ActionBar>
+        canRequest && (
+          <ActionBar variant="plain">
+            <Button label="New request" icon="add" onPress={openNewRequest} />
+          </ActionBar>
+        )
       }
     >
       <MissionSearchList
         filter={filter}
         onChangeFilter={setFilter}
         header={
-          <MissionCountTiles
-            lastChangedAt={latestMissions.data?.[0]?.updatedAt}
-            onSelect={toggleStatus}
-          />
+          <>
+            <RequestRefusalNotice />
+            <MissionCountTiles
+              lastChangedAt={latestMissions.data?.[0]?.updatedAt}
+              onSelect={toggleStatus}
+            />
+          </>
         }
         extraFilters={
           <FleetFilterChip

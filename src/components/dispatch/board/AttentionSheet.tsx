@@ -10,6 +10,7 @@ import {
   usePhoneCall,
   type ButtonProps,
 } from '@/src/components/ui';
+import { describeChanges } from '@/src/formatting/requestChanges';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useIsOffline } from '@/src/hooks/useStore';
 import { AssignSheet } from '../assign/AssignSheet';
@@ -80,7 +81,7 @@ export function AttentionSheet({ item, now, onNavigate, onClose }: AttentionShee
     >
       <Text color="textSecondary">{EXPLANATIONS[reason]}</Text>
       {reason === 'unacknowledged' && (
-        <ChangeList mission={mission} changes={mission.pendingChanges} />
+        <ChangeList changes={describeChanges(mission, mission.pendingChanges)} />
       )}
       <View className="gap-2">
         {driverPhone !== null && (

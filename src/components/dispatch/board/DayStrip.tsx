@@ -20,7 +20,7 @@ function DayTile({ day: { date, missions }, now, isSelected, onPress }: DayTileP
     <Pressable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${formatPlanDate(date, now)}: ${formatCount(missions.length, 'transfer')}, ${requestCount} to assign`}
+      aria-label={`${formatPlanDate(date, now)}: ${formatCount(missions.length, 'transfer')}, ${requestCount.toLocaleString()} to assign`}
       onPress={onPress}
       className={`min-h-[52px] min-w-14 items-center justify-center rounded-field border px-1.5 active:opacity-70 ${stateClass}`}
     >

@@ -83,8 +83,8 @@ export function PlanEditor({ inputs, dayText }: { inputs: PlanInputs; dayText: s
   const closeScreen = useCloseScreen();
   const isOffline = useIsOffline();
   const { showSuccess } = useOverlays();
-  const offerMissions = useOfferMissions();
   const draft = usePlanDraft(inputs);
+  const offerMissions = useOfferMissions(draft.commandId);
   const routes = draft.routes.filter((route) => getPlannedRequests(route).length > 0);
   const requests = routes.flatMap(getPlannedRequests);
   const flatFee = useFlatFee(draft, requests);

@@ -12,7 +12,7 @@ import {
   type Route,
 } from '@/domain';
 import { useCallable } from '@/src/hooks/data/useCallable';
-import { useStableId } from '@/src/hooks/useServices';
+import { useServices } from '@/src/hooks/useServices';
 import { useActiveRole } from '@/src/hooks/useSession';
 
 export interface PlanInputs {
@@ -33,9 +33,10 @@ function getFingerprint({ requests, driverDays }: PlanInputs): string {
   return JSON.stringify([requests.map(describeMission), driverStates]);
 }
 
-function createDraft(inputs: PlanInputs) {
+function createDraft(inputs: PlanInputs, commandId: string) {
   const { requests, driverDays, now } = inputs;
   return {
+    commandId,
     requests,
     fingerprint: getFingerprint(inputs),
     ...suggestPlan(requests, driverDays, now),
@@ -44,7 +45,8 @@ function createDraft(inputs: PlanInputs) {
 
 /** Holds a suggested plan and the dispatcher's changes. It follows `inputs` only on `suggestAgain`. */
 export function usePlanDraft(inputs: PlanInputs) {
-  const [draft, setDraft] = useState(() => createDraft(inputs));
+  const { createId } = useServices();
+  const [draft, setDraft] = useState(() => createDraft(inputs, createId()));
   const [hasMoves, setHasMoves] = useState(false);
   const [typedFees, setTypedFees] = useState<Record<string, number>>({});
   const { routes, requests } = draft;
@@ -54,6 +56,7 @@ export function usePlanDraft(inputs: PlanInputs) {
 
   return {
     routes,
+    commandId: draft.commandId,
     requestCount: requests.length,
     /** A `reason` of `null` means that the dispatcher took the request out. */
     unplaced: requests
@@ -76,7 +79,7 @@ export function usePlanDraft(inputs: PlanInputs) {
       setHasMoves(true);
     },
     suggestAgain: () => {
-      setDraft(createDraft(inputs));
+      setDraft(createDraft(inputs, createId()));
       setHasMoves(false);
     },
   };
@@ -84,10 +87,9 @@ export function usePlanDraft(inputs: PlanInputs) {
 export type PlanDraft = ReturnType<typeof usePlanDraft>;
 
 /** Returns a function that sends `offers` and resolves to the number refused. A retry is safe. */
-export function useOfferMissions() {
+export function useOfferMissions(commandId: string) {
   const { logisticsOrgId } = useActiveRole().membership;
   const offerMissions = useCallable('offerMissions');
-  const commandId = useStableId();
   const attemptCountRef = useRef(0);
 
   return async (offers: Offer[]): Promise<number> => {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { getErrorMessage, type Mission } from '@/domain';
 import { ErrorState } from '@/src/components/ui';
 import { useDocuments } from '@/src/hooks/data/documentHooks';
+import { useRecordOwnerId } from '@/src/hooks/useMissionDetail';
 import { useNow } from '@/src/hooks/useNow';
 import { queryMissionProgress } from '@/src/store/queries/missionQueries';
 import { colors, withOpacity } from '@/src/theme/colors';
@@ -15,7 +16,8 @@ const FADE_COLORS = [colors.background, withOpacity('background', 0)] as const;
 const FADE_STYLE = { height: 28, pointerEvents: 'none' } as const;
 
 export function MapCard({ mission }: { mission: Mission }) {
-  const { data: tracks, error, retry } = useDocuments(queryMissionProgress(mission.id));
+  const ownerId = useRecordOwnerId(mission);
+  const { data: tracks, error, retry } = useDocuments(queryMissionProgress(mission.id, ownerId));
   const now = useNow();
 
   return (
