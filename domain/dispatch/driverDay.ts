@@ -21,7 +21,7 @@ import {
   listInsertions,
   scheduleTrips,
   type Origin,
-  type Trip,
+  type ScheduledTrip,
 } from './schedule';
 
 /** A driver who cannot be home this long after midnight stays at the last drop-off. */
@@ -49,13 +49,13 @@ export interface DriverDay {
   day: PlanDay;
   unavailability: Unavailability | null;
   /** The trips of this day that cannot move: ended, under way, or continued from an earlier day. */
-  fixedTrips: Trip[];
+  fixedTrips: ScheduledTrip[];
   /** The driver's position after `fixedTrips`. */
   origin: Origin & { isHome: boolean };
   /** The offered and accepted missions that start on this day, in their likeliest order. */
-  plannedTrips: Trip[];
+  plannedTrips: ScheduledTrip[];
   /** The first mission of a later day. */
-  nextTrip: Trip | undefined;
+  nextTrip: ScheduledTrip | undefined;
   nextAbsence: { startAt: number; reason: AbsenceReason } | undefined;
 }
 
@@ -80,7 +80,7 @@ function isUnstarted(mission: Mission): boolean {
   return hasStatus(mission, ['assigned', 'accepted']);
 }
 
-function toActualTrip(mission: Mission, now: number): Trip {
+function toActualTrip(mission: Mission, now: number): ScheduledTrip {
   const startAt = getStatusTime(mission, 'picked_up') ?? Math.min(mission.earliestPickup, now);
   const estimatedEndAt = startAt + estimateMissionMs(mission);
   const endAt = hasStatus(mission, ['picked_up', 'in_transit'])
@@ -95,7 +95,12 @@ function isStuck(mission: Mission): boolean {
 }
 
 /** A driver goes home overnight, unless it is too far. */
-function getOrigin(home: Coordinates | null, trips: Trip[], dayStartAt: number, now: number) {
+function getOrigin(
+  home: Coordinates | null,
+  trips: ScheduledTrip[],
+  dayStartAt: number,
+  now: number,
+) {
   const earliestAt = Math.max(dayStartAt, now);
   const lastTrip = [...trips].sort((first, second) => first.endAt - second.endAt).at(-1);
   if (!lastTrip) return { position: home, freeAt: earliestAt, isHome: true };

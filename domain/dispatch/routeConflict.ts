@@ -2,7 +2,7 @@ import { HOUR_MS } from '../common';
 import type { Mission } from '../missions/mission';
 import type { DriverDay, Unavailability } from './driverDay';
 import { estimateRoadKm } from './roadEstimate';
-import { estimateEmptyTravelMs, scheduleTrips, type Trip } from './schedule';
+import { estimateEmptyTravelMs, scheduleTrips, type ScheduledTrip } from './schedule';
 
 /** Travel and handovers, without waiting. A single trip may be longer. */
 export const MAX_WORK_MS = 12 * HOUR_MS;
@@ -10,7 +10,7 @@ export const MAX_WORK_MS = 12 * HOUR_MS;
 export type RouteConflict =
   | { type: Unavailability | 'declined' | 'too_late' | 'too_long' }
   /** `trip` is work that the driver already has. */
-  | { type: 'clash'; trip: Trip };
+  | { type: 'clash'; trip: ScheduledTrip };
 
 function hasDeclined(driverId: string, mission: Mission): boolean {
   return mission.statusHistory.some(
@@ -25,7 +25,7 @@ export function findDriverConflict(driverDay: DriverDay, mission: Mission): Rout
 }
 
 /** A mission that the driver already has may be late, but no later than it already is. */
-function findTripConflict(driverDay: DriverDay, { mission, startAt, endAt }: Trip) {
+function findTripConflict(driverDay: DriverDay, { mission, startAt, endAt }: ScheduledTrip) {
   const { plannedTrips, day, nextAbsence } = driverDay;
   const trip = plannedTrips.find((plannedTrip) => plannedTrip.mission === mission);
   if (trip) {

@@ -23,7 +23,7 @@ export interface Origin {
   freeAt: number;
 }
 
-export interface Trip {
+export interface ScheduledTrip {
   mission: Mission;
   /** The distance to the pickup without a car. It starts at `departAt`. */
   emptyKm: number;
@@ -74,7 +74,7 @@ export function scheduleTrips(
   origin: Origin,
   missions: readonly Mission[],
   estimateKm = estimateRoadKm,
-): Trip[] {
+): ScheduledTrip[] {
   let { position, freeAt } = origin;
   return missions.map((mission) => {
     const emptyKm = estimateEmptyKm(position, mission, estimateKm);
@@ -97,7 +97,7 @@ export function listInsertions(missions: readonly Mission[], mission: Mission): 
 
 /** Returns the one of `orders` with the least lateness, and then the least empty distance. */
 export function chooseOrder(origin: Origin, orders: Mission[][], estimateKm = estimateRoadKm) {
-  const getTripCost = ({ mission, emptyKm, endAt }: Trip) =>
+  const getTripCost = ({ mission, emptyKm, endAt }: ScheduledTrip) =>
     emptyKm + (Math.max(endAt - mission.deadline, 0) / HOUR_MS) * KM_PER_LATE_HOUR;
   const costs = orders.map((order) =>
     scheduleTrips(origin, order, estimateKm).reduce((total, trip) => total + getTripCost(trip), 0),

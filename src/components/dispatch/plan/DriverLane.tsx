@@ -6,7 +6,7 @@ import {
   getFirstName,
   getOpenProblems,
   type DriverDay,
-  type Trip,
+  type ScheduledTrip,
   type Unavailability,
 } from '@/domain';
 import { STATUS_STYLES } from '@/src/components/mission/StatusChip';
@@ -50,7 +50,7 @@ export function Hatch() {
   );
 }
 
-function TripBar({ trip, axis }: { trip: Trip; axis: TimeAxis }) {
+function TripBar({ trip, axis }: { trip: ScheduledTrip; axis: TimeAxis }) {
   const { mission, departAt, startAt, endAt } = trip;
   const hasProblem = mission.endedAt === null && getOpenProblems(mission).length > 0;
   const { color, icon } = hasProblem ? UNAVAILABILITY_STYLES.stuck : STATUS_STYLES[mission.status];
