@@ -49,10 +49,10 @@ test.each([
   ],
   [
     'a change that the driver has not seen',
-    buildMissionIn('accepted', { revision: 1 }),
+    buildMissionIn('accepted', { revision: 1, acknowledgedRevision: 0 }),
     ['unacknowledged'],
   ],
-  ['a changed offer', buildMissionIn('assigned', { revision: 1 }), []],
+  ['a changed offer', buildMissionIn('assigned', { revision: 1, acknowledgedRevision: 0 }), []],
   [
     'a late transfer that is snoozed',
     buildMissionIn('in_transit', { deadline: NOW - 1, snoozes: { late: NOW + 1 } }),

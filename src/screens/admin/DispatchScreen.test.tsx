@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Mission } from '@/domain';
 import {
   buildMembership,
@@ -184,7 +184,7 @@ describe('needs attention', () => {
 
     act(() => database.storeDocuments({ missionProgress: [buildMissionProgress()] }));
 
-    expect(screen.queryByText(/Position not updated since/)).toBeNull();
+    await waitFor(() => expect(screen.queryByText(/Position not updated since/)).toBeNull());
   });
 
   test('all of 120 flagged missions are counted', async () => {

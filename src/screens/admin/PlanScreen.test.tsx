@@ -129,7 +129,7 @@ describe('a suggested plan', () => {
   test('offers a row with the driver and the fee that the dispatcher chose', async () => {
     const { listOffers } = await openSuggestion([OUTWARD]);
     await pressControl('Tomas Verbeke: 1 transfer');
-    await pressControl(/Lille to Antwerp.*empty/);
+    await pressControl('Lille to Antwerp');
     await pressControl(/Sanne Kuiper/, 'radio');
     await fillField('Driver fee', '175');
     await pressControl('Keep in the plan');
@@ -142,7 +142,7 @@ describe('a suggested plan', () => {
   test('leaves out a row that the dispatcher removed', async () => {
     const { listOffers } = await openSuggestion([INWARD, OUTWARD]);
     await pressControl('Tomas Verbeke: 2 transfers');
-    await pressControl(/Antwerp to Lille.*empty/);
+    await pressControl('Antwerp to Lille');
     await pressControl('Leave unassigned');
 
     await pressControl('Offer 1 transfer');

@@ -18,7 +18,7 @@ test('a driver sets a home town', async () => {
   const expectSaved = await openOwnProfile();
   await pressControl('Home town: Choose');
   await fillField('Search towns', 'kortrijk');
-  await pressControl(/^Kortrijk\W*Belgium/);
+  await pressControl('Kortrijk');
 
   await pressControl('Save');
 
