@@ -60,7 +60,7 @@ test('a stale position keeps the estimate that it gave when fresh', () => {
 
   const staleEstimate = estimateArrival(buildTrip(), tracks, START + 20 * MINUTE_MS);
 
-  expect(staleEstimate).toEqual(estimateArrival(buildTrip(), tracks, START));
+  expect(staleEstimate).toEqual({ ...estimateArrival(buildTrip(), tracks, START), isStale: true });
 });
 
 test('a stale position gives no estimate once its arrival time has passed', () => {

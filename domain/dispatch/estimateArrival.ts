@@ -17,6 +17,7 @@ export interface ArrivalEstimate {
   arrivalAt: number;
   /** True if `arrivalAt` is after the deadline, or less than `RISK_MARGIN_MS` before it. */
   isAtRisk: boolean;
+  isStale: boolean;
 }
 
 /** Returns how much longer than typical the trip has taken so far. */
@@ -47,5 +48,5 @@ export function estimateArrival(
   if (isStale && projectedAt < now) return null;
 
   const arrivalAt = Math.round(Math.max(projectedAt, now));
-  return { arrivalAt, isAtRisk: arrivalAt > mission.deadline - RISK_MARGIN_MS };
+  return { arrivalAt, isAtRisk: arrivalAt > mission.deadline - RISK_MARGIN_MS, isStale };
 }

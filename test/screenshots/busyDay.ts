@@ -96,7 +96,7 @@ export async function storeBusyDay(company: TestCompany): Promise<void> {
     [lille, antwerp, { status: 'requested', ...getWindow(3) }],
     [lille, antwerp, { ...tomas, ...inTransit }],
     [kortrijk, ghent, { ...jonas, ...inTransit }],
-    [antwerp, liege, { ...sanne, ...inTransit, revision: 1 }],
+    [antwerp, liege, { ...sanne, ...inTransit, revision: 1, acknowledgedRevision: 0 }],
     [kortrijk, antwerp, { ...matteo, ...inTransit, ...breakdown }],
     [liege, ghent, { ...luc, ...inTransit }],
     [ghent, lille, { ...tomas, ...getWindow(1, 6) }],

@@ -15,7 +15,7 @@ test.each([
 ])(
   'isAtRisk $isAtRisk with isStale $isStale reads $expected',
   ({ isAtRisk, isStale, expected }) => {
-    const estimate = { arrivalAt: NOW, isAtRisk };
+    const estimate = { arrivalAt: NOW, isAtRisk, isStale };
 
     const headline = getTripHeadline(inTransit, { estimate, isStale }, NOW);
 
