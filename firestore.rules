@@ -210,6 +210,10 @@ service cloud.firestore {
       allow read: if isDispatcherOf(resource.data);
     }
 
+    match /driverProfiles/{membershipId} {
+      allow read: if isDispatcherOf(resource.data) || isAssignedDriverOf(resource.data);
+    }
+
     match /declineReasons/{declineReasonId} {
       allow read: if isDispatcherOf(resource.data);
     }

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { statusCallables } from './appVersion';
+import { dispatchCallables } from './dispatch/dispatchCallables';
 import { errorCallables } from './errors/errorReport';
 import { invoiceCallables } from './invoices/invoiceCallables';
 import { missionCallables } from './missions/missionCallables';
@@ -10,6 +11,7 @@ import { vehicleCallables } from './vehicles/vehicleCallables';
 
 /** The request and response schema of every callable function, by function name. */
 export const callables = {
+  ...dispatchCallables,
   ...errorCallables,
   ...invoiceCallables,
   ...missionCallables,

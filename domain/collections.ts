@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { driverProfileSchema } from './dispatch/driverProfile';
 import { expenseSchema } from './expenses/expense';
 import { expenseReviewSchema } from './expenses/expenseReview';
 import { inspectionSchema } from './inspections/inspection';
@@ -24,6 +25,7 @@ import { fleetSchema, vehicleSchema } from './vehicles/vehicle';
 const collectionSchemas = {
   clientCharges: clientChargeSchema,
   declineReasons: declineReasonSchema,
+  driverProfiles: driverProfileSchema,
   emailLogs: emailLogSchema,
   expenseReviews: expenseReviewSchema,
   endedAssignments: endedAssignmentSchema,

@@ -3,6 +3,7 @@ import './common/globalOptions';
 
 export * from './accounts';
 export * from './diagnostics';
+export * from './dispatch';
 export * from './email';
 export * from './invoices';
 export * from './media';

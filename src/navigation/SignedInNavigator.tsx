@@ -3,8 +3,8 @@ import { getAppRoles, type Membership } from '@/domain';
 import { useDocuments } from '@/src/hooks/data/documentHooks';
 import { SessionContext, type ActiveRole, type Session } from '@/src/hooks/useSession';
 import { DispatchScreen } from '@/src/screens/admin/DispatchScreen';
-import { LiveMapScreen } from '@/src/screens/admin/LiveMapScreen';
 import { ManageScreen } from '@/src/screens/admin/ManageScreen';
+import { PlanScreen } from '@/src/screens/admin/PlanScreen';
 import { JoinOrganizationScreen } from '@/src/screens/auth/JoinOrganizationScreen';
 import { LoadingSessionScreen } from '@/src/screens/auth/LoadingSessionScreen';
 import { OrganizationPickerScreen } from '@/src/screens/auth/OrganizationPickerScreen';
@@ -46,7 +46,7 @@ function AdminTabs() {
     <RoleTabs
       screens={{
         Dispatch: DispatchScreen,
-        Map: LiveMapScreen,
+        Plan: PlanScreen,
         Invoices: InvoicesScreen,
         Manage: ManageScreen,
       }}

@@ -21,6 +21,7 @@ const EDITABLE_RECORD: Access = { ...CREATE_ONLY_RECORD, update: ['driver'], del
 export const ACCESS_TABLE: Record<CollectionName, Access> = {
   clientCharges: { read: CLIENT_DATA_READERS },
   declineReasons: { read: ['dispatcher'] },
+  driverProfiles: { read: ['dispatcher', 'driver'] },
   emailLogs: { read: ['dispatcher'] },
   expenseReviews: { read: ['dispatcher', 'driver'] },
   endedAssignments: { read: ['dispatcher'] },
@@ -53,5 +54,6 @@ export const SERVER_ONLY_COLLECTIONS = [
   'media',
   'notifications',
   'rateLimits',
+  'searchMigrations',
   'sequenceCounters',
 ];

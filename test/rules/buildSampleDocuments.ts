@@ -4,6 +4,7 @@ import { buildMembership, buildMissionPrice, buildStop, buildUser } from '../sup
 import type { TestCompany } from '../support/emulator/createTestCompany';
 import { buildInvoice } from '../support/invoiceBuilders';
 import { buildTrackingLink } from '../support/organizationBuilders';
+import { buildDriverProfile } from '../support/planBuilders';
 import { buildPricingSamples } from './buildPricingSamples';
 import { recordBuilders, type Fields } from './ruleFixtures';
 
@@ -74,6 +75,7 @@ export function buildSampleDocuments(
   return {
     ...buildPricingSamples(mission, driverId),
     declineReasons: [declineReason, { text: 'Too far' }],
+    driverProfiles: [buildDriverProfile({ logisticsOrgId, driverId }), { weekdaysOff: [0] }],
     emailLogs: [emailLog, { attemptCount: 2 }],
     endedAssignments: [
       {

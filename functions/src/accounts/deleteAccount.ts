@@ -36,7 +36,10 @@ function startDeletion(userId: string, authenticatedAt: number): Promise<void> {
 function deleteUserDocuments(userId: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const memberships = await transaction.get(queryMemberships(userId));
-    for (const { ref } of memberships.docs) transaction.delete(ref);
+    for (const { id, ref } of memberships.docs) {
+      transaction.delete(ref);
+      transaction.delete(getCollection('driverProfiles').doc(id));
+    }
     transaction.delete(getCollection('users').doc(userId));
   });
 }

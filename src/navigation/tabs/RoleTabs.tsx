@@ -12,8 +12,8 @@ const TAB_ICONS = {
   History: 'time',
   Invoices: 'receipt',
   Manage: 'people',
-  Map: 'map',
   Missions: 'navigate',
+  Plan: 'calendar',
   Settings: 'settings',
   Transfers: 'swap-horizontal',
 } as const;

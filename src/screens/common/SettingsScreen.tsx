@@ -1,6 +1,7 @@
 import { AccountSection } from '@/src/components/account/AccountSection';
 import { ProfileCard } from '@/src/components/account/IdentityCard';
 import { NotificationSection } from '@/src/components/account/NotificationSection';
+import { OwnDriverProfileCard } from '@/src/components/dispatch/profile/OwnDriverProfileCard';
 import { OrganizationSection } from '@/src/components/organization/OrganizationSection';
 import { AppHeader, Screen } from '@/src/components/ui';
 
@@ -8,6 +9,7 @@ export function SettingsScreen() {
   return (
     <Screen header={<AppHeader title="Settings" />}>
       <ProfileCard />
+      <OwnDriverProfileCard />
       <OrganizationSection />
       <NotificationSection />
       <AccountSection />

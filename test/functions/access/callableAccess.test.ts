@@ -6,6 +6,7 @@ import {
 } from '@/test/support/emulator/createTestCallers';
 import { disableClientEmails } from '@/test/support/emulator/disableClientEmails';
 import { SIGNED_IN_CALLERS, type AccessCase, type AccessTable } from './accessCase';
+import { DISPATCH_ACCESS } from './dispatchAccess';
 import { INVOICE_ACCESS } from './invoiceAccess';
 import { MISSION_ACCESS } from './missionAccess';
 import { ORGANIZATION_ACCESS } from './organizationAccess';
@@ -22,6 +23,7 @@ const ACCESS_TABLE: AccessTable<typeof callables> = {
       arrangeInput: () => ({ reports: [{ source: 'test', description: 'Sent by the test.' }] }),
     },
   ],
+  ...DISPATCH_ACCESS,
   ...INVOICE_ACCESS,
   ...MISSION_ACCESS,
   ...ORGANIZATION_ACCESS,

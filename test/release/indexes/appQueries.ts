@@ -14,16 +14,15 @@ import type { QueryShape } from './queryShape';
 const ID = 'id';
 const OWNER = { id: ID, organizationId: ID, logisticsOrgId: ID };
 
-const MISSION_OWNERS = [
-  { organizationId: ID, organizationKind: 'client' },
-  { organizationId: ID, organizationKind: 'logistics' },
-] as const;
+const TIME_RANGE = { startAt: 0, endAt: 1 };
 
-const MISSION_FILTERS = (['all', 'active', 'completed'] as const).flatMap((status) =>
-  [null, ID].flatMap((fleetId) =>
-    ['', 'lille'].map((searchText) => ({ status, fleetId, searchText })),
-  ),
-);
+const MISSION_SELECTIONS = [
+  { organizationKind: 'client', filters: [{}, { searchText: 'lille' }, { fleetId: ID }] },
+  {
+    organizationKind: 'logistics',
+    filters: [{}, { searchText: 'lille' }, { clientOrgId: ID }, { driverId: ID }],
+  },
+] as const;
 const VEHICLE_FILTERS = [null, ID].flatMap((fleetId) =>
   ['', 'gt4'].map((searchText) => ({ fleetId, searchText })),
 );
@@ -34,6 +33,9 @@ const INVOICE_FILTERS = ([null, 'paid'] as const).flatMap((status) =>
 /** The result of each function in `src/store/queries`, for every combination of its filters. */
 export const APP_QUERIES: Record<string, DocumentQuery[]> = {
   queryOpenMissions: [dispatch.queryOpenMissions(ID)],
+  queryFinishedMissions: [dispatch.queryFinishedMissions(ID, TIME_RANGE)],
+  queryPendingPhotos: [dispatch.queryPendingPhotos(ID)],
+  queryDriverProfiles: [dispatch.queryDriverProfiles(ID), dispatch.queryDriverProfiles(ID, ID)],
   queryFlaggedMissions: [dispatch.queryFlaggedMissions(ID)],
   queryDeclineReason: [dispatch.queryDeclineReason(OWNER, ID)],
   queryFailedEmails: [dispatch.queryFailedEmails(OWNER)],
@@ -58,11 +60,18 @@ export const APP_QUERIES: Record<string, DocumentQuery[]> = {
   queryBillableDrivers: [invoice.queryBillableDrivers(ID)],
   queryReceiptPhoto: [invoice.queryReceiptPhoto(ID)],
 
-  queryMissions: MISSION_OWNERS.flatMap((owner) =>
-    MISSION_FILTERS.map((filter) => missionList.queryMissions(owner, filter)),
+  queryMissions: MISSION_SELECTIONS.flatMap(({ organizationKind, filters }) =>
+    filters.flatMap((filter) =>
+      [null, TIME_RANGE].map((pickupRange) =>
+        missionList.queryMissions(
+          { organizationId: ID, organizationKind },
+          { ...missionList.ALL_MISSIONS, ...filter, pickupRange },
+        ),
+      ),
+    ),
   ),
-  queryMissionCount: MISSION_OWNERS.map((owner) =>
-    missionList.queryMissionCount(owner, 'requested'),
+  queryMissionCount: MISSION_SELECTIONS.map(({ organizationKind }) =>
+    missionList.queryMissionCount({ organizationId: ID, organizationKind }, 'requested'),
   ),
 
   queryMission: [mission.queryMission(ID)],
