@@ -3,6 +3,7 @@ import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { OPEN_STATUSES, parseDocument, type User } from '@/domain';
 import { findDocument, firestore, getCollection, listDocuments } from '../common/firestore';
 import { region } from '../common/region';
+import { storeMission } from '../missions/storeMission';
 
 async function writeCopies(transaction: Transaction, { id, fullName, phone }: User): Promise<void> {
   const membershipsQuery = getCollection('memberships')
@@ -23,11 +24,7 @@ async function writeCopies(transaction: Transaction, { id, fullName, phone }: Us
   const organizationIds = new Set(memberships.map((membership) => membership.organizationId));
   for (const mission of openMissions) {
     if (!organizationIds.has(mission.logisticsOrgId)) continue;
-    transaction.update(getCollection('missions').doc(mission.id), {
-      driverName: fullName,
-      driverPhone: phone,
-      updatedAt: Date.now(),
-    });
+    storeMission(transaction, { ...mission, driverName: fullName, driverPhone: phone });
   }
 }
 

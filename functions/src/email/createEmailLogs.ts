@@ -1,11 +1,13 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { AppError, type AppRole, type EmailFailure, type Membership } from '@/domain';
+import { AppError, userSchema, type AppRole, type EmailFailure, type Membership } from '@/domain';
 import { findActiveMembership, listActiveMembers } from '../common/authorization';
-import { findDocument, firestore } from '../common/firestore';
+import { firestore } from '../common/firestore';
 import { flagMission } from '../missions/missionFlags';
 import { getOpenTransferUrl } from '../pages/pageUrls';
 import { checkOutsideEmailLimits } from './emailLimits';
 import { messageSchema, type Notification, type StoredEmail } from './notification';
+
+const recipientProfileSchema = userSchema.pick({ email: true, emailNotifications: true });
 
 interface Recipient {
   toEmail: string;
@@ -13,24 +15,29 @@ interface Recipient {
   role: { organizationId: string; appRole: AppRole } | null;
 }
 
-/** Omits a user who has turned emails off or deleted their account. */
-async function listUserRecipients(userId: string, role: Recipient['role']): Promise<Recipient[]> {
-  const user = await findDocument('users', userId);
-  return user?.emailNotifications ? [{ toEmail: user.email, role }] : [];
+/** Omits each user who has turned emails off or deleted their account. */
+async function listUserRecipients(
+  userIds: string[],
+  role: Recipient['role'],
+): Promise<Recipient[]> {
+  if (userIds.length === 0) return [];
+  const references = userIds.map((userId) => firestore.collection('users').doc(userId));
+  const snapshots = await firestore.getAll(...references);
+  return snapshots
+    .map((snapshot) => recipientProfileSchema.safeParse(snapshot.data()).data)
+    .flatMap((user) => (user?.emailNotifications ? { toEmail: user.email, role } : []));
 }
 
 async function listRecipients(notification: Notification): Promise<Recipient[]> {
   const { audience, logisticsOrgId, excludedUserId } = notification;
 
-  async function listMemberRecipients(members: Membership[], appRole: AppRole) {
-    const recipients = await Promise.all(
-      members.flatMap(({ userId, organizationId }) =>
-        userId && userId !== excludedUserId
-          ? listUserRecipients(userId, { organizationId, appRole })
-          : [],
-      ),
+  function listMemberRecipients(members: Membership[], appRole: AppRole) {
+    const userIds = members.flatMap(({ userId }) => userId ?? []);
+    const organizationId = 'clientOrgId' in audience ? audience.clientOrgId : logisticsOrgId;
+    return listUserRecipients(
+      userIds.filter((userId) => userId !== excludedUserId),
+      { organizationId, appRole },
     );
-    return recipients.flat();
   }
 
   switch (audience.type) {
@@ -45,7 +52,7 @@ async function listRecipients(notification: Notification): Promise<Recipient[]> 
       return listMemberRecipients(membership ? [membership] : [], 'driver');
     }
     case 'user':
-      return listUserRecipients(audience.userId, null);
+      return listUserRecipients([audience.userId], null);
     case 'outside':
     case 'address':
       return [{ toEmail: audience.email, role: null }];

@@ -9,7 +9,8 @@ import {
   type OrganizationDetails,
 } from '@/domain';
 import { defineCallable } from '../common/defineCallable';
-import { firestore, getCollection } from '../common/firestore';
+import { firestore, getCollection, listDocuments } from '../common/firestore';
+import { storeMission } from '../missions/storeMission';
 import { requireManagedOrganization } from './organizationAccess';
 
 const COPIED_FIELDS = ['name', 'phone', 'distanceUnit'] as const;
@@ -35,21 +36,20 @@ async function updateOrganizationCopies(
   const isClient = organization.kind === 'client';
   const [memberships, openMissions] = await Promise.all([
     transaction.get(getCollection('memberships').where('organizationId', '==', id)),
-    transaction.get(
+    listDocuments(
       getCollection('missions')
         .where(isClient ? 'clientOrgId' : 'logisticsOrgId', '==', id)
         .where('status', 'in', OPEN_STATUSES),
+      transaction,
     ),
   ]);
 
   const missionFields = isClient
     ? { clientOrgName: name }
     : { logisticsOrgName: name, dispatchPhone: phone };
-  for (const { ref } of memberships.docs)
-    transaction.update(ref, getOrganizationCopy(organization));
-  for (const { ref } of openMissions.docs) {
-    transaction.update(ref, { ...missionFields, updatedAt: Date.now() });
-  }
+  const membershipFields = getOrganizationCopy(organization);
+  for (const { ref } of memberships.docs) transaction.update(ref, membershipFields);
+  for (const mission of openMissions) storeMission(transaction, { ...mission, ...missionFields });
 }
 
 /** Stores the details in `input` as the next revision. It reads and then writes, so call it last. */

@@ -1,7 +1,8 @@
 import type { HttpsFunction } from 'firebase-functions/https';
-import { getPhotoKey, type Mission, type Photo } from '@/domain';
+import { getConditionStatement, getPhotoKey, type Mission, type Photo } from '@/domain';
 import { getCollection, listDocuments, requireDocument } from '../common/firestore';
 import { mediaStore } from '../media/mediaStore';
+import { readMissionRecords } from '../missions/readMissionRecords';
 import { ensureConditionReport } from '../reports/conditionReportStore';
 import { loadTrip } from './loadTrip';
 import { renderMessagePage } from './pageLayout';
@@ -33,16 +34,26 @@ function hasReport(mission: Mission): boolean {
   return mission.arrivalInspectionId !== null;
 }
 
+async function loadReportSummary(mission: Mission, token: string): Promise<TrackingPage['report']> {
+  if (!hasReport(mission)) return null;
+  const { findings } = getConditionStatement(
+    mission,
+    await readMissionRecords(mission.id),
+    'arrival',
+  );
+  return { url: `${token}/${REPORT_FILE_NAME}`, findings: findings.map(({ text }) => text) };
+}
+
 /** The URLs are relative to the page's own, `track/{token}`. */
 async function loadTrackingPage(mission: Mission, token: string): Promise<TrackingPage> {
   const now = Date.now();
-  const [trip, photo, { distanceUnit }] = await Promise.all([
+  const [trip, photo, report, { distanceUnit }] = await Promise.all([
     loadTrip(mission, now),
     findVehiclePhoto(mission),
+    loadReportSummary(mission, token),
     requireDocument('organizations', mission.clientOrgId),
   ]);
   const photoUrl = photo ? `${token}/${PHOTO_FILE_NAME}` : null;
-  const report = hasReport(mission) ? { url: `${token}/${REPORT_FILE_NAME}`, findings: [] } : null;
   return { mission, trip, distanceUnit, photoUrl, report, now };
 }
 

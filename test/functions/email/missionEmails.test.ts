@@ -1,4 +1,4 @@
-import { adminFirestore } from '@/dev/emulators/adminDatabase';
+import { adminFirestore, readStoredDocuments, storeDocuments } from '@/dev/emulators/adminDatabase';
 import { sendTransition } from '@/dev/seed/missions/sendTransition';
 import { OPEN_STATUSES } from '@/domain';
 import { buildStop } from '@/test/support/builders';
@@ -124,6 +124,26 @@ describe('a status email', () => {
     });
   });
 
+  test('names the town of a street that was typed without it', async () => {
+    const pickup = buildStop({ address: '18 rue des Tisserands', locality: 'Lille' });
+
+    await advanceMission(company, 'requested', { request: { pickup } });
+
+    expect((await waitForEmail(company.client.email)).text).toContain(
+      '18 rue des Tisserands, Lille',
+    );
+  });
+
+  test('says that the driver has changed when a reassignment also changes the status', async () => {
+    const mission = await storeMission(company, { status: 'accepted' });
+
+    await reassignDriver(company.dispatcher, mission, await createSecondDriver(company));
+
+    expect((await waitForEmail(company.client.email)).text).toContain(
+      'Tomas Verbeke is no longer your driver',
+    );
+  });
+
   test('never tells the client the driver’s pay', async () => {
     await advanceMission(company, 'assigned', { priceCents: 77_777 });
 
@@ -139,5 +159,37 @@ describe('a status email', () => {
     const { subject, headerNames } = await waitForEmail(company.client.email);
     expect(subject).toContain('<b>Łódź</b> X-Extra: =1+1 to Antwerp');
     expect(headerNames).not.toContain('x-extra');
+  });
+});
+
+describe('the condition statement in an email', () => {
+  test('reassures when nothing was lost or remarked', async () => {
+    await advanceMission(company, 'delivered');
+
+    const { text } = await waitForEmail(company.client.email, 'Delivered');
+    expect(text).toMatch(/No loss or remark was recorded.*Odometer: /s);
+  });
+
+  test('names new damage, and then does not reassure', async () => {
+    await advanceMission(company, 'delivered', { hasNewDamage: true });
+
+    const { text } = await waitForEmail(company.client.email, 'Delivered');
+    expect(text).toContain('- 1 new ');
+    expect(text).not.toContain('No loss');
+  });
+
+  test('quotes a signer’s remarks at completion', async () => {
+    const mission = await advanceMission(company, 'delivered', {
+      signatureRoles: ['driver', 'recipient'],
+    });
+    const signatures = await readStoredDocuments('signatures', 'missionId', mission.id);
+    const signature = signatures.find(({ role }) => role === 'recipient')!;
+    await storeDocuments('signatures', [{ ...signature, remarks: 'Deep dent on the boot' }]);
+
+    await sendTransition(company.driver, mission, { action: 'complete' });
+
+    const { text } = await waitForEmail(company.client.email, 'Completed');
+    expect(text).toContain('Deep dent on the boot');
+    expect(text).not.toContain('No loss');
   });
 });

@@ -1,4 +1,9 @@
-import { readStoredDocument, storeDocuments } from '@/dev/emulators/adminDatabase';
+import { randomUUID } from 'node:crypto';
+import {
+  readStoredDocument,
+  readStoredDocuments,
+  storeDocuments,
+} from '@/dev/emulators/adminDatabase';
 import { waitUntil } from '@/dev/waitUntil';
 import { getMembershipId, type MemberAccess } from '@/domain';
 import { queryActiveDrivers, queryMembers } from '@/src/store/queries/organizationQueries';
@@ -12,6 +17,7 @@ import {
 } from '@/test/support/emulator/createTestCompany';
 import { createUniqueEmail, type TestUser } from '@/test/support/emulator/createTestUser';
 import { waitForEmail } from '@/test/support/emulator/readInbox';
+import { waitForEmailDelivery } from '@/test/support/emulator/waitForEmailDelivery';
 import { createInvite, readInvite, readMembership } from './organizationFixtures';
 
 const DRIVER_ACCESS = { role: 'driver', canDrive: true } as const;
@@ -156,6 +162,26 @@ describe('removeMember', () => {
     await expect(
       waitUntil(() => onOwnMemberships.mock.lastCall[0][0].status === 'removed'),
     ).resolves.toBe(true);
+  });
+
+  test('releases 50 missions of a client that has 300 members', async () => {
+    const { clientOrg, client } = company;
+    const membership = (await readMembership(clientOrg, client))!;
+    const memberships = Array.from({ length: 300 }, () => ({
+      ...membership,
+      id: randomUUID(),
+      userId: randomUUID(),
+    }));
+    await storeDocuments('memberships', memberships);
+    await Promise.all(
+      Array.from({ length: 50 }, () => storeMission(company, { status: 'accepted' })),
+    );
+
+    await removeMember(company.driver);
+
+    const missions = await readStoredDocuments('missions', 'clientOrgId', clientOrg.id);
+    expect(missions.map(({ status }) => status)).toEqual(Array(50).fill('requested'));
+    await waitForEmailDelivery(['logisticsOrgId', clientOrg.logisticsOrgId]);
   });
 
   test('emails a removed driver', async () => {

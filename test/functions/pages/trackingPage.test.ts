@@ -131,13 +131,21 @@ describe('the report', () => {
     expect((await fetch(`${url}/report.pdf`)).status).toBe(404);
   });
 
-  test('is served after delivery', async () => {
+  test('is served after delivery, without coordinates', async () => {
     const url = await shareTrackingLink(company, await advanceMission(company, 'delivered'));
 
     const response = await fetch(`${url}/report.pdf`);
 
     const text = (await extractPdfPages(Buffer.from(await response.arrayBuffer()))).join();
     expect(text).toContain('GT-482-LM');
+    expect(text).not.toMatch(/\b5[01]\.\d{3}/);
+  });
+
+  test('has its findings on the page', async () => {
+    const page = await readPage(await advanceMission(company, 'delivered', { hasNewDamage: true }));
+
+    expect(page).toContain('<li>1 new ');
+    expect(page).not.toContain('No loss');
   });
 });
 

@@ -3,7 +3,9 @@ import {
   getFullAddress,
   getTimeZone,
   getVehicleName,
+  isReportAvailable,
   MISSION_STATUS_LABELS,
+  type ConditionStatement,
   type Mission,
   type MissionStatus,
 } from '@/domain';
@@ -105,10 +107,10 @@ function getText(event: string, wording: Wording, mission: Mission): MissionEmai
 
 /** `previous` is the mission before the change, which may also have replaced its driver. */
 export function getClientEmailText(mission: Mission, previous?: Mission): MissionEmail {
-  const { status, driverId, departureInspectionId, endedAt } = mission;
+  const { status, driverId, endedAt } = mission;
   const text = getText(status, CLIENT_WORDING[status], mission);
   const isDriverReplaced = previous?.driverId && driverId && previous.driverId !== driverId;
-  const hasReport = endedAt !== null && departureInspectionId !== null;
+  const hasReport = endedAt !== null && isReportAvailable(mission);
   return {
     ...text,
     paragraphs: isDriverReplaced
@@ -116,6 +118,26 @@ export function getClientEmailText(mission: Mission, previous?: Mission): Missio
       : text.paragraphs,
     subjectPrefix: MISSION_STATUS_LABELS[status],
     attachments: hasReport ? ['condition_report'] : [],
+  };
+}
+
+/** Adds everything that was recorded. It reassures only if `statement` has no finding. */
+export function addConditionStatement(
+  email: MissionEmail,
+  statement: ConditionStatement,
+): MissionEmail {
+  const { findings, lines, remarks } = statement;
+  const verdict =
+    findings.length === 0 ? 'No loss or remark was recorded.' : 'Please check what was recorded:';
+  const remarkLines = remarks.map(({ authorName, text }) => ({
+    label: `Remarks from ${authorName}`,
+    value: text,
+  }));
+  return {
+    ...email,
+    paragraphs: [...email.paragraphs, verdict],
+    warnings: findings.map(({ text }) => text),
+    details: [...remarkLines, ...lines],
   };
 }
 

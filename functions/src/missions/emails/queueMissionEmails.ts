@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import {
+  getConditionStatement,
   getFullAddress,
   getPlateLabel,
   getRouteName,
@@ -11,7 +12,9 @@ import { formatDateTime } from '@/functions/src/common/formatDateTime';
 import type { Audience, EmailContent } from '@/functions/src/email/notification';
 import { queueNotification } from '@/functions/src/email/queueNotification';
 import { ensureTrackingUrl } from '@/functions/src/pages/trackingLinks';
+import { readMissionRecords } from '../readMissionRecords';
 import {
+  addConditionStatement,
   getClientEmailText,
   getDeclineText,
   getDriverChangeText,
@@ -94,6 +97,19 @@ export function queueRequestEmails(transaction: Transaction, mission: Mission): 
   queueMissionEmail(transaction, mission, { type: 'dispatchers' }, email);
 }
 
+async function buildStatusEmail(before: Mission, after: Mission): Promise<MissionEmail> {
+  const email = getClientEmailText(after, before);
+  if (!after.departureInspectionId || after.status === 'in_transit') return email;
+  const kind = after.arrivalInspectionId ? 'arrival' : 'departure';
+  const records = await readMissionRecords(after.id);
+  const statement = getConditionStatement(after, records, kind);
+  // A closure without an arrival inspection has no evidence that all is well.
+  const isUninspected = after.status === 'closed' && kind === 'departure';
+  return isUninspected && statement.findings.length === 0
+    ? email
+    : addConditionStatement(email, statement);
+}
+
 /** The link has its own transaction. It stays unshared and unused if `transaction` fails. */
 async function queueTrackingEmail(transaction: Transaction, mission: Mission): Promise<void> {
   const email = mission.drop.contactEmail;
@@ -112,7 +128,7 @@ export async function queueTransitionEmails(
   if (action === 'restore') {
     queueClientEmail(transaction, after, getRestoreText(after));
   } else if (after.status !== before.status) {
-    queueClientEmail(transaction, after, getClientEmailText(after, before));
+    queueClientEmail(transaction, after, await buildStatusEmail(before, after));
   } else if (hasNewDriver) {
     queueClientEmail(transaction, after, getDriverChangeText(after));
   }
