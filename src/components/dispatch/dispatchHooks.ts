@@ -23,13 +23,13 @@ import { toPlanDay } from './planDay';
 export function useQueriesByStatus<Name extends CollectionName>(
   missions: readonly Mission[] | undefined,
   status: MissionStatus,
-  createQuery: (missionId: string) => DocumentQuery<Name>,
+  createQuery: (mission: Mission) => DocumentQuery<Name>,
 ): DocumentQuery<Name>[] {
   return useMemo(
     () =>
       (missions ?? [])
         .filter((mission) => mission.status === status)
-        .map(({ id }) => createQuery(id)),
+        .map((mission) => createQuery(mission)),
     [missions, status, createQuery],
   );
 }

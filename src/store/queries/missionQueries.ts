@@ -1,5 +1,10 @@
-import { PUBLIC_EVENT_TYPES, PUBLIC_PHOTO_ANGLES, type Mission } from '@/domain';
-import type { IdQuery, ListQuery } from '@/src/services/Database';
+import {
+  getMissionProgressId,
+  PUBLIC_EVENT_TYPES,
+  PUBLIC_PHOTO_ANGLES,
+  type Mission,
+} from '@/domain';
+import type { DocumentQuery, IdQuery, ListQuery } from '@/src/services/Database';
 
 /** For each collection of one mission. The detail screen says when a result reaches it. */
 export const MAX_RECORD_COUNT = 5000;
@@ -63,6 +68,15 @@ export function queryMissionProgress(
   ownerId?: string,
 ): ListQuery<'missionProgress'> {
   return { collection: 'missionProgress', ...filterRecords(missionId, ownerId) };
+}
+
+/** The tracks for a live view. A listener by id is billed one rule lookup less for each position. */
+export function queryLiveTracks(
+  { id, driverId, driverIds }: Mission,
+  ownerId?: string,
+): DocumentQuery<'missionProgress'> {
+  if (driverId === null || driverIds.length > 1) return queryMissionProgress(id, ownerId);
+  return { collection: 'missionProgress', id: getMissionProgressId(id, driverId) };
 }
 
 export function queryMissionEvents(missionId: string): ListQuery<'missionEvents'> {

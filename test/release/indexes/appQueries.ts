@@ -9,6 +9,7 @@ import * as organization from '@/src/store/queries/organizationQueries';
 import * as place from '@/src/store/queries/placeQueries';
 import * as pricing from '@/src/store/queries/pricingQueries';
 import * as session from '@/src/store/queries/sessionQueries';
+import { buildMission } from '@/test/support/builders';
 import type { QueryShape } from './queryShape';
 
 const ID = 'id';
@@ -84,6 +85,7 @@ export const APP_QUERIES: Record<string, DocumentQuery[]> = {
   queryPublicEvents: [mission.queryPublicEvents(ID)],
   queryPublicPhotos: [mission.queryPublicPhotos(ID)],
   queryEndedAssignments: [mission.queryEndedAssignments({ id: ID, logisticsOrgId: ID })],
+  queryLiveTracks: [mission.queryLiveTracks(buildMission())],
   queryMissionProgress: [mission.queryMissionProgress(ID)],
   queryAdjacentTrackPoint: [
     mission.queryAdjacentTrackPoint(ID, 0, 'before'),

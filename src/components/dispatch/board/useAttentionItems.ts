@@ -15,7 +15,7 @@ import {
 import type { QueryResult } from '@/src/hooks/data/QueryResult';
 import { useActiveRole } from '@/src/hooks/useSession';
 import { queryFlaggedMissions, queryPendingPhotos } from '@/src/store/queries/dispatchQueries';
-import { queryMissionProgress, querySignatures } from '@/src/store/queries/missionQueries';
+import { queryLiveTracks, querySignatures } from '@/src/store/queries/missionQueries';
 import { useOpenMissions, useQueriesByStatus } from '../dispatchHooks';
 
 export interface AttentionItem {
@@ -27,19 +27,22 @@ export interface AttentionItem {
   pendingPhotos: Photo[];
 }
 
+const queryMissionSignatures = ({ id }: Mission) => querySignatures(id);
+const queryMissionUploads = ({ id }: Mission) => queryPendingPhotos(id);
+
 /** Lists each mission that needs attention once, whatever its day, the most urgent first. */
 export function useAttentionItems(now: number): QueryResult<AttentionItem[]> {
   const { logisticsOrgId } = useActiveRole().membership;
   const openMissions = useOpenMissions().data;
   const flaggedResult = useDocuments(queryFlaggedMissions(logisticsOrgId));
   const signatures = useMergedDocuments(
-    useQueriesByStatus(openMissions, 'delivered', querySignatures),
+    useQueriesByStatus(openMissions, 'delivered', queryMissionSignatures),
   );
   const pendingPhotos = useMergedDocuments(
-    useQueriesByStatus(openMissions, 'delivered', queryPendingPhotos),
+    useQueriesByStatus(openMissions, 'delivered', queryMissionUploads),
   );
   const staleTimes = useMergedSelector(
-    useQueriesByStatus(openMissions, 'in_transit', queryMissionProgress),
+    useQueriesByStatus(openMissions, 'in_transit', queryLiveTracks),
     (tracks) => getStaleTimes(openMissions ?? [], tracks, now),
   );
 

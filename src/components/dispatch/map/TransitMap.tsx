@@ -5,7 +5,7 @@ import { Icon, Text } from '@/src/components/ui';
 import { useMergedDocuments } from '@/src/hooks/data/documentHooks';
 import { useNow } from '@/src/hooks/useNow';
 import type { MapMarker } from '@/src/services/MapViewProps';
-import { queryMissionProgress } from '@/src/store/queries/missionQueries';
+import { queryLiveTracks } from '@/src/store/queries/missionQueries';
 import { useQueriesByStatus } from '../dispatchHooks';
 
 function PlateMarker({ plate, isStale }: { plate: string; isStale: boolean }) {
@@ -37,9 +37,7 @@ interface TransitMapProps {
 /** Draws the route of `selectedMission`, and a plate at the position of each other mission. */
 export function TransitMap({ missions, selectedMission, onSelect }: TransitMapProps) {
   const now = useNow();
-  const tracks = useMergedDocuments(
-    useQueriesByStatus(missions, 'in_transit', queryMissionProgress),
-  );
+  const tracks = useMergedDocuments(useQueriesByStatus(missions, 'in_transit', queryLiveTracks));
   const getTracks = ({ id }: Mission) => tracks.filter((track) => track.missionId === id);
 
   const otherMarkers = missions.flatMap((mission): MapMarker[] => {

@@ -5,7 +5,7 @@ import { ErrorState } from '@/src/components/ui';
 import { useDocuments } from '@/src/hooks/data/documentHooks';
 import { useRecordOwnerId } from '@/src/hooks/useMissionDetail';
 import { useNow } from '@/src/hooks/useNow';
-import { queryMissionProgress } from '@/src/store/queries/missionQueries';
+import { queryLiveTracks } from '@/src/store/queries/missionQueries';
 import { colors, withOpacity } from '@/src/theme/colors';
 import { RouteMap } from '../map/RouteMap';
 import { TripSummary } from './TripSummary';
@@ -17,7 +17,7 @@ const FADE_STYLE = { height: 28, pointerEvents: 'none' } as const;
 
 export function MapCard({ mission }: { mission: Mission }) {
   const ownerId = useRecordOwnerId(mission);
-  const { data: tracks, error, retry } = useDocuments(queryMissionProgress(mission.id, ownerId));
+  const { data: tracks, error, retry } = useDocuments(queryLiveTracks(mission, ownerId));
   const now = useNow();
 
   return (
