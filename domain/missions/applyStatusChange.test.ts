@@ -37,6 +37,12 @@ describe('applyStatusChange', () => {
     expect(applyStatusChange(before, decline).driverIds).toEqual(['driver-2']);
   });
 
+  test('keeps a declining driver who had accepted an earlier assignment in driverIds', () => {
+    const mission = buildMission({ status: 'assigned', statusHistory: [buildStatusChange()] });
+    const change = buildStatusChange({ action: 'decline', status: 'requested' });
+    expect(applyStatusChange(mission, change).driverIds).toEqual(['driver-1']);
+  });
+
   test('ends a cancelled mission at server time', () => {
     const cancel = buildStatusChange({ action: 'cancel', occurredAt: 1, recordedAt: 2 });
     expect(applyStatusChange(buildMission(), cancel).endedAt).toBe(2);

@@ -50,6 +50,7 @@ function describeChange(change: RequestChange, formatTime: TimeFormatter): Chang
         describeValues('VIN', change, ({ vin }) => vin),
         describeValues('Colour', change, ({ color }) => color),
         describeValues('Energy', change, ({ energyType }) => energyType),
+        describeValues('Odometer unit', change, ({ odometerUnit }) => odometerUnit),
         describeValues('Plate country', change, ({ plateCountry }) => plateCountry),
       ];
     }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { currencySchema, idSchema, timestampSchema } from '../common';
+import { createAmountTextSchema, currencySchema, idSchema, timestampSchema } from '../common';
 import { waitingRateSchema } from '../pricing/rateCard';
 import { missionStatusSchema } from './missionStatus';
 
@@ -7,6 +7,14 @@ export const priceCentsSchema = z
   .int()
   .min(0, 'The price can’t be negative.')
   .max(100_000_000, 'The price can’t be more than 1,000,000.');
+
+/** Parses the text of a price that may be left blank, which gives `null`. */
+export function createOptionalPriceTextSchema(currency: string) {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(createAmountTextSchema(currency).pipe(priceCentsSchema).nullable());
+}
 
 const feeChangeSchema = z.object({
   /** The mission's revision that the change created. */

@@ -17,6 +17,7 @@ import { requireMemberOrDispatcher } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
 import { findDocument, firestore, requireDocument } from '../common/firestore';
 import { takeSequenceNumber } from '../common/sequenceCounter';
+import { assertCanRequestTransfers } from '../organizations/organizationAccess';
 import { findClientRates, storeTransferCharge } from '../pricing/missionCharges';
 import { queueRequestEmails } from './emails/queueMissionEmails';
 import { listMissionChildren } from './readMissionRecords';
@@ -97,6 +98,7 @@ export async function createMissions(
   batch: MissionBatch,
 ): Promise<Mission[]> {
   const { clientOrg, logisticsOrg, entries } = batch;
+  assertCanRequestTransfers(clientOrg);
   entries.forEach(({ vehicle }) => assertVehicleActive(vehicle));
   const rates = await findClientRates(clientOrg);
   const firstNumber = await takeSequenceNumber(

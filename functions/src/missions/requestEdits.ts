@@ -7,6 +7,7 @@ import {
   canEditRequest,
   getConflictingFields,
   getStatusRefusal,
+  isDispatcher,
   listRequestChanges,
   mergePendingChanges,
   reviseDocument,
@@ -18,7 +19,7 @@ import {
   type RequestChange,
   type Vehicle,
 } from '@/domain';
-import { requireMissionParticipant } from '../common/authorization';
+import { findActiveMembership, requireMissionParticipant } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
 import { firestore, getCollection, listDocuments, requireDocument } from '../common/firestore';
 import { notifyRequestChanged } from './missionNotifications';
@@ -127,14 +128,14 @@ export const acknowledgeChanges = defineCallable(
   ({ missionId, assignmentId, revision }, { userId }) =>
     firestore.runTransaction(async (transaction) => {
       const mission = await requireDocument('missions', missionId, transaction);
-      const isListedDriver = mission.driverIds.includes(userId);
-      const roles = isListedDriver
-        ? (['driver', 'removed_driver'] as const)
-        : (['dispatcher'] as const);
-      await requireMissionRole(mission, userId, roles, transaction);
+      const membership = await findActiveMembership(mission.logisticsOrgId, userId, transaction);
+      const isByDispatcher = membership !== undefined && isDispatcher(membership);
+      if (!isByDispatcher) {
+        await requireMissionRole(mission, userId, ['driver', 'removed_driver'], transaction);
+      }
 
       // A queued acknowledgement can outlive its assignment, and must then not block the queue.
-      const isReplacedDriver = isListedDriver && userId !== mission.driverId;
+      const isReplacedDriver = !isByDispatcher && userId !== mission.driverId;
       if (isReplacedDriver || assignmentId !== mission.assignmentId) return;
       storeMission(transaction, { ...mission, ...acknowledgeRevision(mission, revision) });
     }),

@@ -8,7 +8,12 @@ import {
   buildSignature,
 } from '@/test/support/builders';
 import type { DocumentsByCollection } from '@/test/support/fakes/createMemoryDatabase';
-import { buildStatusChange } from '@/test/support/missionBuilders';
+import {
+  buildCustodyReport,
+  buildProblemEvent,
+  buildProblemSummary,
+  buildStatusChange,
+} from '@/test/support/missionBuilders';
 import { buildDeliveredDocuments, buildEventFields } from '@/test/support/missionDetailBuilders';
 import { openRoute } from '@/test/support/openRoute';
 import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
@@ -74,6 +79,42 @@ describe('content', () => {
     expect(await screen.findByRole('heading', { name: 'Problem' })).toBeOnTheScreen();
   });
 
+  test('a client sees a problem’s type, and neither its note nor its photo', async () => {
+    await openDetail({
+      missions: [buildMission({ problems: [buildProblemSummary()] })],
+      missionEvents: [buildProblemEvent()],
+      photos: [buildPhoto({ angle: 'problem', missionEventId: 'problem-1' })],
+    });
+
+    expect(screen.getAllByText('Problem reported: breakdown')).toHaveLength(2);
+    expect(screen.queryByText(/Flat tyre/)).toBeNull();
+    expect(hasButton('Problem photo 1')).toBe(false);
+  });
+
+  test('a version 1 mission is upgraded when it opens', async () => {
+    const { services } = await openDetail({ missions: [buildMission({ formatVersion: 1 })] });
+
+    expect(services.functions.call).toHaveBeenCalledWith('upgradeMission', {
+      missionId: 'mission-1',
+    });
+  });
+
+  test('the last of 520 photos is loaded', async () => {
+    const photos = Array.from({ length: 520 }, (_, index) =>
+      buildPhoto({ id: `photo-${index}`, missionEventId: index === 519 ? 'problem-1' : null }),
+    );
+
+    await openDetail({ missionEvents: [buildProblemEvent()], photos }, MEMBERS.dispatcher);
+
+    expect(hasButton('Problem photo 1')).toBe(true);
+  });
+
+  test('a client is told of an open custody report', async () => {
+    await openDetail({ missions: [buildMission({ custodyReports: [buildCustodyReport()] })] });
+
+    expect(screen.getByText(/^Tomas Verbeke picked up the car before/)).toBeOnTheScreen();
+  });
+
   test('expenses have one total for each currency', async () => {
     await openDetail({ expenses: [buildExpense(), buildExpense({ id: 'toll', currency: 'PLN' })] });
 
@@ -127,6 +168,10 @@ describe('actions', () => {
     ['Cancel transfer', 'driver', 'accepted', false],
     ['Edit request', 'client', 'assigned', true],
     ['Edit request', 'client', 'accepted', false],
+    ['Edit request', 'dispatcher', 'in_transit', true],
+    ['End transfer', 'dispatcher', 'accepted', true],
+    ['End transfer', 'dispatcher', 'assigned', false],
+    ['End transfer', 'client', 'in_transit', false],
     ['Request again', 'client', 'cancelled', true],
     ['Request again', 'driver', 'completed', false],
     ['Share condition report', 'client', 'accepted', false],

@@ -1,36 +1,37 @@
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 import {
   canPerformAction,
   ENERGY_TYPE_LABELS,
   getRouteName,
   getVehicleName,
-  hasStatus,
   type Mission,
 } from '@/domain';
-import { DispatcherActions } from '@/src/components/dispatch/DispatcherActions';
+import {
+  DispatcherActions,
+  DispatcherSheet,
+  type DispatcherSheetName,
+} from '@/src/components/dispatch/DispatcherActions';
+import { DispatcherNotices } from '@/src/components/dispatch/exceptions/DispatcherNotices';
 import { SignatureList } from '@/src/components/inspection/signature/SignatureList';
+import { ActionGrid } from '@/src/components/mission/detail/ActionGrid';
 import { CancelMissionSheet } from '@/src/components/mission/detail/CancelMissionSheet';
 import { CarrierSection } from '@/src/components/mission/detail/CarrierSection';
 import { ExpensesTab } from '@/src/components/mission/detail/ExpensesTab';
 import { InspectionsTab } from '@/src/components/mission/detail/InspectionsTab';
 import { MapCard } from '@/src/components/mission/detail/MapCard';
+import { ClientNotices, ClosureNotice } from '@/src/components/mission/detail/StatusNotices';
 import { StopsSection } from '@/src/components/mission/detail/StopsSection';
 import { Timeline } from '@/src/components/mission/detail/Timeline';
-import {
-  useDetailActions,
-  type DetailAction,
-} from '@/src/components/mission/detail/useDetailActions';
+import { useDetailActions } from '@/src/components/mission/detail/useDetailActions';
+import { PriceSection } from '@/src/components/mission/price/PriceSection';
 import { TrackingLinkCard } from '@/src/components/organization/TrackingLinkCard';
 import {
   ActionBar,
   Button,
   Card,
   DetailRow,
-  IconTile,
-  ListCard,
-  ListRow,
   NavHeader,
+  Notice,
   PlateBadge,
   QueryBoundary,
   QueryScreen,
@@ -47,25 +48,8 @@ import {
 } from '@/src/hooks/useMissionDetail';
 import { useActiveRole } from '@/src/hooks/useSession';
 import type { ScreenProps } from '@/src/navigation/Stack';
-import { queryMission } from '@/src/store/queries/missionQueries';
-import { colors } from '@/src/theme/colors';
-
-function ActionList({ actions }: { actions: readonly DetailAction[] }) {
-  if (actions.length === 0) return null;
-  return (
-    <ListCard>
-      {actions.map(({ label, icon, isLoading, onPress }) => (
-        <ListRow
-          key={label}
-          title={label}
-          leading={<IconTile icon={icon} />}
-          trailing={isLoading ? <ActivityIndicator color={colors.accent} aria-hidden /> : undefined}
-          onPress={onPress}
-        />
-      ))}
-    </ListCard>
-  );
-}
+import { MAX_RECORD_COUNT, queryMission } from '@/src/store/queries/missionQueries';
+import { MissionRunScreen } from '../driver/MissionRunScreen';
 
 /** The sheet stays open if the status changes, so that it can show the server's refusal. */
 function CancelMissionButton({ mission }: { mission: Mission }) {
@@ -92,7 +76,6 @@ function DetailsSection({ mission }: { mission: Mission }) {
         <DetailRow label="Client" value={mission.clientOrgName} />
         <DetailRow label="Client reference" value={mission.clientReference} />
         <DetailRow label="Requested by" value={mission.statusHistory[0]?.actorName} />
-        <DetailRow label="Vehicle" value={getVehicleName(vehicle)} />
         <DetailRow label="Colour" value={vehicle.color} />
         <DetailRow
           label="Energy"
@@ -111,13 +94,20 @@ const TAB_OPTIONS = toOptions({
   expenses: 'Expenses',
 });
 
-function MissionTabs(detail: MissionDetail) {
+function MissionRecordSections({ mission, records }: MissionDetail) {
   const [tab, setTab] = useState<keyof typeof TAB_COMPONENTS>('timeline');
   const TabContent = TAB_COMPONENTS[tab];
+  const hasSignatures =
+    records.signatures.length > 0 || mission.status === 'delivered';
   return (
     <>
       <SegmentedControl label="Section" options={TAB_OPTIONS} value={tab} onChange={setTab} />
-      <TabContent {...detail} />
+      <TabContent mission={mission} records={records} />
+      {hasSignatures && (
+        <Section title="Signatures">
+          <SignatureList mission={mission} signatures={records.signatures} />
+        </Section>
+      )}
     </>
   );
 }
@@ -125,8 +115,12 @@ function MissionTabs(detail: MissionDetail) {
 /** The records have their own `QueryBoundary`, so a cached mission renders before they load. */
 function MissionDetailContent({ mission }: { mission: Mission }) {
   const { appRole } = useActiveRole();
+  const [sheetName, setSheetName] = useState<DispatcherSheetName>();
+  const openAssignSheet = () => setSheetName('assign');
   const recordsResult = useMissionRecords(mission);
-  const [mainAction, ...otherActions] = useDetailActions(mission, recordsResult.data);
+  const records = recordsResult.data;
+  const [mainAction, ...otherActions] = useDetailActions(mission, records, openAssignSheet);
+  const isDispatcher = appRole === 'dispatcher';
   useMissionUpgrade(mission);
 
   return (
@@ -146,32 +140,52 @@ function MissionDetailContent({ mission }: { mission: Mission }) {
         )
       }
     >
+      {isDispatcher && records && (
+        <DispatcherNotices mission={mission} records={records} onAssign={openAssignSheet} />
+      )}
+      {appRole === 'client' && <ClientNotices mission={mission} />}
+      {mission.closure && <ClosureNotice closure={mission.closure} />}
       <MapCard mission={mission} />
+      {isDispatcher && records && (
+        <DispatcherActions mission={mission} records={records} onOpenSheet={setSheetName} />
+      )}
+      {recordsResult.isTruncated && (
+        <Notice
+          color="warning"
+          icon="albums-outline"
+          title="Some records aren’t shown"
+          message={`This screen shows the first ${MAX_RECORD_COUNT.toLocaleString()} of each kind. Nothing is lost.`}
+        />
+      )}
       <QueryBoundary result={recordsResult} subject="the timeline">
-        {(records) => (
-          <>
-            {appRole === 'dispatcher' && <DispatcherActions mission={mission} records={records} />}
-            <MissionTabs mission={mission} records={records} />
-            {(records.signatures.length > 0 || hasStatus(mission, ['delivered'])) && (
-              <Section title="Signatures">
-                <SignatureList mission={mission} signatures={records.signatures} />
-              </Section>
-            )}
-          </>
-        )}
+        {(loadedRecords) => <MissionRecordSections mission={mission} records={loadedRecords} />}
       </QueryBoundary>
       <StopsSection mission={mission} />
       <TrackingLinkCard mission={mission} />
       <CarrierSection mission={mission} />
+      <PriceSection mission={mission} />
       <DetailsSection mission={mission} />
-      <ActionList actions={otherActions} />
+      <ActionGrid actions={otherActions} />
       <CancelMissionButton mission={mission} />
+      {sheetName && (
+        <DispatcherSheet
+          name={sheetName}
+          mission={mission}
+          records={records}
+          onClose={() => setSheetName(undefined)}
+        />
+      )}
     </Screen>
   );
 }
 
 export function MissionDetailScreen({ route }: ScreenProps<'MissionDetail'>) {
   const result = useDocument(queryMission(route.params.missionId));
+  const { appRole, membership } = useActiveRole();
+  const isOwnOffer =
+    appRole === 'driver' && result.data?.status === 'assigned' && result.data.driverId === membership.userId;
+  // The link in an offer's email opens this route, and the driver must be able to answer there.
+  if (isOwnOffer) return <MissionRunScreen route={route} />;
   return (
     <QueryScreen title="Transfer" subject="this transfer" result={result}>
       {(mission) => <MissionDetailContent mission={mission} />}

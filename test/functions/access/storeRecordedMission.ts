@@ -7,9 +7,8 @@ import {
   type TestCallers,
 } from '@/test/support/emulator/createTestCallers';
 
-/** Stores a reassigned mission with the records that satisfy every transition's preconditions. */
-export async function storeRecordedMission(callers: TestCallers, status: MissionStatus) {
-  const ids = { missionId: randomUUID(), ownerId: callers.users.driver.id };
+/** Stores the records that satisfy the preconditions of every transition of their owner. */
+export async function storeCompleteRecords(ids: { missionId: string; ownerId: string }) {
   const departure = buildInspection({ ...ids, kind: 'departure' });
   const arrival = buildInspection({ ...ids, kind: 'arrival' });
   const photos = [departure, arrival].flatMap((inspection) =>
@@ -23,6 +22,13 @@ export async function storeRecordedMission(callers: TestCallers, status: Mission
       buildSignature({ ...ids, role: 'recipient' }),
     ]),
   ]);
+  return { departure, arrival };
+}
+
+/** Stores a reassigned mission whose current driver has complete records. */
+export async function storeRecordedMission(callers: TestCallers, status: MissionStatus) {
+  const ids = { missionId: randomUUID(), ownerId: callers.users.driver.id };
+  const { departure, arrival } = await storeCompleteRecords(ids);
   return storeReassignedMission(callers, {
     id: ids.missionId,
     status,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readStoredDocument, readStoredDocuments } from '@/dev/emulators/adminDatabase';
 import { sendTransition } from '@/dev/seed/missions/sendTransition';
 import {
+  DAY_MS,
   missionRequestSchema,
   type CustodyAction,
   type Mission,
@@ -91,4 +92,10 @@ export function settleCustody(
     amountCents: null,
     ...fields,
   });
+}
+
+/** Returns an invoice period that holds today in every time zone. */
+export function getCurrentPeriod() {
+  const getDate = (offsetMs: number) => new Date(Date.now() + offsetMs).toISOString().slice(0, 10);
+  return { periodStart: getDate(-DAY_MS), periodEnd: getDate(DAY_MS) };
 }

@@ -2,7 +2,7 @@ import { Controller, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 import {
-  createAmountTextSchema,
+  createOptionalPriceTextSchema,
   CUSTODY_ACTION_LABELS,
   formatMoney,
   getEndedAssignmentId,
@@ -12,7 +12,6 @@ import {
   getRestoreRefusal,
   isCurrentAssignment,
   listRequestChanges,
-  priceCentsSchema,
   undoConflictingEdits,
   type CustodyReport,
   type EndedAssignment,
@@ -44,10 +43,7 @@ function createSettlementSchema(currency: string) {
       .enum(['accept', 'keep'])
       .nullable()
       .pipe(z.enum(['accept', 'keep'], 'Choose one.')),
-    amountCents: z
-      .string()
-      .transform((text) => text.trim() || null)
-      .pipe(createAmountTextSchema(currency).pipe(priceCentsSchema).nullable()),
+    amountCents: createOptionalPriceTextSchema(currency),
   });
 }
 
@@ -87,9 +83,11 @@ export function SettleCustodySheet({
   });
   const decision = useWatch({ control: form.control, name: 'decision' });
 
-  const endedAssignment = endedAssignments.find(
-    ({ id }) => id === getEndedAssignmentId(mission.id, assignmentId),
-  );
+  const isCurrent = isCurrentAssignment(mission, report);
+  const endedAssignmentId = getEndedAssignmentId(mission.id, assignmentId);
+  const endedAssignment = isCurrent
+    ? undefined
+    : endedAssignments.find(({ id }) => id === endedAssignmentId);
   const refusal = getRestoreRefusal(mission, report, endedAssignment);
   const status = getRestoredStatus(mission, report, endedAssignment);
   const undoneChanges = listRequestChanges(
@@ -98,7 +96,7 @@ export function SettleCustodySheet({
   );
   const feeText =
     endedAssignment && formatMoney(endedAssignment.fee.priceCents, endedAssignment.fee.currency);
-  const isFeeMissing = !endedAssignment && !isCurrentAssignment(mission, report);
+  const isFeeMissing = !endedAssignment && !isCurrent;
 
   return (
     <FormSheet

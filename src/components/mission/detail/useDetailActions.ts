@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   canEditRequest,
+  findOpenCustodyReport,
   getFirstName,
   hasStatus,
   isAwaitingRecipient,
@@ -21,15 +22,26 @@ export interface DetailAction {
 }
 
 /** Returns what the user's role can do with the mission, most important first. */
-export function useDetailActions(mission: Mission, records: MissionRecords | undefined) {
+export function useDetailActions(
+  mission: Mission,
+  records: MissionRecords | undefined,
+  onAssign: () => void,
+) {
   const navigation = useNavigation();
   const { appRole, membership } = useActiveRole();
   const callPhone = usePhoneCall();
   const shareReport = useShareReport(mission);
-  const { id: missionId, driverId, driverName, driverPhone, vehicleId } = mission;
+  const { id: missionId, driverId, vehicleId } = mission;
   const isDriver = appRole === 'driver';
   const actions: DetailAction[] = [];
 
+  if (appRole === 'dispatcher' && driverId === null && hasStatus(mission, OPEN_STATUSES)) {
+    actions.push({ label: 'Assign a driver', icon: 'person-add', onPress: onAssign });
+  }
+  if (!isDriver && mission.closure?.outcome === 'left_at_garage') {
+    const onPress = () => navigation.navigate('NewRequest', { onwardMissionId: missionId });
+    actions.push({ label: 'Request onward transfer', icon: 'arrow-redo', onPress });
+  }
   if (appRole === 'client' && records && isAwaitingRecipient(mission, records)) {
     const onPress = () => navigation.navigate('SignDelivery', { missionId });
     actions.push({ label: 'Review and sign', icon: 'pencil', onPress });
@@ -42,7 +54,15 @@ export function useDetailActions(mission: Mission, records: MissionRecords | und
     const onPress = () => navigation.navigate('MissionRun', { missionId }, { pop: true });
     actions.push({ label: 'Open mission', icon: 'play', onPress });
   }
-  if (!isDriver && driverName && driverPhone && hasStatus(mission, OPEN_STATUSES)) {
+  // While a custody report is open, its driver has the car, whoever is assigned.
+  const custodyReport = appRole === 'dispatcher' ? findOpenCustodyReport(mission) : undefined;
+  const { driverName, driverPhone } = custodyReport ?? mission;
+  if (
+    !isDriver &&
+    driverName &&
+    driverPhone &&
+    (custodyReport || hasStatus(mission, OPEN_STATUSES))
+  ) {
     const onPress = () => callPhone(driverPhone);
     actions.push({ label: `Call ${getFirstName(driverName)}`, icon: 'call', onPress });
   }
