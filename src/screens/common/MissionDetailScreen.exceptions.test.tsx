@@ -37,12 +37,18 @@ describe('a custody report', () => {
     custodyReports: [buildCustodyReport()],
   };
 
-  test('makes the main action call the driver who has the car', async () => {
+  test('calls the driver who has the car', async () => {
     const { links } = await openAsDispatcher(REASSIGNED_FIELDS);
 
-    await pressControl('Call Tomas');
+    await pressControl('Call Tomas Verbeke');
 
     expect(links.openUrl).toHaveBeenCalledWith('tel:+32470004107');
+  });
+
+  test('replaces the main action that would call the new driver', async () => {
+    await openAsDispatcher(REASSIGNED_FIELDS);
+
+    expect(screen.queryByRole('button', { name: 'Call Sanne' })).toBeNull();
   });
 
   test('is settled by keeping the change, with pay', async () => {

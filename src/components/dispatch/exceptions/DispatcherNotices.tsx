@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import {
   getFirstName,
   getOpenCustodyReports,
@@ -12,13 +11,12 @@ import { Button, Notice, Text, useAction } from '@/src/components/ui';
 import { describeChanges } from '@/src/formatting/requestChanges';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import type { MissionDetail } from '@/src/hooks/useMissionDetail';
-import { CallDriverButton } from './CallDriverButton';
 import { CustodyNotice } from './CustodyNotice';
 import { FlagNotice } from './FlagNotice';
 import { ProblemNotice } from './ProblemNotice';
 
 function UnacknowledgedNotice({ mission }: { mission: Mission }) {
-  const { id: missionId, assignmentId, revision, driverPhone } = mission;
+  const { id: missionId, assignmentId, revision } = mission;
   const driverName = mission.driverName ?? 'The driver';
   const acknowledgeChanges = useCallable('acknowledgeChanges');
   const acknowledging = useAction(() => acknowledgeChanges({ missionId, assignmentId, revision }));
@@ -37,17 +35,13 @@ function UnacknowledgedNotice({ mission }: { mission: Mission }) {
           The fee has changed.
         </Text>
       )}
-      <View className="flex-row flex-wrap gap-2">
-        <CallDriverButton name={driverName} phone={driverPhone} />
-        <Button
-          label="I’ve told them"
-          variant="secondary"
-          size="small"
-          className="grow"
-          isLoading={acknowledging.isRunning}
-          onPress={acknowledging.run}
-        />
-      </View>
+      <Button
+        label="I’ve told them"
+        variant="secondary"
+        size="small"
+        isLoading={acknowledging.isRunning}
+        onPress={acknowledging.run}
+      />
     </Notice>
   );
 }

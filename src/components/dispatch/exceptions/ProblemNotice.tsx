@@ -23,7 +23,6 @@ import { formatShortDateTime } from '@/src/formatting/dates';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useEventAttempts } from '@/src/hooks/useEventAttempts';
 import type { MissionDetail } from '@/src/hooks/useMissionDetail';
-import { CallDriverButton } from './CallDriverButton';
 
 const replyFormSchema = z.object({ message: replySchema });
 
@@ -107,9 +106,6 @@ export function ProblemNotice({
         </View>
       ))}
       <View className="flex-row flex-wrap gap-2">
-        {problem.driverId === mission.driverId && (
-          <CallDriverButton name={problem.driverName} phone={mission.driverPhone} />
-        )}
         <Button
           label="Reply"
           icon="chatbubble-outline"
