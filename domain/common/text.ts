@@ -26,3 +26,14 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function getFirstName(fullName: string): string {
   return fullName.trim().split(/\s+/)[0] ?? '';
 }
+
+/** With the `u` flag, this matches only a surrogate that is not half of a pair. */
+const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
+
+/** Returns JSON `data` without the lone surrogates in its strings, which Firestore cannot store. */
+export function removeLoneSurrogates<Data>(data: Data): Data {
+  const json = JSON.stringify(data ?? null, (_key, value: unknown) =>
+    typeof value === 'string' ? value.replace(LONE_SURROGATES, '') : value,
+  );
+  return JSON.parse(json) as Data;
+}

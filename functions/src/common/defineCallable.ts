@@ -10,6 +10,7 @@ import {
   appVersionSchema,
   callables,
   MINIMUM_APP_VERSION,
+  removeLoneSurrogates,
   SECOND_MS,
   toAppErrorData,
   type CallableName,
@@ -62,7 +63,7 @@ function assertAppSupported(data: unknown): void {
 }
 
 function parseInput<Name extends CallableName>(name: Name, data: unknown) {
-  const result = callables[name].input.safeParse(data);
+  const result = callables[name].input.safeParse(removeLoneSurrogates(data));
   if (result.success) return result.data as ParsedCallableInput<Name>;
   const [issue] = result.error.issues;
   const field = issue?.path.join('.');

@@ -14,7 +14,12 @@ import {
   type SnapshotMetadata,
 } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
-import { parseDocument, parseDocuments, type ParsedDocuments } from '@/domain';
+import {
+  parseDocument,
+  parseDocuments,
+  removeLoneSurrogates,
+  type ParsedDocuments,
+} from '@/domain';
 import type { Database, DocumentQuery, DocumentWrite, CollectionQuery } from '../Database';
 import type { FirebaseClients } from './createFirebaseClients';
 import { runFirebaseRequest, toAppError } from './firebaseErrors';
@@ -57,7 +62,10 @@ function watchSnapshots(
 }
 
 function getWrittenFields({ fields, serverTimeField }: DocumentWrite) {
-  return { ...fields, ...(serverTimeField && { [serverTimeField]: lite.serverTimestamp() }) };
+  return {
+    ...removeLoneSurrogates(fields),
+    ...(serverTimeField && { [serverTimeField]: lite.serverTimestamp() }),
+  };
 }
 
 export function createDatabase({ firestore, liteFirestore }: FirebaseClients): Database {
