@@ -1,4 +1,3 @@
 export * from './parseVin';
 export * from './vehicle';
 export * from './vehicleIdentity';
-export * from './vehicleImport';

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { editCommandSchema, idSchema } from '../common';
 import { fleetSchema, vehicleInputSchema } from './vehicle';
-import { importPreviewSchema, MAX_IMPORT_ROW_COUNT } from './vehicleImport';
 
 export const vehicleCallables = {
   saveFleet: {
@@ -22,16 +21,5 @@ export const vehicleCallables = {
   setVehicleArchived: {
     input: z.object({ vehicleId: idSchema, isArchived: z.boolean() }),
     output: z.null(),
-  },
-  previewVehicleImport: {
-    input: z.object({ organizationId: idSchema, fileName: z.string(), contentBase64: z.string() }),
-    output: importPreviewSchema,
-  },
-  importVehicles: {
-    input: z.object({
-      fleetId: idSchema,
-      vehicles: z.array(vehicleInputSchema).max(MAX_IMPORT_ROW_COUNT),
-    }),
-    output: z.object({ importedCount: z.int() }),
   },
 };

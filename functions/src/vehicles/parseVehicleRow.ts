@@ -1,86 +1,78 @@
-import { toSearchKey, vehicleInputSchema, type EnergyType, type VehicleDetails } from '@/domain';
-import type { Row, VehicleField, VehicleTable } from './vehicleColumns';
+import type { z } from 'zod';
+import {
+  IMPORT_FIELD_LABELS,
+  vehicleDetailsSchema,
+  vehicleInputSchema,
+  type EnergyType,
+  type ImportField,
+  type VehicleDetails,
+  type VehicleIndex,
+} from '@/domain';
+import { toPlateCountry } from '../imports/countries';
+import { createFieldError, RowError } from '../imports/importErrors';
+import type { ImportRow } from '../imports/parseImportFile';
+import { findEnergyType, splitMakeAndModel } from './vehicleTerms';
 
-export const FIELD_LABELS: Record<VehicleField, string> = {
-  plate: 'Plate',
-  plateCountry: 'Plate country',
-  make: 'Make',
-  model: 'Model',
-  vin: 'VIN',
-  color: 'Colour',
-  energyType: 'Fuel',
-};
+export const REQUIRED_VEHICLE_FIELDS = [
+  ['plate', 'vin'],
+  ['make', 'makeAndModel'],
+  ['model', 'makeAndModel'],
+] as const;
 
-/** Hybrids come first, because their names contain the other types': "Petrol/Electric". */
-const ENERGY_PATTERNS: [EnergyType, RegExp][] = [
-  [
-    'hybrid',
-    /[iy]br[iy]d|hev|(petrol|diesel|essence|benzin).*ele[ck]tr|ele[ck]tr.*(petrol|diesel)/,
-  ],
-  ['electric', /ele[ckt]tr|^b?ev$|battery/],
-  ['diesel', /diesel|ga[sz]o[il][le]/],
-  ['petrol', /petrol|gasolin|unleaded|essence|benz[iy]n/],
-];
+const identitySchema = vehicleDetailsSchema.pick({ plate: true, plateCountry: true, vin: true });
 
-const EMPTY_VALUE = /^([-–—?]*|#?n\/?a|null|none|unknown)$/i;
-const UNDECODED_CHARACTER = /[\p{Cc}\uFFFD]/u;
-const MAX_QUOTED_LENGTH = 40;
+function parseFields<Output>(schema: z.ZodType<Output>, values: object, row: ImportRow): Output {
+  const result = schema.safeParse(values);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  const field = issue?.path[0] as ImportField;
+  throw createFieldError(field, row.getText(field), issue?.message);
+}
 
 function parseEnergyType(text: string): EnergyType | null {
-  if (text === '') return null;
-  return ENERGY_PATTERNS.find(([, pattern]) => pattern.test(toSearchKey(text)))?.[0] ?? 'other';
+  const energyType = findEnergyType(text);
+  if (text === '' || energyType) return energyType;
+  throw createFieldError('energyType', text, 'Use Petrol, Diesel, Hybrid, Electric or Other.');
 }
 
-/** Returns the cell as single-spaced text, and a placeholder such as `N/A` as empty text. */
-export function getCellText(cell: unknown): string {
-  if (typeof cell !== 'string' && typeof cell !== 'number') return '';
-  const text = String(cell)
-    .normalize()
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\s+/g, ' ')
-    .trim();
-  return EMPTY_VALUE.test(text) ? '' : text;
+/** Excel converts a model such as `9-3` to a date, which loses the original text. */
+function assertNoDates(row: ImportRow): void {
+  for (const field of ['plate', 'model'] as const) {
+    if (!/^\d{4}-\d\d-\d\d$/.test(row.getText(field))) continue;
+    const message = `${IMPORT_FIELD_LABELS[field]} was saved as a date. Retype it.`;
+    throw new RowError(message, field, row.getText(field));
+  }
 }
 
-/** Returns the row's vehicle, or the message that tells the user what to correct. */
+/** Throws `RowError`. A vehicle that is in `storedVehicles` needs only its plate or its VIN. */
 export function parseVehicleRow(
-  row: Row,
-  fields: VehicleTable['fields'],
-): { vehicle: VehicleDetails } | { message: string } {
-  if (row.slice(fields.length).some(getCellText)) {
-    return {
-      message: 'This row has more values than there are columns. Look for a stray separator.',
-    };
-  }
-  const dateField = fields.find((field, index) => field && row[index] instanceof Date);
-  if (dateField) {
-    return {
-      message: `${FIELD_LABELS[dateField]} was saved as a date. Format the column as text and retype it.`,
-    };
-  }
+  row: ImportRow,
+  storedVehicles: VehicleIndex<VehicleDetails>,
+): VehicleDetails {
+  assertNoDates(row);
+  const identity = parseFields(
+    identitySchema,
+    {
+      plate: row.getText('plate'),
+      plateCountry: toPlateCountry(row.getText('plateCountry')),
+      vin: row.getText('vin'),
+    },
+    row,
+  );
+  const [storedVehicle, otherMatch] = storedVehicles.findMatches(identity);
+  if (otherMatch)
+    throw new RowError('Several of your vehicles have this plate. Add the VIN.', 'vin');
 
-  const getText = (field: VehicleField) => getCellText(row[fields.indexOf(field)]);
-  const garbledField = fields.find((field) => field && UNDECODED_CHARACTER.test(getText(field)));
-  if (garbledField) {
-    return {
-      message: `${FIELD_LABELS[garbledField]} has an unreadable letter. Save the file as CSV UTF-8 or .xlsx.`,
-    };
-  }
-
-  const result = vehicleInputSchema.safeParse({
-    plate: getText('plate'),
-    plateCountry: getText('plateCountry'),
-    make: getText('make'),
-    model: getText('model'),
-    vin: getText('vin'),
-    color: getText('color'),
-    energyType: parseEnergyType(getText('energyType')),
-  });
-  if (result.success) return { vehicle: result.data };
-
-  const [issue] = result.error.issues;
-  const field = issue?.path[0] as VehicleField;
-  const text = getText(field).slice(0, MAX_QUOTED_LENGTH);
-  const label = FIELD_LABELS[field];
-  return { message: text ? `${label} “${text}”: ${issue?.message}` : `${label} is missing.` };
+  const names = splitMakeAndModel(row.getText('makeAndModel'));
+  const values = {
+    ...identity,
+    make: row.getText('make') || names.make || storedVehicle?.make,
+    model: row.getText('model') || names.model || storedVehicle?.model,
+    color: row.getText('color'),
+    energyType: parseEnergyType(row.getText('energyType')),
+  };
+  const vehicle = parseFields(vehicleInputSchema, values, row);
+  if (!/\p{L}/u.test(vehicle.make))
+    throw createFieldError('make', vehicle.make, 'A make has letters.');
+  return vehicle;
 }

@@ -1,11 +1,4 @@
-import {
-  getPlateSearchKey,
-  vehicleSchema,
-  type Fleet,
-  type Vehicle,
-  type VehicleDetails,
-} from '@/domain';
-import { firestore } from '../common/firestore';
+import { getPlateSearchKey, type Fleet, type Vehicle, type VehicleDetails } from '@/domain';
 
 interface NewVehicle {
   id: string;
@@ -27,16 +20,4 @@ export function buildVehicleDocument({ id, details, fleet, createdBy }: NewVehic
     archivedAt: null,
     createdBy,
   };
-}
-
-const identitySchema = vehicleSchema.pick({ id: true, plate: true, vin: true });
-
-/** Returns the id, plate and VIN of each of an organization's vehicles, archived ones included. */
-export async function listVehicleIdentities(organizationId: string) {
-  const snapshot = await firestore
-    .collection('vehicles')
-    .where('organizationId', '==', organizationId)
-    .select(...identitySchema.keyof().options)
-    .get();
-  return snapshot.docs.map((document) => identitySchema.parse(document.data()));
 }

@@ -1,9 +1,9 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import {
   AppError,
+  findDuplicateField,
   getFirstRevision,
   getPlateSearchKey,
-  markDuplicates,
   reviseDocument,
   type Vehicle,
 } from '@/domain';
@@ -27,7 +27,7 @@ async function assertVehicleUnique(transaction: Transaction, vehicle: Vehicle): 
     vehicle.vin ? listDocuments(vehicles.where('vin', '==', vehicle.vin), transaction) : [],
   ]);
   for (const otherVehicle of matches.flat()) {
-    const field = markDuplicates([vehicle], [otherVehicle])[0]?.duplicateField;
+    const field = findDuplicateField(vehicle, otherVehicle);
     if (!field || otherVehicle.id === vehicle.id) continue;
     const code =
       otherVehicle.archivedAt === null ? 'vehicle_duplicate' : 'vehicle_duplicate_archived';

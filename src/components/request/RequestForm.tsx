@@ -1,14 +1,29 @@
+import { useWatch } from 'react-hook-form';
 import { canEditPickup, type EditCommand, type MissionRequest } from '@/domain';
+import { EditedPricePreview, PricePreview } from '@/src/components/mission/price/PricePreview';
 import { FormScreen, FormTextField, Section, useEditForm } from '@/src/components/ui';
 import {
   createRequestFormSchema,
   describeRequest,
+  findChosenPlace,
   toFormValues,
   type RequestSectionProps,
 } from './requestValues';
 import { RouteSection } from './RouteSection';
 import { TimeSection } from './TimeSection';
 import { VehicleSection } from './VehicleSection';
+
+function PriceSection({ form, organizationId, mission }: RequestSectionProps) {
+  const [pickup, drop] = useWatch({ control: form.control, name: ['pickup', 'drop'] });
+  if (mission) return <EditedPricePreview mission={mission} pickup={pickup} drop={drop} />;
+  return (
+    <PricePreview
+      clientOrgId={organizationId}
+      pickup={findChosenPlace(pickup) ?? null}
+      drop={findChosenPlace(drop) ?? null}
+    />
+  );
+}
 
 export interface RequestFormProps extends Omit<RequestSectionProps, 'form'> {
   title: string;
@@ -40,6 +55,7 @@ export function RequestForm({
       <VehicleSection {...sectionProps} isLocked={isPickupLocked} />
       <RouteSection form={form} organizationId={organizationId} isPickupLocked={isPickupLocked} />
       <TimeSection {...sectionProps} />
+      <PriceSection {...sectionProps} />
       <Section title="Notes for the driver">
         <FormTextField
           form={form}

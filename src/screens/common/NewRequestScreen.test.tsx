@@ -216,7 +216,7 @@ describe('warnings', () => {
   test('a contact that is kept from another town is pointed out', async () => {
     await openFilledForm();
     await searchPickup('koln');
-    await pressControl(/Köln\s*Germany/);
+    await pressControl('Köln');
 
     await pressControl('Use this place');
 

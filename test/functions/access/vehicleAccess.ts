@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { storeDocuments } from '@/dev/emulators/adminDatabase';
+import type { importCallables } from '@/domain/imports/importCallables';
 import type { vehicleCallables } from '@/domain/vehicles/vehicleCallables';
-import { buildVehicle } from '@/test/support/builders';
+import { buildMissionRequest, buildVehicle } from '@/test/support/builders';
 import type { TestCallers } from '@/test/support/emulator/createTestCallers';
+import { buildPreviewInput, buildTransferCsv } from '@/test/support/importFiles';
 import { CLIENT_ORG_ADMINS, CLIENT_ORG_USERS, type AccessTable } from './accessCase';
 
 function buildUniqueVehicle({ company }: TestCallers) {
@@ -22,7 +24,7 @@ function buildFleetInput(organizationId: string) {
   return { id, organizationId, name: `Fleet ${id}` };
 }
 
-export const VEHICLE_ACCESS: AccessTable<typeof vehicleCallables> = {
+export const VEHICLE_ACCESS: AccessTable<typeof vehicleCallables & typeof importCallables> = {
   saveFleet: [
     {
       subject: 'for a client that has a fleet',
@@ -72,6 +74,23 @@ export const VEHICLE_ACCESS: AccessTable<typeof vehicleCallables> = {
         organizationId: company.clientOrg.id,
         fileName: 'fleet.csv',
         contentBase64: btoa('Plate,Make,Model\nAB-123-CD,Peugeot,208'),
+      }),
+    },
+  ],
+  previewTransferImport: [
+    {
+      subject: 'for a client',
+      allowed: CLIENT_ORG_ADMINS,
+      arrangeInput: ({ company }) => buildPreviewInput(company.clientOrg.id, buildTransferCsv(1)),
+    },
+  ],
+  importTransfers: [
+    {
+      subject: 'for a client’s fleet',
+      allowed: CLIENT_ORG_ADMINS,
+      arrangeInput: (callers) => ({
+        fleetId: callers.company.fleet.id,
+        transfers: [{ vehicle: buildUniqueVehicle(callers), trip: buildMissionRequest() }],
       }),
     },
   ],

@@ -30,12 +30,12 @@ export async function openImport(page: Page): Promise<void> {
 }
 
 /** Starts on the import screen. */
-export async function chooseImportFile(page: Page, csv: string): Promise<void> {
+export async function chooseImportFile(
+  page: Page,
+  content: string | Buffer,
+  name = 'fleet.csv',
+): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await findButton(page, /^(Choose a(nother)? file|File:)/)
-    .first()
-    .click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'fleet.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+  await pressButton(page, /^Choose a(nother)? file/);
+  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 }

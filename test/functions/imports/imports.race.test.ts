@@ -1,5 +1,6 @@
 import { readStoredDocuments } from '@/dev/emulators/adminDatabase';
 import { createTestCompany } from '@/test/support/emulator/createTestCompany';
+import { buildPreviewInput, buildTransferCsv } from '@/test/support/importFiles';
 
 test('two concurrent imports store each vehicle once', async () => {
   const { clientAdmin, fleet } = await createTestCompany();
@@ -9,4 +10,18 @@ test('two concurrent imports store each vehicle once', async () => {
   await Promise.all([importVehicles(), importVehicles()]);
 
   expect(await readStoredDocuments('vehicles', 'createdBy', clientAdmin.id)).toHaveLength(3);
+});
+
+test('two concurrent imports request each transfer once', async () => {
+  const { clientAdmin, clientOrg, fleet } = await createTestCompany();
+  const { items } = await clientAdmin.call(
+    'previewTransferImport',
+    buildPreviewInput(clientOrg.id, buildTransferCsv(3)),
+  );
+  const importTransfers = () =>
+    clientAdmin.call('importTransfers', { fleetId: fleet.id, transfers: items });
+
+  await Promise.all([importTransfers(), importTransfers()]);
+
+  expect(await readStoredDocuments('missions', 'clientOrgId', clientOrg.id)).toHaveLength(3);
 });

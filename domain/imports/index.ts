@@ -1,0 +1,2 @@
+export * from './importFields';
+export * from './importPreview';

@@ -1,0 +1,2 @@
+export { importTransfers, previewTransferImport } from './transferImport';
+export { importVehicles, previewVehicleImport } from './vehicleImport';

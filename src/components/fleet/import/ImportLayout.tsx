@@ -1,0 +1,234 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  formatCount,
+  IMPORT_FORMATS,
+  type ImportKind,
+  type ImportOptions,
+  type MappedHeading,
+} from '@/domain';
+import {
+  ActionBar,
+  Button,
+  Card,
+  DetailRow,
+  EmptyState,
+  IconButton,
+  NavHeader,
+  Notice,
+  OfflineHint,
+  Screen,
+  SelectField,
+  Text,
+  useAction,
+  useOverlays,
+} from '@/src/components/ui';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useCloseScreen } from '@/src/hooks/useCloseScreen';
+import { useStableId } from '@/src/hooks/useServices';
+import { useIsOffline } from '@/src/hooks/useStore';
+import { getExistingFleetId, toFleetOptions, useFleets } from '../fleetOptions';
+import { FIRST_FLEET_NAME } from '../useVehicleForm';
+import { ColumnMap } from './ColumnMap';
+import { FixRowSheet, type RowFix } from './FixRowSheet';
+import { AnsweredQuestions, OpenQuestions } from './ImportQuestions';
+import { ImportRowsSheet } from './ImportRowsSheet';
+import { ImportSummary } from './ImportSummary';
+import type { ImportFile } from './useImportFile';
+
+const INSTRUCTIONS = {
+  vehicle: {
+    title: 'Bring your fleet list',
+    required: 'Plate or VIN, make, model',
+    optional: 'Colour, fuel, plate country',
+    hint: 'Vehicles you already have get only the details they lack.',
+  },
+  transfer: {
+    title: 'Bring your list of transfers',
+    required: 'Vehicle, pickup, drop-off',
+    optional: 'Times, contacts, order number',
+    hint: 'An address can be the name of a saved place. Importing a file twice adds nothing.',
+  },
+};
+
+function ImportInstructions({ kind }: { kind: ImportKind }) {
+  const { title, required, optional, hint } = INSTRUCTIONS[kind];
+  const rowLimit = formatCount(IMPORT_FORMATS[kind].maxRowCount, kind);
+  return (
+    <>
+      <EmptyState
+        icon="document-attach-outline"
+        title={title}
+        message={`A CSV or Excel file with up to ${rowLimit}, in any layout. You’ll check it before anything is added.`}
+      />
+      <Card>
+        <DetailRow label="Required" value={required} />
+        <DetailRow label="Optional" value={optional} />
+        <Text variant="label" color="textMuted">
+          {hint}
+        </Text>
+      </Card>
+    </>
+  );
+}
+
+/** An organization without fleets gets its first one together with the import. */
+function useTargetFleet(organizationId: string) {
+  const fleets = useFleets(organizationId).data;
+  const saveFleet = useCallable('saveFleet');
+  const newFleetId = useStableId();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const fleetId = getExistingFleetId(fleets, selectedId) ?? fleets?.[0]?.id ?? newFleetId;
+
+  async function prepareFleet(): Promise<string> {
+    if (!fleets?.length) await saveFleet({ id: fleetId, organizationId, name: FIRST_FLEET_NAME });
+    return fleetId;
+  }
+
+  return { fleets: fleets ?? [], fleetId, setSelectedId, prepareFleet };
+}
+
+interface ImportLayoutProps<Item, Options extends ImportOptions> {
+  kind: ImportKind;
+  organizationId: string;
+  importFile: ImportFile<Item, Options>;
+  summaryCaption?: string;
+  renderFixSheet?: (fix: RowFix) => ReactNode;
+  /** Resolves to the text that reports the result. */
+  onImport: (
+    items: Item[],
+    target: { fleetId: string; columns: MappedHeading[] },
+  ) => Promise<string>;
+  /** Drawn under the columns. */
+  children?: ReactNode;
+}
+
+/** The screen of both imports. It stays open after an import if rows still need attention. */
+export function ImportLayout<Item, Options extends ImportOptions>({
+  kind,
+  organizationId,
+  importFile,
+  summaryCaption,
+  renderFixSheet = (fix) => <FixRowSheet {...fix} />,
+  onImport,
+  children,
+}: ImportLayoutProps<Item, Options>) {
+  const { state, isLoading, fileSelection, changeOptions, addCorrections } = importFile;
+  const {
+    items = [],
+    rows = [],
+    columns = [],
+    questions = [],
+    fileError = null,
+  } = state?.preview ?? {};
+  const closeScreen = useCloseScreen();
+  const { showSuccess } = useOverlays();
+  const isOffline = useIsOffline();
+  const { fleets, fleetId, setSelectedId, prepareFleet } = useTargetFleet(organizationId);
+  const [isRowListOpen, setIsRowListOpen] = useState(false);
+  const optionChange = useAction(changeOptions);
+
+  const submission = useAction(async () => {
+    showSuccess(await onImport(items, { fleetId: await prepareFleet(), columns }));
+    if (rows.some(({ problem }) => problem)) await changeOptions({});
+    else closeScreen();
+  });
+  const isBusy = isLoading || fileSelection.isRunning || submission.isRunning;
+
+  const answers = state?.options.answers ?? {};
+  const questionProps = {
+    questions,
+    answers,
+    onAnswer: (id: string, value: string) => {
+      // Another sheet has other columns and rows.
+      const resetOptions = id === 'sheet' ? { columnMapping: null, corrections: [] } : {};
+      void optionChange.run({ ...resetOptions, answers: { ...answers, [id]: value } });
+    },
+  };
+  const mainAction =
+    items.length > 0
+      ? { label: `Import ${formatCount(items.length, kind)}`, onPress: submission.run }
+      : { label: state ? 'Choose another file' : 'Choose a file', onPress: fileSelection.run };
+
+  return (
+    <Screen
+      header={
+        <NavHeader
+          title={`Import ${kind}s`}
+          subtitle={
+            state &&
+            [state.file.fileName, ...(fileError ? [] : [formatCount(rows.length, 'row')])].join(
+              ' · ',
+            )
+          }
+          backAction="close"
+          trailing={
+            items.length > 0 && (
+              <IconButton
+                icon="folder-open-outline"
+                label="Choose another file"
+                onPress={fileSelection.run}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <ActionBar>
+          {isOffline && <OfflineHint />}
+          <Button {...mainAction} isDisabled={isOffline} isLoading={isBusy} />
+        </ActionBar>
+      }
+    >
+      {state ? (
+        <View
+          className={`gap-4 ${isBusy ? 'pointer-events-none opacity-70' : 'pointer-events-auto opacity-100'}`}
+        >
+          {fileError === null ? (
+            <ImportSummary
+              rows={rows}
+              caption={summaryCaption}
+              onPress={() => setIsRowListOpen(true)}
+            />
+          ) : (
+            <Notice
+              color="danger"
+              icon="alert-circle"
+              title="Can’t import this file yet"
+              message={fileError}
+            />
+          )}
+          <OpenQuestions {...questionProps} />
+          {columns.length > 0 && (
+            <ColumnMap
+              kind={kind}
+              columns={columns}
+              onChange={(columnMapping) => optionChange.run({ columnMapping })}
+            />
+          )}
+          {fileError === null && children}
+          {fileError === null && fleets.length > 1 && (
+            <SelectField
+              label="Fleet for new vehicles"
+              icon="albums-outline"
+              options={toFleetOptions(fleets)}
+              value={fleetId}
+              onChange={setSelectedId}
+            />
+          )}
+          <AnsweredQuestions {...questionProps} />
+        </View>
+      ) : (
+        <ImportInstructions kind={kind} />
+      )}
+      {isRowListOpen && (
+        <ImportRowsSheet
+          rows={rows}
+          renderFixSheet={renderFixSheet}
+          onCorrect={addCorrections}
+          onClose={() => setIsRowListOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

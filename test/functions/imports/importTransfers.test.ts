@@ -1,0 +1,85 @@
+import { readStoredDocuments } from '@/dev/emulators/adminDatabase';
+import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
+import { readEmailLogs } from '@/test/support/emulator/readInbox';
+import {
+  buildPreviewInput,
+  buildTransferCsv,
+  buildTransferRows,
+  TRANSFER_HEADER,
+} from '@/test/support/importFiles';
+
+let company: TestCompany;
+beforeEach(async () => {
+  company = await createTestCompany();
+});
+
+function previewFile(csv: string) {
+  return company.clientAdmin.call(
+    'previewTransferImport',
+    buildPreviewInput(company.clientOrg.id, csv),
+  );
+}
+
+async function importFile(csv: string) {
+  const input = { fleetId: company.fleet.id, transfers: (await previewFile(csv)).items };
+  await company.clientAdmin.call('importTransfers', input);
+  return input;
+}
+
+function readMissions() {
+  return readStoredDocuments('missions', 'clientOrgId', company.clientOrg.id);
+}
+
+test('a row becomes a vehicle and its request', async () => {
+  await importFile(buildTransferCsv(1));
+
+  const [vehicle] = await readStoredDocuments('vehicles', 'createdBy', company.clientAdmin.id);
+  expect(await readMissions()).toMatchObject([
+    {
+      status: 'requested',
+      vehicleId: vehicle!.id,
+      vehicle: { plate: 'GW-100-TA' },
+      clientReference: 'PO-7741',
+    },
+  ]);
+});
+
+test('a row with a stored plate requests that vehicle', async () => {
+  await importFile(buildTransferCsv(1).replace('GW-100-TA', 'gt482lm'));
+
+  expect(await readMissions()).toMatchObject([{ vehicleId: company.vehicle.id }]);
+});
+
+test('a repeated import adds nothing', async () => {
+  const input = await importFile(buildTransferCsv(2));
+
+  expect(await company.clientAdmin.call('importTransfers', input)).toEqual({ importedCount: 0 });
+});
+
+test('the preview of an extended file offers only its new row', async () => {
+  await importFile(buildTransferCsv(1));
+
+  const { rows } = await previewFile(buildTransferCsv(2));
+
+  expect(rows).toMatchObject([
+    { status: 'skipped', description: 'Already imported as KR-1001' },
+    { status: 'new' },
+  ]);
+});
+
+test('a repeated row is skipped', async () => {
+  const [row] = buildTransferRows(1);
+
+  const { rows } = await previewFile([TRANSFER_HEADER, row, row].join('\n'));
+
+  expect(rows.map(({ status }) => status)).toEqual(['new', 'skipped']);
+});
+
+test('a batch of more than one transaction sends each member one email', async () => {
+  await importFile(buildTransferCsv(51));
+
+  const emails = await readEmailLogs('logisticsOrgId', company.logisticsOrg.id);
+  expect(emails.filter(({ toEmail }) => toEmail === company.client.email)).toMatchObject([
+    { subject: expect.stringContaining('51 transfers requested') },
+  ]);
+});
