@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AppError, DAY_MS, HOUR_MS, type Mission } from '@/domain';
+import { AppError, DAY_MS, HOUR_MS, type Mission, type Rates } from '@/domain';
 import {
   buildFleet,
   buildMission,
@@ -8,13 +8,15 @@ import {
   buildVehicle,
 } from '@/test/support/builders';
 import { buildSavedPlace } from '@/test/support/buildSavedPlace';
+import type { FakeServices } from '@/test/support/fakes/createFakeServices';
 import { openRoute } from '@/test/support/openRoute';
+import { buildRates } from '@/test/support/pricingBuilders';
 import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 import { runInAct } from '@/test/support/runInAct';
 
 const LILLE_CENTRE = buildStop({ precision: 'locality' });
 
-async function renderTransfers(mission: Partial<Mission> = {}) {
+async function renderTransfers(mission: Partial<Mission> = {}, rates: Rates | null = null) {
   const { services } = await renderApp({
     signedInAs: MEMBERS.client,
     documents: {
@@ -24,7 +26,9 @@ async function renderTransfers(mission: Partial<Mission> = {}) {
       savedPlaces: [buildSavedPlace()],
     },
   });
-  services.functions.call.mockResolvedValue({ reference: 'KR-1002' });
+  services.functions.call.mockImplementation((name) =>
+    Promise.resolve(name === 'getClientRates' ? { rates } : { reference: 'KR-1002' }),
+  );
   return services;
 }
 
@@ -39,6 +43,11 @@ async function openFilledForm(mission?: Partial<Mission>) {
   await pressControl(/KR-1001/);
   await pressControl('Request again');
   return services;
+}
+
+/** Returns the input of each `createMission` call. */
+function listSubmissions({ call }: FakeServices['functions']) {
+  return call.mock.calls.filter(([name]) => name === 'createMission').map(([, input]) => input);
 }
 
 async function pickTime(label: string, timestamp: number) {
@@ -113,8 +122,8 @@ describe('validation', () => {
 
     await pressControl('Request transfer');
 
-    expect(functions.call.mock.calls).toMatchObject([
-      ['createMission', { request: { drop: { lat: 50.64, precision: 'exact' } } }],
+    expect(listSubmissions(functions)).toMatchObject([
+      { request: { drop: { lat: 50.64, precision: 'exact' } } },
     ]);
   });
 });
@@ -224,6 +233,14 @@ describe('warnings', () => {
   });
 });
 
+test('the form shows the price of its route before submission', async () => {
+  await renderTransfers({}, buildRates({ baseCents: 19_500, perKmCents: 0, minimumCents: 0 }));
+
+  await openRoute('NewRequest', { sourceMissionId: 'mission-1' });
+
+  expect(await screen.findByText(/€195/)).toBeOnTheScreen();
+});
+
 describe('prefilling', () => {
   test('a repeat order shows the vehicle’s current plate', async () => {
     await openFilledForm({ vehicle: buildVehicle({ plate: 'OLD-1' }) });
@@ -318,11 +335,8 @@ describe('submitting', () => {
 
     await pressControl('Request transfer');
 
-    const [firstCall] = functions.call.mock.calls;
-    expect(functions.call.mock.calls).toEqual([
-      firstCall,
-      [firstCall[0], { ...firstCall[1], attemptNumber: 2 }],
-    ]);
+    const [firstInput] = listSubmissions(functions);
+    expect(listSubmissions(functions)).toEqual([firstInput, { ...firstInput, attemptNumber: 2 }]);
   });
 
   test('a correction made after a lost reply reaches the same mission', async () => {
@@ -347,6 +361,6 @@ describe('submitting', () => {
 
     await pressControl('Request transfer');
 
-    expect(functions.call).toHaveBeenCalledTimes(1);
+    expect(listSubmissions(functions)).toHaveLength(1);
   });
 });
