@@ -37,7 +37,7 @@ const PLACEHOLDER = /^([-–—?]*|#?n\/?a|null|none|nan|unknown)$/i;
 function normalizeCell(cell: string): string {
   const text = cell
     .normalize()
-    .replace(/\p{Cf}/gu, '')
+    .replace(/(?!\p{Join_Control})\p{Cf}/gu, '')
     .replace(/[^\S\n]+/g, ' ')
     .trim()
     .replace(/^="(.*)"$/, '$1');
