@@ -25,7 +25,7 @@ function createNodeProject(displayName, options) {
     transform: {
       '\\.m?[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
     },
-    transformIgnorePatterns: ['/node_modules/(?!ensure-string|jose)'],
+    transformIgnorePatterns: ['/node_modules/(?!jose)'],
     ...options,
   };
 }

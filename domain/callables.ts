@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { statusCallables } from './appVersion';
 import { dispatchCallables } from './dispatch/dispatchCallables';
 import { errorCallables } from './errors/errorReport';
+import { importCallables } from './imports/importCallables';
 import { invoiceCallables } from './invoices/invoiceCallables';
 import { missionCallables } from './missions/missionCallables';
 import { organizationCallables } from './organizations/organizationCallables';
@@ -20,6 +21,7 @@ export const callables = {
   ...statusCallables,
   ...pricingCallables,
   ...vehicleCallables,
+  ...importCallables,
 };
 
 export type CallableName = keyof typeof callables;

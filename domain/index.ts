@@ -5,6 +5,7 @@ export * from './common';
 export * from './dispatch';
 export * from './errors';
 export * from './expenses';
+export * from './imports';
 export * from './inspections';
 export * from './invoices';
 export * from './media';

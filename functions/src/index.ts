@@ -5,6 +5,7 @@ export * from './accounts';
 export * from './diagnostics';
 export * from './dispatch';
 export * from './email';
+export * from './imports';
 export * from './invoices';
 export * from './media';
 export * from './missions';

@@ -51,6 +51,7 @@ export const ACCESS_TABLE: Record<CollectionName, Access> = {
 export const SERVER_ONLY_COLLECTIONS = [
   'commandReceipts',
   'accountDeletions',
+  'importMappings',
   'media',
   'notifications',
   'rateLimits',
