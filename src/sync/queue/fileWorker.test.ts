@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { getSamplePhotoFile } from '@/dev/emulators/getSamplePhotoFile';
 import {
   createFakePhone,
@@ -68,4 +69,14 @@ test('an unexpected resize error is reported with its cause', async () => {
   await phone.runAction(takePhoto);
 
   expect(phone.services.errorReporter.reportError).toHaveBeenCalledWith(error, expect.any(String));
+});
+
+test('a photo’s write carries the hash of the resized file', async () => {
+  const phone = await createFakePhone();
+  phone.services.imageProcessor.resizeImage.mockResolvedValue(RESIZED_FILE);
+
+  await phone.runAction(takePhoto);
+
+  const [photo] = phone.server.runQuery({ collection: 'photos', filters: [], limit: 1 });
+  expect(photo?.sha256).toBe(createHash('sha256').update(RESIZED_FILE.uri).digest('hex'));
 });

@@ -1,17 +1,19 @@
-import type { AppThunk } from '@/src/createStore';
+import type { AppThunk, RootState } from '@/src/createStore';
 import type { DocumentWrite } from '@/src/services/Database';
 import { REQUEST_TIMEOUT_MS } from '@/src/services/runWithTimeout';
 import type { Command, WriteCommand } from '../outbox/command';
-import { selectDriverId } from '../outbox/outboxSelectors';
+import { selectCaptures, selectDriverId } from '../outbox/outboxSelectors';
 import { commandRefused, commandsAcknowledged, custodyStateReceived } from '../outbox/outboxSlice';
 import { createTrackSender } from '../track/createTrackSender';
 import { getRefusalCode } from './startWorker';
 
-function toDocumentWrite({
-  record: { collection, document },
-  isDeletion,
-}: WriteCommand): DocumentWrite {
-  return { collection, id: document.id, fields: isDeletion ? null : document };
+function toDocumentWrite(state: RootState, { record, isDeletion }: WriteCommand): DocumentWrite {
+  const { collection, document } = record;
+  const { id } = document;
+  if (isDeletion) return { collection, id, fields: null };
+  // A photo's write is queued before its file has been resized and hashed.
+  const sha256 = collection === 'photos' ? selectCaptures(state)[id]?.sha256 : null;
+  return { collection, id, fields: sha256 ? { ...document, sha256 } : document };
 }
 
 function sendRequest(commands: Command[]): AppThunk<Promise<unknown>> {
@@ -21,7 +23,7 @@ function sendRequest(commands: Command[]): AppThunk<Promise<unknown>> {
     const [command] = commands;
     if (!command || command.type === 'write') {
       const writes = commands.filter((write) => write.type === 'write');
-      return database.writeDocuments(writes.map(toDocumentWrite));
+      return database.writeDocuments(writes.map((write) => toDocumentWrite(getState(), write)));
     }
 
     const { id, missionId, queuedAt } = command;

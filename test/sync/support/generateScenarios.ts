@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { CONFLICTS, type ConflictName } from './conflicts';
 import { REQUEST_FAULTS } from './createFaultyNetwork';
 import { createMissionSteps } from './missionScript';
-import { runScenario, type Scenario } from './runScenario';
+import type { Scenario } from './runScenario';
 
 const STEP_COUNT = createMissionSteps('', []).length;
 const FAULTED_REQUEST_COUNT = 80;
@@ -38,20 +38,9 @@ const scenarioArbitrary: fc.Arbitrary<Scenario> = fc.record({
 interface FaultOptions {
   runCount: number;
   seed: number;
-  afterEachRun?: () => Promise<void>;
 }
 
-/**
- * Runs `runCount` missions under the faults and conflicts that `seed` generates, and resolves to
- * how each ended. It rejects if one breaks a check of `assertMissionOutcome`.
- */
-export async function checkFaultProperty({ runCount, seed, afterEachRun }: FaultOptions) {
-  const outcomes: Awaited<ReturnType<typeof runScenario>>[] = [];
-  const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
-    outcomes.push(await runScenario(scenario));
-    await afterEachRun?.();
-  });
-  // Shrinking would repeat a whole mission hundreds of times.
-  await fc.assert(property, { numRuns: runCount, seed, endOnFailure: true, unbiased: true });
-  return outcomes;
+/** The same `seed` gives the same scenarios, and a smaller `runCount` gives the first of them. */
+export function generateScenarios({ runCount, seed }: FaultOptions): Scenario[] {
+  return fc.sample(scenarioArbitrary, { numRuns: runCount, seed, unbiased: true });
 }
