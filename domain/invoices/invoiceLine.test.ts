@@ -2,7 +2,8 @@ import { buildFeeLine, buildInvoice } from '../../test/support/invoiceBuilders';
 import { MAX_NAME_LENGTH } from '../common';
 import {
   correctFeeLine,
-  MAX_CORRECTION_REASON_LENGTH,
+  countFittingLines,
+  getLineId,
   MAX_INVOICE_LINE_COUNT,
 } from './invoiceLine';
 
@@ -23,20 +24,21 @@ describe('correctFeeLine', () => {
   });
 });
 
-test('a full invoice with the longest texts fits one Firestore document', () => {
+test('countFittingLines keeps an invoice with the longest texts within one Firestore document', () => {
   const threeByteLetter = '東';
   const line = buildFeeLine({
     missionId: 'm'.repeat(200),
+    clientReference: threeByteLetter.repeat(MAX_NAME_LENGTH),
     routeName: threeByteLetter.repeat(2 * MAX_NAME_LENGTH),
     plate: threeByteLetter.repeat(MAX_NAME_LENGTH),
-    correction: {
-      originalAmountCents: 100_000_000,
-      reason: threeByteLetter.repeat(MAX_CORRECTION_REASON_LENGTH),
-    },
+    correction: { originalAmountCents: 100_000_000, reason: threeByteLetter.repeat(120) },
   });
+  const lines = Array.from({ length: MAX_INVOICE_LINE_COUNT }, () => line);
+  const fittingLines = lines.slice(0, countFittingLines(lines));
 
   const invoice = buildInvoice({
-    lines: Array.from({ length: MAX_INVOICE_LINE_COUNT }, () => line),
+    lines: fittingLines,
+    creditedLineIds: fittingLines.map(getLineId),
   });
 
   expect(Buffer.byteLength(JSON.stringify(invoice))).toBeLessThan(2 ** 20);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDateSchema } from '../common';
+import { calendarDateSchema, DAY_MS } from '../common';
 
 /** Both days are included. */
 export const invoicePeriodSchema = z
@@ -20,4 +20,22 @@ export function getEnclosingPeriod(dates: readonly string[]): InvoicePeriod {
     periodStart: dates.reduce((earliest, date) => (date < earliest ? date : earliest)),
     periodEnd: dates.reduce((latest, date) => (date > latest ? date : latest)),
   };
+}
+
+/** Returns a format that writes an instant as its `YYYY-MM-DD` date in `timeZone`, as Swedish does. */
+export function createCalendarDateFormat(timeZone: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('sv-SE', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
+}
+
+export function addCalendarDays(calendarDate: string, dayCount: number): string {
+  return new Date(Date.parse(calendarDate) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function countCalendarDays(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }

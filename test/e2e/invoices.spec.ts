@@ -1,7 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import type { Page } from '@playwright/test';
+import dayjs from 'dayjs';
+import { readStoredDocuments, storeDocuments } from '@/dev/emulators/adminDatabase';
 import { expect, test } from '../support/browser/fixtures';
-import { generateInvoicesForThisMonth, openInvoice } from '../support/browser/invoiceActions';
+import {
+  generateInvoicesForThisMonth,
+  openCompanyInvoices,
+} from '../support/browser/invoiceActions';
 import {
   answerDialog,
   fillField,
@@ -10,10 +16,13 @@ import {
   pickDate,
   pressButton,
 } from '../support/browser/pageActions';
+import { buildMission } from '../support/builders';
 import { advanceMission } from '../support/emulator/advanceMission';
 import {
   BILLING_PERIOD,
+  buildBillableCharge,
   createSampleDraft,
+  storeBillingSettings,
   storeEndedMission,
 } from '../support/emulator/invoiceFixtures';
 import { extractPdfPages } from '../support/extractPdfPages';
@@ -52,7 +61,8 @@ test('a draft’s total follows a corrected price, an added line and a removed l
   await createSampleDraft(company);
   await storeEndedMission(company, { endedAt: Date.parse('2026-02-10T12:00Z') });
   const page = await openAppAs(company.dispatcher);
-  await openInvoice(page, /Tomas Verbeke/);
+  await openCompanyInvoices(page, 'Driver');
+  await pressButton(page, /Tomas Verbeke/);
 
   await pressButton(page, /GT-482-LM/);
   await pressButton(page, 'Correct price');
@@ -72,17 +82,18 @@ test('a driver shares the PDF of an issued invoice', async ({ company, openAppAs
   const { invoiceId } = await createSampleDraft(company);
   await company.dispatcher.call('issueInvoice', { invoiceId });
   const page = await openAppAs(company.driver);
-  await openInvoice(page, /INV-0001/);
+  await openTab(page, 'Invoices');
+  await pressButton(page, /INV-0001/);
 
   const pdf = await readSharedFile(page, 'Share PDF');
 
   expect(await extractPdfPages(pdf)).toEqual([expect.stringContaining('Total (EUR) €170.00')]);
 });
 
-test('a dispatcher exports a period’s lines as CSV', async ({ company, openAppAs }) => {
+test('a dispatcher exports a period’s invoices as CSV', async ({ company, openAppAs }) => {
   await createSampleDraft(company);
   const page = await openAppAs(company.dispatcher);
-  await openTab(page, 'Invoices');
+  await openCompanyInvoices(page, 'Driver');
   await pressButton(page, 'Export as CSV');
   await pickDate(page, 'First day', BILLING_PERIOD.periodStart);
   await pickDate(page, 'Last day', BILLING_PERIOD.periodEnd);
@@ -90,4 +101,48 @@ test('a dispatcher exports a period’s lines as CSV', async ({ company, openApp
   const csv = await readSharedFile(page, 'Share CSV file');
 
   expect(csv.toString()).toContain('2026-03-12,Fuel,KR-1001,Lille to Antwerp,GT-482-LM,20.00,EUR');
+});
+
+test('a month of 600 transfers is invoiced to 12 clients in at most 10 taps', async ({
+  company,
+  openAppAs,
+}) => {
+  test.slow();
+  const logisticsOrgId = company.logisticsOrg.id;
+  const endedAt = dayjs().subtract(1, 'month').date(15).valueOf();
+  await storeBillingSettings(company);
+  for (let clientIndex = 0; clientIndex < 12; clientIndex++) {
+    const client = { ...company.clientOrg, id: randomUUID(), name: `Client ${clientIndex + 1}` };
+    const fields = {
+      logisticsOrgId,
+      clientOrgId: client.id,
+      status: 'completed',
+      endedAt,
+    } as const;
+    const missions = Array.from({ length: 50 }, () =>
+      buildMission({ ...fields, id: randomUUID() }),
+    );
+    await storeDocuments('organizations', [client]);
+    await storeDocuments('missions', missions);
+    await storeDocuments(
+      'clientCharges',
+      missions.map((mission) => buildBillableCharge(mission)),
+    );
+  }
+  const page = await openAppAs(company.dispatcher);
+  let tapCount = 0;
+  await page.exposeFunction('countTap', () => (tapCount += 1));
+  await page.evaluate('addEventListener("pointerdown", () => countTap(), true)');
+
+  await openCompanyInvoices(page, 'Client');
+  await pressButton(page, 'Generate invoices');
+  await pressButton(page, 'Generate drafts');
+  await pressButton(page, 'Issue 12 invoices');
+  await answerDialog(page, 'Issue');
+  await findText(page, '12 invoices issued').waitFor({ timeout: 120_000 });
+
+  const invoices = await readStoredDocuments('clientInvoices', 'logisticsOrgId', logisticsOrgId);
+  const issuedLines = invoices.flatMap(({ status, lines }) => (status === 'issued' ? lines : []));
+  expect(issuedLines).toHaveLength(600);
+  expect(tapCount).toBeLessThanOrEqual(10);
 });

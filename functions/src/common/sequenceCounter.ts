@@ -9,7 +9,7 @@ import { firestore } from './firestore';
 export async function takeSequenceNumber(
   transaction: Transaction,
   logisticsOrgId: string,
-  sequence: 'missions' | 'invoices',
+  sequence: 'missions' | 'invoices' | 'clientInvoices',
   count = 1,
 ): Promise<number> {
   const reference = firestore.doc(`sequenceCounters/${logisticsOrgId}_${sequence}`);

@@ -1,70 +1,146 @@
 import {
-  getBillableItems,
+  getClientItems,
+  getDriverItems,
+  getCounterpartyId,
+  getLineId,
   MAX_INVOICE_LINE_COUNT,
-  parseDocument,
   type BillableItem,
   type Invoice,
-  type Mission,
 } from '@/domain';
 import { defineCallable } from '../common/defineCallable';
-import { firestore, getCollection, listDocuments } from '../common/firestore';
-import { requireManagedInvoice } from './requireInvoice';
+import { getCollection, listReadableDocuments, readDocumentsById } from '../common/firestore';
+import { requireManagedInvoice, type InvoiceScope } from './invoiceStore';
 
-interface BillingScope {
-  logisticsOrgId: string;
-  timeZone: string;
-  /** `null` selects every driver. */
-  driverId: string | null;
+interface BillableItemList {
+  items: BillableItem[];
+  unreadableCount: number;
 }
 
-const DRIVER_FIELDS = { missionPrices: 'driverId', expenses: 'ownerId' };
+const COUNTERPARTY_FIELDS = {
+  missionPrices: 'driverId',
+  expenses: 'ownerId',
+  clientCharges: 'clientOrgId',
+};
 
-function listUninvoiced<Name extends keyof typeof DRIVER_FIELDS>(name: Name, scope: BillingScope) {
+function queryUninvoiced<Name extends keyof typeof COUNTERPARTY_FIELDS>(
+  name: Name,
+  logisticsOrgId: string,
+  counterpartyId: string | null,
+) {
   const query = getCollection(name)
-    .where('logisticsOrgId', '==', scope.logisticsOrgId)
+    .where('logisticsOrgId', '==', logisticsOrgId)
     .where('invoiceId', '==', null);
-  return listDocuments(
-    scope.driverId ? query.where(DRIVER_FIELDS[name], '==', scope.driverId) : query,
-  );
+  return counterpartyId ? query.where(COUNTERPARTY_FIELDS[name], '==', counterpartyId) : query;
 }
 
-async function readMissions(missionIds: readonly string[]): Promise<Mission[]> {
-  if (missionIds.length === 0) return [];
-  const references = [...new Set(missionIds)].map((id) => firestore.doc(`missions/${id}`));
-  const snapshots = await firestore.getAll(...references);
-  return snapshots.map((snapshot) => parseDocument('missions', snapshot.data()));
+function countUnreadable(results: { unreadableIds: string[] }[]): number {
+  return results.flatMap((result) => result.unreadableIds).length;
+}
+
+async function listDriverItems(
+  { logisticsOrgId, driverId }: InvoiceScope,
+  timeZone: string,
+): Promise<BillableItemList> {
+  const [prices, expenses] = await Promise.all([
+    listReadableDocuments(queryUninvoiced('missionPrices', logisticsOrgId, driverId)),
+    listReadableDocuments(queryUninvoiced('expenses', logisticsOrgId, driverId)),
+  ]);
+  const [missions, reviews, receipts] = await Promise.all([
+    readDocumentsById(
+      'missions',
+      [...prices.documents, ...expenses.documents].map(({ missionId }) => missionId),
+    ),
+    readDocumentsById(
+      'expenseReviews',
+      expenses.documents.map(({ id }) => id),
+    ),
+    readDocumentsById(
+      'photos',
+      expenses.documents.map(({ receiptPhotoId }) => receiptPhotoId),
+    ),
+  ]);
+
+  const records = {
+    prices: prices.documents,
+    // An unreadable review could be a rejection.
+    expenses: expenses.documents.filter(({ id }) => !reviews.unreadableIds.includes(id)),
+    missions: missions.documents,
+    reviews: reviews.documents,
+    receipts: receipts.documents,
+  };
+  return {
+    items: getDriverItems(records, timeZone),
+    unreadableCount: countUnreadable([prices, expenses, missions, reviews, receipts]),
+  };
+}
+
+async function listClientItems(
+  { logisticsOrgId, clientOrgId }: InvoiceScope,
+  timeZone: string,
+): Promise<BillableItemList> {
+  const charges = await listReadableDocuments(
+    queryUninvoiced('clientCharges', logisticsOrgId, clientOrgId).where('billableAt', '>', 0),
+  );
+  const [missions, expenses] = await Promise.all([
+    readDocumentsById(
+      'missions',
+      charges.documents.map(({ missionId }) => missionId),
+    ),
+    readDocumentsById(
+      'expenses',
+      charges.documents.flatMap(({ expenseId }) => expenseId ?? []),
+    ),
+  ]);
+  const receiptIds = Array.from(
+    expenses.documents.values(),
+    ({ receiptPhotoId }) => receiptPhotoId,
+  );
+  const receipts = await readDocumentsById('photos', receiptIds);
+
+  const records = {
+    charges: charges.documents,
+    missions: missions.documents,
+    expenses: expenses.documents,
+    receipts: receipts.documents,
+  };
+  return {
+    items: getClientItems(records, timeZone),
+    unreadableCount: countUnreadable([charges, missions, expenses, receipts]),
+  };
 }
 
 /**
  * Lists what is on no invoice yet, oldest first. It reads nothing that is already invoiced, and no
  * membership, so it also finds the work of removed and deleted drivers.
  */
-export async function listBillableItems(scope: BillingScope): Promise<BillableItem[]> {
-  const [prices, expenses] = await Promise.all([
-    listUninvoiced('missionPrices', scope),
-    listUninvoiced('expenses', scope),
-  ]);
-  const missions = await readMissions([
-    ...prices.map((price) => price.id),
-    ...expenses.map((expense) => expense.missionId),
-  ]);
-  return getBillableItems({ missions, prices, expenses }, scope.timeZone);
+export function listBillableItems(scope: InvoiceScope, timeZone: string) {
+  return scope.kind === 'driver'
+    ? listDriverItems(scope, timeZone)
+    : listClientItems(scope, timeZone);
 }
 
-/** Lists the driver's uninvoiced items in the currency of `draft`, up to the end of its period. */
+/** Lists the counterparty's uninvoiced items in the currency of `draft`, up to its period's end. */
 export async function listAddableItems(draft: Invoice): Promise<BillableItem[]> {
-  const items = await listBillableItems(draft);
+  const { kind, logisticsOrgId, periodEnd } = draft;
+  const counterpartyId = getCounterpartyId(draft);
+  const scope = { kind, logisticsOrgId, driverId: counterpartyId, clientOrgId: counterpartyId };
+  const { items } = await listBillableItems(scope, draft.timeZone);
   return items.filter(
-    ({ currency, line, missionEndDate }) =>
-      currency === draft.currency &&
-      (line.date <= draft.periodEnd || missionEndDate <= draft.periodEnd),
+    ({ currency, line, payableDate }) =>
+      currency === draft.currency && (line.date <= periodEnd || payableDate <= periodEnd),
   );
 }
 
 export const listUninvoicedLines = defineCallable(
   'listUninvoicedLines',
   async ({ invoiceId }, { userId }) => {
-    const items = await listAddableItems(await requireManagedInvoice(invoiceId, userId));
-    return { lines: items.slice(0, MAX_INVOICE_LINE_COUNT).map((item) => item.line) };
+    const { invoice } = await requireManagedInvoice(invoiceId, userId);
+    const addableItems = await listAddableItems(invoice);
+    const items = addableItems.slice(0, MAX_INVOICE_LINE_COUNT);
+    return {
+      lines: items.map((item) => item.line),
+      isTruncated: items.length < addableItems.length,
+      heldLineIds: items.filter((item) => item.needsApproval).map((item) => getLineId(item.line)),
+    };
   },
 );

@@ -1,13 +1,20 @@
 import Papa from 'papaparse';
-import { buildFeeLine, buildInvoice, buildInvoiceParty } from '@/test/support/invoiceBuilders';
+import {
+  buildClientInvoice,
+  buildCreditNote,
+  buildFeeLine,
+  buildInvoice,
+  buildInvoiceParty,
+} from '@/test/support/invoiceBuilders';
 import { buildInvoiceCsv } from './buildInvoiceCsv';
 
 function buildCsv(driverName: string, decimalSeparator: '.' | ',' = '.'): string {
   const invoice = buildInvoice({
     status: 'issued',
+    lines: [buildFeeLine()],
     driver: buildInvoiceParty({ name: driverName }),
   });
-  return buildInvoiceCsv([{ invoice, line: buildFeeLine() }], decimalSeparator);
+  return buildInvoiceCsv([invoice], decimalSeparator);
 }
 
 function parseRows(csv: string) {
@@ -46,4 +53,25 @@ test.each(['Łukasz Тарас', '<b>Tom</b>', 'Verbeke, "Tom"', 'Two\nlines'])(
 
 test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+\n1'])('escapes the formula %j', (name) => {
   expect(parseRows(buildCsv(name))).toMatchObject([{ Driver: `'${name}` }]);
+});
+
+describe('a client invoice', () => {
+  const lines = [buildFeeLine({ clientReference: 'PO-5512' })];
+  const invoice = buildClientInvoice({ status: 'issued', lines });
+
+  it('has a row for its VAT', () => {
+    expect(parseRows(buildInvoiceCsv([invoice], '.'))).toMatchObject([
+      { Client: 'Delcourt Motors', Type: 'Transfer', 'Order number': 'PO-5512', Amount: '150.00' },
+      { Client: 'Delcourt Motors', Type: 'VAT', 'VAT rate': '21', Amount: '31.50' },
+    ]);
+  });
+
+  it('has a credit note whose negative amounts are not escaped as formulas', () => {
+    const { creditNote } = buildCreditNote(invoice, lines);
+
+    expect(parseRows(buildInvoiceCsv([creditNote], ','))).toMatchObject([
+      { Amount: '-150,00', 'Credits invoice': '2027-0001' },
+      { Amount: '-31,50' },
+    ]);
+  });
 });

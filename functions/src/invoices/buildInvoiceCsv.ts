@@ -1,43 +1,92 @@
-import Papa from 'papaparse';
 import {
+  createCalendarDateFormat,
   EXPENSE_CATEGORY_LABELS,
+  getCounterparty,
+  getFeeLabel,
+  getLineVatRate,
   INVOICE_STATUS_LABELS,
-  toAmountText,
+  isMissionLine,
   type Invoice,
   type InvoiceLine,
 } from '@/domain';
+import { buildCsv, formatCsvAmount, type DecimalSeparator } from '../common/buildCsv';
 
-interface ExportedLine {
-  invoice: Invoice;
-  line: InvoiceLine;
+const KIND_LABELS = {
+  driver: { counterparty: 'Driver', fee: 'Mission fee' },
+  client: { counterparty: 'Client', fee: 'Transfer' },
+};
+
+/** What one row bills: a line, or the VAT of one rate. */
+interface Entry {
+  date: string;
+  type: string;
+  amountCents: number;
+  vatRatePercent: number;
+  line?: InvoiceLine;
 }
 
-/** Without it, Excel reads the file in the system's legacy encoding. */
-const BYTE_ORDER_MARK = '\uFEFF';
+function getLineType(line: InvoiceLine, { kind }: Invoice): string {
+  if (line.kind === 'manual') return 'Other line';
+  if (line.kind === 'expense') return EXPENSE_CATEGORY_LABELS[line.category];
+  return getFeeLabel(line) ?? KIND_LABELS[kind].fee;
+}
 
-/** Papa's default pattern misses a formula that contains a line break. */
-const FORMULA_PATTERN = /^[=+\-@\t\r]/;
-
-/** Where the decimal separator is a comma, Excel expects semicolons between the columns. */
-export function buildInvoiceCsv(
-  exportedLines: readonly ExportedLine[],
-  decimalSeparator: '.' | ',',
-): string {
-  const rows = exportedLines.map(({ invoice, line }) => ({
-    Invoice: invoice.invoiceNumber,
-    Status: INVOICE_STATUS_LABELS[invoice.status],
-    Driver: invoice.driver.name,
-    'Billing name': invoice.driver.billingName,
-    'Tax ID': invoice.driver.taxId,
-    Date: line.date,
-    Type: line.kind === 'fee' ? 'Mission fee' : EXPENSE_CATEGORY_LABELS[line.category],
-    Mission: line.missionReference,
-    Route: line.routeName,
-    Plate: line.plate,
-    Amount: toAmountText(line.amountCents).replace('.', decimalSeparator),
-    Currency: invoice.currency,
-    'Price correction': line.kind === 'fee' ? line.correction?.reason : null,
+function listEntries(invoice: Invoice): Entry[] {
+  const lineEntries = invoice.lines.map((line) => ({
+    date: line.date,
+    type: getLineType(line, invoice),
+    amountCents: line.amountCents,
+    vatRatePercent: getLineVatRate(line, invoice),
+    line,
   }));
-  const delimiter = decimalSeparator === ',' ? ';' : ',';
-  return BYTE_ORDER_MARK + Papa.unparse(rows, { delimiter, escapeFormulae: FORMULA_PATTERN });
+  const vatEntries = invoice.vatBreakdown
+    .filter(({ vatRatePercent }) => vatRatePercent > 0)
+    .map(({ vatRatePercent, vatCents }) => ({
+      date: invoice.periodEnd,
+      type: 'VAT',
+      amountCents: vatCents,
+      vatRatePercent,
+    }));
+  return [...lineEntries, ...vatEntries];
+}
+
+function buildRows(invoice: Invoice, decimalSeparator: DecimalSeparator) {
+  const { name, billingName, taxId } = getCounterparty(invoice);
+  const { issuedAt, timeZone } = invoice;
+  const issueDate = issuedAt && createCalendarDateFormat(timeZone).format(issuedAt);
+  return listEntries(invoice).map(({ date, type, amountCents, vatRatePercent, line }) => {
+    const missionLine = line && isMissionLine(line) ? line : undefined;
+    return {
+      Invoice: invoice.invoiceNumber,
+      Status: INVOICE_STATUS_LABELS[invoice.status],
+      [KIND_LABELS[invoice.kind].counterparty]: name,
+      'Billing name': billingName,
+      'Tax ID': taxId,
+      Date: date,
+      Type: type,
+      Mission: missionLine?.missionReference,
+      Route: missionLine?.routeName,
+      Plate: missionLine?.plate,
+      Amount: formatCsvAmount(amountCents, decimalSeparator),
+      Currency: invoice.currency,
+      'Price correction': missionLine?.correction?.reason,
+      Description: line?.kind === 'manual' ? line.description : null,
+      'Order number': missionLine?.clientReference,
+      'VAT rate': invoice.isReverseCharge
+        ? 'Reverse charge'
+        : String(vatRatePercent).replace('.', decimalSeparator),
+      'Issue date': issueDate,
+      ...(invoice.kind === 'client' && { 'Due date': invoice.dueDate }),
+      'Credits invoice': invoice.credit?.invoiceNumber,
+    };
+  });
+}
+
+/** Writes a row for each line and each VAT rate, so an invoice's amounts add up to its total. */
+export function buildInvoiceCsv(
+  invoices: readonly Invoice[],
+  decimalSeparator: DecimalSeparator,
+): string {
+  const rows = invoices.flatMap((invoice) => buildRows(invoice, decimalSeparator));
+  return buildCsv(rows, decimalSeparator);
 }

@@ -1,95 +1,142 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import {
   AppError,
+  assertRevision,
   correctFeeLine,
+  countFittingLines,
   getLineFields,
   getLineId,
-  MAX_INVOICE_LINE_COUNT,
+  reviseDocument,
+  type EditCommand,
   type Invoice,
   type InvoiceLine,
 } from '@/domain';
 import { requireDispatcher } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
-import { findDocument, firestore, getCollection } from '../common/firestore';
+import { firestore } from '../common/firestore';
 import { listAddableItems } from './billableItems';
 import { removeDraftPdf } from './invoicePdfStore';
-import { lockAvailableLines, setSourceInvoiceId } from './lineSources';
-import { assertDraft, requireManagedInvoice } from './requireInvoice';
+import {
+  assertDraft,
+  findInvoice,
+  getInvoiceReference,
+  requireManagedInvoice,
+  storeInvoice,
+} from './invoiceStore';
+import {
+  lockAvailableLines,
+  setSourceInvoiceId,
+  storeCorrectedPrices,
+  storeSourcePrice,
+} from './lineSources';
 
-/** Replaces a draft's lines with the result of `getLines`, and recalculates its totals. */
-export function editDraftLines(
-  invoiceId: string,
+interface DraftEdit {
+  lines: InvoiceLine[];
+  /** Writes the changes to the lines' sources. It runs only if the draft changes. */
+  updateSources?: () => void;
+}
+
+/** Replaces a draft's lines with those of `getEdit`, and recalculates its totals. */
+function editDraft(
+  { invoiceId, ...command }: EditCommand & { invoiceId: string },
   userId: string,
-  getLines: (draft: Invoice, transaction: Transaction) => InvoiceLine[] | Promise<InvoiceLine[]>,
+  getEdit: (draft: Invoice, transaction: Transaction) => DraftEdit | Promise<DraftEdit>,
 ): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
-    const draft = await requireManagedInvoice(invoiceId, userId, transaction);
+    const { invoice: draft, editor } = await requireManagedInvoice(invoiceId, userId, transaction);
     assertDraft(draft);
 
-    const lines = await getLines(draft, transaction);
+    const { lines, updateSources } = await getEdit(draft, transaction);
     const message = `Invoice ${invoiceId} would have ${lines.length} lines.`;
     if (lines.length === 0) throw new AppError('invoice_empty', message);
-    if (lines.length > MAX_INVOICE_LINE_COUNT) throw new AppError('invoice_full', message);
-    transaction.update(getCollection('invoices').doc(invoiceId), getLineFields(lines));
+    if (countFittingLines(lines) < lines.length) throw new AppError('invoice_full', message);
+
+    const revisedDraft = reviseDocument<Invoice>(
+      draft,
+      getLineFields(lines, draft),
+      command,
+      editor,
+    );
+    if (!revisedDraft) return;
+    storeInvoice(transaction, revisedDraft);
+    updateSources?.();
   });
 }
 
-export const addInvoiceLines = defineCallable(
-  'addInvoiceLines',
-  ({ invoiceId, lineIds }, { userId }) =>
-    editDraftLines(invoiceId, userId, async (draft, transaction) => {
-      const requestedIds = new Set(lineIds);
-      const addableItems = await listAddableItems(draft);
-      const requestedItems = addableItems.filter(({ line }) => requestedIds.has(getLineId(line)));
-      const addedLines = await lockAvailableLines(transaction, requestedItems);
+function releaseLines(transaction: Transaction, { kind }: Invoice, lines: InvoiceLine[]): void {
+  storeCorrectedPrices(transaction, kind, lines);
+  setSourceInvoiceId(transaction, kind, lines, null);
+}
 
-      // A requested line that is on the draft already counts, so that a replay succeeds.
-      const lines = [...draft.lines, ...addedLines];
-      const foundCount = lines.filter((line) => requestedIds.has(getLineId(line))).length;
-      if (foundCount < requestedIds.size) {
-        const message = `Only ${foundCount} of ${requestedIds.size} lineIds are available.`;
-        throw new AppError('invoice_line_unavailable', message);
-      }
-      setSourceInvoiceId(transaction, addedLines, invoiceId);
-      return lines;
-    }),
+/** Replaces the line that has the id of `newLine`, or else appends `newLine`. */
+function upsertLine(lines: readonly InvoiceLine[], newLine: InvoiceLine): InvoiceLine[] {
+  const index = lines.findIndex((line) => getLineId(line) === getLineId(newLine));
+  return index === -1 ? [...lines, newLine] : lines.with(index, newLine);
+}
+
+export const addInvoiceLines = defineCallable('addInvoiceLines', (input, { userId }) =>
+  editDraft(input, userId, async (draft, transaction) => {
+    const requestedIds = new Set(input.lineIds);
+    const addableItems = await listAddableItems(draft);
+    const requestedItems = addableItems.filter(({ line }) => requestedIds.has(getLineId(line)));
+    const addedLines = await lockAvailableLines(transaction, draft.kind, requestedItems);
+
+    // A requested line that is on the draft already counts, so that a replay succeeds.
+    const lines = [...draft.lines, ...addedLines];
+    const foundCount = lines.filter((line) => requestedIds.has(getLineId(line))).length;
+    if (foundCount < requestedIds.size) {
+      const message = `Only ${foundCount} of ${requestedIds.size} lineIds are available.`;
+      throw new AppError('invoice_line_unavailable', message);
+    }
+    return {
+      lines,
+      updateSources: () => setSourceInvoiceId(transaction, draft.kind, addedLines, draft.id),
+    };
+  }),
 );
 
-export const removeInvoiceLine = defineCallable(
-  'removeInvoiceLine',
-  ({ invoiceId, lineId }, { userId }) =>
-    editDraftLines(invoiceId, userId, ({ lines }, transaction) => {
-      const removedLines = lines.filter((line) => getLineId(line) === lineId);
-      setSourceInvoiceId(transaction, removedLines, null);
-      return lines.filter((line) => !removedLines.includes(line));
-    }),
+export const removeInvoiceLine = defineCallable('removeInvoiceLine', (input, { userId }) =>
+  editDraft(input, userId, (draft, transaction) => {
+    const removedLines = draft.lines.filter((line) => getLineId(line) === input.lineId);
+    return {
+      lines: draft.lines.filter((line) => !removedLines.includes(line)),
+      updateSources: () => releaseLines(transaction, draft, removedLines),
+    };
+  }),
 );
 
-/** Changes only the draft. The mission's own price follows when the invoice is issued. */
-export const correctInvoicePrice = defineCallable(
-  'correctInvoicePrice',
-  ({ invoiceId, missionId, ...correction }, { userId }) =>
-    editDraftLines(invoiceId, userId, ({ lines, missionIds }) => {
-      if (!missionIds.includes(missionId)) {
-        throw new AppError('not_found', `Invoice ${invoiceId} has no fee for ${missionId}.`);
-      }
-      return lines.map((line) =>
-        line.kind === 'fee' && line.missionId === missionId
-          ? correctFeeLine(line, correction)
-          : line,
-      );
-    }),
+export const correctInvoicePrice = defineCallable('correctInvoicePrice', (input, { userId }) =>
+  editDraft(input, userId, (draft, transaction) => {
+    const feeLine = draft.lines.find((line) => getLineId(line) === input.lineId);
+    if (feeLine?.kind !== 'fee') {
+      throw new AppError('not_found', `Invoice ${draft.id} has no fee line ${input.lineId}.`);
+    }
+    const correctedLine = correctFeeLine(feeLine, input);
+    return {
+      lines: upsertLine(draft.lines, correctedLine),
+      updateSources: () => storeSourcePrice(transaction, draft.kind, correctedLine),
+    };
+  }),
 );
 
-export const deleteInvoice = defineCallable('deleteInvoice', async ({ invoiceId }, { userId }) => {
+export const saveManualLine = defineCallable('saveManualLine', (input, { userId }) =>
+  editDraft(input, userId, ({ lines, periodEnd }) => {
+    const { sourceId, description, amountCents, isTaxable } = input;
+    const fields = { sourceId, description, amountCents, isTaxable };
+    return { lines: upsertLine(lines, { kind: 'manual', date: periodEnd, ...fields }) };
+  }),
+);
+
+export const deleteInvoice = defineCallable('deleteInvoice', async (input, { userId }) => {
   await firestore.runTransaction(async (transaction) => {
-    const draft = await findDocument('invoices', invoiceId, transaction);
+    const draft = await findInvoice(input.invoiceId, transaction);
     if (!draft) return;
     await requireDispatcher(draft.logisticsOrgId, userId, transaction);
     assertDraft(draft);
+    assertRevision(draft, input);
 
-    setSourceInvoiceId(transaction, draft.lines, null);
-    transaction.delete(getCollection('invoices').doc(invoiceId));
+    releaseLines(transaction, draft, draft.lines);
+    transaction.delete(getInvoiceReference(draft));
   });
-  await removeDraftPdf(invoiceId);
+  await removeDraftPdf(input.invoiceId);
 });

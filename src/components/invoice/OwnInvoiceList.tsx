@@ -1,30 +1,38 @@
-import { EmptyState, QueryList } from '@/src/components/ui';
-import { formatPeriod } from '@/src/formatting/dates';
+import type { InvoiceKind } from '@/domain';
+import { EmptyState, IconTile, QueryList } from '@/src/components/ui';
 import { usePagedDocuments } from '@/src/hooks/data/usePagedDocuments';
-import { useSession } from '@/src/hooks/useSession';
 import { queryOwnInvoices } from '@/src/store/queries/invoiceQueries';
-import { InvoiceCard } from './InvoiceCard';
+import { describeInvoicePeriod, InvoiceRow } from './InvoiceRow';
 
-/** The signed-in driver's invoices. It needs no active role, and fills its parent. */
-export function OwnInvoiceList() {
-  const { user } = useSession();
-  const result = usePagedDocuments(queryOwnInvoices(user.id));
+const EMPTY_MESSAGES = {
+  driver:
+    'Your dispatcher invoices your completed missions and expenses. Each invoice appears here once it’s issued.',
+  client: 'Invoices for your transfers appear here as soon as your transport company issues them.',
+};
+
+interface OwnInvoiceListProps {
+  kind: InvoiceKind;
+  /** The signed-in driver's id, or the id of the organization that the user is an admin of. */
+  counterpartyId: string;
+}
+
+/** It needs no active role, and fills its parent. */
+export function OwnInvoiceList({ kind, counterpartyId }: OwnInvoiceListProps) {
+  const result = usePagedDocuments(queryOwnInvoices(kind, counterpartyId));
   return (
     <QueryList
       result={result}
       subject="your invoices"
+      isCompact
       emptyState={
-        <EmptyState
-          icon="receipt-outline"
-          title="No invoices yet"
-          message="Your dispatcher invoices your completed missions and expenses. Each invoice appears here once it’s issued."
-        />
+        <EmptyState icon="receipt-outline" title="No invoices yet" message={EMPTY_MESSAGES[kind]} />
       }
       renderItem={(invoice) => (
-        <InvoiceCard
+        <InvoiceRow
           invoice={invoice}
-          title={formatPeriod(invoice)}
+          title={describeInvoicePeriod(invoice)}
           subtitle={invoice.company.name}
+          leading={<IconTile icon={invoice.credit ? 'arrow-undo-outline' : 'receipt-outline'} />}
         />
       )}
     />

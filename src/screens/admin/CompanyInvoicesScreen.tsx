@@ -1,69 +1,106 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import type { InvoiceStatus } from '@/domain';
-import { ALL_DRIVERS } from '@/src/components/invoice/DriverChoiceSheet';
-import { InvoiceCard } from '@/src/components/invoice/InvoiceCard';
-import { InvoiceCountTiles } from '@/src/components/invoice/InvoiceCountTiles';
-import { InvoiceToolbar } from '@/src/components/invoice/InvoiceToolbar';
-import { ActionBar, AppHeader, Button, EmptyState, QueryList, Screen } from '@/src/components/ui';
-import { formatPeriod } from '@/src/formatting/dates';
+import { getCounterparty } from '@/domain';
+import { COUNTERPARTY_LABELS } from '@/src/components/invoice/CounterpartySheet';
+import { InvoiceFilters, type InvoiceSelection } from '@/src/components/invoice/InvoiceFilters';
+import { useToday } from '@/src/components/invoice/invoiceHooks';
+import { describeInvoicePeriod, InvoiceRow } from '@/src/components/invoice/InvoiceRow';
+import { IssueDraftsButton } from '@/src/components/invoice/IssueDraftsButton';
+import {
+  ActionBar,
+  Avatar,
+  Button,
+  EmptyState,
+  IconButton,
+  NavHeader,
+  QueryList,
+  Screen,
+} from '@/src/components/ui';
 import { usePagedDocuments } from '@/src/hooks/data/usePagedDocuments';
 import { useActiveRole } from '@/src/hooks/useSession';
+import type { ScreenProps } from '@/src/navigation/Stack';
 import { queryInvoices } from '@/src/store/queries/invoiceQueries';
 
-export function CompanyInvoicesScreen() {
-  const navigation = useNavigation();
-  const { logisticsOrgId } = useActiveRole().membership;
-  const [status, setStatus] = useState<InvoiceStatus | null>(null);
-  const [driver, setDriver] = useState(ALL_DRIVERS);
-  const result = usePagedDocuments(queryInvoices(logisticsOrgId, { status, driverId: driver.id }));
-  const isFiltering = status !== null || driver.id !== null;
+const EMPTY_MESSAGES = {
+  driver: 'Generate them from your drivers’ completed missions and expenses.',
+  client: 'Generate them from finished transfers that have a price, and from rebilled expenses.',
+};
 
-  function clearFilters() {
-    setStatus(null);
-    setDriver(ALL_DRIVERS);
+export function CompanyInvoicesScreen({ route, navigation }: ScreenProps<'CompanyInvoices'>) {
+  const { kind, status = null, counterparty } = route.params;
+  const { logisticsOrgId } = useActiveRole().membership;
+  const filter = { kind, status, counterpartyId: counterparty?.id ?? null };
+  const result = usePagedDocuments(queryInvoices(logisticsOrgId, filter, useToday()));
+
+  function setSelection(selection: InvoiceSelection) {
+    navigation.setParams({ ...selection, counterparty: selection.counterparty ?? undefined });
   }
 
-  /** A filter could hide the new drafts. */
-  function openGenerator() {
-    clearFilters();
-    navigation.navigate('GenerateInvoices');
+  function clearFilters() {
+    setSelection({ status: null, counterparty: null });
   }
 
   return (
     <Screen
-      header={<AppHeader title="Invoices" />}
       isScrollable={false}
+      header={
+        <NavHeader
+          title={`${COUNTERPARTY_LABELS[kind].title} invoices`}
+          trailing={
+            <>
+              {kind === 'client' && (
+                <IconButton
+                  icon="settings-outline"
+                  label="Billing details"
+                  onPress={() =>
+                    navigation.navigate('BillingSettings', { organizationId: logisticsOrgId })
+                  }
+                />
+              )}
+              <IconButton
+                icon="download-outline"
+                label="Export as CSV"
+                onPress={() => navigation.navigate('ExportInvoices', { kind, counterparty })}
+              />
+            </>
+          }
+        />
+      }
       footer={
-        <ActionBar variant="plain">
-          <Button label="Generate invoices" icon="add" onPress={openGenerator} />
+        <ActionBar>
+          {status === 'draft' && result.data?.length ? (
+            <IssueDraftsButton
+              kind={kind}
+              drafts={result.data}
+              isTruncated={result.isTruncated ?? false}
+              onIssued={() => navigation.setParams({ status: null })}
+            />
+          ) : (
+            <Button
+              label="Generate invoices"
+              icon="add"
+              onPress={() => navigation.navigate('GenerateInvoices', { kind, counterparty })}
+            />
+          )}
         </ActionBar>
       }
     >
       <QueryList
         result={result}
         subject="invoices"
+        isCompact
         header={
-          <>
-            <InvoiceCountTiles
-              driverId={driver.id}
-              listedInvoices={result.data}
-              onSelect={(tileStatus) => setStatus(tileStatus === status ? null : tileStatus)}
-            />
-            <InvoiceToolbar
-              status={status}
-              driver={driver}
-              onChangeStatus={setStatus}
-              onChangeDriver={setDriver}
-            />
-          </>
+          <InvoiceFilters
+            kind={kind}
+            selection={{ status, counterparty: counterparty ?? null }}
+            listedInvoices={result.data}
+            onChange={setSelection}
+          />
         }
         emptyState={
-          isFiltering ? (
+          status || counterparty ? (
             <EmptyState
               icon="funnel-outline"
               title="No matching invoices"
-              message="Try another status or driver."
+              message={`Try another status or ${kind}.`}
             >
               <Button label="Show all" variant="secondary" size="small" onPress={clearFilters} />
             </EmptyState>
@@ -71,15 +108,16 @@ export function CompanyInvoicesScreen() {
             <EmptyState
               icon="receipt-outline"
               title="No invoices yet"
-              message="Generate them from your drivers’ completed missions and expenses."
+              message={EMPTY_MESSAGES[kind]}
             />
           )
         }
         renderItem={(invoice) => (
-          <InvoiceCard
+          <InvoiceRow
             invoice={invoice}
-            title={invoice.driver.name}
-            subtitle={formatPeriod(invoice)}
+            title={getCounterparty(invoice).name}
+            subtitle={describeInvoicePeriod(invoice)}
+            leading={<Avatar name={getCounterparty(invoice).name} />}
           />
         )}
       />

@@ -1,40 +1,45 @@
-import { FormProvider } from 'react-hook-form';
-import { invoicePeriodSchema } from '@/domain';
-import { PeriodFields } from '@/src/components/invoice/PeriodFields';
-import { getPeriodPresets } from '@/src/components/invoice/periodPresets';
-import { FormScreen, Notice, useAppForm } from '@/src/components/ui';
+import { useState } from 'react';
+import { formatCount } from '@/domain';
+import {
+  InvoiceScopeFields,
+  useInvoiceScopeForm,
+} from '@/src/components/invoice/InvoiceScopeFields';
+import { FormScreen, Notice } from '@/src/components/ui';
+import { getDecimalSeparator } from '@/src/formatting/numbers';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useServices } from '@/src/hooks/useServices';
-import { useActiveRole } from '@/src/hooks/useSession';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
-function getDecimalSeparator(): '.' | ',' {
-  return (1.5).toLocaleString().includes(',') ? ',' : '.';
-}
-
-export function ExportInvoicesScreen() {
-  const { logisticsOrgId } = useActiveRole().membership;
+export function ExportInvoicesScreen({ route }: ScreenProps<'ExportInvoices'>) {
+  const { kind } = route.params;
   const { sharing } = useServices();
+  const [unreadableCount, setUnreadableCount] = useState(0);
   const exportInvoiceLines = useCallable('exportInvoiceLines');
-  const form = useAppForm({
-    schema: invoicePeriodSchema,
-    defaultValues: getPeriodPresets().lastMonth,
-    onSubmit: async (period) => {
-      const decimalSeparator = getDecimalSeparator();
-      const { csv } = await exportInvoiceLines({ logisticsOrgId, decimalSeparator, ...period });
-      await sharing.shareCsv(csv, `invoice-lines-${period.periodStart}-to-${period.periodEnd}.csv`);
-    },
+  const form = useInvoiceScopeForm(route.params, async (scope) => {
+    const result = await exportInvoiceLines({ ...scope, decimalSeparator: getDecimalSeparator() });
+    setUnreadableCount(result.unreadableCount);
+    await sharing.shareCsv(
+      result.csv,
+      `${kind}-invoices-${scope.periodStart}-to-${scope.periodEnd}.csv`,
+    );
   });
 
   return (
     <FormScreen title="Export as CSV" form={form} submitLabel="Share CSV file" hasErrorSummary>
-      <FormProvider {...form}>
-        <PeriodFields />
-      </FormProvider>
+      {unreadableCount > 0 && (
+        <Notice
+          color="danger"
+          icon="alert-circle"
+          title={`That file lacks ${formatCount(unreadableCount, 'invoice')}`}
+          message="The stored data couldn’t be read. Tell whoever runs Keyroute for you."
+        />
+      )}
+      <InvoiceScopeFields kind={kind} form={form} />
       <Notice
         color="accent"
         icon="information-circle"
         title="For Excel or your accountant"
-        message="One row for each invoiced mission and expense on these dates, with its driver, amount and invoice. Lines on drafts are marked as such."
+        message="Every invoice and credit note whose period ends on these dates, whole: a row for each line and for its VAT. Drafts are marked as such."
       />
     </FormScreen>
   );

@@ -1,93 +1,104 @@
 import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
-import { Controller, FormProvider } from 'react-hook-form';
-import { z } from 'zod';
-import { AppError, formatCount, invoicePeriodSchema, MAX_INVOICE_LINE_COUNT } from '@/domain';
+import { AppError, formatCount, MAX_INVOICE_LINE_COUNT, type CallableOutput } from '@/domain';
 import {
-  ALL_DRIVERS,
-  DriverChoiceSheet,
-  type DriverChoice,
-} from '@/src/components/invoice/DriverChoiceSheet';
-import { PeriodFields } from '@/src/components/invoice/PeriodFields';
-import { getPeriodPresets } from '@/src/components/invoice/periodPresets';
-import {
-  FormScreen,
-  Notice,
-  PickerField,
-  Section,
-  useAppForm,
-  useOverlays,
-} from '@/src/components/ui';
+  InvoiceScopeFields,
+  useInvoiceScopeForm,
+} from '@/src/components/invoice/InvoiceScopeFields';
+import { BottomSheet, Button, FormScreen, Notice, useOverlays } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
-import { useActiveRole } from '@/src/hooks/useSession';
+import type { ScreenProps } from '@/src/navigation/Stack';
 
-const formSchema = invoicePeriodSchema.safeExtend({
-  driver: z.object({ id: z.string().nullable(), name: z.string() }),
-});
+type GenerationResult = CallableOutput<'generateInvoices'>;
 
-interface DriverFieldProps {
-  value: DriverChoice;
-  onChange: (driver: DriverChoice) => void;
+const EXPLANATIONS = {
+  driver: { title: 'Drivers don’t see drafts', items: 'completed missions and expenses' },
+  client: { title: 'Clients don’t see drafts', items: 'priced transfers and rebilled expenses' },
+};
+
+function describeDraftCount({ invoiceIds }: GenerationResult): string {
+  if (invoiceIds.length === 0) return 'No drafts were made';
+  return `${formatCount(invoiceIds.length, 'draft')} ready to review`;
 }
 
-function DriverField({ value, onChange }: DriverFieldProps) {
-  const [isOpen, setIsOpen] = useState(false);
+/** Says what generating left out, before the dispatcher goes on to the drafts. */
+function OmissionSheet({ result, onClose }: { result: GenerationResult; onClose: () => void }) {
+  const { heldExpenseCount, unreadableCount } = result;
   return (
-    <>
-      <PickerField
-        label="Driver"
-        text={value.name}
-        icon={value.id ? 'person-outline' : 'people-outline'}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <DriverChoiceSheet value={value} onChange={onChange} onClose={() => setIsOpen(false)} />
+    <BottomSheet
+      title={describeDraftCount(result)}
+      onClose={onClose}
+      footer={<Button label="Continue" onPress={onClose} />}
+    >
+      {heldExpenseCount > 0 && (
+        <Notice
+          color="warning"
+          icon="receipt"
+          title={`${formatCount(heldExpenseCount, 'expense')} left out`}
+          message="No receipt has arrived. To pay without one, approve the expense in Review expenses, or add it on the driver’s draft."
+        />
       )}
-    </>
+      {unreadableCount > 0 && (
+        <Notice
+          color="danger"
+          icon="alert-circle"
+          title={`${formatCount(unreadableCount, 'record')} couldn’t be read`}
+          message="The work behind them isn’t invoiced yet, and nothing is lost. Tell whoever runs Keyroute for you."
+        />
+      )}
+    </BottomSheet>
   );
 }
 
-export function GenerateInvoicesScreen() {
-  const { logisticsOrgId } = useActiveRole().membership;
+export function GenerateInvoicesScreen({ route }: ScreenProps<'GenerateInvoices'>) {
+  const { kind } = route.params;
   const closeScreen = useCloseScreen();
   const { showSuccess } = useOverlays();
+  const [partialResult, setPartialResult] = useState<GenerationResult | null>(null);
   const generateInvoices = useCallable('generateInvoices');
-  const form = useAppForm({
-    schema: formSchema,
-    defaultValues: { driver: ALL_DRIVERS, ...getPeriodPresets().lastMonth },
-    onSubmit: async ({ driver, ...period }) => {
-      const request = { logisticsOrgId, driverId: driver.id, ...period };
-      const { invoiceIds } = await generateInvoices(request);
-      const [invoiceId] = invoiceIds;
-      if (!invoiceId) throw new AppError('nothing_to_invoice', 'invoiceIds is empty.');
 
-      if (invoiceIds.length === 1)
-        closeScreen(StackActions.replace('InvoiceDetail', { invoiceId }));
-      else closeScreen();
-      showSuccess(`${formatCount(invoiceIds.length, 'draft')} ready to review`);
-    },
+  function openDrafts({ invoiceIds }: GenerationResult) {
+    const [invoiceId] = invoiceIds;
+    if (invoiceIds.length === 1)
+      closeScreen(StackActions.replace('InvoiceDetail', { kind, invoiceId }));
+    if (invoiceIds.length > 1)
+      closeScreen(StackActions.popTo('CompanyInvoices', { kind, status: 'draft' }));
+  }
+
+  const form = useInvoiceScopeForm(route.params, async (scope) => {
+    const result = await generateInvoices(scope);
+    if (result.heldExpenseCount + result.unreadableCount > 0) return setPartialResult(result);
+    if (result.invoiceIds.length === 0)
+      throw new AppError('nothing_to_invoice', 'invoiceIds is empty.');
+    openDrafts(result);
+    showSuccess(describeDraftCount(result));
   });
 
+  const { title, items } = EXPLANATIONS[kind];
   return (
-    <FormScreen title="Generate invoices" form={form} submitLabel="Generate drafts" hasErrorSummary>
-      <Section title="Who to pay">
-        <Controller
-          control={form.control}
-          name="driver"
-          rules={{ onChange: () => form.clearErrors('root') }}
-          render={({ field }) => <DriverField value={field.value} onChange={field.onChange} />}
-        />
-      </Section>
-      <FormProvider {...form}>
-        <PeriodFields />
-      </FormProvider>
+    <FormScreen
+      title={`Invoice ${kind}s`}
+      form={form}
+      submitLabel="Generate drafts"
+      hasErrorSummary
+    >
+      <InvoiceScopeFields kind={kind} form={form} />
       <Notice
         color="accent"
         icon="information-circle"
-        title="Drivers don’t see drafts"
-        message={`You get one for each driver and currency, with the completed missions and expenses that aren’t invoiced yet. After ${MAX_INVOICE_LINE_COUNT} lines, another draft starts.`}
+        title={title}
+        message={`You get one for each ${kind} and currency, with the ${items} that aren’t invoiced yet. After ${MAX_INVOICE_LINE_COUNT} lines, another draft starts.`}
       />
+      {partialResult && (
+        <OmissionSheet
+          result={partialResult}
+          onClose={() => {
+            setPartialResult(null);
+            openDrafts(partialResult);
+          }}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -1,7 +1,14 @@
-import { screen } from '@testing-library/react-native';
-import { AppError, type Invoice } from '@/domain';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AppError, getLineId, type ClientInvoice, type DriverInvoice } from '@/domain';
 import { createFakeServices } from '@/test/support/fakes/createFakeServices';
-import { buildFeeLine, buildFeeLines, buildInvoice } from '@/test/support/invoiceBuilders';
+import {
+  buildClientInvoice,
+  buildExpenseLine,
+  buildInvoiceParty,
+  buildFeeLine,
+  buildFeeLines,
+  buildInvoice,
+} from '@/test/support/invoiceBuilders';
 import { openRoute } from '@/test/support/openRoute';
 import { MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 import { runInAct } from '@/test/support/runInAct';
@@ -9,17 +16,24 @@ import { runInAct } from '@/test/support/runInAct';
 const ISSUED = { status: 'issued', pdfKey: 'invoices/invoice-1/invoice.pdf' } as const;
 const OLDER_LINE = buildFeeLine({ missionId: 'mission-0', date: '2026-12-18' });
 
-async function openInvoice(overrides: Partial<Invoice> = {}, signedInAs = MEMBERS.dispatcher) {
+async function openInvoice(
+  overrides: Partial<DriverInvoice> = {},
+  signedInAs = MEMBERS.dispatcher,
+) {
   const services = createFakeServices();
-  services.functions.call.mockResolvedValue({ lines: [OLDER_LINE] });
+  services.functions.call.mockResolvedValue({
+    lines: [OLDER_LINE],
+    heldLineIds: [],
+    isTruncated: false,
+  });
   await renderApp({ signedInAs, services, documents: { invoices: [buildInvoice(overrides)] } });
-  await openRoute('InvoiceDetail', { invoiceId: 'invoice-1' });
+  await openRoute('InvoiceDetail', { kind: 'driver', invoiceId: 'invoice-1' });
   return services;
 }
 
 test('a driver cannot mark an invoice paid', async () => {
   await openInvoice(ISSUED, MEMBERS.driver);
-  await screen.findByText('INV-0001');
+  await screen.findByText('Invoice INV-0001');
 
   expect(screen.queryByText('Mark paid')).toBeNull();
 });
@@ -63,11 +77,11 @@ test('a price correction requires a reason', async () => {
   expect(await screen.findByText('Say why the price changes.')).toBeOnTheScreen();
 });
 
-test('cancelling the confirmation issues nothing', async () => {
+test('closing the confirmation issues nothing', async () => {
   const { functions } = await openInvoice();
   await pressControl('Issue invoice');
 
-  await pressControl('Cancel');
+  await pressControl('Close');
 
   expect(functions.call).not.toHaveBeenCalledWith('issueInvoice', expect.anything());
 });
@@ -88,4 +102,125 @@ test('issuing is disabled offline', async () => {
   await runInAct(() => network.isNetworkConnected.setValue(false));
 
   expect(await screen.findByRole('button', { name: 'Issue invoice' })).toBeDisabled();
+});
+
+describe('a colleague’s correction while the confirmation is open', () => {
+  async function issueAfterCorrection() {
+    const { functions, database } = await openInvoice();
+    await pressControl('Issue invoice');
+    const lines = [buildFeeLine({ amountCents: 105_000 }), buildExpenseLine()];
+    await runInAct(() =>
+      database.storeDocuments({ invoices: [buildInvoice({ revision: 1, lines })] }),
+    );
+    functions.call.mockRejectedValueOnce(new AppError('revision_conflict', 'Revision is 1.'));
+    await pressControl('Issue');
+    return functions;
+  }
+
+  it('is not confirmed by the first tap', async () => {
+    const functions = await issueAfterCorrection();
+
+    expect(functions.call).toHaveBeenLastCalledWith('issueInvoice', {
+      invoiceId: 'invoice-1',
+      expectedRevision: 0,
+    });
+  });
+
+  it('asks again, with the new total', async () => {
+    await issueAfterCorrection();
+
+    expect(await screen.findByText('Issue this invoice for €1,070.00?')).toBeOnTheScreen();
+  });
+});
+
+test('adding an expense without a receipt asks first', async () => {
+  const services = createFakeServices();
+  const line = buildExpenseLine({
+    sourceId: 'expense-2',
+    category: 'toll',
+    isReceiptMissing: true,
+  });
+  services.functions.call.mockResolvedValue({
+    lines: [line],
+    heldLineIds: [getLineId(line)],
+    isTruncated: false,
+  });
+  await renderApp({
+    signedInAs: MEMBERS.dispatcher,
+    services,
+    documents: { invoices: [buildInvoice()] },
+  });
+  await openRoute('InvoiceDetail', { kind: 'driver', invoiceId: 'invoice-1' });
+  await pressControl('Review');
+
+  await pressControl(/^Toll/);
+
+  expect(await screen.findByText('Pay this without a receipt?')).toBeOnTheScreen();
+});
+
+describe('a client invoice', () => {
+  async function openClientInvoice(
+    overrides: Partial<ClientInvoice>,
+    signedInAs = MEMBERS.dispatcher,
+  ) {
+    const services = createFakeServices();
+    services.functions.call.mockResolvedValue({ lines: [], heldLineIds: [], isTruncated: false });
+    const documents = { clientInvoices: [buildClientInvoice(overrides)] };
+    await renderApp({ signedInAs, services, documents });
+    await openRoute('InvoiceDetail', { kind: 'client', invoiceId: 'invoice-1' });
+    return services;
+  }
+
+  it('is overdue after its due date', async () => {
+    await openClientInvoice({ ...ISSUED, dueDate: '2020-01-07' });
+
+    expect(await screen.findByText('Overdue')).toBeOnTheScreen();
+  });
+
+  it.each(['Mark paid', 'Remind', 'Credit note'])(
+    'hides %s from the client’s admin',
+    async (label) => {
+      await openClientInvoice(ISSUED, MEMBERS.clientAdmin);
+      await screen.findByRole('button', { name: 'Share PDF' });
+
+      expect(screen.queryByText(label)).toBeNull();
+    },
+  );
+
+  it('asks for the company’s billing details before it can be issued', async () => {
+    await openClientInvoice({ company: buildInvoiceParty({ countryCode: null }) });
+
+    expect(await screen.findByRole('button', { name: 'Add billing details' })).toBeOnTheScreen();
+  });
+
+  it('sends a discount as a negative amount', async () => {
+    const { functions } = await openClientInvoice({});
+    await pressControl('Add line');
+    await pressControl('Discount', 'radio');
+    fireEvent.changeText(screen.getByLabelText('Description'), 'Loyalty');
+    fireEvent.changeText(screen.getByLabelText('Amount before VAT'), '12,50');
+
+    await pressControl('Save line');
+
+    expect(functions.call).toHaveBeenCalledWith(
+      'saveManualLine',
+      expect.objectContaining({ amountCents: -1250 }),
+    );
+  });
+
+  it('credits only the chosen lines', async () => {
+    const { functions } = await openClientInvoice(ISSUED);
+    await pressControl('Credit note');
+    await pressControl(/^What to credit/);
+    await pressControl(/^Fuel/, 'checkbox');
+    await pressControl('Done');
+    fireEvent.changeText(screen.getByLabelText('Reason'), 'Late');
+
+    await pressControl('Issue credit note');
+
+    expect(functions.call).toHaveBeenCalledWith(
+      'issueCreditNote',
+      expect.objectContaining({ lineIds: [getLineId(buildFeeLine())] }),
+    );
+  });
 });

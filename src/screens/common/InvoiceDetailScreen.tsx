@@ -1,94 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { formatMoney, type Invoice, type InvoiceLine } from '@/domain';
+import {
+  getCounterparty,
+  getErrorMessage,
+  getInvoiceTitle,
+  getIssueRefusal,
+  getLineId,
+  listCreditableLines,
+  type Invoice,
+} from '@/domain';
 import { BillingDetails } from '@/src/components/invoice/detail/BillingDetails';
-import { InvoiceActionBar } from '@/src/components/invoice/detail/InvoiceActionBar';
-import { InvoiceTotals } from '@/src/components/invoice/detail/InvoiceTotals';
+import {
+  InvoiceActionBar,
+  useIsAwaitingDispatcher,
+} from '@/src/components/invoice/detail/InvoiceActionBar';
+import { InvoiceSummary } from '@/src/components/invoice/detail/InvoiceSummary';
 import { LineList } from '@/src/components/invoice/detail/LineList';
 import { LineRow } from '@/src/components/invoice/detail/LineRow';
 import { LineSheet } from '@/src/components/invoice/detail/LineSheet';
+import { TotalCard } from '@/src/components/invoice/detail/TotalCard';
 import { UninvoicedNotice } from '@/src/components/invoice/detail/UninvoicedNotice';
-import { useInvoiceActions } from '@/src/components/invoice/detail/useInvoiceActions';
-import { useInvoiceRole } from '@/src/components/invoice/detail/useInvoiceRole';
-import { InvoiceStatusChip } from '@/src/components/invoice/InvoiceStatusChip';
+import { useInvoiceRole, usePdfAction } from '@/src/components/invoice/invoiceHooks';
+import { FailedEmails } from '@/src/components/organization/FailedEmails';
 import {
   Button,
-  GradientFill,
-  Icon,
   IconButton,
   NavHeader,
+  Notice,
   QueryScreen,
   Screen,
-  Text,
-  type TextVariant,
+  useAction,
+  useOverlays,
 } from '@/src/components/ui';
-import { formatPeriod } from '@/src/formatting/dates';
 import { useDocument } from '@/src/hooks/data/documentHooks';
-import { useIsOffline } from '@/src/hooks/useStore';
+import { useCallable } from '@/src/hooks/data/useCallable';
+import { useCloseScreen } from '@/src/hooks/useCloseScreen';
 import type { ScreenProps } from '@/src/navigation/Stack';
 import { queryInvoice } from '@/src/store/queries/invoiceQueries';
-import { withOpacity } from '@/src/theme/colors';
 
-const GRADIENT = [withOpacity('brand', 0.22), withOpacity('primaryDark', 0.26)] as const;
-
-/** Returns the largest size at which `total` fits one line on a small phone with large text. */
-function getTotalVariant(total: string): TextVariant {
-  if (total.length <= 9) return 'amount';
-  return total.length <= 12 ? 'display' : 'title';
+function DeleteDraftButton({ draft }: { draft: Invoice }) {
+  const closeScreen = useCloseScreen();
+  const { confirm, showSuccess } = useOverlays();
+  const deleteInvoice = useCallable('deleteInvoice');
+  const deletion = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: 'Delete this draft?',
+      message:
+        'Its fees and expenses can be invoiced again. Lines that you added by hand are lost.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteInvoice({ invoiceId: draft.id, expectedRevision: draft.revision });
+    closeScreen();
+    showSuccess('Draft deleted');
+  });
+  return <IconButton icon="trash-outline" label="Delete draft" onPress={deletion.run} />;
 }
 
-function TotalCard({ invoice }: { invoice: Invoice }) {
-  const total = formatMoney(invoice.totalCents, invoice.currency);
-  return (
-    <View accessible className="gap-1 overflow-hidden rounded-card border border-accent/30 p-5">
-      <GradientFill colors={GRADIENT} />
-      <View className="flex-row items-center justify-between gap-3">
-        <Text variant="overline" color="textSecondary">
-          Total
-        </Text>
-        <InvoiceStatusChip status={invoice.status} />
-      </View>
-      <Text variant={getTotalVariant(total)}>{total}</Text>
-      <Text variant="label" color="textSecondary">
-        {`${formatPeriod(invoice)} · ${invoice.company.name}`}
-      </Text>
-    </View>
-  );
-}
-
-function DispatcherAction({ invoice }: { invoice: Invoice }) {
-  const isOffline = useIsOffline();
-  const { deletion, payment } = useInvoiceActions(invoice);
-
-  if (invoice.status === 'paid') return null;
-  if (invoice.status === 'draft') {
-    return <IconButton icon="trash-outline" label="Delete draft" onPress={deletion.run} />;
-  }
-  return (
-    <Button
-      label="Mark paid"
-      variant="secondary"
-      size="small"
-      isDisabled={isOffline}
-      isLoading={payment.isRunning}
-      onPress={payment.run}
-    />
-  );
-}
-
+/** It offers sharing whenever the action bar has other buttons. */
 function InvoiceHeader({ invoice }: { invoice: Invoice }) {
   const role = useInvoiceRole(invoice);
+  const isAwaitingDispatcher = useIsAwaitingDispatcher(invoice);
+  const sharing = usePdfAction(invoice, 'sharePdf');
   return (
     <NavHeader
-      title={invoice.invoiceNumber ?? 'Draft invoice'}
-      subtitle={invoice.driver.name}
-      trailing={role === 'dispatcher' && <DispatcherAction invoice={invoice} />}
+      title={getInvoiceTitle(invoice)}
+      subtitle={role === 'client' ? invoice.company.name : getCounterparty(invoice).name}
+      trailing={
+        <>
+          {invoice.status === 'draft' && <DeleteDraftButton draft={invoice} />}
+          {isAwaitingDispatcher && (
+            <IconButton icon="share-outline" label="Share PDF" onPress={sharing.run} />
+          )}
+        </>
+      }
     />
+  );
+}
+
+function IssueRefusalNotice({ draft }: { draft: Invoice }) {
+  const navigation = useNavigation();
+  const refusalCode = getIssueRefusal(draft);
+  if (!refusalCode) return null;
+  return (
+    <Notice
+      color="warning"
+      icon="alert-circle"
+      title="Not ready to issue"
+      message={getErrorMessage(refusalCode)}
+    >
+      {refusalCode === 'billing_details_missing' && (
+        <Button
+          label="Add billing details"
+          variant="secondary"
+          size="small"
+          onPress={() =>
+            navigation.navigate('BillingSettings', { organizationId: draft.logisticsOrgId })
+          }
+        />
+      )}
+    </Notice>
   );
 }
 
 function InvoiceDetail({ invoice }: { invoice: Invoice }) {
-  const [openedLine, setOpenedLine] = useState<InvoiceLine | null>(null);
+  const navigation = useNavigation();
+  const isDispatcher = useInvoiceRole(invoice) === 'dispatcher';
+  const [openedLineId, setOpenedLineId] = useState<string | null>(null);
+  const { id: invoiceId, kind, lines } = invoice;
+  const openedLine = lines.find((line) => getLineId(line) === openedLineId);
   const isDraft = invoice.status === 'draft';
 
   return (
@@ -98,37 +119,46 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }) {
       isScrollable={false}
     >
       <LineList
-        lines={invoice.lines}
+        invoice={invoice}
+        lines={lines}
         header={
           <>
             <TotalCard invoice={invoice} />
+            {isDraft && <IssueRefusalNotice draft={invoice} />}
             {isDraft && <UninvoicedNotice draft={invoice} />}
+            {isDispatcher && kind === 'client' && !isDraft && (
+              <FailedEmails filter={{ invoiceId }} />
+            )}
           </>
         }
         renderLine={(line) => (
-          <LineRow
-            invoice={invoice}
-            line={line}
-            actionIcon={isDraft && <Icon name="chevron-forward" />}
-            onPress={() => setOpenedLine(line)}
-          />
+          <LineRow invoice={invoice} line={line} onPress={() => setOpenedLineId(getLineId(line))} />
         )}
         footer={
           <>
-            <InvoiceTotals invoice={invoice} />
+            <InvoiceSummary invoice={invoice} />
+            {isDispatcher && listCreditableLines(invoice).length > 0 && (
+              <Button
+                label="Credit note"
+                icon="arrow-undo-outline"
+                variant="secondary"
+                size="small"
+                onPress={() => navigation.navigate('CreditNote', { kind, invoiceId })}
+              />
+            )}
             <BillingDetails invoice={invoice} />
           </>
         }
       />
       {openedLine && (
-        <LineSheet invoice={invoice} line={openedLine} onClose={() => setOpenedLine(null)} />
+        <LineSheet invoice={invoice} line={openedLine} onClose={() => setOpenedLineId(null)} />
       )}
     </Screen>
   );
 }
 
 export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>) {
-  const result = useDocument(queryInvoice(route.params.invoiceId));
+  const result = useDocument(queryInvoice(route.params.kind, route.params.invoiceId));
   return (
     <QueryScreen title="Invoice" subject="this invoice" result={result}>
       {(invoice) => <InvoiceDetail invoice={invoice} />}

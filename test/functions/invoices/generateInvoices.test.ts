@@ -10,9 +10,11 @@ import {
 import {
   createSampleDraft,
   generateDrafts,
+  generateInvoices,
   storeEndedMission,
   storeExpense,
 } from '@/test/support/emulator/invoiceFixtures';
+import { buildExpenseReview } from '@/test/support/pricingBuilders';
 
 let company: TestCompany;
 beforeEach(async () => {
@@ -103,12 +105,12 @@ test('drafts nothing on a repeat', async () => {
 
 test('reads no record that is already invoiced', async () => {
   const { missionId, expenseId } = await createSampleDraft(company);
-  // Reads are validated, so reading any of these would now fail the request.
+  // Reads are validated, so reading any of these would now be reported.
   const paths = [`missions/${missionId}`, `missionPrices/${missionId}`, `expenses/${expenseId}`];
   await Promise.all(paths.map((path) => adminFirestore.doc(path).update({ currency: null })));
   await storeEndedMission(company);
 
-  expect(await generateDrafts(company)).toHaveLength(1);
+  expect(await generateInvoices(company)).toMatchObject({ unreadableCount: 0 });
 });
 
 test('continues on a second draft above the line limit', async () => {
@@ -121,7 +123,7 @@ test('continues on a second draft above the line limit', async () => {
   );
   await storeDocuments(
     'missionPrices',
-    ids.map((id) => buildMissionPrice({ id, ...owner })),
+    ids.map((id) => buildMissionPrice({ id, missionId: id, ...owner })),
   );
 
   const drafts = await generateDrafts(company);
@@ -133,5 +135,59 @@ test('refuses a period that ends before it starts', async () => {
   await expect(generateDrafts(company, { periodEnd: '2026-02-28' })).rejects.toMatchObject({
     code: 'invalid_input',
     field: 'periodEnd',
+  });
+});
+
+test('holds back and reports an expense whose receipt never arrived', async () => {
+  await storeExpense(await storeEndedMission(company, { status: 'cancelled' }), {}, 'pending');
+
+  expect(await generateInvoices(company)).toMatchObject({ invoiceIds: [], heldExpenseCount: 1 });
+});
+
+test('pays a replaced driver for an ended assignment', async () => {
+  const driverId = randomUUID();
+  const { id: missionId, logisticsOrgId, endedAt } = await storeEndedMission(company);
+  const price = { id: randomUUID(), missionId, logisticsOrgId, driverId, priceCents: 6000 };
+  await storeDocuments('missionPrices', [
+    buildMissionPrice({ ...price, kind: 'ended_assignment', payableAt: endedAt }),
+  ]);
+
+  expect(await generateDrafts(company, { driverId })).toMatchObject([{ totalCents: 6000 }]);
+});
+
+describe('an unreadable document', () => {
+  beforeEach(() => storeEndedMission(company));
+
+  it.each([
+    ['missions', { status: 'teleported' }],
+    ['missionPrices', { kind: 'tip' }],
+  ])('in %s is reported, and the rest is drafted', async (collection, fields) => {
+    const { id } = await storeEndedMission(company);
+    await adminFirestore.doc(`${collection}/${id}`).update(fields);
+
+    expect(await generateInvoices(company)).toMatchObject({
+      invoiceIds: [expect.any(String)],
+      unreadableCount: 1,
+    });
+  });
+
+  it('in users costs only that driver’s draft', async () => {
+    const driverId = randomUUID();
+    await storeEndedMission(company, { driverId });
+    await adminFirestore.doc(`users/${driverId}`).set({ id: driverId });
+
+    expect(await generateInvoices(company)).toMatchObject({
+      invoiceIds: [expect.any(String)],
+      unreadableCount: 1,
+    });
+  });
+
+  it('in expenseReviews keeps its expense off the draft', async () => {
+    const { id } = await storeExpense(await storeEndedMission(company, { status: 'cancelled' }));
+    await adminFirestore
+      .doc(`expenseReviews/${id}`)
+      .set({ ...buildExpenseReview({ id }), decision: 'disputed' });
+
+    expect(await generateDrafts(company)).toMatchObject([{ expensesTotalCents: 0 }]);
   });
 });

@@ -1,5 +1,5 @@
 import { adminFirestore, storeDocuments } from '@/dev/emulators/adminDatabase';
-import { getInvoicePdfKey } from '@/domain';
+import { getInvoicePdfKey, getLineId } from '@/domain';
 import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
 import { createTestMediaStore } from '@/test/support/emulator/createTestMediaStore';
 import { createSampleDraft, readInvoice } from '@/test/support/emulator/invoiceFixtures';
@@ -7,13 +7,14 @@ import { extractPdfPages } from '@/test/support/extractPdfPages';
 
 let company: TestCompany;
 let invoiceId: string;
+let missionId: string;
 beforeEach(async () => {
   company = await createTestCompany();
-  ({ invoiceId } = await createSampleDraft(company));
+  ({ invoiceId, missionId } = await createSampleDraft(company));
 });
 
-function issueInvoice() {
-  return company.dispatcher.call('issueInvoice', { invoiceId });
+function issueInvoice(expectedRevision = 0) {
+  return company.dispatcher.call('issueInvoice', { invoiceId, expectedRevision });
 }
 
 function markInvoicePaid() {
@@ -31,6 +32,21 @@ async function downloadPdf(): Promise<Buffer> {
 }
 
 describe('issueInvoice', () => {
+  it('refuses a draft that changed after its sender confirmed it', async () => {
+    const lineId = getLineId({ kind: 'fee', sourceId: missionId });
+    const correction = { invoiceId, lineId, priceCents: 105_000, reason: 'Detour' };
+    await company.dispatcher.call('correctInvoicePrice', correction);
+
+    await expect(issueInvoice()).rejects.toMatchObject({ code: 'revision_conflict' });
+  });
+
+  it('refuses a negative total', async () => {
+    const line = { sourceId: 'fine', description: 'Fine', amountCents: -20_000, isTaxable: false };
+    await company.dispatcher.call('saveManualLine', { invoiceId, ...line });
+
+    await expect(issueInvoice(1)).rejects.toMatchObject({ code: 'invoice_total_negative' });
+  });
+
   it('copies the details that both parties have at that moment', async () => {
     await setDriverTaxId('BE0987654394');
     await storeDocuments('organizations', [{ ...company.logisticsOrg, name: 'Nordvia NV' }]);

@@ -1,13 +1,74 @@
-import type { Invoice, InvoiceParty } from '@/domain';
+import {
+  BILLING_COUNTRY_NAMES,
+  getInvoiceParties,
+  getInvoiceTitle,
+  getLegalName,
+  formatTaxId,
+  type Invoice,
+  type InvoiceParty,
+} from '@/domain';
 import { BRAND_COLORS } from '@/functions/src/common/brand';
 import { drawHeader } from '@/functions/src/pdf/drawHeader';
-import { getColumnBox, PAGE_SIZE, type PdfDocument } from '@/functions/src/pdf/pageLayout';
-import { drawColumns, drawHeading, drawText, type TextRun } from '@/functions/src/pdf/pdfText';
+import { PAGE_SIZE, type PdfDocument } from '@/functions/src/pdf/pageLayout';
+import { drawColumns, type TextRun } from '@/functions/src/pdf/pdfText';
 import { renderPdf } from '@/functions/src/pdf/renderPdf';
-import { drawInvoiceLines } from './drawInvoiceLines';
-import { formatAmount, formatCalendarDate, formatDate } from './invoiceFormats';
+import type { ReportImages } from '@/functions/src/reports/loadReportImages';
+import { formatAmount, formatCalendarDate, formatDate } from '../invoiceFormats';
+import { drawInvoiceLines, drawReceipts } from './drawInvoiceLines';
+import { drawInvoiceTotals } from './drawInvoiceTotals';
 
+const BLOCK_GAP = 20;
 const WATERMARK = { fontSize: 150, angle: -35, opacity: 0.08 };
+
+function getPartyBlock(label: string, party: InvoiceParty): TextRun[] {
+  const { name, address, countryCode, taxId, email } = party;
+  const legalName = getLegalName(party);
+  const details = [
+    legalName === name ? null : name,
+    address,
+    countryCode && BILLING_COUNTRY_NAMES[countryCode],
+    taxId && formatTaxId(taxId),
+    email,
+  ];
+  return [
+    { text: label, style: 'label' },
+    { text: legalName, style: 'heading' },
+    { text: details.filter(Boolean).join('\n'), style: 'body' },
+  ];
+}
+
+/** Returns the label and the value of each fact under the parties. */
+function listFacts(invoice: Invoice): [string, string][] {
+  const { credit, invoiceNumber, issuedAt, timeZone } = invoice;
+  const dateFacts: [string, string][] = credit
+    ? [
+        ['CREDITS INVOICE', credit.invoiceNumber],
+        ['INVOICE DATE', formatDate(credit.issuedAt, timeZone)],
+      ]
+    : [
+        ['PERIOD START', formatCalendarDate(invoice.periodStart)],
+        ['PERIOD END', formatCalendarDate(invoice.periodEnd)],
+      ];
+  return [
+    ['NUMBER', invoiceNumber ?? 'Not issued'],
+    ['ISSUE DATE', issuedAt === null ? 'Not issued' : formatDate(issuedAt, timeZone)],
+    ...dateFacts,
+    ['TOTAL', formatAmount(invoice.totalCents, invoice.currency)],
+  ];
+}
+
+function drawInvoiceSummary(document: PdfDocument, invoice: Invoice): void {
+  const { seller, buyer } = getInvoiceParties(invoice);
+  drawColumns(document, [getPartyBlock('FROM', seller), getPartyBlock('BILL TO', buyer)]);
+  document.y += BLOCK_GAP;
+  drawColumns(
+    document,
+    listFacts(invoice).map(([label, value]) => [
+      { text: label, style: 'label' },
+      { text: value, style: 'strong' },
+    ]),
+  );
+}
 
 function drawDraftWatermarks(document: PdfDocument): void {
   const { width, height } = PAGE_SIZE;
@@ -23,91 +84,22 @@ function drawDraftWatermarks(document: PdfDocument): void {
   }
 }
 
-const PADDING = 8;
-const SUBTOTAL_HEIGHT = 20;
-const TOTAL_HEIGHT = 31;
-
-const SELF_BILLING_NOTE =
-  'Self-billing: issued by the customer on behalf of the supplier. Expenses are reimbursed at the amount of their receipts.';
-
-function drawInvoiceTotals(document: PdfDocument, invoice: Invoice): void {
-  const { currency } = invoice;
-  const { x, width } = getColumnBox(1, 2);
-
-  function drawAmountRow(label: string, amountCents: number, y: number, style: TextRun['style']) {
-    const box = { x: x + PADDING, y, width: width - 2 * PADDING };
-    const amount = formatAmount(amountCents, currency);
-    drawText(document, [{ text: label, style }], box);
-    drawText(document, [{ text: amount, style }], { ...box, align: 'right' });
-  }
-
-  drawHeading(document, 'Summary', 2 * SUBTOTAL_HEIGHT + TOTAL_HEIGHT);
-  const top = document.y;
-  const totalTop = top + 2 * SUBTOTAL_HEIGHT;
-
-  const noteBox = { ...getColumnBox(0, 2), y: top };
-  drawText(document, [{ text: SELF_BILLING_NOTE, style: 'caption' }], noteBox);
-  drawAmountRow('Missions', invoice.feesTotalCents, top, 'body');
-  drawAmountRow('Expenses', invoice.expensesTotalCents, top + SUBTOTAL_HEIGHT, 'body');
-  document.roundedRect(x, totalTop, width, TOTAL_HEIGHT, 4).fill(BRAND_COLORS.accentSurface);
-  drawAmountRow(`Total (${currency})`, invoice.totalCents, totalTop + PADDING, 'heading');
-}
-
-const BLOCK_GAP = 20;
-
-function getPartyBlock(label: string, party: InvoiceParty): TextRun[] {
-  const legalName = party.billingName ?? party.name;
-  const details = [
-    legalName === party.name ? null : party.name,
-    party.address,
-    party.taxId && `Tax ID ${party.taxId}`,
-  ];
-  return [
-    { text: label, style: 'label' },
-    { text: legalName, style: 'heading' },
-    { text: details.filter(Boolean).join('\n'), style: 'body' },
-  ];
-}
-
-function getFactBlock(label: string, value: string): TextRun[] {
-  return [
-    { text: label, style: 'label' },
-    { text: value, style: 'strong' },
-  ];
-}
-
-/** Draws both parties, then the invoice's number, dates and total. */
-function drawInvoiceSummary(document: PdfDocument, invoice: Invoice): void {
-  const { invoiceNumber, issuedAt, timeZone } = invoice;
-  drawColumns(document, [
-    getPartyBlock('FROM', invoice.driver),
-    getPartyBlock('BILL TO', invoice.company),
-  ]);
-  document.y += BLOCK_GAP;
-  drawColumns(document, [
-    getFactBlock('INVOICE NUMBER', invoiceNumber ?? 'Not issued'),
-    getFactBlock('ISSUE DATE', issuedAt === null ? 'Not issued' : formatDate(issuedAt, timeZone)),
-    getFactBlock('PERIOD START', formatCalendarDate(invoice.periodStart)),
-    getFactBlock('PERIOD END', formatCalendarDate(invoice.periodEnd)),
-    getFactBlock('TOTAL', formatAmount(invoice.totalCents, invoice.currency)),
-  ]);
-}
-
-/** Leaves out whether the invoice is paid, because an issued PDF never changes. */
-export function renderInvoicePdf(invoice: Invoice): Promise<Buffer> {
+/** Leaves out whether the invoice is paid or credited, because an issued PDF never changes. */
+export function renderInvoicePdf(
+  invoice: Invoice,
+  receiptImages: ReportImages = new Map(),
+): Promise<Buffer> {
   const isDraft = invoice.status === 'draft';
-  const title = isDraft ? 'Draft invoice' : `Invoice ${invoice.invoiceNumber}`;
+  const companyName = invoice.company.name;
+  const title = getInvoiceTitle(invoice);
+  const subtitle = isDraft ? 'Not valid for payment' : 'Vehicle transfer services';
 
-  return renderPdf({ title, footer: `${title} · ${invoice.company.name}` }, (document) => {
-    drawHeader(
-      document,
-      invoice.company.name,
-      title,
-      isDraft ? 'Not valid for payment' : 'Vehicle transfer services',
-    );
+  return renderPdf({ title, footer: `${title} · ${companyName}` }, (document) => {
+    drawHeader(document, companyName, title, subtitle);
     drawInvoiceSummary(document, invoice);
     drawInvoiceLines(document, invoice);
     drawInvoiceTotals(document, invoice);
+    drawReceipts(document, invoice, receiptImages);
     if (isDraft) drawDraftWatermarks(document);
   });
 }

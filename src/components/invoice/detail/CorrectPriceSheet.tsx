@@ -1,7 +1,8 @@
 import {
-  createParsedTextSchema,
-  getFirstName,
-  parseAmountCents,
+  createAmountTextSchema,
+  getCounterparty,
+  getLineDescription,
+  getLineId,
   priceCentsSchema,
   priceCorrectionSchema,
   toAmountText,
@@ -13,34 +14,36 @@ import {
   FormSheet,
   FormTextField,
   Text,
-  useAppForm,
+  useEditForm,
   useOverlays,
 } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
-
-const formSchema = priceCorrectionSchema.extend({
-  priceCents: createParsedTextSchema(parseAmountCents).pipe(priceCentsSchema),
-});
+import { describeDraft } from '../invoiceHooks';
 
 interface CorrectPriceSheetProps {
   draft: Invoice;
   line: FeeLine;
-  onCorrected: () => void;
+  onSaved: () => void;
   onClose: () => void;
 }
 
-export function CorrectPriceSheet({ draft, line, onCorrected, onClose }: CorrectPriceSheetProps) {
+export function CorrectPriceSheet({ draft, line, onSaved, onClose }: CorrectPriceSheetProps) {
   const { showSuccess } = useOverlays();
   const correctInvoicePrice = useCallable('correctInvoicePrice');
-  const form = useAppForm({
-    schema: formSchema,
+  const form = useEditForm({
+    schema: priceCorrectionSchema.extend({
+      priceCents: createAmountTextSchema(draft.currency).pipe(priceCentsSchema),
+    }),
+    document: draft,
     defaultValues: {
       priceCents: toAmountText(line.amountCents),
       reason: line.correction?.reason ?? '',
     },
-    onSubmit: async (correction) => {
-      await correctInvoicePrice({ invoiceId: draft.id, missionId: line.missionId, ...correction });
-      onCorrected();
+    describeDocument: describeDraft,
+    onSubmit: async (correction, command) => {
+      const lineId = getLineId(line);
+      await correctInvoicePrice({ invoiceId: draft.id, lineId, ...correction, ...command });
+      onSaved();
       showSuccess('Price saved');
     },
   });
@@ -48,7 +51,7 @@ export function CorrectPriceSheet({ draft, line, onCorrected, onClose }: Correct
   return (
     <FormSheet
       title="Correct the price"
-      subtitle={line.routeName}
+      subtitle={getLineDescription(line)}
       form={form}
       submitLabel="Save price"
       onClose={onClose}
@@ -72,7 +75,7 @@ export function CorrectPriceSheet({ draft, line, onCorrected, onClose }: Correct
         name="reason"
         label="Reason"
         placeholder="Waited two hours at pickup"
-        hint={`${getFirstName(draft.driver.name)} sees this on the invoice.`}
+        hint={`${getCounterparty(draft).name} sees this on the invoice.`}
         enterKeyHint="done"
       />
     </FormSheet>

@@ -1,27 +1,25 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import {
-  formatMoney,
-  getLineTitle,
-  type ExpenseLine,
-  type Invoice,
-  type InvoiceLine,
-} from '@/domain';
-import { Thumbnail } from '@/src/components/inspection/photos/Thumbnail';
+import { Pressable, View } from 'react-native';
+import { formatMoney, getLineId, getLineTitle, type Invoice, type InvoiceLine } from '@/domain';
 import { EXPENSE_ICONS } from '@/src/components/mission/ExpenseList';
-import { IconTile, ListRow, Text } from '@/src/components/ui';
+import { IconTile, Text } from '@/src/components/ui';
 import { formatDay, fromCalendarDate } from '@/src/formatting/dates';
-import { useInvoiceRole } from './useInvoiceRole';
 
-function ReceiptImage({ invoice, line }: { invoice: Invoice; line: ExpenseLine }) {
-  const { receiptPhotoId: id, missionId, category } = line;
-  if (useInvoiceRole(invoice) === null) return <IconTile icon={EXPENSE_ICONS[category]} />;
-  // Assuming `uploaded` avoids one read per row. A missing file shows a placeholder.
-  return (
-    <View aria-hidden>
-      <Thumbnail className="h-10 w-10" photo={{ id, missionId, uploadState: 'uploaded' }} />
-    </View>
-  );
+/** A client knows a transfer by its own order number. */
+function describeLine(line: InvoiceLine, { kind, vatRatePercent }: Invoice): string | null {
+  if (line.kind === 'manual') return !line.isTaxable && vatRatePercent > 0 ? 'No VAT' : null;
+
+  const reference = kind === 'client' ? (line.clientReference ?? line.missionReference) : null;
+  const day = formatDay(fromCalendarDate(line.date));
+  const detail = getLineTitle(line) === line.routeName ? line.plate : line.routeName;
+  return [reference, day, detail].filter(Boolean).join(' · ');
+}
+
+function getLineMark(line: InvoiceLine, { creditedLineIds }: Invoice): string | null {
+  if (creditedLineIds.includes(getLineId(line))) return 'Credited';
+  if (line.kind === 'manual') return null;
+  if (line.kind === 'expense' && line.isReceiptMissing) return 'No receipt';
+  return line.correction && 'Corrected';
 }
 
 interface LineRowProps {
@@ -29,30 +27,43 @@ interface LineRowProps {
   line: InvoiceLine;
   /** Hints at what a press does. */
   actionIcon?: ReactNode;
+  /** Makes the row a checkbox. */
+  isChecked?: boolean;
   onPress: () => void;
 }
 
-export function LineRow({ invoice, line, actionIcon, onPress }: LineRowProps) {
-  const isFee = line.kind === 'fee';
+export function LineRow({ invoice, line, actionIcon, isChecked, onPress }: LineRowProps) {
+  const description = describeLine(line, invoice);
+  const mark = getLineMark(line, invoice);
   return (
-    <ListRow
-      title={getLineTitle(line)}
-      subtitle={`${formatDay(fromCalendarDate(line.date))} · ${isFee ? line.plate : line.routeName}`}
-      leading={!isFee && <ReceiptImage invoice={invoice} line={line} />}
-      onPress={onPress}
-      trailing={
-        <View className="flex-row items-center gap-1.5">
-          <View className="items-end">
-            <Text variant="bodyStrong">{formatMoney(line.amountCents, invoice.currency)}</Text>
-            {isFee && line.correction && (
-              <Text variant="captionStrong" color="warning">
-                Corrected
-              </Text>
-            )}
-          </View>
-          {actionIcon}
-        </View>
-      }
-    />
+    <Pressable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
+      onPress={() => onPress()}
+      className="min-h-14 flex-row items-center gap-3 border-b border-divider py-1.5 active:opacity-70"
+    >
+      {line.kind === 'expense' && (
+        <IconTile icon={EXPENSE_ICONS[line.category]} color="textSecondary" />
+      )}
+      <View className="flex-1">
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {getLineTitle(line)}
+        </Text>
+        {description && (
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            {description}
+          </Text>
+        )}
+      </View>
+      <View className="items-end">
+        <Text variant="bodyStrong">{formatMoney(line.amountCents, invoice.currency)}</Text>
+        {mark && (
+          <Text variant="captionStrong" color="warning">
+            {mark}
+          </Text>
+        )}
+      </View>
+      {actionIcon}
+    </Pressable>
   );
 }

@@ -1,5 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatMoney, getLineTitle, type Invoice, type InvoiceLine } from '@/domain';
+import {
+  formatMoney,
+  getLineTitle,
+  isMissionLine,
+  type AppRole,
+  type Invoice,
+  type InvoiceLine,
+  type MissionLine,
+} from '@/domain';
 import { usePhotoViewer } from '@/src/components/inspection/photos/usePhotoViewer';
 import {
   BottomSheet,
@@ -13,8 +21,8 @@ import {
 import { formatDate, fromCalendarDate } from '@/src/formatting/dates';
 import { useDocument } from '@/src/hooks/data/documentHooks';
 import { queryReceiptPhoto } from '@/src/store/queries/invoiceQueries';
+import { useInvoiceRole } from '../invoiceHooks';
 import { DraftLineActions } from './DraftLineActions';
-import { useInvoiceRole } from './useInvoiceRole';
 
 function ReceiptLink({ photoId, onLeave }: { photoId: string; onLeave: () => void }) {
   const openPhotos = usePhotoViewer();
@@ -38,14 +46,20 @@ function ReceiptLink({ photoId, onLeave }: { photoId: string; onLeave: () => voi
   );
 }
 
-/** Links to the mission and receipt of `line`. `onLeave` runs first, to close the surrounding sheet. */
-function LineLinks({ line, onLeave }: { line: InvoiceLine; onLeave: () => void }) {
+interface LineLinksProps {
+  line: MissionLine;
+  role: AppRole;
+  /** Runs before a link is followed, to close the surrounding sheet. */
+  onLeave: () => void;
+}
+
+function LineLinks({ line, role, onLeave }: LineLinksProps) {
   const navigation = useNavigation();
   return (
     <ListCard>
       {line.kind === 'expense' && <ReceiptLink photoId={line.receiptPhotoId} onLeave={onLeave} />}
       <ListRow
-        title="Open mission"
+        title={role === 'client' ? 'Open transfer' : 'Open mission'}
         leading={<IconTile icon="car-outline" />}
         onPress={() => {
           onLeave();
@@ -53,6 +67,39 @@ function LineLinks({ line, onLeave }: { line: InvoiceLine; onLeave: () => void }
         }}
       />
     </ListCard>
+  );
+}
+
+function MissionLineDetails({ line, currency }: { line: MissionLine; currency: string }) {
+  return (
+    <>
+      <Card>
+        <DetailRow label="Amount" value={formatMoney(line.amountCents, currency)} />
+        <DetailRow
+          label={line.kind === 'fee' ? 'Date' : 'Spent on'}
+          value={formatDate(fromCalendarDate(line.date))}
+        />
+        <DetailRow label="Reference" value={line.missionReference} />
+        <DetailRow label="Order number" value={line.clientReference} />
+        <DetailRow label="Plate" value={line.plate} />
+      </Card>
+      {line.correction && (
+        <Notice
+          color="warning"
+          icon="pricetag"
+          title={`Corrected from ${formatMoney(line.correction.originalAmountCents, currency)}`}
+          message={line.correction.reason}
+        />
+      )}
+      {line.kind === 'expense' && line.isReceiptMissing && (
+        <Notice
+          color="warning"
+          icon="receipt"
+          title="No receipt"
+          message="Its photo hadn’t arrived, and a dispatcher allowed the expense without it."
+        />
+      )}
+    </>
   );
 }
 
@@ -65,33 +112,21 @@ interface LineSheetProps {
 export function LineSheet({ invoice, line, onClose }: LineSheetProps) {
   const role = useInvoiceRole(invoice);
   const { currency } = invoice;
-  const isFee = line.kind === 'fee';
+  const title = getLineTitle(line);
+  const routeName = isMissionLine(line) && line.routeName !== title ? line.routeName : undefined;
 
   return (
-    <BottomSheet
-      title={getLineTitle(line)}
-      subtitle={isFee ? 'Mission fee' : line.routeName}
-      onClose={onClose}
-    >
-      <Card>
-        <DetailRow label="Amount" value={formatMoney(line.amountCents, currency)} />
-        <DetailRow
-          label={isFee ? 'Completed on' : 'Spent on'}
-          value={formatDate(fromCalendarDate(line.date))}
-        />
-        <DetailRow label="Mission" value={line.missionReference} />
-        <DetailRow label="Plate" value={line.plate} />
-      </Card>
-      {isFee && line.correction && (
-        <Notice
-          color="warning"
-          icon="pricetag"
-          title={`Corrected from ${formatMoney(line.correction.originalAmountCents, currency)}`}
-          message={line.correction.reason}
-        />
+    <BottomSheet title={title} subtitle={routeName} onClose={onClose}>
+      {isMissionLine(line) ? (
+        <MissionLineDetails line={line} currency={currency} />
+      ) : (
+        <Card>
+          <DetailRow label="Amount" value={formatMoney(line.amountCents, currency)} />
+          <DetailRow label="For" value={line.description} />
+        </Card>
       )}
-      {role && <LineLinks line={line} onLeave={onClose} />}
-      {role === 'dispatcher' && invoice.status === 'draft' && (
+      {role && isMissionLine(line) && <LineLinks line={line} role={role} onLeave={onClose} />}
+      {invoice.status === 'draft' && (
         <DraftLineActions draft={invoice} line={line} onEdited={onClose} />
       )}
     </BottomSheet>

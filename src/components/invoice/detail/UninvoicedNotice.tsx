@@ -15,26 +15,43 @@ import {
   OfflineHint,
   useAction,
   useOverlays,
+  useRevisionGuard,
 } from '@/src/components/ui';
 import { formatDate, fromCalendarDate } from '@/src/formatting/dates';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useIsOffline } from '@/src/hooks/useStore';
 import { invoiceApi } from '@/src/store/api/invoiceApi';
+import { describeDraft } from '../invoiceHooks';
 import { LineList } from './LineList';
 import { LineRow } from './LineRow';
 
 interface UninvoicedSheetProps {
   draft: Invoice;
   lines: readonly InvoiceLine[];
+  /** The expenses without a receipt, which a dispatcher must allow one by one. */
+  heldLineIds: readonly string[];
   onClose: () => void;
 }
 
-function UninvoicedSheet({ draft, lines, onClose }: UninvoicedSheetProps) {
-  const { showSuccess } = useOverlays();
+function UninvoicedSheet({ draft, lines, heldLineIds, onClose }: UninvoicedSheetProps) {
+  const { confirm, showSuccess } = useOverlays();
   const isOffline = useIsOffline();
+  const { sendCommand } = useRevisionGuard(draft, describeDraft, { shouldFollowChanges: true });
   const addInvoiceLines = useCallable('addInvoiceLines');
+  const isHeld = (line: InvoiceLine) => heldLineIds.includes(getLineId(line));
+  const readyLines = lines.filter((line) => !isHeld(line));
+
   const addition = useAction(async (addedLines: readonly InvoiceLine[]) => {
-    await addInvoiceLines({ invoiceId: draft.id, lineIds: addedLines.map(getLineId) });
+    const isAllowed =
+      !addedLines.some(isHeld) ||
+      (await confirm({
+        title: 'Pay this without a receipt?',
+        message: 'Its photo never arrived. The invoice will say so.',
+        confirmLabel: 'Allow',
+      }));
+    if (!isAllowed) return;
+    const lineIds = addedLines.map(getLineId);
+    await sendCommand((command) => addInvoiceLines({ invoiceId: draft.id, lineIds, ...command }));
     if (addedLines.length === lines.length) onClose();
     showSuccess(`${formatCount(addedLines.length, 'line')} added`);
   });
@@ -48,16 +65,21 @@ function UninvoicedSheet({ draft, lines, onClose }: UninvoicedSheetProps) {
       footer={
         <>
           {isOffline && <OfflineHint />}
-          <Button
-            label="Add all to this draft"
-            isDisabled={isOffline}
-            isLoading={addition.isRunning}
-            onPress={() => addition.run(lines)}
-          />
+          {readyLines.length > 0 && (
+            <Button
+              label={
+                lines.some(isHeld) ? 'Add all but those without a receipt' : 'Add all to this draft'
+              }
+              isDisabled={isOffline}
+              isLoading={addition.isRunning}
+              onPress={() => addition.run(readyLines)}
+            />
+          )}
         </>
       }
     >
       <LineList
+        invoice={draft}
         lines={lines}
         renderLine={(line) => (
           <LineRow
@@ -72,22 +94,14 @@ function UninvoicedSheet({ draft, lines, onClose }: UninvoicedSheetProps) {
   );
 }
 
-/** Points out the driver's work that is on no invoice, up to the end of the draft's period. */
+/** Points out the counterparty's items that are on no invoice, up to the end of the draft's period. */
 export function UninvoicedNotice({ draft }: { draft: Invoice }) {
   const isOffline = useIsOffline();
   const [isReviewing, setIsReviewing] = useState(false);
-  const {
-    data = [],
-    isError,
-    refetch,
-  } = invoiceApi.useListUninvoicedLinesQuery(
-    { invoiceId: draft.id, lineCount: draft.lines.length },
+  const { data, isError, refetch } = invoiceApi.useListUninvoicedLinesQuery(
+    { invoiceId: draft.id, revision: draft.revision },
     { skip: isOffline, refetchOnMountOrArgChange: true },
   );
-  // The live draft gains a line before this result loses it.
-  const draftLineIds = new Set(draft.lines.map(getLineId));
-  const lines = data.filter((line) => !draftLineIds.has(getLineId(line)));
-  const [oldestLine] = lines;
 
   if (isError) {
     return (
@@ -96,15 +110,25 @@ export function UninvoicedNotice({ draft }: { draft: Invoice }) {
       </Notice>
     );
   }
+  if (!data) return null;
+
+  // The live draft gains a line before this result loses it.
+  const draftLineIds = new Set(draft.lines.map(getLineId));
+  const lines = data.lines.filter((line) => !draftLineIds.has(getLineId(line)));
+  const [oldestLine] = lines;
   if (!oldestLine) return null;
 
   const total = formatMoney(sumLineCents(lines), draft.currency);
+  const oldestDate = formatDate(fromCalendarDate(oldestLine.date));
+  const heldCount = data.heldLineIds.length;
+  const heldText =
+    heldCount > 0 ? ` ${formatCount(heldCount, 'expense has', 'expenses have')} no receipt.` : '';
   return (
     <Notice
       color="warning"
       icon="time"
-      title={`${formatCount(lines.length, 'item')} not invoiced yet`}
-      message={`${total}, going back to ${formatDate(fromCalendarDate(oldestLine.date))}.`}
+      title={`${data.isTruncated ? 'More than ' : ''}${formatCount(lines.length, 'item')} not invoiced yet`}
+      message={`${total}, going back to ${oldestDate}.${heldText}`}
     >
       <Button
         label="Review"
@@ -113,7 +137,12 @@ export function UninvoicedNotice({ draft }: { draft: Invoice }) {
         onPress={() => setIsReviewing(true)}
       />
       {isReviewing && (
-        <UninvoicedSheet draft={draft} lines={lines} onClose={() => setIsReviewing(false)} />
+        <UninvoicedSheet
+          draft={draft}
+          lines={lines}
+          heldLineIds={data.heldLineIds}
+          onClose={() => setIsReviewing(false)}
+        />
       )}
     </Notice>
   );

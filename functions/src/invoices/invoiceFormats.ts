@@ -1,5 +1,11 @@
 import { formatMoney } from '@/domain';
-import { DOCUMENT_LOCALE } from '@/functions/src/common/formatDateTime';
+import { DOCUMENT_LOCALE } from '../common/formatDateTime';
+
+/** Creating a format is slow, and an invoice prints a date on each line. */
+const calendarDateFormat = new Intl.DateTimeFormat(DOCUMENT_LOCALE, {
+  dateStyle: 'medium',
+  timeZone: 'UTC',
+});
 
 /** `12 Jan 2027` */
 export function formatDate(timestamp: number, timeZone: string): string {
@@ -8,7 +14,7 @@ export function formatDate(timestamp: number, timeZone: string): string {
 
 /** A `YYYY-MM-DD` string parses as midnight in UTC. */
 export function formatCalendarDate(calendarDate: string): string {
-  return formatDate(Date.parse(calendarDate), 'UTC');
+  return calendarDateFormat.format(Date.parse(calendarDate));
 }
 
 export function formatAmount(amountCents: number, currency: string): string {
