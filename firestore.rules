@@ -218,12 +218,26 @@ service cloud.firestore {
       allow read: if isDispatcherOf(resource.data);
     }
 
+    function isIssued(invoice) {
+      return invoice.status in ['issued', 'paid', 'credited'];
+    }
+
     match /invoices/{invoiceId} {
       allow read: if isDispatcherOf(resource.data);
       // Needs no membership: a driver keeps their invoices after leaving.
-      allow read: if isCaller(resource.data.driverId) && resource.data.status in ['issued', 'paid'];
+      allow read: if isCaller(resource.data.driverId) && isIssued(resource.data);
       // A listener learns that its draft was deleted.
       allow get: if isSignedIn() && isMissing();
+    }
+
+    match /clientInvoices/{invoiceId} {
+      allow read: if isDispatcherOf(resource.data);
+      allow read: if isAdmin(resource.data.clientOrgId) && isIssued(resource.data);
+      allow get: if isSignedIn() && isMissing();
+    }
+
+    match /billingSettings/{settingsId} {
+      allow read: if isDispatcherOf(resource.data);
     }
 
     // The token opens the public page, which only the client and dispatchers may share.

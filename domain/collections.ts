@@ -5,7 +5,8 @@ import { expenseReviewSchema } from './expenses/expenseReview';
 import { inspectionSchema } from './inspections/inspection';
 import { photoSchema } from './inspections/photo';
 import { signatureSchema } from './inspections/signature';
-import { invoiceSchema } from './invoices/invoice';
+import { billingSettingsSchema } from './invoices/billingSettings';
+import { clientInvoiceSchema, driverInvoiceSchema } from './invoices/invoice';
 import { emailLogSchema } from './missions/emailLog';
 import { missionSchema } from './missions/mission';
 import { declineReasonSchema, missionEventSchema } from './missions/missionEvent';
@@ -23,7 +24,9 @@ import { missionProgressSchema, trackPointSchema } from './tracking/trackPoint';
 import { fleetSchema, vehicleSchema } from './vehicles/vehicle';
 
 const collectionSchemas = {
+  billingSettings: billingSettingsSchema,
   clientCharges: clientChargeSchema,
+  clientInvoices: clientInvoiceSchema,
   declineReasons: declineReasonSchema,
   driverProfiles: driverProfileSchema,
   emailLogs: emailLogSchema,
@@ -32,7 +35,7 @@ const collectionSchemas = {
   expenses: expenseSchema,
   fleets: fleetSchema,
   inspections: inspectionSchema,
-  invoices: invoiceSchema,
+  invoices: driverInvoiceSchema,
   ledgerBackfills: ledgerBackfillSchema,
   ledgerRecords: ledgerRecordSchema,
   memberships: membershipSchema,

@@ -1,7 +1,12 @@
 import { useMemo } from 'react';
 import { getAppRoles, type Membership } from '@/domain';
 import { useDocuments } from '@/src/hooks/data/documentHooks';
-import { SessionContext, type ActiveRole, type Session } from '@/src/hooks/useSession';
+import {
+  SessionContext,
+  useActiveRole,
+  type ActiveRole,
+  type Session,
+} from '@/src/hooks/useSession';
 import { DispatchScreen } from '@/src/screens/admin/DispatchScreen';
 import { ManageScreen } from '@/src/screens/admin/ManageScreen';
 import { PlanScreen } from '@/src/screens/admin/PlanScreen';
@@ -30,7 +35,9 @@ import { RoleTabs } from './tabs/RoleTabs';
 import { PendingLinkHandler } from './transferLinks';
 
 function ClientTabs() {
-  return <RoleTabs screens={{ Transfers: TransfersScreen, Fleet: FleetScreen }} />;
+  const isAdmin = useActiveRole().membership.role === 'admin';
+  const adminScreens = isAdmin && { Invoices: InvoicesScreen };
+  return <RoleTabs screens={{ Transfers: TransfersScreen, Fleet: FleetScreen, ...adminScreens }} />;
 }
 
 function DriverTabs() {

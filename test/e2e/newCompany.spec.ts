@@ -83,5 +83,5 @@ test('a new company goes from sign-up to a paid invoice through the UI alone', a
   });
 
   await openTab(driverPage, 'Invoices');
-  await expect(findButton(driverPage, /Paid INV-0001 .* €170\.00$/)).toBeVisible();
+  await expect(findButton(driverPage, /INV-0001 .* €170\.00 Paid$/)).toBeVisible();
 });

@@ -19,7 +19,9 @@ const EDITABLE_RECORD: Access = { ...CREATE_ONLY_RECORD, update: ['driver'], del
 
 /** Access to the documents of `buildSampleDocuments`. The type requires every collection. */
 export const ACCESS_TABLE: Record<CollectionName, Access> = {
+  billingSettings: { read: ['dispatcher'] },
   clientCharges: { read: CLIENT_DATA_READERS },
+  clientInvoices: { read: ['dispatcher', 'clientAdmin'] },
   declineReasons: { read: ['dispatcher'] },
   driverProfiles: { read: ['dispatcher', 'driver'] },
   emailLogs: { read: ['dispatcher'] },

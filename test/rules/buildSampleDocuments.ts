@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { CollectionName, EmailLog, Mission, MissionEvent, SavedPlace } from '@/domain';
 import { buildMembership, buildMissionPrice, buildStop, buildUser } from '../support/builders';
 import type { TestCompany } from '../support/emulator/createTestCompany';
-import { buildInvoice } from '../support/invoiceBuilders';
+import { buildBillingSettings, buildClientInvoice, buildInvoice } from '../support/invoiceBuilders';
 import { buildTrackingLink } from '../support/organizationBuilders';
 import { buildDriverProfile } from '../support/planBuilders';
 import { buildPricingSamples } from './buildPricingSamples';
@@ -70,10 +70,18 @@ export function buildSampleDocuments(
     role: 'client',
   });
   const invoice = buildInvoice({ id: randomUUID(), logisticsOrgId, driverId, status: 'issued' });
+  const clientInvoice = buildClientInvoice({
+    id: randomUUID(),
+    logisticsOrgId,
+    clientOrgId: mission.clientOrgId,
+    status: 'issued',
+  });
   const price = buildMissionPrice({ id: missionId, logisticsOrgId, driverId });
 
   return {
     ...buildPricingSamples(mission, driverId),
+    billingSettings: [buildBillingSettings({ logisticsOrgId }), { vatRatePercent: 0 }],
+    clientInvoices: [clientInvoice, { status: 'paid' }],
     declineReasons: [declineReason, { text: 'Too far' }],
     driverProfiles: [buildDriverProfile({ logisticsOrgId, driverId }), { weekdaysOff: [0] }],
     emailLogs: [emailLog, { attemptCount: 2 }],

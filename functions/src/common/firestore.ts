@@ -1,5 +1,10 @@
 import { initializeApp } from 'firebase-admin/app';
-import { getFirestore, type Query, type Transaction } from 'firebase-admin/firestore';
+import {
+  getFirestore,
+  type DocumentSnapshot,
+  type Query,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { ZodError } from 'zod';
 import { AppError, parseDocument, type CollectionName, type DocumentOf } from '@/domain';
@@ -35,16 +40,13 @@ export async function requireDocument<Name extends CollectionName>(
 }
 
 /** Logs each document that fails its schema, and returns its id instead of failing the list. */
-export async function listReadableDocuments<Document>(
-  query: Query<Document>,
-  transaction?: Transaction,
-): Promise<{ documents: Document[]; unreadableIds: string[] }> {
-  const { docs: snapshots } = await (transaction ? transaction.get(query) : query.get());
-  const documents: Document[] = [];
+function parseSnapshots<Document>(snapshots: readonly DocumentSnapshot<Document>[]) {
+  const documents = new Map<string, Document>();
   const unreadableIds: string[] = [];
   for (const snapshot of snapshots) {
     try {
-      documents.push(snapshot.data());
+      const document = snapshot.data();
+      if (document) documents.set(snapshot.id, document);
     } catch (error) {
       if (!(error instanceof ZodError)) throw error;
       const fields = error.issues.map((issue) => issue.path.join('.'));
@@ -53,6 +55,27 @@ export async function listReadableDocuments<Document>(
     }
   }
   return { documents, unreadableIds };
+}
+
+export async function listReadableDocuments<Document>(
+  query: Query<Document>,
+  transaction?: Transaction,
+): Promise<{ documents: Document[]; unreadableIds: string[] }> {
+  const { docs: snapshots } = await (transaction ? transaction.get(query) : query.get());
+  const { documents, unreadableIds } = parseSnapshots(snapshots);
+  return { documents: [...documents.values()], unreadableIds };
+}
+
+/** Reads `ids` in one request. A missing document is in neither part of the result. */
+export async function readDocumentsById<Name extends CollectionName>(
+  name: Name,
+  ids: readonly string[],
+  transaction?: Transaction,
+) {
+  const references = [...new Set(ids)].map((id) => getCollection(name).doc(id));
+  const reader = transaction ?? firestore;
+  const snapshots = references.length > 0 ? await reader.getAll(...references) : [];
+  return parseSnapshots(snapshots as DocumentSnapshot<DocumentOf<Name>>[]);
 }
 
 export async function listDocuments<Document>(

@@ -43,8 +43,13 @@ async function listRecipients(notification: Notification): Promise<Recipient[]> 
   switch (audience.type) {
     case 'client_members':
       return listMemberRecipients(await listActiveMembers(audience.clientOrgId), 'client');
-    case 'client_admins':
-      return listMemberRecipients(await listActiveMembers(audience.clientOrgId, 'admin'), 'client');
+    case 'client_admins': {
+      const admins = await listActiveMembers(audience.clientOrgId, 'admin');
+      // Turning transfer emails off does not stop an invoice.
+      if (notification.invoiceId)
+        return admins.map(({ email }) => ({ toEmail: email, role: null }));
+      return listMemberRecipients(admins, 'client');
+    }
     case 'dispatchers':
       return listMemberRecipients(await listActiveMembers(logisticsOrgId, 'admin'), 'dispatcher');
     case 'driver': {

@@ -1,4 +1,5 @@
 import { requireDocument } from '../common/firestore';
+import { loadInvoiceAttachments } from '../invoices/invoicePdfStore';
 import { ensureConditionReport } from '../reports/conditionReportStore';
 import type { AttachmentKind, StoredEmail } from './notification';
 
@@ -18,8 +19,14 @@ async function loadConditionReport({
   return [{ filename, content }];
 }
 
+function loadInvoice({ invoiceId }: StoredEmail): Promise<Attachment[]> {
+  if (!invoiceId) throw new Error('An invoice attachment requires an invoiceId.');
+  return loadInvoiceAttachments(invoiceId);
+}
+
 const LOADERS: Record<AttachmentKind, (email: StoredEmail) => Promise<Attachment[]>> = {
   condition_report: loadConditionReport,
+  invoice: loadInvoice,
 };
 
 export async function loadAttachments(email: StoredEmail): Promise<Attachment[]> {

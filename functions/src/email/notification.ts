@@ -26,7 +26,7 @@ const audienceSchema = z.discriminatedUnion('type', [
 ]);
 export type Audience = z.infer<typeof audienceSchema>;
 
-const attachmentKindSchema = z.enum(['condition_report']);
+const attachmentKindSchema = z.enum(['invoice', 'condition_report']);
 export type AttachmentKind = z.infer<typeof attachmentKindSchema>;
 
 /** What a notification and each of its email logs both store. */

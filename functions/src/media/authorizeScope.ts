@@ -1,6 +1,7 @@
 import { AppError, getConditionReportKey, getMediaScope, parsePhotoKey } from '@/domain';
-import { requireDispatcher, requireMissionParticipant } from '../common/authorization';
+import { requireMissionParticipant } from '../common/authorization';
 import { findDocument, requireDocument } from '../common/firestore';
+import { requireReadableInvoice } from '../invoices/invoiceStore';
 import type { MediaGrant } from './mediaToken';
 
 const SCOPE_PATTERN = /^(missions|invoices)\/([\w-]{1,200})$/;
@@ -11,9 +12,7 @@ export async function authorizeScope(scope: string, userId: string): Promise<Med
   if (!id) throw new AppError('not_found', `Scope ${scope} is not a mission or an invoice.`);
 
   if (collection === 'invoices') {
-    const invoice = await requireDocument('invoices', id);
-    const isIssuedToUser = invoice.driverId === userId && invoice.status !== 'draft';
-    if (!isIssuedToUser) await requireDispatcher(invoice.logisticsOrgId, userId);
+    await requireReadableInvoice(id, userId);
     return { scope, photoOwnerId: null, isClient: false };
   }
 

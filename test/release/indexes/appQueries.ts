@@ -27,8 +27,12 @@ const MISSION_SELECTIONS = [
 const VEHICLE_FILTERS = [null, ID].flatMap((fleetId) =>
   ['', 'gt4'].map((searchText) => ({ fleetId, searchText })),
 );
-const INVOICE_FILTERS = ([null, 'paid'] as const).flatMap((status) =>
-  [null, ID].map((driverId) => ({ status, driverId })),
+const INVOICE_KINDS = ['driver', 'client'] as const;
+const INVOICE_DATE = '2027-01-12';
+const INVOICE_FILTERS = INVOICE_KINDS.flatMap((kind) =>
+  ([null, 'paid', 'overdue'] as const).flatMap((status) =>
+    [null, ID].map((counterpartyId) => ({ kind, status, counterpartyId })),
+  ),
 );
 
 /** The result of each function in `src/store/queries`, for every combination of its filters. */
@@ -54,10 +58,15 @@ export const APP_QUERIES: Record<string, DocumentQuery[]> = {
   queryOpenVehicleMissions: [fleet.queryOpenVehicleMissions(OWNER, ID)],
   queryVehicleMissions: [fleet.queryVehicleMissions(OWNER, ID)],
 
-  queryInvoice: [invoice.queryInvoice(ID)],
-  queryInvoices: INVOICE_FILTERS.map((filter) => invoice.queryInvoices(ID, filter)),
-  queryInvoiceCount: INVOICE_FILTERS.map((filter) => invoice.queryInvoiceCount(ID, filter)),
-  queryOwnInvoices: [invoice.queryOwnInvoices(ID)],
+  queryInvoice: INVOICE_KINDS.map((kind) => invoice.queryInvoice(kind, ID)),
+  queryInvoices: INVOICE_FILTERS.map((filter) => invoice.queryInvoices(ID, filter, INVOICE_DATE)),
+  queryInvoiceCount: INVOICE_FILTERS.map((filter) =>
+    invoice.queryInvoiceCount(ID, filter, INVOICE_DATE),
+  ),
+  queryOwnInvoices: INVOICE_KINDS.map((kind) => invoice.queryOwnInvoices(kind, ID)),
+  queryUnpaidClientInvoices: [null, ID].map((id) => invoice.queryUnpaidClientInvoices(ID, id)),
+  queryOverdueInvoices: [invoice.queryOverdueInvoices(ID, INVOICE_DATE)],
+  queryBillingSettings: [invoice.queryBillingSettings(ID, ID)],
   queryBillableDrivers: [invoice.queryBillableDrivers(ID)],
   queryReceiptPhoto: [invoice.queryReceiptPhoto(ID)],
 
