@@ -6,7 +6,12 @@ import { seedFleets } from './seedFleets';
 import { seedHistory } from './seedHistory';
 import { seedInvoices } from './seedInvoices';
 import { seedMissions } from './seedMissions';
-import { seedOrganizations, seedPendingInvite, seedRateCards } from './seedOrganizations';
+import {
+  seedDriverProfiles,
+  seedOrganizations,
+  seedPendingInvite,
+  seedRateCards,
+} from './seedOrganizations';
 
 /** Fills freshly started emulators with six months of history, then a week through the real functions. */
 export async function seedEmulators(): Promise<void> {
@@ -15,6 +20,7 @@ export async function seedEmulators(): Promise<void> {
   await seedHistory(buildPastMissions(now));
   await seedOrganizations();
   await seedRateCards();
+  await seedDriverProfiles();
   await seedFleets();
   await seedMissions(buildSampleMissions(now));
   await seedInvoices(now);

@@ -5,8 +5,22 @@ import { getTimeOnDay } from './sampleTimes';
 import { STOPS } from './stops';
 import { VEHICLES } from './vehicles';
 
+/** Unassigned, so that Suggest a plan has work. Two of them chain as a return trip. */
+const TOMORROW_REQUESTS = [
+  { vehicle: VEHICLES.megane, pickup: STOPS.lille, drop: STOPS.reims, time: '08:00' },
+  { vehicle: VEHICLES.tucson, pickup: STOPS.reims, drop: STOPS.lille, time: '12:30' },
+  { vehicle: VEHICLES.yaris, pickup: STOPS.amiens, drop: STOPS.brussels, time: '09:00' },
+  { vehicle: VEHICLES.ceed, pickup: STOPS.antwerp, drop: STOPS.bruges, time: '14:00' },
+];
+
 export function buildUpcomingMissions(now: Dayjs): SampleMission[] {
   return [
+    ...TOMORROW_REQUESTS.map(({ time, ...request }): SampleMission => ({
+      ...request,
+      status: 'requested',
+      requestedAt: getTimeOnDay(now, -1, '17:40'),
+      earliestPickup: getTimeOnDay(now, 1, time),
+    })),
     {
       status: 'assigned',
       vehicle: VEHICLES.corolla,

@@ -66,7 +66,7 @@ interface ExpenseListProps {
   /** One mission's. Must not be empty: the caller shows its own empty state. */
   expenses: readonly Expense[];
   /** The mission's photos, which include the receipts. */
-  photos?: readonly Photo[];
+  photos: readonly Photo[];
   /** Returns a warning that takes the place of the row's status. */
   getNote?: (expense: Expense) => string | undefined;
   onPressExpense?: (expense: Expense) => void;
@@ -82,7 +82,7 @@ export function ExpenseList({ expenses, photos, getNote, onPressExpense }: Expen
       const note = getNote?.(expense);
       const status = isDecided(review)
         ? describeDecision(expense, review)
-        : photos && describeReceipt(findById(photos, expense.receiptPhotoId));
+        : describeReceipt(findById(photos, expense.receiptPhotoId));
       return {
         expense,
         status: note ? ({ text: note, color: 'warning' } as const) : status,
