@@ -1,7 +1,6 @@
 import { DAY_MS, HOUR_MS } from '../common';
 import { getStatusTime, type Mission } from '../missions/mission';
 import { hasStatus } from '../missions/missionStatus';
-import { getOpenProblems } from '../missions/problem';
 import type { Membership } from '../organizations/membership';
 import type { Coordinates } from '../places/coordinates';
 import {
@@ -11,6 +10,7 @@ import {
   type DriverDetails,
   type DriverProfile,
 } from './driverProfile';
+import { isVehicleImmobile } from './estimateArrival';
 import { estimateRoadKm } from './roadEstimate';
 import {
   chooseOrder,
@@ -87,11 +87,6 @@ function toActualTrip(mission: Mission, now: number): ScheduledTrip {
     ? Math.max(estimatedEndAt, now + HANDOVER_MS)
     : (getStatusTime(mission, 'delivered') ?? mission.endedAt ?? Math.min(estimatedEndAt, now));
   return { mission, emptyKm: 0, departAt: startAt, startAt, endAt };
-}
-
-function isStuck(mission: Mission): boolean {
-  const problems = hasStatus(mission, ['picked_up', 'in_transit']) ? getOpenProblems(mission) : [];
-  return problems.some(({ problemType }) => ['breakdown', 'accident'].includes(problemType));
 }
 
 /** A driver goes home overnight, unless it is too far. */
@@ -173,7 +168,9 @@ export function buildDriverDays(state: DispatchState, day: PlanDay): DriverDay[]
       (mission) => mission.driverId === driverId && mission.status !== 'cancelled',
     );
     const isStuckOnDay =
-      day.endAt > now && day.startAt < now + STUCK_HORIZON_MS && ownMissions.some(isStuck);
+      day.endAt > now &&
+      day.startAt < now + STUCK_HORIZON_MS &&
+      ownMissions.some(isVehicleImmobile);
     return {
       driver,
       driverId,

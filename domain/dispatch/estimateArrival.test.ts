@@ -1,5 +1,5 @@
 import { buildMission, buildMissionProgress } from '../../test/support/builders';
-import { buildCustodyReport } from '../../test/support/missionBuilders';
+import { buildCustodyReport, buildProblemSummary } from '../../test/support/missionBuilders';
 import { buildStatusHistory } from '../../test/support/missionDetailBuilders';
 import { HOUR_MS, MINUTE_MS } from '../common';
 import type { Mission } from '../missions/mission';
@@ -98,6 +98,12 @@ test('there is no estimate after delivery', () => {
 
 test('there is no estimate while a custody report is open', () => {
   const mission = buildTrip({ custodyReports: [buildCustodyReport()] });
+
+  expect(estimateArrival(mission, buildTracks(GHENT, 75, START), START)).toBeNull();
+});
+
+test('there is no estimate during a breakdown', () => {
+  const mission = buildTrip({ problems: [buildProblemSummary({ problemType: 'breakdown' })] });
 
   expect(estimateArrival(mission, buildTracks(GHENT, 75, START), START)).toBeNull();
 });

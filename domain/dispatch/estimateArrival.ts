@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '../common';
 import { isStatusContradicted } from '../missions/custody';
 import { getStatusTime, type Mission } from '../missions/mission';
+import { hasStatus } from '../missions/missionStatus';
+import { getOpenProblems } from '../missions/problem';
 import type { MissionProgress } from '../tracking/trackPoint';
 import { getStaleTime, getTripProgress } from './getTripProgress';
 import { estimateDrivingMs } from './roadEstimate';
@@ -20,6 +22,12 @@ export interface ArrivalEstimate {
   isStale: boolean;
 }
 
+/** True from a breakdown or an accident after pickup, until a dispatcher marks it as handled. */
+export function isVehicleImmobile(mission: Mission): boolean {
+  const problems = hasStatus(mission, ['picked_up', 'in_transit']) ? getOpenProblems(mission) : [];
+  return problems.some(({ problemType }) => ['breakdown', 'accident'].includes(problemType));
+}
+
 /** Returns how much longer than typical the trip has taken so far. */
 function getPaceRatio(drivenMeters: number, elapsedMs: number): number {
   const ratio =
@@ -37,7 +45,8 @@ export function estimateArrival(
   now: number,
 ): ArrivalEstimate | null {
   const progress = getTripProgress(mission, tracks);
-  if (mission.status !== 'in_transit' || !progress || isStatusContradicted(mission)) return null;
+  if (mission.status !== 'in_transit' || !progress) return null;
+  if (isStatusContradicted(mission) || isVehicleImmobile(mission)) return null;
 
   const { recordedAt } = progress.position;
   const elapsedMs = recordedAt - (getStatusTime(mission, 'in_transit') ?? recordedAt);

@@ -178,6 +178,15 @@ describe('needs attention', () => {
     expect(await screen.findByRole('button', { name: 'Mark 1 photo as failed' })).toBeOnTheScreen();
   });
 
+  test('an unsigned delivery offers to end the transfer', async () => {
+    const statusHistory = buildStatusHistory('delivered', Date.now() - HOUR_MS);
+    await renderBoard([buildMission({ status: 'delivered', statusHistory })]);
+
+    await pressControl(/Not signed yet/);
+
+    expect(screen.getByRole('button', { name: 'End transfer' })).toBeOnTheScreen();
+  });
+
   test('an item leaves once its cause is gone', async () => {
     const { database } = await renderStalePosition();
     await screen.findByText(/Position not updated since/);

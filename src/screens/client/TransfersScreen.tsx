@@ -10,7 +10,15 @@ import {
   RequestRefusalNotice,
   useRequestRefusal,
 } from '@/src/components/organization/ClientStatus';
-import { ActionBar, AppHeader, Button, CountTile, EmptyState, Screen } from '@/src/components/ui';
+import {
+  ActionBar,
+  AppHeader,
+  Button,
+  CountTile,
+  EmptyState,
+  IconButton,
+  Screen,
+} from '@/src/components/ui';
 import { useDocuments } from '@/src/hooks/data/documentHooks';
 import { useActiveRole, useSession } from '@/src/hooks/useSession';
 import {
@@ -75,6 +83,8 @@ export function TransfersScreen() {
   const [selection, setFilter] = useTransferFilter(latestMissions.data);
   const filter = { ...selection, fleetId: getExistingFleetId(fleets.data, selection.fleetId) };
   const canRequest = useRequestRefusal() === null;
+  const canImport = canRequest && membership.role === 'admin';
+  const openImport = () => navigation.navigate('ImportTransfers');
   const openNewRequest = () => navigation.navigate('NewRequest');
 
   /** A tile counts every fleet, so it clears the other filters. A second tap undoes it. */
@@ -92,6 +102,9 @@ export function TransfersScreen() {
           {canRequest && (
             <Button label="New request" icon="add" size="small" onPress={openNewRequest} />
           )}
+          {canImport && (
+            <Button label="Import transfers" variant="link" size="small" onPress={openImport} />
+          )}
         </EmptyState>
       </Screen>
     );
@@ -104,7 +117,16 @@ export function TransfersScreen() {
       footer={
         canRequest && (
           <ActionBar variant="plain">
-            <Button label="New request" icon="add" onPress={openNewRequest} />
+            <View className="flex-row items-center gap-2">
+              <Button label="New request" icon="add" className="flex-1" onPress={openNewRequest} />
+              {canImport && (
+                <IconButton
+                  icon="document-text-outline"
+                  label="Import transfers"
+                  onPress={openImport}
+                />
+              )}
+            </View>
           </ActionBar>
         )
       }

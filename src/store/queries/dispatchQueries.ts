@@ -88,17 +88,3 @@ export function queryDeclineReason(
     limit: 1,
   };
 }
-
-export function queryFailedEmails(
-  mission: Pick<Mission, 'id' | 'logisticsOrgId'>,
-): ListQuery<'emailLogs'> {
-  return {
-    collection: 'emailLogs',
-    filters: [
-      ['logisticsOrgId', '==', mission.logisticsOrgId],
-      ['missionId', '==', mission.id],
-      ['state', '==', 'failed'],
-    ],
-    limit: 20,
-  };
-}

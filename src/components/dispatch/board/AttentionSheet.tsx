@@ -14,6 +14,7 @@ import { describeChanges } from '@/src/formatting/requestChanges';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useIsOffline } from '@/src/hooks/useStore';
 import { AssignSheet } from '../assign/AssignSheet';
+import { EndTransferSheet } from '../exceptions/EndTransferSheet';
 import { MarkPhotosFailedSheet } from '../exceptions/MarkPhotosFailedSheet';
 import { getAttentionSubtitle, getAttentionTitle } from './describeAttention';
 import type { AttentionItem } from './useAttentionItems';
@@ -45,7 +46,7 @@ export function AttentionSheet({ item, now, onNavigate, onClose }: AttentionShee
   const callPhone = usePhoneCall();
   const acknowledgeChanges = useCallable('acknowledgeChanges');
   const snoozeAttention = useCallable('snoozeAttention');
-  const [sheet, setSheet] = useState<'assign' | 'photos'>();
+  const [sheet, setSheet] = useState<'assign' | 'end' | 'photos'>();
   const closeSheet = () => setSheet(undefined);
 
   const snoozableReason = snoozableReasonSchema.safeParse(reason).data;
@@ -66,6 +67,7 @@ export function AttentionSheet({ item, now, onNavigate, onClose }: AttentionShee
     late: { label: 'Change the deadline', onPress: () => onNavigate('EditRequest') },
     late_pickup: changeDriver,
     unaccepted: changeDriver,
+    unsigned: { label: 'End transfer', onPress: () => setSheet('end') },
     uploads_pending: { label: 'Mark photos as failed', onPress: () => setSheet('photos') },
   };
   const remedy = remedies[reason];
@@ -99,6 +101,7 @@ export function AttentionSheet({ item, now, onNavigate, onClose }: AttentionShee
       {sheet === 'assign' && (
         <AssignSheet mission={mission} onAssigned={onClose} onClose={closeSheet} />
       )}
+      {sheet === 'end' && <EndTransferSheet mission={mission} onClose={onClose} />}
       {sheet === 'photos' && (
         <MarkPhotosFailedSheet
           missionId={missionId}

@@ -21,23 +21,33 @@ function BoardFooter({ date, filter }: { date: string; filter: PartyFilter }) {
   const completedCount = (useFinishedMissions(date).data ?? []).filter(
     (mission) => mission.status === 'completed' && isPartyMatch(mission, filter),
   ).length;
-  if (completedCount === 0) return null;
   const { startAt, endAt } = toPlanDay(date);
+  const openCompleted = () =>
+    navigation.navigate('MissionSearch', {
+      ...filter,
+      status: 'completed',
+      pickupRange: { startAt, endAt },
+    });
+
   return (
-    <View className="pt-3">
+    <View className="flex-row flex-wrap gap-2 pt-3">
       <Button
-        label={`Completed · ${completedCount.toLocaleString()}`}
-        icon="checkmark-circle"
+        label="Import transfers"
+        icon="document-text-outline"
         variant="secondary"
         size="small"
-        onPress={() =>
-          navigation.navigate('MissionSearch', {
-            ...filter,
-            status: 'completed',
-            pickupRange: { startAt, endAt },
-          })
-        }
+        className="grow"
+        onPress={() => navigation.navigate('ImportTransfers')}
       />
+      {completedCount > 0 && (
+        <Button
+          label={`Completed · ${completedCount.toLocaleString()}`}
+          variant="secondary"
+          size="small"
+          className="grow"
+          onPress={openCompleted}
+        />
+      )}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import {
   getStatusTime,
   hasStatus,
   isStatusContradicted,
+  isVehicleImmobile,
   UNSTARTED_STATUSES,
   type ArrivalEstimate,
   type Mission,
@@ -33,6 +34,7 @@ const ON_TIME: Punctuality = { text: 'On time', color: 'success' };
 const AT_RISK: Punctuality = { text: 'At risk', color: 'warning' };
 const NOT_LIVE: Punctuality = { text: 'Not live', color: 'warning' };
 const UNCONFIRMED: Punctuality = { text: 'Being checked', color: 'warning' };
+const STOPPED: Punctuality = { text: 'Stopped', color: 'danger' };
 const OVERDUE: Punctuality = { text: 'Overdue', color: 'danger' };
 
 function getDeliveryPunctuality(delayMs: number): Punctuality {
@@ -55,6 +57,7 @@ function getOpenHeadline(mission: Mission, { estimate }: Tracking): TripHeadline
 
 function getOpenPunctuality(mission: Mission, { estimate, isStale }: Tracking, now: number) {
   if (isStatusContradicted(mission)) return UNCONFIRMED;
+  if (isVehicleImmobile(mission)) return STOPPED;
   if (now > mission.deadline) return OVERDUE;
   if (isStale) return NOT_LIVE;
   if (!estimate) return undefined;

@@ -6,6 +6,7 @@ import {
   type Coordinates,
   type Mission,
   type MissionProgress,
+  type Place,
 } from '@/domain';
 import { useServices } from '@/src/hooks/useServices';
 import type { MapLine, MapMarker, MapViewProps } from '@/src/services/MapViewProps';
@@ -26,7 +27,7 @@ function createTrackLine({ id, routePolyline, lastPoint }: MissionProgress): Map
   return { id, pattern: 'solid', points: lastPoint ? [...points, lastPoint] : points };
 }
 
-function createEndpointMarkers({ pickup, drop }: Mission): MapMarker[] {
+function createEndpointMarkers(pickup: Place, drop: Place): MapMarker[] {
   const isNorthbound = drop.lat > pickup.lat;
   return [
     createStopMarker('pickup', pickup, isNorthbound ? 'below' : 'above'),
@@ -37,7 +38,8 @@ function createEndpointMarkers({ pickup, drop }: Mission): MapMarker[] {
 /** Fills its parent with the endpoints, the driven track, the remainder and the vehicle. */
 export function RouteMap({ mission, tracks, now, insets, otherMarkers = [] }: RouteMapProps) {
   const { MapView } = useServices();
-  const { pickup, drop } = mission;
+  const { pickup } = mission;
+  const drop = mission.closure?.place ?? mission.drop;
   const position =
     mission.status === 'in_transit' ? getTripProgress(mission, tracks)?.position : undefined;
 
@@ -46,7 +48,7 @@ export function RouteMap({ mission, tracks, now, insets, otherMarkers = [] }: Ro
     lines.push({ id: 'remainder', pattern: 'dotted', points: [position ?? pickup, drop] });
   }
 
-  const markers = [...otherMarkers, ...createEndpointMarkers(mission)];
+  const markers = [...otherMarkers, ...createEndpointMarkers(pickup, drop)];
   if (position) {
     const isStale = getStaleTime(mission, tracks, now) !== null;
     markers.push(createVehicleMarker({ position, destination: drop, isStale }));
