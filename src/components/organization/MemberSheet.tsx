@@ -57,7 +57,7 @@ function getAccessConfirmation(
 }
 
 export function MemberSheet({ member, onClose }: { member: Membership; onClose: () => void }) {
-  const { fullName, email, phone, organizationKind } = member;
+  const { fullName, email, phone, organizationKind, userId: driverId } = member;
   const navigation = useNavigation();
   const { confirm, showSuccess } = useOverlays();
   const { membership: ownMembership, appRole } = useActiveRole();
@@ -107,6 +107,19 @@ export function MemberSheet({ member, onClose }: { member: Membership; onClose: 
             leading={<IconTile icon="call" />}
             trailing={null}
             onPress={() => callPhone(phone)}
+          />
+        </ListCard>
+      )}
+      {member.canDrive && driverId !== null && (
+        <ListCard>
+          <ListRow
+            title="Driver profile"
+            subtitle="Home town, days off and licence"
+            leading={<IconTile icon="calendar" color="violet" />}
+            onPress={() => {
+              onClose();
+              navigation.navigate('DriverProfile', { driverId, driverName: fullName });
+            }}
           />
         </ListCard>
       )}
