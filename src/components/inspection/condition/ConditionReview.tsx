@@ -33,7 +33,7 @@ interface ConditionReviewProps {
   onOpenPhotos?: (photos: Photo[]) => void;
 }
 
-/** Shows the whole statement. New damage and losses come first. */
+/** Shows the whole statement. Findings, notes, new damage and losses come first. */
 export function ConditionReview({ mission, statement, onOpenPhotos }: ConditionReviewProps) {
   const now = useNow();
   const { damages, readings, notes, remarks } = statement;
@@ -49,11 +49,11 @@ export function ConditionReview({ mission, statement, onOpenPhotos }: ConditionR
     const timeText = completedAt ? formatShortDateTime(completedAt, now, stop) : null;
     return (
       <>
-        <Text variant="overline" color={kind === statement.kind ? 'text' : 'textMuted'}>
+        <Text variant="captionStrong" color={kind === statement.kind ? 'text' : 'textMuted'}>
           {INSPECTION_KIND_LABELS[kind]}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={2}>
-          {[stop.locality, timeText].filter(Boolean).join(' · ')}
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {[timeText, stop.locality].filter(Boolean).join(' · ')}
         </Text>
       </>
     );
@@ -66,6 +66,9 @@ export function ConditionReview({ mission, statement, onOpenPhotos }: ConditionR
         vehicle={mission.vehicle}
         onOpenPhotos={onOpenPhotos}
       />
+      {[...notes, ...remarks].map((note, index) => (
+        <NoteBubble key={index} note={note} />
+      ))}
       <View>
         {statement.kind === 'arrival' && (
           <CompareRow statement={statement} renderCell={renderColumnHeader} />
@@ -85,9 +88,6 @@ export function ConditionReview({ mission, statement, onOpenPhotos }: ConditionR
           </Text>
         )}
       </View>
-      {[...notes, ...remarks].map((note, index) => (
-        <NoteBubble key={index} note={note} />
-      ))}
     </View>
   );
 }

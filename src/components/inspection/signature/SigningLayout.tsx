@@ -1,5 +1,5 @@
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import type { SentencePart } from '@/domain';
 import { Icon, Text } from '@/src/components/ui';
@@ -11,15 +11,22 @@ const CONTENT_STYLE = { gap: 8, paddingHorizontal: 16, paddingTop: 4, paddingBot
 /** The space under the focused field for the action bar and an error message. */
 const FOCUSED_FIELD_MARGIN = 136;
 const MIN_HIDDEN_HEIGHT = 32;
+const SHORT_WINDOW_HEIGHT = 700;
+
+/** In a short window the sentence is smaller, so that all of it fits above the pad. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+}
 
 function SignedSentence({ parts }: { parts: readonly SentencePart[] }) {
+  const isShortWindow = useIsShortWindow();
   return (
-    <Text color="textSecondary" className="pb-1">
+    <Text variant={isShortWindow ? 'label' : 'body'} color="textSecondary" className="pb-1">
       {parts.map(({ text, emphasis }, index) =>
         emphasis ? (
           <Text
             key={index}
-            variant="bodyStrong"
+            variant={isShortWindow ? 'labelStrong' : 'bodyStrong'}
             color={emphasis === 'fact' ? 'text' : SEVERITY_COLORS[emphasis]}
           >
             {text}
@@ -70,7 +77,7 @@ export function SigningLayout({ sentence, pad, children }: SigningLayoutProps) {
         {hasHiddenContent && (
           <View
             aria-hidden
-            className="absolute -top-1 flex-row items-center gap-1 self-center rounded-full border border-accent bg-selected px-3 py-1"
+            className="absolute -top-3 flex-row items-center gap-1 self-center rounded-full border border-accent bg-selected px-3 py-1"
             style={{ pointerEvents: 'none' }}
           >
             <Text variant="captionStrong">Scroll for more</Text>

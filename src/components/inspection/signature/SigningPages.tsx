@@ -5,7 +5,7 @@ import { ActionBar, Button, NavHeader, PlateBadge, Screen, SegmentBar } from '@/
 import { ConditionReview } from '../condition/ConditionReview';
 import { usePhotoViewer } from '../photos/usePhotoViewer';
 import type { SignaturePadProps } from './SignaturePad';
-import { SigningLayout } from './SigningLayout';
+import { SigningLayout, useIsShortWindow } from './SigningLayout';
 
 export type SignerRole = 'releaser' | 'recipient';
 
@@ -25,6 +25,7 @@ interface SigningPagesProps {
 export function SigningPages(props: SigningPagesProps) {
   const { mission, statement, role, pad, submitButton, children } = props;
   const openPhotos = usePhotoViewer();
+  const isShortWindow = useIsShortWindow();
   const [isReviewed, setIsReviewed] = useState(false);
 
   const header = (
@@ -32,7 +33,7 @@ export function SigningPages(props: SigningPagesProps) {
       <NavHeader
         title={isReviewed ? 'Sign for the car' : 'Check the car'}
         subtitle={`Page ${isReviewed ? 2 : 1} of 2 · ${HANDOVER_NAMES[role]}`}
-        badge={<PlateBadge vehicle={mission.vehicle} />}
+        badge={!(isReviewed && isShortWindow) && <PlateBadge vehicle={mission.vehicle} />}
         onBack={isReviewed ? () => setIsReviewed(false) : undefined}
       />
       <View className="px-4 pb-2">
