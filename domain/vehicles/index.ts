@@ -1,3 +1,4 @@
 export * from './parseVin';
 export * from './vehicle';
+export * from './vehicleActivity';
 export * from './vehicleIdentity';

@@ -10,6 +10,10 @@ import {
 } from '../common';
 import { distanceUnitSchema } from '../inspections/distance';
 import { parseVin } from './parseVin';
+import { vehicleActivitySchema } from './vehicleActivity';
+
+/** For each organization. The app loads all of them. */
+export const MAX_FLEET_COUNT = 200;
 
 export const fleetSchema = revisionFieldsSchema.extend({
   id: idSchema,
@@ -68,6 +72,7 @@ export const vehicleInputSchema = vehicleDetailsSchema.refine(
 
 export const vehicleSchema = vehicleDetailsSchema.extend({
   ...revisionFieldsSchema.shape,
+  ...vehicleActivitySchema.shape,
   id: idSchema,
   fleetId: idSchema,
   organizationId: idSchema,

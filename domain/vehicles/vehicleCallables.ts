@@ -18,6 +18,7 @@ export const vehicleCallables = {
     }),
     output: z.null(),
   },
+  refreshVehicles: { input: z.object({ organizationId: idSchema }), output: z.null() },
   setVehicleArchived: {
     input: z.object({ vehicleId: idSchema, isArchived: z.boolean() }),
     output: z.null(),

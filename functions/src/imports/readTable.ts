@@ -11,7 +11,7 @@ import {
 import { countKnownHeadings, isVehicleIdentifier } from './columnMapping';
 import { ENCODING_QUESTION_ID, getEncoding } from './encodings';
 import { UnusableFileError } from './importErrors';
-import { readWorkbook } from './readWorkbook';
+import { MAX_SHEET_ROW_COUNT, readWorkbook } from './readWorkbook';
 
 export interface TableRow {
   /** As a spreadsheet numbers it, from 1. */
@@ -31,10 +31,12 @@ export interface Table {
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_TITLE_ROW_COUNT = 30;
 const MIN_KNOWN_HEADING_COUNT = 2;
+const MAX_CELL_LENGTH = 5000;
 const PLACEHOLDER = /^([-–—?]*|#?n\/?a|null|none|nan|unknown)$/i;
 
 /** Returns `cell` as single-spaced text, and a placeholder such as `N/A` as empty text. */
 function normalizeCell(cell: string): string {
+  if (cell === '') return cell;
   const text = cell
     .normalize()
     .replace(/(?!\p{Join_Control})\p{Cf}/gu, '')
@@ -66,6 +68,14 @@ function getColumnName(columnIndex: number): string {
 }
 
 function toTable(sheetRows: readonly string[][]): Pick<Table, 'headings' | 'rows'> {
+  const oversizedIndex = sheetRows.findIndex((row) =>
+    row.some((cell) => cell.length > MAX_CELL_LENGTH),
+  );
+  if (oversizedIndex >= 0) {
+    throw new UnusableFileError(
+      `Row ${oversizedIndex + 1} has a cell that is too long. Shorten it.`,
+    );
+  }
   const header = findHeader(sheetRows);
   const rows = sheetRows
     .flatMap((row, index) =>
@@ -106,7 +116,13 @@ function findDelimiter(text: string): string | undefined {
 function readCsvTable(content: Buffer, answers: ImportOptions['answers']): Table {
   const encoding = getEncoding(content, answers[ENCODING_QUESTION_ID]);
   const text = iconv.decode(content, encoding).replace(/\r\n?/g, '\n').trimEnd();
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: findDelimiter(text) });
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter: findDelimiter(text),
+    preview: MAX_SHEET_ROW_COUNT + 1,
+  });
+  if (data.length > MAX_SHEET_ROW_COUNT) {
+    throw new UnusableFileError('The file has too many rows. Remove the empty ones, or split it.');
+  }
   const rowIndex = errors.find((error) => error.type === 'Quotes')?.row;
   if (rowIndex !== undefined) {
     throw new UnusableFileError(`Row ${rowIndex + 1} has a quotation mark that is never closed.`);

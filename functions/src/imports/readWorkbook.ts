@@ -5,6 +5,8 @@ import { UnusableFileError } from './importErrors';
 
 const MAX_UNZIPPED_BYTES = 20 * 1024 * 1024;
 const MAX_CELL_COUNT = 2_500_000;
+/** For a sheet or a CSV file, empty rows included. The limit for an import's rows is checked later. */
+export const MAX_SHEET_ROW_COUNT = 50_000;
 
 const ROW_TAG = /<(?:\w+:)?row\s(?:[^<>]*\s)?r=["'](\d+)["']/g;
 /** Excludes a self-closing tag, which is a formatted cell without a value. */
@@ -15,11 +17,11 @@ function toColumnNumber(letters: string): number {
   return [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
 }
 
-/** Returns how many cells the reader allocates for `xml`, and the cell furthest from `A1`. */
+/** Returns what the reader allocates for `xml`, and the filled cell that is furthest from `A1`. */
 function measureSheet(xml: string) {
-  let [rowCount, filledRowCount, filledColumnCount] = [0, 0, 0];
+  const rowNumbers = Array.from(xml.matchAll(ROW_TAG), ([, rowText]) => Number(rowText));
+  let [filledRowCount, filledColumnCount] = [0, 0];
   let furthestCell = { address: 'A1', area: 0 };
-  for (const [, rowText] of xml.matchAll(ROW_TAG)) rowCount = Math.max(rowCount, Number(rowText));
   for (const [, letters = '', rowText] of xml.matchAll(FILLED_CELL_TAG)) {
     const [rowNumber, columnNumber] = [Number(rowText), toColumnNumber(letters)];
     filledRowCount = Math.max(filledRowCount, rowNumber);
@@ -27,18 +29,23 @@ function measureSheet(xml: string) {
     const area = rowNumber * columnNumber;
     if (area > furthestCell.area) furthestCell = { address: `${letters}${rowNumber}`, area };
   }
-  return { cellCount: rowCount + filledRowCount * filledColumnCount, furthestCell };
+  const lastRowNumber = rowNumbers.reduce((first, second) => Math.max(first, second), 0);
+  return {
+    rowCount: Math.max(rowNumbers.length, filledRowCount),
+    cellCount: lastRowNumber + filledRowCount * filledColumnCount,
+    furthestAddress: furthestCell.address,
+  };
 }
 
 /** The reader pads each sheet to a rectangle, so one cell at XFD1048576 would allocate 17 billion. */
 function assertCellCountBounded(entries: Unzipped): void {
   let totalCellCount = 0;
   for (const content of Object.values(entries)) {
-    const { cellCount, furthestCell } = measureSheet(strFromU8(content));
+    const { rowCount, cellCount, furthestAddress } = measureSheet(strFromU8(content));
     totalCellCount += cellCount;
-    if (totalCellCount <= MAX_CELL_COUNT) continue;
+    if (totalCellCount <= MAX_CELL_COUNT && rowCount <= MAX_SHEET_ROW_COUNT) continue;
     throw new UnusableFileError(
-      `The workbook reaches as far as cell ${furthestCell.address}. Clear what lies outside your list, or save the list as CSV.`,
+      `The workbook is too large: it reaches as far as cell ${furthestAddress}. Clear what lies outside your list, or save the list as CSV.`,
     );
   }
 }

@@ -12,6 +12,7 @@ import {
   type VehicleDetails,
 } from '@/domain';
 import { firestore, getCollection, requireDocument } from '../common/firestore';
+import { splitIntoChunks } from '../common/splitIntoChunks';
 import { updateVehicleMissions } from '../missions/requestEdits';
 import { buildVehicleDocument } from '../vehicles/vehicleDocuments';
 
@@ -34,13 +35,6 @@ export async function listStoredVehicles(organizationId: string): Promise<Stored
 
 export function deriveId(...parts: readonly string[]): string {
   return createHash('sha256').update(parts.join('/')).digest('hex').slice(0, 32);
-}
-
-export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
-  const chunkCount = Math.ceil(items.length / chunkSize);
-  return Array.from({ length: chunkCount }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
 }
 
 export interface VehicleMatch {

@@ -17,6 +17,7 @@ import { requireAdminOrDispatcher } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
 import { firestore, getCollection, listDocuments, requireDocument } from '../common/firestore';
 import { formatDateTime } from '../common/formatDateTime';
+import { splitIntoChunks } from '../common/splitIntoChunks';
 import { queueNotification } from '../email/queueNotification';
 import { createMissions } from '../missions/createMission';
 import { assertCanRequestTransfers } from '../organizations/organizationAccess';
@@ -28,13 +29,7 @@ import {
   readRememberedColumns,
   rememberColumns,
 } from './importPreview';
-import {
-  createVehicleMatcher,
-  deriveId,
-  listStoredVehicles,
-  splitIntoChunks,
-  storeVehicles,
-} from './storeVehicles';
+import { createVehicleMatcher, deriveId, listStoredVehicles, storeVehicles } from './storeVehicles';
 
 /** A vehicle goes between two towns at most once a day, so a second import derives the same id. */
 function deriveMissionId(vehicleId: string, trip: Trip): string {

@@ -1,5 +1,12 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { AppError, getFirstRevision, reviseDocument, type Fleet, type Vehicle } from '@/domain';
+import {
+  AppError,
+  getFirstRevision,
+  MAX_FLEET_COUNT,
+  reviseDocument,
+  type Fleet,
+  type Vehicle,
+} from '@/domain';
 import {
   requireAdminOrDispatcher,
   requireClientOrganization,
@@ -48,6 +55,12 @@ export const saveFleet = defineCallable(
         transaction,
       );
       if (fleets.length > 0) await requireAdminOrDispatcher(organization, userId, transaction);
+      if (!existingFleet && fleets.length >= MAX_FLEET_COUNT) {
+        throw new AppError(
+          'fleet_limit',
+          `Organization ${organizationId} has ${fleets.length} fleets.`,
+        );
+      }
       if (
         fleets.some((other) => other.id !== id && other.name.toLowerCase() === name.toLowerCase())
       ) {

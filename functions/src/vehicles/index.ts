@@ -1,2 +1,3 @@
 export { deleteFleet, saveFleet } from './fleets';
 export { saveVehicle, setVehicleArchived } from './vehicleEditing';
+export { refreshVehicle, refreshVehicles } from './refreshVehicle';

@@ -132,6 +132,12 @@ test.each([
   ['two plate columns', 'Plate,Registration,Make,Model\nAB-1,AB-2,Kia,Ceed', 'two Plate columns'],
   ['an unclosed quotation mark', toCsv([HEADER, CITROEN.with(2, '"C4'), PEUGEOT]), 'Row 2'],
   ['one row above the limit', toCsv(buildRows(MAX_IMPORT_ROW_COUNT + 1)), 'more than 5,000'],
+  ['a million rows', `${toCsv([HEADER])}${'\na'.repeat(1_000_000)}`, 'too many rows'],
+  [
+    'an oversized cell',
+    toCsv([HEADER, CITROEN.with(2, 'x'.repeat(5001))]),
+    'Row 2 has a cell that is too long',
+  ],
   ['one byte above the limit', Buffer.alloc(MAX_IMPORT_FILE_BYTES + 1), 'larger than 2 MB'],
 ])('a file with %s is refused with the cause', async (_description, content, text) => {
   expect(await parseCsv(content)).toMatchObject(buildFileError(text));

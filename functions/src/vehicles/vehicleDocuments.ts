@@ -1,4 +1,10 @@
-import { getPlateSearchKey, type Fleet, type Vehicle, type VehicleDetails } from '@/domain';
+import {
+  getPlateSearchKey,
+  NEW_VEHICLE_ACTIVITY,
+  type Fleet,
+  type Vehicle,
+  type VehicleDetails,
+} from '@/domain';
 
 interface NewVehicle {
   id: string;
@@ -10,6 +16,7 @@ interface NewVehicle {
 export function buildVehicleDocument({ id, details, fleet, createdBy }: NewVehicle): Vehicle {
   return {
     ...details,
+    ...NEW_VEHICLE_ACTIVITY,
     revision: 0,
     lastEdit: null,
     id,

@@ -1,46 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ActionBar, Button, Chip, Screen } from '@/src/components/ui';
+import { View } from 'react-native';
+import { IconButton, Screen } from '@/src/components/ui';
 import { useActiveRole } from '@/src/hooks/useSession';
 import { VehicleList } from './VehicleList';
 
 interface FleetOverviewProps {
   organizationId: string;
-  header: ReactNode;
+  renderHeader: (actions: ReactNode) => ReactNode;
 }
 
 /** The body of the client's Fleet tab, which a dispatcher opens as a stacked screen. */
-export function FleetOverview({ organizationId, header }: FleetOverviewProps) {
+export function FleetOverview({ organizationId, renderHeader }: FleetOverviewProps) {
   const navigation = useNavigation();
   const isAdmin = useActiveRole().membership.role === 'admin';
+  const actions = (
+    <View className="flex-row gap-2">
+      {isAdmin && (
+        <IconButton
+          icon="albums-outline"
+          label="Manage and import"
+          onPress={() => navigation.navigate('ManageFleets', { organizationId })}
+        />
+      )}
+      <IconButton
+        icon="add"
+        color="accent"
+        label="Add vehicle"
+        onPress={() => navigation.navigate('VehicleForm', { organizationId })}
+      />
+    </View>
+  );
 
   return (
-    <Screen
-      header={header}
-      isScrollable={false}
-      footer={
-        <ActionBar variant="plain">
-          <Button
-            label="Add vehicle"
-            icon="add"
-            onPress={() => navigation.navigate('VehicleForm', { organizationId })}
-          />
-        </ActionBar>
-      }
-    >
+    <Screen header={renderHeader(actions)} isScrollable={false}>
       <VehicleList
         organizationId={organizationId}
+        hasStateTiles
         onSelect={({ id }) => navigation.navigate('VehicleDetail', { vehicleId: id })}
-        actions={
-          isAdmin && (
-            <Chip
-              label="Manage and import"
-              icon="albums-outline"
-              isSelected={false}
-              onPress={() => navigation.navigate('ManageFleets', { organizationId })}
-            />
-          )
-        }
       />
     </Screen>
   );

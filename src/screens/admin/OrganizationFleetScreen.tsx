@@ -10,7 +10,9 @@ export function OrganizationFleetScreen({ route }: ScreenProps<'OrganizationFlee
   return (
     <FleetOverview
       organizationId={organizationId}
-      header={<NavHeader title="Fleet" subtitle={organization?.name} />}
+      renderHeader={(actions) => (
+        <NavHeader title="Fleet" subtitle={organization?.name} trailing={actions} />
+      )}
     />
   );
 }

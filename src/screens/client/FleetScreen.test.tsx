@@ -38,6 +38,40 @@ test('a plate search hides the other vehicles', async () => {
   expect(await screen.findByText('2-KDR-615')).toBeOnTheScreen();
 });
 
+test('a row shows where its vehicle is and its last odometer in the vehicle’s unit', async () => {
+  const parking = { locality: 'Reims', since: Date.now() };
+  const vehicle = buildVehicle({ parking, lastOdometerKm: 50_212, odometerUnit: 'mi' });
+  await openFleetTab({ documents: { vehicles: [vehicle] } });
+
+  expect(await screen.findByRole('button', { name: 'GT-482-LM' })).toHaveTextContent(
+    /31,200 mi.*Parked in Reims since/,
+  );
+});
+
+test('a state tile hides the vehicles in other states', async () => {
+  const vehicles = [
+    buildVehicle(),
+    buildVehicle({ id: 'vehicle-2', plate: '2-KDR-615', state: 'booked' }),
+  ];
+  await openFleetTab({ documents: { vehicles } });
+
+  await pressControl('Booked: 1', 'radio');
+
+  expect(await screen.findByText(/GT-482-LM|2-KDR-615/)).toHaveTextContent('2-KDR-615');
+});
+
+test('a version 1 vehicle requests the migration of its organization', async () => {
+  const { functions } = await openFleetTab({
+    documents: { vehicles: [buildVehicle({ state: null })] },
+  });
+
+  await waitFor(() =>
+    expect(functions.call).toHaveBeenCalledWith('refreshVehicles', {
+      organizationId: 'client-org',
+    }),
+  );
+});
+
 test('a member who is not an admin is not offered fleet management', async () => {
   await openFleetTab({ signedInAs: MEMBERS.client });
 

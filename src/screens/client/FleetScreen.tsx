@@ -4,5 +4,10 @@ import { useActiveRole } from '@/src/hooks/useSession';
 
 export function FleetScreen() {
   const { organizationId } = useActiveRole().membership;
-  return <FleetOverview organizationId={organizationId} header={<AppHeader title="Fleet" />} />;
+  return (
+    <FleetOverview
+      organizationId={organizationId}
+      renderHeader={(actions) => <AppHeader title="Fleet" trailing={actions} />}
+    />
+  );
 }

@@ -1,5 +1,5 @@
 import { useFleetOwner } from '@/src/components/fleet/fleetOptions';
-import { VehicleCard } from '@/src/components/fleet/VehicleSummary';
+import { VehicleRow } from '@/src/components/fleet/VehicleRow';
 import { EmptyState, NavHeader, QueryList, Screen } from '@/src/components/ui';
 import { usePagedDocuments } from '@/src/hooks/data/usePagedDocuments';
 import type { ScreenProps } from '@/src/navigation/Stack';
@@ -13,6 +13,7 @@ export function ArchivedVehiclesScreen({ navigation, route }: ScreenProps<'Archi
     <Screen header={<NavHeader title="Archived vehicles" />} isScrollable={false}>
       <QueryList
         result={result}
+        isCompact
         subject="archived vehicles"
         emptyState={
           <EmptyState
@@ -22,7 +23,7 @@ export function ArchivedVehiclesScreen({ navigation, route }: ScreenProps<'Archi
           />
         }
         renderItem={(vehicle) => (
-          <VehicleCard
+          <VehicleRow
             vehicle={vehicle}
             onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
           />

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { ENERGY_TYPE_LABELS, getPlateLabel, type Vehicle } from '@/domain';
+import { ENERGY_TYPE_LABELS, formatDistance, getPlateLabel, type Vehicle } from '@/domain';
 import { useFleets } from '@/src/components/fleet/fleetOptions';
 import { useCanEditVehicle } from '@/src/components/fleet/useVehicleForm';
+import { VehicleLocation } from '@/src/components/fleet/VehicleRow';
 import { VehicleSummary } from '@/src/components/fleet/VehicleSummary';
 import { MissionCard } from '@/src/components/mission/MissionCard';
 import {
@@ -64,12 +65,19 @@ function VehicleDetailsCard({ vehicle }: { vehicle: Vehicle }) {
   const isAdmin = useActiveRole().membership.role === 'admin';
   const canEdit = useCanEditVehicle(vehicle);
   const fleet = useFleets(vehicle.organizationId).data?.find(({ id }) => id === vehicle.fleetId);
-  const { id: vehicleId, organizationId, energyType, archivedAt } = vehicle;
+  const { id: vehicleId, organizationId, energyType, lastOdometerKm, archivedAt } = vehicle;
 
   return (
     <Card>
       <VehicleSummary vehicle={vehicle} />
+      <VehicleLocation vehicle={vehicle} />
       <Divider />
+      <DetailRow
+        label="Last odometer"
+        value={
+          lastOdometerKm === null ? null : formatDistance(lastOdometerKm, vehicle.odometerUnit)
+        }
+      />
       <DetailRow label="Fleet" value={fleet?.name} />
       <DetailRow label="Energy" value={energyType && ENERGY_TYPE_LABELS[energyType]} />
       <DetailRow label="Colour" value={vehicle.color} />

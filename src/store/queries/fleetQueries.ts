@@ -1,4 +1,4 @@
-import { toSearchKey, type Fleet } from '@/domain';
+import { MAX_FLEET_COUNT, toSearchKey, type Fleet, type VehicleState } from '@/domain';
 import type { IdQuery, ListQuery, QueryFilter } from '@/src/services/Database';
 
 /** A client organization, with the logistics organization that the read rules also check. */
@@ -7,6 +7,7 @@ export type FleetOwner = Pick<Fleet, 'organizationId' | 'logisticsOrgId'>;
 interface VehicleFilter {
   searchText: string;
   fleetId: string | null;
+  state?: VehicleState | null;
 }
 
 const VEHICLE_PAGE_SIZE = 30;
@@ -23,7 +24,7 @@ export function queryFleets(owner: FleetOwner): ListQuery<'fleets'> {
     collection: 'fleets',
     filters: filterByOwner(owner),
     orderBy: ['name', 'asc'],
-    limit: 200,
+    limit: MAX_FLEET_COUNT,
   };
 }
 
@@ -34,11 +35,12 @@ export function queryVehicle(vehicleId: string): IdQuery<'vehicles'> {
 /** Lists the vehicles in service whose plate starts with `searchText`. */
 export function queryVehicles(
   owner: FleetOwner,
-  { searchText, fleetId }: VehicleFilter,
+  { searchText, fleetId, state }: VehicleFilter,
 ): ListQuery<'vehicles'> {
   const filters: QueryFilter<'vehicles'>[] = [...filterByOwner(owner), ['archivedAt', '==', null]];
   const prefix = toSearchKey(searchText);
   if (fleetId) filters.push(['fleetId', '==', fleetId]);
+  if (state) filters.push(['state', '==', state]);
   if (prefix)
     filters.push(['plateSearchKey', '>=', prefix], ['plateSearchKey', '<', `${prefix}\uf8ff`]);
   return {
@@ -47,6 +49,14 @@ export function queryVehicles(
     orderBy: ['plateSearchKey', 'asc'],
     limit: VEHICLE_PAGE_SIZE,
   };
+}
+
+export function queryVehicleCount(
+  owner: FleetOwner,
+  filter: Omit<VehicleFilter, 'searchText'>,
+): ListQuery<'vehicles'> {
+  const { filters } = queryVehicles(owner, { ...filter, searchText: '' });
+  return { collection: 'vehicles', filters, limit: 10_000 };
 }
 
 export function queryArchivedVehicles(owner: FleetOwner): ListQuery<'vehicles'> {

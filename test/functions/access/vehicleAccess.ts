@@ -56,6 +56,13 @@ export const VEHICLE_ACCESS: AccessTable<typeof vehicleCallables & typeof import
       arrangeInput: storeVehicle,
     },
   ],
+  refreshVehicles: [
+    {
+      subject: 'for a client',
+      allowed: CLIENT_ORG_USERS,
+      arrangeInput: ({ company }) => ({ organizationId: company.clientOrg.id }),
+    },
+  ],
   setVehicleArchived: [
     {
       subject: 'for a client’s vehicle',

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { adminFirestore, readStoredDocument } from '@/dev/emulators/adminDatabase';
+import { adminFirestore, readStoredDocument, storeDocuments } from '@/dev/emulators/adminDatabase';
+import { MAX_FLEET_COUNT } from '@/domain';
 import { queryFleets } from '@/src/store/queries/fleetQueries';
 import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
 
@@ -80,4 +81,16 @@ test('a repeated deletion succeeds', async () => {
   await company.clientAdmin.call('deleteFleet', { fleetId: input.id });
 
   await expect(company.clientAdmin.call('deleteFleet', { fleetId: input.id })).resolves.toBeNull();
+});
+
+test('a fleet beyond what the app lists is refused', async () => {
+  const fullCompany = await createTestCompany();
+  await storeDocuments(
+    'fleets',
+    Array.from({ length: MAX_FLEET_COUNT - 1 }, () => ({ ...fullCompany.fleet, id: randomUUID() })),
+  );
+
+  const saving = fullCompany.clientAdmin.call('saveFleet', buildInput(fullCompany));
+
+  await expect(saving).rejects.toMatchObject({ code: 'fleet_limit' });
 });
