@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { storeDocuments } from '@/dev/emulators/adminDatabase';
 import { test } from '../support/browser/fixtures';
 import {
@@ -9,14 +10,47 @@ import {
   openTab,
   pressButton,
 } from '../support/browser/pageActions';
-import { buildVehicle, type RegisteredVehicle } from '../support/builders';
+import { buildMissionRequest, buildVehicle, type RegisteredVehicle } from '../support/builders';
 import { storeMission } from '../support/emulator/createTestCompany';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
 import { LONG_TEXT } from './longText';
 
+function readSamplePhoto(id: string) {
+  return { id, jpegBase64: readFileSync(`dev/samplePhotos/${id}.jpg`, 'base64') };
+}
+
 const VEHICLES: Partial<RegisteredVehicle>[] = [
-  { plate: '2-KDR-615', plateCountry: 'B', make: 'Volkswagen', model: 'Golf' },
+  {
+    plate: '2-KDR-615',
+    plateCountry: 'B',
+    make: 'Volkswagen',
+    model: 'Golf',
+    state: 'booked',
+    openTransfer: buildMissionRequest(),
+    lastOdometerKm: 38_412,
+    lastPhoto: readSamplePhoto('front_right'),
+  },
+  {
+    plate: '2-HLT-902',
+    plateCountry: 'B',
+    make: 'Audi',
+    model: 'A3',
+    state: 'in_transit',
+    openTransfer: buildMissionRequest(),
+    lastOdometerKm: 21_870,
+    lastPhoto: readSamplePhoto('front_left'),
+  },
+  {
+    plate: 'LD71 KXP',
+    plateCountry: 'UK',
+    make: 'Ford',
+    model: 'Puma',
+    parking: { locality: 'Reims', since: Date.now() },
+    odometerUnit: 'mi',
+    lastOdometerKm: 50_212,
+    lastPhoto: readSamplePhoto('rear_left'),
+  },
   { plate: 'GW-930-TA', make: 'Renault', model: 'Mégane E-Tech', energyType: 'electric' },
   { plate: LONG_TEXT.plate, plateCountry: 'D', make: LONG_TEXT.make, model: LONG_TEXT.model },
 ];
@@ -26,7 +60,19 @@ test('vehicle list and detail', async ({ company, openAppAs }) => {
   const vehicles = VEHICLES.map((fields) =>
     buildVehicle({ id: randomUUID(), fleetId, organizationId, logisticsOrgId, ...fields }),
   );
-  await storeDocuments('vehicles', vehicles);
+  await storeDocuments('vehicles', [
+    ...vehicles,
+    {
+      ...company.vehicle,
+      id: randomUUID(),
+      plate: null,
+      plateCountry: null,
+      plateSearchKey: '654321',
+      vin: 'VF1RJA00X67654321',
+      make: 'Renault',
+      model: 'Clio',
+    },
+  ]);
   await storeMission(company);
   const page = await openAppAs(company.clientAdmin);
 

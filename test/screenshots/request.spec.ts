@@ -133,6 +133,20 @@ test('edit request', async ({ company, openAppAs }) => {
   await captureScreen(page, 'request/place-validation');
 });
 
+test('request warnings', async ({ company, openAppAs }) => {
+  const drop = buildStop({ address: '1 Strand', locality: 'London', lat: 51.51, lng: -0.13 });
+  await storeMission(company, { status: 'requested', drop });
+  const page = await openAppAs(company.client);
+  await pressButton(page, /GT-482-LM/);
+  await pressButton(page, 'Request again');
+  await choosePlace(page, 'Pickup', 'Dok-Noord 4, Ghent');
+  await captureScreen(page, 'request/kept-contact');
+
+  await pickDate(page, 'Earliest pickup', '2020-01-14T09:00');
+  await findText(page, 'This vehicle is already booked then').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'request/warnings');
+});
+
 test('saved places', async ({ company, openAppAs }) => {
   const page = await openAppAs(company.client);
   await openTab(page, 'Settings');
