@@ -96,7 +96,7 @@ export const previewTransferImport = defineCallable(
     const references = await readMissionReferences([...missionIds.values()]);
 
     const firstRowNumbers = new Map<string, number>();
-    return buildPreview(file, (transfer, rowNumber) => {
+    const preview = buildPreview(file, (transfer, rowNumber) => {
       const title = `${getPlateLabel(transfer.vehicle)} · ${getVehicleName(transfer.vehicle)}`;
       const missionId = missionIds.get(transfer) ?? '';
       const [reference, firstRowNumber] = [
@@ -114,6 +114,12 @@ export const previewTransferImport = defineCallable(
       firstRowNumbers.set(missionId, rowNumber);
       return { title, status: 'new', description: describeTrip(transfer.trip) };
     });
+    const odometerUnit = organization.distanceUnit;
+    const items = preview.items.map(({ vehicle, trip }) => ({
+      vehicle: { ...vehicle, odometerUnit },
+      trip,
+    }));
+    return { ...preview, items };
   },
   PREVIEW_OPTIONS,
 );

@@ -55,7 +55,8 @@ function describeMatch(
 export const previewVehicleImport = defineCallable(
   'previewVehicleImport',
   async ({ organizationId, fileName, contentBase64, columnMapping, ...options }, { userId }) => {
-    await requireAdminOrDispatcher(await requireDocument('organizations', organizationId), userId);
+    const organization = await requireDocument('organizations', organizationId);
+    await requireAdminOrDispatcher(organization, userId);
     // Imported here, so that other functions start without the spreadsheet libraries.
     const [{ parseVehicleFile }, storedVehicles, rememberedColumns] = await Promise.all([
       import('../vehicles/parseVehicleFile'),
@@ -74,7 +75,9 @@ export const previewVehicleImport = defineCallable(
       },
     );
     const matchVehicle = createVehicleMatcher(organizationId, storedVehicles);
-    return buildPreview(file, (details) => describeMatch(details, matchVehicle(details)));
+    const preview = buildPreview(file, (details) => describeMatch(details, matchVehicle(details)));
+    const odometerUnit = organization.distanceUnit;
+    return { ...preview, items: preview.items.map((vehicle) => ({ ...vehicle, odometerUnit })) };
   },
   PREVIEW_OPTIONS,
 );

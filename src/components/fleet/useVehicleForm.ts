@@ -9,7 +9,7 @@ import {
 import { useEditForm } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useStableId } from '@/src/hooks/useServices';
-import { useActiveRole } from '@/src/hooks/useSession';
+import { useActiveRole, useDistanceUnit } from '@/src/hooks/useSession';
 
 export const FIRST_FLEET_NAME = 'Main fleet';
 
@@ -51,6 +51,7 @@ export interface VehicleFormOptions {
 export function useVehicleForm({ organizationId, fleets, vehicle, onSaved }: VehicleFormOptions) {
   const saveFleet = useCallable('saveFleet');
   const saveVehicle = useCallable('saveVehicle');
+  const distanceUnit = useDistanceUnit();
   const id = useStableId(vehicle?.id);
   const firstFleetId = useStableId(fleets[0]?.id);
 
@@ -67,7 +68,7 @@ export function useVehicleForm({ organizationId, fleets, vehicle, onSaved }: Veh
       color: vehicle?.color ?? '',
       vin: vehicle?.vin ?? '',
       energyType: vehicle?.energyType ?? null,
-      odometerUnit: vehicle?.odometerUnit ?? 'km',
+      odometerUnit: vehicle?.odometerUnit ?? distanceUnit,
     },
     onSubmit: async (values, command) => {
       if (fleets.length === 0) {

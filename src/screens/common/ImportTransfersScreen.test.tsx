@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { CallableOutput, PreviewRow } from '@/domain';
 import { buildFleet, buildMissionRequest, buildVehicle } from '@/test/support/builders';
 import { openRoute } from '@/test/support/openRoute';
 import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
+import { runInAct } from '@/test/support/runInAct';
 
 const READY_ROW: PreviewRow = {
   rowNumber: 2,
@@ -111,4 +112,17 @@ test('an organization without a fleet imports into a new one', async () => {
   await pressControl('Import 1 transfer');
 
   expect(getLastInput('importTransfers').fleetId).toBe(getLastInput('saveFleet').id);
+});
+
+test('leaving with corrections that are not imported asks first', async () => {
+  await openPreview({ rows: [READY_ROW, buildFuelProblemRow(3)] });
+  await pressControl(/1 ready/);
+  await pressControl('Vehicle 3');
+  await pressControl('Fix this row');
+
+  await runInAct(() =>
+    screen.getAllByRole('button', { name: 'Close' }).forEach((button) => fireEvent.press(button)),
+  );
+
+  expect(screen.getByText('Leave without importing?')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { searchSavedPlaces } from '@/domain';
 import { SavedPlaceRow } from '@/src/components/request/place/SavedPlaceRow';
 import { useSavedPlaces } from '@/src/components/request/place/useSavedPlaces';
@@ -6,7 +7,6 @@ import {
   ActionBar,
   Button,
   EmptyState,
-  ListCard,
   NavHeader,
   QueryList,
   Screen,
@@ -36,6 +36,7 @@ export function SavedPlacesScreen({ navigation, route }: ScreenProps<'SavedPlace
     >
       <QueryList
         result={{ ...result, data: result.data && searchSavedPlaces(result.data, searchText) }}
+        isCompact
         subject="saved places"
         header={
           hasPlaces ? (
@@ -62,12 +63,12 @@ export function SavedPlacesScreen({ navigation, route }: ScreenProps<'SavedPlace
           )
         }
         renderItem={(place) => (
-          <ListCard>
+          <View className="border-b border-divider">
             <SavedPlaceRow
               place={place}
               onPress={() => navigation.navigate('SavedPlace', { organizationId, place })}
             />
-          </ListCard>
+          </View>
         )}
       />
     </Screen>

@@ -5,7 +5,7 @@ import { useFleets } from '@/src/components/fleet/fleetOptions';
 import { useCanEditVehicle } from '@/src/components/fleet/useVehicleForm';
 import { VehicleLocation } from '@/src/components/fleet/VehicleRow';
 import { VehicleSummary } from '@/src/components/fleet/VehicleSummary';
-import { MissionCard } from '@/src/components/mission/MissionCard';
+import { MissionListItem } from '@/src/components/mission/MissionListItem';
 import {
   ActionBar,
   Button,
@@ -122,6 +122,7 @@ function VehicleHistory({ vehicle }: { vehicle: Vehicle }) {
     >
       <QueryList
         result={missions}
+        isCompact
         subject="this vehicle’s transfers"
         header={
           <View className="gap-4">
@@ -136,12 +137,7 @@ function VehicleHistory({ vehicle }: { vehicle: Vehicle }) {
             message="Each transfer of this vehicle will be listed here."
           />
         }
-        renderItem={(mission) => (
-          <MissionCard
-            mission={mission}
-            onPress={() => navigation.navigate('MissionDetail', { missionId: mission.id })}
-          />
-        )}
+        renderItem={(mission) => <MissionListItem mission={mission} />}
       />
     </Screen>
   );

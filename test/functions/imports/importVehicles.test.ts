@@ -1,4 +1,8 @@
-import { readStoredDocument, readStoredDocuments } from '@/dev/emulators/adminDatabase';
+import {
+  readStoredDocument,
+  readStoredDocuments,
+  storeDocuments,
+} from '@/dev/emulators/adminDatabase';
 import { IMPORT_FORMATS } from '@/domain';
 import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
 import { buildPreviewInput } from '@/test/support/importFiles';
@@ -82,6 +86,14 @@ test('the next preview uses the mapping of the last import', async () => {
   const { items } = await previewFile('Plate,Make,Model,Väri\nAB-1,Kia,Ceed,Sininen');
 
   expect(items).toMatchObject([{ color: 'Sininen' }]);
+});
+
+test('a new vehicle’s odometer has its organization’s unit', async () => {
+  await storeDocuments('organizations', [{ ...company.clientOrg, distanceUnit: 'mi' }]);
+
+  await importFile('Plate,Make,Model\nLD71 KXP,Ford,Puma');
+
+  expect(await readImportedVehicles()).toMatchObject([{ odometerUnit: 'mi' }]);
 });
 
 test('importing a plate again does not overwrite the vehicle that formerly had it', async () => {

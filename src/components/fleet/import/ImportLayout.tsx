@@ -1,25 +1,16 @@
-import { useState, type ReactNode } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  formatCount,
-  IMPORT_FORMATS,
-  type ImportKind,
-  type ImportOptions,
-  type MappedHeading,
-} from '@/domain';
+import { formatCount, type ImportKind, type ImportOptions, type MappedHeading } from '@/domain';
 import {
   ActionBar,
   Button,
-  Card,
-  DetailRow,
-  EmptyState,
   IconButton,
   NavHeader,
   Notice,
   OfflineHint,
   Screen,
   SelectField,
-  Text,
   useAction,
   useOverlays,
 } from '@/src/components/ui';
@@ -31,46 +22,11 @@ import { getExistingFleetId, toFleetOptions, useFleets } from '../fleetOptions';
 import { FIRST_FLEET_NAME } from '../useVehicleForm';
 import { ColumnMap } from './ColumnMap';
 import { FixRowSheet, type RowFix } from './FixRowSheet';
+import { ImportInstructions } from './ImportInstructions';
 import { AnsweredQuestions, OpenQuestions } from './ImportQuestions';
 import { ImportRowsSheet } from './ImportRowsSheet';
 import { ImportSummary } from './ImportSummary';
 import type { ImportFile } from './useImportFile';
-
-const INSTRUCTIONS = {
-  vehicle: {
-    title: 'Bring your fleet list',
-    required: 'Plate or VIN, make, model',
-    optional: 'Colour, fuel, plate country',
-    hint: 'Vehicles you already have get only the details they lack.',
-  },
-  transfer: {
-    title: 'Bring your list of transfers',
-    required: 'Vehicle, pickup, drop-off',
-    optional: 'Times, contacts, order number',
-    hint: 'An address can be the name of a saved place. Importing a file twice adds nothing.',
-  },
-};
-
-function ImportInstructions({ kind }: { kind: ImportKind }) {
-  const { title, required, optional, hint } = INSTRUCTIONS[kind];
-  const rowLimit = formatCount(IMPORT_FORMATS[kind].maxRowCount, kind);
-  return (
-    <>
-      <EmptyState
-        icon="document-attach-outline"
-        title={title}
-        message={`A CSV or Excel file with up to ${rowLimit}, in any layout. You’ll check it before anything is added.`}
-      />
-      <Card>
-        <DetailRow label="Required" value={required} />
-        <DetailRow label="Optional" value={optional} />
-        <Text variant="label" color="textMuted">
-          {hint}
-        </Text>
-      </Card>
-    </>
-  );
-}
 
 /** An organization without fleets gets its first one together with the import. */
 function useTargetFleet(organizationId: string) {
@@ -86,6 +42,21 @@ function useTargetFleet(organizationId: string) {
   }
 
   return { fleets: fleets ?? [], fleetId, setSelectedId, prepareFleet };
+}
+
+/** Corrections exist only in this screen, so leaving before they are imported asks first. */
+function useCorrectionPrompt(hasUnimportedCorrections: boolean) {
+  const navigation = useNavigation();
+  const { confirm } = useOverlays();
+  usePreventRemove(hasUnimportedCorrections, ({ data }) => {
+    void confirm({
+      title: 'Leave without importing?',
+      message: 'The rows that you fixed here won’t be kept.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+      isDestructive: true,
+    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
 }
 
 interface ImportLayoutProps<Item, Options extends ImportOptions> {
@@ -126,13 +97,21 @@ export function ImportLayout<Item, Options extends ImportOptions>({
   const isOffline = useIsOffline();
   const { fleets, fleetId, setSelectedId, prepareFleet } = useTargetFleet(organizationId);
   const [isRowListOpen, setIsRowListOpen] = useState(false);
+  const [isFinished, setIsFinished] = useState(false);
   const optionChange = useAction(changeOptions);
 
   const submission = useAction(async () => {
     showSuccess(await onImport(items, { fleetId: await prepareFleet(), columns }));
     if (rows.some(({ problem }) => problem)) await changeOptions({});
-    else closeScreen();
+    else setIsFinished(true);
   });
+  useCorrectionPrompt(
+    Boolean(state?.options.corrections.length) && items.length > 0 && !isFinished,
+  );
+  // Closing waits for the render that turns the prompt off.
+  useEffect(() => {
+    if (isFinished) closeScreen();
+  }, [closeScreen, isFinished]);
   const isBusy = isLoading || fileSelection.isRunning || submission.isRunning;
 
   const answers = state?.options.answers ?? {};
@@ -145,10 +124,16 @@ export function ImportLayout<Item, Options extends ImportOptions>({
       void optionChange.run({ ...resetOptions, answers: { ...answers, [id]: value } });
     },
   };
-  const mainAction =
-    items.length > 0
-      ? { label: `Import ${formatCount(items.length, kind)}`, onPress: submission.run }
-      : { label: state ? 'Choose another file' : 'Choose a file', onPress: fileSelection.run };
+  const isFileReadable = columns.length > 0 || questions.length > 0;
+  const importLabel =
+    items.length > 0 ? `Import ${formatCount(items.length, kind)}` : 'Nothing to import';
+  const mainAction = isFileReadable
+    ? { label: importLabel, isDisabled: isOffline || items.length === 0, onPress: submission.run }
+    : {
+        label: state ? 'Choose another file' : 'Choose a file',
+        isDisabled: isOffline,
+        onPress: fileSelection.run,
+      };
 
   return (
     <Screen
@@ -163,7 +148,7 @@ export function ImportLayout<Item, Options extends ImportOptions>({
           }
           backAction="close"
           trailing={
-            items.length > 0 && (
+            isFileReadable && (
               <IconButton
                 icon="folder-open-outline"
                 label="Choose another file"
@@ -176,7 +161,7 @@ export function ImportLayout<Item, Options extends ImportOptions>({
       footer={
         <ActionBar>
           {isOffline && <OfflineHint />}
-          <Button {...mainAction} isDisabled={isOffline} isLoading={isBusy} />
+          <Button {...mainAction} isLoading={isBusy} />
         </ActionBar>
       }
     >
