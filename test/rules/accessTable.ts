@@ -59,4 +59,5 @@ export const SERVER_ONLY_COLLECTIONS = [
   'rateLimits',
   'searchMigrations',
   'sequenceCounters',
+  'vehicleRefreshes',
 ];

@@ -5,6 +5,7 @@ import {
   getMissionSearchKeys,
   getSignatureId,
   HOUR_MS,
+  NEW_VEHICLE_ACTIVITY,
   REQUIRED_ANGLES,
   toSearchKey,
   vehicleDetailsSchema,
@@ -109,6 +110,7 @@ export type RegisteredVehicle = Vehicle & { plate: string };
 export function buildVehicle(overrides: Partial<RegisteredVehicle> = {}): RegisteredVehicle {
   const { plate = 'GT-482-LM' } = overrides;
   return {
+    ...NEW_VEHICLE_ACTIVITY,
     id: 'vehicle-1',
     fleetId: 'fleet-1',
     organizationId: 'client-org',

@@ -1,5 +1,6 @@
 import { AppError, checkOdometerCorrection, getOdometerKm, getOdometerUnit } from '@/domain';
 import { defineCallable } from '../common/defineCallable';
+import { requestVehicleRefresh } from '../vehicles/requestVehicleRefresh';
 import { listMissionChildren } from './readMissionRecords';
 import { recordMissionEvent } from './recordMissionEvent';
 
@@ -22,6 +23,7 @@ export const correctOdometer = defineCallable('correctOdometer', (input, { userI
         const message = `Mission ${missionId} refused ${odometerKm} km at ${inspectionKind}.`;
         throw new AppError(refusal, message, { field: 'odometerKm' });
       }
+      requestVehicleRefresh(transaction, mission.vehicleId);
       const previousOdometerKm = getOdometerKm(mission, records, inspectionKind) ?? 0;
       return {
         ...commonFields,

@@ -22,6 +22,7 @@ import {
 import { findActiveMembership, requireMissionParticipant } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
 import { firestore, getCollection, listDocuments, requireDocument } from '../common/firestore';
+import { requestVehicleRefresh } from '../vehicles/requestVehicleRefresh';
 import { notifyRequestChanged } from './missionNotifications';
 import { getCommonEventFields, storeEvent } from './recordMissionEvent';
 import { assertVehicleActive, getVehicleFields } from './requestFields';
@@ -50,6 +51,7 @@ function storeEdit(
   const changes = storeEditEvent(transaction, before, after, editor);
   const pendingChanges = after.driverId ? mergePendingChanges(before.pendingChanges, changes) : [];
   storeMission(transaction, { ...after, pendingChanges });
+  if (before.vehicleId !== after.vehicleId) requestVehicleRefresh(transaction, before.vehicleId);
   notifyRequestChanged(transaction, after, changes, editor);
 }
 

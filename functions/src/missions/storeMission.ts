@@ -8,9 +8,11 @@ import {
   type NewStatusChange,
 } from '@/domain';
 import { findDocument, getCollection } from '../common/firestore';
+import { requestVehicleRefresh } from '../vehicles/requestVehicleRefresh';
 import { queueTransitionEmails } from './emails/queueMissionEmails';
 
 export function storeMission(transaction: Transaction, mission: Mission): void {
+  requestVehicleRefresh(transaction, mission.vehicleId);
   transaction.set(getCollection('missions').doc(mission.id), {
     ...mission,
     searchKeys: getMissionSearchKeys(mission),

@@ -1,4 +1,4 @@
-import { getRouteName } from '@/domain';
+import { getPlateLabel, getRouteName } from '@/domain';
 import { formatDateTime } from '../common/formatDateTime';
 import { drawHeader } from '../pdf/drawHeader';
 import { renderPdf } from '../pdf/renderPdf';
@@ -20,7 +20,7 @@ export async function renderConditionReport(
   const photos = listReportPhotos(report).map(({ photo }) => photo);
   const images = await loadReportImages(photos, readPhotoFile);
   const title = `Condition report ${mission.reference}`;
-  const footer = `${title} · ${mission.vehicle.plate} · Created ${formatDateTime(Date.now(), timeZone)}`;
+  const footer = `${title} · ${getPlateLabel(mission.vehicle)} · Created ${formatDateTime(Date.now(), timeZone)}`;
 
   return renderPdf({ title, footer }, (document) => {
     document.info.Keywords = getReportFingerprint(report);

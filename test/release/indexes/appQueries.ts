@@ -25,7 +25,9 @@ const MISSION_SELECTIONS = [
   },
 ] as const;
 const VEHICLE_FILTERS = [null, ID].flatMap((fleetId) =>
-  ['', 'gt4'].map((searchText) => ({ fleetId, searchText })),
+  ['', 'gt4'].flatMap((searchText) =>
+    ([null, 'booked'] as const).map((state) => ({ fleetId, searchText, state })),
+  ),
 );
 const INVOICE_KINDS = ['driver', 'client'] as const;
 const INVOICE_DATE = '2027-01-12';
@@ -53,6 +55,7 @@ export const APP_QUERIES: Record<string, DocumentQuery[]> = {
   queryFleets: [fleet.queryFleets(OWNER)],
   queryVehicle: [fleet.queryVehicle(ID)],
   queryVehicles: VEHICLE_FILTERS.map((filter) => fleet.queryVehicles(OWNER, filter)),
+  queryVehicleCount: VEHICLE_FILTERS.map((filter) => fleet.queryVehicleCount(OWNER, filter)),
   queryArchivedVehicles: [fleet.queryArchivedVehicles(OWNER)],
   queryOpenVehicleMissions: [fleet.queryOpenVehicleMissions(OWNER, ID)],
   queryVehicleMissions: [fleet.queryVehicleMissions(OWNER, ID)],

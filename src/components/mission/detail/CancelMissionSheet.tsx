@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { getRouteName, reasonSchema, type Mission } from '@/domain';
+import { getPlateLabel, getRouteName, reasonSchema, type Mission } from '@/domain';
 import { FormSheet, FormTextField, Text, useAppForm, useOverlays } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useStableId } from '@/src/hooks/useServices';
@@ -35,7 +35,7 @@ export function CancelMissionSheet({ mission, onClose }: CancelMissionSheetProps
   return (
     <FormSheet
       title="Cancel this transfer?"
-      subtitle={`${mission.vehicle.plate} · ${getRouteName(mission)}`}
+      subtitle={`${getPlateLabel(mission.vehicle)} · ${getRouteName(mission)}`}
       form={form}
       submitLabel="Confirm cancellation"
       submitVariant="danger"

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Place } from '@/domain';
+import { getFullAddress, type Place } from '@/domain';
 import { PickerField } from '@/src/components/ui';
 import { PlaceSheet } from './PlaceSheet';
 
@@ -16,7 +16,7 @@ export function PlaceField({ value, error, onChange }: PlaceFieldProps) {
       <PickerField
         label="Address"
         icon="location-outline"
-        text={value?.address ?? null}
+        text={value && getFullAddress(value)}
         error={error}
         onPress={() => setIsOpen(true)}
       />

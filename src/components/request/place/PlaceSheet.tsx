@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import {
   findAddressTowns,
+  getFullAddress,
   type Coordinates,
   type Place,
   type SavedPlace,
@@ -66,7 +67,7 @@ export function PlaceSheet({
             <ListCard>
               <ListRow
                 title="Edit the address or pin"
-                subtitle={currentPlace.address}
+                subtitle={getFullAddress(currentPlace)}
                 leading={<IconTile icon="create" />}
                 onPress={() => openDraft(toPlaceDraft(currentPlace))}
               />
