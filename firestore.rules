@@ -574,7 +574,8 @@ service cloud.firestore {
       }
 
       function hasMissionValue(progress, field) {
-        return !(field in progress) || progress[field] == getMission(progress.missionId)[field];
+        return progress.get(field, null) == getStoredData().get(field, null)
+          || progress[field] == getMission(progress.missionId)[field];
       }
 
       // The command queue and tracking each merge their own fields, so the other's may be absent.
@@ -612,6 +613,14 @@ service cloud.firestore {
           || (newTime > 0 && isInFuture(storedTime) && !isInFuture(newTime));
       }
 
+      // The usual write, five times a minute, which this accepts without a lookup of the mission.
+      function isOwnPosition(progress) {
+        return changesOnly(['trackingStatus', 'lastPoint', 'routePolyline', 'distanceMeters', 'sentAt', 'receivedAt'])
+          && 'logisticsOrgId' in resource.data
+          && isCaller(progress.ownerId)
+          && isMember(progress.logisticsOrgId);
+      }
+
       // A listener is billed the rule's lookups on every position, so this one avoids the mission's.
       allow get: if 'clientOrgId' in resource.data
         && (isDispatcherOf(resource.data) || isClientOf(resource.data));
@@ -619,7 +628,7 @@ service cloud.firestore {
       allow get: if isSignedIn() && isMissing();
       allow read: if canReadRecord();
       allow create: if isOwnerOf(request.resource.data) && isValidProgress(request.resource.data);
-      allow update: if canEditRecord(request.resource.data)
+      allow update: if (isOwnPosition(request.resource.data) || canEditRecord(request.resource.data))
         && isValidProgress(request.resource.data)
         && canReplaceLastPoint(
           getLastPointTime(resource.data), getLastPointTime(request.resource.data));

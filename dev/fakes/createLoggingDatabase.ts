@@ -1,12 +1,11 @@
-import type { CollectionName } from '@/domain';
-import type { Database, DocumentQuery } from '@/src/services/Database';
+import type { Database, DocumentQuery, DocumentWrite } from '@/src/services/Database';
 
 const COUNTED_DOCUMENTS_PER_READ = 1000;
 
 /** One request, or one update of a listener. The rules are evaluated once for each. */
 export type DatabaseOperation =
   | { kind: 'read'; query: DocumentQuery; billedReadCount: number }
-  | { kind: 'write'; collections: CollectionName[] };
+  | { kind: 'write'; writes: readonly DocumentWrite[] };
 
 export interface DatabaseLog {
   operations: DatabaseOperation[];
@@ -57,7 +56,7 @@ export function createLoggingDatabase(database: Database, log: DatabaseLog): Dat
       return documentCount;
     },
     writeDocuments: (writes) => {
-      log.operations.push({ kind: 'write', collections: writes.map((write) => write.collection) });
+      log.operations.push({ kind: 'write', writes });
       return database.writeDocuments(writes);
     },
   };

@@ -101,6 +101,14 @@ describe('the organization ids, which grant reading', () => {
     expect(await tryWriteProgress(fields)).not.toBe('allowed');
   });
 
+  it('let only the owner move the position', async () => {
+    await tryWriteProgress(getOrganizationIds());
+    const fields = { ...ids, ...TRACKING_FIELDS };
+
+    expect(await tryWrite(company.dispatcher, 'missionProgress', fields)).not.toBe('allowed');
+    expect(await tryWrite(company.driver, 'missionProgress', fields)).toBe('allowed');
+  });
+
   it('let the client read the position', async () => {
     await tryWriteProgress(getOrganizationIds());
 
