@@ -1,5 +1,8 @@
 import { z } from 'zod';
 import { calendarDateSchema, currencySchema, idSchema } from '../common';
+import type { Invoice } from '../invoices/invoice';
+import { getLineId, isMissionLine } from '../invoices/invoiceLine';
+import { createCalendarDateFormat } from '../invoices/invoicePeriod';
 import { getStatusTime, type Mission } from '../missions/mission';
 import { getExpenseCostCents, isMissionBillable, type MissionAccounts } from './missionAccounts';
 
@@ -104,14 +107,57 @@ export function createMissionRecord(
     logisticsOrgId: mission.logisticsOrgId,
     missionId: mission.id,
     reference: mission.reference,
-    // The Swedish date format is `YYYY-MM-DD`.
-    date: new Date(mission.endedAt).toLocaleDateString('sv-SE', { timeZone }),
+    date: createCalendarDateFormat(timeZone).format(mission.endedAt),
     currency: mission.currency,
     client: { id: mission.clientOrgId, name: mission.clientOrgName },
     driver,
     isTransfer: isMissionBillable(mission),
     isOnTime: deliveredAt === null ? null : deliveredAt <= mission.deadline,
     amounts: [...revenues, ...listCosts(accounts)].filter(({ amountCents }) => amountCents !== 0),
+  };
+}
+
+/**
+ * Lists the missions whose amounts a write to an invoice has changed: by correcting a line, by
+ * issuing a corrected one, or by adding or removing an expense that has no receipt.
+ */
+export function listRepricedMissionIds(before: Invoice | null, after: Invoice | null): string[] {
+  const [previousLines, lines] = [before?.lines ?? [], after?.lines ?? []];
+  const previousAmounts = new Map(previousLines.map((line) => [getLineId(line), line.amountCents]));
+  const amounts = new Map(lines.map((line) => [getLineId(line), line.amountCents]));
+  const isIssuing = before?.status === 'draft' && after?.status === 'issued';
+
+  const repricedLines = [...previousLines, ...lines].filter(isMissionLine).filter((line) => {
+    const previousCents = previousAmounts.get(getLineId(line));
+    const amountCents = amounts.get(getLineId(line));
+    if (previousCents === undefined || amountCents === undefined) {
+      return line.kind === 'expense' && line.isReceiptMissing;
+    }
+    return previousCents !== amountCents || (isIssuing && line.correction !== null);
+  });
+  return [...new Set(repricedLines.map((line) => line.missionId))];
+}
+
+/** Records only `adjustmentCents`, since the invoice's other lines are in their missions' records. */
+export function createInvoiceRecord(invoice: Invoice): LedgerRecord | null {
+  const { adjustmentCents: amountCents, currency, invoiceNumber } = invoice;
+  if (amountCents === 0 || invoiceNumber === null) return null;
+
+  const isDriverInvoice = invoice.kind === 'driver';
+  const driver = isDriverInvoice ? { id: invoice.driverId, name: invoice.driver.name } : null;
+  const side = isDriverInvoice ? 'cost' : 'revenue';
+  return {
+    id: `invoice_${invoice.id}`,
+    logisticsOrgId: invoice.logisticsOrgId,
+    missionId: null,
+    reference: invoiceNumber,
+    date: invoice.periodEnd,
+    currency,
+    client: isDriverInvoice ? null : { id: invoice.clientOrgId, name: invoice.client.name },
+    driver,
+    isTransfer: false,
+    isOnTime: null,
+    amounts: [{ side, kind: 'adjustment', amountCents, currency, driver }],
   };
 }
 

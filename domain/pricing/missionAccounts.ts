@@ -1,6 +1,7 @@
 import type { Expense } from '../expenses/expense';
 import { getPayableExpenseCents, isDecided, type ExpenseReview } from '../expenses/expenseReview';
 import type { Photo } from '../inspections/photo';
+import { hasReceiptArrived } from '../invoices/billableItems';
 import type { Mission } from '../missions/mission';
 import type { MissionPrice } from '../missions/missionPrice';
 import { hasStatus } from '../missions/missionStatus';
@@ -46,7 +47,7 @@ export function getExpenseCostCents(
   expense: Expense,
 ): number {
   const receipt = findById(receipts, expense.receiptPhotoId);
-  const isAllowed = receipt?.uploadState === 'uploaded' || expense.invoiceId !== null;
+  const isAllowed = hasReceiptArrived(receipt) || expense.invoiceId !== null;
   return getPayableExpenseCents(expense, findById(reviews, expense.id), isAllowed) ?? 0;
 }
 

@@ -8,6 +8,7 @@ import {
   idSchema,
 } from '../common';
 import { MAX_EXPENSE_CENTS } from '../expenses/expense';
+import { invoicePeriodSchema } from '../invoices/invoicePeriod';
 import { priceCentsSchema } from '../missions/missionPrice';
 import { rateCardKeySchema, ratesSchema } from './rateCard';
 
@@ -107,5 +108,17 @@ export const pricingCallables = {
     input: z.object({ logisticsOrgId: idSchema }),
     /** Call it again until `cursor` is `null`. */
     output: z.object({ cursor: idSchema.nullable() }),
+  },
+  exportTransfers: {
+    input: invoicePeriodSchema.safeExtend({
+      logisticsOrgId: idSchema,
+      /** `client` omits the driver's pay and the margin, and needs `clientOrgId`. */
+      audience: z.enum(['dispatcher', 'client']),
+      clientOrgId: idSchema.nullable(),
+      driverId: idSchema.nullable(),
+      decimalSeparator: z.enum(['.', ',']),
+      distanceUnit: z.enum(['km', 'mi']),
+    }),
+    output: z.object({ csv: z.string() }),
   },
 };

@@ -1,10 +1,12 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentUpdated, onDocumentWritten, type Change } from 'firebase-functions/firestore';
 import { ZodError } from 'zod';
-import { AppError } from '@/domain';
+import { AppError, createInvoiceRecord, listRepricedMissionIds, parseDocument } from '@/domain';
+import { findDocument, firestore } from '../common/firestore';
 import { logFailure } from '../common/logFailure';
 import { region } from '../common/region';
 import { settleIfEnded, settleMission } from './accountStore';
+import { replaceLedgerRecord } from './ledgerStore';
 
 // Events can be late or repeated, so each handler reads the current documents.
 
@@ -45,4 +47,32 @@ export const settleChangedExpense = onDocumentWritten(
     const snapshot = change.after.exists ? change.after : change.before;
     await settleIfEnded(snapshot.get('missionId') as string);
   }),
+);
+
+function settleInvoice(collection: 'invoices' | 'clientInvoices') {
+  return withLogging(async (change) => {
+    const [before = null, after = null] = [change.before, change.after].map((snapshot) =>
+      snapshot.exists ? parseDocument(collection, snapshot.data()) : null,
+    );
+    for (const missionId of listRepricedMissionIds(before, after)) {
+      await settleIfEnded(missionId);
+    }
+    // `adjustmentCents` is set once, when the invoice is issued.
+    const record = after && createInvoiceRecord(after);
+    if (!record) return;
+    await firestore.runTransaction(async (transaction) => {
+      const storedRecord = await findDocument('ledgerRecords', record.id, transaction);
+      replaceLedgerRecord(transaction, storedRecord ?? null, record);
+    });
+  });
+}
+
+export const settleDriverInvoice = onDocumentWritten(
+  { ...OPTIONS, document: 'invoices/{invoiceId}' },
+  settleInvoice('invoices'),
+);
+
+export const settleClientInvoice = onDocumentWritten(
+  { ...OPTIONS, document: 'clientInvoices/{invoiceId}' },
+  settleInvoice('clientInvoices'),
 );

@@ -3,6 +3,7 @@ import {
   EXPENSE_CATEGORY_LABELS,
   findById,
   formatMoney,
+  hasReceiptArrived,
   isDecided,
   sumByCurrency,
   type Expense,
@@ -46,7 +47,7 @@ export function describeDecision(expense: Expense, review: ExpenseReview): Expen
 }
 
 function describeReceipt(receipt: Photo | undefined): ExpenseStatus | null {
-  if (receipt?.uploadState === 'uploaded') return null;
+  if (hasReceiptArrived(receipt)) return null;
   return receipt?.uploadState === 'pending'
     ? { text: 'Receipt not uploaded yet', color: 'warning' }
     : { text: 'Receipt never arrived', color: 'danger' };

@@ -1,6 +1,11 @@
 import type { pricingCallables } from '@/domain/pricing/pricingCallables';
 import type { CallerKind, TestCallers } from '@/test/support/emulator/createTestCallers';
-import { storeEndedMission, storeExpense } from '@/test/support/emulator/invoiceFixtures';
+import {
+  BILLING_PERIOD,
+  storeEndedMission,
+  storeExpense,
+} from '@/test/support/emulator/invoiceFixtures';
+import { storeSettledMission } from '@/test/support/emulator/pricingFixtures';
 import { buildRates } from '@/test/support/pricingBuilders';
 import { CLIENT_ORG_USERS, type AccessTable } from './accessCase';
 
@@ -11,6 +16,19 @@ async function storeAmounts({ company }: TestCallers) {
   const mission = await storeEndedMission(company);
   const expense = await storeExpense(mission);
   return { missionId: mission.id, expenseId: expense.id, reason: 'Agreed by phone' };
+}
+
+async function arrangeExport({ company }: TestCallers, audience: 'client' | 'dispatcher') {
+  await storeSettledMission(company);
+  return {
+    ...BILLING_PERIOD,
+    logisticsOrgId: company.logisticsOrg.id,
+    audience,
+    clientOrgId: company.clientOrg.id,
+    driverId: null,
+    decimalSeparator: '.',
+    distanceUnit: 'km',
+  } as const;
 }
 
 const COMPANY_CASE = {
@@ -87,4 +105,24 @@ export const PRICING_ACCESS: AccessTable<typeof pricingCallables> = {
   ],
   summarizeOpenAmounts: [COMPANY_CASE],
   backfillLedger: [COMPANY_CASE],
+  exportTransfers: [
+    {
+      subject: 'with fees and margins',
+      allowed: DISPATCHERS,
+      arrangeInput: (callers) => arrangeExport(callers, 'dispatcher'),
+    },
+    {
+      subject: 'with one client’s prices',
+      allowed: CLIENT_ORG_USERS,
+      arrangeInput: (callers) => arrangeExport(callers, 'client'),
+    },
+    {
+      subject: 'with every client’s prices',
+      allowed: DISPATCHERS,
+      arrangeInput: async (callers) => ({
+        ...(await arrangeExport(callers, 'client')),
+        clientOrgId: null,
+      }),
+    },
+  ],
 };

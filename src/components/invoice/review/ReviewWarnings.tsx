@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 import {
   formatMoney,
+  hasReceiptArrived,
   isDateOutsideMission,
   type DuplicateExpense,
   type Expense,
@@ -111,7 +112,7 @@ export function ReviewWarnings({ subject, receipt }: { subject: ReviewSubject; r
           message={`The receipt is from ${formatDate(fromCalendarDate(expense.spentAt))}, and the pickup was on ${formatDate(mission.earliestPickup)}.`}
         />
       )}
-      {receipt?.uploadState !== 'uploaded' && (
+      {!hasReceiptArrived(receipt) && (
         <Warning
           icon="receipt"
           title="The receipt hasn’t arrived"

@@ -1,0 +1,151 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import Svg, { Polygon, Polyline } from 'react-native-svg';
+import {
+  formatCount,
+  formatMoneyShort,
+  isInvoiceOverdue,
+  type Organization,
+  type PartyTotals,
+} from '@/domain';
+import { QueryBoundary, Section, Text } from '@/src/components/ui';
+import { useDocuments } from '@/src/hooks/data/documentHooks';
+import { combineResults } from '@/src/hooks/data/QueryResult';
+import { queryUnpaidClientInvoices } from '@/src/store/queries/invoiceQueries';
+import { colors, withOpacity } from '@/src/theme/colors';
+import { useToday } from '../invoiceHooks';
+import { formatMonth, listMonths } from './months';
+import { sumDueAmounts } from './TodoList';
+import { CHART_MONTH_COUNT, useLedgerBackfill, useMonthlyTotals } from './useMonthlyTotals';
+
+const TREND_WIDTH = 80;
+const TREND_HEIGHT = 24;
+const TREND_INSET = 2;
+
+function CountTrend({ counts }: { counts: readonly number[] }) {
+  const maxCount = Math.max(1, ...counts);
+  return (
+    <View className="flex-row items-end gap-[3px]" style={{ height: TREND_HEIGHT }} aria-hidden>
+      {counts.map((count, index) => (
+        <View
+          key={index}
+          className={`flex-1 rounded-sm ${index === counts.length - 1 ? 'bg-accent' : 'bg-accent/40'}`}
+          style={{ height: Math.max(2, (count / maxCount) * TREND_HEIGHT) }}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** The scale runs from the lowest of `percents`, or from 80 if that is lower, to 100. */
+function PercentTrend({ percents }: { percents: readonly number[] }) {
+  if (percents.length < 2) return null;
+  const minPercent = Math.min(80, ...percents);
+  const points = percents.map((percent, index) => {
+    const x = (index / (percents.length - 1)) * TREND_WIDTH;
+    const y = ((100 - percent) / (100 - minPercent)) * (TREND_HEIGHT - 2 * TREND_INSET);
+    return `${x},${y + TREND_INSET}`;
+  });
+  const areaPoints = [...points, `${TREND_WIDTH},${TREND_HEIGHT}`, `0,${TREND_HEIGHT}`];
+  return (
+    <View aria-hidden>
+      <Svg
+        width="100%"
+        height={TREND_HEIGHT}
+        viewBox={`0 0 ${TREND_WIDTH} ${TREND_HEIGHT}`}
+        preserveAspectRatio="none"
+      >
+        <Polygon points={areaPoints.join(' ')} fill={withOpacity('success', 0.12)} />
+        <Polyline points={points.join(' ')} fill="none" stroke={colors.success} strokeWidth={2} />
+      </Svg>
+    </View>
+  );
+}
+
+function Figure(props: { label: string; values: readonly string[]; children: ReactNode }) {
+  return (
+    <View className="gap-0.5">
+      <Text variant="caption" color="textMuted">
+        {props.label}
+      </Text>
+      {props.values.map((value) => (
+        <Text key={value} variant="heading">
+          {value}
+        </Text>
+      ))}
+      <View className="pt-1">{props.children}</View>
+    </View>
+  );
+}
+
+function getOnTimePercent(totals: PartyTotals | undefined): number | null {
+  if (!totals?.deliveredCount) return null;
+  return Math.round((totals.onTimeCount / totals.deliveredCount) * 100);
+}
+
+/** This month's transfers and on-time rate, with six months' trend, and the amount due. */
+export function ClientFigures({ client }: { client: Organization }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const month = today.slice(0, 7);
+  const isBackfilling = useLedgerBackfill();
+  const result = combineResults({
+    months: useMonthlyTotals(listMonths(month, CHART_MONTH_COUNT)),
+    invoices: useDocuments(queryUnpaidClientInvoices(client.logisticsOrgId, client.id)),
+  });
+  const counterparty = { id: client.id, name: client.name };
+
+  return (
+    <Section
+      title={isBackfilling ? 'Adding up earlier transfers…' : `${formatMonth(month)} so far`}
+    >
+      <QueryBoundary result={result} subject="the figures">
+        {({ months, invoices }) => {
+          const history = months.map(({ clients }) => clients[client.id]);
+          const counts = history.map((totals) => totals?.transferCount ?? 0);
+          const percents = history.map(getOnTimePercent);
+          const dueTexts = sumDueAmounts(invoices).map(({ amountCents, currency }) =>
+            formatMoneyShort(amountCents, currency),
+          );
+          const overdueCount = invoices.filter((invoice) =>
+            isInvoiceOverdue(invoice, today),
+          ).length;
+          const currentPercent = percents.at(-1) ?? null;
+          return (
+            <View className="flex-row rounded-tile border border-border bg-card py-3">
+              <View accessible className="flex-1 border-r border-border px-3">
+                <Figure label="Transfers" values={[String(counts.at(-1))]}>
+                  <CountTrend counts={counts} />
+                </Figure>
+              </View>
+              <View accessible className="flex-1 border-r border-border px-3">
+                <Figure
+                  label="On time"
+                  values={[currentPercent === null ? '–' : `${currentPercent}%`]}
+                >
+                  <PercentTrend percents={percents.filter((percent) => percent !== null)} />
+                </Figure>
+              </View>
+              <Pressable
+                role="button"
+                className="min-w-[33%] max-w-[50%] px-3 active:opacity-70"
+                onPress={() =>
+                  navigation.navigate('CompanyInvoices', { kind: 'client', counterparty })
+                }
+              >
+                <Figure label="Amount due" values={dueTexts.length > 0 ? dueTexts : ['0']}>
+                  <Text variant="captionStrong" color={overdueCount > 0 ? 'danger' : 'accent'}>
+                    {overdueCount > 0
+                      ? `${formatCount(overdueCount, 'invoice')} overdue`
+                      : 'See invoices'}
+                  </Text>
+                </Figure>
+              </Pressable>
+            </View>
+          );
+        }}
+      </QueryBoundary>
+    </Section>
+  );
+}
