@@ -9,6 +9,7 @@ import {
 } from '@/src/hooks/useSession';
 import { DispatchScreen } from '@/src/screens/admin/DispatchScreen';
 import { ManageScreen } from '@/src/screens/admin/ManageScreen';
+import { MoneyScreen } from '@/src/screens/admin/MoneyScreen';
 import { PlanScreen } from '@/src/screens/admin/PlanScreen';
 import { JoinOrganizationScreen } from '@/src/screens/auth/JoinOrganizationScreen';
 import { LoadingSessionScreen } from '@/src/screens/auth/LoadingSessionScreen';
@@ -54,7 +55,7 @@ function AdminTabs() {
       screens={{
         Dispatch: DispatchScreen,
         Plan: PlanScreen,
-        Invoices: InvoicesScreen,
+        Money: MoneyScreen,
         Manage: ManageScreen,
       }}
     />

@@ -48,6 +48,13 @@ export function OrganizationSection() {
             onPress={() => navigation.navigate('SavedPlaces', { organizationId })}
           />
         )}
+        {isClient && (
+          <ListRow
+            title="Export transfers"
+            leading={<IconTile icon="download-outline" />}
+            onPress={() => navigation.navigate('ExportTransfers')}
+          />
+        )}
         <ListRow
           title="Enter an invite code"
           leading={<IconTile icon="key-outline" />}

@@ -13,6 +13,7 @@ const TAB_ICONS = {
   Invoices: 'receipt',
   Manage: 'people',
   Missions: 'navigate',
+  Money: 'wallet',
   Plan: 'calendar',
   Settings: 'settings',
   Transfers: 'swap-horizontal',

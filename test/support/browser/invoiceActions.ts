@@ -3,7 +3,7 @@ import { answerDialog, chooseOption, findText, openTab, pressButton } from './pa
 
 /** Starts on any dispatcher tab. */
 export async function openCompanyInvoices(page: Page, kind: 'Driver' | 'Client'): Promise<void> {
-  await openTab(page, 'Invoices');
+  await openTab(page, 'Money');
   await pressButton(page, new RegExp(`^${kind} invoices`));
 }
 
