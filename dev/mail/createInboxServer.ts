@@ -25,7 +25,7 @@ function renderActionForm(oobLink: string, requestType: string): string {
     ([name, value]) =>
       `<input type="hidden" name="${escapeHtml(name)}" value="${escapeHtml(value)}">`,
   );
-  return `<form action="${AUTH_EMULATOR_URL}/action" style="padding: 24px; font: 16px system-ui">
+  return `<form action="${AUTH_EMULATOR_URL}/action" target="_self" style="padding: 24px; font: 16px system-ui">
     ${hiddenInputs.join('')}
     ${requestType === 'VERIFY_EMAIL' ? VERIFICATION_CONTROLS : RESET_CONTROLS}
   </form>`;

@@ -41,7 +41,7 @@ function renderMessage(message: InboxMessage): string {
     return `<a download="${name}" href="${url}">Download ${name}</a>`;
   });
   return `<header><h2>${escapeHtml(message.subject)}</h2>${renderEnvelope(message)}${links.join(' ')}</header>
-    <iframe title="Message" sandbox="allow-forms allow-downloads" srcdoc="${escapeHtml(message.html)}"></iframe>`;
+    <iframe title="Message" sandbox="allow-forms allow-popups allow-popups-to-escape-sandbox" srcdoc="${escapeHtml(`${message.html}<base target="_blank">`)}"></iframe>`;
 }
 
 export function renderInboxPage(page: InboxPage): string {

@@ -16,8 +16,8 @@ export const emailLogSchema = z.object({
   /** For a status email, the new status. */
   event: z.string(),
   subject: z.string(),
-  /** A `resent` email failed, and a newer log replaces it. */
-  state: z.enum(['queued', 'sent', 'failed', 'resent']),
+  /** A dispatcher turns `failed` into `resent`, which a newer log replaces, or into `dismissed`. */
+  state: z.enum(['queued', 'sent', 'failed', 'resent', 'dismissed']),
   failure: emailFailureSchema.nullable().default(null),
   attemptCount: z.int(),
   createdAt: timestampSchema,

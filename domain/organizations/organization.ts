@@ -10,6 +10,7 @@ import {
   revisionFieldsSchema,
   timestampSchema,
 } from '../common';
+import { distanceUnitSchema } from '../inspections/distance';
 
 export const organizationKindSchema = z.enum(['logistics', 'client']);
 export type OrganizationKind = z.infer<typeof organizationKindSchema>;
@@ -30,7 +31,7 @@ export const organizationDetailsSchema = z.object({
   address: createOptionalTextSchema(MAX_ADDRESS_LENGTH),
   timeZone: z.string().refine(isTimeZone, 'Choose a time zone from the list.'),
   defaultCurrency: z.string().pipe(z.enum(Object.keys(CURRENCY_NAMES), 'Choose a currency.')),
-  distanceUnit: z.enum(['km', 'mi']).default('km'),
+  distanceUnit: distanceUnitSchema.default('km'),
 });
 export type OrganizationDetails = z.infer<typeof organizationDetailsSchema>;
 

@@ -53,6 +53,7 @@ export const organizationCallables = {
   },
   revokeInvite: { input: z.object({ inviteId: idSchema }), output: z.null() },
   resendEmail: { input: z.object({ emailId: idSchema }), output: z.null() },
+  dismissEmail: { input: z.object({ emailId: idSchema }), output: z.null() },
   acceptInvite: {
     input: z.object({ inviteCode: inviteCodeSchema }),
     output: z.object({ organizationId: idSchema, appRole: appRoleSchema }),

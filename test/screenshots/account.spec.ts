@@ -2,6 +2,7 @@ import { getMembershipId } from '@/domain';
 import { test } from '../support/browser/fixtures';
 import { setUpCompany } from '../support/browser/organizationActions';
 import {
+  answerDialog,
   fillField,
   findButton,
   findText,
@@ -122,6 +123,11 @@ test('delete account', async ({ company, openAppAs }) => {
   await pressButton(page, 'Delete my account');
   await findText(page, 'Delete your account?').waitFor();
   await captureScreen(page, 'account/delete-confirmation');
+
+  await page.route('**/deleteAccount', (route) => route.abort());
+  await answerDialog(page, 'Delete for good');
+  await findText(page, 'It isn’t finished yet').waitFor();
+  await captureScreen(page, 'account/delete-interrupted');
 });
 
 test('expired session', async ({ company, openAppAs }) => {

@@ -1,2 +1,2 @@
-export { resendEmail } from './resendEmail';
+export { dismissEmail, resendEmail } from './failedEmails';
 export { sendNotification } from './sendNotification';

@@ -17,30 +17,40 @@ const FAILURE_LABELS: Record<EmailFailure, string> = {
 function FailedEmailRow({ email }: { email: EmailLog }) {
   const { showSuccess } = useOverlays();
   const resendEmail = useCallable('resendEmail');
+  const dismissEmail = useCallable('dismissEmail');
   const resend = useAction(async () => {
     await resendEmail({ emailId: email.id });
     showSuccess(`Sending again to ${email.toEmail}`);
   });
+  const dismiss = useAction(() => dismissEmail({ emailId: email.id }));
 
   return (
-    <View className="flex-row items-center gap-3 py-2.5">
-      <View className="flex-1">
-        <Text variant="labelStrong">{email.toEmail}</Text>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
-          {email.subject}
-        </Text>
-        <Text variant="caption" color="warning">
-          {FAILURE_LABELS[email.failure ?? 'rejected']}
-        </Text>
+    <View className="pt-3">
+      <Text variant="labelStrong">{email.toEmail}</Text>
+      <Text variant="caption" color="textMuted" numberOfLines={1}>
+        {email.subject}
+      </Text>
+      <Text variant="caption" color="warning">
+        {FAILURE_LABELS[email.failure ?? 'rejected']}
+      </Text>
+      <View className="flex-row flex-wrap gap-x-6">
+        <Button
+          label="Send again"
+          accessibilityLabel={`Send again to ${email.toEmail}`}
+          variant="link"
+          size="small"
+          isLoading={resend.isRunning}
+          onPress={resend.run}
+        />
+        <Button
+          label="Dismiss"
+          accessibilityLabel={`Dismiss the email to ${email.toEmail}`}
+          variant="link"
+          size="small"
+          isLoading={dismiss.isRunning}
+          onPress={dismiss.run}
+        />
       </View>
-      <Button
-        label="Send again"
-        accessibilityLabel={`Send again to ${email.toEmail}`}
-        variant="link"
-        size="small"
-        isLoading={resend.isRunning}
-        onPress={resend.run}
-      />
     </View>
   );
 }
@@ -63,7 +73,7 @@ export function FailedEmails({ filter }: { filter: EmailFilter }) {
       </ListCard>
       {isTruncated && (
         <Text variant="caption" color="textMuted" className="px-1">
-          Showing the first {emails.length}. Any others appear as you send these.
+          Showing the first {emails.length}. Any others appear as you clear these.
         </Text>
       )}
     </Section>

@@ -50,6 +50,12 @@ async function storeInvite(organization: Organization, email = createUniqueEmail
   return { inviteId: invite.id, inviteCode: invite.inviteCode };
 }
 
+const FAILED_EMAIL_CASE: AccessCase<'resendEmail' | 'dismissEmail'> = {
+  subject: 'for an email of the company',
+  allowed: ['dispatcher'],
+  arrangeInput: async ({ company }) => ({ emailId: await storeFailedEmail(company) }),
+};
+
 export const ORGANIZATION_ACCESS: AccessTable<typeof organizationCallables> = {
   createLogisticsOrganization: [
     {
@@ -78,13 +84,8 @@ export const ORGANIZATION_ACCESS: AccessTable<typeof organizationCallables> = {
       arrangeInput: ({ company }) => ({ organizationId: company.clientOrg.id, isArchived: false }),
     },
   ],
-  resendEmail: [
-    {
-      subject: 'for an email of the company',
-      allowed: ['dispatcher'],
-      arrangeInput: async ({ company }) => ({ emailId: await storeFailedEmail(company) }),
-    },
-  ],
+  resendEmail: [FAILED_EMAIL_CASE],
+  dismissEmail: [FAILED_EMAIL_CASE],
   inviteMembers: createManagementCases(({ id }) => ({
     organizationId: id,
     emails: [createUniqueEmail()],

@@ -148,3 +148,11 @@ describe('resendEmail', () => {
     expect((await readStoredDocument('missions', missionId))?.flags).toEqual(expectedFlags);
   });
 });
+
+test('dismissEmail ends a failure without sending anything', async () => {
+  const emailId = await storeFailedEmail(company);
+
+  await company.dispatcher.call('dismissEmail', { emailId });
+
+  expect(await readCompanyLogs()).toMatchObject([{ id: emailId, state: 'dismissed' }]);
+});
