@@ -1,7 +1,8 @@
 import type { Mission } from '../missions/mission';
+import type { Coordinates } from '../places/coordinates';
 import type { Route } from './rankDrivers';
 import { findRouteConflict } from './routeConflict';
-import { listInsertions, sumEmptyKm, type EstimateKm } from './schedule';
+import { estimateEmptyKm, sumEmptyKm, type EstimateKm } from './schedule';
 
 /** A smaller saving is rounding noise, on which the search would never end. */
 const MIN_SAVING_KM = 0.01;
@@ -27,6 +28,15 @@ function omitMission(missions: readonly Mission[], mission: Mission): Mission[] 
   return missions.filter((otherMission) => otherMission !== mission);
 }
 
+function getPositionBefore({ driverDay, missions }: Route, index: number): Coordinates | null {
+  return index === 0 ? driverDay.origin.position : (missions[index - 1]?.drop ?? null);
+}
+
+/** Returns the first index from which the rest of the route holds only requests. */
+function getTailStart({ missions }: Route): number {
+  return missions.findLastIndex((mission) => !isRequest(mission)) + 1;
+}
+
 /**
  * Inserts `requests` in the given order where each adds the least empty distance, then improves the
  * result by local search. Only requests move: a driver's own missions keep their driver and order.
@@ -42,6 +52,10 @@ export function searchRoutes(
     return sumEmptyKm(driverDay.origin, missions, estimateKm);
   }
 
+  function getLegKm(from: Coordinates | null, next: Mission | undefined): number {
+    return next ? estimateEmptyKm(from, next, estimateKm) : 0;
+  }
+
   function isValid({ driverDay }: Route, missions: readonly Mission[]): boolean {
     return findRouteConflict(driverDay, missions, estimateKm) === null;
   }
@@ -49,12 +63,18 @@ export function searchRoutes(
   function findInsertion(request: Mission, candidates: Route[], maxAddedKm = Infinity) {
     let best: Insertion | undefined;
     for (const route of candidates) {
-      const currentKm = getKm(route, route.missions);
-      for (const missions of listInsertions(route.missions, request)) {
-        const addedKm = getKm(route, missions) - currentKm;
-        if (addedKm < (best?.addedKm ?? maxAddedKm) && isValid(route, missions)) {
-          best = { route, missions, addedKm };
-        }
+      for (let index = 0; index <= route.missions.length; index++) {
+        const position = getPositionBefore(route, index);
+        const next = route.missions[index];
+        const addedKm =
+          getLegKm(position, request) + getLegKm(request.drop, next) - getLegKm(position, next);
+        if (addedKm >= (best?.addedKm ?? maxAddedKm)) continue;
+        const missions = [
+          ...route.missions.slice(0, index),
+          request,
+          ...route.missions.slice(index),
+        ];
+        if (isValid(route, missions)) best = { route, missions, addedKm };
       }
     }
     return best;
@@ -78,24 +98,27 @@ export function searchRoutes(
     return false;
   }
 
-  /** Returns each index from which the rest of `route` holds only requests. */
-  function listTailIndexes({ missions }: Route): number[] {
-    const firstIndex = missions.findLastIndex((mission) => !isRequest(mission)) + 1;
-    return Array.from({ length: missions.length - firstIndex + 1 }, (_, n) => firstIndex + n);
-  }
-
   function exchangeTails(first: Route, second: Route): boolean {
-    if (!first.missions.some(isRequest) && !second.missions.some(isRequest)) return false;
-    const maxKm = getKm(first, first.missions) + getKm(second, second.missions) - MIN_SAVING_KM;
-    for (const firstIndex of listTailIndexes(first)) {
-      for (const secondIndex of listTailIndexes(second)) {
-        const firstMissions = first.missions
-          .slice(0, firstIndex)
-          .concat(second.missions.slice(secondIndex));
-        const secondMissions = second.missions
-          .slice(0, secondIndex)
-          .concat(first.missions.slice(firstIndex));
-        if (getKm(first, firstMissions) + getKm(second, secondMissions) >= maxKm) continue;
+    const secondStart = getTailStart(second);
+    for (let firstIndex = getTailStart(first); firstIndex <= first.missions.length; firstIndex++) {
+      const firstPosition = getPositionBefore(first, firstIndex);
+      const firstNext = first.missions[firstIndex];
+      for (let secondIndex = secondStart; secondIndex <= second.missions.length; secondIndex++) {
+        const secondPosition = getPositionBefore(second, secondIndex);
+        const secondNext = second.missions[secondIndex];
+        const currentKm = getLegKm(firstPosition, firstNext) + getLegKm(secondPosition, secondNext);
+        const exchangedKm =
+          getLegKm(firstPosition, secondNext) + getLegKm(secondPosition, firstNext);
+        if (currentKm - exchangedKm < MIN_SAVING_KM) continue;
+
+        const firstMissions = [
+          ...first.missions.slice(0, firstIndex),
+          ...second.missions.slice(secondIndex),
+        ];
+        const secondMissions = [
+          ...second.missions.slice(0, secondIndex),
+          ...first.missions.slice(firstIndex),
+        ];
         if (!isValid(first, firstMissions) || !isValid(second, secondMissions)) continue;
         first.missions = firstMissions;
         second.missions = secondMissions;
@@ -105,13 +128,16 @@ export function searchRoutes(
     return false;
   }
 
-  function improveRoutes(): boolean {
+  /** Two routes that have not changed since the previous round began have no exchange left. */
+  function improveRoutes(previousRound: ReadonlySet<Mission[]>): boolean {
+    const isUnchanged = ({ missions }: Route) => previousRound.has(missions);
     let hasImproved = false;
     routes.forEach((route, index) => {
       for (const request of route.missions.filter(isRequest)) {
         if (relocateRequest(route, request)) hasImproved = true;
       }
       for (const otherRoute of routes.slice(index + 1)) {
+        if (isUnchanged(route) && isUnchanged(otherRoute)) continue;
         if (exchangeTails(route, otherRoute)) hasImproved = true;
       }
     });
@@ -143,8 +169,11 @@ export function searchRoutes(
   }
 
   let unplaced = requests.filter((request) => !insertRequest(request));
+  let previousRound = new Set<Mission[]>();
   for (let round = 0; round < MAX_ROUND_COUNT; round++) {
-    const hasImproved = improveRoutes();
+    const currentRound = new Set(routes.map(({ missions }) => missions));
+    const hasImproved = improveRoutes(previousRound);
+    previousRound = currentRound;
     const unplacedCount = unplaced.length;
     immovableRequests.clear();
     unplaced = unplaced.filter((request) => !insertRequest(request) && !insertByEjection(request));

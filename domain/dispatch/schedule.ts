@@ -52,7 +52,11 @@ export function estimateMissionMs({ pickup, drop }: Mission, estimateKm = estima
   return estimateDrivingMs(estimateKm(pickup, drop)) + HANDOVER_MS;
 }
 
-function estimateEmptyKm(from: Coordinates | null, { pickup }: Mission, estimateKm: EstimateKm) {
+export function estimateEmptyKm(
+  from: Coordinates | null,
+  { pickup }: Mission,
+  estimateKm: EstimateKm,
+) {
   return from ? estimateKm(from, pickup) : UNKNOWN_DISTANCE_KM;
 }
 

@@ -40,7 +40,7 @@ export function TransferRow({
         onPress={() => onPress()}
         className="min-h-14 flex-1 flex-row items-center gap-2 py-1.5 active:opacity-70"
       >
-        <View className="min-w-[52px] max-w-[30%] gap-0.5">
+        <View className="min-w-[58px] max-w-[30%] gap-0.5">
           <Text variant="labelStrong" color={time.color}>
             {time.text}
           </Text>

@@ -2,7 +2,7 @@ import { missionFlagSchema, OPEN_STATUSES, type Mission } from '@/domain';
 import type { ListQuery } from '@/src/services/Database';
 import type { TimeRange } from './missionListQueries';
 
-export const MAX_OPEN_MISSION_COUNT = 5000;
+const MAX_OPEN_MISSION_COUNT = 5000;
 const MAX_ENDED_MISSION_COUNT = 1000;
 const MAX_DRIVER_COUNT = 1000;
 

@@ -137,7 +137,7 @@ export function AssignFields({ control, mission, optionsResult }: AssignFieldsPr
     <>
       <TripOutline mission={mission} />
       <View className="flex-row gap-4">
-        <View className="flex-1">
+        <View className="min-w-[176px] flex-1">
           <InlineLabelField
             ref={feeRef}
             label="Driver fee"

@@ -21,8 +21,8 @@ function describeDistance({ emptyKm, start }: DriverOption, unit: DistanceUnit):
 }
 
 /** Returns `null` for a driver who can take the mission. */
-export function describeConflict({ conflict, route, freeAt }: DriverOption): string | null {
-  const { day, fixedTrips, plannedTrips } = route.driverDay;
+export function describeConflict({ conflict, route }: DriverOption): string | null {
+  const { day, fixedTrips } = route.driverDay;
   switch (conflict?.type) {
     case undefined:
       return null;
@@ -31,8 +31,8 @@ export function describeConflict({ conflict, route, freeAt }: DriverOption): str
       return `Clashes with the ${formatShortDateTime(earliestPickup, day.startAt, pickup)} pickup in ${pickup.locality}`;
     }
     case 'too_late':
-      return fixedTrips.length + plannedTrips.length > 0 && freeAt > day.startAt
-        ? `Can’t deliver in time · free at ${formatShortDateTime(freeAt, day.startAt)}`
+      return fixedTrips.length > 0 || route.missions.length > 1
+        ? 'Too busy to deliver in time'
         : 'Can’t deliver in time';
     case 'too_long':
       return 'More than 12 hours of work that day';

@@ -32,7 +32,8 @@ function getRowTime(mission: Mission, headline: Headline, date: string): RowTime
   if (isUrgent && timeToPickupMs > 0) {
     return { text, caption: `in ${formatDuration(timeToPickupMs)}`, color: 'warning' };
   }
-  const isOnDate = toCalendarDate(timestamp, stop) === date;
+  const isOnDate =
+    toCalendarDate(timestamp, stop) === date || Math.abs(timestamp - now) < URGENT_PICKUP_MS;
   const caption = isOnDate ? getTimeCaption(mission, headline) : formatDay(timestamp, stop);
   return { text, caption, color: isUrgent ? 'warning' : undefined };
 }

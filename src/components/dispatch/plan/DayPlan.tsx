@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatCount, MISSION_STATUS_LABELS, type Mission } from '@/domain';
+import { formatCount, MISSION_STATUS_LABELS, type DriverDay, type Mission } from '@/domain';
 import { STATUS_STYLES } from '@/src/components/mission/StatusChip';
 import { EmptyState, IconButton, QueryList, Text } from '@/src/components/ui';
 import { useNow } from '@/src/hooks/useNow';
@@ -10,7 +10,7 @@ import { useDriverDays, useFinishedMissions, useOpenMissions } from '../dispatch
 import { PartialListNotice } from '../PartialListNotice';
 import { addDays, findFirstWorkDate, formatPlanDate, getWorkDate, toPlanDay } from '../planDay';
 import { DriverDaySheet } from './DriverDaySheet';
-import { DriverLane, Hatch, LaneAxis } from './DriverLane';
+import { DriverLane, Hatch, isIdleAbsence, LaneAxis } from './DriverLane';
 import { getTimeAxis } from './timeAxis';
 import { UnassignedTray } from './UnassignedTray';
 
@@ -73,6 +73,16 @@ function describeProgress(missionCount: number, requestCount: number): string {
   return `${(missionCount - requestCount).toLocaleString()} of ${formatCount(missionCount, 'transfer')} assigned`;
 }
 
+/** Lists the absent drivers last, unless they have trips that someone must take over. */
+function toLanes(driverDays: readonly DriverDay[]) {
+  return driverDays
+    .map((driverDay) => ({ id: driverDay.driverId, driverDay }))
+    .sort(
+      (first, second) =>
+        Number(isIdleAbsence(first.driverDay)) - Number(isIdleAbsence(second.driverDay)),
+    );
+}
+
 /** A lane for each driver on one day, above that day's requests. It fills its parent. */
 export function DayPlan() {
   const now = useNow();
@@ -88,7 +98,7 @@ export function DayPlan() {
   const missions = (openMissions ?? []).filter((mission) => getWorkDate(mission, now) === date);
   const requests = missions.filter(({ status }) => status === 'requested');
   const axis = getTimeAxis(toPlanDay(date), result.data ?? []);
-  const lanes = result.data?.map((driverDay) => ({ id: driverDay.driverId, driverDay }));
+  const lanes = result.data && toLanes(result.data);
   const selectedDay = result.data?.find(({ driverId }) => driverId === selectedDriverId);
 
   return (

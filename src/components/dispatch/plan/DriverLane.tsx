@@ -28,6 +28,10 @@ const MIN_ICON_PERCENT = 6;
 const NOW_CLEARANCE_PERCENT = 13;
 const HATCH_HEIGHT = 10;
 
+export function isIdleAbsence({ unavailability, fixedTrips, plannedTrips }: DriverDay): boolean {
+  return unavailability !== null && fixedTrips.length + plannedTrips.length === 0;
+}
+
 function getSpanStyle(axis: TimeAxis, startAt: number, endAt: number) {
   const left = getAxisPercent(axis, startAt);
   return { left: `${left}%`, width: `${getAxisPercent(axis, endAt) - left}%` } as const;
@@ -99,7 +103,7 @@ export function DriverLane({ driverDay, axis, now, onPress }: DriverLaneProps) {
   const trips = [...fixedTrips, ...plannedTrips];
   const absence = unavailability && UNAVAILABILITY_STYLES[unavailability];
   const tripText = trips.length > 0 ? formatCount(trips.length, 'trip') : 'Free';
-  const hasBanner = absence !== null && trips.length === 0;
+  const hasBanner = absence !== null && isIdleAbsence(driverDay);
 
   return (
     <Pressable

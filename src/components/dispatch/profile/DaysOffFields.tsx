@@ -32,7 +32,7 @@ export function WeekdaysField({
   onChange: (weekdays: number[]) => void;
 }) {
   return (
-    <View role="group" aria-label="Every week" className="flex-row flex-wrap gap-0.5">
+    <View role="group" aria-label="Every week" className="flex-row flex-wrap gap-2">
       {WEEKDAYS_FROM_MONDAY.map((weekday) => {
         const isOff = value.includes(weekday);
         const stateClass = isOff ? 'border-accent bg-selected' : 'border-borderStrong bg-card';
@@ -47,7 +47,7 @@ export function WeekdaysField({
                 isOff ? value.filter((other) => other !== weekday) : [...value, weekday].sort(),
               )
             }
-            className={`min-h-12 min-w-12 grow items-center justify-center rounded-field border active:opacity-70 ${stateClass}`}
+            className={`min-h-12 grow basis-1/5 items-center justify-center rounded-field border active:opacity-70 ${stateClass}`}
           >
             <Text variant="labelStrong" color={isOff ? 'text' : 'textSecondary'}>
               {getWeekdayName(weekday)}
