@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useActiveRole } from '@/src/hooks/useSession';
 import { Avatar } from '../display/Avatar';
 import { Icon } from '../display/Icon';
 import { Logo } from '../display/Logo';
 import { Text } from '../display/Text';
 import { SessionExpiredNotice } from '../feedback/SessionExpiredNotice';
+
+/** On a narrower screen, a tab's own controls leave no room for the logo beside the title. */
+const MIN_LOGO_WIDTH = 380;
 
 interface AppHeaderProps {
   title: string;
@@ -18,10 +21,12 @@ interface AppHeaderProps {
 export function AppHeader({ title, trailing }: AppHeaderProps) {
   const navigation = useNavigation();
   const { membership } = useActiveRole();
+  const { width, fontScale } = useWindowDimensions();
+  const hasLogo = !trailing || width / fontScale >= MIN_LOGO_WIDTH;
   return (
     <View className="gap-3 px-4 py-2">
       <View className="flex-row items-center gap-3">
-        <Logo />
+        {hasLogo && <Logo />}
         <Pressable
           role="button"
           aria-label={`${title}, ${membership.organizationName}. Switch organization`}
