@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@/domain';
 import { test } from '../support/browser/fixtures';
-import { openMissionDetail } from '../support/browser/missionDetailActions';
+import { openMissionDetail, pressMissionRow } from '../support/browser/missionDetailActions';
 import {
   chooseOption,
   fillField,
@@ -23,10 +23,8 @@ import {
 test('a requested transfer', async ({ company, openAppAs }) => {
   const mission = await advanceMission(company, 'requested');
   const page = await openAppAs(company.client);
-  await findText(page, mission.reference).waitFor();
-  await captureQueryStates(page, 'detail/detail', () =>
-    pressButton(page, new RegExp(mission.reference)),
-  );
+  await findText(page, mission.vehicle.plate!).waitFor();
+  await captureQueryStates(page, 'detail/detail', () => pressMissionRow(page, mission));
   await chooseOption(page, 'Inspections');
   await captureScreen(page, 'detail/inspections-empty');
   await chooseOption(page, 'Expenses');
@@ -118,7 +116,7 @@ test('a completed transfer', async ({ company, openAppAs }) => {
   const driverPage = await openAppAs(company.driver);
   await openTab(driverPage, 'History');
   await openMissionDetail(driverPage, mission);
-  await findText(driverPage, 'Your fee').waitFor();
+  await findText(driverPage, 'Your pay').waitFor();
   await scrollToTop(findText(driverPage, 'Carrier'));
   await captureScreen(driverPage, 'detail/driver');
 });

@@ -1,4 +1,5 @@
-import { canPerformAction, type Mission, type MissionRecords } from '@/domain';
+import { useNavigation } from '@react-navigation/native';
+import { canEditRequest, canPerformAction, type Mission, type MissionRecords } from '@/domain';
 import { ActionGrid } from '@/src/components/mission/detail/ActionGrid';
 import type { DetailAction } from '@/src/components/mission/detail/useDetailActions';
 import type { MissionDetail } from '@/src/hooks/useMissionDetail';
@@ -20,7 +21,12 @@ interface DispatcherActionsProps extends MissionDetail {
 }
 
 export function DispatcherActions({ mission, records, onOpenSheet }: DispatcherActionsProps) {
+  const navigation = useNavigation();
   const actions: DetailAction[] = [];
+  if (canEditRequest(mission, 'dispatcher')) {
+    const onPress = () => navigation.navigate('EditRequest', { missionId: mission.id });
+    actions.push({ label: 'Edit request', icon: 'create-outline', onPress });
+  }
   if (canPerformAction(mission, 'reassign', 'dispatcher') && mission.driverId !== null) {
     actions.push({
       label: 'Change driver',

@@ -143,7 +143,7 @@ describe('End transfer', () => {
     const { functions } = await openAsDispatcher({ status: 'delivered' });
     await pressControl('End transfer');
     await pressControl('Delivered unsigned', 'radio');
-    await fillField('Reason', 'The branch was closed.');
+    await fillField(/^Reason/, 'The branch was closed.');
 
     await submit();
 
@@ -161,7 +161,7 @@ describe('End transfer', () => {
   test('keeps typed pay when the outcome changes', async () => {
     await openAsDispatcher({ status: 'in_transit' });
     await pressControl('End transfer');
-    await fillField('Driver pay (EUR)', '45');
+    await fillField('Driver pay', '45');
 
     await pressControl('Delivered unsigned', 'radio');
 

@@ -41,8 +41,8 @@ export async function fillEndTransferSheet(
     await page.getByRole('button', { name: 'Garage Maes' }).first().click();
     await pressButton(page, 'Use this place');
   }
-  await fillField(sheet, 'Driver pay (EUR)', '45');
-  await fillField(sheet, 'Client charge (EUR)', '60');
-  await fillField(sheet, 'Reason', reason);
+  await fillField(sheet, 'Driver pay', '45');
+  await fillField(sheet, 'Client charge', '60');
+  await fillField(sheet, /^Reason/, reason);
   return sheet;
 }

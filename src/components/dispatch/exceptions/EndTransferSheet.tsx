@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import {
   formatDistance,
   formatMoney,
-  getFirstName,
   getFullAddress,
   getOpenProblems,
   getRouteName,
@@ -105,6 +104,7 @@ function MoneyFields({ form, mission, amounts }: FieldsProps & { amounts: Closin
   const charge = parseAmountCents(chargeText);
   const fieldProps = {
     form,
+    size: 'large',
     inputMode: 'decimal',
     enterKeyHint: 'done',
     Field: InlineLabelField,
@@ -125,7 +125,7 @@ function MoneyFields({ form, mission, amounts }: FieldsProps & { amounts: Closin
             <FormTextField
               {...fieldProps}
               name="payCents"
-              label={`Driver pay (${mission.currency})`}
+              label="Driver pay"
               hint={`Agreed fee ${formatMoney(feeCents, mission.currency)}`}
             />
           </View>
@@ -134,10 +134,10 @@ function MoneyFields({ form, mission, amounts }: FieldsProps & { amounts: Closin
           <FormTextField
             {...fieldProps}
             name="chargeCents"
-            label={`Client charge (${priceCurrency})`}
+            label="Client charge"
             hint={
               priceCents === null
-                ? 'Optional'
+                ? `Optional, in ${priceCurrency}`
                 : `Agreed price ${formatMoney(priceCents, priceCurrency)}`
             }
           />
@@ -163,13 +163,12 @@ interface EndTransferSheetProps {
 export function EndTransferSheet({ mission, onClose }: EndTransferSheetProps) {
   const amountsResult = useClosingAmounts(mission);
   const { form, selectOutcome } = useEndTransferForm(mission, amountsResult.data, onClose);
-  const { driverName } = mission;
 
   return (
     <FormSheet
       form={form}
       title="End transfer"
-      subtitle={[getRouteName(mission), driverName].filter(Boolean).join(' · ')}
+      subtitle={[getRouteName(mission), mission.driverName].filter(Boolean).join(' · ')}
       submitLabel="End transfer"
       hasErrorSummary
       onClose={onClose}
@@ -202,12 +201,7 @@ export function EndTransferSheet({ mission, onClose }: EndTransferSheetProps) {
       <FormTextField
         form={form}
         name="reason"
-        label="Reason"
-        hint={
-          driverName
-            ? `The client and ${getFirstName(driverName)} see this.`
-            : 'The client sees this.'
-        }
+        label="Reason · client and driver see this"
         multiline
         Field={InlineLabelField}
       />

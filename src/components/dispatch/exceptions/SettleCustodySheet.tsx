@@ -83,6 +83,12 @@ export function SettleCustodySheet({
   });
   const decision = useWatch({ control: form.control, name: 'decision' });
 
+  /** The amount means something else for each decision, so it does not carry over. */
+  function selectDecision(nextDecision: keyof typeof SUBMIT_LABELS) {
+    if (nextDecision !== decision) form.resetField('amountCents');
+    form.setValue('decision', nextDecision, { shouldValidate: true });
+  }
+
   const isCurrent = isCurrentAssignment(mission, report);
   const endedAssignmentId = getEndedAssignmentId(mission.id, assignmentId);
   const endedAssignment = isCurrent
@@ -123,14 +129,14 @@ export function SettleCustodySheet({
                 title="Accept this driver’s work"
                 subtitle={`${describeAcceptance(mission, report)}${feeText ? ` The fee stays ${feeText}.` : ''}`}
                 isSelected={field.value === 'accept'}
-                onPress={() => field.onChange('accept')}
+                onPress={() => selectDecision('accept')}
               />
             )}
             <RadioCard
               title="Keep the change"
               subtitle={`${getFirstName(driverName)}’s part ends. Their photos, signatures and expenses are kept.`}
               isSelected={field.value === 'keep'}
-              onPress={() => field.onChange('keep')}
+              onPress={() => selectDecision('keep')}
             />
             <FieldError message={fieldState.error?.message} />
           </View>
@@ -147,7 +153,7 @@ export function SettleCustodySheet({
           form={form}
           name="amountCents"
           label={decision === 'keep' ? 'Pay for their part (optional)' : 'Agreed fee'}
-          hint={feeText && `The agreed fee was ${feeText}. The client doesn’t see this.`}
+          hint={feeText && `The agreed fee was ${feeText}.`}
           icon="wallet-outline"
           trailing={
             <Text variant="labelStrong" color="textMuted">

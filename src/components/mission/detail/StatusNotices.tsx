@@ -44,7 +44,7 @@ export function ClientNotices({ mission }: { mission: Mission }) {
           color="warning"
           icon="warning"
           title={`Problem reported: ${PROBLEM_TYPE_LABELS[problem.problemType].toLowerCase()}`}
-          message={`${problem.driverName} told ${logisticsOrgName} (${formatShortDateTime(problem.occurredAt)}).`}
+          message={`${logisticsOrgName} has the driver’s report of ${formatShortDateTime(problem.occurredAt)}.`}
         />
       )}
     </>

@@ -55,7 +55,7 @@ export function useDetailActions(
     actions.push({ label: 'Open mission', icon: 'play', onPress });
   }
   // While a custody report is open, its driver has the car, whoever is assigned.
-  const custodyReport = appRole === 'dispatcher' ? findOpenCustodyReport(mission) : undefined;
+  const custodyReport = findOpenCustodyReport(mission);
   const { driverName, driverPhone } = custodyReport ?? mission;
   if (
     !isDriver &&
@@ -66,7 +66,7 @@ export function useDetailActions(
     const onPress = () => callPhone(driverPhone);
     actions.push({ label: `Call ${getFirstName(driverName)}`, icon: 'call', onPress });
   }
-  if (canEditRequest(mission, appRole)) {
+  if (appRole === 'client' && canEditRequest(mission, appRole)) {
     const onPress = () => navigation.navigate('EditRequest', { missionId });
     actions.push({ label: 'Edit request', icon: 'create-outline', onPress });
   }
