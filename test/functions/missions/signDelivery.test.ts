@@ -7,7 +7,7 @@ import {
   storeMission,
   type TestCompany,
 } from '@/test/support/emulator/createTestCompany';
-import { createEventIds, readEvents } from './missionFixtures';
+import { createEventIds, readEmailRecipients, readEvents } from './missionFixtures';
 
 const SIGNATURE = { signerName: 'Hugo Lefèvre', strokesSvg: 'M10 20L300 90', remarks: 'Dirty.' };
 
@@ -49,6 +49,12 @@ describe('signDelivery', () => {
     });
 
     await expect(result).resolves.toMatchObject({ status: 'completed' });
+  });
+
+  test('emails the driver that the mission is ready to complete', async () => {
+    await signDelivery();
+
+    expect(await readEmailRecipients(mission, 'ready_to_complete')).toEqual([company.driver.email]);
   });
 
   test('records one event despite a replay', async () => {
