@@ -3,8 +3,8 @@ import { Pressable, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { getAppRoles, type AppRole, type Role } from '@/domain';
 import { useFullName } from '@/src/components/account/accountHooks';
-import { ROLE_STYLES } from '@/src/components/organization/roleStyles';
 import { RemovedDriverNotice } from '@/src/components/driver/RemovedDriverNotice';
+import { ROLE_STYLES } from '@/src/components/organization/roleStyles';
 import { useSelectRole } from '@/src/components/organization/useSelectRole';
 import {
   ActionBar,

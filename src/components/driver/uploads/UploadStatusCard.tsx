@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Icon, Text } from '@/src/components/ui';
+import { useSaveState } from '@/src/components/ui/drafts/SaveIndicator';
 import { formatShortDateTime } from '@/src/formatting/dates';
 import { useQueueCounts } from '@/src/hooks/driver/useQueueCounts';
-import { useSaveState } from '@/src/components/ui/drafts/SaveIndicator';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { selectOfflineSince } from '@/src/store/connectivity/connectivitySlice';
 import { getTintStyle } from '@/src/theme/colors';
