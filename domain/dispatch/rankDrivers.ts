@@ -36,6 +36,11 @@ export function getCurrentRoute(driverDay: DriverDay): Route {
   return { driverDay, missions: driverDay.plannedTrips.map(({ mission }) => mission) };
 }
 
+function getStartKind({ position, isHome }: DriverDay['origin']): DriverOption['start'] {
+  if (!position) return 'unknown';
+  return isHome ? 'home' : 'drop_off';
+}
+
 function getDriverOption({ driverDay, missions }: Route, mission: Mission): DriverOption {
   const { origin } = driverDay;
   const estimateKm = createDistanceCache();
@@ -46,11 +51,10 @@ function getDriverOption({ driverDay, missions }: Route, mission: Mission): Driv
   const trips = scheduleTrips(origin, order, estimateKm);
   const index = order.indexOf(mission);
   const previousTrip = trips[index - 1];
-  const firstStart = origin.isHome ? 'home' : 'drop_off';
   return {
     route: { driverDay, missions: order },
     emptyKm: trips[index]?.emptyKm ?? 0,
-    start: previousTrip ? 'drop_off' : origin.position ? firstStart : 'unknown',
+    start: previousTrip ? 'drop_off' : getStartKind(origin),
     freeAt: previousTrip?.endAt ?? origin.freeAt,
     conflict: findDriverConflict(driverDay, mission) ?? findRouteConflict(driverDay, order),
   };

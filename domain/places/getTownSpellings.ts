@@ -1,4 +1,4 @@
-import townNames from '../../assets/places/townNames.json';
+import townNames from '@/assets/places/townNames.json';
 import { toSearchKey } from '../common';
 
 /** Each key is a country code, a space and the town's name in the source data. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from '../support/browser/fixtures';
 import { fillAssignment } from '../support/browser/dispatchActions';
+import { expect, test } from '../support/browser/fixtures';
 import {
   answerDialog,
   chooseOption,
