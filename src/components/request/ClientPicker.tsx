@@ -23,6 +23,7 @@ export function ClientPicker({ title, onSelect }: ClientPickerProps) {
     >
       <QueryList
         result={{ ...result, data: matches }}
+        isCompact
         subject="clients"
         header={
           <SearchField label="Search clients" value={searchText} onChangeText={setSearchText} />

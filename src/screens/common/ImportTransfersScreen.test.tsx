@@ -119,10 +119,10 @@ test('leaving with corrections that are not imported asks first', async () => {
   await pressControl(/1 ready/);
   await pressControl('Vehicle 3');
   await pressControl('Fix this row');
+  const sheetCloseButton = screen.getAllByRole('button', { name: 'Close' }).at(-1)!;
+  await runInAct(() => void fireEvent.press(sheetCloseButton));
 
-  await runInAct(() =>
-    screen.getAllByRole('button', { name: 'Close' }).forEach((button) => fireEvent.press(button)),
-  );
+  await pressControl('Close');
 
-  expect(screen.getByText('Leave without importing?')).toBeOnTheScreen();
+  expect(await screen.findByText('Leave without importing?')).toBeOnTheScreen();
 });
