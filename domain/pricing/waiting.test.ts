@@ -5,13 +5,14 @@ import type { MissionEvent } from '../missions/missionEvent';
 import { getWaitingTotal, listWaitingPeriods } from './waiting';
 
 const RATE = { waitingPerHourCents: 2400, graceMinutes: 15 };
-const mission = buildMission({ status: 'completed' });
+const completedMission = buildMission({ status: 'completed' });
 
 /** Minutes are relative to the earliest pickup. */
 function listDurationMinutes(
   stopKind: 'pickup' | 'drop',
   arrivalMinute: number,
   photoMinutes: readonly number[],
+  mission = completedMission,
 ): number[] {
   const toTime = (minute: number) => mission.earliestPickup + minute * MINUTE_MS;
   const arrival: MissionEvent = {
@@ -50,6 +51,25 @@ test('waiting ends with the first photo of the inspection', () => {
 test('an arrival without an inspection has no waiting period', () => {
   expect(listDurationMinutes('pickup', 0, [])).toEqual([]);
 });
+
+test.each([
+  [50, 50],
+  [2000, 240],
+])(
+  'a wasted trip ended at minute %i, with its deadline at 240, waited %i minutes',
+  (endMinute, expectedMinutes) => {
+    const { earliestPickup, pickup } = completedMission;
+    const mission = buildMission({
+      status: 'closed',
+      earliestPickup,
+      closure: { outcome: 'wasted_trip', place: pickup, reason: 'No keys' },
+      deadline: earliestPickup + 240 * MINUTE_MS,
+      endedAt: earliestPickup + endMinute * MINUTE_MS,
+    });
+
+    expect(listDurationMinutes('pickup', 0, [], mission)).toEqual([expectedMinutes]);
+  },
+);
 
 test('each period is paid only for its whole minutes beyond the grace period', () => {
   const periods = [27.5, 10, 18].map((minutes) => ({

@@ -1,8 +1,10 @@
 import { MINUTE_MS } from '../common';
 import { getInspectionId } from '../inspections/inspection';
+import type { Photo } from '../inspections/photo';
 import type { Mission } from '../missions/mission';
 import { findArrival } from '../missions/missionEvent';
 import type { MissionRecords } from '../missions/missionRecords';
+import type { StopKind } from '../places/place';
 import type { WaitingRate } from './rateCard';
 
 const INSPECTION_KINDS = { pickup: 'departure', drop: 'arrival' } as const;
@@ -10,7 +12,7 @@ const INSPECTION_KINDS = { pickup: 'departure', drop: 'arrival' } as const;
 /** A drop-off has no earliest time, so waiting there starts on arrival. */
 export function getWaitingStart(
   mission: Pick<Mission, 'earliestPickup'>,
-  stopKind: keyof typeof INSPECTION_KINDS,
+  stopKind: StopKind,
   arrivedAt: number,
 ): number {
   return stopKind === 'pickup' ? Math.max(arrivedAt, mission.earliestPickup) : arrivedAt;
@@ -30,10 +32,25 @@ export interface WaitingPeriod {
   durationMs: number;
 }
 
-/**
- * Returns one period for each stop at which a driver reported an arrival. It ends with the first
- * photo of that driver's inspection there, so an arrival without an inspection has none.
- */
+/** Returns the time of the first photo of the driver's inspection at the stop, if there is one. */
+function getWaitingEnd(
+  mission: Mission,
+  photos: readonly Photo[],
+  stopKind: StopKind,
+  driverId: string,
+): number | null {
+  const inspectionId = getInspectionId(mission.id, INSPECTION_KINDS[stopKind], driverId);
+  const photoTimes = photos
+    .filter((photo) => photo.inspectionId === inspectionId)
+    .map((photo) => photo.takenAt);
+  if (photoTimes.length > 0) return Math.min(...photoTimes);
+
+  // On a wasted trip, the driver waited until dispatch ended it, which may be recorded days later.
+  const isWastedTrip = mission.closure?.outcome === 'wasted_trip' && driverId === mission.driverId;
+  return isWastedTrip ? Math.min(mission.endedAt ?? Infinity, mission.deadline) : null;
+}
+
+/** Returns one period for each stop at which a driver reported an arrival, if it has ended. */
 export function listWaitingPeriods(
   mission: Mission,
   { events, photos }: Pick<MissionRecords, 'events' | 'photos'>,
@@ -41,14 +58,12 @@ export function listWaitingPeriods(
   return mission.driverIds.flatMap((driverId) =>
     (['pickup', 'drop'] as const).flatMap((stopKind) => {
       const arrival = findArrival(events, stopKind, driverId);
-      const inspectionId = getInspectionId(mission.id, INSPECTION_KINDS[stopKind], driverId);
-      const photoTimes = photos
-        .filter((photo) => photo.inspectionId === inspectionId)
-        .map((photo) => photo.takenAt);
-      if (!arrival || photoTimes.length === 0) return [];
-
-      const startTime = getWaitingStart(mission, stopKind, arrival.occurredAt);
-      return { driverId, durationMs: Math.min(...photoTimes) - startTime };
+      const endTime = getWaitingEnd(mission, photos, stopKind, driverId);
+      if (!arrival || endTime === null) return [];
+      return {
+        driverId,
+        durationMs: endTime - getWaitingStart(mission, stopKind, arrival.occurredAt),
+      };
     }),
   );
 }

@@ -6,7 +6,9 @@ import { buildMissionRequest, buildStop } from '@/test/support/builders';
 import { advanceMission } from '@/test/support/emulator/advanceMission';
 import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
 import { storeRateCard, waitForDocument } from '@/test/support/emulator/pricingFixtures';
-import { readEmailLogs } from '@/test/support/emulator/readInbox';
+import type { TestUser } from '@/test/support/emulator/createTestUser';
+import { readEmailLogs, readInbox, waitForEmail } from '@/test/support/emulator/readInbox';
+import { extractPdfPages } from '@/test/support/extractPdfPages';
 import { buildRates } from '@/test/support/pricingBuilders';
 
 let company: TestCompany;
@@ -78,7 +80,7 @@ describe('a completed mission with 45 minutes of waiting at the pickup', () => {
     await storeRateCard(company, { kind: 'driver', waitingPerHourCents: 2400 });
     const earliestPickup = Date.now() - 60 * MINUTE_MS;
     const request = { earliestPickup, deadline: Date.now() + 60 * MINUTE_MS };
-    missionId = (await advanceMission(company, 'accepted', { request, priceCents: 12_345 })).id;
+    missionId = (await advanceMission(company, 'accepted', { request })).id;
     await company.driver.call('reportArrival', {
       missionId,
       eventId: randomUUID(),
@@ -117,14 +119,26 @@ describe('a completed mission with 45 minutes of waiting at the pickup', () => {
 
     expect(await readStoredDocument('clientCharges', getWaitingId(missionId))).toBeUndefined();
   });
+});
 
-  it('emails no fee to the client and no price to the driver', async () => {
-    const { amountCents } = (await readStoredDocument('clientCharges', missionId))!;
-    const emails = await readEmailLogs('missionId', missionId);
-    const getTextFor = ({ email }: { email: string }) =>
-      JSON.stringify(emails.filter(({ toEmail }) => toEmail === email));
+describe('a completed mission with a fee of 777.77 EUR and a price of 888.88 EUR', () => {
+  /** Resolves to the text of the completion report and of every email to `user`. */
+  async function readSentText(user: TestUser): Promise<string> {
+    await storeRateCard(company, { minimumCents: 88_888 });
+    const { id: missionId } = await advanceMission(company, 'completed', { priceCents: 77_777 });
+    await readEmailLogs('missionId', missionId);
+    const { attachments } = await waitForEmail(company.client.email, 'Completed');
+    const reportPages = await extractPdfPages(Buffer.from(attachments[0]!.base64, 'base64'));
+    const emails = (await readInbox(user.email)).map(({ subject, text }) => ({ subject, text }));
+    expect(emails).not.toEqual([]);
+    return JSON.stringify([emails, reportPages]);
+  }
 
-    expect(getTextFor(company.client)).not.toContain('123.45');
-    expect(getTextFor(company.driver)).not.toContain((amountCents / 100).toFixed(2));
+  it('shows the client no fee in an email or the report', async () => {
+    expect(await readSentText(company.client)).not.toContain('777.77');
+  });
+
+  it('shows the driver no price in an email or the report', async () => {
+    expect(await readSentText(company.driver)).not.toContain('888.88');
   });
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import type { MonthlyTotals } from '@/domain';
 import { useDocuments } from '@/src/hooks/data/documentHooks';
@@ -23,7 +24,7 @@ export function useMonthlyTotals(months: readonly string[]): QueryResult<MonthTo
 /** Has the server add earlier transfers to the totals, page by page. True while some are left. */
 export function useLedgerBackfill(): boolean {
   const { logisticsOrgId } = useActiveRole().membership;
-  const { data, retry } = useCallableQuery('backfillLedger', { logisticsOrgId });
+  const { data, retry } = useCallableQuery('backfillLedger', { logisticsOrgId }, useIsFocused());
   const cursor = data?.cursor;
   const requestNextPage = useEffectEvent(retry);
   useEffect(() => {
