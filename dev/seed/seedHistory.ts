@@ -155,12 +155,13 @@ function buildDocuments(sample: PastMission, index: number) {
     reviews: [],
     receipts: [],
   });
+  const record = createMissionRecord(accounts, company.timeZone);
   return {
     ...buildRecords(mission, sample),
     missions: [mission],
     missionPrices: accounts.fees,
     clientCharges: accounts.charges,
-    ledgerRecords: [createMissionRecord(accounts, company.timeZone)!],
+    ledgerRecords: record ? [record] : [],
   };
 }
 

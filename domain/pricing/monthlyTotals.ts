@@ -35,7 +35,7 @@ function getPartyTotals(
 ) {
   const { id, name } = party ?? NO_PARTY;
   const emptyTotals = { name, transferCount: 0, deliveredCount: 0, onTimeCount: 0, currencies: {} };
-  const totals = (totalsByParty[id] ??= emptyTotals) as PartyTotals;
+  const totals = (totalsByParty[id] ??= emptyTotals);
   totals.name = name;
   return { totals, money: (totals.currencies[currency] ??= { revenueCents: 0, costCents: 0 }) };
 }

@@ -16,10 +16,11 @@ export async function recordExpense(context: RecordContext, sample: SampleExpens
     spentAt: dayjs(context.occurredAt).format('YYYY-MM-DD'),
     ...sample,
   };
-  await context.driver.database.writeDocuments([
-    { collection: 'expenses', id: expense.id, fields: expense },
-  ]);
+  // The rules refuse an expense whose receipt has no document yet.
   await recordPhotos(context, [
     { id: expense.receiptPhotoId, expenseId: expense.id, angle: 'receipt', sample: 'receipt' },
+  ]);
+  await context.driver.database.writeDocuments([
+    { collection: 'expenses', id: expense.id, fields: expense },
   ]);
 }

@@ -45,7 +45,9 @@ const LATE_MISSION_INTERVAL = 23;
 const LATE_DELAY_MINUTES = 240;
 
 function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
-  return items[index % items.length]!;
+  const item = items[index % items.length];
+  if (item === undefined) throw new Error('getCyclicItem requires at least one item.');
+  return item;
 }
 
 function buildPastMission(now: Dayjs, dayOffset: number, time: string, index: number) {
