@@ -16,21 +16,34 @@ interface BillableItemList {
   unreadableCount: number;
 }
 
-const COUNTERPARTY_FIELDS = {
+const DRIVER_FIELDS = {
   missionPrices: 'driverId',
   expenses: 'ownerId',
-  clientCharges: 'clientOrgId',
 };
 
-function queryUninvoiced<Name extends keyof typeof COUNTERPARTY_FIELDS>(
+function queryUninvoiced<Name extends keyof typeof DRIVER_FIELDS>(
   name: Name,
   logisticsOrgId: string,
-  counterpartyId: string | null,
+  driverId: string | null,
 ) {
   const query = getCollection(name)
     .where('logisticsOrgId', '==', logisticsOrgId)
     .where('invoiceId', '==', null);
-  return counterpartyId ? query.where(COUNTERPARTY_FIELDS[name], '==', counterpartyId) : query;
+  return driverId ? query.where(DRIVER_FIELDS[name], '==', driverId) : query;
+}
+
+/** Each branch is a whole chain, which lets the release test check its index. */
+function queryBillableCharges(logisticsOrgId: string, clientOrgId: string | null) {
+  return clientOrgId
+    ? getCollection('clientCharges')
+        .where('logisticsOrgId', '==', logisticsOrgId)
+        .where('invoiceId', '==', null)
+        .where('clientOrgId', '==', clientOrgId)
+        .where('billableAt', '>', 0)
+    : getCollection('clientCharges')
+        .where('logisticsOrgId', '==', logisticsOrgId)
+        .where('invoiceId', '==', null)
+        .where('billableAt', '>', 0);
 }
 
 function countUnreadable(results: { unreadableIds: string[] }[]): number {
@@ -78,9 +91,7 @@ async function listClientItems(
   { logisticsOrgId, clientOrgId }: InvoiceScope,
   timeZone: string,
 ): Promise<BillableItemList> {
-  const charges = await listReadableDocuments(
-    queryUninvoiced('clientCharges', logisticsOrgId, clientOrgId).where('billableAt', '>', 0),
-  );
+  const charges = await listReadableDocuments(queryBillableCharges(logisticsOrgId, clientOrgId));
   const [missions, expenses] = await Promise.all([
     readDocumentsById(
       'missions',

@@ -9,7 +9,7 @@ import {
 import { requireDispatcher } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
 import { findDocument, firestore, getCollection, listDocuments } from '../common/firestore';
-import { findInvoice, queryInvoices, storeInvoice } from './invoiceStore';
+import { findInvoice, storeInvoice } from './invoiceStore';
 import { applyCurrentTerms } from './invoiceTerms';
 
 /** A changed draft gets a new revision, so an open confirmation of its old total is refused. */
@@ -28,13 +28,18 @@ function updateDraftTerms({ id }: Invoice, editor: Editor): Promise<void> {
 
 /** Lists the drafts that name `partyId`. The company is on all of its drafts. */
 async function listPartyDrafts(logisticsOrgId: string, partyId: string): Promise<Invoice[]> {
-  const counterpartyId = partyId === logisticsOrgId ? null : partyId;
-  const scope = { logisticsOrgId, driverId: counterpartyId, clientOrgId: counterpartyId };
-  const draftLists = await Promise.all(
-    (['driver', 'client'] as const).map((kind) =>
-      listDocuments(queryInvoices({ ...scope, kind }).where('status', '==', 'draft')),
-    ),
-  );
+  function listDrafts(name: 'invoices' | 'clientInvoices', counterpartyField: string) {
+    const query = getCollection(name)
+      .where('logisticsOrgId', '==', logisticsOrgId)
+      .where('status', '==', 'draft');
+    return listDocuments(
+      partyId === logisticsOrgId ? query : query.where(counterpartyField, '==', partyId),
+    );
+  }
+  const draftLists = await Promise.all([
+    listDrafts('invoices', 'driverId'),
+    listDrafts('clientInvoices', 'clientOrgId'),
+  ]);
   return draftLists.flat();
 }
 

@@ -124,6 +124,14 @@ function buildPaymentFields({ credit, iban, invoiceNumber, paymentTermDays }: Cl
   };
 }
 
+/**
+ * xmlbuilder2 decodes the entities in its input once, and then writes whatever resembles an entity
+ * unescaped, which makes `R&D;` invalid XML. Escaping twice keeps every text as it was typed.
+ */
+function escapeAmpersands(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? value.replaceAll('&', '&amp;amp;') : value;
+}
+
 /** Returns an issued client invoice or credit note as an EN 16931 document in UBL 2.1. */
 export function buildInvoiceUbl(invoice: ClientInvoice): string {
   const { credit } = invoice;
@@ -168,5 +176,6 @@ export function buildInvoiceUbl(invoice: ClientInvoice): string {
   };
   // XML cannot hold control characters, which pasted text can contain.
   const options = { version: '1.0', encoding: 'UTF-8', invalidCharReplacement: ' ' } as const;
-  return `${create(options, { [rootName]: root }).end({ prettyPrint: true })}\n`;
+  const json = JSON.stringify({ [rootName]: root }, escapeAmpersands);
+  return `${create(options, json).end({ prettyPrint: true })}\n`;
 }

@@ -1,4 +1,4 @@
-import type { Query, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import {
   AppError,
   getDueCents,
@@ -8,7 +8,7 @@ import {
   type InvoiceKind,
 } from '@/domain';
 import { requireAdminOrDispatcher, requireDispatcher } from '../common/authorization';
-import { findDocument, firestore, getCollection } from '../common/firestore';
+import { findDocument, firestore } from '../common/firestore';
 
 /** Selects invoices, or the amounts that go on them. A `null` id selects every driver or client. */
 export interface InvoiceScope {
@@ -16,14 +16,6 @@ export interface InvoiceScope {
   logisticsOrgId: string;
   driverId: string | null;
   clientOrgId: string | null;
-}
-
-export function queryInvoices(scope: InvoiceScope): Query<Invoice> {
-  const { kind, logisticsOrgId } = scope;
-  const collection: Query<Invoice> = getCollection(INVOICE_COLLECTIONS[kind]);
-  const query = collection.where('logisticsOrgId', '==', logisticsOrgId);
-  const field = kind === 'driver' ? 'driverId' : 'clientOrgId';
-  return scope[field] ? query.where(field, '==', scope[field]) : query;
 }
 
 export function getInvoiceReference({ kind, id }: Invoice) {

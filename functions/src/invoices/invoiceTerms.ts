@@ -8,8 +8,7 @@ import {
   type Invoice,
   type InvoiceParty,
 } from '@/domain';
-import { findDocument, listDocuments, requireDocument } from '../common/firestore';
-import { queryInvoices } from './invoiceStore';
+import { findDocument, getCollection, listDocuments, requireDocument } from '../common/firestore';
 
 function findBillingSettings(logisticsOrgId: string, partyId: string) {
   return findDocument('billingSettings', getBillingSettingsId(logisticsOrgId, partyId));
@@ -82,12 +81,13 @@ export async function recoverDriverParty(
   logisticsOrgId: string,
   plan: DraftPlan,
 ): Promise<InvoiceParty> {
-  const scope = { logisticsOrgId, driverId: plan.counterpartyId, clientOrgId: null };
   const [latestInvoice] = await listDocuments(
-    queryInvoices({ ...scope, kind: 'driver' })
+    getCollection('invoices')
+      .where('logisticsOrgId', '==', logisticsOrgId)
+      .where('driverId', '==', plan.counterpartyId)
       .orderBy('createdAt', 'desc')
       .limit(1),
   );
-  if (latestInvoice?.kind === 'driver') return latestInvoice.driver;
+  if (latestInvoice) return latestInvoice.driver;
   return { ...UNKNOWN_DETAILS, name: findNameInMissions(plan) ?? 'Former driver' };
 }
