@@ -49,16 +49,19 @@ export interface SummaryRow {
 }
 
 /** Returns the rows above an invoice's total: the net amount and the VAT of each rate. */
-export function getVatSummaryRows({ lines, vatBreakdown, isReverseCharge }: Invoice): SummaryRow[] {
+export function getVatSummaryRows(
+  { lines, vatBreakdown, isReverseCharge }: Invoice,
+  formatAmount: (amountCents: number) => string,
+): SummaryRow[] {
   const netRow = { label: 'Net', amountCents: sumLineCents(lines) };
   if (isReverseCharge) return [netRow, { label: 'VAT, reverse charge', amountCents: 0 }];
 
   const vatRows = vatBreakdown
     .filter(({ vatRatePercent }) => vatRatePercent > 0)
-    .map(({ vatRatePercent, vatCents }) => ({
-      label: `VAT ${vatRatePercent}%`,
-      amountCents: vatCents,
-    }));
+    .map(({ vatRatePercent, netCents, vatCents }) => {
+      const baseText = vatBreakdown.length > 1 ? ` on ${formatAmount(netCents)}` : '';
+      return { label: `VAT ${vatRatePercent}%${baseText}`, amountCents: vatCents };
+    });
   return vatRows.length > 0 ? [netRow, ...vatRows] : [];
 }
 

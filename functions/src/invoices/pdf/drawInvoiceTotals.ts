@@ -57,7 +57,8 @@ export function drawInvoiceTotals(document: PdfDocument, invoice: Invoice): void
     label: title,
     amountCents: sumLineCents(lines),
   }));
-  const rows = [...sectionRows, ...getVatSummaryRows(invoice)];
+  const vatRows = getVatSummaryRows(invoice, (amountCents) => formatAmount(amountCents, currency));
+  const rows = sectionRows.length > 1 ? [...sectionRows, ...vatRows] : vatRows;
 
   function drawRow({ label, amountCents }: SummaryRow, y: number, style: TextRun['style']) {
     const box = { x: x + PADDING, y, width: width - 2 * PADDING };

@@ -73,7 +73,7 @@ describe('a draft of 200 lines', () => {
 test('a driver who charges VAT adds it to fees, but not to expenses', async () => {
   const [page] = await renderPages({ vatRatePercent: 21 });
 
-  expect(page).toContain('VAT 21% €31.50');
+  expect(page).toContain('VAT 21% on €150.00 €31.50');
 });
 
 test('an expense without a receipt is marked', async () => {

@@ -57,7 +57,7 @@ function CreditLinks({ invoice }: { invoice: Invoice }) {
 
 export function InvoiceSummary({ invoice }: { invoice: Invoice }) {
   const formatAmount = (amountCents: number) => formatMoney(amountCents, invoice.currency);
-  const rows = getVatSummaryRows(invoice);
+  const rows = getVatSummaryRows(invoice, formatAmount);
   return (
     <>
       <Card>
