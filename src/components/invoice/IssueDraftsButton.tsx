@@ -12,6 +12,9 @@ import { Button, Notice, OfflineHint, useAction, useOverlays } from '@/src/compo
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useIsOffline } from '@/src/hooks/useStore';
 
+/** The notice shares the action bar with the button. The list above shows every remaining draft. */
+const MAX_SHOWN_FAILURE_COUNT = 2;
+
 const CONSEQUENCES = {
   driver: 'Each gets the next number, and its driver can see it.',
   client: 'Each gets the next number, and is emailed to its client.',
@@ -65,6 +68,8 @@ export function IssueDraftsButton({ kind, drafts, isTruncated, onIssued }: Issue
         await issueInvoice({ invoiceId: draft.id, expectedRevision: draft.revision });
       } catch (error) {
         newFailures.push(describeFailure(draft, error));
+        // Without a connection, each remaining draft would wait for its own timeout.
+        if (toAppErrorData(error).isRetryable) break;
       }
     }
     setProgressText(null);
@@ -80,8 +85,8 @@ export function IssueDraftsButton({ kind, drafts, isTruncated, onIssued }: Issue
         <Notice
           color="danger"
           icon="alert-circle"
-          title={`Couldn’t issue ${formatCount(failures.length, 'invoice')}`}
-          message={failures[0]}
+          title="Not every draft was issued"
+          message={failures.slice(0, MAX_SHOWN_FAILURE_COUNT).join('\n')}
         />
       )}
       {isOffline && <OfflineHint />}

@@ -111,3 +111,17 @@ describe('generating', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 });
+
+test.each([
+  ['CompanyInvoices', { kind: 'client' }],
+  ['InvoiceDetail', { kind: 'client', invoiceId: 'due' }],
+] as const)('%s offers to send an undelivered invoice email again', async (routeName, params) => {
+  const emailLog = buildEmailLog({ missionId: null, invoiceId: 'due', state: 'failed' });
+  const documents = { ...DOCUMENTS, emailLogs: [emailLog] };
+  const { services } = await renderApp({ signedInAs: MEMBERS.dispatcher, documents });
+  await openRoute(routeName, params);
+
+  await pressControl(/^Send again/);
+
+  expect(services.functions.call).toHaveBeenCalledWith('resendEmail', { emailId: emailLog.id });
+});

@@ -4,6 +4,7 @@ import { InvoiceFilters, type InvoiceSelection } from '@/src/components/invoice/
 import { useToday } from '@/src/components/invoice/invoiceHooks';
 import { describeInvoicePeriod, InvoiceRow } from '@/src/components/invoice/InvoiceRow';
 import { IssueDraftsButton } from '@/src/components/invoice/IssueDraftsButton';
+import { FailedEmails } from '@/src/components/organization/FailedEmails';
 import {
   ActionBar,
   Avatar,
@@ -23,6 +24,9 @@ const EMPTY_MESSAGES = {
   driver: 'Generate them from your drivers’ completed missions and expenses.',
   client: 'Generate them from finished transfers that have a price, and from rebilled expenses.',
 };
+
+/** An invoice's email belongs to no mission and no invite. */
+const INVOICE_EMAIL_FILTER = { missionId: null, inviteId: null };
 
 export function CompanyInvoicesScreen({ route, navigation }: ScreenProps<'CompanyInvoices'>) {
   const { kind, status = null, counterparty } = route.params;
@@ -88,12 +92,15 @@ export function CompanyInvoicesScreen({ route, navigation }: ScreenProps<'Compan
         subject="invoices"
         isCompact
         header={
-          <InvoiceFilters
-            kind={kind}
-            selection={{ status, counterparty: counterparty ?? null }}
-            listedInvoices={result.data}
-            onChange={setSelection}
-          />
+          <>
+            <InvoiceFilters
+              kind={kind}
+              selection={{ status, counterparty: counterparty ?? null }}
+              listedInvoices={result.data}
+              onChange={setSelection}
+            />
+            {kind === 'client' && <FailedEmails filter={INVOICE_EMAIL_FILTER} />}
+          </>
         }
         emptyState={
           status || counterparty ? (
