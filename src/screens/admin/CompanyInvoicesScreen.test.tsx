@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AppError, type CallableOutput } from '@/domain';
+import { AppError, parseDocument, type CallableOutput } from '@/domain';
 import { getPeriodPresets } from '@/src/components/invoice/periodPresets';
 import {
   buildClientInvoice,
@@ -116,7 +116,19 @@ test.each([
   ['CompanyInvoices', { kind: 'client' }],
   ['InvoiceDetail', { kind: 'client', invoiceId: 'due' }],
 ] as const)('%s offers to send an undelivered invoice email again', async (routeName, params) => {
-  const emailLog = buildEmailLog({ missionId: null, invoiceId: 'due', state: 'failed' });
+  const emailLog = parseDocument('emailLogs', {
+    id: 'email-1',
+    logisticsOrgId: 'logistics-org',
+    missionId: null,
+    invoiceId: 'due',
+    toEmail: 'accounts@delcourt.example',
+    event: 'invoice_issued',
+    subject: 'Invoice 2027-0001',
+    state: 'failed',
+    attemptCount: 4,
+    createdAt: Date.now(),
+    sentAt: null,
+  });
   const documents = { ...DOCUMENTS, emailLogs: [emailLog] };
   const { services } = await renderApp({ signedInAs: MEMBERS.dispatcher, documents });
   await openRoute(routeName, params);
