@@ -111,6 +111,8 @@ test('a month of 600 transfers is invoiced to 12 clients in at most 10 taps', as
   const logisticsOrgId = company.logisticsOrg.id;
   const endedAt = dayjs().subtract(1, 'month').date(15).valueOf();
   await storeBillingSettings(company);
+  // Otherwise opening Money adds the stored missions to its totals, which only slows the test.
+  await storeDocuments('ledgerBackfills', [{ id: logisticsOrgId, cursor: null }]);
   for (let clientIndex = 0; clientIndex < 12; clientIndex++) {
     const client = { ...company.clientOrg, id: randomUUID(), name: `Client ${clientIndex + 1}` };
     const fields = {
