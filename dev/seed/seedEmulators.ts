@@ -12,6 +12,7 @@ import {
   seedPendingInvite,
   seedRateCards,
 } from './seedOrganizations';
+import { seedPastInvoices } from './seedPastInvoices';
 
 /** Fills freshly started emulators with six months of history, then a week through the real functions. */
 export async function seedEmulators(): Promise<void> {
@@ -21,6 +22,7 @@ export async function seedEmulators(): Promise<void> {
   await seedOrganizations();
   await seedRateCards();
   await seedDriverProfiles();
+  await seedPastInvoices(now);
   await seedFleets();
   await seedMissions(buildSampleMissions(now));
   await seedInvoices(now);
