@@ -15,7 +15,7 @@ export function getMissionDriverName(mission: Mission, driverId: string): string
     (mission.driverId === driverId ? mission.driverName : null) ??
     mission.statusHistory.find(({ actorId }) => actorId === driverId)?.actorName ??
     mission.custodyReports.find((report) => report.driverId === driverId)?.driverName;
-  return name ?? 'A former driver';
+  return name ?? 'Former driver';
 }
 
 /** Returns the inspections that are neither locked nor the current driver's unfinished ones. */

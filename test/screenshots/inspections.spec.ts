@@ -43,7 +43,7 @@ test('inspections with damage', async ({ company, openAppAs }) => {
 
   await pressButton(page, 'Compare side by side');
   await captureWithPhotos(page, 'inspections/compare');
-  await pressButton(page, /scratch/);
+  await pressButton(page, /scratch Left rear door/);
   await findViewerPhoto(page).waitFor();
   await captureWithPhotos(page, 'inspections/viewer-damage');
   await pressButton(page, 'Close');

@@ -177,6 +177,19 @@ describe('at the pickup', () => {
     await waitForSignature(services, { role: 'releaser', signerName: 'Lotte Claes' });
   });
 
+  test('a signature that was not confirmed is pointed out before the transfer starts', async () => {
+    await renderStep('startTransfer');
+    await pressControl('Hand over to sign');
+    await pressControl('Continue to sign');
+    await fillField('Remarks (optional)', 'Chipped windscreen');
+    await pressControl('Back');
+    await pressControl('Back');
+
+    await pressControl('I’m the driver');
+
+    expect(await screen.findByText(/haven’t confirmed it yet/)).toBeOnTheScreen();
+  });
+
   test.each([
     ['Nobody to sign', 'nobody'],
     ['Refused to sign', 'refused'],

@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import { UNSIGNED_REASON_LABELS, type Mission, type MissionRecords } from '@/domain';
 import { SignatureList } from '@/src/components/inspection/signature/SignatureList';
 import { Button, Card, Text, toOptions, useDriverAction } from '@/src/components/ui';
+import { useHasDraft } from '@/src/hooks/driver/useDraft';
 import { saveUnsignedPickup } from '@/src/sync/actions/saveSignature';
+import { getSignatureDraftKey } from './useSignatureForm';
 
 const UNSIGNED_OPTIONS = toOptions(UNSIGNED_REASON_LABELS);
 
@@ -16,6 +18,7 @@ interface PickupSignatureCardProps {
 export function PickupSignatureCard({ mission, records }: PickupSignatureCardProps) {
   const navigation = useNavigation();
   const runAction = useDriverAction();
+  const hasDraft = useHasDraft(getSignatureDraftKey(mission.id, 'releaser'));
   const signatures = records.signatures.filter(({ role }) => role === 'releaser');
   const isOwnInspection = records.inspections.some(
     ({ id, ownerId }) => id === mission.departureInspectionId && ownerId === mission.driverId,
@@ -41,8 +44,10 @@ export function PickupSignatureCard({ mission, records }: PickupSignatureCardPro
     <Card>
       <View>
         <Text variant="bodyStrong">Get the pickup signed</Text>
-        <Text variant="label" color="textMuted">
-          Whoever gives you the car confirms its condition.
+        <Text variant="label" color={hasDraft ? 'warning' : 'textMuted'}>
+          {hasDraft
+            ? 'They started, but haven’t confirmed it yet.'
+            : 'By whoever gives you the car.'}
         </Text>
       </View>
       <View className="gap-2">

@@ -40,9 +40,10 @@ export function InspectionSummarySheet({ checklist, onClose }: InspectionSummary
   const { drafts, openDraft } = useDamageList(checklist);
   // Decided once, so that the fields do not disappear under the driver's finger.
   const [shouldOfferEquipment] = useState(hasUncheckedEquipment(checklist));
-  const { mission, kind, statement, drivenKm } = checklist;
+  const { mission, kind, statement, odometerKm, drivenKm } = checklist;
   const { action, confirmLabel } = INSPECTION_KINDS[kind];
   const isLongDistance = checklist.odometerCheck === 'needs_confirmation';
+  const odometerText = formatDistance(odometerKm ?? 0, statement.odometerUnit);
   const distanceText = formatDistance(drivenKm ?? 0, statement.odometerUnit);
 
   function lockInspection() {
@@ -54,7 +55,7 @@ export function InspectionSummarySheet({ checklist, onClose }: InspectionSummary
   return (
     <BottomSheet
       title="Is this right?"
-      subtitle={`${getPlateLabel(mission.vehicle)} · You can’t change it after you confirm.`}
+      subtitle={`${getPlateLabel(mission.vehicle)} · ${odometerText}\nYou can’t change it after you confirm.`}
       onClose={onClose}
       footer={
         <Button

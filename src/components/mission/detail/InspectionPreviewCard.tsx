@@ -23,11 +23,7 @@ export function InspectionPreviewCard(props: InspectionPreviewCardProps) {
   const { kind, inspectorName, odometerKm, photos, notes, isLocked } = inspection;
   const [firstPhoto] = getAnglePhotos(inspection);
   const damageCount = getDamageRecords(photos).length;
-  const facts = [
-    inspectorName,
-    odometerKm !== null && formatDistance(odometerKm, odometerUnit),
-    formatCount(photos.length, 'photo'),
-  ];
+  const facts = [inspectorName, odometerKm !== null && formatDistance(odometerKm, odometerUnit)];
   const warnings = [
     !isLocked && (isInspectionConfirmed(inspection) ? 'Not accepted' : 'Not finished'),
     damageCount > 0 && formatCount(damageCount, 'damage'),
