@@ -3,6 +3,7 @@ import { calendarDateSchema, currencySchema, idSchema } from '../common';
 import type { Invoice } from '../invoices/invoice';
 import { getLineId, isMissionLine } from '../invoices/invoiceLine';
 import { createCalendarDateFormat } from '../invoices/invoicePeriod';
+import { getMissionDriverName } from '../missions/driverRecords';
 import { getStatusTime, type Mission } from '../missions/mission';
 import { getExpenseCostCents, isMissionBillable, type MissionAccounts } from './missionAccounts';
 
@@ -49,17 +50,8 @@ export function getMissionRecordId(missionId: string): string {
   return `mission_${missionId}`;
 }
 
-/** A replaced driver's name is only in the history, and only if they acted online. */
-export function getDriverName(mission: Mission, driverId: string): string {
-  const name =
-    driverId === mission.driverId
-      ? mission.driverName
-      : mission.statusHistory.find((change) => change.actorId === driverId)?.actorName;
-  return name ?? 'Former driver';
-}
-
 function getDriverParty(mission: Mission, driverId: string): LedgerParty {
-  return { id: driverId, name: getDriverName(mission, driverId) };
+  return { id: driverId, name: getMissionDriverName(mission, driverId) };
 }
 
 function listCosts(accounts: MissionAccounts): LedgerAmount[] {

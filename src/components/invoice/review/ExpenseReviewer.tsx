@@ -5,7 +5,7 @@ import {
   EXPENSE_CATEGORY_LABELS,
   findById,
   formatMoney,
-  getDriverName,
+  getMissionDriverName,
   getRouteName,
   getVehicleName,
   type Photo,
@@ -82,7 +82,7 @@ function ExpenseSummary({ expense, mission }: ReviewSubject) {
             <Text variant="labelStrong">{EXPENSE_CATEGORY_LABELS[expense.category]}</Text>
           </View>
           <Text variant="caption" color="textMuted" className="text-right">
-            {getDriverName(mission, expense.ownerId)} ·{' '}
+            {getMissionDriverName(mission, expense.ownerId)} ·{' '}
             {formatDay(fromCalendarDate(expense.spentAt))}
           </Text>
         </View>
