@@ -11,7 +11,8 @@ for (const [device, viewport] of Object.entries({
     company,
     page,
   }) => {
-    const url = await shareTrackingLink(company, await storeTripToGhent(company));
+    const mission = await storeTripToGhent(company, {}, { shouldUploadPhotos: true });
+    const url = await shareTrackingLink(company, mission);
     const requestedUrls: string[] = [];
     page.on('request', (request) => requestedUrls.push(request.url()));
     await page.setViewportSize(viewport);

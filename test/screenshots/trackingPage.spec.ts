@@ -27,7 +27,7 @@ async function capturePage(page: Page, name: string): Promise<void> {
 test('the tracking page', async ({ company, page }) => {
   const missions: Record<string, Mission> = {
     booked: await storeMission(company, { status: 'accepted', logisticsOrgName: LONG_NAME }),
-    'in-transit': await storeTripToGhent(company),
+    'in-transit': await storeTripToGhent(company, {}, { shouldUploadPhotos: true }),
     stale: await storeTripToGhent(company, {}, { positionAgeMinutes: 12 }),
     completed: await advanceMission(company, 'completed', { hasNewDamage: true }),
     cancelled: await storeMission(company, { status: 'cancelled', endedAt: Date.now() }),

@@ -2,7 +2,7 @@ import { renderEmailHtml, renderEmailText } from './renderEmail';
 
 const PAGE = {
   companyName: '<b>Nordvia</b>',
-  isForMember: true,
+  canOptOut: true,
   heading: '<b>Heading</b>',
   paragraphs: ['<b>First</b> line\nSecond line'],
   warnings: ['<b>Warning</b>'],
@@ -34,8 +34,8 @@ describe('renderEmailText', () => {
     ]);
   });
 
-  test('mentions Settings only to a member', () => {
-    expect(renderEmailText({ ...PAGE, isForMember: false })).not.toContain('Settings');
+  test('mentions Settings only for an email that can be turned off', () => {
+    expect(renderEmailText({ ...PAGE, canOptOut: false })).not.toContain('Settings');
   });
 });
 

@@ -7,15 +7,15 @@ import type { EmailContent } from './notification';
 interface EmailPage extends EmailContent {
   /** The transport company, which is the sender. */
   companyName: string;
-  isForMember: boolean;
+  canOptOut: boolean;
 }
 
 const FONT_FAMILY = "Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 const LAYOUT_TABLE = 'role="presentation" width="100%" cellpadding="0" cellspacing="0"';
 
-function getFooter({ companyName, isForMember }: EmailPage): string {
+function getFooter({ companyName, canOptOut }: EmailPage): string {
   const origin = `Sent with Keyroute, the app that ${companyName} uses for vehicle transfers.`;
-  return isForMember ? `${origin} You can turn these emails off in its Settings.` : origin;
+  return canOptOut ? `${origin} You can turn these emails off in its Settings.` : origin;
 }
 
 function toHtmlText(text: string): string {

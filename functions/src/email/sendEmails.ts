@@ -57,7 +57,7 @@ function buildMessage(
   const page = {
     ...email.content,
     companyName,
-    isForMember: !email.isOutsideAddress && !email.inviteId,
+    canOptOut: !email.isOutsideAddress && !email.inviteId && !email.invoiceId,
   };
   return {
     from: { name: companyName, address },

@@ -17,10 +17,10 @@ export async function shareTrackingLink({ client }: TestCompany, { id }: Mission
 export async function storeTripToGhent(
   company: TestCompany,
   overrides: Partial<Mission> = {},
-  { positionAgeMinutes = 0 } = {},
+  { positionAgeMinutes = 0, shouldUploadPhotos = false } = {},
 ): Promise<Mission> {
   const getPastTime = (minuteCount: number) => Date.now() - minuteCount * MINUTE_MS;
-  const startedMission = await advanceMission(company, 'in_transit');
+  const startedMission = await advanceMission(company, 'in_transit', { shouldUploadPhotos });
   const statusHistory = startedMission.statusHistory.map((change) => ({
     ...change,
     occurredAt: getPastTime(60),

@@ -19,7 +19,7 @@ export interface MissionEmail
 }
 
 export type DriverEmailEvent =
-  'driver_assigned' | 'driver_replaced' | 'driver_cancelled' | 'driver_closed' | 'request_edited';
+  'driver_assigned' | 'driver_replaced' | 'driver_cancelled' | 'driver_closed';
 
 interface Wording {
   heading: string;
@@ -94,10 +94,6 @@ const DRIVER_WORDING: Record<DriverEmailEvent, Wording> = {
   driver_cancelled: {
     heading: 'Mission cancelled',
     getSummary: () => 'Don’t collect this vehicle. If you already have it, call dispatch.',
-  },
-  request_edited: {
-    heading: 'Mission changed',
-    getSummary: () => 'The details of this transfer have changed. Check them before you set off.',
   },
 };
 
