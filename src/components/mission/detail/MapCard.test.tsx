@@ -37,10 +37,13 @@ test('the arrival time is labelled as an estimate', async () => {
 
 test('the map draws each driver’s track solid and the remainder dotted', async () => {
   const routePolyline = encodeRoute([POSITION]);
-  await openTrip([
-    buildMissionProgress({ routePolyline }),
-    buildMissionProgress({ routePolyline, ownerId: 'driver-2' }),
-  ]);
+  await openTrip(
+    [
+      buildMissionProgress({ routePolyline }),
+      buildMissionProgress({ routePolyline, ownerId: 'driver-2' }),
+    ],
+    { driverIds: ['driver-2', 'driver-1'] },
+  );
 
   const lines: MapLine[] = screen.getByTestId('map').props.lines;
 
