@@ -33,7 +33,7 @@ function Duration({ durationMs }: { durationMs: number }) {
   const minorCount = Math.floor((durationMs % major.unitMs) / minor.unitMs);
 
   return (
-    <Text variant="amount" role="timer" style={{ fontVariant: ['tabular-nums'] }}>
+    <Text variant="amount" role="timer" isTabular>
       {Math.floor(durationMs / major.unitMs)}
       <Text variant="heading" color="textMuted">{` ${major.unit} `}</Text>
       {String(minorCount).padStart(2, '0')}

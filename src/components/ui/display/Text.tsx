@@ -20,15 +20,23 @@ const VARIANT_CLASSES = {
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
 interface TextProps extends Omit<NativeTextProps, 'style'> {
+  /** Gives every digit the same width, so that a running timer does not shift. */
+  isTabular?: boolean;
   variant?: TextVariant;
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', color = 'text', className = '', ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  className = '',
+  isTabular = false,
+  ...props
+}: TextProps) {
   return (
     <NativeText
       className={`${VARIANT_CLASSES[variant]} ${className}`}
-      style={{ color: colors[color] }}
+      style={{ color: colors[color], ...(isTabular && { fontVariant: ['tabular-nums'] }) }}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
     />
