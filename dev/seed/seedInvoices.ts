@@ -1,6 +1,5 @@
 import type { Dayjs } from 'dayjs';
-import { adminFirestore } from '../emulators/adminDatabase';
-import { waitUntil } from '../waitUntil';
+import { adminFirestore, readStoredDocument } from '../emulators/adminDatabase';
 import { backdateInvoice } from './backdate';
 import { COMPANIES } from './samples/organizations';
 import { getTimeOnDay } from './samples/sampleTimes';
@@ -14,14 +13,17 @@ const SAMPLE_INVOICES = [
   { driver: TEST_LOGINS.sanne, firstDay: -8, lastDay: -2, status: 'draft' },
 ] as const;
 
-/** An expense is billable only after the `registerExpense` trigger has run. */
-async function areExpensesRegistered(): Promise<boolean> {
+/** Does what `registerExpense` will, since the emulator runs it only after a backlog of emails. */
+async function registerExpenses(): Promise<void> {
   const expenses = await adminFirestore.collection('expenses').get();
-  return expenses.docs.every((expense) => 'invoiceId' in expense.data());
+  for (const expense of expenses.docs) {
+    const mission = await readStoredDocument('missions', String(expense.get('missionId')));
+    await expense.ref.update({ logisticsOrgId: mission?.logisticsOrgId, invoiceId: null });
+  }
 }
 
 export async function seedInvoices(now: Dayjs): Promise<void> {
-  await waitUntil(areExpensesRegistered);
+  await registerExpenses();
   const { functions } = await signInOnce(COMPANIES.nordvia.dispatcher);
   const formatDay = (dayOffset: number) => now.add(dayOffset, 'day').format('YYYY-MM-DD');
 

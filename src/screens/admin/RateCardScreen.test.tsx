@@ -52,6 +52,16 @@ test('a card that prices every transfer at 0 is refused', async () => {
   expect(await screen.findByText('Enter a base, a rate per km or a minimum.')).toBeOnTheScreen();
 });
 
+test('a rate per km clears the error under the base', async () => {
+  await renderClientCard();
+  await pressControl('Save rates');
+  await screen.findByText('Enter a base, a rate per km or a minimum.');
+
+  await fillField('Per km', '1');
+
+  expect(screen.queryByText('Enter a base, a rate per km or a minimum.')).toBeNull();
+});
+
 test('the examples follow the typed rates', async () => {
   await renderClientCard();
 

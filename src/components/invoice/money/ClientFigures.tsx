@@ -1,14 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Polygon, Polyline } from 'react-native-svg';
-import {
-  formatCount,
-  formatMoneyShort,
-  isInvoiceOverdue,
-  type Organization,
-  type PartyTotals,
-} from '@/domain';
+import { formatMoneyShort, isInvoiceOverdue, type Organization, type PartyTotals } from '@/domain';
 import { QueryBoundary, Section, Text } from '@/src/components/ui';
 import { useDocuments } from '@/src/hooks/data/documentHooks';
 import { combineResults } from '@/src/hooks/data/QueryResult';
@@ -49,10 +43,11 @@ function PercentTrend({ percents }: { percents: readonly number[] }) {
   });
   const areaPoints = [...points, `${TREND_WIDTH},${TREND_HEIGHT}`, `0,${TREND_HEIGHT}`];
   return (
-    <View aria-hidden>
+    <View style={{ height: TREND_HEIGHT }} aria-hidden>
       <Svg
         width="100%"
         height={TREND_HEIGHT}
+        style={StyleSheet.absoluteFill}
         viewBox={`0 0 ${TREND_WIDTH} ${TREND_HEIGHT}`}
         preserveAspectRatio="none"
       >
@@ -113,13 +108,13 @@ export function ClientFigures({ client }: { client: Organization }) {
           ).length;
           const currentPercent = percents.at(-1) ?? null;
           return (
-            <View className="flex-row rounded-tile border border-border bg-card py-3">
-              <View accessible className="flex-1 border-r border-border px-3">
+            <View className="flex-row flex-wrap gap-y-3 rounded-tile border border-border bg-card py-3">
+              <View accessible className="grow border-r border-border px-3">
                 <Figure label="Transfers" values={[String(counts.at(-1))]}>
                   <CountTrend counts={counts} />
                 </Figure>
               </View>
-              <View accessible className="flex-1 border-r border-border px-3">
+              <View accessible className="grow border-r border-border px-3">
                 <Figure
                   label="On time"
                   values={[currentPercent === null ? '–' : `${currentPercent}%`]}
@@ -129,16 +124,14 @@ export function ClientFigures({ client }: { client: Organization }) {
               </View>
               <Pressable
                 role="button"
-                className="min-w-[33%] max-w-[50%] px-3 active:opacity-70"
+                className="grow px-3 active:opacity-70"
                 onPress={() =>
                   navigation.navigate('CompanyInvoices', { kind: 'client', counterparty })
                 }
               >
                 <Figure label="Amount due" values={dueTexts.length > 0 ? dueTexts : ['0']}>
                   <Text variant="captionStrong" color={overdueCount > 0 ? 'danger' : 'accent'}>
-                    {overdueCount > 0
-                      ? `${formatCount(overdueCount, 'invoice')} overdue`
-                      : 'See invoices'}
+                    {overdueCount > 0 ? `${overdueCount} overdue` : 'See invoices'}
                   </Text>
                 </Figure>
               </Pressable>

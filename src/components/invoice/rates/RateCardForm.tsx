@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import {
@@ -110,6 +110,12 @@ export function RateCardForm(props: RateCardFormProps) {
   const values = useWatch({ control: form.control });
   if (values.currency && values.currency !== currency) setCurrency(values.currency);
   const validRates = schema.safeParse(values).data;
+  const isValid = validRates !== undefined;
+  const { clearErrors } = form;
+  // Typing validates only that field, but a rate per km also resolves the error under the base.
+  useEffect(() => {
+    if (isValid) clearErrors('baseCents');
+  }, [isValid, clearErrors]);
 
   function renderAmountField(name: Exclude<keyof typeof RATE_LABELS, 'graceMinutes'>) {
     return (

@@ -50,6 +50,7 @@ export function createRateFormSchema(currency: string) {
       isRebillingExpenses: shape.isRebillingExpenses,
     })
     .refine((rates) => rates.baseCents + rates.perKmCents + rates.minimumCents > 0, {
+      when: ({ issues }) => issues.length === 0,
       path: ['baseCents'],
       message: 'Enter a base, a rate per km or a minimum.',
     });

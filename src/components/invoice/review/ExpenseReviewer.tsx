@@ -18,6 +18,7 @@ import {
   AmountField,
   Button,
   Divider,
+  FieldError,
   Icon,
   ListRow,
   OfflineHint,
@@ -76,7 +77,7 @@ function ExpenseSummary({ expense, mission }: ReviewSubject) {
     <View>
       <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3 pb-2">
         <Text variant="display">{formatMoney(expense.amountCents, expense.currency)}</Text>
-        <View className="shrink items-end">
+        <View className="shrink grow items-end">
           <View className="flex-row items-center gap-1">
             <Icon name={EXPENSE_ICONS[expense.category]} size={16} color="accent" />
             <Text variant="labelStrong">{EXPENSE_CATEGORY_LABELS[expense.category]}</Text>
@@ -92,7 +93,7 @@ function ExpenseSummary({ expense, mission }: ReviewSubject) {
         title={getRouteName(mission)}
         subtitle={`${getVehicleName(mission.vehicle)} · ${mission.reference}`}
         trailing={
-          <View className="max-w-[45%] flex-row items-center gap-1">
+          <View className="max-w-[55%] flex-row items-center gap-1">
             <View className="shrink">
               <PlateBadge vehicle={mission.vehicle} />
             </View>
@@ -161,6 +162,9 @@ function ReviewContent({ subject, header, onDecided }: ReviewerProps & { subject
       footer={
         <ActionBar>
           {isOffline && <OfflineHint />}
+          {decision.rebilledError && (
+            <FieldError message="Enter the amount to rebill, or turn that off." />
+          )}
           <View className="flex-row flex-wrap gap-2">
             <Button
               label="Adjust"

@@ -59,7 +59,8 @@ export function useExpenseDecision({ expense, mission, charges, review }: Review
     isAmountRequired,
     isChargeInvoiced: Boolean(charge?.invoiceId),
     rebilledText,
-    rebilledError: hasValidated ? typedAmount.error?.issues[0]?.message : undefined,
+    rebilledError:
+      hasValidated && isAmountRequired ? typedAmount.error?.issues[0]?.message : undefined,
     setRebillChoice,
     setRebilledText,
     /** Returns `false`, and shows why, if the rebilled amount is required but invalid. */

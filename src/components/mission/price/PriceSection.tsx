@@ -30,7 +30,7 @@ function listOwedCharges(mission: Mission, charges: readonly ClientCharge[]): Cl
 function useDistanceText(charge: ClientCharge | undefined): string {
   const unit = useDistanceUnit();
   if (!charge?.distanceKm) return 'Before VAT';
-  return `Before VAT, for an estimated ${formatDistance(charge.distanceKm, unit)}`;
+  return `Estimated ${formatDistance(charge.distanceKm, unit)} · before VAT`;
 }
 
 function ClientPrice({ mission }: { mission: Mission }) {
