@@ -183,6 +183,7 @@ test('expense review and a transfer’s amounts', async ({ company, openAppAs })
   await captureScreen(page, 'money/transfer-dispatcher');
 
   const clientPage = await openAppAs(company.client);
+  await pressButton(clientPage, /^Completed:/);
   await pressButton(clientPage, /Lille to Antwerp/);
   await findText(clientPage, 'Total before VAT').scrollIntoViewIfNeeded();
   await captureScreen(clientPage, 'money/transfer-client');
