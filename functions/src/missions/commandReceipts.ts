@@ -14,7 +14,7 @@ const receiptSchema = z.object({
 });
 type CommandReceipt = z.infer<typeof receiptSchema>;
 
-export interface Submission {
+interface Submission {
   commandId: string;
   userId: string;
   input: { missionId: string; attemptNumber: number };

@@ -157,7 +157,8 @@ export const createMission = defineCallable(
         requester: { userId, fullName },
         entries: [{ id, request, vehicle, attemptNumber }],
       });
-      queueRequestEmails(transaction, mission!);
-      return { reference: mission!.reference };
+      if (!mission) throw new Error(`createMissions returned no mission for id ${id}.`);
+      queueRequestEmails(transaction, mission);
+      return { reference: mission.reference };
     }),
 );

@@ -10,7 +10,7 @@ import {
 } from '@/domain';
 import { requireMissionParticipant } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
-import { firestore, requireDocument } from '../common/firestore';
+import { firestore, getCollection, requireDocument } from '../common/firestore';
 import { notifyProblemReplied, notifyProblemReported } from './missionNotifications';
 import { listMissionChildren } from './readMissionRecords';
 import { recordMissionEvent } from './recordMissionEvent';
@@ -130,6 +130,10 @@ export const upgradeMission = defineCallable('upgradeMission', ({ missionId }, {
     const mission = await requireDocument('missions', missionId, transaction);
     await requireMissionParticipant(mission, userId, transaction);
     if (mission.formatVersion >= MISSION_FORMAT_VERSION) return;
-    storeProblems(transaction, mission, await readProblems(transaction, mission));
+    // `updatedAt` is kept, because lists are ordered by it.
+    transaction.update(getCollection('missions').doc(missionId), {
+      formatVersion: MISSION_FORMAT_VERSION,
+      problems: await readProblems(transaction, mission),
+    });
   }),
 );

@@ -62,11 +62,12 @@ async function releaseMission(
   const mission = await requireDocument('missions', missionId, transaction);
   const deadline = getRecordDeadline(mission, driverId);
   const removedDriverDeadlines = { ...mission.removedDriverDeadlines, [driverId]: deadline };
-  const releasedMission = { ...mission, removedDriverDeadlines };
   if (mission.driverId !== driverId || !hasStatus(mission, OPEN_STATUSES)) {
-    return storeMission(transaction, releasedMission);
+    transaction.update(getCollection('missions').doc(missionId), { removedDriverDeadlines });
+    return;
   }
 
+  const releasedMission = { ...mission, removedDriverDeadlines };
   const status = findTransition(mission, 'unassign')?.to;
   if (!status) {
     const flags = toggleFlag(mission.flags, 'driver_removed', true);

@@ -9,7 +9,7 @@ import { findDocument } from '../common/firestore';
  */
 export type MissionRole = MissionActor | 'removed_driver';
 
-export interface MissionCaller extends Editor {
+interface MissionCaller extends Editor {
   isRemovedDriver: boolean;
 }
 

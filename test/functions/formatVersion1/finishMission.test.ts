@@ -65,6 +65,15 @@ test('the client’s history names the stored problem’s type after the upgrade
   );
 });
 
+test('the upgrade keeps the mission’s position in lists', async () => {
+  await company.client.call('upgradeMission', { missionId: mission.id });
+
+  expect(await readMission(company.client, mission.id)).toMatchObject({
+    formatVersion: 2,
+    updatedAt: mission.updatedAt,
+  });
+});
+
 test('the dispatcher marks the stored problem as handled', async () => {
   const { dispatcher, getId } = company;
 

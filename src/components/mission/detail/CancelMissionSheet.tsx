@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { getPlateLabel, getRouteName, reasonSchema, type Mission } from '@/domain';
 import { FormSheet, FormTextField, Text, useAppForm, useOverlays } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
-import { useStableId } from '@/src/hooks/useServices';
+import { useEventAttempts } from '@/src/hooks/useEventAttempts';
 
 const cancellationSchema = z.object({ reason: reasonSchema });
 
@@ -14,17 +14,19 @@ interface CancelMissionSheetProps {
 export function CancelMissionSheet({ mission, onClose }: CancelMissionSheetProps) {
   const { showSuccess } = useOverlays();
   const transitionMission = useCallable('transitionMission');
-  const commandId = useStableId();
+  const createAttempt = useEventAttempts();
   const form = useAppForm({
     schema: cancellationSchema,
     defaultValues: { reason: '' },
     onSubmit: async ({ reason }) => {
+      const { eventId: commandId, attemptNumber } = createAttempt();
       await transitionMission({
         action: 'cancel',
         missionId: mission.id,
         assignmentId: mission.assignmentId,
         occurredAt: Date.now(),
         commandId,
+        attemptNumber,
         reason,
       });
       onClose();
