@@ -1,7 +1,6 @@
 import encodedPlaceList from '@/assets/places/places.json';
 import {
   decodePlaceList,
-  findAddressTowns,
   findNearestTown,
   findPlacesByName,
   formatCoordinates,
@@ -56,28 +55,36 @@ function getContinent(timeZone: string): string | undefined {
 }
 
 /**
- * Returns the place of `address` if exactly one listed town fits its name, and its country or its
- * postcode's format, on the continent of `homeTimeZone`. Otherwise it returns towns to choose from.
+ * Returns a function that gives an address's place if exactly one listed town fits its name, and its
+ * country or its postcode's format, on the continent of `homeTimeZone`. Otherwise it gives towns to
+ * choose from.
  */
-export function locateAddress(address: string, homeTimeZone: string): AddressLocation {
-  if (isCoordinateText(address)) return locateCoordinates(address);
+export function createAddressLocator(homeTimeZone: string) {
+  // A lookup scans thousands of names, and a file repeats its towns.
+  const townsByName = new Map<string, ListedPlace[]>();
 
-  const { townName, countryCode, postcode } = splitTown(address);
-  const namedTowns = findPlacesByName(placeList, townName);
-  const stateTowns = findAddressTowns(placeList, address).filter(
-    ({ stateCode }) => stateCode && address.includes(` ${stateCode} `),
-  );
-  const towns = (stateTowns.length > 0 ? stateTowns : namedTowns).filter((town) =>
-    countryCode
-      ? town.countryCode === countryCode
-      : getContinent(getTimeZone(town)) === getContinent(homeTimeZone) &&
-        (postcode?.countryCodes.includes(town.countryCode) ?? true),
-  );
+  return (address: string): AddressLocation => {
+    if (isCoordinateText(address)) return locateCoordinates(address);
 
-  const [town] = towns;
-  if (town && towns.length === 1) return { place: toTownPlace(address, town) };
-  if (namedTowns.length === 0)
-    return { townText: address, candidates: searchPlaces(placeList, address) };
-  const townText = [postcode?.postcode, townName, countryCode].filter(Boolean).join(' ');
-  return { townText, candidates: town ? towns : namedTowns };
+    const { townName, countryCode, postcode } = splitTown(address);
+    const namedTowns = townsByName.get(townName) ?? findPlacesByName(placeList, townName);
+    townsByName.set(townName, namedTowns);
+    if (namedTowns.length === 0) {
+      return { townText: address, candidates: searchPlaces(placeList, address) };
+    }
+
+    const stateTowns = namedTowns.filter(
+      ({ stateCode }) => stateCode && address.includes(` ${stateCode} `),
+    );
+    const towns = (stateTowns.length > 0 ? stateTowns : namedTowns).filter((town) =>
+      countryCode
+        ? town.countryCode === countryCode
+        : getContinent(getTimeZone(town)) === getContinent(homeTimeZone) &&
+          (postcode?.countryCodes.includes(town.countryCode) ?? true),
+    );
+    const [town] = towns;
+    if (town && towns.length === 1) return { place: toTownPlace(address, town) };
+    const townText = [postcode?.postcode, townName, countryCode].filter(Boolean).join(' ');
+    return { townText, candidates: town ? towns : namedTowns };
+  };
 }

@@ -11,7 +11,7 @@ import {
   type TransferDefaults,
 } from '@/domain';
 import { createFieldError, quoteText } from './importErrors';
-import { locateAddress, toTownPlace } from './locateAddress';
+import { createAddressLocator, toTownPlace } from './locateAddress';
 import type { AskQuestion, ImportRow } from './parseImportFile';
 
 export interface StopContext {
@@ -68,6 +68,7 @@ export function createStopParser(
   askQuestion: AskQuestion,
 ) {
   const savedStopsByKey = indexSavedPlaces(savedPlaces);
+  const locateAddress = createAddressLocator(timeZone);
 
   function findSavedStop(row: ImportRow, kind: StopKind): Stop | undefined {
     const address = readAddress(row, kind);
@@ -89,7 +90,7 @@ export function createStopParser(
       throw createFieldError(field, address, 'That’s too long.');
     }
 
-    const location = locateAddress(address, timeZone);
+    const location = locateAddress(address);
     if ('place' in location) return location.place;
     const { townText, candidates } = location;
     if (candidates.length === 0) throw createFieldError(field, address, 'Its town wasn’t found.');

@@ -125,8 +125,8 @@ test.each([
   await pressControl('All fleets');
   await pressControl('Vans', 'radio');
 
-  await runInAct(() =>
-    database.writeDocuments([{ collection: 'fleets', id: 'fleet-2', fields: null }]),
+  await runInAct(
+    () => void database.writeDocuments([{ collection: 'fleets', id: 'fleet-2', fields: null }]),
   );
 
   expect(await screen.findByRole('button', { name: new RegExp(rowText) })).toBeOnTheScreen();

@@ -12,6 +12,12 @@ function listRowsToFix(rows: readonly PreviewRow[], row: PreviewRow): PreviewRow
   return rows.filter(({ problem }) => problem?.text === text && problem?.message === message);
 }
 
+/** An open question is answered on the screen. An address is the exception: no choice may be right. */
+function canFixRow({ problem }: PreviewRow): boolean {
+  if (!problem?.field) return false;
+  return problem.questionId === null || problem.field.endsWith('Address');
+}
+
 interface ImportRowsSheetProps {
   rows: readonly PreviewRow[];
   renderFixSheet: (fix: RowFix) => ReactNode;
@@ -51,7 +57,7 @@ export function ImportRowsSheet({
             leading={
               <Icon name={ROW_STYLES[row.status].icon} color={ROW_STYLES[row.status].color} />
             }
-            onPress={row.problem?.field ? () => setOpenRow(row) : undefined}
+            onPress={canFixRow(row) ? () => setOpenRow(row) : undefined}
           />
         )}
       />
