@@ -28,7 +28,7 @@ function describeTrip(trip: string[], pickupOffsetMs: number): Partial<Mission> 
   const earliestPickup = Math.floor(Date.now() / HOUR_MS) * HOUR_MS + pickupOffsetMs;
   return {
     pickup: buildStop({ locality: from }),
-    drop: buildStop({ locality: to }),
+    drop: buildStop({ locality: to, lat: 50.94, lng: 6.96 }),
     vehicle: { ...buildMission().vehicle, plateCountry: 'B', plate, make, model },
     earliestPickup,
     deadline: earliestPickup + 6 * HOUR_MS,
@@ -96,7 +96,7 @@ test('long text', async ({ company, openAppAs }) => {
   await storeMission(company, { ...fields, status: 'assigned' });
   await storeMission(company, fields);
   const page = await openAppAs(company.driver);
-  await findText(page, 'Your fee').waitFor();
+  await findText(page, /^Your fee/).waitFor();
   await captureScreen(page, 'driver/home-long');
 
   await openMission(page, `${locality} to`);

@@ -135,7 +135,7 @@ test('an offer’s detail has the fee, the distance and both answers', async () 
   await pressControl(/Peugeot 308/);
 
   expect(await screen.findByText('New offer')).toBeOnTheScreen();
-  for (const text of ['€150', /about \d+ km/, 'Accept', 'Decline']) {
+  for (const text of ['€150', /About \d+ km/, 'Accept', 'Decline']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });

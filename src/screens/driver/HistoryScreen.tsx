@@ -22,7 +22,7 @@ function getOutcome({ status, driverId, closure }: Mission, userId: string): Row
 function HistoryRow({ mission, isUnsent }: { mission: Mission; isUnsent: boolean }) {
   const navigation = useNavigation();
   const { text, color } = getOutcome(mission, useSession().user.id);
-  const time = mission.endedAt ?? mission.earliestPickup;
+  const time = mission.endedAt ?? mission.statusHistory.at(-1)?.occurredAt ?? mission.updatedAt;
   return (
     <MissionRow
       mission={mission}

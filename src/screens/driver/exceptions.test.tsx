@@ -1,7 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS, type Mission, type MissionEvent, type RequestChange } from '@/domain';
+import { getUserStorageKey } from '@/src/store/storageKeys';
+import { getDraftId } from '@/src/sync/outbox/draft';
 import { buildExpense, buildMission, buildMissionPrice, buildStop } from '@/test/support/builders';
 import { openMissionAction, renderStep } from '@/test/support/driverScreens';
+import { createFakeServices } from '@/test/support/fakes/createFakeServices';
 import { fillField, pressControl } from '@/test/support/renderApp';
 import { runInAct } from '@/test/support/runInAct';
 
@@ -173,7 +176,7 @@ describe('a problem', () => {
       documents: { missionEvents: [PROBLEM] },
     });
 
-    expect(await screen.findByText('Breakdown · Dispatch has your report')).toBeOnTheScreen();
+    expect(await screen.findByText('Dispatch has your report')).toBeOnTheScreen();
   });
 
   test('shows the dispatcher’s reply', async () => {
@@ -283,4 +286,24 @@ describe('an unsaved change to an expense', () => {
 
     expect(await screen.findByText(/a change to an expense\. Completing/)).toBeOnTheScreen();
   });
+});
+
+test('an unfinished pickup signature is named before the transfer starts', async () => {
+  const services = createFakeServices();
+  const draft = {
+    missionId: 'mission-1',
+    name: 'signature/releaser',
+    recordId: 'draft-1',
+    values: {},
+    photoIds: [],
+  };
+  services.storage.values.set(
+    getUserStorageKey('driver-1', 'outbox', 'drafts', getDraftId(draft)),
+    JSON.stringify(draft),
+  );
+  await renderStep('startTransfer', { services });
+
+  await pressControl('Start transfer');
+
+  expect(await screen.findByText('The pickup signature isn’t finished')).toBeOnTheScreen();
 });

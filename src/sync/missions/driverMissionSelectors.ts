@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import {
   findSignature,
   getCurrentStep,
+  getStatusTime,
   hasStatus,
   parseDocument,
   type DocumentOf,
@@ -169,6 +170,12 @@ export const selectDriverMission = createSelector(
   },
 );
 
+/** Missions that share a pickup time keep the order in which they were offered: the planned route. */
+function compareSchedule(first: Mission, second: Mission): number {
+  const getOfferTime = (mission: Mission) => getStatusTime(mission, 'assigned') ?? 0;
+  return first.earliestPickup - second.earliestPickup || getOfferTime(first) - getOfferTime(second);
+}
+
 /** Every stored mission, by pickup time. */
 const selectSummaries = createSelector(
   [
@@ -189,7 +196,7 @@ const selectSummaries = createSelector(
           records[id] ?? EMPTY_RECORDS,
         );
       })
-      .sort((first, second) => first.mission.earliestPickup - second.mission.earliestPickup);
+      .sort((first, second) => compareSchedule(first.mission, second.mission));
   },
 );
 

@@ -9,6 +9,7 @@ import {
   type FakePhone,
 } from '@/test/support/driver/createFakePhone';
 import { addExpense, finishTransfer, startTransfer } from '@/test/support/driver/driverSteps';
+import { buildStatusChange } from '@/test/support/missionBuilders';
 import { dismissMission, transitionMission } from '../actions';
 import { selectDriverMissions } from './driverMissionSelectors';
 import { missionViewOpened } from './viewedMissionsSlice';
@@ -121,4 +122,21 @@ test('an ended mission loads while a screen shows it', async () => {
   await advanceTime();
 
   expect(phone.getMission().mission.status).toBe('completed');
+});
+
+test('missions with the same pickup time are listed in the order of their offers', async () => {
+  const { earliestPickup } = buildMission();
+  const buildOffer = (id: string, occurredAt: number) =>
+    buildMission({
+      id,
+      earliestPickup,
+      statusHistory: [buildStatusChange({ status: 'assigned', occurredAt })],
+    });
+
+  const phone = await createFakePhone({
+    missions: [buildOffer('first', 1), buildOffer('a-second', 2)],
+  });
+
+  const missionIds = selectDriverMissions(phone.getState()).map(({ mission }) => mission.id);
+  expect(missionIds).toEqual(['first', 'a-second']);
 });

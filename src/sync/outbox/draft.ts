@@ -39,5 +39,6 @@ export function describeDraft({ name }: DraftKey): string {
   const isNew = name.endsWith('/new');
   if (name.startsWith('expense')) return isNew ? 'a new expense' : 'a change to an expense';
   if (name.startsWith('damage')) return isNew ? 'a new damage' : 'a change to a damage';
-  return name.startsWith('problem') ? 'a problem report' : 'a signature';
+  if (name.startsWith('problem')) return 'a problem report';
+  return name.endsWith('/releaser') ? 'the pickup signature' : 'the recipient’s signature';
 }

@@ -1,10 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { RootState } from '@/src/createStore';
 import type { Capture } from '../outbox/capture';
 import { getWriteId, type Command } from '../outbox/command';
 import { selectUnsentCaptures, selectUnsentCommands } from '../outbox/outboxSelectors';
+import { getNextCommands } from './getNextCommands';
 import { selectRefusedReceiptIds } from './refusalSelectors';
-import { selectQueueItems } from './selectQueueItems';
 
 /** A photo's document and its upload count as one item. */
 function countItems(commands: Command[], captures: Capture[], excludedIds: string[]): number {
@@ -17,6 +16,8 @@ export const selectQueueCounts = createSelector(
   [selectUnsentCommands, selectUnsentCaptures, selectRefusedReceiptIds],
   (commands, captures, refusedReceiptIds) => ({
     itemCount: countItems(commands, captures, refusedReceiptIds),
+    /** The items that wait for a dispatcher's decision on a custody report. */
+    heldCount: commands.filter((command) => command.state === 'held').length,
     photoCount: captures.length,
     refusedCount: countItems(
       commands.filter((command) => command.state === 'refused'),
@@ -27,8 +28,13 @@ export const selectQueueCounts = createSelector(
 );
 
 /** False once all that remains waits for the driver or a dispatcher, not for the network. */
-export function selectHasSendableWork(state: RootState): boolean {
-  return selectQueueItems(state).some(
-    (item) => !['blocked', 'held', 'refused'].includes(item.state),
-  );
-}
+export const selectHasSendableWork = createSelector(
+  [selectUnsentCommands, selectUnsentCaptures],
+  (commands, captures) =>
+    captures.some(({ hasDocument, errorCode }) => hasDocument && !errorCode) ||
+    [...new Set(commands.map(({ missionId }) => missionId))].some((id) => {
+      const missionCommands = commands.filter(({ missionId }) => missionId === id);
+      const canComplete = !captures.some(({ missionId }) => missionId === id);
+      return getNextCommands(missionCommands, canComplete).length > 0;
+    }),
+);

@@ -39,7 +39,9 @@ export async function createEmulatorPhone(company: TestCompany, disk?: Disk) {
   /** Skips every backoff, until nothing more can be sent or `shouldStop` returns true. */
   async function runQueues(shouldStop = () => false): Promise<void> {
     await waitUntil(() => {
-      store.dispatch(retryRequested());
+      const { attempts, editDebounce } = store.getState();
+      const isWaiting = Object.values(attempts).some(({ phase }) => phase === 'backoff');
+      if (isWaiting || editDebounce.isHeld) store.dispatch(retryRequested());
       return isIdle() || shouldStop();
     }, QUEUE_TIMEOUT_MS);
   }

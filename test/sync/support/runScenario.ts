@@ -74,6 +74,7 @@ async function injectConflict(run: Run, name: ConflictName): Promise<void> {
 /** Reconnects, and resolves once the phone has sent all it can and has the mission's last version. */
 async function synchronizePhone({ phone, log, isDriverRemoved }: Run): Promise<void> {
   phone.network.isNetworkConnected.setValue(true);
+  await phone.runQueues();
   await phone.waitForSnapshot(async () => {
     await phone.runQueues();
     const { updatedAt } = await readStoredMission({ id: log.missionId });

@@ -77,15 +77,16 @@ function OfferSummary({ mission, price }: DriverMissionSummary) {
           <Text variant="bodyStrong" numberOfLines={2}>
             {getVehicleName(mission.vehicle)}
           </Text>
+          <Text variant="label" color="textMuted" className="-mt-1.5">{`About ${distance}`}</Text>
         </View>
-        <View className="items-end">
-          {price && (
+        {price && (
+          <View className="items-end">
             <Text variant="display">{formatMoneyShort(price.priceCents, price.currency)}</Text>
-          )}
-          <Text variant="caption" color="textMuted">
-            {price ? `Your fee · about ${distance}` : `About ${distance}`}
-          </Text>
-        </View>
+            <Text variant="caption" color="textMuted">
+              Your fee
+            </Text>
+          </View>
+        )}
       </View>
       <RouteSummary mission={mission} />
     </View>

@@ -1,4 +1,5 @@
 import {
+  getFirstName,
   PROBLEM_TYPE_LABELS,
   type Mission,
   type MissionEvent,
@@ -56,7 +57,7 @@ export function ProblemStatus({
       <Notice
         color={isHandled ? 'success' : 'accent'}
         icon="chatbubble-ellipses"
-        title={`${label} · ${reply.actorName} replied, ${formatShortDateTime(reply.recordedAt)}`}
+        title={`${label} · ${getFirstName(reply.actorName)} replied`}
         message={reply.reason}
       />
     );
@@ -75,8 +76,8 @@ export function ProblemStatus({
     <Notice
       color="warning"
       icon="checkmark-done"
-      title={`${label} · Dispatch has your report`}
-      message={`Reported ${formatShortDateTime(report.occurredAt)}. Their reply appears here.`}
+      title="Dispatch has your report"
+      message={`${label}, ${formatShortDateTime(report.occurredAt)}. Their reply appears here.`}
     />
   );
 }

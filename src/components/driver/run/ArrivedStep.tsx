@@ -70,7 +70,7 @@ export function ArrivedStep({
       }
     >
       <View className="grow overflow-hidden rounded-card border border-border bg-card">
-        <View className="min-h-24 grow overflow-hidden bg-field">
+        <View className="min-h-28 grow overflow-hidden bg-field">
           <DestinationMap kind={stopKind} place={mission[stopKind]} hasArrived />
         </View>
         <View className="px-4">

@@ -11,7 +11,7 @@ import {
   useDriverAction,
   useOverlays,
 } from '@/src/components/ui';
-import { useOpenDrafts } from '@/src/hooks/driver/useDraft';
+import { useMissionDrafts } from '@/src/hooks/driver/useDraft';
 import { useServices } from '@/src/hooks/useServices';
 import { transitionMission } from '@/src/sync/actions';
 import type { DriverMission } from '@/src/sync/missions/driverMissionSelectors';
@@ -45,11 +45,13 @@ export function CompleteStep({ mission, records, expenses }: CompleteStepProps) 
   const { confirm } = useOverlays();
   const runAction = useDriverAction();
   const missionId = mission.id;
-  const drafts = useOpenDrafts(missionId);
+  const drafts = useMissionDrafts(missionId, 'expense', 'problem', 'signature/recipient');
 
   function openDraft({ name }: Draft) {
     const [formName, recordId] = name.split('/');
     if (formName === 'problem') navigation.navigate('ReportProblem', { missionId });
+    else if (formName === 'signature')
+      navigation.navigate('Signing', { missionId, role: 'recipient' });
     else
       navigation.navigate('Expense', {
         missionId,
@@ -74,7 +76,7 @@ export function CompleteStep({ mission, records, expenses }: CompleteStepProps) 
     >
       <UnfinishedDraftsNotice drafts={drafts} onOpen={openDraft} />
       <Notice
-        color="warning"
+        color="accent"
         icon="lock-closed"
         title="Completing locks your expenses"
         message="Add your trip back first. If you don’t have that receipt yet, finish later: this mission waits while you run the next one."

@@ -11,6 +11,7 @@ import {
   useDriverAction,
   useOverlays,
 } from '@/src/components/ui';
+import { useMissionDrafts } from '@/src/hooks/driver/useDraft';
 import { useNow } from '@/src/hooks/useNow';
 import { useServices } from '@/src/hooks/useServices';
 import { useAppSelector } from '@/src/hooks/useStore';
@@ -29,6 +30,17 @@ function useStartTransfer(missionId: string) {
     useLocationPermission();
   const { notifications } = useServices();
   const missionInTransit = useAppSelector(selectTrackedMission);
+  const hasSignatureDraft = useMissionDrafts(missionId, 'signature/releaser').length > 0;
+
+  async function confirmSignatureDraft(): Promise<boolean> {
+    if (!hasSignatureDraft) return true;
+    return confirm({
+      title: 'The pickup signature isn’t finished',
+      message: 'What they entered, with any remarks, is left out unless they sign first.',
+      confirmLabel: 'Start without it',
+      cancelLabel: 'Not yet',
+    });
+  }
 
   async function confirmTrackingSwitch(): Promise<boolean> {
     if (!missionInTransit) return true;
@@ -51,7 +63,7 @@ function useStartTransfer(missionId: string) {
   }
 
   return useAction(async () => {
-    if (!(await confirmTrackingSwitch())) return;
+    if (!(await confirmSignatureDraft()) || !(await confirmTrackingSwitch())) return;
     await requestMissingPermissions();
     runAction(transitionMission(missionId, 'start'));
   });
