@@ -84,7 +84,7 @@ function assertDriverSawRequest(
   assert.ok(isSamePlace(drop, seenMissions.deliver!.drop), 'The driver saw another drop-off.');
 }
 
-/** Checks the statuses that follow a driver's transition, which the injected faults repeat. */
+/** The faults repeat the driver's transitions. A restored assignment announces its status again. */
 async function assertOneEmailPerStatus({ id, statusHistory }: Mission, toEmail: string) {
   const statuses = ['accepted', 'picked_up', 'in_transit', 'delivered', 'completed'];
   const emails = await readEmailLogs('missionId', id);
@@ -94,10 +94,11 @@ async function assertOneEmailPerStatus({ id, statusHistory }: Mission, toEmail: 
       .map(({ event }) => event),
     statusHistory
       .filter(
-        ({ status }, index) =>
-          statuses.includes(status) && status !== statusHistory[index - 1]?.status,
+        ({ action, status }, index) =>
+          action === 'restore' || status !== statusHistory[index - 1]?.status,
       )
-      .map(({ status }) => status),
+      .map(({ status }) => status)
+      .filter((status) => statuses.includes(status)),
   );
 }
 
