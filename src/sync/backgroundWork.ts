@@ -67,7 +67,8 @@ const selectPickupRemindersKey = createSelector([selectPickupReminders], (remind
 
 /** Unsent work is normal during a drive, so it raises no notification until the delivery. */
 function selectShouldWarnOfUnsentWork(state: RootState): boolean {
-  if (selectQueueCounts(state).itemCount === 0) return false;
+  const { itemCount, heldCount } = selectQueueCounts(state);
+  if (itemCount === heldCount) return false;
   return !selectDriverMissions(state).some(({ mission }) =>
     hasStatus(mission, ['picked_up', 'in_transit']),
   );
