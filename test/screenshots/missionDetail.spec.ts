@@ -67,13 +67,16 @@ test('a transfer in transit', async ({ company, openAppAs }) => {
   await findText(page, 'Estimated arrival').waitFor();
   await captureScreen(page, 'detail/in-transit');
 
-  await storeTrack(mission, Date.now() - 12 * MINUTE_MS);
   await backdateHistory(
     { ...mission, deadline: Date.now() + 15 * MINUTE_MS },
     Date.now() - HOUR_MS,
   );
   await findText(page, 'At risk').waitFor();
-  await captureScreen(page, 'detail/stale-at-risk');
+  await captureScreen(page, 'detail/at-risk');
+
+  await storeTrack(mission, Date.now() - 12 * MINUTE_MS);
+  await findText(page, 'Not live').waitFor();
+  await captureScreen(page, 'detail/stale');
 
   await recordExceptions(company, mission);
   await findText(page, /odometer corrected/).waitFor();

@@ -44,7 +44,7 @@ export function ClientNotices({ mission }: { mission: Mission }) {
           color="warning"
           icon="warning"
           title={`Problem reported: ${PROBLEM_TYPE_LABELS[problem.problemType].toLowerCase()}`}
-          message={`${logisticsOrgName} has the driver’s report of ${formatShortDateTime(problem.occurredAt)}.`}
+          message={`Sent to ${logisticsOrgName} · ${formatShortDateTime(problem.occurredAt)}`}
         />
       )}
     </>
