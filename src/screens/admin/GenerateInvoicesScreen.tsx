@@ -44,7 +44,7 @@ function OmissionSheet({ result, onClose }: { result: GenerationResult; onClose:
           color="danger"
           icon="alert-circle"
           title={`${formatCount(unreadableCount, 'record')} couldn’t be read`}
-          message="The work behind them isn’t invoiced yet, and nothing is lost. Tell whoever runs Keyroute for you."
+          message="That work isn’t invoiced yet, and nothing is lost. Tell whoever runs Keyroute for you."
         />
       )}
     </BottomSheet>
