@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
   findSignature,
+  getConflictingFields,
   getCurrentStep,
   getStatusTime,
   hasStatus,
@@ -114,6 +115,27 @@ function createLocalEvents(command: Command, mission: Mission, driver: AuthUser)
   ];
 }
 
+/**
+ * A snapshot can show an edit before the server has refused the pickup that it conflicts with.
+ * Continuing would then confirm the new vehicle or pickup, while the driver has the old one.
+ */
+function isPickupOutdated(snapshot: Mission, commands: readonly Command[]): boolean {
+  const pickUp = commands
+    .filter((command) => command.type === 'transition')
+    .find(
+      ({ action, assignmentId, state }) =>
+        action === 'pick_up' && assignmentId === snapshot.assignmentId && state === 'queued',
+    );
+  if (!pickUp) return false;
+  return snapshot.pendingChanges.some(({ field, previousValue, revision }) => {
+    const seenRequest = { ...snapshot, [field]: previousValue };
+    return (
+      revision > pickUp.expectedRevision &&
+      getConflictingFields('pick_up', seenRequest, snapshot).length > 0
+    );
+  });
+}
+
 function summarizeMission(
   driver: AuthUser,
   commands: readonly Command[],
@@ -126,7 +148,9 @@ function summarizeMission(
   );
   const signatures = mergeRecords('signatures', storedRecords.signatures, commands);
   const custody = commands.findLast((command) => command.type === 'custody') ?? null;
-  const isOnHold = custody?.assignmentId === storedMission.mission.assignmentId;
+  const isOnHold =
+    custody?.assignmentId === storedMission.mission.assignmentId ||
+    isPickupOutdated(storedMission.mission, commands);
   const isPriceCurrent = storedRecords.missionVersion === getMissionVersion(storedMission.mission);
   // An offer never pairs its request with a fee that was read for an earlier version of it.
   const hasPrice = isPriceCurrent || mission.status !== 'assigned';

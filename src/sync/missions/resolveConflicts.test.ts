@@ -4,6 +4,7 @@ import { buildMembership, buildMission } from '@/test/support/builders';
 import {
   advanceTime,
   createError,
+  createFakePhone,
   createOfflinePhone,
   MISSION_ID,
   refuseWrites,
@@ -192,3 +193,27 @@ test('a version 1 phone sends its refused transition again', async () => {
     { action: 'pick_up', expectedRevision: 0 },
   ]);
 });
+
+test.each([
+  ['changed', { plate: 'HB-910-WX' }],
+  [null, { color: 'Green' }],
+])(
+  'with a pickup unsent, the interruption is %s after the vehicle edit %j',
+  async (expected, edit) => {
+    const phone = await createFakePhone();
+    phone.services.functions.call.mockReturnValue(new Promise(() => {}));
+    await phone.runAction(startTransfer(MISSION_ID));
+    const { vehicle: previousValue, vehicleId: previousVehicleId } = buildMission();
+    const vehicle = { ...previousValue, ...edit };
+
+    await storeMission(phone, {
+      vehicle,
+      revision: 1,
+      pendingChanges: [
+        { field: 'vehicle', revision: 1, previousValue, previousVehicleId, newValue: vehicle },
+      ],
+    });
+
+    expect(phone.getMission().interruption).toBe(expected);
+  },
+);
