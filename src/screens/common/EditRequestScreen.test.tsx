@@ -12,7 +12,7 @@ async function editNotes(mission = MISSION) {
     signedInAs: MEMBERS.client,
     documents: { missions: [mission] },
   });
-  await pressControl(/KR-1001/);
+  await openRoute('MissionDetail', { missionId: mission.id });
   await pressControl('Edit request');
   await fillField('Notes for the driver', 'Gate code 4821');
   return services;
