@@ -56,7 +56,9 @@ test('inspections with damage', async ({ company, openAppAs }) => {
   await captureWithPhotos(page, 'inspections/arrival');
 
   await storeLongText(mission);
-  await findText(page, /Sprinter/).waitFor();
+  await findText(page, /Sprinter/)
+    .first()
+    .waitFor();
   await setDevSettings(page, { isOffline: true });
   await chooseOption(page, 'Compare');
   await captureWithPhotos(page, 'inspections/compare-offline-long-text');
