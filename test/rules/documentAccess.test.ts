@@ -17,9 +17,20 @@ const COLLECTIONS = Object.keys(ACCESS_TABLE) as CollectionName[];
 let callers: TestCallers;
 let samples: ReturnType<typeof buildSampleDocuments>;
 
+/** The rules refuse an expense whose receipt has no photo document. */
+function storeReceipt({ id: expenseId, receiptPhotoId }: Fields) {
+  return storeFields('photos', {
+    ...samples.photos[0],
+    id: String(receiptPhotoId),
+    angle: 'receipt',
+    expenseId,
+  });
+}
+
 beforeAll(async () => {
   callers = await createTestCallers();
   samples = buildSampleDocuments(callers.company, await storeReassignedMission(callers));
+  await storeReceipt(samples.expenses[0]);
 });
 
 it('has a row for every collection in the rules', () => {
@@ -27,7 +38,8 @@ it('has a row for every collection in the rules', () => {
 
   const ruleCollections = [...rules.matchAll(/match \/(\S+)\/\{\w+\} \{/g)].map(([, name]) => name);
 
-  expect(new Set(COLLECTIONS)).toEqual(new Set(ruleCollections));
+  const readableCollections = COLLECTIONS.filter((name) => ACCESS_TABLE[name].read?.length);
+  expect(new Set(readableCollections)).toEqual(new Set(ruleCollections));
 });
 
 describe.each(COLLECTIONS)('a document of %s', (collection) => {

@@ -10,6 +10,7 @@ import {
   type Mission,
 } from '@/domain';
 import { RouteSummary } from '@/src/components/mission/RouteSummary';
+import { StatusChip } from '@/src/components/mission/StatusChip';
 import {
   Button,
   Card,
@@ -71,13 +72,16 @@ function OfferSummary({ mission, price }: DriverMissionSummary) {
   const distance = formatDistance(estimateRoadKm(mission.pickup, mission.drop), useDistanceUnit());
   return (
     <View className="gap-3">
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1 items-start gap-1.5">
-          <PlateBadge vehicle={mission.vehicle} />
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <PlateBadge vehicle={mission.vehicle} />
+        <StatusChip status={mission.status} />
+      </View>
+      <View className="-mt-1 flex-row items-center gap-3">
+        <View className="flex-1">
           <Text variant="bodyStrong" numberOfLines={2}>
             {getVehicleName(mission.vehicle)}
           </Text>
-          <Text variant="label" color="textMuted" className="-mt-1.5">{`About ${distance}`}</Text>
+          <Text variant="label" color="textMuted">{`About ${distance}`}</Text>
         </View>
         {price && (
           <View className="items-end">
