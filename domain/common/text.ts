@@ -30,10 +30,13 @@ export function getFirstName(fullName: string): string {
 /** With the `u` flag, this matches only a surrogate that is not half of a pair. */
 const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
 
-/** Returns JSON `data` without the lone surrogates in its strings, which Firestore cannot store. */
+/** Returns plain `data` without the lone surrogates in its strings, which Firestore cannot store. */
 export function removeLoneSurrogates<Data>(data: Data): Data {
-  const json = JSON.stringify(data ?? null, (_key, value: unknown) =>
-    typeof value === 'string' ? value.replace(LONE_SURROGATES, '') : value,
-  );
-  return JSON.parse(json) as Data;
+  if (typeof data === 'string') return data.replace(LONE_SURROGATES, '') as Data;
+  if (Array.isArray(data)) return data.map(removeLoneSurrogates<unknown>) as Data;
+  if (typeof data !== 'object' || data === null) return data;
+  const entries = Object.entries(data as Record<string, unknown>);
+  return Object.fromEntries(
+    entries.map(([key, value]) => [key, removeLoneSurrogates(value)]),
+  ) as Data;
 }
