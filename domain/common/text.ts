@@ -30,12 +30,14 @@ export function getFirstName(fullName: string): string {
 /** With the `u` flag, this matches only a surrogate that is not half of a pair. */
 const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
 
-/** Returns plain `data` without the lone surrogates in its strings, which Firestore cannot store. */
+/** Returns plain `data` without what Firestore cannot store: lone surrogates and `undefined` fields. */
 export function removeLoneSurrogates<Data>(data: Data): Data {
   if (typeof data === 'string') return data.replace(LONE_SURROGATES, '') as Data;
   if (Array.isArray(data)) return data.map(removeLoneSurrogates<unknown>) as Data;
   if (typeof data !== 'object' || data === null) return data;
-  const entries = Object.entries(data as Record<string, unknown>);
+  const entries = Object.entries(data as Record<string, unknown>).filter(
+    ([, value]) => value !== undefined,
+  );
   return Object.fromEntries(
     entries.map(([key, value]) => [key, removeLoneSurrogates(value)]),
   ) as Data;
