@@ -2,8 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 import { z } from 'zod';
 import { adminFirestore } from '@/dev/emulators/adminDatabase';
-import fixture from '@/test/fixtures/v1/serverDocuments.json';
+import version1Fixture from '@/test/fixtures/v1/serverDocuments.json';
 import { createTestUser } from '@/test/support/emulator/createTestUser';
+
+interface Fixture {
+  users: Record<'dispatcher-1' | 'driver-1' | 'client-1', { fullName: string }>;
+}
 
 type Collections = Record<string, Record<string, object>>;
 
@@ -16,7 +20,7 @@ function decodeBytes(key: string, value: unknown): unknown {
 }
 
 /** Stores the fixture unparsed, for new users and with a new prefix in place of `fixture-`. */
-export async function restoreServerDocuments() {
+export async function restoreServerDocuments(fixture: Fixture = version1Fixture) {
   const [dispatcher, driver, client] = await Promise.all([
     createTestUser(fixture.users['dispatcher-1'].fullName),
     createTestUser(fixture.users['driver-1'].fullName),
@@ -38,5 +42,5 @@ export async function restoreServerDocuments() {
   }
   await batch.commit();
 
-  return { dispatcher, driver, client, getId: (name: string) => idPrefix + name };
+  return { dispatcher, driver, client, collections, getId: (name: string) => idPrefix + name };
 }
