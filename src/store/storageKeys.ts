@@ -1,9 +1,9 @@
-/** The format version of everything that the app stores on the phone. */
-const FORMAT_VERSION = 'v1';
+/** The prefix of every key. Later format versions keep it, and migrate entries in place. */
+const KEY_PREFIX = 'v1';
 
-export const SESSION_STORAGE_KEY = `${FORMAT_VERSION}/session`;
+export const SESSION_STORAGE_KEY = `${KEY_PREFIX}/session`;
 
 /** Returns a key under `userId`, so that one user's data is never loaded for another. */
 export function getUserStorageKey(userId: string, ...segments: string[]): string {
-  return [FORMAT_VERSION, 'users', userId, ...segments].join('/');
+  return [KEY_PREFIX, 'users', userId, ...segments].join('/');
 }
