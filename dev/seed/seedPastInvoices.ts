@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import dayjs, { type Dayjs } from 'dayjs';
 import {
@@ -52,7 +53,9 @@ const BILLING_FIELDS: Record<string, Partial<BillingFields>> = {
 
 async function readBilledOrganization(id: string) {
   const [settings] = await readStoredDocuments('billingSettings', 'partyId', id);
-  return { organization: (await readStoredDocument('organizations', id))!, settings };
+  const organization = await readStoredDocument('organizations', id);
+  assert.ok(organization, `Organization ${id} has not been seeded.`);
+  return { organization, settings };
 }
 
 async function readKindFields(kind: InvoiceKind, counterpartyId: string) {
@@ -61,7 +64,8 @@ async function readKindFields(kind: InvoiceKind, counterpartyId: string) {
     const terms = getClientTerms(seller, await readBilledOrganization(counterpartyId));
     return { kind, clientOrgId: counterpartyId, ...terms };
   }
-  const user = (await readStoredDocument('users', counterpartyId))!;
+  const user = await readStoredDocument('users', counterpartyId);
+  assert.ok(user, `User ${counterpartyId} has not been seeded.`);
   const driver = { ...user, name: user.fullName, address: user.billingAddress, email: null };
   return {
     kind,

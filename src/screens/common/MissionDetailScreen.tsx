@@ -97,8 +97,7 @@ const TAB_OPTIONS = toOptions({
 function MissionRecordSections({ mission, records }: MissionDetail) {
   const [tab, setTab] = useState<keyof typeof TAB_COMPONENTS>('timeline');
   const TabContent = TAB_COMPONENTS[tab];
-  const hasSignatures =
-    records.signatures.length > 0 || mission.status === 'delivered';
+  const hasSignatures = records.signatures.length > 0 || mission.status === 'delivered';
   return (
     <>
       <SegmentedControl label="Section" options={TAB_OPTIONS} value={tab} onChange={setTab} />
@@ -183,7 +182,9 @@ export function MissionDetailScreen({ route }: ScreenProps<'MissionDetail'>) {
   const result = useDocument(queryMission(route.params.missionId));
   const { appRole, membership } = useActiveRole();
   const isOwnOffer =
-    appRole === 'driver' && result.data?.status === 'assigned' && result.data.driverId === membership.userId;
+    appRole === 'driver' &&
+    result.data?.status === 'assigned' &&
+    result.data.driverId === membership.userId;
   // The link in an offer's email opens this route, and the driver must be able to answer there.
   if (isOwnOffer) return <MissionRunScreen route={route} />;
   return (
