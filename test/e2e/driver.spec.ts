@@ -162,3 +162,18 @@ test.describe('in Los Angeles', () => {
       .toMatchObject([{ spentAt: '2025-02-17' }]);
   });
 });
+
+test('a double tap on Accept accepts one offer, not also the next', async ({
+  company,
+  openAppAs,
+}) => {
+  await storeMission(company, { status: 'assigned' });
+  await storeMission(company, { status: 'assigned' });
+  const page = await openAppAs(company.driver);
+  await expect(findText(page, 'Your fee')).toHaveCount(2);
+
+  await findButton(page, 'Accept').first().dblclick({ delay: 60 });
+
+  await findText(page, 'Mission accepted').waitFor();
+  await expect(findButton(page, 'Accept')).toHaveCount(1);
+});
