@@ -92,7 +92,10 @@ describe.each(COLLECTIONS)('a document of %s', (collection) => {
 describe.each(SERVER_ONLY_COLLECTIONS)('a document of %s', (name) => {
   const target = { collection: name as CollectionName, id: 'sample' };
 
-  beforeAll(() => storeFields(name, { id: target.id }));
+  beforeAll(async () => {
+    // A stored notification fires its trigger, which locks the document and then deletes it.
+    if (name !== 'notifications') await storeFields(name, { id: target.id });
+  });
 
   it('is read by nobody', async () => {
     const readers = await listAllowedCallers(callers, (user) => user.database.getDocument(target));
