@@ -71,6 +71,8 @@ test('transfers', async ({ company, openAppAs }) => {
   await findText(page, 'No matching transfers').waitFor();
   await captureScreen(page, 'transfers/no-match');
 
+  await pressButton(page, 'Show all transfers');
+  await findText(page, LONG_TEXT.plate).waitFor();
   await setDevSettings(page, { isOffline: true });
   await fillField(page, 'Search transfers', 'sprinter');
   await findText(page, LONG_TEXT.plate).waitFor();
