@@ -75,6 +75,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
             <View className="flex-row gap-2 pt-1">
               <Button
                 label="Previous"
+                isRepeatable
                 variant="secondary"
                 size="small"
                 className="flex-1"
@@ -83,6 +84,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
               />
               <Button
                 label="Next"
+                isRepeatable
                 variant="secondary"
                 size="small"
                 className="flex-1"

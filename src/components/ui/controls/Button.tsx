@@ -24,6 +24,8 @@ export interface ButtonProps {
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
+  /** For a button that users tap in quick succession, such as Next. It raises no `TapShield`. */
+  isRepeatable?: boolean;
   /** For a button whose `label` is ambiguous without what surrounds it. */
   accessibilityLabel?: string;
   /** Layout only, such as `flex-1`. */
@@ -38,6 +40,7 @@ export function Button({
   icon,
   isLoading = false,
   isDisabled = false,
+  isRepeatable = false,
   accessibilityLabel = label,
   className = '',
 }: ButtonProps) {
@@ -53,7 +56,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={(event?: GestureResponderEvent) => {
-        if (event) shieldTaps(event.nativeEvent.pageY);
+        if (event && !isRepeatable) shieldTaps(event.nativeEvent.pageY);
         onPress();
       }}
       className={`min-w-12 flex-row items-center justify-center gap-2 rounded-full py-1 active:opacity-70 ${sizeClass} ${variantClass} ${opacityClass} ${className}`}

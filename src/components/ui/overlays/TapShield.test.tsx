@@ -46,3 +46,11 @@ test('a tap in a sheet covers both the sheet and the screen under it', async () 
 
   expect(listShields()).toHaveLength(2);
 });
+
+test('a repeatable button covers nothing', async () => {
+  await renderWithProviders(<Button label="Accept" isRepeatable onPress={() => {}} />);
+
+  await tapAccept();
+
+  expect(listShields()).toEqual([]);
+});
