@@ -18,6 +18,7 @@ import {
   fillField,
   findButton,
   findText,
+  getGestureArea,
   pickDate,
   pressButton,
 } from '../support/browser/pageActions';
@@ -123,7 +124,7 @@ test('a fast vertical touch draws a line and does not scroll the screen', async 
   await openMission(page);
   const heading = findText(page, /^I delivered the/);
   const headingBox = await heading.boundingBox();
-  const pad = (await findSignaturePad(page).boundingBox())!;
+  const pad = await getGestureArea(findSignaturePad(page));
   const session = await page.context().newCDPSession(page);
   const x = pad.x + pad.width / 2;
 

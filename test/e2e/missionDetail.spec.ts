@@ -12,6 +12,7 @@ import {
   chooseOption,
   fillField,
   findText,
+  getGestureArea,
   pressButton,
   setDevSettings,
 } from '../support/browser/pageActions';
@@ -24,19 +25,21 @@ async function getMarkerDistanceMeters(page: Page, destination: Coordinates): Pr
 }
 
 async function swipeLeft(page: Page): Promise<void> {
-  await page.mouse.move(350, 400);
+  const { y, height } = await getGestureArea(findViewerPhoto(page));
+  await page.mouse.move(350, y + height / 2);
   await page.mouse.down();
-  await page.mouse.move(40, 400, { steps: 10 });
+  await page.mouse.move(40, y + height / 2, { steps: 10 });
   await page.mouse.up();
 }
 
 /** Moves two fingers from 40 px to 320 px apart. Playwright itself has no multi-touch input. */
 async function pinchOut(page: Page): Promise<void> {
+  const { y, height } = await getGestureArea(findViewerPhoto(page));
   const session = await page.context().newCDPSession(page);
   for (let offset = 20; offset <= 160; offset += 10) {
     await session.send('Input.dispatchTouchEvent', {
       type: offset === 20 ? 'touchStart' : 'touchMove',
-      touchPoints: [-offset, offset].map((x, id) => ({ id, x: 195 + x, y: 400 })),
+      touchPoints: [-offset, offset].map((x, id) => ({ id, x: 195 + x, y: y + height / 2 })),
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
@@ -88,7 +91,6 @@ test('a client swipes from a departure photo to the arrival’s, and double-taps
   await openComparison(page);
   await pressButton(page, 'Left at departure');
   const photo = findViewerPhoto(page);
-  await photo.waitFor();
 
   await swipeLeft(page);
   await findText(page, 'Arrival inspection').waitFor();
@@ -105,7 +107,6 @@ test('pinching zooms a photo', async ({ company, openAppAs }) => {
   await chooseOption(page, 'Inspections');
   await pressButton(page, /^Departure inspection/);
   await pressButton(page, 'Front photo');
-  await findViewerPhoto(page).waitFor();
 
   await pinchOut(page);
 

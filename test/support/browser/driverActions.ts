@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { CHECKLIST_ANGLES, PHOTO_ANGLE_LABELS, type ChecklistAngle } from '@/domain';
-import { answerDialog, chooseOption, fillField, pressButton } from './pageActions';
+import { answerDialog, chooseOption, fillField, getGestureArea, pressButton } from './pageActions';
 
 type Point = readonly [x: number, y: number];
 
@@ -93,7 +93,7 @@ export function findSignaturePad(page: Page): Locator {
 }
 
 export async function drawSignature(page: Page): Promise<void> {
-  const pad = (await findSignaturePad(page).boundingBox())!;
+  const pad = await getGestureArea(findSignaturePad(page));
   for (const [index, [x, y]] of SIGNATURE_POINTS.entries()) {
     await page.mouse.move(pad.x + x * pad.width, pad.y + y * pad.height);
     if (index === 0) await page.mouse.down();

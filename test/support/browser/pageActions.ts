@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { TEST_PASSWORD } from '../emulator/createTestUser';
 
 type Scope = Page | Locator;
@@ -20,6 +20,16 @@ export function findField(scope: Scope, name: Name): Locator {
 
 export function pressButton(scope: Scope, name: Name): Promise<void> {
   return findButton(scope, name).click();
+}
+
+/**
+ * Resolves to the bounding box of `element` once it can be touched. Unlike a click, raw mouse and
+ * touch input does not wait for the `TapShield` that the previous button raised.
+ */
+export async function getGestureArea(element: Locator) {
+  await element.waitFor();
+  await expect(element.page().getByTestId('tap-shield')).toHaveCount(0);
+  return (await element.boundingBox())!;
 }
 
 export function fillField(scope: Scope, name: Name, text: string): Promise<void> {
