@@ -1,16 +1,41 @@
 import firebaseConfig from '@/firebase.json';
+import secondFirebaseConfig from '@/firebase.second.json';
 
-export const PROJECT_ID = 'demo-keyroute';
+/**
+ * `npm test` runs two sets of emulators at once. `smtpPort` and `REGION` repeat
+ * `functions/.env.<projectId>`, which only the Firebase CLI reads.
+ */
+const EMULATOR_SETS = {
+  first: {
+    projectId: 'demo-keyroute',
+    configPath: 'firebase.json',
+    emulators: firebaseConfig.emulators,
+    smtpPort: 1025,
+    inboxPort: 1080,
+    logName: 'emulators',
+  },
+  // Its config ignores `functions/lib`, so that the first set's build does not reload it.
+  second: {
+    projectId: 'demo-keyroute-second',
+    configPath: 'firebase.second.json',
+    emulators: secondFirebaseConfig.emulators,
+    smtpPort: 11025,
+    inboxPort: 11080,
+    logName: 'second-emulators',
+  },
+};
+
+export const EMULATOR_SET =
+  process.env.EMULATOR_SET === 'second' ? EMULATOR_SETS.second : EMULATOR_SETS.first;
+
+export const PROJECT_ID = EMULATOR_SET.projectId;
 export const LOOPBACK_HOST = '127.0.0.1';
-
-// These two repeat `functions/.env.demo-keyroute`, which only the Firebase CLI reads.
 export const REGION = 'europe-west1';
-export const SMTP_PORT = 1025;
 
 export const EMULATOR_PORTS = {
-  auth: firebaseConfig.emulators.auth.port,
-  firestore: firebaseConfig.emulators.firestore.port,
-  functions: firebaseConfig.emulators.functions.port,
+  auth: EMULATOR_SET.emulators.auth.port,
+  firestore: EMULATOR_SET.emulators.firestore.port,
+  functions: EMULATOR_SET.emulators.functions.port,
 };
 export type EmulatorPorts = typeof EMULATOR_PORTS;
 

@@ -2,14 +2,14 @@ import { spawnSync } from 'node:child_process';
 import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import firebaseConfig from '@/firebase.json';
-import { INBOX_PORT } from '../mail/mailSettings';
+import { INBOX_PORT, SMTP_PORT } from '../mail/mailSettings';
 import { startMailSink } from '../mail/startMailSink';
 import { requireFreePorts } from '../scripts/support/requireFreePorts';
 import { requirePrograms } from '../scripts/support/requirePrograms';
 import type { AddCleanup } from '../scripts/support/runWithCleanup';
 import { ScriptError } from '../scripts/support/ScriptError';
 import { startProcess, type BackgroundProcess } from '../scripts/support/startProcess';
-import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID, SMTP_PORT } from './emulatorSettings';
+import { EMULATOR_PORTS, EMULATOR_SET, LOOPBACK_HOST, PROJECT_ID } from './emulatorSettings';
 
 const LAN_CONFIG_PATH = 'firebase.lan.json';
 const CLI_ENV = {
@@ -63,11 +63,11 @@ export async function startEmulators(
   addCleanup(mailSink.close);
 
   const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
-  if (isOpenToLan) args.push('--config', writeLanConfig(addCleanup));
+  args.push('--config', isOpenToLan ? writeLanConfig(addCleanup) : EMULATOR_SET.configPath);
   // The debugging mode runs every function in one warm process.
   if (!isParallel) args.push('--inspect-functions');
   const emulators = startProcess({
-    name: 'emulators',
+    name: EMULATOR_SET.logName,
     command: 'firebase',
     args,
     env: getCliEnv(instrumentation),

@@ -1,6 +1,7 @@
-import { LOOPBACK_HOST } from '../emulators/emulatorSettings';
+import { EMULATOR_SET, LOOPBACK_HOST } from '../emulators/emulatorSettings';
 
-export const INBOX_PORT = 1080;
+export const SMTP_PORT = EMULATOR_SET.smtpPort;
+export const INBOX_PORT = EMULATOR_SET.inboxPort;
 export const INBOX_URL = `http://${LOOPBACK_HOST}:${INBOX_PORT}`;
 
 /** The sink rejects every email to this domain. */

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { LOOPBACK_HOST, SMTP_PORT } from '../emulators/emulatorSettings';
+import { LOOPBACK_HOST } from '../emulators/emulatorSettings';
 import { createInboxServer } from './createInboxServer';
 import { createSmtpServer } from './createSmtpServer';
 import type { InboxMessage } from './inboxMessage';
-import { INBOX_PORT } from './mailSettings';
+import { INBOX_PORT, SMTP_PORT } from './mailSettings';
 
 const MAX_MESSAGE_COUNT = 2000;
 
