@@ -11,7 +11,7 @@ import { waitForEmailDelivery } from './waitForEmailDelivery';
 const EMULATOR_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}/emulator/v1`;
 
 /** The Functions emulator runs requests sequentially, so this one resolves after all pending ones. */
-async function waitForPendingRequests(): Promise<void> {
+export async function waitForPendingRequests(): Promise<void> {
   await fetch(`${getFunctionsUrl()}/handleMediaRequest`, { method: 'OPTIONS' });
 }
 
