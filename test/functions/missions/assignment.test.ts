@@ -30,27 +30,28 @@ beforeAll(async () => {
 });
 
 describe('assign', () => {
-  test('gives the mission to the driver', async () => {
-    const mission = await storeMission(company, { status: 'requested' });
+  describe('of a requested mission', () => {
+    let mission: Mission;
 
-    await assignDriver(company.dispatcher, mission, company.driver);
-
-    expect(await readStoredMission(mission)).toMatchObject({
-      status: 'assigned',
-      driverId: company.driver.id,
-      driverIds: [company.driver.id],
-      driverName: 'Tomas Verbeke',
-      assignmentId: expect.any(String),
+    beforeAll(async () => {
+      mission = await storeMission(company, { status: 'requested' });
+      await assignDriver(company.dispatcher, mission, company.driver);
     });
-  });
 
-  test('stores the price in its own document', async () => {
-    const mission = await storeMission(company, { status: 'requested' });
+    test('gives the mission to the driver', async () => {
+      expect(await readStoredMission(mission)).toMatchObject({
+        status: 'assigned',
+        driverId: company.driver.id,
+        driverIds: [company.driver.id],
+        driverName: 'Tomas Verbeke',
+        assignmentId: expect.any(String),
+      });
+    });
 
-    await assignDriver(company.dispatcher, mission, company.driver);
-
-    const price = await readStoredDocument('missionPrices', mission.id);
-    expect(price).toMatchObject({ driverId: company.driver.id, priceCents: 18_750 });
+    test('stores the price in its own document', async () => {
+      const price = await readStoredDocument('missionPrices', mission.id);
+      expect(price).toMatchObject({ driverId: company.driver.id, priceCents: 18_750 });
+    });
   });
 
   test.each([
@@ -152,32 +153,29 @@ describe('correctFee', () => {
     });
   }
 
-  test('stores the change with the fee', async () => {
-    const mission = await storeMission(company);
+  describe('of an uninvoiced fee', () => {
+    let mission: Mission;
 
-    await correctFee(mission);
-
-    expect(await readFee(mission)).toMatchObject({
-      priceCents: 17_500,
-      feeChanges: [{ previousPriceCents: 15_000, reason: 'A detour by Ghent.' }],
+    beforeAll(async () => {
+      mission = await storeMission(company);
+      await correctFee(mission);
     });
-  });
 
-  test('writes neither the amount nor the reason where a client reads', async () => {
-    const mission = await storeMission(company);
+    test('stores the change with the fee', async () => {
+      expect(await readFee(mission)).toMatchObject({
+        priceCents: 17_500,
+        feeChanges: [{ previousPriceCents: 15_000, reason: 'A detour by Ghent.' }],
+      });
+    });
 
-    await correctFee(mission);
+    test('writes neither the amount nor the reason where a client reads', async () => {
+      const publicData = [await readStoredMission(mission), await readEvents(mission)];
+      expect(JSON.stringify(publicData)).not.toMatch(/:17500\b|detour/);
+    });
 
-    const publicData = [await readStoredMission(mission), await readEvents(mission)];
-    expect(JSON.stringify(publicData)).not.toMatch(/:17500\b|detour/);
-  });
-
-  test('emails the driver only', async () => {
-    const mission = await storeMission(company);
-
-    await correctFee(mission);
-
-    expect(await readEmailRecipients(mission, 'fee_changed')).toEqual([company.driver.email]);
+    test('emails the driver only', async () => {
+      expect(await readEmailRecipients(mission, 'fee_changed')).toEqual([company.driver.email]);
+    });
   });
 
   test('refuses a dispatcher who has not seen another correction', async () => {
@@ -207,44 +205,39 @@ describe('correctFee', () => {
 });
 
 describe('decline', () => {
-  test('returns the mission to the dispatcher', async () => {
-    const mission = await storeMission(company, { status: 'assigned' });
-
-    await sendTransition(company.driver, mission, { action: 'decline' });
-
-    expect(await readStoredMission(mission)).toMatchObject({
-      status: 'requested',
-      driverId: null,
-      driverIds: [],
-      assignmentId: null,
-      flags: ['declined'],
-    });
-  });
-
-  test('removes the price', async () => {
-    const mission = await storeMission(company, { status: 'assigned' });
-
-    await sendTransition(company.driver, mission, { action: 'decline' });
-
-    expect(await readStoredDocument('missionPrices', mission.id)).toBeUndefined();
-  });
-
-  test('keeps the reason, which may name the driver’s pay, off the mission', async () => {
-    const mission = await storeMission(company, { status: 'assigned' });
-
-    await sendTransition(company.driver, mission, { action: 'decline', reason: 'Fee too low' });
-
-    expect(JSON.stringify(await readStoredMission(mission))).not.toContain('Fee too low');
-  });
-
-  test('stores the reason for the dispatcher', async () => {
-    const mission = await storeMission(company, { status: 'assigned' });
+  describe('with a reason', () => {
     const command = { action: 'decline', commandId: randomUUID(), reason: 'Fee too low' } as const;
+    let mission: Mission;
 
-    await sendTransition(company.driver, mission, command);
+    beforeAll(async () => {
+      mission = await storeMission(company, { status: 'assigned' });
+      await sendTransition(company.driver, mission, command);
+    });
 
-    const query = queryDeclineReason(mission, command.commandId);
-    expect(await company.dispatcher.readDocuments(query)).toMatchObject([{ text: 'Fee too low' }]);
+    test('returns the mission to the dispatcher', async () => {
+      expect(await readStoredMission(mission)).toMatchObject({
+        status: 'requested',
+        driverId: null,
+        driverIds: [],
+        assignmentId: null,
+        flags: ['declined'],
+      });
+    });
+
+    test('removes the price', async () => {
+      expect(await readStoredDocument('missionPrices', mission.id)).toBeUndefined();
+    });
+
+    test('keeps the reason, which may name the driver’s pay, off the mission', async () => {
+      expect(JSON.stringify(await readStoredMission(mission))).not.toContain('Fee too low');
+    });
+
+    test('stores the reason for the dispatcher', async () => {
+      const query = queryDeclineReason(mission, command.commandId);
+      expect(await company.dispatcher.readDocuments(query)).toMatchObject([
+        { text: 'Fee too low' },
+      ]);
+    });
   });
 
   test('accepts a replay from the driver whom it removed', async () => {
@@ -272,29 +265,30 @@ describe('reassign', () => {
     });
   });
 
-  test('replaces the price', async () => {
-    const mission = await storeMission(company);
+  describe('to another driver', () => {
+    let mission: Mission;
 
-    await reassignDriver(company.dispatcher, mission, secondDriver);
+    beforeAll(async () => {
+      mission = await storeMission(company);
+      await reassignDriver(company.dispatcher, mission, secondDriver);
+    });
 
-    const price = await readStoredDocument('missionPrices', mission.id);
-    expect(price).toMatchObject({ driverId: secondDriver.id, priceCents: 9_000 });
-  });
+    test('replaces the price', async () => {
+      const price = await readStoredDocument('missionPrices', mission.id);
+      expect(price).toMatchObject({ driverId: secondDriver.id, priceCents: 9_000 });
+    });
 
-  test('records the actor, the reason and both drivers', async () => {
-    const mission = await storeMission(company);
-
-    await reassignDriver(company.dispatcher, mission, secondDriver);
-
-    expect(await readEvents(mission)).toMatchObject([
-      {
-        type: 'reassigned',
-        actorName: 'Nadia Benali',
-        reason: 'The driver is ill.',
-        previousDriverName: 'Tomas Verbeke',
-        driverName: 'Sanne Kuiper',
-      },
-    ]);
+    test('records the actor, the reason and both drivers', async () => {
+      expect(await readEvents(mission)).toMatchObject([
+        {
+          type: 'reassigned',
+          actorName: 'Nadia Benali',
+          reason: 'The driver is ill.',
+          previousDriverName: 'Tomas Verbeke',
+          driverName: 'Sanne Kuiper',
+        },
+      ]);
+    });
   });
 
   test('refuses the current driver as the replacement', async () => {

@@ -15,6 +15,7 @@ import {
 import { advanceMission } from '@/test/support/emulator/advanceMission';
 import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
 import type { TestUser } from '@/test/support/emulator/createTestUser';
+import { disableClientEmails } from '@/test/support/emulator/disableClientEmails';
 import { generateDrafts, storeBillingSettings } from '@/test/support/emulator/invoiceFixtures';
 import { buildRateCard } from '@/test/support/pricingBuilders';
 import { storeCompleteRecords } from '../access/storeRecordedMission';
@@ -54,6 +55,7 @@ let drivers: [TestUser, TestUser];
 
 beforeAll(async () => {
   company = await createTestCompany();
+  await disableClientEmails(company);
   drivers = [company.driver, await createSecondDriver(company)];
   const logisticsOrgId = company.logisticsOrg.id;
   await storeDocuments('rateCards', [
