@@ -10,6 +10,7 @@ import {
   type Mission,
 } from '@/domain';
 import { firestore, getCollection, listDocuments, requireDocument } from '../common/firestore';
+import { UNSETTLED_REPORT_DEADLINE_MS } from './reportCustody';
 import { createServerChange, storeMission, storeTransition } from './storeMission';
 
 /** How long a phone may have been offline with work of a mission that was taken from its driver. */
@@ -50,6 +51,7 @@ async function listAffectedMissionIds({
 
 function getRecordDeadline(mission: Mission, driverId: string): number {
   const report = mission.custodyReports.findLast((other) => other.driverId === driverId);
+  if (report?.state === 'open') return Date.now() + UNSETTLED_REPORT_DEADLINE_MS;
   const isSettled = report?.state === 'kept' && mission.driverId !== driverId;
   return Date.now() + (isSettled ? DAY_MS : MAX_OFFLINE_MS);
 }

@@ -17,7 +17,7 @@ import { recordMissionEvent } from './recordMissionEvent';
 import { storeMission } from './storeMission';
 
 /** A settlement shortens it. */
-const UNSETTLED_REPORT_DEADLINE_MS = 365 * DAY_MS;
+export const UNSETTLED_REPORT_DEADLINE_MS = 365 * DAY_MS;
 
 async function isOwnAssignment(
   transaction: Transaction,

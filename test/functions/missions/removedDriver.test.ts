@@ -1,6 +1,6 @@
 import { readStoredDocument, storeDocuments } from '@/dev/emulators/adminDatabase';
 import { sendTransition } from '@/dev/seed/missions/sendTransition';
-import { getMembershipId, type Mission, type MissionStatus } from '@/domain';
+import { DAY_MS, getMembershipId, type Mission, type MissionStatus } from '@/domain';
 import { queryMission } from '@/src/store/queries/missionQueries';
 import { buildInspection } from '@/test/support/builders';
 import {
@@ -9,6 +9,7 @@ import {
   type TestCompany,
 } from '@/test/support/emulator/createTestCompany';
 import type { TestUser } from '@/test/support/emulator/createTestUser';
+import { buildCustodyReport } from '@/test/support/missionBuilders';
 import {
   buildCustodyInput,
   createSecondDriver,
@@ -72,6 +73,17 @@ test('a driver who was replaced and then removed stores their own records', asyn
   await removeDriver(driver);
 
   await expect(writeInspection(driver, mission)).resolves.toBeUndefined();
+});
+
+test('a driver who is removed with an open report keeps more than 30 days for their records', async () => {
+  const driver = await createSecondDriver(company);
+  const custodyReports = [buildCustodyReport({ driverId: driver.id })];
+  const mission = await storeMission(company, { driverId: driver.id, custodyReports });
+
+  await removeDriver(driver);
+
+  const { removedDriverDeadlines } = await readStoredMission(mission);
+  expect(removedDriverDeadlines[driver.id]).toBeGreaterThan(Date.now() + 31 * DAY_MS);
 });
 
 test('a removed driver stores no record once their report is settled', async () => {
