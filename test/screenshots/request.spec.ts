@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { storeDocuments } from '@/dev/emulators/adminDatabase';
 import { test } from '../support/browser/fixtures';
 import {
   fillField,
@@ -17,8 +18,10 @@ import {
   searchPlace,
 } from '../support/browser/requestActions';
 import { buildStop, buildVehicle } from '../support/builders';
-import { storeMission } from '../support/emulator/createTestCompany';
+import { advanceMission } from '../support/emulator/advanceMission';
+import { storeMission, type TestCompany } from '../support/emulator/createTestCompany';
 import { storeSavedPlace } from '../support/emulator/storeSavedPlace';
+import { buildRateCard } from '../support/pricingBuilders';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
 import { LONG_TEXT } from './longText';
@@ -29,6 +32,10 @@ const LONG_STOP = buildStop({
   contactName: LONG_TEXT.person,
 });
 
+function storeClientRates({ logisticsOrg }: TestCompany) {
+  return storeDocuments('rateCards', [buildRateCard({ logisticsOrgId: logisticsOrg.id })]);
+}
+
 async function captureSearch(page: Page, text: string, expectedText: string, name: string) {
   await fillField(page, 'Search places', text);
   await findText(page, expectedText).waitFor();
@@ -36,6 +43,7 @@ async function captureSearch(page: Page, text: string, expectedText: string, nam
 }
 
 test('new request', async ({ company, openAppAs }) => {
+  await storeClientRates(company);
   await storeSavedPlace(company, {
     stop: buildStop({ lat: 50.63, lng: 3.06, precision: 'locality' }),
   });
@@ -56,6 +64,7 @@ test('new request', async ({ company, openAppAs }) => {
 
   await pressButton(page, 'Use this contact');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await findText(page, 'Price before VAT').waitFor();
   await captureScreen(page, 'request/filled');
 
   await choosePlace(page, 'Drop-off', '2 rue Nationale, Lille');
@@ -131,6 +140,17 @@ test('edit request', async ({ company, openAppAs }) => {
   await pressButton(page, 'Choose on map');
   await pressButton(page, 'Use this place');
   await captureScreen(page, 'request/place-validation');
+});
+
+test('an edit that changes the price', async ({ company, openAppAs }) => {
+  await storeClientRates(company);
+  await advanceMission(company, 'requested');
+  const page = await openAppAs(company.client);
+  await pressButton(page, /KR-1001/);
+  await pressButton(page, 'Edit request');
+  await choosePlace(page, 'Drop-off', 'Wilhelminakade 137, Rotterdam');
+  await findText(page, /^Was €/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'request/edit-price');
 });
 
 test('request warnings', async ({ company, openAppAs }) => {

@@ -116,7 +116,8 @@ export function StopField({
     contactTown !== undefined &&
     place !== undefined &&
     !getTownSpellings(contactTown).includes(place.locality);
-  const isSaved = savedPlaces?.some((savedPlace) => savedPlace.stop.address === place?.address);
+  const fullAddress = place && getFullAddress(place);
+  const isSaved = savedPlaces?.some((saved) => getFullAddress(saved.stop) === fullAddress);
   const closeSheet = () => setOpenSheet(null);
 
   function changeContact(nextContact: Contact) {
@@ -151,8 +152,7 @@ export function StopField({
           <View role="alert" className="flex-row gap-2 pb-2">
             <Icon name="warning" size={16} color="warning" />
             <Text variant="caption" color="warning" className="flex-1">
-              This contact was for {contactTown}. Check that they’re also right for {place.locality}
-              .
+              {`This contact was for ${contactTown}. Check that they’re also right for ${place.locality}.`}
             </Text>
           </View>
         )}
@@ -177,7 +177,7 @@ export function StopField({
       {openSheet === 'contact' && (
         <ContactSheet
           title={`${label} contact`}
-          subtitle={place && getFullAddress(place)}
+          subtitle={fullAddress}
           contact={contact}
           organizationId={organizationId}
           placeToSave={isSaved ? undefined : place}

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AppError, HOUR_MS, missionRequestSchema } from '@/domain';
 import { buildMission, buildStop } from '@/test/support/builders';
 import { openRoute } from '@/test/support/openRoute';
+import { buildClientCharge, buildRates } from '@/test/support/pricingBuilders';
 import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 import { runInAct } from '@/test/support/runInAct';
 
@@ -88,4 +89,16 @@ test('a dispatcher cannot change the pickup address after pickup', async () => {
   await openRoute('EditRequest', { missionId: 'mission-1' });
 
   expect(await screen.findByRole('button', { name: /^Pickup:/ })).toBeDisabled();
+});
+
+test('a route that changes the price shows the previous price too', async () => {
+  const charge = buildClientCharge({ amountCents: 9_900, distanceKm: 10, rates: buildRates() });
+  await renderApp({
+    signedInAs: MEMBERS.client,
+    documents: { missions: [MISSION], clientCharges: [charge] },
+  });
+
+  await openRoute('EditRequest', { missionId: MISSION.id });
+
+  expect(await screen.findByText('Was €99.00')).toBeOnTheScreen();
 });

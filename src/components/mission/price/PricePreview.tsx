@@ -16,9 +16,16 @@ interface PriceCardProps {
   priceCents: number;
   currency: string;
   distanceKm: number;
+  /** The stored price of an edited request. It is shown if it differs from `priceCents`. */
+  previousPriceCents?: number;
 }
 
-function PriceCard({ priceCents, currency, distanceKm }: PriceCardProps) {
+function PriceCard({
+  priceCents,
+  currency,
+  distanceKm,
+  previousPriceCents = priceCents,
+}: PriceCardProps) {
   const distance = formatDistance(distanceKm, useDistanceUnit());
   return (
     <View
@@ -32,7 +39,14 @@ function PriceCard({ priceCents, currency, distanceKm }: PriceCardProps) {
           For an estimated {distance} by road
         </Text>
       </View>
-      <Text variant="heading">{formatMoney(priceCents, currency)}</Text>
+      <View className="items-end">
+        <Text variant="heading">{formatMoney(priceCents, currency)}</Text>
+        {previousPriceCents !== priceCents && (
+          <Text variant="captionStrong" color="warning">
+            Was {formatMoney(previousPriceCents, currency)}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
@@ -70,5 +84,12 @@ export function EditedPricePreview({ mission, pickup, drop }: Route & { mission:
     distanceKm === charge.distanceKm
       ? charge.amountCents
       : getQuote(charge.rates, { pickup, drop }).priceCents;
-  return <PriceCard priceCents={priceCents} currency={charge.currency} distanceKm={distanceKm} />;
+  return (
+    <PriceCard
+      priceCents={priceCents}
+      currency={charge.currency}
+      distanceKm={distanceKm}
+      previousPriceCents={charge.amountCents}
+    />
+  );
 }

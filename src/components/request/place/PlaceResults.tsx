@@ -11,7 +11,15 @@ import {
   type SavedPlace,
   type Stop,
 } from '@/domain';
-import { EmptyState, IconTile, ListCard, ListRow, Notice, Section } from '@/src/components/ui';
+import {
+  EmptyState,
+  IconTile,
+  ListCard,
+  ListRow,
+  Notice,
+  Section,
+  Text,
+} from '@/src/components/ui';
 import { getPlaceList } from './placeList';
 import { PlaceSuggestionList } from './PlaceSuggestionList';
 import { SavedPlaceRow } from './SavedPlaceRow';
@@ -87,7 +95,7 @@ export function PlaceResults({
 }: PlaceResultsProps) {
   if (isCoordinateText(text)) return <CoordinatesResult text={text} onSelect={onSelectCandidate} />;
 
-  const savedMatches = searchSavedPlaces(savedPlaces, text).slice(0, MAX_SAVED_ROW_COUNT);
+  const savedMatches = searchSavedPlaces(savedPlaces, text);
   const suggestions = searchPlaces(getPlaceList(), text, near);
   const isEmpty = savedMatches.length === 0 && suggestions.length === 0;
 
@@ -97,7 +105,7 @@ export function PlaceResults({
       {savedMatches.length > 0 && (
         <Section title="Saved places">
           <ListCard>
-            {savedMatches.map((place) => (
+            {savedMatches.slice(0, MAX_SAVED_ROW_COUNT).map((place) => (
               <SavedPlaceRow
                 key={place.id}
                 place={place}
@@ -105,6 +113,11 @@ export function PlaceResults({
               />
             ))}
           </ListCard>
+          {savedMatches.length > MAX_SAVED_ROW_COUNT && (
+            <Text variant="caption" color="textMuted" className="text-center">
+              {`Showing ${MAX_SAVED_ROW_COUNT} of ${savedMatches.length}. Type a name to find the others.`}
+            </Text>
+          )}
         </Section>
       )}
 
