@@ -1,6 +1,12 @@
 import { getFullAddress } from '../places/address';
+import { formatCoordinates } from '../places/coordinates';
 import type { Stop, StopKind } from '../places/place';
-import { getPlateLabel, getVehicleName, type VehicleDetails } from '../vehicles/vehicle';
+import {
+  ENERGY_TYPE_LABELS,
+  getPlateLabel,
+  getVehicleName,
+  type VehicleDetails,
+} from '../vehicles/vehicle';
 import { REQUEST_FIELD_LABELS, type RequestChange } from './requestChange';
 
 export interface ChangeDescription {
@@ -32,10 +38,6 @@ function formatContact({ contactName, contactPhone, contactEmail }: Stop): strin
   return [contactName, contactPhone, contactEmail].filter(Boolean).join(', ');
 }
 
-function formatPin({ lat, lng }: Stop): string {
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-}
-
 function hasDifferentTexts({ previousText, newText }: ChangeDescription): boolean {
   return previousText !== newText;
 }
@@ -49,7 +51,11 @@ function describeChange(change: RequestChange, formatTime: TimeFormatter): Chang
       return [
         describeValues('VIN', change, ({ vin }) => vin),
         describeValues('Colour', change, ({ color }) => color),
-        describeValues('Energy', change, ({ energyType }) => energyType),
+        describeValues(
+          'Energy',
+          change,
+          ({ energyType }) => energyType && ENERGY_TYPE_LABELS[energyType],
+        ),
         describeValues('Odometer unit', change, ({ odometerUnit }) => odometerUnit),
         describeValues('Plate country', change, ({ plateCountry }) => plateCountry),
       ];
@@ -58,7 +64,9 @@ function describeChange(change: RequestChange, formatTime: TimeFormatter): Chang
     case 'drop': {
       const address = describeValues(label, change, getFullAddress);
       return [
-        hasDifferentTexts(address) ? address : describeValues(`${label} pin`, change, formatPin),
+        hasDifferentTexts(address)
+          ? address
+          : describeValues(`${label} pin`, change, formatCoordinates),
         describeValues(`${label} contact`, change, formatContact),
       ];
     }

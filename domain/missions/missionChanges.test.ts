@@ -96,4 +96,10 @@ describe('describeRequestChanges', () => {
     );
     expect(describeRequestChanges(changes, String)).toMatchObject([{ label }]);
   });
+
+  test('names a changed energy type by its label', () => {
+    const vehicle = { ...MISSION.vehicle, energyType: 'electric' } as const;
+    const changes = listRequestChanges(MISSION, editMission(MISSION, { vehicle }));
+    expect(describeRequestChanges(changes, String)).toMatchObject([{ newText: 'Electric' }]);
+  });
 });

@@ -98,7 +98,7 @@ function isSameField(field: RequestField, first: RequestValues, second: RequestV
   return hasSameDetails && first.vehicleId === second.vehicleId;
 }
 
-/** A driver who has not reached the drop-off can still follow a new one, so it refuses no pickup. */
+/** `pick_up` and `start` omit `drop`, because their driver can still drive to a new drop-off. */
 const CONFIRMED_FIELDS: Partial<Record<MissionAction, readonly RequestField[]>> = {
   accept: ['vehicle', 'pickup', 'drop', 'earliestPickup', 'deadline'],
   pick_up: ['vehicle', 'pickup'],

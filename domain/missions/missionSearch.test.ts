@@ -24,6 +24,8 @@ test.each([
   'W1V9076351P123456',
   '123456',
   'Mercedes Sprinter',
+  'Mercedes-Benz Sprinter',
+  'villen',
   'Ascq',
   'Ghent',
   'belvoie',

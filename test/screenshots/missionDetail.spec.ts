@@ -95,6 +95,7 @@ test('a transfer in transit', async ({ company, openAppAs }) => {
 
 test('a completed transfer', async ({ company, openAppAs }) => {
   const mission = await advanceMission(company, 'completed', {
+    hasNewDamage: true,
     recipientRemarks: 'The second key was in the glovebox.',
     expenses: [
       { category: 'fuel', amountCents: 4820 },

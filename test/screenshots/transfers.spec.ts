@@ -12,6 +12,7 @@ import {
 } from '../support/browser/pageActions';
 import { buildMissionProgress, buildStop, buildVehicle } from '../support/builders';
 import { storeMission, type TestCompany } from '../support/emulator/createTestCompany';
+import { buildProblemSummary } from '../support/missionBuilders';
 import { captureQueryStates } from './captureQueryStates';
 import { captureScreen } from './captureScreen';
 import { LONG_TEXT } from './longText';
@@ -34,6 +35,7 @@ async function storeTransfers(company: TestCompany) {
   await storeMission(company, {
     reference: 'KR-1043',
     vehicle: buildVehicle({ plate: 'HB-207-RC', make: 'Renault', model: 'Clio' }),
+    problems: [buildProblemSummary({ problemType: 'vehicle_not_ready' })],
     ...buildRoute('Amiens', 'Lille'),
   });
   await storeMission(company, {

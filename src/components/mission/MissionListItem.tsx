@@ -1,19 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
-import { getVehicleName, type Mission } from '@/domain';
+import { getOpenProblems, getVehicleName, PROBLEM_TYPE_LABELS, type Mission } from '@/domain';
 import { Text } from '@/src/components/ui';
 import { formatRelativeDay, formatTime } from '@/src/formatting/dates';
 import { useActiveRole } from '@/src/hooks/useSession';
+import type { Punctuality } from './detail/getTripHeadline';
 import { StatusChip } from './StatusChip';
 import { TransferRow } from './TransferRow';
 import { useTripHeadline } from './useTripHeadline';
+
+/** An open problem precedes `punctuality`, because it is usually the cause of a delay. */
+function getWarning(mission: Mission, punctuality?: Punctuality): Punctuality | undefined {
+  if (mission.endedAt !== null) return undefined;
+  const problemType = getOpenProblems(mission).at(-1)?.problemType;
+  if (!problemType) return punctuality?.color === 'success' ? undefined : punctuality;
+  return {
+    text: problemType === 'other' ? 'Problem' : PROBLEM_TYPE_LABELS[problemType],
+    color: 'danger',
+  };
+}
 
 /** A row that opens its mission. It leads with the time that matters in the mission's status. */
 export function MissionListItem({ mission }: { mission: Mission }) {
   const navigation = useNavigation();
   const { appRole } = useActiveRole();
   const { timestamp, stop, punctuality, isEstimate, now } = useTripHeadline(mission);
-  const warning =
-    mission.endedAt === null && punctuality?.color !== 'success' ? punctuality : undefined;
+  const warning = getWarning(mission, punctuality);
 
   return (
     <TransferRow

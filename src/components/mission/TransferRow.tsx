@@ -49,12 +49,17 @@ export function TransferRow({
           </Text>
         </View>
         <View className="flex-1 gap-0.5">
-          <Text variant="labelStrong" numberOfLines={1}>
+          <Text variant="labelStrong" numberOfLines={2}>
             {getRouteName(mission)}
           </Text>
-          <View className="flex-row items-center gap-1.5">
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
             <PlateBadge vehicle={mission.vehicle} size="small" />
-            <Text variant="caption" color={captionColor} className="flex-1" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color={captionColor}
+              className="min-w-14 flex-1"
+              numberOfLines={1}
+            >
               {caption}
             </Text>
           </View>

@@ -6,6 +6,7 @@ import {
   buildMissionProgress,
   buildVehicle,
 } from '@/test/support/builders';
+import { buildProblemSummary } from '@/test/support/missionBuilders';
 import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 
 const REQUESTED = buildMission({
@@ -154,4 +155,15 @@ test('a transfer with a stale position is marked as not live', async () => {
   );
 
   expect(await screen.findByText(/^Not live/)).toBeOnTheScreen();
+});
+
+test('a transfer with an open problem names it', async () => {
+  const problems = [buildProblemSummary({ problemType: 'vehicle_not_ready' })];
+
+  await renderApp({
+    signedInAs: MEMBERS.client,
+    documents: { missions: [buildMission({ problems })] },
+  });
+
+  expect(await screen.findByText('Vehicle not ready')).toBeOnTheScreen();
 });

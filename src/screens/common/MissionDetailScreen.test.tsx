@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AppError, type Membership, type MissionStatus } from '@/domain';
 import {
   buildExpense,
+  buildInspection,
   buildMission,
   buildMissionPrice,
   buildPhoto,
@@ -133,6 +134,23 @@ describe('content', () => {
     await pressControl(/Fuel/);
 
     expect(await screen.findByRole('heading', { name: 'Receipt' })).toBeOnTheScreen();
+  });
+
+  test('a loss at delivery is named without opening the inspections', async () => {
+    await openDetail(
+      buildDeliveredDocuments({
+        departure: buildInspection({ kind: 'departure', keyCount: 2 }),
+        arrival: buildInspection({ kind: 'arrival', keyCount: 1 }),
+      }),
+    );
+
+    expect(screen.getByText('Recorded: 1 key lost')).toBeOnTheScreen();
+  });
+
+  test('a delivery without findings has no condition notice', async () => {
+    await openDetail(buildDeliveredDocuments());
+
+    expect(screen.queryByText(/^Recorded:/)).toBeNull();
   });
 
   test('a signature shows with its remarks', async () => {

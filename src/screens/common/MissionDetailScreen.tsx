@@ -2,6 +2,7 @@ import { useState } from 'react';
 import {
   canPerformAction,
   ENERGY_TYPE_LABELS,
+  getOpenProblems,
   getRouteName,
   getVehicleName,
   type Mission,
@@ -19,7 +20,11 @@ import { CarrierSection } from '@/src/components/mission/detail/CarrierSection';
 import { ExpensesTab } from '@/src/components/mission/detail/ExpensesTab';
 import { InspectionsTab } from '@/src/components/mission/detail/InspectionsTab';
 import { MapCard } from '@/src/components/mission/detail/MapCard';
-import { ClientNotices, ClosureNotice } from '@/src/components/mission/detail/StatusNotices';
+import {
+  ClientNotices,
+  ClosureNotice,
+  ConditionNotice,
+} from '@/src/components/mission/detail/StatusNotices';
 import { StopsSection } from '@/src/components/mission/detail/StopsSection';
 import { Timeline } from '@/src/components/mission/detail/Timeline';
 import { useDetailActions } from '@/src/components/mission/detail/useDetailActions';
@@ -69,11 +74,12 @@ function CancelMissionButton({ mission }: { mission: Mission }) {
 
 function DetailsSection({ mission }: { mission: Mission }) {
   const { vehicle } = mission;
+  const isClient = useActiveRole().appRole === 'client';
   return (
     <Section title="Details">
       <Card>
         <DetailRow label="Reference" value={mission.reference} />
-        <DetailRow label="Client" value={mission.clientOrgName} />
+        {!isClient && <DetailRow label="Client" value={mission.clientOrgName} />}
         <DetailRow label="Client reference" value={mission.clientReference} />
         <DetailRow label="Requested by" value={mission.statusHistory[0]?.actorName} />
         <DetailRow label="Colour" value={vehicle.color} />
@@ -120,6 +126,10 @@ function MissionDetailContent({ mission }: { mission: Mission }) {
   const records = recordsResult.data;
   const [mainAction, ...otherActions] = useDetailActions(mission, records, openAssignSheet);
   const isDispatcher = appRole === 'dispatcher';
+  const hasOpenProblem = getOpenProblems(mission).length > 0;
+  const dispatcherActions = isDispatcher && records && (
+    <DispatcherActions mission={mission} records={records} onOpenSheet={setSheetName} />
+  );
   useMissionUpgrade(mission);
 
   return (
@@ -144,10 +154,10 @@ function MissionDetailContent({ mission }: { mission: Mission }) {
       )}
       {appRole === 'client' && <ClientNotices mission={mission} />}
       {mission.closure && <ClosureNotice closure={mission.closure} />}
+      {records && <ConditionNotice mission={mission} records={records} />}
+      {hasOpenProblem && dispatcherActions}
       <MapCard mission={mission} />
-      {isDispatcher && records && (
-        <DispatcherActions mission={mission} records={records} onOpenSheet={setSheetName} />
-      )}
+      {!hasOpenProblem && dispatcherActions}
       {recordsResult.isTruncated && (
         <Notice
           color="warning"

@@ -138,6 +138,18 @@ describe('a transition of a driver who has not seen an edit', () => {
     },
   );
 
+  test('starts after a change of the drop-off, which stays unacknowledged', async () => {
+    const mission = await storeMission(company, { status: 'picked_up' });
+    await editRequest(company.dispatcher, mission, { drop: MADRID });
+
+    await sendTransition(company.driver, mission, { action: 'start' });
+
+    expect(await readStoredMission(mission)).toMatchObject({
+      status: 'in_transit',
+      pendingChanges: [{ field: 'drop' }],
+    });
+  });
+
   test('accepts after a change of the notes, which stays unacknowledged', async () => {
     const mission = await storeMission(company, { status: 'assigned' });
     await editRequest(company.client, mission, { notes: 'Bay 3.' });

@@ -1,4 +1,5 @@
 import {
+  formatCoordinates,
   getDistanceMeters,
   getEventPhotos,
   getMissionHistory,
@@ -65,34 +66,49 @@ const EXCEPTION_STYLES: Partial<Record<MissionHistoryEntry['kind'], ItemStyle>> 
   signed_remotely: PAST_STYLE,
 };
 
-const MAX_ARRIVAL_DISTANCE_METERS = 1000;
+/** By the stop's `precision`: a town's coordinates can be far from an address in that town. */
+const MAX_ARRIVAL_DISTANCE_METERS = { exact: 1000, locality: 15_000 };
 
 const STATUS_SEQUENCE: readonly MissionStatus[] = [...OPEN_STATUSES, 'completed'];
 
-function describeArrival(mission: Mission, { stopKind, position }: MissionEventOf<'arrived'>) {
+/** The stop may have changed since, so a position at any of its earlier places also counts. */
+function describeArrival(
+  mission: Mission,
+  { stopKind, position }: MissionEventOf<'arrived'>,
+  events: readonly MissionEvent[],
+): string {
   if (!position) return 'The phone had no position.';
-  const distanceMeters = getDistanceMeters(position, mission[stopKind]);
-  const isAtStop = distanceMeters < MAX_ARRIVAL_DISTANCE_METERS;
-  const coordinates = `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`;
+  const earlierStops = events
+    .flatMap((event) => (event.type === 'request_edited' ? event.changes : []))
+    .flatMap((change) => (change.field === stopKind ? [change.previousValue] : []));
+  const isAtStop = [mission[stopKind], ...earlierStops].some(
+    (stop) => getDistanceMeters(position, stop) < MAX_ARRIVAL_DISTANCE_METERS[stop.precision],
+  );
+  const coordinates = formatCoordinates(position);
   return isAtStop ? `At ${coordinates}` : `At ${coordinates}, away from the stop’s pin`;
 }
 
 function getEventDetails(
   mission: Mission,
   event: MissionEvent,
-  photos: readonly Photo[],
+  { events, photos }: MissionRecords,
 ): Partial<TimelineItem> {
   if (event.type === 'request_edited') return { changes: describeChanges(mission, event.changes) };
-  if (event.type === 'arrived') return { reason: describeArrival(mission, event) };
+  if (event.type === 'arrived') return { reason: describeArrival(mission, event, events) };
   return { photos: getEventPhotos(event, photos) };
 }
 
-function getRecordedItems(mission: Mission, { events, photos }: MissionRecords): TimelineItem[] {
-  const currentChange = hasStatus(mission, OPEN_STATUSES)
-    ? mission.statusHistory.findLast(
-        (change, index, history) => change.status !== history[index - 1]?.status,
-      )
-    : undefined;
+/** Every change to `assigned` counts, because the title of an earlier one names a replaced driver. */
+function findCurrentChange(mission: Mission) {
+  if (!hasStatus(mission, OPEN_STATUSES)) return undefined;
+  return mission.statusHistory.findLast(
+    ({ status }, index, history) => status === 'assigned' || status !== history[index - 1]?.status,
+  );
+}
+
+function getRecordedItems(mission: Mission, records: MissionRecords): TimelineItem[] {
+  const { events } = records;
+  const currentChange = findCurrentChange(mission);
 
   return getMissionHistory(mission, events).map(
     ({ id, kind, title, actorName, reason, occurredAt }) => {
@@ -104,7 +120,7 @@ function getRecordedItems(mission: Mission, { events, photos }: MissionRecords):
           ...item,
           ...exceptionStyle,
           actorName,
-          ...(event && getEventDetails(mission, event, photos)),
+          ...(event && getEventDetails(mission, event, records)),
         };
       }
       return id === currentChange?.commandId

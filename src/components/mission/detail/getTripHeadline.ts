@@ -11,7 +11,7 @@ import {
 import { formatDuration } from '@/src/formatting/dates';
 import type { ColorName } from '@/src/theme/colors';
 
-interface Punctuality {
+export interface Punctuality {
   text: string;
   color: ColorName;
 }
