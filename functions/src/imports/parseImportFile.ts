@@ -55,6 +55,7 @@ export interface ParsedFile<Value> {
 
 const SAMPLE_COUNT = 20;
 const MAX_SUMMARY_LENGTH = 80;
+const SUMMARY_CELL_COUNT = 3;
 
 function mapColumns(
   kind: ImportKind,
@@ -175,7 +176,11 @@ function parseRows<Value>(
 
   return entries.map(({ tableRow, row }) => {
     const { rowNumber, cells } = tableRow;
-    const summary = cells.filter(Boolean).join(' · ').slice(0, MAX_SUMMARY_LENGTH);
+    const summary = cells
+      .filter(Boolean)
+      .slice(0, SUMMARY_CELL_COUNT)
+      .join(' · ')
+      .slice(0, MAX_SUMMARY_LENGTH);
     if (isTotalRow(tableRow)) return { rowNumber, summary, isTotal: true };
     try {
       if (cells.slice(columns.length).some(Boolean)) {

@@ -5,7 +5,6 @@ import {
   getRouteName,
   getTimeZone,
   getVehicleName,
-  toWallTime,
   VehicleIndex,
   type Editor,
   type ImportedTransfer,
@@ -28,13 +27,26 @@ import {
   PREVIEW_OPTIONS,
   readRememberedColumns,
   rememberColumns,
+  type RowDescription,
 } from './importPreview';
-import { createVehicleMatcher, deriveId, listStoredVehicles, storeVehicles } from './storeVehicles';
+import {
+  createVehicleMatcher,
+  deriveId,
+  listStoredVehicles,
+  storeVehicles,
+  type StoredVehicle,
+} from './storeVehicles';
+import { getPickupDate, isSameTransfer } from './transferIdentity';
+
+interface TransferEntry {
+  id: string;
+  vehicleId: string;
+  trip: Trip;
+}
 
 /** A vehicle goes between two towns at most once a day, so a second import derives the same id. */
 function deriveMissionId(vehicleId: string, trip: Trip): string {
-  const [pickupDate = ''] = toWallTime(trip.earliestPickup, getTimeZone(trip.pickup)).split('T');
-  return deriveId(vehicleId, getRouteName(trip), pickupDate);
+  return deriveId(vehicleId, getRouteName(trip), getPickupDate(trip));
 }
 
 /** Returns the reference of each of `missionIds` that exists. */
@@ -56,6 +68,70 @@ async function readMissionReferences(
 
 function describeTrip(trip: Trip): string {
   return `${getRouteName(trip)} · ${formatDateTime(trip.earliestPickup, getTimeZone(trip.pickup))}`;
+}
+
+/** Firestore's limit for the values of an `in` filter. */
+const MAX_FILTER_VALUE_COUNT = 30;
+
+async function listOpenMissions(vehicleIds: readonly string[]): Promise<Mission[]> {
+  const lists = await Promise.all(
+    splitIntoChunks([...new Set(vehicleIds)], MAX_FILTER_VALUE_COUNT).map((chunk) =>
+      listDocuments(
+        getCollection('missions').where('vehicleId', 'in', chunk).where('endedAt', '==', null),
+      ),
+    ),
+  );
+  return lists.flat();
+}
+
+/** An import never edits a request, so a row whose times differ from `mission`'s says so. */
+function describeOpenMission(mission: Mission, trip: Trip): string {
+  const hasSameTimes =
+    mission.earliestPickup === trip.earliestPickup && mission.deadline === trip.deadline;
+  const text = `Already requested as ${mission.reference}`;
+  return hasSameTimes ? text : `${text}, with other times. Edit it to change them.`;
+}
+
+/** Returns a function that describes each of `transfers`, called in row order, as new or skipped. */
+async function createTransferDescriber(
+  transfers: readonly ImportedTransfer[],
+  organizationId: string,
+  storedVehicles: readonly StoredVehicle[],
+) {
+  const matchVehicle = createVehicleMatcher(organizationId, storedVehicles);
+  const entries = new Map(
+    transfers.map((transfer) => {
+      const { vehicle, outcome } = matchVehicle(transfer.vehicle);
+      const id = deriveMissionId(vehicle.id, transfer.trip);
+      return [transfer, { id, vehicleId: vehicle.id, isNewVehicle: outcome === 'new' }];
+    }),
+  );
+  const knownEntries = [...entries.values()].filter(({ isNewVehicle }) => !isNewVehicle);
+  const [references, openMissions] = await Promise.all([
+    readMissionReferences(knownEntries.map(({ id }) => id)),
+    listOpenMissions(knownEntries.map(({ vehicleId }) => vehicleId)),
+  ]);
+  const firstRowNumbers = new Map<string, number>();
+
+  return (transfer: ImportedTransfer, rowNumber: number): RowDescription => {
+    const { vehicle, trip } = transfer;
+    const { id = '', vehicleId } = entries.get(transfer) ?? {};
+    const title = `${getPlateLabel(vehicle)} · ${getVehicleName(vehicle)}`;
+    const skipRow = (description: string) => ({ title, status: 'skipped', description }) as const;
+
+    const openMission = openMissions.find(
+      (mission) =>
+        mission.id === id || (mission.vehicleId === vehicleId && isSameTransfer(mission, trip)),
+    );
+    if (openMission) return skipRow(describeOpenMission(openMission, trip));
+    if (references.has(id))
+      return skipRow(`Already imported as ${references.get(id)}, which has ended`);
+    if (firstRowNumbers.has(id)) {
+      return skipRow(`Same vehicle, route and day as row ${firstRowNumbers.get(id)}`);
+    }
+    firstRowNumbers.set(id, rowNumber);
+    return { title, status: 'new', description: describeTrip(trip) };
+  };
 }
 
 export const previewTransferImport = defineCallable(
@@ -84,36 +160,11 @@ export const previewTransferImport = defineCallable(
       },
       { ...options, rememberedColumns },
     );
-    const matchVehicle = createVehicleMatcher(organizationId, storedVehicles);
-    const missionIds = new Map<ImportedTransfer, string>();
-    for (const result of file.results) {
-      if (!('value' in result)) continue;
-      missionIds.set(
-        result.value,
-        deriveMissionId(matchVehicle(result.value.vehicle).vehicle.id, result.value.trip),
-      );
-    }
-    const references = await readMissionReferences([...missionIds.values()]);
-
-    const firstRowNumbers = new Map<string, number>();
-    const preview = buildPreview(file, (transfer, rowNumber) => {
-      const title = `${getPlateLabel(transfer.vehicle)} · ${getVehicleName(transfer.vehicle)}`;
-      const missionId = missionIds.get(transfer) ?? '';
-      const [reference, firstRowNumber] = [
-        references.get(missionId),
-        firstRowNumbers.get(missionId),
-      ];
-      if (reference)
-        return { title, status: 'skipped', description: `Already imported as ${reference}` };
-      if (firstRowNumber)
-        return {
-          title,
-          status: 'skipped',
-          description: `Same vehicle, route and day as row ${firstRowNumber}`,
-        };
-      firstRowNumbers.set(missionId, rowNumber);
-      return { title, status: 'new', description: describeTrip(transfer.trip) };
-    });
+    const transfers = file.results.flatMap((result) => ('value' in result ? result.value : []));
+    const preview = buildPreview(
+      file,
+      await createTransferDescriber(transfers, organizationId, storedVehicles),
+    );
     const odometerUnit = organization.distanceUnit;
     const items = preview.items.map(({ vehicle, trip }) => ({
       vehicle: { ...vehicle, odometerUnit },
@@ -128,12 +179,6 @@ interface ImportBatch {
   clientOrg: Organization;
   logisticsOrg: Organization;
   requester: Editor;
-}
-
-interface TransferEntry {
-  id: string;
-  vehicleId: string;
-  trip: Trip;
 }
 
 /** Keeps a transaction, with each mission's search index entries, under Firestore's 10 MiB limit. */

@@ -1,5 +1,9 @@
 import { readStoredDocuments } from '@/dev/emulators/adminDatabase';
-import { createTestCompany, type TestCompany } from '@/test/support/emulator/createTestCompany';
+import {
+  createTestCompany,
+  storeMission,
+  type TestCompany,
+} from '@/test/support/emulator/createTestCompany';
 import { readEmailLogs } from '@/test/support/emulator/readInbox';
 import {
   buildPreviewInput,
@@ -62,8 +66,28 @@ test('the preview of an extended file offers only its new row', async () => {
   const { rows } = await previewFile(buildTransferCsv(2));
 
   expect(rows).toMatchObject([
-    { status: 'skipped', description: 'Already imported as KR-1001' },
+    { status: 'skipped', description: 'Already requested as KR-1001' },
     { status: 'new' },
+  ]);
+});
+
+test('a row that someone has requested by hand is skipped', async () => {
+  const csv = buildTransferCsv(1).replace('GW-100-TA', 'gt482lm');
+  const [transfer] = (await previewFile(csv)).items;
+  await storeMission(company, { ...transfer!.trip, status: 'requested' });
+
+  const { rows } = await previewFile(csv);
+
+  expect(rows).toMatchObject([{ status: 'skipped', description: 'Already requested as KR-1001' }]);
+});
+
+test('a row whose times changed after its import says that they were not applied', async () => {
+  await importFile(buildTransferCsv(1));
+
+  const { rows } = await previewFile(buildTransferCsv(1).replace('07:00', '11:00'));
+
+  expect(rows).toMatchObject([
+    { status: 'skipped', description: expect.stringContaining('with other times') },
   ]);
 });
 
