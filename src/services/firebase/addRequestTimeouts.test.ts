@@ -2,8 +2,8 @@ import { initializeApp } from 'firebase/app';
 import { getFunctions } from 'firebase/functions';
 import { HOUR_MS } from '@/domain';
 import { REQUEST_TIMEOUT_MS } from '../runWithTimeout';
-import { addRequestTimeouts, CALLABLE_TIMEOUT_MS } from './addRequestTimeouts';
-import { createFunctionClient } from './createFunctionClient';
+import { addRequestTimeouts } from './addRequestTimeouts';
+import { CALLABLE_TIMEOUT_MS, createFunctionClient } from './createFunctionClient';
 
 const FUNCTIONS_URL = 'http://127.0.0.1:1/functions';
 const FIRESTORE_URL = 'http://127.0.0.1:1';
@@ -17,14 +17,27 @@ const isLastRequestAborted = () => silentFetch.mock.lastCall?.[1]?.signal?.abort
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('a callable request of the SDK is aborted at its timeout', async () => {
-  jest.spyOn(globalThis, 'fetch').mockImplementation(timedFetch);
-  const functions = getFunctions(initializeApp({ projectId: 'demo-keyroute' }), FUNCTIONS_URL);
-  const result = createFunctionClient(functions).call('getServerTime', {});
+describe.each([
+  { timeoutMs: undefined, expectedMs: CALLABLE_TIMEOUT_MS },
+  { timeoutMs: REQUEST_TIMEOUT_MS, expectedMs: REQUEST_TIMEOUT_MS },
+])('a callable request with timeoutMs $timeoutMs', ({ timeoutMs, expectedMs }) => {
+  beforeEach(() => {
+    jest.spyOn(globalThis, 'fetch').mockImplementation(timedFetch);
+    const functions = getFunctions(initializeApp({ projectId: 'demo-keyroute' }), FUNCTIONS_URL);
+    void Promise.allSettled([createFunctionClient(functions).call('getServerTime', {}, timeoutMs)]);
+  });
 
-  await Promise.allSettled([result, jest.advanceTimersByTimeAsync(CALLABLE_TIMEOUT_MS + 1)]);
+  test(`is still open before ${expectedMs} ms`, async () => {
+    await jest.advanceTimersByTimeAsync(expectedMs - 1);
 
-  expect(isLastRequestAborted()).toBe(true);
+    expect(isLastRequestAborted()).toBe(false);
+  });
+
+  test(`is aborted after ${expectedMs} ms`, async () => {
+    await jest.advanceTimersByTimeAsync(expectedMs + 1);
+
+    expect(isLastRequestAborted()).toBe(true);
+  });
 });
 
 test('a Firestore write is aborted at its timeout', () => {

@@ -1,8 +1,9 @@
 import { httpsCallable, type Functions } from 'firebase/functions';
-import { APP_VERSION, callables, type CallableOutput } from '@/domain';
+import { APP_VERSION, callables, MINUTE_MS, type CallableOutput } from '@/domain';
 import type { FunctionClient } from '../backendServices';
-import { CALLABLE_TIMEOUT_MS } from './addRequestTimeouts';
 import { runFirebaseRequest } from './firebaseErrors';
+
+export const CALLABLE_TIMEOUT_MS = MINUTE_MS;
 
 export function createFunctionClient(functions: Functions): FunctionClient {
   return {
@@ -11,6 +12,8 @@ export function createFunctionClient(functions: Functions): FunctionClient {
         const { data } = await httpsCallable(functions, name, { timeout: timeoutMs })({
           ...input,
           appVersion: APP_VERSION,
+          // `addRequestTimeouts` reads it, and the server ignores it.
+          timeoutMs,
         });
         return callables[name].output.parse(data) as CallableOutput<typeof name>;
       }, timeoutMs),
