@@ -6,6 +6,7 @@ import {
   getVehicleName,
   isPositionStale,
   MISSION_STATUS_LABELS,
+  toDialableNumber,
   type DistanceUnit,
   type Mission,
   type MissionStatus,
@@ -162,13 +163,23 @@ function renderMilestone({ label, time, state }: Milestone): Html {
   </li>`;
 }
 
+/** The last digits of a number are the same in its national and its international form. */
+const COMPARED_DIGIT_COUNT = 8;
+
+/** Returns `null` if the office's number is the driver's, as it can be in a one-person company. */
+function getPublicPhone({ dispatchPhone, driverPhone }: Mission): string | null {
+  if (dispatchPhone === null) return null;
+  const phone = toDialableNumber(dispatchPhone);
+  const driverDigits = driverPhone && toDialableNumber(driverPhone).slice(-COMPARED_DIGIT_COUNT);
+  return driverDigits && phone.endsWith(driverDigits) ? null : phone;
+}
+
 function renderActions({ mission, report }: TrackingPage): Html {
-  const { dispatchPhone, driverPhone, logisticsOrgName } = mission;
-  // In a one-person company, the office's number can be the driver's.
-  const phoneDigits = dispatchPhone !== driverPhone && dispatchPhone?.replace(/[^+\d]/g, '');
+  const { logisticsOrgName } = mission;
+  const phone = getPublicPhone(mission);
   return html`<section class="actions">
     ${report && html`<a class="button" href="${report.url}">${renderIcon('report')}Condition report (PDF)</a>`}
-    ${phoneDigits && html`<a class="button ${report && 'secondary'}" href="tel:${phoneDigits}">${renderIcon('phone')}Call ${logisticsOrgName}</a>`}
+    ${phone && html`<a class="button ${report && 'secondary'}" href="tel:${phone}">${renderIcon('phone')}Call ${logisticsOrgName}</a>`}
   </section>`;
 }
 

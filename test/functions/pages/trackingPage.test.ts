@@ -1,4 +1,4 @@
-import { adminFirestore, readStoredDocument } from '@/dev/emulators/adminDatabase';
+import { adminFirestore, readStoredDocument, storeDocuments } from '@/dev/emulators/adminDatabase';
 import { DAY_MS, type Mission } from '@/domain';
 import { buildStop } from '@/test/support/builders';
 import { advanceMission } from '@/test/support/emulator/advanceMission';
@@ -8,6 +8,7 @@ import {
   type TestCompany,
 } from '@/test/support/emulator/createTestCompany';
 import { createUniqueEmail } from '@/test/support/emulator/createTestUser';
+import { disableClientEmails } from '@/test/support/emulator/disableClientEmails';
 import { readEmailLogs, waitForEmail } from '@/test/support/emulator/readInbox';
 import { shareTrackingLink, storeTripToGhent } from '@/test/support/emulator/trackingFixtures';
 import { extractPdfPages } from '@/test/support/extractPdfPages';
@@ -16,6 +17,7 @@ import { buildCustodyReport } from '@/test/support/missionBuilders';
 let company: TestCompany;
 beforeAll(async () => {
   company = await createTestCompany();
+  await disableClientEmails(company);
 });
 
 /** Resolves to the page's markup without its style sheet. */
@@ -76,7 +78,10 @@ describe('a link', () => {
     const contactEmail = createUniqueEmail();
     const drop = buildStop({ locality: 'Antwerp', lat: 51.22, lng: 4.4, contactEmail });
 
-    const mission = await advanceMission(company, 'picked_up', { request: { drop } });
+    const mission = await advanceMission(company, 'picked_up', {
+      request: { drop },
+      shouldUploadPhotos: false,
+    });
 
     const { text } = await waitForEmail(contactEmail);
     expect(text).toContain(await shareTrackingLink(company, mission));
@@ -84,24 +89,42 @@ describe('a link', () => {
 });
 
 describe('the page of a vehicle in transit', () => {
+  let trip: Mission;
+  beforeAll(async () => {
+    trip = await storeTripToGhent(company);
+  });
+
+  async function readTripPage(overrides: Partial<Mission> = {}): Promise<string> {
+    await storeDocuments('missions', [{ ...trip, ...overrides }]);
+    return readPage(trip);
+  }
+
   test('shows the estimate and the towns passed', async () => {
-    const page = await readPage(await storeTripToGhent(company));
+    const page = await readTripPage();
 
     expect(page).toMatch(/reaches Antwerp .* at about.*On time.*Kortrijk.*Near Gent/s);
   });
 
   test('holds no position, address, fee, note or driver’s phone number', async () => {
     const driverPhone = '+32 470 00 41 07';
-    const mission = await storeTripToGhent(company, {
-      driverPhone,
-      dispatchPhone: driverPhone,
-      notes: 'Gate code',
-    });
+    const overrides = { driverPhone, dispatchPhone: driverPhone, notes: 'Gate code' };
 
-    const page = (await readPage(mission)).replace(/<svg.*?<\/svg>/gs, '');
+    const page = (await readTripPage(overrides)).replace(/<svg.*?<\/svg>/gs, '');
 
     expect(page).not.toMatch(/51\.0|3\.7|€|470|Gate code/);
-    expect(page).not.toContain(mission.drop.address);
+    expect(page).not.toContain(trip.drop.address);
+  });
+
+  test('omits the office’s number if it is the driver’s in another format', async () => {
+    const phones = { driverPhone: '+32 470 00 41 07', dispatchPhone: '0470/00.41.07' };
+
+    expect(await readTripPage(phones)).not.toContain('tel:');
+  });
+
+  test('dials the office without the trunk prefix of its number', async () => {
+    const page = await readTripPage({ dispatchPhone: '+32 (0)2 555 01 00' });
+
+    expect(page).toContain('href="tel:+3225550100"');
   });
 
   test('does not call a stale position on time', async () => {
@@ -112,27 +135,35 @@ describe('the page of a vehicle in transit', () => {
   });
 
   test('shows no estimate that a custody report contradicts', async () => {
-    const mission = await storeTripToGhent(company, { custodyReports: [buildCustodyReport()] });
+    const page = await readTripPage({ custodyReports: [buildCustodyReport()] });
 
-    expect(await readPage(mission)).not.toMatch(/at about|to go/);
+    expect(page).not.toMatch(/at about|to go/);
   });
 
   test('keeps markup in a name as text', async () => {
-    const page = await readPage(await storeTripToGhent(company, { clientOrgName: '<img src=x>' }));
+    const page = await readTripPage({ clientOrgName: '<img src=x>' });
 
     expect(page).toContain('From &lt;img src=x&gt;');
   });
 });
 
 describe('the report', () => {
+  let deliveredMission: Mission;
+  beforeAll(async () => {
+    deliveredMission = await advanceMission(company, 'delivered', { hasNewDamage: true });
+  });
+
   test('is not served before delivery', async () => {
-    const url = await shareTrackingLink(company, await storeTripToGhent(company));
+    const url = await shareTrackingLink(
+      company,
+      await storeMission(company, { status: 'in_transit', departureInspectionId: 'departure' }),
+    );
 
     expect((await fetch(`${url}/report.pdf`)).status).toBe(404);
   });
 
   test('is served after delivery, without coordinates', async () => {
-    const url = await shareTrackingLink(company, await advanceMission(company, 'delivered'));
+    const url = await shareTrackingLink(company, deliveredMission);
 
     const response = await fetch(`${url}/report.pdf`);
 
@@ -142,7 +173,7 @@ describe('the report', () => {
   });
 
   test('has its findings on the page', async () => {
-    const page = await readPage(await advanceMission(company, 'delivered', { hasNewDamage: true }));
+    const page = await readPage(deliveredMission);
 
     expect(page).toContain('<li>1 new ');
     expect(page).not.toContain('No loss');
@@ -150,6 +181,7 @@ describe('the report', () => {
 });
 
 test('an email’s link leads to a page that opens its transfer in the app', async () => {
+  const company = await createTestCompany();
   const { id } = await advanceMission(company, 'requested');
   const emails = await readEmailLogs('missionId', id);
   const { subject } = emails.find(({ toEmail }) => toEmail === company.client.email)!;
