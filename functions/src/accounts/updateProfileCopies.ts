@@ -3,6 +3,7 @@ import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { OPEN_STATUSES, parseDocument, type User } from '@/domain';
 import { findDocument, firestore, getCollection, listDocuments } from '../common/firestore';
 import { region } from '../common/region';
+import { skipPermanentFailures } from '../common/skipPermanentFailures';
 import { storeMission } from '../missions/storeMission';
 
 async function writeCopies(transaction: Transaction, { id, fullName, phone }: User): Promise<void> {
@@ -31,7 +32,7 @@ async function writeCopies(transaction: Transaction, { id, fullName, phone }: Us
 /** Only its user can read a profile, so memberships and open missions copy the name and phone. */
 export const updateProfileCopies = onDocumentUpdated(
   { document: 'users/{userId}', region, retry: true },
-  async (event) => {
+  skipPermanentFailures(async (event) => {
     const before = parseDocument('users', event.data?.before.data());
     const after = parseDocument('users', event.data?.after.data());
     if (before.fullName === after.fullName && before.phone === after.phone) return;
@@ -41,5 +42,5 @@ export const updateProfileCopies = onDocumentUpdated(
       const user = await findDocument('users', after.id, transaction);
       if (user) await writeCopies(transaction, user);
     });
-  },
+  }),
 );

@@ -1,7 +1,7 @@
 import * as logger from 'firebase-functions/logger';
+import { checkRateLimit } from '../common/checkRateLimit';
 import { defineCallable } from '../common/defineCallable';
 import { firestore } from '../common/firestore';
-import { checkRateLimit } from '../organizations/checkRateLimit';
 
 /** Writes the app's unexpected errors to the functions' log. */
 export const reportErrors = defineCallable('reportErrors', async ({ reports }, { userId }) => {

@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import * as logger from 'firebase-functions/logger';
 import { HOUR_MS, SECOND_MS, type EmailFailure } from '@/domain';
-import { findDocument, firestore, getCollection } from '../common/firestore';
+import { findDocument, firestore, getCollection, listDocuments } from '../common/firestore';
 import { flagMission } from '../missions/missionFlags';
 import { createEmailLogs } from './createEmailLogs';
 import { emailRetryDelayMs, SEND_TIMEOUT_SECONDS } from './emailParameters';
@@ -19,7 +19,10 @@ const RETRY_COUNT = 3;
 const MAX_OUTAGE_MS = 23 * HOUR_MS;
 
 const notifications = firestore.collection('notifications');
-const emailLogs = firestore.collection('emailLogs');
+const emailLogs = firestore.collection('emailLogs').withConverter<StoredEmail, StoredEmail>({
+  toFirestore: (email: StoredEmail) => email,
+  fromFirestore: (snapshot) => storedEmailSchema.parse(snapshot.data()),
+});
 
 /**
  * Claims the notification, because a trigger may run more than once, and creates its logs the first
@@ -41,12 +44,10 @@ function claimNotification(notificationId: string): Promise<Notification | undef
   });
 }
 
-async function listQueuedEmails(notificationId: string): Promise<StoredEmail[]> {
-  const snapshot = await emailLogs
-    .where('notificationId', '==', notificationId)
-    .where('state', '==', 'queued')
-    .get();
-  return snapshot.docs.map((document) => storedEmailSchema.parse(document.data()));
+function listQueuedEmails(notificationId: string): Promise<StoredEmail[]> {
+  return listDocuments(
+    emailLogs.where('notificationId', '==', notificationId).where('state', '==', 'queued'),
+  );
 }
 
 async function recordAttempt(email: StoredEmail, { failure, errorCode }: SendResult) {

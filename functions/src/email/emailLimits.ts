@@ -4,8 +4,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { AppError, DAY_MS, MAX_UNVERIFIED_ADDRESS_COUNT, type Invite } from '@/domain';
 import { listActiveMembers } from '../common/authorization';
+import { checkRateLimit } from '../common/checkRateLimit';
 import { firestore, requireDocument } from '../common/firestore';
-import { checkRateLimit } from '../organizations/checkRateLimit';
 import type { Notification } from './notification';
 
 // Like `checkRateLimit`, each check rejects or resolves to the function that records the usage.

@@ -1,9 +1,9 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/domain';
 import { requireDispatcher } from '../common/authorization';
+import { checkRateLimit } from '../common/checkRateLimit';
 import { defineCallable } from '../common/defineCallable';
 import { firestore, getCollection } from '../common/firestore';
-import { checkRateLimit } from '../organizations/checkRateLimit';
 import { messageSchema, storedEmailSchema, type StoredEmail } from './notification';
 import { queueNotification } from './queueNotification';
 

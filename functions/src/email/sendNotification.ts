@@ -1,5 +1,6 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { region } from '../common/region';
+import { skipPermanentFailures } from '../common/skipPermanentFailures';
 import { SEND_TIMEOUT_SECONDS, smtpPassword } from './emailParameters';
 
 export const sendNotification = onDocumentCreated(
@@ -15,9 +16,9 @@ export const sendNotification = onDocumentCreated(
     memory: '2GiB',
     concurrency: 16,
   },
-  async (event) => {
+  skipPermanentFailures(async (event) => {
     // Imported on first use, to keep nodemailer out of the other functions' cold starts.
     const { deliverNotification } = await import('./deliverNotification');
     await deliverNotification(event.params.notificationId);
-  },
+  }),
 );

@@ -9,9 +9,9 @@ import {
   type Membership,
 } from '@/domain';
 import { findActiveMembership } from '../common/authorization';
+import { checkRateLimit } from '../common/checkRateLimit';
 import { defineCallable } from '../common/defineCallable';
 import { firestore, getCollection, listDocuments, requireDocument } from '../common/firestore';
-import { checkRateLimit } from './checkRateLimit';
 import { buildActiveMembership } from './membershipBuilders';
 
 const ERROR_OPTIONS = { field: 'inviteCode' };

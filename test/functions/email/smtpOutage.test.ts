@@ -6,6 +6,7 @@ import { SMTPServer } from 'smtp-server';
 import { LOOPBACK_HOST } from '@/dev/emulators/emulatorSettings';
 import { DAY_MS } from '@/domain';
 import type * as FirestoreModule from '@/functions/src/common/firestore';
+import { skipPermanentFailures } from '@/functions/src/common/skipPermanentFailures';
 import type * as DeliveryModule from '@/functions/src/email/deliverNotification';
 import { buildOrganization } from '@/test/support/builders';
 import { buildNotification } from './emailFixtures';
@@ -103,6 +104,23 @@ test('an email fails once the outage has lasted a day', async () => {
   await deliverNotification(id);
 
   expect(await readEmailLogs(email)).toMatchObject([{ state: 'failed', failure: 'outage' }]);
+});
+
+test('a notification that fails its schema is kept, and its run is not repeated', async () => {
+  const { id, path } = await firestore.collection('notifications').add({ subject: 1 });
+
+  await skipPermanentFailures(() => deliverNotification(id))({ document: path });
+
+  expect((await firestore.doc(path).get()).data()).toEqual({ subject: 1 });
+});
+
+test('an email log that fails its schema does not stop the notification’s other emails', async () => {
+  const { id, email } = await storeNotification();
+  await firestore.collection('emailLogs').add({ notificationId: id, state: 'queued' });
+
+  await deliverNotification(id);
+
+  expect(recipients).toEqual([email]);
 });
 
 test('a burst of notifications opens at most three connections', async () => {

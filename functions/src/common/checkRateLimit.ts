@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { AppError, DAY_MS, MINUTE_MS } from '@/domain';
-import { firestore } from '../common/firestore';
+import { firestore } from './firestore';
 
 const RATE_LIMITS = {
   errorReports: { maxCount: 100, windowMs: DAY_MS, errorCode: 'rate_limited' },
