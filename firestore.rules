@@ -323,6 +323,11 @@ service cloud.firestore {
       return inspectionId in [mission.departureInspectionId, mission.arrivalInspectionId];
     }
 
+    function isExpenseDecided(expenseId) {
+      let path = /databases/$(database)/documents/expenseReviews/$(expenseId);
+      return exists(path) && get(path).data.decision != 'pending';
+    }
+
     match /inspections/{inspectionId} {
       function isValidInspection(inspection) {
         return changesOnly([
@@ -415,7 +420,8 @@ service cloud.firestore {
       function isPhotoLocked(photo) {
         return isInLockedInspection(photo)
           || (photo.inspectionId == null && isCompleted(photo))
-          || (photo.expenseId != null && isExpenseInvoiced(photo.expenseId));
+          || (photo.expenseId != null
+            && (isExpenseInvoiced(photo.expenseId) || isExpenseDecided(photo.expenseId)));
       }
 
       allow read: if canCarrierReadRecord();
@@ -458,13 +464,9 @@ service cloud.firestore {
           && isId(expense.receiptPhotoId) && hasReceipt(expense);
       }
 
-      function isDecided() {
-        let path = /databases/$(database)/documents/expenseReviews/$(expenseId);
-        return exists(path) && get(path).data.decision != 'pending';
-      }
-
       function isExpenseLocked(expense) {
-        return isCompleted(expense) || expense.get('invoiceId', null) != null || isDecided();
+        return isCompleted(expense) || expense.get('invoiceId', null) != null
+          || isExpenseDecided(expenseId);
       }
 
       allow read: if canReadRecord();

@@ -10,5 +10,6 @@ export const syncErrors = {
   record_inspection_locked: 'That inspection is already completed, so it can’t be changed.',
   record_expense_locked: 'That mission is already completed, so its expenses are locked.',
   record_invoiced: 'That expense is already on an invoice, so it can’t be changed.',
+  record_reviewed: 'Dispatch has already reviewed that expense, so it can’t be changed.',
   record_outdated: 'This was changed on another phone. Retry to keep this phone’s version.',
 };

@@ -67,6 +67,8 @@ it.each<[CollectionName, FilterName[], CallerKind[]]>([
   ['organizations', ['logisticsOrg'], ['dispatcher']],
   ['inspections', ['mission', 'replacedOwner'], MISSION_READERS],
   ['inspections', ['mission', 'removedOwner'], RECORD_READERS],
+  ['photos', ['mission', 'replacedOwner'], ['dispatcher', 'driver', 'replacedDriver']],
+  ['photos', ['mission', 'removedOwner'], ['dispatcher', 'driver']],
   ['savedPlaces', ['logisticsOrg'], ['dispatcher']],
   ['savedPlaces', ['logisticsOrg', 'organization'], CLIENT_DATA_READERS],
   ['trackPoints', ['mission'], RECORD_READERS],

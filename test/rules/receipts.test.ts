@@ -1,5 +1,13 @@
 import { createTestCompany, type TestCompany } from '../support/emulator/createTestCompany';
-import { getOutcome, recordBuilders, storeOwnMission, tryWrite } from './ruleFixtures';
+import { buildExpenseReview } from '../support/pricingBuilders';
+import {
+  getOutcome,
+  recordBuilders,
+  storeFields,
+  storeOwnMission,
+  tryDelete,
+  tryWrite,
+} from './ruleFixtures';
 
 let company: TestCompany;
 
@@ -38,4 +46,16 @@ describe('an expense', () => {
 
     expect(await getOutcome(request)).toBe('allowed');
   });
+});
+
+it.each([
+  ['pending', 'allowed'],
+  ['approved', 'denied'],
+] as const)('deleting the receipt of a %s expense is %s', async (decision, outcome) => {
+  const { expense, receipt } = await buildExpenseWithReceipt();
+  await storeFields('photos', receipt);
+  await storeFields('expenses', expense);
+  await storeFields('expenseReviews', buildExpenseReview({ id: expense.id, decision }));
+
+  expect(await tryDelete(company.driver, 'photos', receipt.id)).toBe(outcome);
 });
