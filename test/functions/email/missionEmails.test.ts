@@ -1,6 +1,6 @@
-import { adminFirestore, readStoredDocuments, storeDocuments } from '@/dev/emulators/adminDatabase';
+import { adminFirestore } from '@/dev/emulators/adminDatabase';
 import { sendTransition } from '@/dev/seed/missions/sendTransition';
-import { OPEN_STATUSES } from '@/domain';
+import { OPEN_STATUSES, type Mission } from '@/domain';
 import { buildStop } from '@/test/support/builders';
 import { advanceMission } from '@/test/support/emulator/advanceMission';
 import {
@@ -18,20 +18,44 @@ import {
 
 let company: TestCompany;
 
-beforeEach(async () => {
+async function replaceCompany() {
   company = await createTestCompany();
-});
+}
 
-describe('the recipients of mission emails', () => {
-  test('include a client member at every status change', async () => {
-    const mission = await advanceMission(company, 'completed');
+describe('the client’s emails about a completed mission', () => {
+  let mission: Mission;
+  beforeAll(async () => {
+    await replaceCompany();
+    mission = await advanceMission(company, 'completed', {
+      recipientRemarks: 'Deep dent on the boot',
+    });
+  });
 
+  test('cover every status change', async () => {
     const emailLogs = await readEmailLogs('missionId', mission.id);
+
     const ownLogs = emailLogs.filter(({ toEmail }) => toEmail === company.client.email);
     expect(ownLogs.map(({ event }) => event).sort()).toEqual(
       [...OPEN_STATUSES, 'completed'].sort(),
     );
   });
+
+  test('reassure at delivery, when nothing was lost or remarked', async () => {
+    const { text } = await waitForEmail(company.client.email, 'Delivered');
+
+    expect(text).toMatch(/No loss or remark was recorded.*Odometer: /s);
+  });
+
+  test('quote a signer’s remarks at completion', async () => {
+    const { text } = await waitForEmail(company.client.email, 'Completed');
+
+    expect(text).toContain('Deep dent on the boot');
+    expect(text).not.toContain('No loss');
+  });
+});
+
+describe('the recipients of mission emails', () => {
+  beforeEach(replaceCompany);
 
   test('exclude a member who turned notifications off', async () => {
     await adminFirestore.doc(`users/${company.client.id}`).update({ emailNotifications: false });
@@ -104,6 +128,8 @@ describe('the recipients of mission emails', () => {
 });
 
 describe('a status email', () => {
+  beforeEach(replaceCompany);
+
   test('has the reference and the plate in its subject', async () => {
     await advanceMission(company, 'requested');
 
@@ -160,36 +186,12 @@ describe('a status email', () => {
     expect(subject).toContain('<b>Łódź</b> X-Extra: =1+1 to Antwerp');
     expect(headerNames).not.toContain('x-extra');
   });
-});
-
-describe('the condition statement in an email', () => {
-  test('reassures when nothing was lost or remarked', async () => {
-    await advanceMission(company, 'delivered');
-
-    const { text } = await waitForEmail(company.client.email, 'Delivered');
-    expect(text).toMatch(/No loss or remark was recorded.*Odometer: /s);
-  });
 
   test('names new damage, and then does not reassure', async () => {
-    await advanceMission(company, 'delivered', { hasNewDamage: true });
+    await advanceMission(company, 'delivered', { hasNewDamage: true, shouldUploadPhotos: false });
 
     const { text } = await waitForEmail(company.client.email, 'Delivered');
     expect(text).toContain('- 1 new ');
-    expect(text).not.toContain('No loss');
-  });
-
-  test('quotes a signer’s remarks at completion', async () => {
-    const mission = await advanceMission(company, 'delivered', {
-      signatureRoles: ['driver', 'recipient'],
-    });
-    const signatures = await readStoredDocuments('signatures', 'missionId', mission.id);
-    const signature = signatures.find(({ role }) => role === 'recipient')!;
-    await storeDocuments('signatures', [{ ...signature, remarks: 'Deep dent on the boot' }]);
-
-    await sendTransition(company.driver, mission, { action: 'complete' });
-
-    const { text } = await waitForEmail(company.client.email, 'Completed');
-    expect(text).toContain('Deep dent on the boot');
     expect(text).not.toContain('No loss');
   });
 });

@@ -59,7 +59,12 @@ describe('delivery', () => {
 
   test('logs a rejected address as failed after three retries', async () => {
     const emailLog = await sendEmail(REJECTED_EMAIL_DOMAIN);
-    expect(emailLog).toMatchObject({ state: 'failed', failure: 'rejected', attemptCount: 4 });
+    expect(emailLog).toMatchObject({
+      state: 'failed',
+      failure: 'rejected',
+      attemptCount: 4,
+      sentAt: null,
+    });
   });
 
   test('flags the mission of a failed email', async () => {

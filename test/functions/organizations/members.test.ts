@@ -16,6 +16,7 @@ import {
   type TestCompany,
 } from '@/test/support/emulator/createTestCompany';
 import { createUniqueEmail, type TestUser } from '@/test/support/emulator/createTestUser';
+import { disableClientEmails } from '@/test/support/emulator/disableClientEmails';
 import { waitForEmail } from '@/test/support/emulator/readInbox';
 import { waitForEmailDelivery } from '@/test/support/emulator/waitForEmailDelivery';
 import { createInvite, readInvite, readMembership } from './organizationFixtures';
@@ -173,6 +174,7 @@ describe('removeMember', () => {
       userId: randomUUID(),
     }));
     await storeDocuments('memberships', memberships);
+    await disableClientEmails(company);
     await Promise.all(
       Array.from({ length: 50 }, () => storeMission(company, { status: 'accepted' })),
     );
