@@ -27,6 +27,8 @@ export function NotificationSection() {
   const isOffline = useIsOffline();
   const [optimisticValue, setOptimisticValue] = useState<boolean | null>(null);
 
+  // Once the listener has the saved value, a change from another phone must show again.
+  if (optimisticValue === profile.data?.emailNotifications) setOptimisticValue(null);
   const save = useAction(async (emailNotifications: boolean) => {
     setOptimisticValue(emailNotifications);
     try {

@@ -8,6 +8,7 @@ export function ClientRow({ client, onPress }: { client: Organization; onPress: 
     <DirectoryRow
       title={client.name}
       subtitle={client.address ?? undefined}
+      subtitleLineCount={1}
       leading={<Avatar name={client.name} color={isArchived ? 'textMuted' : 'periwinkle'} />}
       trailing={isArchived ? <Pill label="Archived" color="textMuted" /> : undefined}
       onPress={onPress}

@@ -70,13 +70,13 @@ export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () =
           color={isExpired ? 'danger' : 'warning'}
         />
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label="Send again"
           icon="mail-outline"
           variant="secondary"
           size="small"
-          className="flex-1"
+          className="grow"
           isLoading={resend.isRunning}
           onPress={resend.run}
         />
@@ -85,7 +85,7 @@ export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () =
           icon="close-circle-outline"
           variant="danger"
           size="small"
-          className="flex-1"
+          className="grow"
           isLoading={revoke.isRunning}
           onPress={revoke.run}
         />

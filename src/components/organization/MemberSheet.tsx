@@ -66,11 +66,13 @@ export function MemberSheet({ member, onClose }: { member: Membership; onClose: 
   const updateMember = useCallable('updateMember');
   const removal = useMemberRemoval(member, onClose);
   const isSelf = member.userId === ownMembership.userId;
+  const canCall = phone !== null && !isSelf;
+  const hasDriverProfile = member.canDrive && driverId !== null;
 
   async function saveAccess(requestedAccess: MemberAccess, command: EditCommand) {
     const access = normalizeAccess(organizationKind, requestedAccess);
     const confirmation = getAccessConfirmation(member, access, isSelf);
-    if (confirmation && !(await confirm(confirmation))) return;
+    if (confirmation && !(await confirm(confirmation))) return false;
 
     await updateMember({ membershipId: member.id, ...access, ...command });
     onClose();
@@ -99,28 +101,28 @@ export function MemberSheet({ member, onClose }: { member: Membership; onClose: 
       submitLabel="Save role"
       onClose={onClose}
     >
-      {phone !== null && !isSelf && (
+      {(canCall || hasDriverProfile) && (
         <ListCard>
-          <ListRow
-            title={phone}
-            subtitle="Tap to call"
-            leading={<IconTile icon="call" />}
-            trailing={null}
-            onPress={() => callPhone(phone)}
-          />
-        </ListCard>
-      )}
-      {member.canDrive && driverId !== null && (
-        <ListCard>
-          <ListRow
-            title="Driver profile"
-            subtitle="Home town, days off and licence"
-            leading={<IconTile icon="calendar" color="violet" />}
-            onPress={() => {
-              onClose();
-              navigation.navigate('DriverProfile', { driverId, driverName: fullName });
-            }}
-          />
+          {canCall && (
+            <ListRow
+              title={phone}
+              subtitle="Tap to call"
+              leading={<IconTile icon="call" />}
+              trailing={null}
+              onPress={() => callPhone(phone)}
+            />
+          )}
+          {hasDriverProfile && (
+            <ListRow
+              title="Driver profile"
+              subtitle="Home town, days off and licence"
+              leading={<IconTile icon="calendar" color="violet" />}
+              onPress={() => {
+                onClose();
+                navigation.navigate('DriverProfile', { driverId, driverName: fullName });
+              }}
+            />
+          )}
         </ListCard>
       )}
       <RoleField kind={organizationKind} value={role.value} onChange={role.onChange} />

@@ -46,7 +46,7 @@ export * from './forms/FormSheet';
 export * from './forms/FormTextField';
 export * from './forms/SubmitButton';
 export * from './forms/useAppForm';
-export { useLeavePrompt } from './forms/useDiscardPrompt';
+export { useConfirmedLeave, useLeavePrompt } from './forms/useDiscardPrompt';
 export * from './forms/useEditForm';
 export * from './forms/useLatestDefaults';
 export * from './forms/useRevisionGuard';

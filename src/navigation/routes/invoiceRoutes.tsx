@@ -1,4 +1,4 @@
-import type { InvoiceKind } from '@/domain';
+import type { InvoiceKind, InvoicePeriod } from '@/domain';
 import type { Counterparty } from '@/src/components/invoice/CounterpartySheet';
 import { BillingSettingsScreen } from '@/src/screens/admin/BillingSettingsScreen';
 import { CompanyInvoicesScreen } from '@/src/screens/admin/CompanyInvoicesScreen';
@@ -15,7 +15,7 @@ type InvoiceSelection = { kind: InvoiceKind; counterparty?: Counterparty };
 
 export type InvoiceRouteParams = {
   CompanyInvoices: InvoiceSelection & { status?: InvoiceFilter['status'] };
-  GenerateInvoices: InvoiceSelection;
+  GenerateInvoices: InvoiceSelection & { period?: InvoicePeriod };
   ExportInvoices: InvoiceSelection;
   InvoiceDetail: { kind: InvoiceKind; invoiceId: string };
   CreditNote: { kind: InvoiceKind; invoiceId: string };

@@ -26,7 +26,7 @@ function EditOrganizationForm({ organization }: { organization: Organization }) 
     describeDocument: describeOrganization,
     onSubmit: async (details, command) => {
       const isRenamedClient = isClient && details.name !== organization.name;
-      if (isRenamedClient && !(await confirmClientName(details.name))) return;
+      if (isRenamedClient && !(await confirmClientName(details.name))) return false;
       await updateOrganization({ ...details, ...command, id: organization.id });
       showSuccess('Details saved');
       closeScreen();

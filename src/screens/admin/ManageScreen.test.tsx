@@ -49,6 +49,18 @@ describe('clients', () => {
     expect(functions.call).not.toHaveBeenCalled();
   });
 
+  test('after a declined name, closing the form still asks before discarding it', async () => {
+    await openManage();
+    await pressControl('Add client');
+    await fillField('Company name', 'Belvoie Rental');
+    await pressControl('Create client');
+    await pressControl('Go back');
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('a client can be archived', async () => {
     const { functions } = await openManage();
     await pressControl(/^Belvoie Rental/);

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { formatCount, type Membership, type Organization } from '@/domain';
-import { IdentityCard } from '@/src/components/account/IdentityCard';
 import { ClientRow } from '@/src/components/organization/ClientRow';
 import { TruncationNotice } from '@/src/components/organization/directoryList';
 import { FailedEmails } from '@/src/components/organization/FailedEmails';
@@ -13,6 +12,8 @@ import {
   Button,
   EmptyState,
   IconTile,
+  ListCard,
+  ListRow,
   QueryList,
   Screen,
   SearchField,
@@ -53,13 +54,13 @@ function TeamSection({ organizationId, members }: TeamSectionProps) {
           />
         ))}
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label="Members"
           icon="people-outline"
           variant="secondary"
           size="small"
-          className="flex-1"
+          className="grow"
           onPress={() => navigation.navigate('Members', { organizationId })}
         />
         <Button
@@ -67,7 +68,7 @@ function TeamSection({ organizationId, members }: TeamSectionProps) {
           icon="person-add-outline"
           variant="secondary"
           size="small"
-          className="flex-1"
+          className="grow"
           onPress={() => navigation.navigate('InviteMembers', { organizationId })}
         />
       </View>
@@ -83,7 +84,7 @@ function isArchived(client: Organization): boolean {
 
 export function ManageScreen() {
   const navigation = useNavigation();
-  const { organizationId, organizationName, logisticsOrgId } = useActiveRole().membership;
+  const { organizationId, logisticsOrgId } = useActiveRole().membership;
   const clients = useDocuments(queryClientOrganizations(organizationId));
   const members = useDocuments(queryMembers({ id: organizationId, logisticsOrgId }));
   const { data, ...queryState } = combineResults({ clients, members });
@@ -100,18 +101,19 @@ export function ManageScreen() {
       .sort((first, second) => Number(isArchived(first)) - Number(isArchived(second)));
 
   const header = (
-    <View className="-mb-3 gap-4">
+    <View className="-mb-1 gap-4">
       {clientCount >= MIN_SEARCHABLE_COUNT && (
         <SearchField label="Search clients" value={searchText} onChangeText={setSearchText} />
       )}
       {searchText === '' && (
         <>
-          <IdentityCard
-            title={organizationName}
-            subtitle="Company details"
-            leading={<IconTile icon="business" size="medium" />}
-            onPress={() => navigation.navigate('EditOrganization', { organizationId })}
-          />
+          <ListCard>
+            <ListRow
+              title="Company details"
+              leading={<IconTile icon="business-outline" />}
+              onPress={() => navigation.navigate('EditOrganization', { organizationId })}
+            />
+          </ListCard>
           <FailedEmails filter={{ missionId: null, inviteId: null }} />
           <TeamSection organizationId={organizationId} members={members.data} />
           {members.isTruncated && (
@@ -128,7 +130,7 @@ export function ManageScreen() {
   ) : (
     <EmptyState
       icon="business-outline"
-      title="No clients yet"
+      title={archivedCount > 0 ? 'No active clients' : 'No clients yet'}
       message="Add the companies whose vehicles you move."
     />
   );
@@ -144,10 +146,7 @@ export function ManageScreen() {
       }
     >
       <QueryList
-        result={{
-          ...queryState,
-          data: listedClients,
-        }}
+        result={{ ...queryState, data: listedClients }}
         subject="clients"
         isCompact
         header={header}

@@ -25,7 +25,7 @@ function NewClientForm({ logisticsOrg }: { logisticsOrg: Organization }) {
     describeDocument: describeOrganization,
     defaultValues: { ...EMPTY_ORGANIZATION_FIELDS, timeZone, defaultCurrency, distanceUnit },
     onSubmit: async (details, command) => {
-      if (!(await confirmClientName(details.name))) return;
+      if (!(await confirmClientName(details.name))) return false;
       await createOrganization({ ...details, ...command, id, logisticsOrgId });
       closeScreen(StackActions.replace('ClientDetail', { organizationId: id }));
     },

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { callables, normalizeInviteCode, type Membership } from '@/domain';
 import { useIsFormerDriver } from '@/src/components/account/accountHooks';
 import { useSignOut } from '@/src/components/account/useSignOut';
@@ -72,8 +72,8 @@ function SignedInCard({ hasAccountLinks, hasIcon }: SignedInCardProps) {
   );
 }
 
-/** On a shorter screen, the icon would push the code field out of view. */
-const MIN_HEIGHT_WITH_ICON = 780;
+/** On a shorter screen, `SignedInCard` at the top would push the code field out of view. */
+const MIN_TALL_HEIGHT = 780;
 
 function getPageText(isHome: boolean, formerMemberships: Membership[]) {
   if (!isHome) {
@@ -117,7 +117,9 @@ function InviteCodeField(props: TextFieldProps) {
 export function JoinOrganizationScreen() {
   const navigation = useNavigation();
   const isHome = useRoute().name === 'Home';
-  const [height, setHeight] = useState(MIN_HEIGHT_WITH_ICON);
+  const [height, setHeight] = useState(MIN_TALL_HEIGHT);
+  const { fontScale } = useWindowDimensions();
+  const isTall = height / fontScale >= MIN_TALL_HEIGHT;
   const { memberships } = useSession();
   const acceptInvite = useCallable('acceptInvite');
   const selectRole = useSelectRole();
@@ -151,7 +153,7 @@ export function JoinOrganizationScreen() {
     <View className="flex-1" onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
       <Screen header={header} footer={footer}>
         <RemovedDriverNotice />
-        <SignedInCard hasAccountLinks={isHome} hasIcon={height >= MIN_HEIGHT_WITH_ICON} />
+        {isTall && <SignedInCard hasAccountLinks={isHome} hasIcon />}
         <PageTitle {...getPageText(isHome, memberships)} />
         <FormTextField
           form={form}
@@ -162,6 +164,7 @@ export function JoinOrganizationScreen() {
           enterKeyHint="go"
           onSubmitEditing={form.submit}
         />
+        {!isTall && <SignedInCard hasAccountLinks={isHome} hasIcon={false} />}
       </Screen>
     </View>
   );

@@ -38,7 +38,7 @@ const APP_ROLE_DETAILS = {
 const CLIENT_ADMIN_DETAILS = {
   ...ROLE_STYLES.client,
   label: 'Admin',
-  summary: 'Request and track, manage members',
+  summary: 'Manage transfers and team',
 };
 
 interface RoleCardProps {

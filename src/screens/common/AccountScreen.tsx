@@ -1,5 +1,5 @@
 import { AccountSection } from '@/src/components/account/AccountSection';
-import { ProfileCard } from '@/src/components/account/IdentityCard';
+import { ProfileCard } from '@/src/components/account/ProfileCard';
 import { NavHeader, Screen } from '@/src/components/ui';
 
 /** The part of Settings that needs no organization. */

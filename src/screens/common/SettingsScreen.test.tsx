@@ -5,6 +5,7 @@ import { getUserStorageKey } from '@/src/store/storageKeys';
 import { addInspectionPhoto } from '@/src/sync/actions';
 import { buildMission, buildUser } from '@/test/support/builders';
 import { fillField, MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
+import { runInAct } from '@/test/support/runInAct';
 
 async function openSettings(signedInAs: Membership, documents = {}) {
   const app = await renderApp({ signedInAs, documents });
@@ -122,6 +123,19 @@ describe('the email switch', () => {
     expect(services.database.runQuery(queryUser('client-1'))).toMatchObject([
       { emailNotifications: false },
     ]);
+  });
+
+  test('shows a later change from another phone', async () => {
+    const { services } = await openSettings(MEMBERS.client);
+    await pressControl('Email updates', 'switch');
+
+    await runInAct(() =>
+      services.database.writeDocuments([
+        { ...queryUser('client-1'), fields: { emailNotifications: true } },
+      ]),
+    );
+
+    expect(screen.getByRole('switch', { name: 'Email updates' })).toBeChecked();
   });
 
   test('returns to its stored value when saving fails', async () => {

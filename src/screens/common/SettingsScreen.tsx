@@ -1,6 +1,6 @@
 import { AccountSection } from '@/src/components/account/AccountSection';
-import { ProfileCard } from '@/src/components/account/IdentityCard';
 import { NotificationSection } from '@/src/components/account/NotificationSection';
+import { ProfileCard } from '@/src/components/account/ProfileCard';
 import { OwnDriverProfileCard } from '@/src/components/dispatch/profile/OwnDriverProfileCard';
 import { OrganizationSection } from '@/src/components/organization/OrganizationSection';
 import { AppHeader, Screen } from '@/src/components/ui';

@@ -15,7 +15,9 @@ interface AvatarProps {
 }
 
 function getInitials(name: string): string {
-  const [first = '', ...others] = name.split(/\s+/).flatMap((word) => [...word].slice(0, 1));
+  const [first = '', ...others] = name
+    .split(/\s+/)
+    .flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   return (first + (others.at(-1) ?? '')).toUpperCase();
 }
 

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import {
   get,
   useForm,
@@ -19,6 +20,8 @@ export interface AppForm<Input extends FieldValues, Output> extends UseFormRetur
   Output
 > {
   submit: () => Promise<void>;
+  /** True if the last `onSubmit` resolved to `false`. */
+  isSubmitCancelled: boolean;
   /** Set by `useEditForm` after a conflict. */
   change?: DocumentChange;
 }
@@ -26,6 +29,7 @@ export interface AppForm<Input extends FieldValues, Output> extends UseFormRetur
 interface AppFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   defaultValues: NoInfer<DefaultValues<Input>>;
+  /** Resolves to `false` if it saved nothing, such as after a declined confirmation. */
   onSubmit: (values: Output) => unknown;
 }
 
@@ -38,11 +42,12 @@ export function useAppForm<Input extends FieldValues, Output>({
   const { errorReporter, haptics } = useServices();
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const { isSubmitting } = form.formState;
+  const [isSubmitCancelled, setIsSubmitCancelled] = useState(false);
   const playErrorFeedback = () => haptics.playFeedback('error');
 
   async function submitValues(values: Output) {
     try {
-      await onSubmit(values);
+      setIsSubmitCancelled((await onSubmit(values)) === false);
     } catch (error) {
       errorReporter.reportError(error, 'form');
       const { code, field } = toAppErrorData(error);
@@ -62,5 +67,5 @@ export function useAppForm<Input extends FieldValues, Output>({
     await form.handleSubmit(submitValues, playErrorFeedback)();
   }
 
-  return { ...form, submit };
+  return { ...form, submit, isSubmitCancelled };
 }

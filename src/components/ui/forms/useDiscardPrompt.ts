@@ -6,8 +6,9 @@ import type { AppForm } from './useAppForm';
 export function useDiscardPrompt<Input extends FieldValues, Output>(form: AppForm<Input, Output>) {
   const { confirm } = useOverlays();
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+  const isSaved = isSubmitSuccessful && !form.isSubmitCancelled;
   return {
-    hasUnsavedChanges: isDirty && !isSubmitting && !isSubmitSuccessful,
+    hasUnsavedChanges: isDirty && !isSubmitting && !isSaved,
     confirmDiscard: () =>
       confirm({
         title: 'Discard your changes?',
@@ -19,14 +20,19 @@ export function useDiscardPrompt<Input extends FieldValues, Output>(form: AppFor
   };
 }
 
-/** Asks before the screen is left while `form` has unsaved changes. */
-export function useLeavePrompt<Input extends FieldValues, Output>(form: AppForm<Input, Output>) {
+/** While `shouldAsk` is true, the screen is left only if `confirmLeave` resolves to true. */
+export function useConfirmedLeave(shouldAsk: boolean, confirmLeave: () => Promise<boolean>): void {
   const navigation = useNavigation();
-  const { hasUnsavedChanges, confirmDiscard } = useDiscardPrompt(form);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    void confirmDiscard().then((isConfirmed) => {
+  usePreventRemove(shouldAsk, ({ data }) => {
+    void confirmLeave().then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });
+}
+
+/** Asks before the screen is left while `form` has unsaved changes. */
+export function useLeavePrompt<Input extends FieldValues, Output>(form: AppForm<Input, Output>) {
+  const { hasUnsavedChanges, confirmDiscard } = useDiscardPrompt(form);
+  useConfirmedLeave(hasUnsavedChanges, confirmDiscard);
 }

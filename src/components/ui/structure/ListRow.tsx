@@ -11,6 +11,7 @@ export interface ListRowProps {
   titleColor?: ColorName;
   subtitle?: string;
   subtitleColor?: ColorName;
+  subtitleLineCount?: number;
   leading?: ReactNode;
   /** Defaults to a chevron on a pressable row. Pass `null` for none. */
   trailing?: ReactNode;
@@ -22,6 +23,7 @@ export function ListRow({
   titleColor,
   subtitle,
   subtitleColor = 'textMuted',
+  subtitleLineCount = 3,
   leading,
   onPress,
   trailing,
@@ -35,7 +37,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="label" color={subtitleColor} numberOfLines={3}>
+          <Text variant="label" color={subtitleColor} numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}
