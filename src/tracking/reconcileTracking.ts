@@ -45,9 +45,10 @@ async function initializeTrack({ condition, extra, getState }: ListenerApi, trac
   if (await trackStorage.readTrack()) return;
 
   const selectRecords = (state: RootState) => selectStoredRecords(state, trackKey.missionId);
-  const isLoaded = (state: RootState) => selectRecords(state).missionVersion !== null;
-  if (!isLoaded(getState())) {
-    await condition((_action, state) => isLoaded(state), PROGRESS_TIMEOUT_MS);
+  const isLoading = (state: RootState) =>
+    selectRecords(state).missionVersion === null && state.connectivity.isNetworkConnected;
+  if (isLoading(getState())) {
+    await condition((_action, state) => !isLoading(state), PROGRESS_TIMEOUT_MS);
   }
   const progress = selectRecords(getState()).missionProgress.find(
     ({ ownerId }) => ownerId === trackKey.userId,

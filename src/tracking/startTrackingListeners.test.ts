@@ -2,6 +2,7 @@ import { SECOND_MS } from '@/domain';
 import type { LocationPermission } from '@/src/services/LocationService';
 import { queryMissionProgress } from '@/src/store/queries/missionQueries';
 import { signOut } from '@/src/store/session/sessionThunks';
+import { recordsUpdated } from '@/src/sync/outbox/outboxSlice';
 import { readTrackingTarget } from '@/src/sync/track/trackingTarget';
 import { buildMission, buildMissionProgress } from '@/test/support/builders';
 import { buildFix, buildFixes } from '@/test/support/driver/buildFixes';
@@ -143,6 +144,15 @@ test('a new phone continues the distance that the server holds', async () => {
   await advanceTime(12 * SECOND_MS);
 
   expect(getProgress(phone)?.distanceMeters).toBeCloseTo(79_130, -1);
+});
+
+test('tracking starts at once offline, although the server’s track was never read', async () => {
+  const phone = await createOfflinePhone();
+  phone.dispatch(recordsUpdated({ missionId: MISSION_ID, missionVersion: null }));
+
+  await phone.runAction(startTransfer(MISSION_ID));
+
+  expect(phone.getState().tracking.target?.trackingStatus).toBe('background');
 });
 
 describe('an unexpected error while tracking starts', () => {

@@ -29,7 +29,7 @@ async function storePhotoFiles(photo: Photo, bytes: Buffer, sha256: string): Pro
   const thumbnail = await createThumbnail(bytes);
 
   // A version 1 photo has no hash. Writing it first lets only one of two different uploads store files.
-  await writeUploadFields(photo.id, { sha256 });
+  if (photo.sha256 !== sha256) await writeUploadFields(photo.id, { sha256 });
   await Promise.all([
     mediaStore.put(key, bytes),
     mediaStore.put(getPhotoKey(photo, 'thumbnail'), thumbnail),
