@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_NOTE_LENGTH, ownedDocumentSchema, timestampSchema } from '../common';
+import type { Mission } from '../missions/mission';
 import { distanceUnitSchema } from './distance';
 import type { Photo } from './photo';
 
@@ -36,6 +37,15 @@ export function getInspectionId(missionId: string, kind: InspectionKind, driverI
   return `${missionId}_${kind}_${driverId}`;
 }
 
+export function getInspectionStop(mission: Pick<Mission, 'pickup' | 'drop'>, kind: InspectionKind) {
+  return kind === 'departure' ? mission.pickup : mission.drop;
+}
+
+/** `Arrival inspection` */
+export function getInspectionName(kind: InspectionKind): string {
+  return `${INSPECTION_KIND_LABELS[kind]} inspection`;
+}
+
 type InspectionPhoto = Pick<Photo, 'missionId' | 'ownerId' | 'inspectionId'>;
 
 /** Returns the kind of the inspection that a photo belongs to, if it belongs to one. */
@@ -45,8 +55,7 @@ export function findInspectionKind({ missionId, ownerId, inspectionId }: Inspect
   );
 }
 
-/** `Arrival inspection` */
 export function findInspectionName(photo: InspectionPhoto): string | undefined {
   const kind = findInspectionKind(photo);
-  return kind && `${INSPECTION_KIND_LABELS[kind]} inspection`;
+  return kind && getInspectionName(kind);
 }

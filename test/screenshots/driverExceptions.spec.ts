@@ -34,10 +34,13 @@ test('waiting, a problem and an early end', async ({ company, openAppAs }) => {
   await CONFLICTS.deadlineEdit(company, mission);
   const page = await openAppAs(driver);
   await openMission(page);
-  await findText(page, 'You’re here').waitFor();
+  await findText(page, 'Changed by dispatch').waitFor();
   await captureScreen(page, 'driver/waiting-with-change');
 
   await pressButton(page, 'Got it');
+  await findText(page, 'You’re here').waitFor();
+  await captureScreen(page, 'driver/waiting');
+
   await pressButton(page, 'Report a problem');
   await chooseOption(page, 'Vehicle not ready');
   await pressButton(page, 'Send report');

@@ -1,5 +1,6 @@
 import {
   findInspectionKind,
+  getInspectionStop,
   getSignedInspectionKind,
   getTimeZone,
   MINUTE_MS,
@@ -22,7 +23,7 @@ export interface ReportTime {
 }
 
 export function getStopTimeZone(mission: Mission, kind: InspectionKind): string {
-  return getTimeZone(kind === 'departure' ? mission.pickup : mission.drop);
+  return getTimeZone(getInspectionStop(mission, kind));
 }
 
 /** `receivedAt` is the latest server time at which the record can have arrived. */

@@ -11,7 +11,6 @@ import {
   type MissionPrice,
 } from '@/domain';
 import { ChangeList } from '@/src/components/mission/ChangeList';
-import { ContactRow } from '@/src/components/mission/ContactRow';
 import {
   Button,
   Card,
@@ -31,6 +30,7 @@ import { dismissMission } from '@/src/sync/actions';
 import type { DriverMissionSummary } from '@/src/sync/missions/driverMissionSelectors';
 import { isUnsent, type CustodyCommand } from '@/src/sync/outbox/command';
 import type { Interruption } from '@/src/sync/outbox/storedMission';
+import { DispatchContact } from './DispatchContact';
 
 const INTERRUPTION_TEXTS = {
   cancelled: { label: 'Cancelled', color: 'danger', message: 'This mission was cancelled.' },
@@ -85,13 +85,13 @@ export function CustodyNotice({ custody }: { custody: CustodyCommand }) {
   );
 }
 
-function ClosureDetails({
-  closure,
-  price,
-}: {
+interface ClosureDetailsProps {
   closure: MissionClosure;
+  /** `null` until it has been read again, because closing replaces the agreed fee. */
   price: MissionPrice | null;
-}) {
+}
+
+function ClosureDetails({ closure, price }: ClosureDetailsProps) {
   return (
     <>
       <DetailRow label="Outcome" value={CLOSURE_OUTCOME_LABELS[closure.outcome]} />
@@ -108,7 +108,7 @@ interface InterruptionCardProps {
 }
 
 export function InterruptionCard({ summary, interruption, onDismissed }: InterruptionCardProps) {
-  const { mission, price, custody } = summary;
+  const { mission, price, isPriceCurrent, custody } = summary;
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { confirm } = useOverlays();
@@ -118,7 +118,9 @@ export function InterruptionCard({ summary, interruption, onDismissed }: Interru
     cancelled: mission.cancelReason,
     changed: null,
     closed: mission.closure?.reason,
-    reassigned: mission.statusHistory.findLast(({ action }) => action === 'reassign')?.reason,
+    reassigned: mission.statusHistory.findLast(
+      ({ action }) => action === 'reassign' || action === 'restore',
+    )?.reason,
     removed: null,
   }[interruption];
 
@@ -158,7 +160,7 @@ export function InterruptionCard({ summary, interruption, onDismissed }: Interru
         <ChangeList changes={describeChanges(mission, mission.pendingChanges)} />
       )}
       {interruption === 'closed' && mission.closure && (
-        <ClosureDetails closure={mission.closure} price={price} />
+        <ClosureDetails closure={mission.closure} price={isPriceCurrent ? price : null} />
       )}
       {custody && <CustodyNotice custody={custody} />}
       {!custody && interruption !== 'closed' && (
@@ -168,11 +170,7 @@ export function InterruptionCard({ summary, interruption, onDismissed }: Interru
       )}
       <View className="-mb-2">
         <Divider />
-        <ContactRow
-          name={mission.logisticsOrgName}
-          description="Dispatch"
-          phone={mission.dispatchPhone}
-        />
+        <DispatchContact mission={mission} />
       </View>
       <View className="flex-row gap-2">
         {interruption !== 'removed' && (

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { getRouteName, hasStatus, STARTED_STATUSES } from '@/domain';
-import { ContactRow } from '@/src/components/mission/ContactRow';
 import { Button, Card, Divider, IconText, PlateBadge, Text } from '@/src/components/ui';
 import { useQueueCounts } from '@/src/hooks/driver/useQueueCounts';
 import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
@@ -11,6 +10,7 @@ import {
 } from '@/src/sync/missions/driverMissionSelectors';
 import { resendRemovedWork } from '@/src/sync/missions/resolveConflicts';
 import { selectHasUnsentWork } from '@/src/sync/outbox/outboxSelectors';
+import { DispatchContact } from './DispatchContact';
 import { CustodyNotice } from './InterruptionCard';
 
 function UnsentWorkStatus() {
@@ -62,11 +62,7 @@ function RemovedMissionCard({ summary: { mission, custody } }: { summary: Driver
       {hasUnsentWork && <UnsentWorkStatus />}
       <View className="-mb-3">
         <Divider />
-        <ContactRow
-          name={mission.logisticsOrgName}
-          description="Dispatch"
-          phone={mission.dispatchPhone}
-        />
+        <DispatchContact mission={mission} />
       </View>
     </Card>
   );

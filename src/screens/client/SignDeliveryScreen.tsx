@@ -39,7 +39,10 @@ function RemoteSigningForm({ mission, records }: MissionDetail) {
   });
   useLeavePrompt(form);
   const { field, fieldState } = useController({ control: form.control, name: 'strokesSvg' });
-  const fieldProps = { form, Field: InlineLabelField };
+
+  function getFieldProps(name: keyof typeof SIGNER_FIELDS) {
+    return { ...SIGNER_FIELDS[name], form, name, Field: InlineLabelField };
+  }
 
   return (
     <SigningPages
@@ -49,26 +52,9 @@ function RemoteSigningForm({ mission, records }: MissionDetail) {
       pad={{ value: field.value, onChange: field.onChange, error: fieldState.error?.message }}
       submitButton={<SubmitButton form={form} submitLabel="Confirm delivery" />}
     >
-      <FormTextField
-        {...fieldProps}
-        {...SIGNER_FIELDS.signerName}
-        name="signerName"
-        nextName="signerEmail"
-        autoComplete="name"
-      />
-      <FormTextField
-        {...fieldProps}
-        {...SIGNER_FIELDS.signerEmail}
-        name="signerEmail"
-        nextName="remarks"
-        autoComplete="email"
-      />
-      <FormTextField
-        {...fieldProps}
-        {...SIGNER_FIELDS.remarks}
-        name="remarks"
-        enterKeyHint="done"
-      />
+      <FormTextField {...getFieldProps('signerName')} nextName="signerEmail" autoComplete="name" />
+      <FormTextField {...getFieldProps('signerEmail')} nextName="remarks" autoComplete="email" />
+      <FormTextField {...getFieldProps('remarks')} enterKeyHint="done" />
     </SigningPages>
   );
 }

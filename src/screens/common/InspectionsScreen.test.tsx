@@ -5,6 +5,7 @@ import {
   buildMission,
   buildPhoto,
   buildSignature,
+  buildStop,
   buildVehicle,
 } from '@/test/support/builders';
 import type { DocumentsByCollection } from '@/test/support/fakes/createMemoryDatabase';
@@ -140,6 +141,18 @@ describe('viewer', () => {
 
     expect(screen.getByRole('heading', { name: 'Rear' })).toBeOnTheScreen();
     expect(screen.getByText('Arrival inspection')).toBeOnTheScreen();
+  });
+
+  test('a photo’s time is in the time zone of its stop', async () => {
+    const photo = { ...buildDamagePhoto(arrival), takenAt: Date.UTC(2027, 0, 12, 0, 30) };
+    const documents = buildDeliveredDocuments({ extraPhotos: [photo] });
+    const drop = buildStop({ lat: 35.68, lng: 139.69 });
+    const missions = documents.missions.map((mission) => ({ ...mission, drop }));
+    await openInspections('compare', { ...documents, missions });
+
+    await pressControl(/Minor scratch/);
+
+    expect(await screen.findByText(/2027, 09:30/)).toBeOnTheScreen();
   });
 
   test('a close-up shows its damage note', async () => {

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import {
   focusOnDriver,
   getConditionStatement,
-  getVehicleName,
   INSPECTION_KIND_LABELS,
   type InspectionKind,
 } from '@/domain';
@@ -34,15 +33,14 @@ function InspectionTabs({ records, initialTab, driverId, ...props }: InspectionT
   const [tab, setTab] = useState(initialTab);
   const mission = driverId ? focusOnDriver(props.mission, records, driverId) : props.mission;
   const shareReport = useShareReport(mission);
-  const { vehicle } = mission;
 
   return (
     <Screen
       header={
         <NavHeader
           title="Inspections"
-          subtitle={driverId ? `By ${mission.driverName}` : getVehicleName(vehicle)}
-          badge={<PlateBadge vehicle={vehicle} />}
+          subtitle={driverId ? `By ${mission.driverName}` : mission.reference}
+          badge={<PlateBadge vehicle={mission.vehicle} />}
         />
       }
       footer={

@@ -3,7 +3,9 @@ import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import {
   DAMAGE_ZONE_LABELS,
   describeDamage,
+  findInspectionKind,
   findInspectionName,
+  getInspectionStop,
   PHOTO_ANGLE_LABELS,
   type Photo,
 } from '@/domain';
@@ -21,19 +23,25 @@ function PhotoCaption({ photo }: { photo: Photo }) {
   const mission = useDocument(queryMission(photo.missionId)).data;
   const distanceUnit = useDistanceUnit();
   const { damage, takenAt } = photo;
+  const kind = findInspectionKind(photo);
+  const stop = mission && kind && getInspectionStop(mission, kind);
+
   return (
     <View className="gap-2">
       {damage && (
         <ScrollView className="mb-1 max-h-28 rounded-tile">
           <Notice
-            color="danger"
+            color={kind === 'arrival' ? 'danger' : 'warning'}
             icon="warning"
             title={`${describeDamage(damage)} · ${DAMAGE_ZONE_LABELS[damage.zone]}`}
             message={damage.note}
           />
         </ScrollView>
       )}
-      <IconText icon="time-outline" text={`${formatDate(takenAt)}, ${formatTime(takenAt)}`} />
+      <IconText
+        icon="time-outline"
+        text={`${formatDate(takenAt, stop)}, ${formatTime(takenAt, stop)}`}
+      />
       <IconText
         icon="location-outline"
         text={describePhotoLocation(photo, mission, distanceUnit)}

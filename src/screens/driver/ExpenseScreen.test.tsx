@@ -97,3 +97,26 @@ test('a denied camera permission points to Settings', async () => {
 
   expect(await screen.findByText('Enable camera in Settings')).toBeOnTheScreen();
 });
+
+describe('an unsaved change to an expense', () => {
+  async function leaveExpenseDraft() {
+    await renderStep('complete', { documents: { expenses: [buildExpense({ category: 'fuel' })] } });
+    await pressControl(/^Fuel/);
+    await fillField('Amount', '91.40');
+    await pressControl('Close');
+  }
+
+  test('is marked on its row', async () => {
+    await leaveExpenseDraft();
+
+    expect(await screen.findByText(/Your change isn’t saved yet/)).toBeOnTheScreen();
+  });
+
+  test('is named before completion', async () => {
+    await leaveExpenseDraft();
+
+    await pressControl('Complete mission');
+
+    expect(await screen.findByText(/a change to an expense\. Completing/)).toBeOnTheScreen();
+  });
+});

@@ -39,7 +39,11 @@ export function ExpensesScreen({ route }: ScreenProps<'Expenses'>) {
           />
           <IconText
             icon="lock-open-outline"
-            text="You can edit expenses until the mission is completed."
+            text={
+              mission.endedAt === null
+                ? 'You can edit expenses until the mission is completed.'
+                : 'You can edit an expense until dispatch has reviewed it.'
+            }
           />
         </Screen>
       )}

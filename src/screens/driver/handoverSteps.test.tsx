@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { getUserStorageKey } from '@/src/store/storageKeys';
+import { getDraftId } from '@/src/sync/outbox/draft';
 import { buildSignature } from '@/test/support/builders';
 import { drawStroke, renderStep } from '@/test/support/driverScreens';
+import { createFakeServices } from '@/test/support/fakes/createFakeServices';
 import { fillField, pressControl } from '@/test/support/renderApp';
 import { runInAct } from '@/test/support/runInAct';
 
@@ -63,4 +66,24 @@ test('a mission completed offline does not claim to have arrived', async () => {
   await pressControl('Yes, complete');
 
   expect(await screen.findByText('Your part is done')).toBeOnTheScreen();
+});
+
+test('an unfinished pickup signature is named before the transfer starts', async () => {
+  const services = createFakeServices();
+  const draft = {
+    missionId: 'mission-1',
+    name: 'signature/releaser',
+    recordId: 'draft-1',
+    values: {},
+    photoIds: [],
+  };
+  services.storage.values.set(
+    getUserStorageKey('driver-1', 'outbox', 'drafts', getDraftId(draft)),
+    JSON.stringify(draft),
+  );
+  await renderStep('startTransfer', { services });
+
+  await pressControl('Start transfer');
+
+  expect(await screen.findByText('The pickup signature isn’t finished')).toBeOnTheScreen();
 });

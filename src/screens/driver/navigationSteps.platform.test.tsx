@@ -6,7 +6,7 @@ import { buildMission, buildStop } from '@/test/support/builders';
 import { openMissionAction, renderStep } from '@/test/support/driverScreens';
 import { createFakeServices } from '@/test/support/fakes/createFakeServices';
 import { buildStatusHistory } from '@/test/support/missionDetailBuilders';
-import { pressControl } from '@/test/support/renderApp';
+import { MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 import { runInAct } from '@/test/support/runInAct';
 
 const FULL_PERMISSION = {
@@ -40,8 +40,9 @@ test('a deadline of tomorrow becomes today at midnight', async () => {
 test('a pickup time of tomorrow becomes today at midnight', async () => {
   jest.useFakeTimers({ now: Date.parse('2027-01-12T23:59+01:00') });
   const earliestPickup = Date.parse('2027-01-13T06:00+01:00');
-  await renderStep('startTransfer', { mission: { earliestPickup } });
-  expect(screen.getByText(/^Tomorrow from/)).toBeOnTheScreen();
+  const missions = [buildMission({ status: 'assigned', earliestPickup })];
+  await renderApp({ signedInAs: MEMBERS.driver, documents: { missions } });
+  expect(await screen.findByText(/^Tomorrow from/)).toBeOnTheScreen();
 
   await act(() => jest.advanceTimersByTimeAsync(2 * MINUTE_MS));
 

@@ -1,13 +1,11 @@
 import {
   EXPENSE_CATEGORY_LABELS,
-  getInspectionId,
-  INSPECTION_KIND_LABELS,
-  inspectionKindSchema,
+  findInspectionName,
+  getInspectionName,
   PHOTO_ANGLE_LABELS,
   PROBLEM_TYPE_LABELS,
   SIGNATURE_ROLE_LABELS,
   type Expense,
-  type InspectionKind,
 } from '@/domain';
 import type { Command, DriverAction, OwnedRecord } from '../outbox/command';
 
@@ -27,10 +25,6 @@ const ACTION_TITLES: Record<DriverAction, string> = {
   complete: 'Complete mission',
 };
 
-function getInspectionTitle(kind: InspectionKind): string {
-  return `${INSPECTION_KIND_LABELS[kind]} inspection`;
-}
-
 function describeRecord({ collection, document }: OwnedRecord): QueueItemLabel {
   switch (collection) {
     case 'expenses':
@@ -39,16 +33,11 @@ function describeRecord({ collection, document }: OwnedRecord): QueueItemLabel {
         amount: { amountCents: document.amountCents, currency: document.currency },
       };
     case 'inspections':
-      return { title: getInspectionTitle(document.kind) };
+      return { title: getInspectionName(document.kind) };
     case 'missionProgress':
       return { title: 'Mission progress' };
-    case 'photos': {
-      const { angle, inspectionId, missionId, ownerId } = document;
-      const kind = inspectionKindSchema.options.find(
-        (option) => inspectionId === getInspectionId(missionId, option, ownerId),
-      );
-      return { title: PHOTO_ANGLE_LABELS[angle], context: kind && getInspectionTitle(kind) };
-    }
+    case 'photos':
+      return { title: PHOTO_ANGLE_LABELS[document.angle], context: findInspectionName(document) };
     case 'signatures':
       return {
         title:

@@ -1,6 +1,7 @@
 import {
   CLOSURE_OUTCOME_LABELS,
   getFullAddress,
+  getInspectionStop,
   getPlateLabel,
   getStatementSeverity,
   getVehicleName,
@@ -75,7 +76,7 @@ function getBlock(label: string, value: string, caption: string | null): TextRun
 }
 
 function getInspectionBlock(report: ConditionReport, kind: InspectionKind): TextRun[] {
-  const stop = kind === 'departure' ? report.mission.pickup : report.mission.drop;
+  const stop = getInspectionStop(report.mission, kind);
   const time = report.inspectionTimes[kind];
   const caption = time && `Inspected ${time.text} by ${report.statement[kind]?.inspectorName}`;
   return [

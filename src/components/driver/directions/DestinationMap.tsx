@@ -13,6 +13,7 @@ import { useServices } from '@/src/hooks/useServices';
 import { useDistanceUnit } from '@/src/hooks/useSession';
 import { useAppSelector } from '@/src/hooks/useStore';
 
+/** Clears the distance label and the sheet. The map after an arrival is too short for insets. */
 const MAP_INSETS = { top: 36, bottom: 24 };
 
 function describeDistance(distanceMeters: number, unit: DistanceUnit): string {
@@ -32,7 +33,7 @@ export function DestinationMap({ kind, place, hasArrived = false }: DestinationM
   const distanceUnit = useDistanceUnit();
   usePositionWatch();
   const position = useAppSelector((state) => state.tracking.currentPosition);
-  const points = position ? [position, place] : [place];
+  const points = position && !hasArrived ? [position, place] : [place];
   const vehicleMarkers = position ? [createVehicleMarker({ position, destination: place })] : [];
   const distanceText =
     position && describeDistance(getDistanceMeters(position, place), distanceUnit);
@@ -44,7 +45,7 @@ export function DestinationMap({ kind, place, hasArrived = false }: DestinationM
         focusPoints={points}
         markers={[createStopMarker(kind, place), ...vehicleMarkers]}
         lines={position && !hasArrived ? [{ id: 'remainder', pattern: 'dotted', points }] : []}
-        insets={MAP_INSETS}
+        insets={hasArrived ? undefined : MAP_INSETS}
       />
       {label !== null && (
         <View className="absolute left-4 top-3 rounded-full bg-paper px-3 py-1.5">

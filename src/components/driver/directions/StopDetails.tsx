@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 import { getFullAddress, MINUTE_MS, STOP_KIND_LABELS, type Mission, type StopKind } from '@/domain';
 import { ContactRow } from '@/src/components/mission/ContactRow';
-import { ListCard, Text } from '@/src/components/ui';
+import { Text } from '@/src/components/ui';
 import { formatRelativeDay, formatTime } from '@/src/formatting/dates';
 import { useNow } from '@/src/hooks/useNow';
-import { MissionNotes } from './MissionNotes';
 
 const MAX_TITLE_LENGTH = 48;
 
@@ -48,17 +47,5 @@ export function StopContact({ mission, kind }: StopProps) {
       description={`${STOP_KIND_LABELS[kind]} contact`}
       phone={contactPhone}
     />
-  );
-}
-
-export function StopDetails({ mission, kind }: StopProps) {
-  return (
-    <>
-      <StopHeading mission={mission} kind={kind} />
-      <ListCard>
-        <StopContact mission={mission} kind={kind} />
-        {mission.notes !== '' && <MissionNotes notes={mission.notes} />}
-      </ListCard>
-    </>
   );
 }

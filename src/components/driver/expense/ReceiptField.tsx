@@ -29,9 +29,9 @@ export function ReceiptField({ draftKey, receipt, error }: ReceiptFieldProps) {
     <Card accentColor={error ? 'danger' : undefined}>
       <View className="flex-row items-center gap-4">
         {receipt ? (
-          <Thumbnail photo={receipt} badge="done" className="h-24 w-20" />
+          <Thumbnail photo={receipt} badge="done" className="h-16 w-14" />
         ) : (
-          <View className="h-24 w-20 items-center justify-center rounded-thumbnail border border-dashed border-outline bg-field">
+          <View className="h-16 w-14 items-center justify-center rounded-thumbnail border border-dashed border-outline bg-field">
             <Icon name="receipt-outline" size={28} />
           </View>
         )}

@@ -10,7 +10,6 @@ import {
   type Mission,
 } from '@/domain';
 import { RouteSummary } from '@/src/components/mission/RouteSummary';
-import { StatusChip } from '@/src/components/mission/StatusChip';
 import {
   Button,
   Card,
@@ -26,6 +25,7 @@ import { useDistanceUnit } from '@/src/hooks/useSession';
 import { transitionMission } from '@/src/sync/actions';
 import type { DriverMissionSummary } from '@/src/sync/missions/driverMissionSelectors';
 import { ChangeCard } from '../ChangeCard';
+import { OtherCustodyNotice } from '../OtherCustodyNotice';
 
 interface DeclineSheetProps {
   mission: Mission;
@@ -72,16 +72,15 @@ function OfferSummary({ mission, price }: DriverMissionSummary) {
   const distance = formatDistance(estimateRoadKm(mission.pickup, mission.drop), useDistanceUnit());
   return (
     <View className="gap-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <PlateBadge vehicle={mission.vehicle} />
-        <StatusChip status={mission.status} />
-      </View>
-      <View className="-mt-1 flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {getVehicleName(mission.vehicle)}
-          </Text>
-          <Text variant="label" color="textMuted">{`About ${distance}`}</Text>
+      <View className="flex-row flex-wrap items-start justify-between gap-x-3">
+        <View className="grow basis-1/2 items-start gap-1">
+          <PlateBadge vehicle={mission.vehicle} />
+          <View className="max-w-full flex-row flex-wrap items-center gap-x-2">
+            <Text variant="bodyStrong" numberOfLines={2} className="shrink">
+              {getVehicleName(mission.vehicle)}
+            </Text>
+            <Text variant="label" color="textMuted">{`About ${distance}`}</Text>
+          </View>
         </View>
         {price && (
           <View className="items-end">
@@ -128,6 +127,7 @@ export function OfferCard({ summary, onOpen, onDeclined }: OfferCardProps) {
       ) : (
         <OfferSummary {...summary} />
       )}
+      <OtherCustodyNotice mission={mission} />
       <ChangeCard summary={summary} />
       <View className="flex-row gap-2 pt-1">
         <Button

@@ -9,7 +9,6 @@ import {
 } from '@/domain';
 import { DraftPhotoList } from '@/src/components/inspection/camera/DraftPhotoList';
 import { toLocalPhoto } from '@/src/components/inspection/photos/Thumbnail';
-import { ContactRow } from '@/src/components/mission/ContactRow';
 import {
   ChipGroup,
   DraftScreen,
@@ -19,15 +18,14 @@ import {
   Section,
   toOptions,
   useDriverAction,
-  useOverlays,
   type IconName,
 } from '@/src/components/ui';
 import { useDraft } from '@/src/hooks/driver/useDraft';
 import { useDraftValidation } from '@/src/hooks/driver/useDraftValidation';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
-import { useIsOffline } from '@/src/hooks/useStore';
 import { reportProblem } from '@/src/sync/actions';
 import { getProblemDraftKey } from '@/src/sync/outbox/draft';
+import { DispatchContact } from '../DispatchContact';
 import { getCurrentProblems, ProblemStatus } from './ProblemStatus';
 
 const PROBLEM_ICONS: Record<ProblemType, IconName> = {
@@ -49,10 +47,8 @@ interface ProblemFormProps {
 }
 
 export function ProblemForm({ mission, events }: ProblemFormProps) {
-  const { showSuccess } = useOverlays();
   const closeScreen = useCloseScreen();
   const runAction = useDriverAction();
-  const isOffline = useIsOffline();
   const draft = useDraft<{ problemType: ProblemType | null; note: string }>(
     getProblemDraftKey(mission.id),
     { problemType: null, note: '' },
@@ -62,9 +58,7 @@ export function ProblemForm({ mission, events }: ProblemFormProps) {
 
   function submitReport() {
     const report = validate();
-    if (!report || !runAction(reportProblem(draft.key, report))) return;
-    closeScreen();
-    showSuccess(isOffline ? 'Report saved. It’s sent once you’re online.' : 'Problem reported');
+    if (report && runAction(reportProblem(draft.key, report))) closeScreen();
   }
 
   return (
@@ -104,11 +98,7 @@ export function ProblemForm({ mission, events }: ProblemFormProps) {
       </Section>
       {mission.dispatchPhone !== null && (
         <ListCard>
-          <ContactRow
-            name={mission.logisticsOrgName}
-            description="If it’s urgent, call dispatch too"
-            phone={mission.dispatchPhone}
-          />
+          <DispatchContact mission={mission} description="If it’s urgent, call dispatch too" />
         </ListCard>
       )}
       {openProblems.length > 0 && (

@@ -8,6 +8,7 @@ import { DestinationMap } from '../directions/DestinationMap';
 import { HandoffButtons } from '../directions/HandoffButtons';
 import { MissionNotes } from '../directions/MissionNotes';
 import { StopContact, StopHeading } from '../directions/StopDetails';
+import { hasMissionAlerts } from './MissionAlerts';
 import { WaitingTimer } from './WaitingTimer';
 
 type Arrival = MissionEventOf<'arrived'>;
@@ -42,10 +43,8 @@ interface ArrivedStepProps {
 }
 
 /** The second half of a navigation step: the driver is at the stop, and may have to wait. */
-export function ArrivedStep({
-  driverMission: { mission, price, records },
-  arrival,
-}: ArrivedStepProps) {
+export function ArrivedStep({ driverMission, arrival }: ArrivedStepProps) {
+  const { mission, price, records } = driverMission;
   const navigation = useNavigation();
   const runAction = useDriverAction();
   const { stopKind, actorId } = arrival;
@@ -54,6 +53,8 @@ export function ArrivedStep({
   const photoTimes = records.photos
     .filter((photo) => photo.inspectionId === inspectionId)
     .map((photo) => photo.takenAt);
+  // An alert takes the map's space, so that the timer stays in the viewport.
+  const hasMap = !hasMissionAlerts(driverMission);
 
   return (
     <ScreenBody
@@ -69,10 +70,12 @@ export function ArrivedStep({
         </ActionBar>
       }
     >
-      <View className="grow overflow-hidden rounded-card border border-border bg-card">
-        <View className="min-h-28 grow overflow-hidden bg-field">
-          <DestinationMap kind={stopKind} place={mission[stopKind]} hasArrived />
-        </View>
+      <View className="overflow-hidden rounded-card border border-border bg-card">
+        {hasMap && (
+          <View className="h-32 overflow-hidden bg-field">
+            <DestinationMap kind={stopKind} place={mission[stopKind]} hasArrived />
+          </View>
+        )}
         <View className="px-4">
           <View className="py-3">
             <StopHeading mission={mission} kind={stopKind} />

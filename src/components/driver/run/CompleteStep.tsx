@@ -79,7 +79,7 @@ export function CompleteStep({ mission, records, expenses }: CompleteStepProps) 
         color="accent"
         icon="lock-closed"
         title="Completing locks your expenses"
-        message="Add your trip back first. If you don’t have that receipt yet, finish later: this mission waits while you run the next one."
+        message="Add your trip back first. No receipt yet? Finish later, and run your next mission."
       />
       <Section title="Expenses">
         <OwnExpenseList mission={mission} records={records} expenses={expenses} emptyState={null} />

@@ -6,6 +6,7 @@ import { useMissionDrafts } from '@/src/hooks/driver/useDraft';
 import { useQueueCounts } from '@/src/hooks/driver/useQueueCounts';
 import { setMissionStep } from '@/src/sync/actions';
 import { MissionNotes } from '../directions/MissionNotes';
+import { DispatchContact } from '../DispatchContact';
 import { describeUnsentWork } from '../uploads/UploadsBanner';
 
 interface MissionSheetProps {
@@ -79,11 +80,7 @@ export function MissionSheet({ mission, step, onClose }: MissionSheetProps) {
           description={`Drop-off · ${getFullAddress(drop)}`}
           phone={drop.contactPhone}
         />
-        <ContactRow
-          name={mission.logisticsOrgName}
-          description="Dispatch"
-          phone={mission.dispatchPhone}
-        />
+        <DispatchContact mission={mission} />
       </ListCard>
     </BottomSheet>
   );

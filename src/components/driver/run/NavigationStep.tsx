@@ -5,6 +5,7 @@ import {
   ActionBar,
   Button,
   IconButton,
+  ListCard,
   Notice,
   ScreenBody,
   useDriverAction,
@@ -15,7 +16,8 @@ import { selectMissionIdToTrack } from '@/src/tracking/selectMissionIdToTrack';
 import { DestinationMap } from '../directions/DestinationMap';
 import { HandoffButtons } from '../directions/HandoffButtons';
 import { LocationNotice } from '../directions/LocationNotice';
-import { StopDetails } from '../directions/StopDetails';
+import { MissionNotes } from '../directions/MissionNotes';
+import { StopContact, StopHeading } from '../directions/StopDetails';
 
 const DESTINATIONS = {
   pickup: { step: STEPS.pickupNavigation, arrivalLabel: 'I’m at the pickup' },
@@ -63,6 +65,7 @@ export function NavigationStep({ mission, kind }: { mission: Mission; kind: Stop
       </View>
       <View className="shrink overflow-hidden rounded-t-sheet border border-b-0 border-border bg-sheet">
         <ScrollView contentContainerClassName="gap-3 p-4">
+          <StopHeading mission={mission} kind={kind} />
           {mission.status === 'in_transit' && trackingStatus === 'off' && (
             <Notice
               color="warning"
@@ -72,7 +75,10 @@ export function NavigationStep({ mission, kind }: { mission: Mission; kind: Stop
             />
           )}
           <LocationNotice isBackgroundNeeded={kind === 'drop'} />
-          <StopDetails mission={mission} kind={kind} />
+          <ListCard>
+            <StopContact mission={mission} kind={kind} />
+            {mission.notes !== '' && <MissionNotes notes={mission.notes} />}
+          </ListCard>
         </ScrollView>
       </View>
     </ScreenBody>

@@ -1,12 +1,11 @@
 import { View } from 'react-native';
 import { getRouteName, type Mission, type MissionRecords } from '@/domain';
 import { RouteMap } from '@/src/components/mission/map/RouteMap';
-import { MissionSummaryCard } from '@/src/components/mission/MissionSummaryCard';
 import {
   ActionBar,
   Button,
-  PageTitle,
   ScreenBody,
+  Text,
   useAction,
   useDriverAction,
   useOverlays,
@@ -18,6 +17,7 @@ import { useAppSelector } from '@/src/hooks/useStore';
 import { transitionMission } from '@/src/sync/actions';
 import { selectTrackedMission } from '@/src/tracking/selectMissionIdToTrack';
 import { LocationNotice } from '../directions/LocationNotice';
+import { StopHeading } from '../directions/StopDetails';
 import { PickupSignatureCard } from '../handover/PickupSignatureCard';
 import { UploadsBanner } from '../uploads/UploadsBanner';
 import { useLocationPermission } from '../useLocationPermission';
@@ -88,17 +88,26 @@ export function StartTransferStep({
         </ActionBar>
       }
     >
-      <PageTitle
-        title="Ready to drive"
-        message={`${mission.clientOrgName} and dispatch see your position until you finish the arrival inspection.`}
-      />
+      <View className="gap-1">
+        <Text variant="title" role="heading">
+          Ready to drive
+        </Text>
+        <Text
+          variant="label"
+          color="textSecondary"
+        >{`${mission.clientOrgName} and dispatch see your position until you finish the arrival inspection.`}</Text>
+      </View>
       <PickupSignatureCard mission={mission} records={records} />
       {/* Starting asks for a permission that is still undetermined, so only a denial is a warning. */}
       <LocationNotice isBackgroundNeeded={permission?.background === 'denied'} />
-      <View className="min-h-44 grow overflow-hidden rounded-card border border-border bg-field">
-        <RouteMap mission={mission} tracks={[]} now={now} />
+      <View className="grow overflow-hidden rounded-card border border-border bg-card">
+        <View className="px-4 py-3">
+          <StopHeading mission={mission} kind="drop" />
+        </View>
+        <View className="min-h-32 grow overflow-hidden bg-field">
+          <RouteMap mission={mission} tracks={[]} now={now} />
+        </View>
       </View>
-      <MissionSummaryCard mission={mission} />
       <UploadsBanner />
     </ScreenBody>
   );

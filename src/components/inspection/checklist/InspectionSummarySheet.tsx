@@ -55,7 +55,7 @@ export function InspectionSummarySheet({ checklist, onClose }: InspectionSummary
   return (
     <BottomSheet
       title="Is this right?"
-      subtitle={`${getPlateLabel(mission.vehicle)} · ${odometerText}\nYou can’t change it after you confirm.`}
+      subtitle={`${getPlateLabel(mission.vehicle)} · ${odometerText}\nYou can’t change it later.`}
       onClose={onClose}
       footer={
         <Button

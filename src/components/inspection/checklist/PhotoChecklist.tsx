@@ -89,6 +89,14 @@ export function PhotoChecklist({ checklist, damageList, shouldShowErrors }: Phot
         <Text variant="overline" color="textMuted" className="absolute left-4 top-3">
           {`${takenCount} of ${EXTERIOR_ANGLES.length}`}
         </Text>
+        <Text
+          variant="caption"
+          color="textMuted"
+          className="absolute bottom-2 right-4 text-right"
+          maxFontSizeMultiplier={1.2}
+        >
+          {'Damage?\nTap the car'}
+        </Text>
         <View className="justify-between py-8">
           {LEFT_ANGLES.map((angle) => renderSlot(angle))}
         </View>

@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import {
+  getInspectionStop,
   INSPECTION_KIND_LABELS,
   type ConditionNote,
   type ConditionStatement,
@@ -44,7 +45,7 @@ export function ConditionReview({ mission, statement, onOpenPhotos }: ConditionR
   );
 
   function renderColumnHeader(kind: InspectionKind) {
-    const stop = kind === 'departure' ? mission.pickup : mission.drop;
+    const stop = getInspectionStop(mission, kind);
     const completedAt = statement[kind]?.completedAt;
     const timeText = completedAt ? formatShortDateTime(completedAt, now, stop) : null;
     return (

@@ -4,6 +4,7 @@ import {
   describeDamage,
   formatDistance,
   getConditionStatement,
+  getInspectionStop,
   isInspectionConfirmed,
   PHOTO_ANGLE_LABELS,
   type ConditionStatement,
@@ -119,6 +120,7 @@ interface InspectionViewProps {
 }
 
 export function InspectionView({ kind, mission, records }: InspectionViewProps) {
+  const openPhotos = usePhotoViewer();
   const statement = getConditionStatement(mission, records, kind);
   const inspection = statement[kind];
   if (!inspection) {
@@ -132,7 +134,7 @@ export function InspectionView({ kind, mission, records }: InspectionViewProps) 
 
   const photos = getAnglePhotos(inspection);
   const { damages } = statement;
-  const stop = kind === 'departure' ? mission.pickup : mission.drop;
+  const stop = getInspectionStop(mission, kind);
   return (
     <>
       {!inspection.isLocked && (
@@ -143,7 +145,11 @@ export function InspectionView({ kind, mission, records }: InspectionViewProps) 
         />
       )}
       {isInspectionConfirmed(inspection) && (
-        <ConditionHeadline statement={statement} vehicle={mission.vehicle} />
+        <ConditionHeadline
+          statement={statement}
+          vehicle={mission.vehicle}
+          onOpenPhotos={openPhotos}
+        />
       )}
       <ReadingsCard inspection={inspection} statement={statement} stop={stop} />
       {damages.length > 0 && (

@@ -38,7 +38,7 @@ export function CompareRow({ statement, leading, renderCell, color, children }: 
       <View className="w-6 items-center">{leading}</View>
       <View className="flex-1">{children}</View>
       {kinds.map((kind) => (
-        <View key={kind} className="w-[27%]">
+        <View key={kind} className={kinds.length > 1 ? 'w-[27%]' : 'w-[36%]'}>
           {renderCell(kind)}
         </View>
       ))}

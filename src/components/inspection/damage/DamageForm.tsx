@@ -132,15 +132,6 @@ export function DamageForm(props: DamageFormProps) {
         />
         <FieldError message={form.getError('severity')} />
       </Section>
-      <InlineLabelField
-        label="Note"
-        placeholder="Size and exact position"
-        icon="create-outline"
-        enterKeyHint="done"
-        maxLength={MAX_NOTE_LENGTH}
-        value={values.note}
-        onChangeText={(note) => setValues({ note })}
-      />
       <Section title="Close-up">
         <DraftPhotoList
           draftKey={form.draft.key}
@@ -150,6 +141,15 @@ export function DamageForm(props: DamageFormProps) {
           onRemove={form.removePhoto}
         />
       </Section>
+      <InlineLabelField
+        label="Note"
+        placeholder="Size and exact position"
+        icon="create-outline"
+        enterKeyHint="done"
+        maxLength={MAX_NOTE_LENGTH}
+        value={values.note}
+        onChangeText={(note) => setValues({ note })}
+      />
       {damage && (
         <DeleteRecordButton
           recordName="damage"

@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import {
   findSignature,
+  getInspectionStop,
   getSignatureLabel,
+  getSignedInspectionKind,
   SIGNATURE_ROLE_LABELS,
   SIGNATURE_VIEW_BOX,
   sortSignatures,
@@ -60,7 +62,7 @@ function SignatureRow({ mission, signature }: { mission: Mission; signature: Sig
   const now = useNow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { role, signerName, signedAt, unsignedReason, statement, remarks } = signature;
-  const stop = role === 'releaser' ? mission.pickup : mission.drop;
+  const stop = getInspectionStop(mission, getSignedInspectionKind(role));
   const subtitle = `${getSignatureLabel(mission, signature)} · ${formatShortDateTime(signedAt, now, stop)}`;
   if (unsignedReason) {
     const title = UNSIGNED_REASON_LABELS[unsignedReason];
