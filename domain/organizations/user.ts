@@ -45,6 +45,7 @@ export type Credentials = z.infer<typeof signInSchema>;
 
 export const signUpSchema = z.object({
   fullName: fullNameSchema,
+  phone: optionalPhoneSchema,
   email: emailSchema,
   password: z.string().min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
 });

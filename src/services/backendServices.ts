@@ -15,7 +15,7 @@ export interface AuthUser {
 }
 
 export interface AuthService {
-  signUp: (registration: Registration) => Promise<AuthUser>;
+  signUp: (registration: Omit<Registration, 'phone'>) => Promise<AuthUser>;
   signIn: (credentials: Credentials) => Promise<AuthUser>;
   signOut: () => Promise<void>;
   sendPasswordReset: (email: string) => Promise<void>;

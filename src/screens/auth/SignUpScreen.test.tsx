@@ -24,6 +24,19 @@ test('signing up stores a profile with email notifications on', async () => {
   ]);
 });
 
+test('signing up stores the phone number, so that a driver can be called', async () => {
+  const { services } = await renderApp();
+  services.auth.signUp.mockResolvedValue(USER);
+  await fillForm('correct-horse');
+  await fillField('Phone (optional)', '+32 470 00 41 07');
+
+  await pressControl('Create account');
+
+  expect(services.database.runQuery(queryUser(USER.id))).toMatchObject([
+    { phone: '+32 470 00 41 07' },
+  ]);
+});
+
 describe('a sign-up that lost its connection after creating the Auth user', () => {
   async function interruptSignUp() {
     const { services } = await renderApp();

@@ -8,6 +8,7 @@ import {
   NameField,
   PageTitle,
   PasswordField,
+  PhoneField,
   useAppForm,
 } from '@/src/components/ui';
 import { useAppDispatch } from '@/src/hooks/useStore';
@@ -18,7 +19,7 @@ export function SignUpScreen() {
   const openPrivacyPolicy = useOpenPrivacyPolicy();
   const form = useAppForm({
     schema: signUpSchema,
-    defaultValues: { fullName: '', email: '', password: '' },
+    defaultValues: { fullName: '', phone: '', email: '', password: '' },
     onSubmit: (registration) => dispatch(signUp(registration)),
   });
 
@@ -28,9 +29,17 @@ export function SignUpScreen() {
       <FormTextField
         form={form}
         name="fullName"
-        nextName="email"
+        nextName="phone"
         label="Full name"
         Field={NameField}
+      />
+      <FormTextField
+        form={form}
+        name="phone"
+        nextName="email"
+        label="Phone (optional)"
+        hint="So that people on your transfers can call you."
+        Field={PhoneField}
       />
       <FormTextField
         form={form}

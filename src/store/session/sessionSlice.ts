@@ -14,7 +14,10 @@ export const storedSessionSchema = z.object({
   selection: roleSelectionSchema.nullable(),
   lastSelection: roleSelectionSchema.nullable(),
   /** The last sign-up on this phone, until its profile is stored. */
-  pendingSignUp: z.object({ email: z.string(), fullName: z.string() }).nullable().default(null),
+  pendingSignUp: z
+    .object({ email: z.string(), fullName: z.string(), phone: z.string().nullable().default(null) })
+    .nullable()
+    .default(null),
   /** From the user's confirmation until the deletion succeeds or is refused. */
   isDeletingAccount: z.boolean().default(false),
 });

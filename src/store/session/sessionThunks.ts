@@ -8,13 +8,13 @@ import { signedIn, signedOut, signUpStarted } from './sessionSlice';
 function startSession(authUser: AuthUser): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database }) => {
     const { pendingSignUp } = getState().session;
-    const user =
-      pendingSignUp?.email === authUser.email ? { ...authUser, ...pendingSignUp } : authUser;
+    const ownSignUp = pendingSignUp?.email === authUser.email ? pendingSignUp : null;
+    const user = { ...authUser, fullName: ownSignUp?.fullName ?? authUser.fullName };
     const profileQuery = { collection: 'users', id: user.id } as const;
     if (!(await database.getDocument(profileQuery))) {
       const profile: User = {
         ...user,
-        phone: null,
+        phone: ownSignUp?.phone ?? null,
         emailNotifications: true,
         billingName: null,
         billingAddress: null,
@@ -35,9 +35,9 @@ export function signIn(credentials: Credentials): AppThunk<Promise<void>> {
 
 export function signUp(registration: Registration): AppThunk<Promise<void>> {
   return async (dispatch, getState, { auth }) => {
-    const { email, fullName } = registration;
+    const { email, fullName, phone } = registration;
     const isRetry = getState().session.pendingSignUp?.email === email;
-    dispatch(signUpStarted({ email, fullName }));
+    dispatch(signUpStarted({ email, fullName, phone }));
     const user = await auth.signUp(registration).catch((error: unknown) => {
       // The earlier attempt may have created the Auth user before it lost its connection.
       if (!isRetry || toAppErrorData(error).code !== 'email_in_use') throw error;
