@@ -12,6 +12,11 @@ function buildInviteEmail(
   { organization, admin }: ManagedOrganization,
 ): NotificationInput {
   const expiry = formatDateTime(invite.inviteExpiresAt, organization.timeZone);
+  const isDispatcherInvitingClient = admin.organizationId !== organization.id;
+  const sender = isDispatcherInvitingClient
+    ? `${admin.fullName} of ${admin.organizationName}`
+    : admin.fullName;
+  const purpose = organization.kind === 'client' ? 'request and track' : 'run';
   return {
     logisticsOrgId: organization.logisticsOrgId,
     inviteId: invite.id,
@@ -21,8 +26,8 @@ function buildInviteEmail(
     content: {
       heading: `Join ${organization.name}`,
       paragraphs: [
-        `${admin.fullName} has invited you to ${organization.name}.`,
-        `Open the app named at the end of this email, sign in or create an account as ${invite.email}, and enter this code.`,
+        `${sender} has invited you to ${purpose} vehicle transfers for ${organization.name}.`,
+        `Open the Keyroute app, sign in or create an account as ${invite.email}, and enter this code.`,
       ],
       highlight: invite.inviteCode,
       details: [

@@ -72,15 +72,15 @@ export const PAGE_STYLES = `
     border-radius: 50%; background: #2563eb; box-shadow: 0 0 0 5px #38bdf829; color: var(--text);
   }
   .trip ol { position: relative; height: 64px; margin: 0 7px; }
-  .trip li { position: absolute; left: calc(var(--left) - 15%); width: 30%; padding-top: 20px; text-align: center; }
-  .trip li strong { display: block; overflow: hidden; font-size: 14px; line-height: 20px; text-overflow: ellipsis; white-space: nowrap; }
+  .trip li { position: absolute; left: calc(var(--left) - 13%); width: 26%; padding-top: 20px; text-align: center; }
+  .trip li strong { display: block; overflow: hidden; font-size: 13px; line-height: 20px; text-overflow: ellipsis; white-space: nowrap; }
   .trip li::before {
     position: absolute; top: -9px; left: calc(50% - 7px); width: 8px; height: 8px; content: '';
     border: 3px solid var(--accent); border-radius: 50%; background: var(--background);
   }
-  .trip li:first-child { left: -7px; width: 21%; text-align: left; }
+  .trip li:first-child { left: -7px; width: var(--start-width); text-align: left; }
   .trip li:first-child::before { left: 0; }
-  .trip li:last-child { right: -7px; left: auto; width: 21%; text-align: right; }
+  .trip li:last-child { right: -7px; left: auto; width: var(--end-width); text-align: right; }
   .trip li:last-child::before { right: 0; left: auto; border-color: var(--text); border-radius: 4px; background: var(--text); }
   .trip p { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 4px 12px; }
 

@@ -89,6 +89,11 @@ function renderTown(name: string, time: string | null, index: number): Html {
   return html`<li style="--left: ${left}%"><strong>${name}</strong> ${time}</li>`;
 }
 
+/** The town at an end of the track also takes the space of a missing waypoint beside it. */
+function getEndWidth(adjacentWaypoint: Trip['waypoints'][number] | undefined): string {
+  return adjacentWaypoint ? '23%' : '50%';
+}
+
 function renderTrip({ mission, distanceUnit, now }: TrackingPage, trip: Trip): Html {
   const { pickup, drop } = mission;
   const { estimate, waypoints, nearestTownName, updatedAt } = trip;
@@ -102,7 +107,9 @@ function renderTrip({ mission, distanceUnit, now }: TrackingPage, trip: Trip): H
 
   return html`<section class="trip" style="--progress: ${percent}%" aria-label="Progress">
     <div class="track"><span class="marker">${renderIcon('car')}</span></div>
-    <ol>
+    <ol
+      style="--start-width: ${getEndWidth(waypoints[0])}; --end-width: ${getEndWidth(waypoints.at(-1))}"
+    >
       ${renderTown(pickup.locality, startedAt === null ? null : formatTime(startedAt, pickup), 0)}
       ${waypoints.map((waypoint, index) => waypoint && renderTown(waypoint.townName, formatTime(waypoint.passedAt, drop), index + 1))}
       ${renderTown(drop.locality, estimate && formatTime(estimate.arrivalAt, drop), WAYPOINT_COUNT + 1)}

@@ -35,6 +35,16 @@ describe('inviteMembers', () => {
     expect((await waitForEmail(email, 'Nordvia Transfers')).text).toContain(inviteCode);
   });
 
+  test('names the transport company of a dispatcher who invites to a client', async () => {
+    const email = createUniqueEmail();
+
+    await inviteToClient([email], 'client', company.dispatcher);
+
+    expect((await waitForEmail(email)).text).toContain(
+      'Nadia Benali of Nordvia Transfers has invited you to request and track vehicle transfers for Belvoie Rental.',
+    );
+  });
+
   test('makes the code valid for 7 days', async () => {
     const invite = await createInvite(company, createUniqueEmail());
 
