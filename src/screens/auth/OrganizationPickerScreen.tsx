@@ -35,11 +35,7 @@ const APP_ROLE_DETAILS = {
   driver: { ...ROLE_STYLES.driver, label: 'Driver', summary: 'Run your missions' },
 };
 
-const CLIENT_ADMIN_DETAILS = {
-  ...ROLE_STYLES.client,
-  label: 'Admin',
-  summary: 'Manage transfers and team',
-};
+const CLIENT_ADMIN_DETAILS = { ...APP_ROLE_DETAILS.client, label: 'Admin' };
 
 interface RoleCardProps {
   organizationName: string;
