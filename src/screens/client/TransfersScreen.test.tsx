@@ -14,12 +14,14 @@ const REQUESTED = buildMission({
   reference: 'KR-1003',
   status: 'requested',
   fleetId: 'fleet-2',
+  earliestPickup: Date.now() + 2 * HOUR_MS,
   updatedAt: 3,
 });
 const IN_TRANSIT = buildMission({
   id: 'in-transit',
   reference: 'KR-1002',
   status: 'in_transit',
+  earliestPickup: Date.now() - HOUR_MS,
   updatedAt: 2,
 });
 const COMPLETED = buildMission({
@@ -53,10 +55,10 @@ test('an organization without missions sees "No transfers yet"', async () => {
   expect(await screen.findByText('No transfers yet')).toBeOnTheScreen();
 });
 
-test('the list opens on the active transfers, the latest change first', async () => {
+test('the list opens on the active transfers, the soonest pickup first', async () => {
   await renderTransfers();
 
-  await expectListedReferences(['KR-1003', 'KR-1002']);
+  await expectListedReferences(['KR-1002', 'KR-1003']);
 });
 
 test('a transfer in transit shows its estimated arrival', async () => {
@@ -141,7 +143,7 @@ test('a search combines with a status that the user chose', async () => {
 
   await pressControl(/^Active/, 'radio');
 
-  await expectListedReferences(['KR-1003', 'KR-1002']);
+  await expectListedReferences(['KR-1002', 'KR-1003']);
 });
 
 test('a transfer with a stale position is marked as not live', async () => {

@@ -78,7 +78,18 @@ export function isFilteredOnPhone(filter: MissionFilter): boolean {
   return listSelectiveFilters(filter).length > 1 || getQueryKeys(filter.searchText).length > 1;
 }
 
-/** Lists the latest change first, or the latest pickup if `filter` has a `pickupRange`. */
+/**
+ * Open missions are listed by their pickup, the soonest first. A list with ended missions starts
+ * with the latest change, or with the latest pickup if it has a `pickupRange`.
+ */
+export function getMissionOrder(filter: MissionFilter) {
+  const isOpenOnly = getStatuses(filter.status).every((status) =>
+    hasStatus({ status }, OPEN_STATUSES),
+  );
+  if (isOpenOnly) return ['earliestPickup', 'asc'] as const;
+  return [filter.pickupRange ? 'earliestPickup' : 'updatedAt', 'desc'] as const;
+}
+
 export function queryMissions(owner: MissionOwner, filter: MissionFilter): ListQuery<'missions'> {
   const { status, pickupRange } = filter;
   const rangeFilters: QueryFilter<'missions'>[] = pickupRange
@@ -96,7 +107,7 @@ export function queryMissions(owner: MissionOwner, filter: MissionFilter): ListQ
       ...listSelectiveFilters(filter).slice(0, 1),
       ...rangeFilters,
     ],
-    orderBy: [pickupRange ? 'earliestPickup' : 'updatedAt', 'desc'],
+    orderBy: getMissionOrder(filter),
     limit: isFilteredOnPhone(filter) ? WIDE_PAGE_SIZE : PAGE_SIZE,
   };
 }

@@ -24,6 +24,9 @@ const MISSION_SELECTIONS = [
     filters: [{}, { searchText: 'lille' }, { clientOrgId: ID }, { driverId: ID }],
   },
 ] as const;
+const MISSION_ORDER_FILTERS = (['all', 'active'] as const).flatMap((status) =>
+  [null, TIME_RANGE].map((pickupRange) => ({ status, pickupRange })),
+);
 const VEHICLE_FILTERS = [null, ID].flatMap((fleetId) =>
   ['', 'gt4'].flatMap((searchText) =>
     ([null, 'booked'] as const).map((state) => ({ fleetId, searchText, state })),
@@ -74,10 +77,10 @@ export const APP_QUERIES: Record<string, DocumentQuery[]> = {
 
   queryMissions: MISSION_SELECTIONS.flatMap(({ organizationKind, filters }) =>
     filters.flatMap((filter) =>
-      [null, TIME_RANGE].map((pickupRange) =>
+      MISSION_ORDER_FILTERS.map((orderFilter) =>
         missionList.queryMissions(
           { organizationId: ID, organizationKind },
-          { ...missionList.ALL_MISSIONS, ...filter, pickupRange },
+          { ...missionList.ALL_MISSIONS, ...filter, ...orderFilter },
         ),
       ),
     ),

@@ -9,6 +9,7 @@ import { useIsOffline } from '@/src/hooks/useStore';
 import {
   ACTIVE_MISSIONS,
   ALL_MISSIONS,
+  getMissionOrder,
   isMissionMatch,
   queryMissions,
   type MissionFilter,
@@ -29,10 +30,12 @@ export function useMissionSearch(filter: MissionFilter): PagedResult<Mission> {
   const isMatch = (mission: Mission) => isMissionMatch(mission, filter);
   if (result.data || result.error) return { ...result, data: result.data?.filter(isMatch) };
 
+  const [orderField, direction] = getMissionOrder(filter);
+  const sign = direction === 'asc' ? 1 : -1;
   const missionsById = new Map(cachedMissions.map((mission) => [mission.id, mission]));
   const cachedMatches = [...missionsById.values()]
     .filter(isMatch)
-    .sort((first, second) => second.updatedAt - first.updatedAt);
+    .sort((first, second) => sign * (first[orderField] - second[orderField]));
   return cachedMatches.length > 0 ? { ...result, data: cachedMatches } : result;
 }
 
