@@ -1,5 +1,5 @@
 import { buildMission } from '../../test/support/builders';
-import { buildStatusChange } from '../../test/support/missionBuilders';
+import { buildProblemSummary, buildStatusChange } from '../../test/support/missionBuilders';
 import { applyStatusChange } from './applyStatusChange';
 
 const ASSIGNMENT = {
@@ -41,6 +41,33 @@ describe('applyStatusChange', () => {
     const mission = buildMission({ status: 'assigned', statusHistory: [buildStatusChange()] });
     const change = buildStatusChange({ action: 'decline', status: 'requested' });
     expect(applyStatusChange(mission, change).driverIds).toEqual(['driver-1']);
+  });
+
+  test.each([
+    ['pick_up', 'vehicle_not_ready', []],
+    ['pick_up', 'breakdown', ['problem_reported']],
+    ['deliver', 'recipient_absent', ['problem_reported']],
+    ['complete', 'recipient_absent', []],
+    ['close', 'breakdown', []],
+  ] as const)(
+    'after %s, a problem of type %s leaves the flags %j',
+    (action, problemType, flags) => {
+      const problems = [buildProblemSummary({ problemType })];
+      const before = buildMission({ flags: ['problem_reported'], problems });
+      expect(applyStatusChange(before, buildStatusChange({ action })).flags).toEqual(flags);
+    },
+  );
+
+  test('marks only the problem that a pickup resolves as handled', () => {
+    const problems = [
+      buildProblemSummary({ problemType: 'vehicle_not_ready' }),
+      buildProblemSummary({ id: 'problem-2', problemType: 'other' }),
+    ];
+    const pickUp = buildStatusChange({ action: 'pick_up', recordedAt: 2 });
+    expect(applyStatusChange(buildMission({ problems }), pickUp)).toMatchObject({
+      problems: [{ handledAt: 2 }, { handledAt: null }],
+      flags: ['problem_reported'],
+    });
   });
 
   test('ends a cancelled mission at server time', () => {

@@ -1,6 +1,7 @@
 import { getInspectionId } from '../inspections/inspection';
-import type { Mission, MissionFlag, StatusChange } from './mission';
+import { toggleFlag, type Mission, type MissionFlag, type StatusChange } from './mission';
 import { acknowledgeRevision } from './missionChanges';
+import { getOpenProblems, type ProblemType } from './problem';
 
 export interface Assignment {
   assignmentId: string;
@@ -37,6 +38,28 @@ function getDriverIdsAfterDecline(mission: Mission, driverId: string): string[] 
       ({ action, actorId }) => action === 'accept' && actorId === driverId,
     ) || mission.custodyReports.some((report) => report.driverId === driverId);
   return mission.driverIds.filter((id) => hasWorked || id !== driverId);
+}
+
+/** The type of problem that each action disproves. A completion has the recipient's signature. */
+const RESOLVED_PROBLEM_TYPES: Partial<Record<StatusChange['action'], ProblemType>> = {
+  pick_up: 'vehicle_not_ready',
+  complete: 'recipient_absent',
+};
+
+/** Marks the problems that `change` resolves as handled. `close` resolves every problem. */
+function resolveProblems(mission: Mission, { action, recordedAt }: NewStatusChange): Mission {
+  const resolvedProblems = getOpenProblems(mission).filter(
+    ({ problemType }) => action === 'close' || problemType === RESOLVED_PROBLEM_TYPES[action],
+  );
+  // A version 1 mission can have the flag without `problems`, and only `close` clears that.
+  if (resolvedProblems.length === 0 && action !== 'close') return mission;
+
+  const problems = mission.problems.map((problem) =>
+    resolvedProblems.includes(problem) ? { ...problem, handledAt: recordedAt } : problem,
+  );
+  const hasOpenProblem = getOpenProblems({ problems }).length > 0;
+  const flags = toggleFlag(mission.flags, 'problem_reported', hasOpenProblem);
+  return { ...mission, problems, flags };
 }
 
 function getActionFields(mission: Mission, change: NewStatusChange): Partial<Mission> {
@@ -83,7 +106,7 @@ export function applyStatusChange(
   };
   const nextMission = { ...mission, ...getActionFields(mission, change), ...assignmentFields };
   return {
-    ...nextMission,
+    ...resolveProblems(nextMission, change),
     status: change.status,
     statusHistory: [...mission.statusHistory, { ...change, driverName: nextMission.driverName }],
     updatedAt: change.recordedAt,

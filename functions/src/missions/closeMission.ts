@@ -4,7 +4,6 @@ import {
   applyFeeChange,
   applyStatusChange,
   isOutcomePossible,
-  toggleFlag,
   type Mission,
   type NewStatusChange,
   type ParsedCallableInput,
@@ -38,16 +37,8 @@ export async function closeMission(
     throw new AppError('invalid_input', message, { field: 'payCents' });
   }
 
-  const endedMission = applyStatusChange(mission, change);
-  const closedMission: Mission = {
-    ...endedMission,
-    closure: { outcome, place, reason },
-    flags: toggleFlag(endedMission.flags, 'problem_reported', false),
-    problems: mission.problems.map((problem) => ({
-      ...problem,
-      handledAt: problem.handledAt ?? change.recordedAt,
-    })),
-  };
+  const closure = { outcome, place, reason };
+  const closedMission = { ...applyStatusChange(mission, change), closure };
   if (fee && fee.priceCents !== payCents) {
     const feeChange = { revision: mission.revision, priceCents: payCents, reason };
     storeMissionPrice(transaction, applyFeeChange(fee, feeChange));
