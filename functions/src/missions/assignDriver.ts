@@ -16,6 +16,7 @@ import { findActiveMembership } from '../common/authorization';
 import { findDocument } from '../common/firestore';
 import { findDriverWaitingRate } from '../pricing/missionCharges';
 import { buildMissionPrice, reviseFee, storeMissionPrice } from './missionFees';
+import { notifyDriverAssigned } from './missionNotifications';
 import { getCommonEventFields, storeEvent } from './recordMissionEvent';
 import { createServerChange, storeMission, storeTransition } from './storeMission';
 
@@ -52,9 +53,11 @@ export async function assignDriver(
   const waitingRate = await findDriverWaitingRate(mission);
   const assignment = { assignmentId: randomUUID(), driverId, driverName, driverPhone: phone };
   const assignedMission = settleOwnReports(applyStatusChange(mission, change, assignment));
+  const fee = buildMissionPrice(mission, { driverId, priceCents, waitingRate });
 
   await storeTransition(transaction, mission, assignedMission);
-  storeMissionPrice(transaction, buildMissionPrice(mission, { driverId, priceCents, waitingRate }));
+  storeMissionPrice(transaction, fee);
+  notifyDriverAssigned(transaction, assignedMission, fee);
   if (mission.driverName !== null) {
     const actor = { userId: change.actorId, fullName: change.actorName };
     storeEvent(transaction, {

@@ -14,6 +14,7 @@ import {
   type NewStatusChange,
 } from '@/domain';
 import { findDocument, getCollection } from '../common/firestore';
+import { notifyDeclined } from './missionNotifications';
 import { listMissionChildren } from './readMissionRecords';
 import { storeTransition } from './storeMission';
 
@@ -71,7 +72,10 @@ export async function storeDriverTransition(
   change: NewStatusChange,
   { action, expectedRevision }: { action: MissionAction; expectedRevision: number },
 ): Promise<void> {
-  if (action === 'decline') storeDeclineReason(transaction, mission, change);
+  if (action === 'decline') {
+    storeDeclineReason(transaction, mission, change);
+    notifyDeclined(transaction, mission, change.reason);
+  }
   // Clients read `statusHistory`, and a driver's reason may name their pay.
   const nextMission = applyStatusChange(mission, { ...change, reason: null });
   const acknowledgement = action === 'accept' && acknowledgeRevision(mission, expectedRevision);

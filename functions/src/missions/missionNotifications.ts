@@ -15,7 +15,8 @@ import {
   type RequestChange,
 } from '@/domain';
 import { DOCUMENT_LOCALE, formatDateTime } from '../common/formatDateTime';
-import type { MissionEmail } from './emails/missionEmailText';
+import type { Audience } from '../email/notification';
+import { getDriverEmailText, type MissionEmail } from './emails/missionEmailText';
 import { queueMissionEmail } from './emails/queueMissionEmails';
 
 function notifyDriver(
@@ -31,12 +32,44 @@ function formatAmount(amountCents: number, currency: string): string {
   return formatMoney(amountCents, currency, DOCUMENT_LOCALE);
 }
 
-/** Once a driver has accepted, only a dispatcher edits, so the client is told too. */
+export function notifyDriverAssigned(
+  transaction: Transaction,
+  mission: Mission,
+  { priceCents, currency }: MissionPrice,
+): void {
+  notifyDriver(transaction, mission, mission.driverId, {
+    ...getDriverEmailText('driver_assigned', mission),
+    details: [{ label: 'Your fee', value: formatAmount(priceCents, currency) }],
+  });
+}
+
+/** `mission` still names the driver who declined. */
+export function notifyDeclined(
+  transaction: Transaction,
+  mission: Mission,
+  reason: string | null,
+): void {
+  queueMissionEmail(
+    transaction,
+    mission,
+    { type: 'dispatchers' },
+    {
+      event: 'declined',
+      heading: 'Mission declined',
+      paragraphs: [`${mission.driverName} has declined this transfer. It needs another driver.`],
+      details: reason ? [{ label: 'Reason', value: reason }] : [],
+      excludedUserId: mission.driverId,
+    },
+  );
+}
+
+/** Tells the driver, and every member of `audience` but `editor`. */
 export function notifyRequestChanged(
   transaction: Transaction,
   mission: Mission,
   changes: RequestChange[],
   editor: Editor,
+  audience: Audience | null,
 ): void {
   const details = describeRequestChanges(changes, (timestamp, stopKind) =>
     formatDateTime(timestamp, getTimeZone(mission[stopKind])),
@@ -51,19 +84,14 @@ export function notifyRequestChanged(
     paragraphs: [summary, 'Open the app to confirm that you’ve seen the change.'],
     details,
   });
-  if (hasStatus(mission, ['requested', 'assigned'])) return;
-  queueMissionEmail(
-    transaction,
-    mission,
-    { type: 'client_members', clientOrgId: mission.clientOrgId },
-    {
-      event: 'transfer_changed',
-      heading: 'Transfer changed',
-      paragraphs: [summary],
-      details,
-      excludedUserId: editor.userId,
-    },
-  );
+  if (!audience) return;
+  queueMissionEmail(transaction, mission, audience, {
+    event: 'transfer_changed',
+    heading: 'Transfer changed',
+    paragraphs: [summary],
+    details,
+    excludedUserId: editor.userId,
+  });
 }
 
 export function notifyFeeChanged(
@@ -132,11 +160,13 @@ export function notifyProblemReplied(
   });
 }
 
+/** Also warns a newer driver, who would otherwise travel to a vehicle that has gone. */
 export function notifyCustodyReported(
   transaction: Transaction,
   mission: Mission,
-  { driverName, driverPhone, action }: CustodyReport,
+  { driverId, driverName, driverPhone, action }: CustodyReport,
 ): void {
+  const summary = `${driverName} ${CUSTODY_ACTION_LABELS[action]} without signal, before hearing of a change to this transfer.`;
   queueMissionEmail(
     transaction,
     mission,
@@ -144,13 +174,16 @@ export function notifyCustodyReported(
     {
       event: 'custody_reported',
       heading: 'Check who has the car',
-      paragraphs: [
-        `${driverName} ${CUSTODY_ACTION_LABELS[action]} without signal, before hearing of a change to this transfer.`,
-        'Call them, then accept their work or keep the change in the app.',
-      ],
+      paragraphs: [summary, 'Call them, then accept their work or keep the change in the app.'],
       details: driverPhone ? [{ label: `${driverName}’s phone`, value: driverPhone }] : [],
     },
   );
+  if (mission.driverId === driverId || !hasStatus(mission, ['assigned', 'accepted'])) return;
+  notifyDriver(transaction, mission, mission.driverId, {
+    event: 'custody_warning',
+    heading: 'Call dispatch before you travel',
+    paragraphs: [summary, 'The car may no longer be at the pickup.'],
+  });
 }
 
 export function notifyCustodySettled(

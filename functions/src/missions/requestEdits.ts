@@ -22,7 +22,9 @@ import {
 import { findActiveMembership, requireMissionParticipant } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
 import { firestore, getCollection, listDocuments, requireDocument } from '../common/firestore';
+import type { Audience } from '../email/notification';
 import { requestVehicleRefresh } from '../vehicles/requestVehicleRefresh';
+import { getClientAudience } from './emails/queueMissionEmails';
 import { notifyRequestChanged } from './missionNotifications';
 import { getCommonEventFields, storeEvent } from './recordMissionEvent';
 import { assertVehicleActive, getVehicleFields } from './requestFields';
@@ -42,17 +44,19 @@ export function storeEditEvent(
   return changes;
 }
 
+/** `audience` is who is emailed besides the driver. */
 function storeEdit(
   transaction: Transaction,
   before: Mission,
   after: Mission,
   editor: Editor,
+  audience: Audience | null,
 ): void {
   const changes = storeEditEvent(transaction, before, after, editor);
   const pendingChanges = after.driverId ? mergePendingChanges(before.pendingChanges, changes) : [];
   storeMission(transaction, { ...after, pendingChanges });
   if (before.vehicleId !== after.vehicleId) requestVehicleRefresh(transaction, before.vehicleId);
-  notifyRequestChanged(transaction, after, changes, editor);
+  notifyRequestChanged(transaction, after, changes, editor, audience);
 }
 
 /** A mission keeps its copy of the vehicle unless the request names another one. */
@@ -88,7 +92,10 @@ export async function editRequest(
   }
   const hasNewPickup = getConflictingFields('pick_up', mission, editedMission).length > 0;
   if (hasNewPickup && !canEditPickup(mission)) throw new AppError('pickup_locked', message);
-  storeEdit(transaction, mission, editedMission, editor);
+  const otherParty: Audience = editor.roles.includes('dispatcher')
+    ? getClientAudience(mission)
+    : { type: 'dispatchers' };
+  storeEdit(transaction, mission, editedMission, editor, otherParty);
 }
 
 export const updateMissionRequest = defineCallable(
@@ -119,8 +126,12 @@ export async function updateVehicleMissions(
   for (const mission of missions) {
     const command = { commandId: null, attemptNumber: 0, expectedRevision: mission.revision };
     const editedMission = reviseDocument(mission, changes, command, editor);
-    if (editedMission) storeEdit(transaction, mission, { ...editedMission, fleetId }, editor);
-    else if (fleetId !== mission.fleetId) storeMission(transaction, { ...mission, fleetId });
+    if (editedMission) {
+      const audience = mission.status === 'accepted' ? getClientAudience(mission) : null;
+      storeEdit(transaction, mission, { ...editedMission, fleetId }, editor, audience);
+    } else if (fleetId !== mission.fleetId) {
+      storeMission(transaction, { ...mission, fleetId });
+    }
   }
 }
 

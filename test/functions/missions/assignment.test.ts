@@ -10,6 +10,8 @@ import {
   type TestCompany,
 } from '@/test/support/emulator/createTestCompany';
 import type { TestUser } from '@/test/support/emulator/createTestUser';
+import { readInbox } from '@/test/support/emulator/readInbox';
+import { waitForEmailDelivery } from '@/test/support/emulator/waitForEmailDelivery';
 import {
   assignDriver,
   createSecondDriver,
@@ -29,6 +31,12 @@ beforeAll(async () => {
   secondDriver = await createSecondDriver(company);
 });
 
+/** Resolves to the text of all emails that `user` has, once those about `mission` are sent. */
+async function readEmailText(user: TestUser, mission: Mission): Promise<string> {
+  await waitForEmailDelivery(['missionId', mission.id]);
+  return (await readInbox(user.email)).map(({ text }) => text).join('\n');
+}
+
 describe('assign', () => {
   describe('of a requested mission', () => {
     let mission: Mission;
@@ -46,6 +54,10 @@ describe('assign', () => {
         driverName: 'Tomas Verbeke',
         assignmentId: expect.any(String),
       });
+    });
+
+    test('emails the driver the fee', async () => {
+      expect(await readEmailText(company.driver, mission)).toContain('Your fee: €187.50');
     });
 
     test('stores the price in its own document', async () => {
@@ -230,6 +242,14 @@ describe('decline', () => {
 
     test('keeps the reason, which may name the driver’s pay, off the mission', async () => {
       expect(JSON.stringify(await readStoredMission(mission))).not.toContain('Fee too low');
+    });
+
+    test('emails the dispatcher the reason', async () => {
+      expect(await readEmailText(company.dispatcher, mission)).toContain('Reason: Fee too low');
+    });
+
+    test('does not email the client the reason', async () => {
+      expect(await readEmailText(company.client, mission)).not.toContain('Fee too low');
     });
 
     test('stores the reason for the dispatcher', async () => {

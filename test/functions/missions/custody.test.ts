@@ -87,6 +87,12 @@ describe('reportCustody', () => {
     ]);
   });
 
+  test('warns the driver who was assigned meanwhile', async () => {
+    const mission = await storeReportedMission('reassignment');
+
+    expect(await readEmailRecipients(mission, 'custody_warning')).toEqual([secondDriver.email]);
+  });
+
   test('answers a replay with the settled state', async () => {
     const mission = await storeMission(company, { status: 'cancelled' });
     const input = buildCustodyInput(mission);

@@ -91,6 +91,16 @@ describe('updateMissionRequest', () => {
     expect(email.text).toContain('Bay 12. → Bay 3.');
   });
 
+  test('emails the dispatchers a client’s change', async () => {
+    const mission = await storeMission(company, { status: 'assigned' });
+
+    await editRequest(company.client, mission, { deadline: mission.deadline + HOUR_MS });
+
+    expect(await readEmailRecipients(mission, 'transfer_changed')).toEqual([
+      company.dispatcher.email,
+    ]);
+  });
+
   test('emails the client a dispatcher’s change to a running mission', async () => {
     const mission = await storeMission(company, { status: 'in_transit' });
 

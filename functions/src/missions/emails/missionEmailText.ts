@@ -8,6 +8,7 @@ import {
   type ConditionStatement,
   type Mission,
   type MissionStatus,
+  type StatusChange,
 } from '@/domain';
 import { formatDateTime } from '@/functions/src/common/formatDateTime';
 import type { EmailContentInput, NotificationInput } from '@/functions/src/email/notification';
@@ -182,10 +183,18 @@ export function getNewRequestText({ clientOrgName }: Mission): MissionEmail {
   };
 }
 
-export function getDeclineText({ driverName }: Mission): MissionEmail {
+export function getCancellationText({ actorName }: StatusChange): MissionEmail {
   return {
-    event: 'declined',
-    heading: 'Mission declined',
-    paragraphs: [`${driverName} has declined this transfer. It needs another driver.`],
+    event: 'cancellation_alert',
+    heading: 'Transfer cancelled',
+    paragraphs: [`${actorName} has cancelled this transfer.`],
+  };
+}
+
+export function getLossText({ driverName, drop }: Mission): MissionEmail {
+  return {
+    event: 'loss_alert',
+    heading: 'Damage or loss at delivery',
+    paragraphs: [`${driverName} has inspected the vehicle in ${drop.locality}.`],
   };
 }

@@ -4,9 +4,12 @@ import {
   getFullAddress,
   getPlateLabel,
   getRouteName,
+  getStatementSeverity,
   getTimeZone,
   getVehicleName,
+  type ConditionStatement,
   type Mission,
+  type StatusChange,
 } from '@/domain';
 import { formatDateTime } from '@/functions/src/common/formatDateTime';
 import type { Audience, EmailContent } from '@/functions/src/email/notification';
@@ -15,10 +18,11 @@ import { ensureTrackingUrl } from '@/functions/src/pages/trackingLinks';
 import { readMissionRecords } from '../readMissionRecords';
 import {
   addConditionStatement,
+  getCancellationText,
   getClientEmailText,
-  getDeclineText,
   getDriverChangeText,
   getDriverEmailText,
+  getLossText,
   getNewRequestText,
   getRestoreText,
   getTrackingText,
@@ -74,13 +78,16 @@ export function queueMissionEmail(
   });
 }
 
+export function getClientAudience({ clientOrgId }: Mission): Audience {
+  return { type: 'client_members', clientOrgId };
+}
+
 function queueClientEmail(transaction: Transaction, mission: Mission, email: MissionEmail): void {
-  const audience = { type: 'client_members', clientOrgId: mission.clientOrgId } as const;
-  queueMissionEmail(transaction, mission, audience, email);
+  queueMissionEmail(transaction, mission, getClientAudience(mission), email);
 }
 
 /** Tells `mission.driverId` about `event`, if the mission has a driver who is still a member. */
-export function queueDriverEmail(
+function queueDriverEmail(
   transaction: Transaction,
   mission: Mission,
   event: DriverEmailEvent,
@@ -97,17 +104,31 @@ export function queueRequestEmails(transaction: Transaction, mission: Mission): 
   queueMissionEmail(transaction, mission, { type: 'dispatchers' }, email);
 }
 
-async function buildStatusEmail(before: Mission, after: Mission): Promise<MissionEmail> {
-  const email = getClientEmailText(after, before);
-  if (!after.departureInspectionId || after.status === 'in_transit') return email;
-  const kind = after.arrivalInspectionId ? 'arrival' : 'departure';
-  const records = await readMissionRecords(after.id);
-  const statement = getConditionStatement(after, records, kind);
+/** Resolves to the statement for the email about the new status of `mission`, if it needs one. */
+async function readStatement(mission: Mission): Promise<ConditionStatement | null> {
+  if (!mission.departureInspectionId || mission.status === 'in_transit') return null;
+  const kind = mission.arrivalInspectionId ? 'arrival' : 'departure';
+  const statement = getConditionStatement(mission, await readMissionRecords(mission.id), kind);
   // A closure without an arrival inspection has no evidence that all is well.
-  const isUninspected = after.status === 'closed' && kind === 'departure';
-  return isUninspected && statement.findings.length === 0
-    ? email
-    : addConditionStatement(email, statement);
+  const isUninspected = mission.status === 'closed' && kind === 'departure';
+  return isUninspected && statement.findings.length === 0 ? null : statement;
+}
+
+/** Tells the client of the new status, and the dispatchers of a delivery with a loss. */
+async function queueStatusEmails(transaction: Transaction, before: Mission, after: Mission) {
+  const email = getClientEmailText(after, before);
+  const statement = await readStatement(after);
+  queueClientEmail(transaction, after, statement ? addConditionStatement(email, statement) : email);
+  if (after.status === 'delivered' && statement && getStatementSeverity(statement) === 'loss') {
+    const alert = addConditionStatement(getLossText(after), statement);
+    queueMissionEmail(transaction, after, { type: 'dispatchers' }, alert);
+  }
+}
+
+function queueCancellationEmails(transaction: Transaction, mission: Mission, change: StatusChange) {
+  queueDriverEmail(transaction, mission, 'driver_cancelled');
+  const email = { ...getCancellationText(change), excludedUserId: change.actorId };
+  queueMissionEmail(transaction, mission, { type: 'dispatchers' }, email);
 }
 
 /** The link has its own transaction. It stays unshared and unused if `transaction` fails. */
@@ -118,31 +139,25 @@ async function queueTrackingEmail(transaction: Transaction, mission: Mission): P
   queueMissionEmail(transaction, mission, { type: 'outside', email }, text);
 }
 
+/** An email with a fee or a decline's reason, which `after` lacks, is in `missionNotifications.ts`. */
 export async function queueTransitionEmails(
   transaction: Transaction,
   before: Mission,
   after: Mission,
 ): Promise<void> {
-  const action = after.statusHistory.at(-1)?.action;
+  const change = after.statusHistory.at(-1);
+  const action = change?.action;
   const hasNewDriver = after.driverId !== null && after.driverId !== before.driverId;
   if (action === 'restore') {
     queueClientEmail(transaction, after, getRestoreText(after));
   } else if (after.status !== before.status) {
-    queueClientEmail(transaction, after, await buildStatusEmail(before, after));
+    await queueStatusEmails(transaction, before, after);
   } else if (hasNewDriver) {
     queueClientEmail(transaction, after, getDriverChangeText(after));
   }
 
-  if (hasNewDriver) {
-    queueDriverEmail(transaction, before, 'driver_replaced');
-    // The settlement that restores an assignment emails its driver.
-    if (action !== 'restore') queueDriverEmail(transaction, after, 'driver_assigned');
-  }
-  if (action === 'cancel') queueDriverEmail(transaction, after, 'driver_cancelled');
+  if (hasNewDriver) queueDriverEmail(transaction, before, 'driver_replaced');
+  if (change?.action === 'cancel') queueCancellationEmails(transaction, after, change);
   if (action === 'close') queueDriverEmail(transaction, after, 'driver_closed');
-  if (action === 'decline') {
-    const email = { ...getDeclineText(before), excludedUserId: before.driverId };
-    queueMissionEmail(transaction, after, { type: 'dispatchers' }, email);
-  }
   if (action === 'pick_up') await queueTrackingEmail(transaction, after);
 }
