@@ -121,6 +121,5 @@ test('a completed transfer', async ({ company, openAppAs }) => {
   await openTab(driverPage, 'History');
   await openMissionDetail(driverPage, mission);
   await findText(driverPage, 'Your pay').waitFor();
-  await scrollToTop(findText(driverPage, 'Carrier'));
   await captureScreen(driverPage, 'detail/driver');
 });

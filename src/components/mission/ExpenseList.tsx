@@ -91,7 +91,9 @@ export function ExpenseList({ expenses, photos, getNote, onPressExpense }: Expen
         currency: expense.currency,
       };
     });
-  const totals = sumByCurrency(rows);
+  // A currency whose expenses were all rejected has no total, unless every expense was rejected.
+  const payableRows = rows.filter(({ amountCents }) => amountCents > 0);
+  const totals = sumByCurrency(payableRows.length > 0 ? payableRows : rows);
 
   return (
     <ListCard>

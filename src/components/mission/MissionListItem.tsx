@@ -19,10 +19,16 @@ function getWarning(mission: Mission, punctuality?: Punctuality): Punctuality | 
   };
 }
 
+interface MissionListItemProps {
+  mission: Mission;
+  /** For a dispatcher's list of one client. The row then names the vehicle, as a client's does. */
+  isClientHidden?: boolean;
+}
+
 /** A row that opens its mission. It leads with the time that matters in the mission's status. */
-export function MissionListItem({ mission }: { mission: Mission }) {
+export function MissionListItem({ mission, isClientHidden = false }: MissionListItemProps) {
   const navigation = useNavigation();
-  const { appRole } = useActiveRole();
+  const isClientShown = useActiveRole().appRole === 'dispatcher' && !isClientHidden;
   const { timestamp, stop, punctuality, isEstimate, now } = useTripHeadline(mission);
   const warning = getWarning(mission, punctuality);
 
@@ -33,7 +39,7 @@ export function MissionListItem({ mission }: { mission: Mission }) {
         text: `${isEstimate ? '~' : ''}${formatTime(timestamp, stop)}`,
         caption: formatRelativeDay(timestamp, now, stop),
       }}
-      caption={appRole === 'dispatcher' ? mission.clientOrgName : getVehicleName(mission.vehicle)}
+      caption={isClientShown ? mission.clientOrgName : getVehicleName(mission.vehicle)}
       trailing={
         <>
           <StatusChip status={mission.status} />

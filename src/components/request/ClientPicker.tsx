@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Organization } from '@/domain';
 import { useActiveClients } from '@/src/components/organization/clientHooks';
 import { ClientRow } from '@/src/components/organization/ClientRow';
@@ -7,18 +7,26 @@ import { searchByName } from '@/src/formatting/names';
 
 interface ClientPickerProps {
   title: string;
+  headerAction?: ReactNode;
   onSelect: (client: Organization) => void;
 }
 
 /** A dispatcher's first step in a request or an import: the client that it is for. */
-export function ClientPicker({ title, onSelect }: ClientPickerProps) {
+export function ClientPicker({ title, headerAction, onSelect }: ClientPickerProps) {
   const result = useActiveClients();
   const [searchText, setSearchText] = useState('');
   const matches = result.data && searchByName(result.data, searchText, ({ name }) => name);
 
   return (
     <Screen
-      header={<NavHeader title={title} subtitle="Which client is it for?" backAction="close" />}
+      header={
+        <NavHeader
+          title={title}
+          subtitle="Which client is it for?"
+          backAction="close"
+          trailing={headerAction}
+        />
+      }
       isScrollable={false}
     >
       <QueryList

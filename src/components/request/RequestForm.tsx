@@ -54,8 +54,8 @@ export function RequestForm({
     <FormScreen form={form} hasErrorSummary {...screen}>
       <VehicleSection {...sectionProps} isLocked={isPickupLocked} />
       <RouteSection form={form} organizationId={organizationId} isPickupLocked={isPickupLocked} />
-      <TimeSection {...sectionProps} />
       <PriceSection {...sectionProps} />
+      <TimeSection {...sectionProps} />
       <Section title="Notes for the driver">
         <FormTextField
           form={form}

@@ -192,6 +192,8 @@ describe('actions', () => {
     ['End transfer', 'client', 'in_transit', false],
     ['Request again', 'client', 'cancelled', true],
     ['Request again', 'driver', 'completed', false],
+    ['Answer a fine', 'client', 'completed', true],
+    ['Answer a fine', 'client', 'cancelled', false],
     ['Share condition report', 'client', 'accepted', false],
     ['Review and sign', 'client', 'delivered', true],
     ['Review and sign', 'dispatcher', 'delivered', false],
@@ -207,6 +209,12 @@ describe('actions', () => {
     await pressControl('Call Tomas');
 
     expect(services.links.openUrl).toHaveBeenCalledWith('tel:+32470004107');
+  });
+
+  test('an open transfer without a driver’s phone does not pin "Request again"', async () => {
+    await openDetail({ missions: [buildMission({ driverPhone: null })] });
+
+    expect(screen.getAllByRole('button').at(-1)).toHaveAccessibleName('Cancel transfer');
   });
 
   test('the report is shared under the mission’s reference', async () => {

@@ -124,7 +124,7 @@ function MissionDetailContent({ mission }: { mission: Mission }) {
   const openAssignSheet = () => setSheetName('assign');
   const recordsResult = useMissionRecords(mission);
   const records = recordsResult.data;
-  const [mainAction, ...otherActions] = useDetailActions(mission, records, openAssignSheet);
+  const { mainAction, otherActions } = useDetailActions(mission, records, openAssignSheet);
   const isDispatcher = appRole === 'dispatcher';
   const hasOpenProblem = getOpenProblems(mission).length > 0;
   const dispatcherActions = isDispatcher && records && (
@@ -158,6 +158,7 @@ function MissionDetailContent({ mission }: { mission: Mission }) {
       {hasOpenProblem && dispatcherActions}
       <MapCard mission={mission} />
       {!hasOpenProblem && dispatcherActions}
+      {appRole === 'driver' && <PriceSection mission={mission} />}
       {recordsResult.isTruncated && (
         <Notice
           color="warning"
@@ -172,7 +173,7 @@ function MissionDetailContent({ mission }: { mission: Mission }) {
       <StopsSection mission={mission} />
       <TrackingLinkCard mission={mission} />
       <CarrierSection mission={mission} />
-      <PriceSection mission={mission} />
+      {appRole !== 'driver' && <PriceSection mission={mission} />}
       <DetailsSection mission={mission} />
       <ActionGrid actions={otherActions} />
       <CancelMissionButton mission={mission} />

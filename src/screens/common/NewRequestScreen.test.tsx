@@ -65,6 +65,14 @@ describe('a dispatcher’s request', () => {
     expect(await screen.findByText(/Motors|Rental/)).toHaveTextContent('Étoile Motors');
   });
 
+  test('the client picker leads to the import', async () => {
+    await openClientPicker();
+
+    await pressControl('Import a file');
+
+    expect(await screen.findByRole('heading', { name: 'Import transfers' })).toBeOnTheScreen();
+  });
+
   test('the form offers only the chosen client’s vehicles', async () => {
     await openClientPicker();
     await pressControl(/Étoile Motors/);

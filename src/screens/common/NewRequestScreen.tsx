@@ -1,4 +1,4 @@
-import { StackActions } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { Mission, MissionRequest } from '@/domain';
 import { ClientPicker } from '@/src/components/request/ClientPicker';
@@ -8,7 +8,7 @@ import {
   createRepeatRequest,
   createRequest,
 } from '@/src/components/request/requestValues';
-import { QueryScreen, useOverlays } from '@/src/components/ui';
+import { IconButton, QueryScreen, useOverlays } from '@/src/components/ui';
 import { useDocument } from '@/src/hooks/data/documentHooks';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
@@ -85,13 +85,30 @@ function VehicleRequest({ vehicleId }: { vehicleId: string }) {
   );
 }
 
+function ImportButton() {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="document-text-outline"
+      label="Import a file"
+      onPress={() => navigation.dispatch(StackActions.replace('ImportTransfers'))}
+    />
+  );
+}
+
 function BlankRequest({ initialClientOrgId }: { initialClientOrgId: string | undefined }) {
   const closeScreen = useCloseScreen();
   const { appRole, membership } = useActiveRole();
   const [clientOrgId, setClientOrgId] = useState(initialClientOrgId);
   const client = useDocument(clientOrgId ? queryOrganization(clientOrgId) : null).data;
   if (appRole === 'dispatcher' && !clientOrgId) {
-    return <ClientPicker title="New request" onSelect={({ id }) => setClientOrgId(id)} />;
+    return (
+      <ClientPicker
+        title="New request"
+        headerAction={<ImportButton />}
+        onSelect={({ id }) => setClientOrgId(id)}
+      />
+    );
   }
   return (
     <NewRequestForm

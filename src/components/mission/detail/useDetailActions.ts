@@ -21,7 +21,12 @@ export interface DetailAction {
   onPress: () => void;
 }
 
-/** Returns what the user's role can do with the mission, most important first. */
+function wasNeverDriven({ status, closure, custodyReports }: Mission): boolean {
+  const hasEndedBeforePickup = status === 'cancelled' || closure?.outcome === 'wasted_trip';
+  return hasEndedBeforePickup && custodyReports.length === 0;
+}
+
+/** Returns what the user's role can do with the mission. The screen pins `mainAction`. */
 export function useDetailActions(
   mission: Mission,
   records: MissionRecords | undefined,
@@ -33,9 +38,10 @@ export function useDetailActions(
   const shareReport = useShareReport(mission);
   const { id: missionId, driverId, vehicleId } = mission;
   const isDriver = appRole === 'driver';
+  const isOpen = hasStatus(mission, OPEN_STATUSES);
   const actions: DetailAction[] = [];
 
-  if (appRole === 'dispatcher' && driverId === null && hasStatus(mission, OPEN_STATUSES)) {
+  if (appRole === 'dispatcher' && driverId === null && isOpen) {
     actions.push({ label: 'Assign a driver', icon: 'person-add', onPress: onAssign });
   }
   if (!isDriver && mission.closure?.outcome === 'left_at_garage') {
@@ -57,12 +63,7 @@ export function useDetailActions(
   // While a custody report is open, its driver has the car, whoever is assigned.
   const custodyReport = findOpenCustodyReport(mission);
   const { driverName, driverPhone } = custodyReport ?? mission;
-  if (
-    !isDriver &&
-    driverName &&
-    driverPhone &&
-    (custodyReport || hasStatus(mission, OPEN_STATUSES))
-  ) {
+  if (!isDriver && driverName && driverPhone && (custodyReport || isOpen)) {
     const onPress = () => callPhone(driverPhone);
     actions.push({ label: `Call ${getFirstName(driverName)}`, icon: 'call', onPress });
   }
@@ -71,10 +72,12 @@ export function useDetailActions(
     actions.push({ label: 'Edit request', icon: 'create-outline', onPress });
   }
   if (shareReport) actions.push(shareReport);
-  if (!isDriver && !hasStatus(mission, OPEN_STATUSES) && mission.driverIds.length > 0) {
+  if (!isDriver && !isOpen && !wasNeverDriven(mission)) {
     const onPress = () => navigation.navigate('Whereabouts', { missionId });
     actions.push({ label: 'Answer a fine', icon: 'speedometer-outline', onPress });
   }
+  // Pinned on an open mission, "Request again" would read as its next step.
+  const hasMainAction = actions.length > 0 || !isOpen;
   if (!isDriver) {
     actions.push(
       {
@@ -89,5 +92,7 @@ export function useDetailActions(
       },
     );
   }
-  return actions;
+  if (!hasMainAction) return { mainAction: undefined, otherActions: actions };
+  const [mainAction, ...otherActions] = actions;
+  return { mainAction, otherActions };
 }

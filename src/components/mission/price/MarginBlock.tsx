@@ -24,7 +24,7 @@ export function MarginRow(props: MarginRowProps) {
       {priceCurrency === feeCurrency ? (
         <Text variant="labelStrong" color={marginCents < 0 ? 'danger' : 'success'}>
           {formatMoneyShort(marginCents, priceCurrency)}
-          {percent !== null && ` · ${percent}%`}
+          {percent !== null && marginCents >= 0 && ` · ${percent}%`}
         </Text>
       ) : (
         <Text variant="label" color="textMuted">
