@@ -22,7 +22,7 @@ function getParentIds({ collection, document }: DriverRecord) {
 
 /**
  * Returns why `record` can no longer be changed or deleted, or `null` if it is not locked.
- * `firestore.rules` repeats this rule.
+ * `firestore.rules` repeats this rule, and also locks an expense and its receipt once it is reviewed.
  */
 export function getLockReason(
   record: DriverRecord,

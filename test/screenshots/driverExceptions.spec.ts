@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { storeDocuments } from '@/dev/emulators/adminDatabase';
 import { HOUR_MS, MINUTE_MS } from '@/domain';
-import { createEventIds, readFee, readStoredMission } from '../functions/missions/missionFixtures';
+import {
+  createEventIds,
+  createSecondDriver,
+  readFee,
+  readStoredMission,
+  reassignDriver,
+} from '../functions/missions/missionFixtures';
 import { openMission, openMissionAction } from '../support/browser/driverActions';
 import { test } from '../support/browser/fixtures';
 import {
@@ -111,4 +117,14 @@ test('drafts before completion', async ({ company, openAppAs }) => {
   await chooseOption(page, 'Accident');
   await pressButton(page, 'Close');
   await captureScreen(page, 'driver/complete-with-draft');
+});
+
+test('a takeover', async ({ company, openAppAs }) => {
+  const mission = await advanceMission(company, 'in_transit', { shouldUploadPhotos: false });
+  const newDriver = await createSecondDriver(company);
+  await reassignDriver(company.dispatcher, mission, newDriver);
+  const page = await openAppAs(newDriver);
+  await openMission(page);
+  await findText(page, 'Collect the car first').waitFor();
+  await captureScreen(page, 'driver/takeover');
 });

@@ -1,14 +1,18 @@
 import { extname } from 'node:path';
 import { getAuth } from 'firebase-admin/auth';
+import type { Transaction } from 'firebase-admin/firestore';
 import { onRequest, type HttpsFunction, type Request } from 'firebase-functions/https';
 import {
   AppError,
   getLockReason,
+  isDecided,
   MEDIA_URL_LIFETIME_MS,
   parsePhotoKey,
   SECOND_MS,
   toAppErrorData,
   type ErrorCode,
+  type Mission,
+  type Photo,
 } from '@/domain';
 import { findDocument, firestore, getCollection } from '../common/firestore';
 import { region } from '../common/region';
@@ -47,16 +51,20 @@ async function requireUserId(request: Request): Promise<string> {
   }
 }
 
+async function isPhotoLocked(photo: Photo, mission: Mission, transaction: Transaction) {
+  const record = { collection: 'photos', document: photo } as const;
+  if (!photo.expenseId) return getLockReason(record, mission, []) !== null;
+
+  const expense = await findDocument('expenses', photo.expenseId, transaction);
+  const review = await findDocument('expenseReviews', photo.expenseId, transaction);
+  return isDecided(review) || getLockReason(record, mission, expense ? [expense] : []) !== null;
+}
+
 /** Returns an unlocked photo to `pending`. It keeps its hash, so other bytes stay refused. */
 async function removeUpload(key: string, userId: string): Promise<void> {
   const pendingPhoto = await firestore.runTransaction(async (transaction) => {
     const { photo, mission } = await requireOwnPhoto(key, userId, transaction);
-    const expense = photo.expenseId
-      ? await findDocument('expenses', photo.expenseId, transaction)
-      : undefined;
-    if (
-      getLockReason({ collection: 'photos', document: photo }, mission, expense ? [expense] : [])
-    ) {
+    if (await isPhotoLocked(photo, mission, transaction)) {
       throw new AppError('media_locked', `Photo ${photo.id} is locked.`);
     }
     const reference = getCollection('photos').doc(photo.id);

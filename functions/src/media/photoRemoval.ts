@@ -2,6 +2,7 @@ import { onDocumentDeleted } from 'firebase-functions/firestore';
 import { getPhotoKey, parseDocument, type PhotoIds } from '@/domain';
 import { findDocument } from '../common/firestore';
 import { region } from '../common/region';
+import { skipPermanentFailures } from '../common/skipPermanentFailures';
 import { mediaStore } from './mediaStore';
 
 export async function removePhotoFiles(photo: PhotoIds): Promise<void> {
@@ -13,7 +14,7 @@ export async function removePhotoFiles(photo: PhotoIds): Promise<void> {
 
 export const removeDeletedPhotoFiles = onDocumentDeleted(
   { document: 'photos/{photoId}', region, retry: true },
-  async (event) => {
+  skipPermanentFailures(async (event) => {
     const deletedPhoto = parseDocument('photos', event.data?.data());
 
     // Events can be late or repeated, and the files may belong to a new photo of the same id by now.
@@ -21,5 +22,5 @@ export const removeDeletedPhotoFiles = onDocumentDeleted(
     if (currentPhoto?.missionId === deletedPhoto.missionId && currentPhoto.sha256) return;
 
     await removePhotoFiles(deletedPhoto);
-  },
+  }),
 );

@@ -9,6 +9,7 @@ import {
 } from '@/domain';
 import { firestore, getCollection, requireDocument } from '../common/firestore';
 import { region } from '../common/region';
+import { skipPermanentFailures } from '../common/skipPermanentFailures';
 import { queueMissionEmail } from '../missions/emails/queueMissionEmails';
 import { listMissionChildren } from '../missions/readMissionRecords';
 
@@ -68,8 +69,8 @@ export async function queueSignerCopies(missionId: string): Promise<void> {
 
 export const sendSignerCopy = onDocumentCreated(
   { document: 'signatures/{signatureId}', region, retry: true },
-  async (event) => {
+  skipPermanentFailures(async (event) => {
     const signature = parseDocument('signatures', event.data?.data());
     if (isCopyOwed(signature)) await queueSignerCopies(signature.missionId);
-  },
+  }),
 );

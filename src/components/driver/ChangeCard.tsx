@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import {
   formatMoneyShort,
   hasUnacknowledgedChanges,
@@ -6,12 +5,12 @@ import {
   type FeeChange,
 } from '@/domain';
 import { ChangeList } from '@/src/components/mission/ChangeList';
-import { Button, Icon, Text } from '@/src/components/ui';
+import { Button, Text } from '@/src/components/ui';
 import { describeChanges } from '@/src/formatting/requestChanges';
 import { useAppDispatch } from '@/src/hooks/useStore';
 import { acknowledgeChanges } from '@/src/sync/actions';
 import type { DriverMissionSummary } from '@/src/sync/missions/driverMissionSelectors';
-import { getTintStyle } from '@/src/theme/colors';
+import { AlertCard } from './AlertCard';
 
 function describeFeeChanges(
   feeChanges: readonly FeeChange[],
@@ -51,34 +50,24 @@ export function ChangeCard({ summary }: { summary: DriverMissionSummary }) {
   const feeReason = feeChanges.at(-1)?.reason;
 
   return (
-    <View
-      className="flex-row items-center gap-3 rounded-tile border px-4 py-3"
-      style={getTintStyle('warning')}
+    <AlertCard
+      color="warning"
+      icon="notifications"
+      title={isOffer ? 'Changed since it was offered' : 'Changed by dispatch'}
+      message={changes.length === 0 ? 'The route, times and fee are as you know them.' : undefined}
+      trailing={
+        !isOffer && (
+          <Button
+            label="Got it"
+            variant="warning"
+            size="small"
+            onPress={() => dispatch(acknowledgeChanges(mission, shownRevision))}
+          />
+        )
+      }
     >
-      <View className="flex-1 gap-1">
-        <View className="flex-row items-center gap-2">
-          <Icon name="notifications" size={16} color="warning" />
-          <Text variant="labelStrong" color="warning" className="shrink">
-            {isOffer ? 'Changed since it was offered' : 'Changed by dispatch'}
-          </Text>
-        </View>
-        {changes.length > 0 ? (
-          <ChangeList changes={changes} />
-        ) : (
-          <Text variant="label" color="textSecondary">
-            The route, times and fee are as you know them.
-          </Text>
-        )}
-        {feeReason ? <Text variant="label" color="textSecondary">{`“${feeReason}”`}</Text> : null}
-      </View>
-      {!isOffer && (
-        <Button
-          label="Got it"
-          variant="warning"
-          size="small"
-          onPress={() => dispatch(acknowledgeChanges(mission, shownRevision))}
-        />
-      )}
-    </View>
+      {changes.length > 0 && <ChangeList changes={changes} />}
+      {feeReason ? <Text variant="label" color="textSecondary">{`“${feeReason}”`}</Text> : null}
+    </AlertCard>
   );
 }

@@ -1,5 +1,6 @@
 import { CUSTODY_ACTION_LABELS, type CustodyReport, type Mission } from '@/domain';
-import { Button, Notice, usePhoneCall } from '@/src/components/ui';
+import { IconButton, usePhoneCall } from '@/src/components/ui';
+import { AlertCard } from './AlertCard';
 
 /** Returns the open custody report of a driver whom the current one replaced. */
 export function findOtherCustodyReport(mission: Mission): CustodyReport | undefined {
@@ -16,21 +17,16 @@ export function OtherCustodyNotice({ mission }: { mission: Mission }) {
   if (!report) return null;
 
   return (
-    <Notice
+    <AlertCard
       color="warning"
       icon="warning"
       title="Ask dispatch before you travel"
       message={`${report.driverName} ${CUSTODY_ACTION_LABELS[report.action]} before hearing of the change.`}
-    >
-      {dispatchPhone !== null && (
-        <Button
-          label="Call dispatch"
-          icon="call"
-          variant="secondary"
-          size="small"
-          onPress={() => callPhone(dispatchPhone)}
-        />
-      )}
-    </Notice>
+      trailing={
+        dispatchPhone !== null && (
+          <IconButton icon="call" label="Call dispatch" onPress={() => callPhone(dispatchPhone)} />
+        )
+      }
+    />
   );
 }

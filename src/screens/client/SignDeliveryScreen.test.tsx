@@ -42,10 +42,20 @@ test('the signature is sent with the name and the remarks', async () => {
   });
 });
 
+test('the name is the member’s own at first', async () => {
+  await openDelivery();
+  await pressControl('Review and sign');
+
+  await pressControl('Continue to sign');
+
+  expect(screen.getByLabelText('Your full name')).toHaveDisplayValue('Élise Marchand');
+});
+
 test('an empty form asks for the name and the signature', async () => {
   await openDelivery();
   await pressControl('Review and sign');
   await pressControl('Continue to sign');
+  await fillField('Your full name', '');
 
   await pressControl('Confirm delivery');
 

@@ -15,17 +15,24 @@ import { useCallable } from '@/src/hooks/data/useCallable';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
 import { useEventAttempts } from '@/src/hooks/useEventAttempts';
 import { useMissionDetail, type MissionDetail } from '@/src/hooks/useMissionDetail';
+import { useActiveRole } from '@/src/hooks/useSession';
 import type { ScreenProps } from '@/src/navigation/Stack';
 
 function RemoteSigningForm({ mission, records }: MissionDetail) {
   const closeScreen = useCloseScreen();
   const { showSuccess } = useOverlays();
+  const { membership } = useActiveRole();
   const signDelivery = useCallable('signDelivery');
   const createAttempt = useEventAttempts();
   const statement = getConditionStatement(mission, records, 'arrival');
   const form = useAppForm({
     schema: signatureFormSchema,
-    defaultValues: { signerName: '', signerEmail: '', remarks: '', strokesSvg: '' },
+    defaultValues: {
+      signerName: membership.fullName,
+      signerEmail: '',
+      remarks: '',
+      strokesSvg: '',
+    },
     onSubmit: async (signature) => {
       await signDelivery({
         ...signature,

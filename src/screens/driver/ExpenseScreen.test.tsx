@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { Expense } from '@/domain';
-import { buildExpense, buildPhoto } from '@/test/support/builders';
+import { buildExpense, buildMission, buildPhoto } from '@/test/support/builders';
 import { openMissionAction, readServerDocuments, renderStep } from '@/test/support/driverScreens';
+import { buildExpenseReview } from '@/test/support/pricingBuilders';
 import { fillField, pressControl } from '@/test/support/renderApp';
+import { runInAct } from '@/test/support/runInAct';
 
 async function renderExpenses(expenses: Expense[] = []) {
   const photos = expenses.map(({ id, receiptPhotoId }) =>
@@ -87,6 +89,21 @@ test('a former driver’s expense is not listed', async () => {
   await renderExpenses([buildExpense({ ownerId: 'driver-2' })]);
 
   expect(await screen.findByText('No expenses yet')).toBeOnTheScreen();
+});
+
+test('an expense that dispatch has reviewed cannot be edited', async () => {
+  const { database } = await renderExpenses([buildExpense()]);
+  await runInAct(() =>
+    database.storeDocuments({
+      missions: [buildMission({ status: 'cancelled', endedAt: Date.now() })],
+      expenseReviews: [buildExpenseReview({ decision: 'approved' })],
+    }),
+  );
+  await screen.findByText(/Approved/);
+
+  await pressControl(/Fuel/);
+
+  expect(await screen.findByText(/^Dispatch has already reviewed/)).toBeOnTheScreen();
 });
 
 test('a denied camera permission points to Settings', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { MissionEvent } from '@/domain';
+import { buildMission } from '@/test/support/builders';
 import { openMissionAction, renderStep } from '@/test/support/driverScreens';
 import { buildProblemEvent, buildProblemSummary } from '@/test/support/missionBuilders';
 import { buildEventFields } from '@/test/support/missionDetailBuilders';
@@ -7,6 +8,18 @@ import { pressControl } from '@/test/support/renderApp';
 import { runInAct } from '@/test/support/runInAct';
 
 const PROBLEM = buildProblemEvent();
+const REPLY: MissionEvent = {
+  ...buildEventFields('A tow truck is on its way.'),
+  type: 'problem_replied',
+  problemId: PROBLEM.id,
+};
+
+function renderReply() {
+  return renderStep('dropNavigation', {
+    mission: { problems: [buildProblemSummary()] },
+    documents: { missionEvents: [PROBLEM, REPLY] },
+  });
+}
 
 test('a report needs a problem type', async () => {
   await renderStep('pickupNavigation');
@@ -51,18 +64,37 @@ describe('a problem', () => {
   });
 
   test('shows the dispatcher’s reply', async () => {
-    const reply: MissionEvent = {
-      ...buildEventFields('A tow truck is on its way.'),
-      type: 'problem_replied',
-      problemId: PROBLEM.id,
+    await renderReply();
+
+    expect(await screen.findByText(REPLY.reason)).toBeOnTheScreen();
+  });
+
+  test('whose reply was hidden stays hidden after the mission’s next snapshot', async () => {
+    const { database } = await renderReply();
+    await pressControl('Hide this message');
+    const missions = [
+      buildMission({ status: 'in_transit', problems: [buildProblemSummary()], notes: 'Gate 4' }),
+    ];
+
+    await runInAct(() => database.storeDocuments({ missions }));
+
+    expect(await screen.findByText('Gate 4')).toBeOnTheScreen();
+    expect(screen.queryByText(REPLY.reason)).toBeNull();
+  });
+
+  test('shows a newer reply after one was hidden', async () => {
+    const { database } = await renderReply();
+    await pressControl('Hide this message');
+    const newerReply = {
+      ...REPLY,
+      id: 'reply-2',
+      reason: 'Ten minutes.',
+      recordedAt: REPLY.recordedAt + 1,
     };
 
-    await renderStep('dropNavigation', {
-      mission: { problems: [buildProblemSummary()] },
-      documents: { missionEvents: [PROBLEM, reply] },
-    });
+    await runInAct(() => database.storeDocuments({ missionEvents: [newerReply] }));
 
-    expect(await screen.findByText('A tow truck is on its way.')).toBeOnTheScreen();
+    expect(await screen.findByText('Ten minutes.')).toBeOnTheScreen();
   });
 
   test('that was handled is absent from a new report', async () => {

@@ -133,3 +133,25 @@ test('a driver who is replaced by a restored one is not shown the earlier reassi
   expect(await screen.findByText('This mission is no longer assigned to you.')).toBeOnTheScreen();
   expect(screen.queryByText(/Sofia doesn’t answer/)).toBeNull();
 });
+
+describe('a transfer in transit', () => {
+  function renderStartedBy(actorId: string) {
+    const statusHistory = [
+      buildStatusChange({ action: 'start', actorId, actorName: 'Luc Peeters' }),
+    ];
+    return renderStep('dropNavigation', { mission: { statusHistory } });
+  }
+
+  test('that another driver started says to collect the vehicle', async () => {
+    await renderStartedBy('driver-2');
+
+    expect(await screen.findByText(/^Luc Peeters already picked it up/)).toBeOnTheScreen();
+  });
+
+  test('that this driver started does not', async () => {
+    await renderStartedBy('driver-1');
+
+    expect(await screen.findByText('I’m at the drop-off')).toBeOnTheScreen();
+    expect(screen.queryByText('Collect the car first')).toBeNull();
+  });
+});

@@ -12,6 +12,7 @@ export {
 export {
   acknowledgeChanges,
   dismissMission,
+  hideAlert,
   reportArrival,
   setMissionStep,
   transitionMission,

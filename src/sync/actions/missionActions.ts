@@ -119,3 +119,10 @@ export function reportArrival(missionId: string, stopKind: StopKind): DriverThun
 export function dismissMission(missionId: string): AppThunk {
   return (dispatch) => void dispatch(storedMissionUpdated({ id: missionId, isPinned: false }));
 }
+
+export function hideAlert(missionId: string, alertId: string): AppThunk {
+  return (dispatch, getState) => {
+    const hiddenIds = selectStoredMissions(getState())[missionId]?.hiddenAlertIds ?? [];
+    dispatch(storedMissionUpdated({ id: missionId, hiddenAlertIds: [...hiddenIds, alertId] }));
+  };
+}

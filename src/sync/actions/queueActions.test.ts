@@ -1,5 +1,6 @@
 import { getSamplePhotoFile } from '@/dev/emulators/getSamplePhotoFile';
 import { queryExpenses, queryPhotos } from '@/src/store/queries/missionQueries';
+import { buildExpense, buildMission } from '@/test/support/builders';
 import {
   advanceTime,
   createError,
@@ -11,6 +12,7 @@ import {
 import { addExpense, finishTransfer, startTransfer } from '@/test/support/driver/driverSteps';
 import { buildCorrectionEvent } from '@/test/support/missionBuilders';
 import { selectQueueCounts } from '../queue/selectQueueCounts';
+import { deleteExpense } from './expenseActions';
 import { addInspectionPhoto, updateInspection } from './inspectionActions';
 import { transitionMission } from './missionActions';
 import { discardQueueItem, retryQueueItem } from './queueActions';
@@ -38,6 +40,19 @@ test('an expense that is refused with its receipt is one item', async () => {
 
   expect(phone.getQueueItems()).toMatchObject([{ title: 'Toll expense' }]);
   expect(selectQueueCounts(phone.getState())).toMatchObject({ itemCount: 1, refusedCount: 1 });
+});
+
+test('a refused change to an ended mission’s expense is explained by its review', async () => {
+  phone = await createOfflinePhone({ expenses: [buildExpense()] });
+  await phone.runAction(deleteExpense(MISSION_ID, 'expense-1'));
+  phone.server.storeDocuments({
+    missions: [buildMission({ status: 'cancelled', endedAt: Date.now() })],
+  });
+  refuseWrites(phone, 'expenses');
+
+  await phone.setLink(true);
+
+  expect(getRefusedItem().errorCode).toBe('record_reviewed');
 });
 
 describe('when one write of a batch is refused', () => {

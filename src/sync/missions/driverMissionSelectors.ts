@@ -52,6 +52,7 @@ export interface DriverMissionSummary {
 export interface DriverMission extends DriverMissionSummary {
   records: MissionRecords;
   expenses: Expense[];
+  hiddenAlertIds: string[];
 }
 
 export const selectMissionCommands = createSelector(
@@ -190,6 +191,7 @@ export const selectDriverMission = createSelector(
         events: [...missionEvents, ...localEvents],
       },
       expenses: mergeRecords('expenses', expenses, commands),
+      hiddenAlertIds: storedMission.hiddenAlertIds,
     };
   },
 );

@@ -114,7 +114,11 @@ export const outboxSlice = createSlice({
 
     missionsReceived: (outbox, { payload: missions }: PayloadAction<Mission[]>) => {
       for (const mission of missions) {
-        const { isPinned = false, isTracked = false } = outbox.missions[mission.id] ?? {};
+        const {
+          isPinned = false,
+          isTracked = false,
+          hiddenAlertIds = [],
+        } = outbox.missions[mission.id] ?? {};
         const isAccepted =
           mission.driverId === outbox.userId &&
           hasStatus(mission, ['accepted', ...STARTED_STATUSES]);
@@ -123,6 +127,7 @@ export const outboxSlice = createSlice({
           hasAccess: true,
           isPinned: isPinned || isAccepted,
           isTracked,
+          hiddenAlertIds,
           formatVersion: FORMAT_VERSION,
         };
       }

@@ -12,6 +12,8 @@ export const storedMissionSchema = z.object({
   isPinned: z.boolean(),
   /** True from the start of tracking until the command for its remaining points is queued. */
   isTracked: z.boolean(),
+  /** The messages above the mission's steps that the driver has hidden. */
+  hiddenAlertIds: z.array(z.string()).default([]),
   /** The storage format of this entry and of the mission's commands. See `migrateOutbox`. */
   formatVersion: z.int().default(1),
 });

@@ -25,7 +25,13 @@ export function selectCommandError(state: RootState, command: Command): ErrorCod
 
   const { collection, document } = command.record;
   const serverRevision = selectServerRecord(state, collection, document)?.revision ?? 0;
-  return serverRevision > document.revision ? 'record_outdated' : command.errorCode;
+  if (serverRevision > document.revision) return 'record_outdated';
+
+  // The outbox holds no reviews, and only a review locks an ended mission's uninvoiced expense.
+  const isExpenseEdit = collection === 'expenses' && serverRevision > 0;
+  return isExpenseEdit && storedMission.mission.endedAt !== null
+    ? 'record_reviewed'
+    : command.errorCode;
 }
 
 /** The driver can retake a photo whose file is missing, unless its record has locked. */

@@ -9,6 +9,7 @@ import {
   type TestCompany,
 } from '@/test/support/emulator/createTestCompany';
 import { createTestMediaStore } from '@/test/support/emulator/createTestMediaStore';
+import { buildExpenseReview } from '@/test/support/pricingBuilders';
 import { storeUploadedPhoto, uploadSample } from './mediaFixtures';
 import { serverMediaStore } from './serverMediaStore';
 
@@ -77,6 +78,19 @@ describe('a locked photo', () => {
     const photo = await storeUploadedPhoto(mission, company.driver, photoFields);
 
     await expect(removeUpload(photo)).rejects.toMatchObject({ code: 'media_locked' });
+  });
+
+  it('of a reviewed expense keeps its upload', async () => {
+    const mission = await storeMission(company, { status: 'cancelled' });
+    const review = buildExpenseReview({
+      id: randomUUID(),
+      missionId: mission.id,
+      decision: 'approved',
+    });
+    await storeDocuments('expenseReviews', [review]);
+    const receipt = await storeUploadedPhoto(mission, company.driver, { expenseId: review.id });
+
+    await expect(removeUpload(receipt)).rejects.toMatchObject({ code: 'media_locked' });
   });
 
   it('of an invoiced expense keeps its upload', async () => {

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { Expense } from '@/domain';
+import { findById, isDecided, type Expense } from '@/domain';
 import { ExpenseList } from '@/src/components/mission/ExpenseList';
 import { Button, useOverlays, type ButtonProps } from '@/src/components/ui';
+import { useDocuments } from '@/src/hooks/data/documentHooks';
 import { toRefusalError } from '@/src/hooks/driver/toRefusalError';
 import { useHasDraft, useMissionDrafts } from '@/src/hooks/driver/useDraft';
 import { useSession } from '@/src/hooks/useSession';
+import { queryExpenseReviews } from '@/src/store/queries/pricingQueries';
 import type { DriverMission } from '@/src/sync/missions/driverMissionSelectors';
 import { getExpenseDraftKey } from '@/src/sync/outbox/draft';
 
@@ -20,9 +22,13 @@ export function OwnExpenseList({ mission, records, expenses, emptyState }: OwnEx
   const { showError } = useOverlays();
   const drafts = useMissionDrafts(mission.id, 'expense');
   const ownExpenses = expenses.filter((expense) => expense.ownerId === user.id);
+  // Dispatch reviews the expenses only after the mission has ended.
+  const reviewQuery = mission.endedAt === null ? null : queryExpenseReviews(mission, user.id);
+  const reviews = useDocuments(reviewQuery).data ?? [];
 
   function editExpense({ id: expenseId, missionId, invoiceId }: Expense) {
     if (invoiceId) showError(toRefusalError('record_invoiced'));
+    else if (isDecided(findById(reviews, expenseId))) showError(toRefusalError('record_reviewed'));
     else navigation.navigate('Expense', { missionId, expenseId });
   }
 

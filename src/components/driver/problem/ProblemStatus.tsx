@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import {
   getFirstName,
   PROBLEM_TYPE_LABELS,
@@ -5,10 +6,10 @@ import {
   type MissionEvent,
   type MissionEventOf,
 } from '@/domain';
-import { Notice } from '@/src/components/ui';
 import { formatShortDateTime } from '@/src/formatting/dates';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { selectCommandsById } from '@/src/sync/outbox/outboxSelectors';
+import { AlertCard } from '../AlertCard';
 
 interface CurrentProblem {
   report: MissionEventOf<'problem_reported'>;
@@ -43,28 +44,32 @@ export function getCurrentProblems(
     .filter(({ isHandled, reply }) => !isHandled || (reply?.recordedAt ?? 0) > statusChangedAt);
 }
 
-/** Follows a problem report from the phone's queue to the dispatcher's reply. */
-export function ProblemStatus({
-  problem: { report, reply, isHandled },
-}: {
+interface ProblemStatusProps {
   problem: CurrentProblem;
-}) {
+  /** Shown beside a reply. */
+  replyControl?: ReactNode;
+}
+
+/** Follows a problem report from the phone's queue to the dispatcher's reply. */
+export function ProblemStatus({ problem, replyControl }: ProblemStatusProps) {
+  const { report, reply, isHandled } = problem;
   const commandState = useAppSelector((state) => selectCommandsById(state)[report.id]?.state);
   const label = PROBLEM_TYPE_LABELS[report.problemType];
 
   if (reply) {
     return (
-      <Notice
+      <AlertCard
         color={isHandled ? 'success' : 'accent'}
         icon="chatbubble-ellipses"
         title={`${label} · ${getFirstName(reply.actorName)} replied`}
         message={reply.reason}
+        trailing={replyControl}
       />
     );
   }
   if (commandState === 'queued' || commandState === 'refused') {
     return (
-      <Notice
+      <AlertCard
         color="danger"
         icon="cloud-offline"
         title={`${label} · Not sent yet`}
@@ -73,7 +78,7 @@ export function ProblemStatus({
     );
   }
   return (
-    <Notice
+    <AlertCard
       color="warning"
       icon="checkmark-done"
       title="Dispatch has your report"
