@@ -16,7 +16,7 @@ import { useProfile } from './accountHooks';
 const EMAIL_SUMMARIES: Record<AppRole, string> = {
   client: 'At every status change',
   driver: 'When a mission is assigned, changed or cancelled',
-  dispatcher: 'New requests, declines, problems and who has a car',
+  dispatcher: 'New requests, changes, problems and damage',
 };
 
 export function NotificationSection() {

@@ -129,10 +129,11 @@ describe('the email switch', () => {
     const { services } = await openSettings(MEMBERS.client);
     await pressControl('Email updates', 'switch');
 
-    await runInAct(() =>
-      services.database.writeDocuments([
-        { ...queryUser('client-1'), fields: { emailNotifications: true } },
-      ]),
+    await runInAct(
+      () =>
+        void services.database.writeDocuments([
+          { ...queryUser('client-1'), fields: { emailNotifications: true } },
+        ]),
     );
 
     expect(screen.getByRole('switch', { name: 'Email updates' })).toBeChecked();
