@@ -31,6 +31,12 @@ test('drivers without work rank by the distance from home', () => {
   expect(rankOptions([])).toMatchObject([{ driverId: 'ben', start: 'home' }, { driverId: 'ana' }]);
 });
 
+test('a driver without a home town ranks after one who lives far away', () => {
+  const options = rankOptions([], { ana: {}, ben: { homeTown: lille } });
+
+  expect(options).toMatchObject([{ driverId: 'ben' }, { driverId: 'ana', start: 'unknown' }]);
+});
+
 test('a driver ranks by the distance from their previous drop-off', () => {
   const [first] = rankOptions([buildPlanMission([lille, antwerp], [8, 12], ANA_ACCEPTED)]);
 
@@ -57,6 +63,14 @@ test('a driver whose accepted mission overlaps ranks last', () => {
   const options = rankOptions([buildPlanMission([antwerp, liege], [14, 16.5], ANA_ACCEPTED)]);
 
   expect(options[1]).toMatchObject({ driverId: 'ana', conflict: expect.any(String) });
+});
+
+test('a mission that waits at delivered is no conflict', () => {
+  const overrides = { status: 'delivered', driverId: 'ana' } as const;
+
+  const [first] = rankOptions([buildPlanMission([lille, antwerp], [3, 17], overrides)]);
+
+  expect(first).toEqual({ driverId: 'ana', start: 'drop_off' });
 });
 
 test('a driver on a long trip since yesterday cannot arrive in time', () => {

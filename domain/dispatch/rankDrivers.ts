@@ -60,13 +60,19 @@ function getDriverOption({ driverDay, missions }: Route, mission: Mission): Driv
   };
 }
 
-/** Lists the drivers who can take over `mission`: those without a conflict first, the nearest first. */
+/**
+ * Lists the drivers who can take over `mission`: those without a conflict first, then the nearest
+ * first. An unknown distance ranks after every known one.
+ */
 export function rankDrivers(mission: Mission, routes: readonly Route[]): DriverOption[] {
   const getSeverity = ({ conflict }: DriverOption) => CONFLICT_ORDER.indexOf(conflict?.type);
   return routes
     .filter(({ driverDay }) => driverDay.driverId !== mission.driverId)
     .map((route) => getDriverOption(route, mission))
     .sort(
-      (first, second) => getSeverity(first) - getSeverity(second) || first.emptyKm - second.emptyKm,
+      (first, second) =>
+        getSeverity(first) - getSeverity(second) ||
+        Number(first.start === 'unknown') - Number(second.start === 'unknown') ||
+        first.emptyKm - second.emptyKm,
     );
 }

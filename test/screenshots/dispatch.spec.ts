@@ -23,13 +23,13 @@ import { LONG_TEXT } from './longText';
 test('board and assign sheet', async ({ company, openAppAs }) => {
   await storeBusyDay(company);
   const page = await openAppAs(company.dispatcher);
-  await findText(page, /Position not updated/).waitFor();
+  await findText(page, /No position since/).waitFor();
   await captureScreen(page, 'dispatch/board');
   await expect(page.getByRole('button', { name: /\d-[A-Z]{3}-\d{3}/ }).nth(4)).toBeInViewport({
     ratio: 1,
   });
 
-  await pressButton(page, /Position not updated/);
+  await pressButton(page, /No position since/);
   await captureScreen(page, 'dispatch/attention');
   await pressButton(page, 'Close');
 
@@ -106,6 +106,8 @@ test('suggested plan', async ({ company, openAppAs }) => {
   await pressButton(page, /^Offer \d+ transfers/);
   await findText(page, /\d+ transfers offered/).waitFor();
   await captureScreen(page, 'dispatch/plan-offered');
+  await pressButton(page, /^Jonas Reuter: \d trips/);
+  await captureScreen(page, 'dispatch/plan-driver-order');
 });
 
 test('empty board, plan and map', async ({ company, openApp }) => {

@@ -56,6 +56,10 @@ test('import transfers', async ({ company, openAppAs }) => {
   await findButton(page, /^Default contact/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'imports/transfers-defaults');
 
+  await pressButton(page, 'Import 28 transfers');
+  await findText(page, /^Fix the remaining rows/).waitFor();
+  await captureScreen(page, 'imports/transfers-partial');
+
   await chooseImportFile(page, 'Plate,From,To,Date\nGT-482-LM,Lille,Gent,02/03/2099');
   await findText(page, 'Where is “Lille”?').waitFor();
   await setDevSettings(page, { isOffline: true });

@@ -77,7 +77,8 @@ export function suggestColumnMapping(
 
   for (const column of listUnmapped()) {
     const field = findFallbackField(column.heading);
-    if (field && !isMapped(field) && !isMapped('makeAndModel')) column.field = field;
+    const isCovered = field === 'model' && isMapped('makeAndModel');
+    if (field && !isMapped(field) && !isCovered) column.field = field;
   }
   for (const { field, matches, excludedBy } of VALUE_RULES) {
     const column = listUnmapped().find(({ samples }) => isTypical(samples, matches));

@@ -37,7 +37,12 @@ const FIELD_PATTERNS: [ImportField, RegExp][] = [
 ];
 
 /** Headings that can also mean something else. They apply only if no other column has their field. */
-const FALLBACK_PATTERNS: [ImportField, RegExp][] = [['model', /^(type?|tipo|description)$/]];
+const FALLBACK_PATTERNS: [ImportField, RegExp][] = [
+  ['model', /^(type?|tipo|description)$/],
+  ['pickupContactName', /^(conta[ck]t(person|persoon|o)?|kontakt|ansprechpartner|referente)$/],
+  ['pickupContactPhone', /^(tel|(tele)?phone|telefo(o?n|no)|mobile|gsm)$/],
+  ['pickupContactEmail', /^e?mail$/],
+];
 
 const STOP_PATTERNS: [StopKind, RegExp][] = [
   ['pickup', /^(from|von|van|start|skad)\b|pick ?up|collect|orig[ie]n|depart(?!e?ment)|enlevement/],

@@ -35,15 +35,30 @@ function readAddress(row: ImportRow, kind: StopKind): string {
     .join(', ');
 }
 
-/** A row that names its own contact keeps only the phone number of `fallback`. */
+const UNNAMED_CONTACT = 'Site contact';
+
+/** Completes a row's contact from `fallback`, without giving one person's number to another's name. */
+function readContact(row: ImportRow, kind: StopKind, fallback: TransferDefaults['contact']) {
+  const name = row.getText(`${kind}ContactName`);
+  const phone = row.getText(`${kind}ContactPhone`);
+  const email = row.getText(`${kind}ContactEmail`);
+  if (phone !== '' || !fallback) {
+    return {
+      contactName: name || (phone && UNNAMED_CONTACT),
+      contactPhone: phone,
+      contactEmail: email,
+    };
+  }
+  const isOtherPerson = name !== '' && toSearchKey(name) !== toSearchKey(fallback.contactName);
+  return {
+    contactName: isOtherPerson ? `${fallback.contactName} (for ${name})` : fallback.contactName,
+    contactPhone: fallback.contactPhone,
+    contactEmail: email || fallback.contactEmail,
+  };
+}
+
 function parseContact(row: ImportRow, kind: StopKind, fallback: TransferDefaults['contact']) {
-  const contactName = row.getText(`${kind}ContactName`);
-  const result = contactSchema.safeParse({
-    contactName: contactName || fallback?.contactName,
-    contactPhone: row.getText(`${kind}ContactPhone`) || fallback?.contactPhone,
-    contactEmail:
-      row.getText(`${kind}ContactEmail`) || (contactName ? null : fallback?.contactEmail),
-  });
+  const result = contactSchema.safeParse(readContact(row, kind, fallback));
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   const field =

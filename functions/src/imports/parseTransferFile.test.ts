@@ -180,6 +180,37 @@ describe('addresses', () => {
   });
 });
 
+describe('contacts', () => {
+  const PHONE = '+49 241 55500';
+
+  test('headings that name no stop fill the pickup’s contact', async () => {
+    expect(await parseRow({ Ansprechpartner: 'Jens Weber', Telefon: PHONE })).toMatchObject({
+      pickup: { contactName: 'Jens Weber', contactPhone: PHONE },
+      drop: CONTACT,
+    });
+  });
+
+  test('a name without a phone is reached through the default contact, who is named', async () => {
+    expect(await parseRow({ 'Pickup contact': 'M. Denis' })).toMatchObject({
+      pickup: { ...CONTACT, contactName: 'Élise Marchand (for M. Denis)' },
+    });
+  });
+
+  test('a phone without a name does not get the default contact’s name', async () => {
+    expect(await parseRow({ 'Pickup phone': PHONE })).toMatchObject({
+      pickup: { contactName: 'Site contact', contactPhone: PHONE },
+    });
+  });
+
+  test('a row without a contact or a default is a problem', async () => {
+    const defaults = { ...CONTEXT.defaults, contact: null };
+
+    expect(await parseRow({}, {}, { defaults })).toMatchObject({
+      problem: { message: 'Pickup contact is missing.' },
+    });
+  });
+});
+
 describe('times', () => {
   const AMBIGUOUS_TIMES = { Date: '02/03/2027', Limite: '' };
 

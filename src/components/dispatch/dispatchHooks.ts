@@ -13,7 +13,7 @@ import { useActiveRole } from '@/src/hooks/useSession';
 import type { DocumentQuery } from '@/src/services/Database';
 import {
   queryDriverProfiles,
-  queryFinishedMissions,
+  queryEndedMissions,
   queryOpenMissions,
 } from '@/src/store/queries/dispatchQueries';
 import { queryActiveDrivers } from '@/src/store/queries/organizationQueries';
@@ -39,9 +39,9 @@ export function useOpenMissions() {
   return useDocuments(queryOpenMissions(logisticsOrgId));
 }
 
-export function useFinishedMissions(date: string) {
+export function useEndedMissions(date: string) {
   const { logisticsOrgId } = useActiveRole().membership;
-  return useDocuments(queryFinishedMissions(logisticsOrgId, toPlanDay(date)));
+  return useDocuments(queryEndedMissions(logisticsOrgId, toPlanDay(date)));
 }
 
 /** Returns each driver's work on `date`, by name, as if the mission `excludedId` did not exist. */
@@ -55,15 +55,15 @@ export function useDriverDays(
     drivers: useDocuments(queryActiveDrivers(logisticsOrgId)),
     profiles: useDocuments(queryDriverProfiles(logisticsOrgId)),
     openMissions: useOpenMissions(),
-    finishedMissions: useFinishedMissions(date),
+    endedMissions: useEndedMissions(date),
   });
-  const { drivers, profiles, openMissions, finishedMissions } = result.data ?? {};
+  const { drivers, profiles, openMissions, endedMissions } = result.data ?? {};
 
   const data = useMemo(() => {
-    if (!drivers || !profiles || !openMissions || !finishedMissions) return undefined;
-    const missions = [...openMissions, ...finishedMissions].filter(({ id }) => id !== excludedId);
+    if (!drivers || !profiles || !openMissions || !endedMissions) return undefined;
+    const missions = [...openMissions, ...endedMissions].filter(({ id }) => id !== excludedId);
     const sortedDrivers = sortByName(drivers, ({ fullName }) => fullName);
     return buildDriverDays({ drivers: sortedDrivers, profiles, missions, now }, toPlanDay(date));
-  }, [date, drivers, excludedId, finishedMissions, now, openMissions, profiles]);
+  }, [date, drivers, excludedId, endedMissions, now, openMissions, profiles]);
   return { ...result, data };
 }

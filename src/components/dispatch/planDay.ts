@@ -1,6 +1,19 @@
 import dayjs from 'dayjs';
-import { getPickupTime, hasStatus, STARTED_STATUSES, type Mission, type PlanDay } from '@/domain';
-import { fromCalendarDate, toCalendarDate } from '@/src/formatting/dates';
+import {
+  getPickupTime,
+  hasStatus,
+  MINUTE_MS,
+  STARTED_STATUSES,
+  type Mission,
+  type PlanDay,
+  type ScheduledTrip,
+} from '@/domain';
+import {
+  formatDuration,
+  formatTime,
+  fromCalendarDate,
+  toCalendarDate,
+} from '@/src/formatting/dates';
 
 const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'short' });
 const longDayFormat = new Intl.DateTimeFormat(undefined, {
@@ -40,4 +53,17 @@ export function formatWeekday(date: string): string {
 export function formatPlanDate(date: string, now: number): string {
   const text = longDayFormat.format(fromCalendarDate(date));
   return date === toCalendarDate(now) ? `Today, ${text}` : text;
+}
+
+/** Returns a row's estimated pickup and drop-off times, each in its stop's time zone. */
+export function formatTripTimes({ mission, startAt, endAt }: ScheduledTrip) {
+  return {
+    text: formatTime(startAt, mission.pickup),
+    caption: `to ${formatTime(endAt, mission.drop)}`,
+  };
+}
+
+/** As `formatDuration`, but at least `1 min`, since the board's clock is too slow for seconds. */
+export function formatBoardDuration(durationMs: number): string {
+  return formatDuration(Math.max(durationMs, MINUTE_MS));
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconButton, Screen } from '@/src/components/ui';
+import { Button, IconButton, Screen } from '@/src/components/ui';
 import { useActiveRole } from '@/src/hooks/useSession';
 import { VehicleList } from './VehicleList';
 
@@ -37,6 +37,17 @@ export function FleetOverview({ organizationId, renderHeader }: FleetOverviewPro
       <VehicleList
         organizationId={organizationId}
         hasStateTiles
+        emptyAction={
+          isAdmin && (
+            <Button
+              label="Import a list"
+              icon="document-text-outline"
+              variant="secondary"
+              size="small"
+              onPress={() => navigation.navigate('ImportVehicles', { organizationId })}
+            />
+          )
+        }
         onSelect={({ id }) => navigation.navigate('VehicleDetail', { vehicleId: id })}
       />
     </Screen>

@@ -1,7 +1,14 @@
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { ENERGY_TYPE_LABELS, type EnergyType, type Fleet } from '@/domain';
-import { FormTextField, SelectField, Text, toOptions, type Option } from '@/src/components/ui';
+import {
+  FormTextField,
+  InlineLabelField,
+  SelectField,
+  Text,
+  toOptions,
+  type Option,
+} from '@/src/components/ui';
 import { toFleetOptions } from './fleetOptions';
 import { FIRST_FLEET_NAME, ODOMETER_UNIT_LABELS, type useVehicleForm } from './useVehicleForm';
 
@@ -9,8 +16,14 @@ const CODE_INPUT = {
   autoCapitalize: 'characters',
   autoComplete: 'off',
   autoCorrect: false,
+  Field: InlineLabelField,
 } as const;
-const NAME_INPUT = { autoCapitalize: 'words', autoComplete: 'off', autoCorrect: false } as const;
+const NAME_INPUT = {
+  autoCapitalize: 'words',
+  autoComplete: 'off',
+  autoCorrect: false,
+  Field: InlineLabelField,
+} as const;
 
 const ENERGY_OPTIONS: Option<EnergyType | null>[] = [
   { value: null, label: 'Not set' },
@@ -111,6 +124,7 @@ export function VehicleFields({ form, fleets }: VehicleFieldsProps) {
         nextName="vin"
         label="Colour"
         placeholder="Optional"
+        Field={InlineLabelField}
       />
       <FormTextField
         form={form}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Vehicle, VehicleState } from '@/domain';
 import { EmptyState, QueryList, SearchField } from '@/src/components/ui';
@@ -27,7 +27,13 @@ function useActivityMigration(organizationId: string, vehicles: readonly Vehicle
   }, [isMigrationNeeded]);
 }
 
-function NoVehicles({ searchText, isFiltered }: { searchText: string; isFiltered: boolean }) {
+interface NoVehiclesProps {
+  searchText: string;
+  isFiltered: boolean;
+  action: ReactNode;
+}
+
+function NoVehicles({ searchText, isFiltered, action }: NoVehiclesProps) {
   if (searchText !== '') {
     return (
       <EmptyState
@@ -47,18 +53,27 @@ function NoVehicles({ searchText, isFiltered }: { searchText: string; isFiltered
     );
   }
   return (
-    <EmptyState title="No vehicles yet" message="Add a vehicle to request a transfer for it." />
+    <EmptyState title="No vehicles yet" message="Add a vehicle to request a transfer for it.">
+      {action}
+    </EmptyState>
   );
 }
 
 interface VehicleListProps {
   organizationId: string;
   hasStateTiles?: boolean;
+  /** Offered while the organization has no vehicles. */
+  emptyAction?: ReactNode;
   onSelect: (vehicle: Vehicle) => void;
 }
 
 /** An organization's vehicles in service, with plate search and a fleet filter. */
-export function VehicleList({ organizationId, hasStateTiles = false, onSelect }: VehicleListProps) {
+export function VehicleList({
+  organizationId,
+  hasStateTiles = false,
+  emptyAction,
+  onSelect,
+}: VehicleListProps) {
   const [typedText, setTypedText] = useState('');
   const [state, setState] = useState<VehicleState | null>(null);
   const [selectedFleetId, setFleetId] = useState<string | null>(null);
@@ -97,7 +112,11 @@ export function VehicleList({ organizationId, hasStateTiles = false, onSelect }:
         </>
       }
       emptyState={
-        <NoVehicles searchText={searchText} isFiltered={state !== null || fleetId !== null} />
+        <NoVehicles
+          searchText={searchText}
+          isFiltered={state !== null || fleetId !== null}
+          action={emptyAction}
+        />
       }
       renderItem={(vehicle) => <VehicleRow vehicle={vehicle} onPress={() => onSelect(vehicle)} />}
     />

@@ -18,9 +18,8 @@ function describeLocation({ state, openTransfer, parking }: Vehicle, now: number
   }
   if (openTransfer) {
     const { pickup, drop, earliestPickup } = openTransfer;
-    const day = formatRelativeDay(earliestPickup, now, pickup).replace(/^(To|Ye)/, (start) =>
-      start.toLowerCase(),
-    );
+    const dayText = formatRelativeDay(earliestPickup, now, pickup);
+    const day = dayText === formatDay(earliestPickup, pickup) ? dayText : dayText.toLowerCase();
     const text = `Booked ${day} ${formatTime(earliestPickup, pickup)} · to ${drop.locality}`;
     return { text, icon: 'calendar', color: 'periwinkle' } as const;
   }
@@ -37,14 +36,14 @@ export function VehicleLocation({ vehicle }: { vehicle: Vehicle }) {
   return (
     <View className="flex-row items-center gap-1">
       <Icon name={icon} size={12} color={color} />
-      <Text variant="caption" color={color} className="flex-1" numberOfLines={1}>
+      <Text variant="caption" color={color} className="flex-1" numberOfLines={2}>
         {text}
       </Text>
     </View>
   );
 }
 
-function VehiclePhoto({ vehicle: { id, lastPhoto, energyType } }: { vehicle: Vehicle }) {
+export function VehiclePhoto({ vehicle: { id, lastPhoto, energyType } }: { vehicle: Vehicle }) {
   return (
     <View className="h-16 w-[84px] items-center justify-center overflow-hidden rounded-thumbnail bg-raised">
       {lastPhoto ? (

@@ -40,7 +40,7 @@ function StateTile({
       aria-checked={isSelected}
       aria-label={`${label}: ${countText}`}
       onPress={() => onChange(state)}
-      className={`min-w-[22%] grow rounded-field border px-3 py-2 active:opacity-70 ${isSelected ? 'border-accent bg-selected' : 'border-card bg-card'}`}
+      className={`min-w-[19%] grow rounded-field border px-2.5 py-2 active:opacity-70 ${isSelected ? 'border-accent bg-selected' : 'border-card bg-card'}`}
     >
       <Text variant="heading" color={color}>
         {countText}
@@ -55,7 +55,7 @@ function StateTile({
 /** Counts the vehicles in each state, and filters the list by one. */
 export function VehicleStateTiles(props: VehicleStateTilesProps) {
   return (
-    <View role="radiogroup" aria-label="Show" className="flex-row flex-wrap gap-2">
+    <View role="radiogroup" aria-label="Show" className="flex-row flex-wrap gap-1.5">
       {TILES.map((tile) => (
         <StateTile key={tile.label} {...props} tile={tile} />
       ))}

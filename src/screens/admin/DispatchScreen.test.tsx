@@ -115,6 +115,12 @@ describe('needs attention', () => {
     expect(await screen.findByText('Check who has the car')).toBeOnTheScreen();
   });
 
+  test('a cancelled mission with a refused transition is listed', async () => {
+    await renderBoard([buildMission({ status: 'cancelled', flags: ['transition_refused'] })]);
+
+    expect(await screen.findByText('Check who has the car')).toBeOnTheScreen();
+  });
+
   test('a custody report calls the driver who has the car, not the assigned one', async () => {
     const { links } = await renderBoard([buildMission(custody)]);
 
@@ -146,7 +152,7 @@ describe('needs attention', () => {
 
   test('a stale position offers a call to the driver', async () => {
     const { links } = await renderStalePosition();
-    await pressControl(/Position not updated since/);
+    await pressControl(/No position since/);
 
     await pressControl('Call Tomas Verbeke');
 
@@ -155,7 +161,7 @@ describe('needs attention', () => {
 
   test('a stale position can be snoozed', async () => {
     const { functions } = await renderStalePosition();
-    await pressControl(/Position not updated since/);
+    await pressControl(/No position since/);
 
     await pressControl('Hide for an hour');
 
@@ -187,13 +193,26 @@ describe('needs attention', () => {
     expect(screen.getByRole('button', { name: 'End transfer' })).toBeOnTheScreen();
   });
 
+  test('an open item follows a change to its mission', async () => {
+    const { database, functions } = await renderBoard([{ ...IN_TRANSIT, revision: 2 }]);
+    await pressControl(/Tomas hasn’t seen a change/);
+    act(() => database.storeDocuments({ missions: [{ ...IN_TRANSIT, revision: 3 }] }));
+
+    await pressControl('The driver confirmed by phone');
+
+    expect(functions.call).toHaveBeenCalledWith(
+      'acknowledgeChanges',
+      expect.objectContaining({ revision: 3 }),
+    );
+  });
+
   test('an item leaves once its cause is gone', async () => {
     const { database } = await renderStalePosition();
-    await screen.findByText(/Position not updated since/);
+    await screen.findByText(/No position since/);
 
     act(() => database.storeDocuments({ missionProgress: [buildMissionProgress()] }));
 
-    await waitFor(() => expect(screen.queryByText(/Position not updated since/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/No position since/)).toBeNull());
   });
 
   test('all of 120 flagged missions are counted', async () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DAY_MS, MINUTE_MS, type CallableInput, type Mission } from '@/domain';
+import { formatTime } from '@/src/formatting/dates';
 import { buildMembership, buildMission, buildMissionProgress } from '@/test/support/builders';
 import type { DocumentsByCollection } from '@/test/support/fakes/createMemoryDatabase';
 import { buildProblemSummary } from '@/test/support/missionBuilders';
@@ -63,12 +64,70 @@ describe('the lanes', () => {
     expect(screen.getByRole('button', { name: 'Sanne Kuiper: Free' })).toBeOnTheScreen();
   });
 
+  test.each([
+    ['started early', buildMission({ status: 'in_transit', ...getTomorrowWindow(8, 12) })],
+    [
+      'overdue',
+      buildMission({ earliestPickup: Date.now() - 2 * DAY_MS, deadline: Date.now() - DAY_MS }),
+    ],
+  ])('a driver whose mission is %s is not free today', async (_description, mission) => {
+    await renderPlan([mission]);
+
+    expect(await screen.findByRole('button', { name: 'Tomas Verbeke: 1 trip' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: /^Today/ })).toBeOnTheScreen();
+  });
+
   test('the next day has its own lanes', async () => {
     await renderPlan([buildMission(getTomorrowWindow(8, 12))]);
 
     await pressControl('Next day');
 
     expect(await screen.findByRole('button', { name: 'Tomas Verbeke: Free' })).toBeOnTheScreen();
+  });
+
+  test('a trip that ended today is in its lane, although its window opened yesterday', async () => {
+    const times = { earliestPickup: Date.now() - DAY_MS, endedAt: Date.now() };
+
+    await renderPlan([buildMission({ status: 'completed', ...times })]);
+
+    expect(await screen.findByRole('button', { name: 'Tomas Verbeke: 1 trip' })).toBeOnTheScreen();
+  });
+
+  test('drivers who share a first name are told apart by their surnames', async () => {
+    await renderPlan([], { memberships: [MEMBERS.driver, { ...SANNE, fullName: 'Tomas Kuiper' }] });
+
+    expect(await screen.findByRole('button', { name: 'Tomas Kuiper: Free' })).toHaveTextContent(
+      /^Kuiper/,
+    );
+  });
+
+  test('a driver’s day shows a pickup in its stop’s time zone', async () => {
+    const pickup = buildTownStop({ name: 'Tokyo', lat: 35.68, lng: 139.69 });
+    const mission = buildMission({ pickup, ...getTomorrowWindow(12, 18) });
+    await renderPlan([mission], { driverProfiles: [] });
+
+    await pressControl('Tomas Verbeke: 1 trip');
+
+    expect(screen.getByText(formatTime(mission.earliestPickup, pickup))).toBeOnTheScreen();
+  });
+
+  test('a driver’s trips are shared in their planned order', async () => {
+    const offer = {
+      status: 'assigned',
+      driverId: 'driver-1',
+      ...getTomorrowWindow(8, 18),
+    } as const;
+    const { sharing } = await renderPlan([
+      { ...INWARD, ...offer },
+      { ...OUTWARD, ...offer },
+    ]);
+    await pressControl('Tomas Verbeke: 2 trips');
+
+    await pressControl('Send this order');
+
+    expect(sharing.shareText).toHaveBeenCalledWith(
+      expect.stringMatching(/\n1\. .* Lille to Antwerp .*\n2\. .* Antwerp to Lille /),
+    );
   });
 
   test('a driver with a broken-down car is stuck', async () => {

@@ -43,13 +43,13 @@ const PREVIEW: CallableOutput<'previewTransferImport'> = {
 /** Returns a function that gives the last input of a callable. */
 async function openPreview(overrides: Partial<typeof PREVIEW> = {}, fleets = [buildFleet()]) {
   const { services } = await renderApp({ signedInAs: MEMBERS.clientAdmin, documents: { fleets } });
-  const outputs: Record<string, unknown> = {
+  const getOutputs = (): Record<string, unknown> => ({
     previewTransferImport: { ...PREVIEW, ...overrides },
     importTransfers: { importedCount: 1 },
     getClientRates: { rates: null },
-  };
+  });
   services.functions.call.mockImplementation((name: string) =>
-    Promise.resolve(outputs[name] ?? null),
+    Promise.resolve(getOutputs()[name] ?? null),
   );
   services.documentPicker.pickDocument.mockResolvedValue({
     fileName: 'list.csv',
@@ -104,6 +104,17 @@ test('the screen stays open after an import while rows need attention', async ()
   await pressControl('Import 1 transfer');
 
   expect(screen.getByText(/1 needs attention/)).toBeOnTheScreen();
+});
+
+test('after a partial import, the imported rows are reported as imported, not as skipped', async () => {
+  const overrides = { rows: [READY_ROW, buildFuelProblemRow(3)] };
+  await openPreview(overrides);
+  overrides.rows = [{ ...READY_ROW, status: 'skipped' }, buildFuelProblemRow(3)];
+
+  await pressControl('Import 1 transfer');
+
+  expect(screen.getByText('Fix the remaining rows to import them too.')).toBeOnTheScreen();
+  expect(screen.queryByText(/skipped/)).toBeNull();
 });
 
 test('an organization without a fleet imports into a new one', async () => {

@@ -12,9 +12,11 @@ import { INITIAL_OPTIONS, useImportFile } from '@/src/components/fleet/import/us
 import { ClientPicker } from '@/src/components/request/ClientPicker';
 import { ImportDefaults, ImportPlaceSheet } from '@/src/components/request/ImportDefaults';
 import { useAction } from '@/src/components/ui';
+import { useDocument } from '@/src/hooks/data/documentHooks';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useCallableQuery } from '@/src/hooks/data/useCallableQuery';
 import { useActiveRole } from '@/src/hooks/useSession';
+import { queryOrganization } from '@/src/store/queries/sessionQueries';
 
 function useTotalPriceText(clientOrgId: string, transfers: readonly ImportedTransfer[]) {
   const rates = useCallableQuery('getClientRates', { clientOrgId }).data?.rates;
@@ -25,7 +27,9 @@ function useTotalPriceText(clientOrgId: string, transfers: readonly ImportedTran
 
 /** The user is the default contact, since they can reach whoever the file leaves out. */
 function useInitialDefaults(): TransferDefaults {
-  const { fullName, phone } = useActiveRole().membership;
+  const { fullName, phone: ownPhone, organizationId } = useActiveRole().membership;
+  const organization = useDocument(queryOrganization(organizationId)).data;
+  const phone = ownPhone ?? organization?.phone ?? null;
   const contact =
     phone === null ? null : { contactName: fullName, contactPhone: phone, contactEmail: null };
   return { pickup: null, drop: null, pickupDate: null, contact };

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ENERGY_TYPE_LABELS, formatDistance, getPlateLabel, type Vehicle } from '@/domain';
 import { useFleets } from '@/src/components/fleet/fleetOptions';
 import { useCanEditVehicle } from '@/src/components/fleet/useVehicleForm';
-import { VehicleLocation } from '@/src/components/fleet/VehicleRow';
+import { VehicleLocation, VehiclePhoto } from '@/src/components/fleet/VehicleRow';
 import { VehicleSummary } from '@/src/components/fleet/VehicleSummary';
 import { MissionListItem } from '@/src/components/mission/MissionListItem';
 import {
@@ -69,7 +69,7 @@ function VehicleDetailsCard({ vehicle }: { vehicle: Vehicle }) {
 
   return (
     <Card>
-      <VehicleSummary vehicle={vehicle} />
+      <VehicleSummary vehicle={vehicle} leading={<VehiclePhoto vehicle={vehicle} />} />
       <VehicleLocation vehicle={vehicle} />
       <Divider />
       <DetailRow

@@ -19,8 +19,8 @@ export function queryOpenMissions(logisticsOrgId: string): ListQuery<'missions'>
   };
 }
 
-/** The missions with a pickup in `range` that a driver worked on, and that have ended. */
-export function queryFinishedMissions(
+/** The missions that ended in `range`, cancelled ones included, whenever they were picked up. */
+export function queryEndedMissions(
   logisticsOrgId: string,
   range: TimeRange,
 ): ListQuery<'missions'> {
@@ -28,11 +28,10 @@ export function queryFinishedMissions(
     collection: 'missions',
     filters: [
       ['logisticsOrgId', '==', logisticsOrgId],
-      ['status', 'in', ['completed', 'closed']],
-      ['earliestPickup', '>=', range.startAt],
-      ['earliestPickup', '<', range.endAt],
+      ['endedAt', '>=', range.startAt],
+      ['endedAt', '<', range.endAt],
     ],
-    orderBy: ['earliestPickup', 'asc'],
+    orderBy: ['endedAt', 'desc'],
     limit: MAX_ENDED_MISSION_COUNT,
   };
 }

@@ -43,7 +43,7 @@ const INVOICE_FILTERS = INVOICE_KINDS.flatMap((kind) =>
 /** The result of each function in `src/store/queries`, for every combination of its filters. */
 export const APP_QUERIES: Record<string, DocumentQuery[]> = {
   queryOpenMissions: [dispatch.queryOpenMissions(ID)],
-  queryFinishedMissions: [dispatch.queryFinishedMissions(ID, TIME_RANGE)],
+  queryEndedMissions: [dispatch.queryEndedMissions(ID, TIME_RANGE)],
   queryPendingPhotos: [dispatch.queryPendingPhotos(ID)],
   queryDriverProfiles: [dispatch.queryDriverProfiles(ID), dispatch.queryDriverProfiles(ID, ID)],
   queryFlaggedMissions: [dispatch.queryFlaggedMissions(ID)],

@@ -72,32 +72,30 @@ function TripOutline({ mission }: { mission: Mission }) {
         </Text>
         <PlateBadge vehicle={mission.vehicle} />
       </View>
-      <View className="flex-row gap-2">
-        <View className="flex-1">
-          <Text variant="labelStrong" numberOfLines={2}>
+      <View className="gap-0.5">
+        <View className="flex-row items-center gap-1.5">
+          <View className="h-2.5 w-2.5 rounded-full border-2 border-accent" />
+          <Text variant="labelStrong" className="shrink" numberOfLines={1}>
             {pickup.locality}
           </Text>
+          <View className="h-px min-w-2 grow bg-borderStrong" />
+          <Text variant="labelStrong" color="textSecondary">
+            {formatDistance(estimateRoadKm(pickup, drop), distanceUnit)}
+          </Text>
+          <View className="h-px min-w-2 grow bg-borderStrong" />
+          <Text variant="labelStrong" className="max-w-[34%]" numberOfLines={1}>
+            {drop.locality}
+          </Text>
+          <View className="h-2.5 w-2.5 rounded-sm bg-text" />
+        </View>
+        <View className="flex-row flex-wrap justify-between gap-x-2">
           <Text variant="caption" color="textMuted">
             From {formatTime(earliestPickup, pickup)}
           </Text>
-        </View>
-        <View className="shrink items-center">
-          <View className="flex-row items-center gap-2">
-            <View className="h-2.5 w-2.5 rounded-full border-2 border-accent" />
-            <Text variant="labelStrong" color="textSecondary">
-              {formatDistance(estimateRoadKm(pickup, drop), distanceUnit)}
-            </Text>
-            <View className="h-2.5 w-2.5 rounded-sm bg-text" />
-          </View>
           <Text variant="caption" color="textMuted">
             About {formatEstimate(estimateMissionMs(mission))}
           </Text>
-        </View>
-        <View className="flex-1">
-          <Text variant="labelStrong" className="text-right" numberOfLines={2}>
-            {drop.locality}
-          </Text>
-          <Text variant="caption" color="textMuted" className="text-right">
+          <Text variant="caption" color="textMuted">
             By {formatShortDateTime(deadline, earliestPickup, drop)}
           </Text>
         </View>
@@ -137,7 +135,7 @@ export function AssignFields({ control, mission, optionsResult }: AssignFieldsPr
     <>
       <TripOutline mission={mission} />
       <View className="flex-row gap-4">
-        <View className="min-w-[176px] flex-1">
+        <View className="min-w-[160px] flex-1">
           <InlineLabelField
             ref={feeRef}
             label="Driver fee"
@@ -146,11 +144,7 @@ export function AssignFields({ control, mission, optionsResult }: AssignFieldsPr
             enterKeyHint="done"
             value={feeText}
             error={fee.fieldState.error?.message}
-            trailing={
-              <Text variant="labelStrong" color="textMuted">
-                {mission.currency}
-              </Text>
-            }
+            placeholder={`In ${mission.currency}`}
             onChangeText={(text) => setFeeText(text)}
           />
         </View>

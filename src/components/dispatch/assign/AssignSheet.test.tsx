@@ -133,6 +133,14 @@ test('the nearest driver is listed first', async () => {
   expect(firstRow).toHaveTextContent(/Zoe Maes/);
 });
 
+test('a driver’s overlapping mission is named', async () => {
+  const accepted = buildMission({ id: 'other', reference: 'KR-1002', ...getTomorrowWindow(9, 13) });
+
+  await openSheet({ missions: [REQUEST, accepted] });
+
+  expect(await screen.findByText(/^Clashes with the .* pickup in Lille$/)).toBeOnTheScreen();
+});
+
 test.each([
   ['Day off', { weekdaysOff: [0, 1, 2, 3, 4, 5, 6] }],
   ['Licence expired', { licenceExpiryDate: '2020-01-01' }],

@@ -3,6 +3,8 @@ import { Pressable, View } from 'react-native';
 import {
   formatCount,
   formatDistance,
+  HOUR_MS,
+  MAX_WORK_MS,
   toSearchKey,
   type DistanceUnit,
   type DriverOption,
@@ -17,6 +19,8 @@ const PAGE_SIZE = 10;
 
 function describeDistance({ emptyKm, start }: DriverOption, unit: DistanceUnit): string {
   if (start === 'unknown') return 'No home town set';
+  if (emptyKm < 1)
+    return start === 'home' ? 'Lives near the pickup' : 'Last drop-off is near the pickup';
   return `${formatDistance(emptyKm, unit)} from ${start === 'home' ? 'home' : 'the last drop-off'}`;
 }
 
@@ -35,7 +39,7 @@ export function describeConflict({ conflict, route }: DriverOption): string | nu
         ? 'Too busy to deliver in time'
         : 'Can’t deliver in time';
     case 'too_long':
-      return 'More than 12 hours of work that day';
+      return `More than ${MAX_WORK_MS / HOUR_MS} hours of work that day`;
     case 'declined':
       return 'Declined this one';
     case 'stuck':

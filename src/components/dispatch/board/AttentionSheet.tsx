@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { snoozableReasonSchema, type AttentionReason } from '@/domain';
-import { ChangeList } from '@/src/components/mission/ChangeList';
 import {
   BottomSheet,
   Button,
@@ -10,12 +9,14 @@ import {
   usePhoneCall,
   type ButtonProps,
 } from '@/src/components/ui';
-import { describeChanges } from '@/src/formatting/requestChanges';
+import { useDocument } from '@/src/hooks/data/documentHooks';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useIsOffline } from '@/src/hooks/useStore';
+import { queryMission } from '@/src/store/queries/missionQueries';
 import { AssignSheet } from '../assign/AssignSheet';
 import { EndTransferSheet } from '../exceptions/EndTransferSheet';
 import { MarkPhotosFailedSheet } from '../exceptions/MarkPhotosFailedSheet';
+import { PendingChanges } from '../exceptions/PendingChanges';
 import { getAttentionSubtitle, getAttentionTitle } from './describeAttention';
 import type { AttentionItem } from './useAttentionItems';
 
@@ -40,7 +41,9 @@ interface AttentionSheetProps {
 
 /** Explains an item that no flag stands for, with the actions that clear it. */
 export function AttentionSheet({ item, now, onNavigate, onClose }: AttentionSheetProps) {
-  const { mission, reason } = item;
+  const { reason } = item;
+  // `item` is as it was when tapped, and a command with its revision would be refused after an edit.
+  const mission = useDocument(queryMission(item.id)).data ?? item.mission;
   const { id: missionId, assignmentId, revision, driverName, driverPhone } = mission;
   const isOffline = useIsOffline();
   const callPhone = usePhoneCall();
@@ -82,9 +85,7 @@ export function AttentionSheet({ item, now, onNavigate, onClose }: AttentionShee
       onClose={onClose}
     >
       <Text color="textSecondary">{EXPLANATIONS[reason]}</Text>
-      {reason === 'unacknowledged' && (
-        <ChangeList changes={describeChanges(mission, mission.pendingChanges)} />
-      )}
+      {reason === 'unacknowledged' && <PendingChanges mission={mission} />}
       <View className="gap-2">
         {driverPhone !== null && (
           <Button label={`Call ${driverName}`} icon="call" onPress={() => callPhone(driverPhone)} />

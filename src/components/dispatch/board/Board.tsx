@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { type Mission } from '@/domain';
+import type { Mission } from '@/domain';
 import { Button, EmptyState, QueryList, SectionLabel } from '@/src/components/ui';
 import { toCalendarDate } from '@/src/formatting/dates';
 import { useNow } from '@/src/hooks/useNow';
 import { isPartyMatch, type PartyFilter } from '@/src/store/queries/missionListQueries';
 import { AssignSheet } from '../assign/AssignSheet';
-import { useFinishedMissions, useOpenMissions } from '../dispatchHooks';
+import { useEndedMissions, useOpenMissions } from '../dispatchHooks';
 import { PartialListNotice } from '../PartialListNotice';
-import { toPlanDay } from '../planDay';
 import { AttentionStrip } from './AttentionStrip';
 import { BoardRow } from './BoardRow';
 import { DayStrip } from './DayStrip';
@@ -18,16 +17,11 @@ import { useAttentionItems } from './useAttentionItems';
 
 function BoardFooter({ date, filter }: { date: string; filter: PartyFilter }) {
   const navigation = useNavigation();
-  const completedCount = (useFinishedMissions(date).data ?? []).filter(
+  const completedCount = (useEndedMissions(date).data ?? []).filter(
     (mission) => mission.status === 'completed' && isPartyMatch(mission, filter),
   ).length;
-  const { startAt, endAt } = toPlanDay(date);
   const openCompleted = () =>
-    navigation.navigate('MissionSearch', {
-      ...filter,
-      status: 'completed',
-      pickupRange: { startAt, endAt },
-    });
+    navigation.navigate('MissionSearch', { ...filter, status: 'completed' });
 
   return (
     <View className="flex-row flex-wrap gap-2 pt-3">
@@ -41,7 +35,7 @@ function BoardFooter({ date, filter }: { date: string; filter: PartyFilter }) {
       />
       {completedCount > 0 && (
         <Button
-          label={`Completed · ${completedCount.toLocaleString()}`}
+          label={`Completed today · ${completedCount.toLocaleString()}`}
           variant="secondary"
           size="small"
           className="grow"
@@ -93,7 +87,12 @@ export function Board({ filter, header }: BoardProps) {
     if (item.type === 'mission') {
       const { mission } = item;
       return (
-        <BoardRow mission={mission} date={date} onAssign={() => setMissionToAssign(mission)} />
+        <BoardRow
+          mission={mission}
+          date={date}
+          now={now}
+          onAssign={() => setMissionToAssign(mission)}
+        />
       );
     }
     return (
@@ -119,7 +118,7 @@ export function Board({ filter, header }: BoardProps) {
             <AttentionStrip result={{ ...attentionResult, data: attentionItems }} now={now} />
           </>
         }
-        footer={<BoardFooter date={date} filter={filter} />}
+        footer={result.data && <BoardFooter date={date} filter={filter} />}
         emptyState={
           <EmptyState {...describeEmptyDay(result.data?.length !== 0, matches.length > 0)} />
         }

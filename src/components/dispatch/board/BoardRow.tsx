@@ -14,7 +14,8 @@ import { StatusChip } from '@/src/components/mission/StatusChip';
 import { TransferRow, type RowTime } from '@/src/components/mission/TransferRow';
 import { useTripHeadline } from '@/src/components/mission/useTripHeadline';
 import { Button, ProgressBar, Text } from '@/src/components/ui';
-import { formatDay, formatDuration, formatTime, toCalendarDate } from '@/src/formatting/dates';
+import { formatDay, formatTime, toCalendarDate } from '@/src/formatting/dates';
+import { formatBoardDuration } from '../planDay';
 
 type Headline = ReturnType<typeof useTripHeadline>;
 
@@ -24,13 +25,13 @@ function getTimeCaption(mission: Mission, { isEstimate }: Headline): string {
   return isEstimate ? 'arrival' : 'due';
 }
 
-function getRowTime(mission: Mission, headline: Headline, date: string): RowTime {
-  const { timestamp, stop, now } = headline;
+function getRowTime(mission: Mission, headline: Headline, date: string, now: number): RowTime {
+  const { timestamp, stop } = headline;
   const text = formatTime(timestamp, stop);
   const timeToPickupMs = mission.earliestPickup - now;
   const isUrgent = mission.status === 'requested' && timeToPickupMs < URGENT_PICKUP_MS;
   if (isUrgent && timeToPickupMs > 0) {
-    return { text, caption: `in ${formatDuration(timeToPickupMs)}`, color: 'warning' };
+    return { text, caption: `in ${formatBoardDuration(timeToPickupMs)}`, color: 'warning' };
   }
   const isOnDate =
     toCalendarDate(timestamp, stop) === date || Math.abs(timestamp - now) < URGENT_PICKUP_MS;
@@ -71,17 +72,18 @@ interface BoardRowProps {
   mission: Mission;
   /** The board's day. A time on another day states its date. */
   date: string;
+  now: number;
   onAssign: () => void;
 }
 
-export function BoardRow({ mission, date, onAssign }: BoardRowProps) {
+export function BoardRow({ mission, date, now, onAssign }: BoardRowProps) {
   const navigation = useNavigation();
   const headline = useTripHeadline(mission);
   const isRequest = mission.status === 'requested';
   return (
     <TransferRow
       mission={mission}
-      time={getRowTime(mission, headline, date)}
+      time={getRowTime(mission, headline, date, now)}
       {...describeMission(mission)}
       trailing={!isRequest && <RowStatus mission={mission} headline={headline} />}
       action={

@@ -1,5 +1,12 @@
 import dayjs from 'dayjs';
-import { Pressable, ScrollView, View } from 'react-native';
+import { useRef } from 'react';
+import {
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { formatCount } from '@/domain';
 import { Text } from '@/src/components/ui';
 import { toCalendarDate } from '@/src/formatting/dates';
@@ -10,10 +17,11 @@ interface DayTileProps {
   day: BoardDay;
   now: number;
   isSelected: boolean;
+  onLayout: (event: LayoutChangeEvent) => void;
   onPress: () => void;
 }
 
-function DayTile({ day: { date, missions }, now, isSelected, onPress }: DayTileProps) {
+function DayTile({ day: { date, missions }, now, isSelected, onLayout, onPress }: DayTileProps) {
   const requestCount = missions.filter(({ status }) => status === 'requested').length;
   const stateClass = isSelected ? 'border-accent bg-selected' : 'border-card bg-card';
   return (
@@ -21,6 +29,7 @@ function DayTile({ day: { date, missions }, now, isSelected, onPress }: DayTileP
       role="radio"
       aria-checked={isSelected}
       aria-label={`${formatPlanDate(date, now)}: ${formatCount(missions.length, 'transfer')}, ${requestCount.toLocaleString()} to assign`}
+      onLayout={onLayout}
       onPress={onPress}
       className={`min-h-[52px] min-w-14 items-center justify-center rounded-field border px-1.5 active:opacity-70 ${stateClass}`}
     >
@@ -46,8 +55,18 @@ interface DayStripProps {
 
 /** Counts each day's open transfers. An amber dot marks a day with unassigned ones. */
 export function DayStrip({ days, selectedDate, now, onSelect }: DayStripProps) {
+  const scrollRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  /** The board opens on the first day with work, whose tile can be beyond the screen's edge. */
+  function revealTile({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.x + layout.width <= windowWidth) return;
+    scrollRef.current?.scrollTo({ x: layout.x - windowWidth / 2, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label="Day"
@@ -61,6 +80,7 @@ export function DayStrip({ days, selectedDate, now, onSelect }: DayStripProps) {
           day={day}
           now={now}
           isSelected={day.date === selectedDate}
+          onLayout={(event) => day.date === selectedDate && revealTile(event)}
           onPress={() => onSelect(day.date)}
         />
       ))}

@@ -8,8 +8,9 @@ import {
   getVehicleName,
   PROBLEM_TYPE_LABELS,
 } from '@/domain';
-import { formatDuration, formatShortDateTime } from '@/src/formatting/dates';
+import { formatShortDateTime } from '@/src/formatting/dates';
 import { ATTENTION_STYLES } from '../attentionStyles';
+import { formatBoardDuration } from '../planDay';
 import type { AttentionItem } from './useAttentionItems';
 
 /** Returns the driver whom `item` is about. After a custody report, that is not the current one. */
@@ -34,13 +35,13 @@ export function getAttentionTitle(item: AttentionItem, now: number): string {
       return `${getFirstName(mission.driverName ?? '')} hasn’t seen a change`;
     case 'unassigned':
     case 'unaccepted':
-      return `${label} · pickup ${timeToPickupMs > 0 ? `in ${formatDuration(timeToPickupMs)}` : 'due'}`;
+      return `${label} · pickup ${timeToPickupMs > 0 ? `in ${formatBoardDuration(timeToPickupMs)}` : 'due'}`;
     case 'late':
-      return `${label} by ${formatDuration(now - mission.deadline)}`;
+      return `${label} by ${formatBoardDuration(now - mission.deadline)}`;
     case 'late_pickup':
-      return `${formatDuration(now - getLatestPickupTime(mission))} late for pickup`;
+      return `${formatBoardDuration(now - getLatestPickupTime(mission))} late for pickup`;
     case 'stale_position':
-      return `${label} since ${formatShortDateTime(item.staleTime ?? now, now)}`;
+      return `No position since ${formatShortDateTime(item.staleTime ?? now, now)}`;
     case 'uploads_pending':
       return `Waiting for ${formatCount(item.pendingPhotos.length, 'photo')}`;
     default:
@@ -53,5 +54,7 @@ export function getAttentionSubtitle(item: AttentionItem): string {
   const { mission } = item;
   const { driverName } = getAttentionDriver(item);
   const party = driverName === null ? mission.clientOrgName : getFirstName(driverName);
-  return [party, getVehicleName(mission.vehicle), getRouteName(mission)].join(' · ');
+  const trip = `${getVehicleName(mission.vehicle)} · ${getRouteName(mission)}`;
+  // The title of an `unacknowledged` item already names the driver.
+  return item.reason === 'unacknowledged' ? trip : `${party} · ${trip}`;
 }

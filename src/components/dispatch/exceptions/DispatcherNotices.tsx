@@ -2,17 +2,16 @@ import {
   getFirstName,
   getOpenCustodyReports,
   getOpenProblems,
-  hasUnacknowledgedChanges,
+  isAwaitingAcknowledgement,
   type Mission,
 } from '@/domain';
-import { ChangeList } from '@/src/components/mission/ChangeList';
 import { FailedEmails } from '@/src/components/organization/FailedEmails';
-import { Button, Notice, Text, useAction } from '@/src/components/ui';
-import { describeChanges } from '@/src/formatting/requestChanges';
+import { Button, Notice, useAction } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import type { MissionDetail } from '@/src/hooks/useMissionDetail';
 import { CustodyNotice } from './CustodyNotice';
 import { FlagNotice } from './FlagNotice';
+import { PendingChanges } from './PendingChanges';
 import { ProblemNotice } from './ProblemNotice';
 
 function UnacknowledgedNotice({ mission }: { mission: Mission }) {
@@ -20,7 +19,6 @@ function UnacknowledgedNotice({ mission }: { mission: Mission }) {
   const driverName = mission.driverName ?? 'The driver';
   const acknowledgeChanges = useCallable('acknowledgeChanges');
   const acknowledging = useAction(() => acknowledgeChanges({ missionId, assignmentId, revision }));
-  const changes = describeChanges(mission, mission.pendingChanges);
 
   return (
     <Notice
@@ -28,13 +26,7 @@ function UnacknowledgedNotice({ mission }: { mission: Mission }) {
       icon="notifications"
       title={`${getFirstName(driverName)} hasn’t seen the change yet`}
     >
-      {changes.length > 0 ? (
-        <ChangeList changes={changes} />
-      ) : (
-        <Text variant="label" color="textSecondary">
-          The fee has changed.
-        </Text>
-      )}
+      <PendingChanges mission={mission} />
       <Button
         label="I’ve told them"
         variant="secondary"
@@ -73,7 +65,7 @@ export function DispatcherNotices({
       {mission.flags.includes('email_failed') && (
         <FailedEmails filter={{ missionId: mission.id }} />
       )}
-      {hasUnacknowledgedChanges(mission) && <UnacknowledgedNotice mission={mission} />}
+      {isAwaitingAcknowledgement(mission) && <UnacknowledgedNotice mission={mission} />}
     </>
   );
 }

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 import { DRIVER_NEEDED_FLAGS, getMembershipId, type Mission, type MissionFlag } from '@/domain';
-import { Button, Notice, useAction } from '@/src/components/ui';
+import { Button, Notice } from '@/src/components/ui';
 import { useDocument, useDocuments } from '@/src/hooks/data/documentHooks';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { queryDeclineReason } from '@/src/store/queries/dispatchQueries';
 import { ATTENTION_STYLES } from '../attentionStyles';
 import { CallDriverButton } from './CallDriverButton';
+import { MarkHandledButton } from './MarkHandledButton';
 
 interface FlagNoticeProps {
   mission: Mission;
@@ -49,7 +50,6 @@ export function FlagNotice(props: FlagNoticeProps) {
   const { mission, flag, onAssign } = props;
   const { label, icon, color } = ATTENTION_STYLES[flag];
   const clearMissionFlag = useCallable('clearMissionFlag');
-  const clearing = useAction(() => clearMissionFlag({ missionId: mission.id, flag }));
   const message = useFlagMessage(props);
   const refusedDriver = useRefusedDriver(props);
 
@@ -68,14 +68,9 @@ export function FlagNotice(props: FlagNoticeProps) {
             onPress={onAssign}
           />
         ) : (
-          <Button
-            label="Mark as handled"
-            accessibilityLabel={`Mark as handled: ${label}`}
-            variant="secondary"
-            size="small"
-            className="grow"
-            isLoading={clearing.isRunning}
-            onPress={clearing.run}
+          <MarkHandledButton
+            subject={label}
+            onMark={() => clearMissionFlag({ missionId: mission.id, flag })}
           />
         )}
       </View>

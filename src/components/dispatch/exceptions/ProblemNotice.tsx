@@ -15,7 +15,6 @@ import {
   FormTextField,
   Notice,
   Text,
-  useAction,
   useAppForm,
   useOverlays,
 } from '@/src/components/ui';
@@ -23,6 +22,7 @@ import { formatShortDateTime } from '@/src/formatting/dates';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useEventAttempts } from '@/src/hooks/useEventAttempts';
 import type { MissionDetail } from '@/src/hooks/useMissionDetail';
+import { MarkHandledButton } from './MarkHandledButton';
 
 const replyFormSchema = z.object({ message: replySchema });
 
@@ -76,9 +76,6 @@ export function ProblemNotice({
 }: MissionDetail & { problem: ProblemSummary }) {
   const [isReplying, setIsReplying] = useState(false);
   const markProblemHandled = useCallable('markProblemHandled');
-  const handling = useAction(() =>
-    markProblemHandled({ missionId: mission.id, problemId: problem.id }),
-  );
   const label = PROBLEM_TYPE_LABELS[problem.problemType];
   const report = records.events.find((event) => event.id === problem.id);
   const replies = records.events
@@ -114,14 +111,9 @@ export function ProblemNotice({
           className="grow"
           onPress={() => setIsReplying(true)}
         />
-        <Button
-          label="Mark as handled"
-          accessibilityLabel={`Mark as handled: ${label}`}
-          variant="secondary"
-          size="small"
-          className="grow"
-          isLoading={handling.isRunning}
-          onPress={handling.run}
+        <MarkHandledButton
+          subject={label}
+          onMark={() => markProblemHandled({ missionId: mission.id, problemId: problem.id })}
         />
       </View>
       {isReplying && (

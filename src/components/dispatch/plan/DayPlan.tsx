@@ -1,12 +1,18 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatCount, MISSION_STATUS_LABELS, type DriverDay, type Mission } from '@/domain';
+import {
+  formatCount,
+  getFirstName,
+  MISSION_STATUS_LABELS,
+  type DriverDay,
+  type Mission,
+} from '@/domain';
 import { STATUS_STYLES } from '@/src/components/mission/StatusChip';
 import { EmptyState, IconButton, QueryList, Text } from '@/src/components/ui';
 import { useNow } from '@/src/hooks/useNow';
 import { colors } from '@/src/theme/colors';
 import { AssignSheet } from '../assign/AssignSheet';
-import { useDriverDays, useFinishedMissions, useOpenMissions } from '../dispatchHooks';
+import { useDriverDays, useEndedMissions, useOpenMissions } from '../dispatchHooks';
 import { PartialListNotice } from '../PartialListNotice';
 import { addDays, findFirstWorkDate, formatPlanDate, getWorkDate, toPlanDay } from '../planDay';
 import { DriverDaySheet } from './DriverDaySheet';
@@ -73,6 +79,15 @@ function describeProgress(missionCount: number, requestCount: number): string {
   return `${(missionCount - requestCount).toLocaleString()} of ${formatCount(missionCount, 'transfer')} assigned`;
 }
 
+/** A lane has room for one name: the first name, or the surname if another driver shares that. */
+function getLaneName({ driver }: DriverDay, driverDays: readonly DriverDay[]): string {
+  const firstName = getFirstName(driver.fullName);
+  const isShared = driverDays.some(
+    (other) => other.driver !== driver && getFirstName(other.driver.fullName) === firstName,
+  );
+  return isShared ? driver.fullName.replace(firstName, '').trim() || firstName : firstName;
+}
+
 /** Lists the absent drivers last, unless they have trips that someone must take over. */
 function toLanes(driverDays: readonly DriverDay[]) {
   return driverDays
@@ -94,7 +109,8 @@ export function DayPlan() {
 
   const date = chosenDate ?? findFirstWorkDate(openMissions ?? [], now);
   const result = useDriverDays(date, now);
-  const finishedCount = useFinishedMissions(date).data?.length ?? 0;
+  const endedMissions = useEndedMissions(date).data ?? [];
+  const finishedCount = endedMissions.filter(({ status }) => status !== 'cancelled').length;
   const missions = (openMissions ?? []).filter((mission) => getWorkDate(mission, now) === date);
   const requests = missions.filter(({ status }) => status === 'requested');
   const axis = getTimeAxis(toPlanDay(date), result.data ?? []);
@@ -106,7 +122,7 @@ export function DayPlan() {
       <DayPager
         title={formatPlanDate(date, now)}
         subtitle={
-          openMissions ? describeProgress(missions.length + finishedCount, requests.length) : ' '
+          result.data ? describeProgress(missions.length + finishedCount, requests.length) : ' '
         }
         onMove={(dayCount) => setChosenDate(addDays(date, dayCount))}
       />
@@ -127,6 +143,7 @@ export function DayPlan() {
         renderItem={({ id, driverDay }) => (
           <DriverLane
             driverDay={driverDay}
+            name={getLaneName(driverDay, result.data ?? [])}
             axis={axis}
             now={now}
             onPress={() => setSelectedDriverId(id)}

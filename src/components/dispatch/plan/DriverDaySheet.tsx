@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatDistance, type DriverDay } from '@/domain';
+import { formatDistance, getPlateLabel, getRouteName, type DriverDay } from '@/domain';
 import { StatusChip } from '@/src/components/mission/StatusChip';
 import { TransferRow } from '@/src/components/mission/TransferRow';
-import { BottomSheet, Button, Notice, Text, usePhoneCall } from '@/src/components/ui';
-import { formatTime } from '@/src/formatting/dates';
+import { BottomSheet, Button, Notice, Text, useAction } from '@/src/components/ui';
+import { useServices } from '@/src/hooks/useServices';
 import { useDistanceUnit } from '@/src/hooks/useSession';
-import { formatPlanDate } from '../planDay';
+import { CallDriverButton } from '../exceptions/CallDriverButton';
+import { formatPlanDate, formatTripTimes } from '../planDay';
 import { UNAVAILABILITY_STYLES } from './DriverLane';
 
 interface DriverDaySheetProps {
@@ -15,10 +16,36 @@ interface DriverDaySheetProps {
   onClose: () => void;
 }
 
+/** A driver's app lists offers by their windows, so the planned order reaches them as a message. */
+function ShareOrderButton({
+  driverDay: { day, plannedTrips },
+  now,
+}: Omit<DriverDaySheetProps, 'onClose'>) {
+  const { sharing } = useServices();
+  const lines = plannedTrips.map((trip, index) => {
+    const { mission } = trip;
+    return `${index + 1}. ${formatTripTimes(trip).text} ${getRouteName(mission)} (${getPlateLabel(mission.vehicle)})`;
+  });
+  const orderSharing = useAction(() =>
+    sharing.shareText(
+      [`${formatPlanDate(day.date, now)}, with estimated pickup times:`, ...lines].join('\n'),
+    ),
+  );
+  return (
+    <Button
+      label="Send this order"
+      icon="share-outline"
+      variant="secondary"
+      size="small"
+      className="grow"
+      onPress={orderSharing.run}
+    />
+  );
+}
+
 /** One lane as a list, with the estimated time of each pickup. */
 export function DriverDaySheet({ driverDay, now, onClose }: DriverDaySheetProps) {
   const navigation = useNavigation();
-  const callPhone = usePhoneCall();
   const distanceUnit = useDistanceUnit();
   const { driver, driverId, details, day, fixedTrips, plannedTrips, unavailability } = driverDay;
   const { fullName, phone } = driver;
@@ -37,7 +64,8 @@ export function DriverDaySheet({ driverDay, now, onClose }: DriverDaySheetProps)
       {absence && <Notice color={absence.color} icon={absence.icon} title={absence.label} />}
       {trips.length === 0 && <Text color="textMuted">No transfers on this day.</Text>}
       <View>
-        {trips.map(({ mission, startAt, endAt, emptyKm }) => {
+        {trips.map((trip) => {
+          const { mission, endAt, emptyKm } = trip;
           const isLate = mission.endedAt === null && endAt > mission.deadline;
           const travelText =
             emptyKm >= 1 ? `${formatDistance(emptyKm, distanceUnit)} empty` : mission.clientOrgName;
@@ -45,7 +73,7 @@ export function DriverDaySheet({ driverDay, now, onClose }: DriverDaySheetProps)
             <TransferRow
               key={mission.id}
               mission={mission}
-              time={{ text: formatTime(startAt), caption: `to ${formatTime(endAt)}` }}
+              time={formatTripTimes(trip)}
               caption={isLate ? 'Misses its deadline' : travelText}
               captionColor={isLate ? 'warning' : undefined}
               trailing={<StatusChip status={mission.status} />}
@@ -58,17 +86,8 @@ export function DriverDaySheet({ driverDay, now, onClose }: DriverDaySheetProps)
         })}
       </View>
       <View className="flex-row flex-wrap gap-2">
-        {phone !== null && (
-          <Button
-            label="Call"
-            accessibilityLabel={`Call ${fullName}`}
-            icon="call"
-            variant="secondary"
-            size="small"
-            className="grow"
-            onPress={() => callPhone(phone)}
-          />
-        )}
+        <CallDriverButton name={fullName} phone={phone} />
+        {plannedTrips.length > 1 && <ShareOrderButton driverDay={driverDay} now={now} />}
         <Button
           label="Days off and licence"
           icon="calendar-outline"

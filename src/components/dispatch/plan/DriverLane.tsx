@@ -3,7 +3,6 @@ import { Pressable, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import {
   formatCount,
-  getFirstName,
   getOpenProblems,
   type DriverDay,
   type ScheduledTrip,
@@ -93,12 +92,13 @@ function AxisLine({ percent, className }: { percent: number; className: string }
 
 interface DriverLaneProps {
   driverDay: DriverDay;
+  name: string;
   axis: TimeAxis;
   now: number;
   onPress: () => void;
 }
 
-export function DriverLane({ driverDay, axis, now, onPress }: DriverLaneProps) {
+export function DriverLane({ driverDay, name, axis, now, onPress }: DriverLaneProps) {
   const { driver, fixedTrips, plannedTrips, unavailability } = driverDay;
   const trips = [...fixedTrips, ...plannedTrips];
   const absence = unavailability && UNAVAILABILITY_STYLES[unavailability];
@@ -114,7 +114,7 @@ export function DriverLane({ driverDay, axis, now, onPress }: DriverLaneProps) {
     >
       <View className={`justify-center ${NAME_COLUMN_CLASS}`}>
         <Text variant="labelStrong" color={hasBanner ? 'textMuted' : 'text'} numberOfLines={1}>
-          {getFirstName(driver.fullName)}
+          {name}
         </Text>
         {!hasBanner && (
           <Text variant="caption" color={absence ? 'danger' : 'textMuted'} numberOfLines={2}>

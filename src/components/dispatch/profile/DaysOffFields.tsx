@@ -32,7 +32,7 @@ export function WeekdaysField({
   onChange: (weekdays: number[]) => void;
 }) {
   return (
-    <View role="group" aria-label="Every week" className="flex-row flex-wrap gap-2">
+    <View role="group" aria-label="Every week" className="-mx-1 flex-row">
       {WEEKDAYS_FROM_MONDAY.map((weekday) => {
         const isOff = value.includes(weekday);
         const stateClass = isOff ? 'border-accent bg-selected' : 'border-borderStrong bg-card';
@@ -47,11 +47,19 @@ export function WeekdaysField({
                 isOff ? value.filter((other) => other !== weekday) : [...value, weekday].sort(),
               )
             }
-            className={`min-h-12 grow basis-1/5 items-center justify-center rounded-field border active:opacity-70 ${stateClass}`}
+            className="flex-1 px-0.5 active:opacity-70"
           >
-            <Text variant="labelStrong" color={isOff ? 'text' : 'textSecondary'}>
-              {getWeekdayName(weekday)}
-            </Text>
+            <View
+              className={`min-h-12 items-center justify-center rounded-thumbnail border ${stateClass}`}
+            >
+              <Text
+                variant="captionStrong"
+                color={isOff ? 'text' : 'textSecondary'}
+                maxFontSizeMultiplier={1.3}
+              >
+                {getWeekdayName(weekday)}
+              </Text>
+            </View>
           </Pressable>
         );
       })}

@@ -8,6 +8,7 @@ import {
   FormScreen,
   FormTextField,
   IconButton,
+  InlineLabelField,
   Section,
   Text,
   useEditForm,
@@ -141,6 +142,7 @@ export function DriverProfileForm({ driverId, driverName, profile }: DriverProfi
           autoCapitalize="characters"
           autoCorrect={false}
           enterKeyHint="done"
+          Field={InlineLabelField}
         />
         <Controller
           control={control}

@@ -156,13 +156,10 @@ export function PlanEditor({ inputs, dayText }: { inputs: PlanInputs; dayText: s
       )}
       <UnplacedList unplaced={draft.unplaced} onSelect={setEditedMission} />
       {routes.length > 0 && (
-        <View className="-mb-2 -ml-1 flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <View className="-mb-2 -ml-1">
           <SectionLabel
             title={`${formatCount(routes.length, 'driver')} · ${formatCount(requests.length, 'transfer')}`}
           />
-          <Text variant="caption" color="textMuted">
-            Fee and empty travel
-          </Text>
         </View>
       )}
     </>
@@ -174,7 +171,7 @@ export function PlanEditor({ inputs, dayText }: { inputs: PlanInputs; dayText: s
       header={
         <NavHeader
           title="Suggested plan"
-          subtitle={`${dayText} · ${requests.length} of ${draft.requestCount} placed`}
+          subtitle={`${requests.length} of ${draft.requestCount} placed · ${dayText}`}
           backAction="close"
           trailing={<IconButton icon="refresh" label="Suggest again" onPress={suggestAgain} />}
         />

@@ -51,11 +51,11 @@ export function PlanSummary({ routes, getFeeCents }: PlanSummaryProps) {
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <View accessible>
           <Text variant="caption" color="textSecondary">
-            Empty travel, estimated
+            Empty travel
           </Text>
           <Text variant="display">{formatDistance(emptyKm, distanceUnit)}</Text>
         </View>
-        <View accessible className="shrink grow items-end">
+        <View accessible className="shrink">
           <Text variant="caption" color="textSecondary">
             Total fees
           </Text>
@@ -75,7 +75,7 @@ export function PlanSummary({ routes, getFeeCents }: PlanSummaryProps) {
           {formatDistance(drivenKm, distanceUnit)} with a car
         </Text>
         <Text variant="caption" color="textSecondary">
-          {emptyPercent}% of the distance is empty
+          About {emptyPercent}% empty
         </Text>
       </View>
     </View>

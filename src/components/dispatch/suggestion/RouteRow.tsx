@@ -3,18 +3,18 @@ import {
   findRouteConflict,
   formatCount,
   formatDistance,
-  getFirstName,
   getPlannedRequests,
   scheduleTrips,
   sumEmptyKm,
   type Mission,
   type Route,
+  type ScheduledTrip,
 } from '@/domain';
 import { StatusChip } from '@/src/components/mission/StatusChip';
 import { TransferRow } from '@/src/components/mission/TransferRow';
 import { Avatar, Icon, Text } from '@/src/components/ui';
-import { formatTime } from '@/src/formatting/dates';
 import { useDistanceUnit } from '@/src/hooks/useSession';
+import { formatTripTimes } from '../planDay';
 import { formatFeeTotal, type GetFeeCents } from './PlanSummary';
 
 const CHIP_COUNT = 2;
@@ -26,6 +26,35 @@ function RouteChip({ text, className }: { text: string; className: string }) {
         {text}
       </Text>
     </View>
+  );
+}
+
+interface TripRowProps {
+  trip: ScheduledTrip;
+  getFeeCents: GetFeeCents;
+  onPress: () => void;
+}
+
+function TripRow({ trip, getFeeCents, onPress }: TripRowProps) {
+  const distanceUnit = useDistanceUnit();
+  const { mission, endAt, emptyKm } = trip;
+  return (
+    <TransferRow
+      mission={mission}
+      time={{ ...formatTripTimes(trip), color: endAt > mission.deadline ? 'warning' : undefined }}
+      caption={`${formatDistance(emptyKm, distanceUnit)} empty`}
+      trailing={
+        mission.status === 'requested' ? (
+          <View className="flex-row items-center gap-1.5">
+            <Text variant="labelStrong">{formatFeeTotal([mission], getFeeCents)}</Text>
+            <Icon name="pencil" size={14} color="accent" />
+          </View>
+        ) : (
+          <StatusChip status={mission.status} />
+        )
+      }
+      onPress={onPress}
+    />
   );
 }
 
@@ -49,6 +78,10 @@ export function RouteRow({
   const { driverDay, missions } = route;
   const { driver, origin } = driverDay;
   const requests = getPlannedRequests(route);
+  const emptyText =
+    origin.position === null
+      ? 'No home town'
+      : `${formatDistance(sumEmptyKm(origin, missions), distanceUnit)} empty`;
   const hasConflict = findRouteConflict(driverDay, missions) !== null;
 
   return (
@@ -58,17 +91,19 @@ export function RouteRow({
         aria-label={`${driver.fullName}: ${formatCount(requests.length, 'transfer')}`}
         aria-expanded={isExpanded}
         onPress={onToggle}
-        className="min-h-14 flex-row items-center gap-3 border-b border-divider py-1 active:opacity-70"
+        className="min-h-14 flex-row items-center gap-3 border-b border-divider py-1.5 active:opacity-70"
       >
         <Avatar name={driver.fullName} color="violet" />
         <View className="flex-1 gap-1">
-          <Text variant="labelStrong" numberOfLines={1}>
-            {getFirstName(driver.fullName)}{' '}
-            <Text variant="caption" color={hasConflict ? 'warning' : 'textMuted'}>
-              {formatCount(requests.length, 'transfer')}
-              {hasConflict && ' · doesn’t fit'}
+          <View className="flex-row items-baseline gap-2">
+            <Text variant="labelStrong" className="shrink" numberOfLines={1}>
+              {driver.fullName}
             </Text>
-          </Text>
+            <Text variant="caption" color={hasConflict ? 'warning' : 'textMuted'} className="grow">
+              {hasConflict ? 'Doesn’t fit' : emptyText}
+            </Text>
+            <Text variant="labelStrong">{formatFeeTotal(requests, getFeeCents)}</Text>
+          </View>
           <View className="flex-row gap-1">
             {requests.slice(0, CHIP_COUNT).map(({ id, pickup, drop }) => (
               <RouteChip
@@ -82,36 +117,15 @@ export function RouteRow({
             )}
           </View>
         </View>
-        <View className="items-end gap-1">
-          <Text variant="labelStrong">{formatFeeTotal(requests, getFeeCents)}</Text>
-          <Text variant="caption" color="textMuted">
-            {formatDistance(sumEmptyKm(origin, missions), distanceUnit)}
-          </Text>
-        </View>
       </Pressable>
       {isExpanded && (
         <View className="mb-2 rounded-b-field bg-card px-3">
-          {scheduleTrips(origin, missions).map(({ mission, startAt, endAt, emptyKm }) => (
-            <TransferRow
-              key={mission.id}
-              mission={mission}
-              time={{
-                text: formatTime(startAt),
-                caption: `to ${formatTime(endAt)}`,
-                color: endAt > mission.deadline ? 'warning' : undefined,
-              }}
-              caption={`${formatDistance(emptyKm, distanceUnit)} empty`}
-              trailing={
-                mission.status === 'requested' ? (
-                  <View className="flex-row items-center gap-1.5">
-                    <Text variant="labelStrong">{formatFeeTotal([mission], getFeeCents)}</Text>
-                    <Icon name="pencil" size={14} color="accent" />
-                  </View>
-                ) : (
-                  <StatusChip status={mission.status} />
-                )
-              }
-              onPress={() => onSelectMission(mission)}
+          {scheduleTrips(origin, missions).map((trip) => (
+            <TripRow
+              key={trip.mission.id}
+              trip={trip}
+              getFeeCents={getFeeCents}
+              onPress={() => onSelectMission(trip.mission)}
             />
           ))}
         </View>

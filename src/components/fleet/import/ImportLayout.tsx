@@ -1,7 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatCount, type ImportKind, type ImportOptions, type MappedHeading } from '@/domain';
+import {
+  formatCount,
+  type ImportKind,
+  type ImportOptions,
+  type ImportPreview,
+  type MappedHeading,
+} from '@/domain';
 import {
   ActionBar,
   Button,
@@ -14,10 +20,12 @@ import {
   useAction,
   useOverlays,
 } from '@/src/components/ui';
+import { useDocument } from '@/src/hooks/data/documentHooks';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
 import { useStableId } from '@/src/hooks/useServices';
 import { useIsOffline } from '@/src/hooks/useStore';
+import { queryOrganization } from '@/src/store/queries/sessionQueries';
 import { getExistingFleetId, toFleetOptions, useFleets } from '../fleetOptions';
 import { FIRST_FLEET_NAME } from '../useVehicleForm';
 import { ColumnMap } from './ColumnMap';
@@ -59,6 +67,10 @@ function useCorrectionPrompt(hasUnimportedCorrections: boolean) {
   });
 }
 
+function describeFile(fileName: string, { fileError, rows }: ImportPreview): string {
+  return fileError === null ? `${fileName} · ${formatCount(rows.length, 'row')}` : fileName;
+}
+
 interface ImportLayoutProps<Item, Options extends ImportOptions> {
   kind: ImportKind;
   organizationId: string;
@@ -70,7 +82,7 @@ interface ImportLayoutProps<Item, Options extends ImportOptions> {
     items: Item[],
     target: { fleetId: string; columns: MappedHeading[] },
   ) => Promise<string>;
-  /** Drawn under the columns. */
+  /** The defaults. They are drawn under the columns, or above them while no row is ready without one. */
   children?: ReactNode;
 }
 
@@ -84,25 +96,21 @@ export function ImportLayout<Item, Options extends ImportOptions>({
   onImport,
   children,
 }: ImportLayoutProps<Item, Options>) {
-  const { state, isLoading, fileSelection, changeOptions, addCorrections } = importFile;
-  const {
-    items = [],
-    rows = [],
-    columns = [],
-    questions = [],
-    fileError = null,
-  } = state?.preview ?? {};
+  const { state, remainingRows: rows, isLoading, fileSelection, changeOptions } = importFile;
+  const { items = [], columns = [], questions = [], fileError = null } = state?.preview ?? {};
   const closeScreen = useCloseScreen();
   const { showSuccess } = useOverlays();
   const isOffline = useIsOffline();
+  const organizationName = useDocument(queryOrganization(organizationId)).data?.name;
   const { fleets, fleetId, setSelectedId, prepareFleet } = useTargetFleet(organizationId);
   const [isRowListOpen, setIsRowListOpen] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
   const optionChange = useAction(changeOptions);
 
   const submission = useAction(async () => {
-    showSuccess(await onImport(items, { fleetId: await prepareFleet(), columns }));
-    if (rows.some(({ problem }) => problem)) await changeOptions({});
+    const resultText = await onImport(items, { fleetId: await prepareFleet(), columns });
+    showSuccess(resultText);
+    if (rows.some(({ problem }) => problem)) await importFile.continueAfterImport(resultText);
     else setIsFinished(true);
   });
   useCorrectionPrompt(
@@ -125,6 +133,8 @@ export function ImportLayout<Item, Options extends ImportOptions>({
     },
   };
   const isFileReadable = columns.length > 0 || questions.length > 0;
+  const isBlockedByMissingValue =
+    items.length === 0 && rows.some(({ problem }) => problem?.text === '');
   const importLabel =
     items.length > 0 ? `Import ${formatCount(items.length, kind)}` : 'Nothing to import';
   const mainAction = isFileReadable
@@ -140,12 +150,7 @@ export function ImportLayout<Item, Options extends ImportOptions>({
       header={
         <NavHeader
           title={`Import ${kind}s`}
-          subtitle={
-            state &&
-            [state.file.fileName, ...(fileError ? [] : [formatCount(rows.length, 'row')])].join(
-              ' · ',
-            )
-          }
+          subtitle={state ? describeFile(state.file.fileName, state.preview) : organizationName}
           backAction="close"
           trailing={
             isFileReadable && (
@@ -169,6 +174,14 @@ export function ImportLayout<Item, Options extends ImportOptions>({
         <View
           className={`gap-4 ${isBusy ? 'pointer-events-none opacity-70' : 'pointer-events-auto opacity-100'}`}
         >
+          {importFile.resultText && (
+            <Notice
+              color="success"
+              icon="checkmark-circle"
+              title={importFile.resultText}
+              message="Fix the remaining rows to import them too."
+            />
+          )}
           {fileError === null ? (
             <ImportSummary
               rows={rows}
@@ -184,6 +197,7 @@ export function ImportLayout<Item, Options extends ImportOptions>({
             />
           )}
           <OpenQuestions {...questionProps} />
+          {isBlockedByMissingValue && children}
           {columns.length > 0 && (
             <ColumnMap
               kind={kind}
@@ -191,7 +205,7 @@ export function ImportLayout<Item, Options extends ImportOptions>({
               onChange={(columnMapping) => optionChange.run({ columnMapping })}
             />
           )}
-          {fileError === null && children}
+          {fileError === null && !isBlockedByMissingValue && children}
           {fileError === null && fleets.length > 1 && (
             <SelectField
               label="Fleet for new vehicles"
@@ -210,7 +224,7 @@ export function ImportLayout<Item, Options extends ImportOptions>({
         <ImportRowsSheet
           rows={rows}
           renderFixSheet={renderFixSheet}
-          onCorrect={addCorrections}
+          onCorrect={importFile.addCorrections}
           onClose={() => setIsRowListOpen(false)}
         />
       )}

@@ -16,6 +16,12 @@ interface PickedFile {
 
 export type Preview<Item> = ImportPreview & { items: Item[] };
 
+/** What an import of the current file has stored, while its other rows still need attention. */
+interface PartialImport {
+  resultText: string;
+  rowNumbers: number[];
+}
+
 export const INITIAL_OPTIONS: ImportOptions = { columnMapping: null, answers: {}, corrections: [] };
 
 /**
@@ -33,6 +39,7 @@ export function useImportFile<Item, Options extends ImportOptions>(
     preview: Preview<Item>;
   }>();
   const [isLoading, setIsLoading] = useState(false);
+  const [partialImport, setPartialImport] = useState<PartialImport>();
 
   async function loadPreview(file: PickedFile, options: Options): Promise<void> {
     setIsLoading(true);
@@ -51,6 +58,7 @@ export function useImportFile<Item, Options extends ImportOptions>(
       throw new AppError('import_file_too_large', `The picked file has ${sizeBytes} bytes.`);
     }
     await loadPreview({ fileName, contentBase64: await document.readBase64() }, initialOptions);
+    setPartialImport(undefined);
   });
 
   async function changeOptions(changes: Partial<Options> | Partial<ImportOptions>): Promise<void> {
@@ -61,7 +69,34 @@ export function useImportFile<Item, Options extends ImportOptions>(
     return changeOptions({ corrections: [...(state?.options.corrections ?? []), ...corrections] });
   }
 
-  return { state, isLoading, fileSelection, changeOptions, addCorrections };
+  /** Previews the file again, after its ready rows have been imported. */
+  async function continueAfterImport(resultText: string): Promise<void> {
+    const rowNumbers = (state?.preview.rows ?? [])
+      .filter(({ status }) => status === 'new' || status === 'update')
+      .map(({ rowNumber }) => rowNumber);
+    await changeOptions({});
+    setPartialImport({
+      resultText,
+      rowNumbers: [...(partialImport?.rowNumbers ?? []), ...rowNumbers],
+    });
+  }
+
+  // An imported row is now reported as skipped, which would read as a failure.
+  const importedRowNumbers = new Set(partialImport?.rowNumbers);
+  const remainingRows = (state?.preview.rows ?? []).filter(
+    ({ status, rowNumber }) => status !== 'skipped' || !importedRowNumbers.has(rowNumber),
+  );
+
+  return {
+    state,
+    remainingRows,
+    resultText: partialImport?.resultText,
+    isLoading,
+    fileSelection,
+    changeOptions,
+    addCorrections,
+    continueAfterImport,
+  };
 }
 
 export type ImportFile<Item, Options extends ImportOptions> = ReturnType<
