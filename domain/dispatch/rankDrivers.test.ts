@@ -7,7 +7,7 @@ import {
 } from '@/test/support/planBuilders';
 import type { Mission, StatusChange } from '../missions';
 import type { DriverDetails } from './driverProfile';
-import { getCurrentRoute, rankDrivers } from './rankDrivers';
+import { getCurrentRoute, getRemainingMission, rankDrivers } from './rankDrivers';
 
 const { lille, ghent, antwerp, liege, marseille } = TOWNS;
 const REQUEST = buildPlanMission([antwerp, ghent], [14, 17]);
@@ -105,6 +105,33 @@ test('a driver who declined the mission ranks below the others', () => {
   const options = rankOptions([], DRIVERS, { ...REQUEST, statusHistory });
 
   expect(options[1]).toMatchObject({ driverId: 'ben', conflict: 'declined' });
+});
+
+describe('a running mission', () => {
+  const running = buildPlanMission([antwerp, lille], [37, 41], {
+    status: 'in_transit',
+    driverId: 'cleo',
+  });
+
+  test('can be taken over today, although its window opens tomorrow', () => {
+    const [first] = rankOptions(
+      [],
+      DRIVERS,
+      getRemainingMission(running, undefined, getPlanTime(7)),
+    );
+
+    expect(first).toEqual({ driverId: 'ben', start: 'home' });
+  });
+
+  test('ranks the drivers by their distance from the vehicle', () => {
+    const [first] = rankOptions(
+      [],
+      DRIVERS,
+      getRemainingMission(running, TOWNS.lille, getPlanTime(7)),
+    );
+
+    expect(first?.driverId).toBe('ana');
+  });
 });
 
 test('the current driver is no candidate', () => {

@@ -1,4 +1,6 @@
 import type { Mission } from '../missions/mission';
+import { hasStatus, STARTED_STATUSES } from '../missions/missionStatus';
+import type { Coordinates } from '../places/coordinates';
 import type { DriverDay } from './driverDay';
 import { findDriverConflict, findRouteConflict, type RouteConflict } from './routeConflict';
 import { chooseOrder, createDistanceCache, listInsertions, scheduleTrips } from './schedule';
@@ -34,6 +36,17 @@ const CONFLICT_ORDER: (RouteConflict['type'] | undefined)[] = [
 /** Returns the route of the work that the driver already has. */
 export function getCurrentRoute(driverDay: DriverDay): Route {
   return { driverDay, missions: driverDay.plannedTrips.map(({ mission }) => mission) };
+}
+
+/** Returns what is left of `mission` for a new driver: once started, it begins now, at the vehicle. */
+export function getRemainingMission(
+  mission: Mission,
+  position: Coordinates | undefined,
+  now: number,
+): Mission {
+  if (!hasStatus(mission, STARTED_STATUSES)) return mission;
+  const { lat, lng } = mission.status === 'delivered' ? mission.drop : (position ?? mission.pickup);
+  return { ...mission, pickup: { ...mission.pickup, lat, lng }, earliestPickup: now };
 }
 
 function getStartKind({ position, isHome }: DriverDay['origin']): DriverOption['start'] {

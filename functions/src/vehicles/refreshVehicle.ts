@@ -23,6 +23,7 @@ import {
   requireDocument,
 } from '../common/firestore';
 import { region } from '../common/region';
+import { skipPermanentFailures } from '../common/skipPermanentFailures';
 import { splitIntoChunks } from '../common/splitIntoChunks';
 import { mediaStore } from '../media/mediaStore';
 import { requestVehicleRefresh } from './requestVehicleRefresh';
@@ -134,7 +135,7 @@ async function readActivity(vehicle: Vehicle): Promise<VehicleActivity> {
 /** Derives the activity from the current missions, so late, repeated and unordered events are harmless. */
 export const refreshVehicle = onDocumentWritten(
   { document: 'vehicleRefreshes/{vehicleId}', region, retry: true },
-  ({ params: { vehicleId } }) =>
+  skipPermanentFailures(({ params: { vehicleId } }) =>
     // The transaction locks only the vehicle: it orders refreshes without blocking a driver's transition.
     firestore.runTransaction(async (transaction) => {
       const vehicle = await findDocument('vehicles', vehicleId, transaction);
@@ -143,6 +144,7 @@ export const refreshVehicle = onDocumentWritten(
       if (listFieldChanges<VehicleActivity>(vehicle, activity).length === 0) return;
       transaction.update(getCollection('vehicles').doc(vehicleId), activity);
     }),
+  ),
 );
 
 const BATCH_SIZE = 500;

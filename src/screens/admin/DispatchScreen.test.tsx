@@ -196,7 +196,10 @@ describe('needs attention', () => {
   test('an open item follows a change to its mission', async () => {
     const { database, functions } = await renderBoard([{ ...IN_TRANSIT, revision: 2 }]);
     await pressControl(/Tomas hasn’t seen a change/);
-    act(() => database.storeDocuments({ missions: [{ ...IN_TRANSIT, revision: 3 }] }));
+    act(() =>
+      database.storeDocuments({ missions: [{ ...IN_TRANSIT, drop: TO_PARIS.drop, revision: 3 }] }),
+    );
+    await waitFor(() => expect(screen.getAllByText(/· Lille to Paris$/)).toHaveLength(2));
 
     await pressControl('The driver confirmed by phone');
 

@@ -3,14 +3,16 @@ import {
   formatMoneyShort,
   getCurrentRoute,
   getFirstName,
+  getRemainingMission,
+  getTripProgress,
   rankDrivers,
   type DriverOption,
   type Mission,
 } from '@/domain';
 import { FormSheet, FormTextField } from '@/src/components/ui';
-import { useDocument } from '@/src/hooks/data/documentHooks';
+import { useDocument, useDocuments } from '@/src/hooks/data/documentHooks';
 import { useNow } from '@/src/hooks/useNow';
-import { queryMission } from '@/src/store/queries/missionQueries';
+import { queryLiveTracks, queryMission } from '@/src/store/queries/missionQueries';
 import { useDriverDays } from '../dispatchHooks';
 import { formatPlanDate, getWorkDate } from '../planDay';
 import { AssignFields, useAssignment } from './AssignFields';
@@ -29,11 +31,15 @@ function getSubmitLabel(
 /** `driverId` is the driver to replace. After a lost reply, `mission` already names the new one. */
 function useDriverOptions(mission: Mission, driverId: string | null, now: number) {
   const result = useDriverDays(getWorkDate(mission, now), now, mission.id);
+  const tracks = useDocuments(
+    mission.status === 'in_transit' ? queryLiveTracks(mission) : null,
+  ).data;
   const driverDays = result.data;
-  const data = useMemo(
-    () => driverDays && rankDrivers({ ...mission, driverId }, driverDays.map(getCurrentRoute)),
-    [driverDays, driverId, mission],
-  );
+  const data = useMemo(() => {
+    const position = getTripProgress(mission, tracks ?? [])?.position;
+    const remainingMission = { ...getRemainingMission(mission, position, now), driverId };
+    return driverDays && rankDrivers(remainingMission, driverDays.map(getCurrentRoute));
+  }, [driverDays, driverId, mission, now, tracks]);
   return { ...result, data };
 }
 

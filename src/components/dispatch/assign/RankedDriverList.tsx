@@ -19,8 +19,7 @@ const PAGE_SIZE = 10;
 
 function describeDistance({ emptyKm, start }: DriverOption, unit: DistanceUnit): string {
   if (start === 'unknown') return 'No home town set';
-  if (emptyKm < 1)
-    return start === 'home' ? 'Lives near the pickup' : 'Last drop-off is near the pickup';
+  if (emptyKm < 1) return start === 'home' ? 'Lives near the car' : 'Last drop-off is near the car';
   return `${formatDistance(emptyKm, unit)} from ${start === 'home' ? 'home' : 'the last drop-off'}`;
 }
 

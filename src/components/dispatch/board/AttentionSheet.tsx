@@ -81,7 +81,7 @@ export function AttentionSheet({ item, now, onNavigate, onClose }: AttentionShee
   return (
     <BottomSheet
       title={getAttentionTitle(item, now)}
-      subtitle={getAttentionSubtitle(item)}
+      subtitle={getAttentionSubtitle({ ...item, mission })}
       onClose={onClose}
     >
       <Text color="textSecondary">{EXPLANATIONS[reason]}</Text>

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import {
@@ -25,6 +25,7 @@ import {
   SectionLabel,
   Text,
   useAction,
+  useConfirmedLeave,
   useOverlays,
 } from '@/src/components/ui';
 import { useCloseScreen } from '@/src/hooks/useCloseScreen';
@@ -61,7 +62,6 @@ function useFlatFee(draft: PlanDraft, requests: readonly Mission[]) {
 }
 
 function useDiscardGuard(hasEdits: boolean) {
-  const navigation = useNavigation();
   const { confirm } = useOverlays();
   const confirmDiscard = () =>
     confirm({
@@ -70,11 +70,7 @@ function useDiscardGuard(hasEdits: boolean) {
       confirmLabel: 'Discard',
       isDestructive: true,
     });
-  usePreventRemove(hasEdits, ({ data }) => {
-    void confirmDiscard().then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
-  });
+  useConfirmedLeave(hasEdits, confirmDiscard);
   return confirmDiscard;
 }
 

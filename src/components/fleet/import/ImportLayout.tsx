@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -18,6 +17,7 @@ import {
   Screen,
   SelectField,
   useAction,
+  useConfirmedLeave,
   useOverlays,
 } from '@/src/components/ui';
 import { useDocument } from '@/src/hooks/data/documentHooks';
@@ -54,17 +54,16 @@ function useTargetFleet(organizationId: string) {
 
 /** Corrections exist only in this screen, so leaving before they are imported asks first. */
 function useCorrectionPrompt(hasUnimportedCorrections: boolean) {
-  const navigation = useNavigation();
   const { confirm } = useOverlays();
-  usePreventRemove(hasUnimportedCorrections, ({ data }) => {
-    void confirm({
+  useConfirmedLeave(hasUnimportedCorrections, () =>
+    confirm({
       title: 'Leave without importing?',
       message: 'The rows that you fixed here won’t be kept.',
       confirmLabel: 'Leave',
       cancelLabel: 'Stay',
       isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
+    }),
+  );
 }
 
 function describeFile(fileName: string, { fileError, rows }: ImportPreview): string {
