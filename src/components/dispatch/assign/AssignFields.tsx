@@ -79,11 +79,11 @@ function TripOutline({ mission }: { mission: Mission }) {
             {pickup.locality}
           </Text>
           <View className="h-px min-w-2 grow bg-borderStrong" />
-          <Text variant="labelStrong" color="textSecondary">
+          <Text variant="labelStrong" color="textSecondary" className="shrink-0">
             {formatDistance(estimateRoadKm(pickup, drop), distanceUnit)}
           </Text>
           <View className="h-px min-w-2 grow bg-borderStrong" />
-          <Text variant="labelStrong" className="max-w-[34%]" numberOfLines={1}>
+          <Text variant="labelStrong" className="max-w-[34%] shrink-0" numberOfLines={1}>
             {drop.locality}
           </Text>
           <View className="h-2.5 w-2.5 rounded-sm bg-text" />

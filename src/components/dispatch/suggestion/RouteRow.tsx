@@ -19,9 +19,9 @@ import { formatFeeTotal, type GetFeeCents } from './PlanSummary';
 
 const CHIP_COUNT = 2;
 
-function RouteChip({ text, className }: { text: string; className: string }) {
+function RouteChip({ text }: { text: string }) {
   return (
-    <View className={`rounded-plate bg-raised px-1.5 py-0.5 ${className}`}>
+    <View className="max-w-full rounded-plate bg-raised px-1.5 py-0.5">
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
         {text}
       </Text>
@@ -99,21 +99,23 @@ export function RouteRow({
             <Text variant="labelStrong" className="shrink" numberOfLines={1}>
               {driver.fullName}
             </Text>
-            <Text variant="caption" color={hasConflict ? 'warning' : 'textMuted'} className="grow">
+            <Text
+              variant="caption"
+              color={hasConflict ? 'warning' : 'textMuted'}
+              className="shrink-0 grow"
+            >
               {hasConflict ? 'Doesn’t fit' : emptyText}
             </Text>
-            <Text variant="labelStrong">{formatFeeTotal(requests, getFeeCents)}</Text>
+            <Text variant="labelStrong" className="shrink-0">
+              {formatFeeTotal(requests, getFeeCents)}
+            </Text>
           </View>
-          <View className="flex-row gap-1">
+          <View className="flex-row flex-wrap gap-1">
             {requests.slice(0, CHIP_COUNT).map(({ id, pickup, drop }) => (
-              <RouteChip
-                key={id}
-                text={`${pickup.locality} → ${drop.locality}`}
-                className="shrink"
-              />
+              <RouteChip key={id} text={`${pickup.locality} → ${drop.locality}`} />
             ))}
             {requests.length > CHIP_COUNT && (
-              <RouteChip text={`+${requests.length - CHIP_COUNT}`} className="shrink-0" />
+              <RouteChip text={`+${requests.length - CHIP_COUNT}`} />
             )}
           </View>
         </View>

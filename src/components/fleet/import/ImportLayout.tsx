@@ -146,6 +146,8 @@ export function ImportLayout<Item, Options extends ImportOptions>({
 
   return (
     <Screen
+      // A new key scrolls back to the top, where a partial import's result is.
+      key={importFile.resultText}
       header={
         <NavHeader
           title={`Import ${kind}s`}
