@@ -39,7 +39,7 @@ export function VehicleFields({ form, fleets }: VehicleFieldsProps) {
   return (
     <>
       <View className="flex-row gap-2">
-        <View className="flex-[2]">
+        <View className="flex-[3]">
           <FormTextField
             form={form}
             name="plate"
@@ -48,7 +48,7 @@ export function VehicleFields({ form, fleets }: VehicleFieldsProps) {
             {...CODE_INPUT}
           />
         </View>
-        <View className="flex-1">
+        <View className="flex-[2]">
           <FormTextField
             form={form}
             name="plateCountry"

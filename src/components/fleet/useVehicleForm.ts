@@ -13,7 +13,7 @@ import { useActiveRole, useDistanceUnit } from '@/src/hooks/useSession';
 
 export const FIRST_FLEET_NAME = 'Main fleet';
 
-export const ODOMETER_UNIT_LABELS = { km: 'Kilometres', mi: 'Miles' };
+export const ODOMETER_UNIT_LABELS = { km: 'Km', mi: 'Miles' };
 
 const vehicleFormSchema = vehicleInputSchema.safeExtend({ fleetId: idSchema });
 

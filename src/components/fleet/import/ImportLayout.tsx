@@ -108,9 +108,9 @@ export function ImportLayout<Item, Options extends ImportOptions>({
 
   const submission = useAction(async () => {
     const resultText = await onImport(items, { fleetId: await prepareFleet(), columns });
+    if (rows.some(({ problem }) => problem)) return importFile.continueAfterImport(resultText);
     showSuccess(resultText);
-    if (rows.some(({ problem }) => problem)) await importFile.continueAfterImport(resultText);
-    else setIsFinished(true);
+    setIsFinished(true);
   });
   useCorrectionPrompt(
     Boolean(state?.options.corrections.length) && items.length > 0 && !isFinished,

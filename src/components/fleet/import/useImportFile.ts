@@ -74,11 +74,11 @@ export function useImportFile<Item, Options extends ImportOptions>(
     const rowNumbers = (state?.preview.rows ?? [])
       .filter(({ status }) => status === 'new' || status === 'update')
       .map(({ rowNumber }) => rowNumber);
-    await changeOptions({});
     setPartialImport({
       resultText,
       rowNumbers: [...(partialImport?.rowNumbers ?? []), ...rowNumbers],
     });
+    await changeOptions({});
   }
 
   // An imported row is now reported as skipped, which would read as a failure.
