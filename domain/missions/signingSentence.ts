@@ -1,3 +1,4 @@
+import { getInspectionStop } from '../inspections/inspection';
 import type { SignatureRole, SignedStatement } from '../inspections/signature';
 import { getTimeZone } from '../places/timeZone';
 import { getPlateLabel, getVehicleName } from '../vehicles/vehicle';
@@ -18,7 +19,7 @@ const OPENINGS: Record<SignatureRole, string> = {
 
 /** `in Antwerp on 12 January 2027 at 11:45`, in the stop's time zone. */
 function describeHandover(mission: Mission, statement: ConditionStatement): string {
-  const stop = statement.kind === 'departure' ? mission.pickup : mission.drop;
+  const stop = getInspectionStop(mission, statement.kind);
   const completedAt = statement[statement.kind]?.completedAt;
   if (!completedAt) return `in ${stop.locality}`;
 

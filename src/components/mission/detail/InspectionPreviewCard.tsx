@@ -3,7 +3,7 @@ import {
   formatCount,
   formatDistance,
   getDamageRecords,
-  INSPECTION_KIND_LABELS,
+  getInspectionName,
   isInspectionConfirmed,
   type DistanceUnit,
   type InspectionDetails,
@@ -37,7 +37,7 @@ export function InspectionPreviewCard(props: InspectionPreviewCardProps) {
       className="flex-row items-center gap-3 rounded-tile border border-border bg-card p-3 active:opacity-70"
     >
       <View className="flex-1 pl-1">
-        <Text variant="bodyStrong">{`${INSPECTION_KIND_LABELS[kind]} inspection`}</Text>
+        <Text variant="bodyStrong">{getInspectionName(kind)}</Text>
         <Text variant="caption" color="textMuted">
           {facts.filter(Boolean).join(' · ')}
         </Text>

@@ -36,7 +36,7 @@ function PriceCard({
       <View className="flex-1">
         <Text variant="labelStrong">Price before VAT</Text>
         <Text variant="caption" color="textMuted">
-          For an estimated {distance} by road
+          For an estimated {distance}
         </Text>
       </View>
       <View className="items-end">
