@@ -46,6 +46,27 @@ test('retrying a failed query subscribes again', async () => {
   expect(await screen.findByText('Peugeot 308')).toBeOnTheScreen();
 });
 
+test('a count is repeated when its list changes during the request', async () => {
+  const services = createFakeServices();
+  const { countDocuments } = services.database;
+  let sendReplies = () => {};
+  const replyDelay = new Promise<void>((resolve) => (sendReplies = resolve));
+  jest.spyOn(services.database, 'countDocuments').mockImplementation(async (query) => {
+    const count = await countDocuments(query);
+    await replyDelay;
+    return count;
+  });
+  await renderApp({ ...CLIENT_SESSION, services });
+  const mission = buildMission({ id: 'mission-2', status: 'requested', updatedAt: Date.now() + 1 });
+  await act(() =>
+    services.database.writeDocuments([{ collection: 'missions', id: mission.id, fields: mission }]),
+  );
+
+  sendReplies();
+
+  expect(await screen.findByRole('button', { name: 'Requested: 1' })).toBeOnTheScreen();
+});
+
 test('signing out deletes the stored results', async () => {
   const { services, store } = await renderApp(CLIENT_SESSION);
   await screen.findByText('Peugeot 308');

@@ -6,8 +6,9 @@ import type { CollectionQuery, DocumentQuery, IdQuery } from '@/src/services/Dat
 import { api } from '@/src/store/api/api';
 import { retryFailedQueries } from '@/src/store/api/retryFailedQueries';
 import { selectCachedDocument } from '@/src/store/api/selectCachedDocument';
-import { useAppDispatch, useAppSelector, useIsOffline } from '../useStore';
+import { useAppDispatch, useAppSelector } from '../useStore';
 import type { QueryResult } from './QueryResult';
+import { useRefetch } from './useRefetch';
 
 /** Subscribes to `query`, starting from its stored result. `null` skips the subscription. */
 export function useDocuments<Name extends CollectionName>(
@@ -49,12 +50,9 @@ export function useDocument<Name extends CollectionName>(
  * `refreshKey` changes: pass something derived from a live list. Offline, it is the last count.
  */
 export function useDocumentCount(query: CollectionQuery, refreshKey: unknown): number | undefined {
-  const isOffline = useIsOffline();
-  const { currentData, refetch } = api.useCountDocumentsQuery(query);
+  const { currentData, isFetching, refetch } = api.useCountDocumentsQuery(query);
   const { currentData: storedCount } = api.useReadStoredCountQuery(query);
-  useEffect(() => {
-    if (!isOffline) void refetch();
-  }, [isOffline, refetch, refreshKey]);
+  useRefetch({ isFetching, refetch }, refreshKey);
   return currentData ?? storedCount ?? undefined;
 }
 

@@ -1,9 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useEffect } from 'react';
 import type { CallableInput, CallableName, CallableOutput } from '@/domain';
 import { callableQueryApi } from '@/src/store/api/callableQueryApi';
-import { useIsOffline } from '../useStore';
 import type { QueryResult } from './QueryResult';
+import { useRefetch } from './useRefetch';
 
 /**
  * Reads through the idempotent callable `name`. The result is not live: the call repeats on mount,
@@ -14,14 +13,11 @@ export function useCallableQuery<Name extends CallableName>(
   input: CallableInput<Name> | null,
   refreshKey?: unknown,
 ): QueryResult<CallableOutput<Name>> {
-  const isOffline = useIsOffline();
   const isSkipped = input === null;
-  const { currentData, error, refetch } = callableQueryApi.useQueryFunctionQuery(
+  const { currentData, error, isFetching, refetch } = callableQueryApi.useQueryFunctionQuery(
     isSkipped ? skipToken : { name, input },
   );
-  useEffect(() => {
-    if (!isSkipped && !isOffline) void refetch();
-  }, [isSkipped, isOffline, refetch, refreshKey]);
+  useRefetch({ isFetching, refetch }, refreshKey, isSkipped);
 
   return {
     data: currentData as CallableOutput<Name> | undefined,
