@@ -91,3 +91,12 @@ export function setTransferPrice(
 export function getExpenseChargeId(expenseId: string): string {
   return `${expenseId}_expense`;
 }
+
+/** True if the client's rates rebill an expense in `currency` only once a dispatcher converts it. */
+export function needsRebilledAmount(
+  currency: string,
+  transferCharge: ClientCharge | undefined,
+): boolean {
+  const rates = transferCharge?.rates;
+  return rates?.isRebillingExpenses === true && rates.currency !== currency;
+}

@@ -6,6 +6,7 @@ import {
   currencySchema,
   editCommandSchema,
   idSchema,
+  timestampSchema,
 } from '../common';
 import { MAX_EXPENSE_CENTS } from '../expenses/expense';
 import { invoicePeriodSchema } from '../invoices/invoicePeriod';
@@ -102,6 +103,8 @@ export const pricingCallables = {
       expensesToReview: itemSummarySchema,
       /** Counts the transfers, and sums their waiting and rebilled expenses too. */
       transfersToInvoice: itemSummarySchema,
+      /** When the oldest amount in `transfersToInvoice` became due. */
+      oldestBillableAt: timestampSchema.nullable(),
     }),
   },
   backfillLedger: {

@@ -18,6 +18,7 @@ import { ensureIssuedPdf, PDF_FUNCTION_OPTIONS } from './invoicePdfStore';
 import { requireManagedInvoice, storeInvoice } from './invoiceStore';
 import { applyCurrentTerms } from './invoiceTerms';
 import { storeCorrectedPrices } from './lineSources';
+import { listImpliedApprovals, storeApprovals } from './unreviewedExpenses';
 
 /**
  * Numbers and stores an invoice or a credit note, and emails a client's. It reads and then writes,
@@ -56,7 +57,9 @@ async function issueDraft(transaction: Transaction, draft: Invoice): Promise<Inv
   const refusalCode = getIssueRefusal(currentDraft);
   if (refusalCode) throw new AppError(refusalCode, `Invoice ${draft.id} cannot be issued.`);
 
+  const reviews = await listImpliedApprovals(transaction, draft);
   const invoice = await storeIssuedInvoice(transaction, { ...currentDraft, status: 'issued' });
+  storeApprovals(transaction, reviews);
   storeCorrectedPrices(transaction, invoice.kind, invoice.lines);
   return invoice;
 }

@@ -2,7 +2,7 @@ import { AggregateField, type Query } from 'firebase-admin/firestore';
 import { CURRENCY_NAMES, type ItemSummary } from '@/domain';
 import { requireDispatcher } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
-import { getCollection } from '../common/firestore';
+import { getCollection, listDocuments } from '../common/firestore';
 
 async function countMatches(query: Query): Promise<number> {
   return (await query.count().get()).data().count;
@@ -67,14 +67,28 @@ async function summarizeCharges(logisticsOrgId: string): Promise<ItemSummary> {
   return { count, totals: await sumByCurrency(count + extraCount, getQuery, 'amountCents') };
 }
 
+async function findOldestBillableAt(logisticsOrgId: string): Promise<number | null> {
+  const [charge] = await listDocuments(
+    getCollection('clientCharges')
+      .where('logisticsOrgId', '==', logisticsOrgId)
+      .where('invoiceId', '==', null)
+      .where('billableAt', '>', 0)
+      .orderBy('billableAt')
+      .limit(1),
+  );
+  return charge?.billableAt ?? null;
+}
+
+/** Every query matches only open items, so its cost does not grow with what is invoiced. */
 export const summarizeOpenAmounts = defineCallable(
   'summarizeOpenAmounts',
   async ({ logisticsOrgId }, { userId }) => {
     await requireDispatcher(logisticsOrgId, userId);
-    const [expensesToReview, transfersToInvoice] = await Promise.all([
+    const [expensesToReview, transfersToInvoice, oldestBillableAt] = await Promise.all([
       summarizeReviews(logisticsOrgId),
       summarizeCharges(logisticsOrgId),
+      findOldestBillableAt(logisticsOrgId),
     ]);
-    return { expensesToReview, transfersToInvoice };
+    return { expensesToReview, transfersToInvoice, oldestBillableAt };
   },
 );

@@ -9,6 +9,7 @@ import {
   storeExpense,
 } from '@/test/support/emulator/invoiceFixtures';
 import { storeSettledMission, waitForDocument } from '@/test/support/emulator/pricingFixtures';
+import { buildRates } from '@/test/support/pricingBuilders';
 
 let company: TestCompany;
 let mission: Mission;
@@ -30,6 +31,12 @@ function reviewExpense(overrides: Partial<CallableInput<'reviewExpense'>>) {
     rebilledCents: null,
     reason: 'Snacks are not covered',
     ...overrides,
+  });
+}
+
+function summarizeOpenAmounts() {
+  return company.dispatcher.call('summarizeOpenAmounts', {
+    logisticsOrgId: company.logisticsOrg.id,
   });
 }
 
@@ -72,13 +79,37 @@ test('the summary counts pending reviews and uninvoiced charges by currency', as
   await waitForDocument('expenseReviews', francExpense.id);
   await reviewExpense({ rebilledCents: 2000 });
 
-  const summary = await company.dispatcher.call('summarizeOpenAmounts', {
-    logisticsOrgId: company.logisticsOrg.id,
-  });
-
-  expect(summary).toEqual({
+  expect(await summarizeOpenAmounts()).toEqual({
     expensesToReview: { count: 1, totals: [{ currency: 'CHF', amountCents: 4000 }] },
     transfersToInvoice: { count: 1, totals: [{ currency: 'EUR', amountCents: 22_000 }] },
+    oldestBillableAt: mission.endedAt,
+  });
+});
+
+describe('issuing the driver’s invoice', () => {
+  async function issueDrafts(): Promise<void> {
+    for (const { id: invoiceId } of await generateDrafts(company)) {
+      await company.dispatcher.call('issueInvoice', { invoiceId });
+    }
+  }
+
+  it('takes an unreviewed expense off the to-do list', async () => {
+    await waitForDocument('expenseReviews', expense.id);
+
+    await issueDrafts();
+
+    expect((await summarizeOpenAmounts()).expensesToReview.count).toBe(0);
+  });
+
+  it('leaves an expense on the list if its rebilled amount must be entered', async () => {
+    const rates = buildRates({ isRebillingExpenses: true });
+    const rebilledMission = await storeSettledMission(company, {}, { rates });
+    const { id } = await storeExpense(rebilledMission, { currency: 'CHF' });
+    await waitForDocument('expenseReviews', id);
+
+    await issueDrafts();
+
+    expect(await readStoredDocument('expenseReviews', id)).toMatchObject({ decision: 'pending' });
   });
 });
 
