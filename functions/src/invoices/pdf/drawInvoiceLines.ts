@@ -13,11 +13,17 @@ import { drawHeading, drawText, type TextRun } from '@/functions/src/pdf/pdfText
 import type { ReportImages } from '@/functions/src/reports/loadReportImages';
 import { formatAmount, formatCalendarDate } from '../invoiceFormats';
 
-const COLUMNS: readonly TableColumn[] = [
+const MISSION_COLUMNS: readonly TableColumn[] = [
   { title: 'Date', widthFraction: 0.16 },
   { title: 'Reference', widthFraction: 0.14 },
   { title: 'Description', widthFraction: 0.35 },
   { title: 'Plate', widthFraction: 0.17 },
+  { title: 'Amount', widthFraction: 0.18, align: 'right' },
+];
+
+const MANUAL_COLUMNS: readonly TableColumn[] = [
+  { title: 'Date', widthFraction: 0.16 },
+  { title: 'Description', widthFraction: 0.66 },
   { title: 'Amount', widthFraction: 0.18, align: 'right' },
 ];
 
@@ -39,13 +45,11 @@ function getRow(line: InvoiceLine, invoice: Invoice): TableCell[] {
     { text: getLineDescription(line), style: 'body' },
     { text: listNotes(line, invoice).join(' · '), style: 'caption' },
   ];
-  return [
-    formatCalendarDate(line.date),
-    isMissionLine(line) ? line.missionReference : '',
-    description,
-    isMissionLine(line) ? line.plate : '',
-    formatAmount(line.amountCents, invoice.currency),
-  ];
+  const date = formatCalendarDate(line.date);
+  const amount = formatAmount(line.amountCents, invoice.currency);
+  return isMissionLine(line)
+    ? [date, line.missionReference, description, line.plate, amount]
+    : [date, description, amount];
 }
 
 export function drawInvoiceLines(document: PdfDocument, invoice: Invoice): void {
@@ -53,7 +57,7 @@ export function drawInvoiceLines(document: PdfDocument, invoice: Invoice): void 
     drawHeading(document, title);
     drawTable(
       document,
-      COLUMNS,
+      lines.some(isMissionLine) ? MISSION_COLUMNS : MANUAL_COLUMNS,
       lines.map((line) => getRow(line, invoice)),
     );
   }

@@ -125,6 +125,10 @@ describe('a client invoice', () => {
     expect(text).toMatch(/^Nordvia Transfers/);
   });
 
+  it('has its due date above its lines, so that it is on the first page', () => {
+    expect(text).toMatch(/DUE DATE[^]*3 Mar 2027[^]*DESCRIPTION/);
+  });
+
   it('states a reverse charge', async () => {
     const terms = { status: 'issued', isReverseCharge: true, vatRatePercent: 0 } as const;
 

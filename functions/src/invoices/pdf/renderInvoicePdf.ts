@@ -39,7 +39,7 @@ function getPartyBlock(label: string, party: InvoiceParty): TextRun[] {
 
 /** Returns the label and the value of each fact under the parties. */
 function listFacts(invoice: Invoice): [string, string][] {
-  const { credit, invoiceNumber, issuedAt, timeZone } = invoice;
+  const { credit, issuedAt, timeZone } = invoice;
   const dateFacts: [string, string][] = credit
     ? [
         ['CREDITS INVOICE', credit.invoiceNumber],
@@ -49,8 +49,10 @@ function listFacts(invoice: Invoice): [string, string][] {
         ['PERIOD START', formatCalendarDate(invoice.periodStart)],
         ['PERIOD END', formatCalendarDate(invoice.periodEnd)],
       ];
+  if (invoice.kind === 'client' && invoice.dueDate) {
+    dateFacts.push(['DUE DATE', formatCalendarDate(invoice.dueDate)]);
+  }
   return [
-    ['NUMBER', invoiceNumber ?? 'Not issued'],
     ['ISSUE DATE', issuedAt === null ? 'Not issued' : formatDate(issuedAt, timeZone)],
     ...dateFacts,
     ['TOTAL', formatAmount(invoice.totalCents, invoice.currency)],
