@@ -41,5 +41,6 @@ test('countFittingLines keeps an invoice with the longest texts within one Fires
     creditedLineIds: fittingLines.map(getLineId),
   });
 
+  expect(fittingLines.length).toBeGreaterThan(MAX_INVOICE_LINE_COUNT / 2);
   expect(Buffer.byteLength(JSON.stringify(invoice))).toBeLessThan(2 ** 20);
 });

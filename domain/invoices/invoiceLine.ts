@@ -3,6 +3,7 @@ import { calendarDateSchema, createRequiredTextSchema, idSchema } from '../commo
 import { EXPENSE_CATEGORY_LABELS, expenseSchema } from '../expenses/expense';
 import { CLOSURE_OUTCOME_LABELS, closureOutcomeSchema } from '../missions/closure';
 import { priceCentsSchema } from '../missions/missionPrice';
+import { getCorrection } from '../pricing/clientCharge';
 
 export const MAX_INVOICE_LINE_COUNT = 500;
 /** Leaves room for the other fields within Firestore's limit of 1 MiB for a document. */
@@ -140,9 +141,6 @@ export function countFittingLines(lines: readonly InvoiceLine[]): number {
   return candidateLines.length;
 }
 
-/** Keeps the agreed price through repeated corrections. Returning to it clears the correction. */
 export function correctFeeLine(line: FeeLine, { priceCents, reason }: PriceCorrection): FeeLine {
-  const originalAmountCents = line.correction?.originalAmountCents ?? line.amountCents;
-  const correction = priceCents === originalAmountCents ? null : { originalAmountCents, reason };
-  return { ...line, amountCents: priceCents, correction };
+  return { ...line, amountCents: priceCents, correction: getCorrection(line, priceCents, reason) };
 }

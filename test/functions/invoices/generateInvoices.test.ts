@@ -110,7 +110,10 @@ test('reads no record that is already invoiced', async () => {
   await Promise.all(paths.map((path) => adminFirestore.doc(path).update({ currency: null })));
   await storeEndedMission(company);
 
-  expect(await generateInvoices(company)).toMatchObject({ unreadableCount: 0 });
+  expect(await generateInvoices(company)).toMatchObject({
+    invoiceIds: [expect.any(String)],
+    unreadableCount: 0,
+  });
 });
 
 test('continues on a second draft above the line limit', async () => {
