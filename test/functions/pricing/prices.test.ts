@@ -72,73 +72,85 @@ describe('with a rate card', () => {
   });
 });
 
-describe('a completed mission with 45 minutes of waiting at the pickup', () => {
+describe('waiting at the pickup', () => {
   let missionId: string;
+  let arrivedAt: number;
 
   beforeEach(async () => {
     await storeRateCard(company);
     await storeRateCard(company, { kind: 'driver', waitingPerHourCents: 2400 });
-    const earliestPickup = Date.now() - 60 * MINUTE_MS;
-    const request = { earliestPickup, deadline: Date.now() + 60 * MINUTE_MS };
+    arrivedAt = Date.now() - 60 * MINUTE_MS;
+    const request = { earliestPickup: arrivedAt, deadline: Date.now() + 60 * MINUTE_MS };
     missionId = (await advanceMission(company, 'accepted', { request })).id;
     await company.driver.call('reportArrival', {
       missionId,
       eventId: randomUUID(),
       stopKind: 'pickup',
       position: null,
-      occurredAt: earliestPickup,
+      occurredAt: arrivedAt,
     });
-    // The first photo of a sample inspection is taken 200 seconds before `occurredAt`.
-    const occurredAt = earliestPickup + 49 * MINUTE_MS;
-    await advanceMission(company, 'completed', { missionId, occurredAt });
   });
 
-  it('charges the client and pays the driver for 30 minutes', async () => {
+  it('of 45 minutes charges the client and pays the driver for 30', async () => {
+    // The first photo of a sample inspection is taken 200 seconds before `occurredAt`.
+    const occurredAt = arrivedAt + 49 * MINUTE_MS;
+
+    await advanceMission(company, 'completed', { missionId, occurredAt });
+
     const charge = await waitForDocument('clientCharges', getWaitingId(missionId));
     const fee = await readStoredDocument('missionPrices', getWaitingId(missionId));
-
     expect([charge, fee]).toMatchObject([
       { amountCents: 1800, waitingMinutes: 30 },
       { priceCents: 1200, waitingMinutes: 30 },
     ]);
   });
 
-  it('does not restore a charge that a dispatcher has removed', async () => {
-    const command = { missionId, expectedPayCents: 1200, payCents: 1200, reason: 'Goodwill' };
+  it('is not charged again after a dispatcher has removed the charge', async () => {
+    await advanceMission(company, 'closed', { missionId });
+    const { amountCents } = await waitForDocument('clientCharges', getWaitingId(missionId));
+    const command = {
+      missionId,
+      chargeCents: 0,
+      expectedPayCents: 0,
+      payCents: 0,
+      reason: 'Goodwill',
+    };
     await company.dispatcher.call('correctWaiting', {
       ...command,
-      expectedChargeCents: 1800,
-      chargeCents: 0,
+      expectedChargeCents: amountCents,
     });
 
-    await company.dispatcher.call('correctWaiting', {
-      ...command,
-      expectedChargeCents: 0,
-      chargeCents: 0,
-    });
+    await company.dispatcher.call('correctWaiting', { ...command, expectedChargeCents: 0 });
 
     expect(await readStoredDocument('clientCharges', getWaitingId(missionId))).toBeUndefined();
   });
 });
 
 describe('a completed mission with a fee of 777.77 EUR and a price of 888.88 EUR', () => {
+  let pricedCompany: TestCompany;
+  let reportPages: string[];
+
+  beforeAll(async () => {
+    pricedCompany = await createTestCompany();
+    await storeRateCard(pricedCompany, { minimumCents: 88_888 });
+    const { id } = await advanceMission(pricedCompany, 'completed', { priceCents: 77_777 });
+    await readEmailLogs('missionId', id);
+    const { attachments } = await waitForEmail(pricedCompany.client.email, 'Completed');
+    reportPages = await extractPdfPages(Buffer.from(attachments[0]!.base64, 'base64'));
+  });
+
   /** Resolves to the text of the completion report and of every email to `user`. */
   async function readSentText(user: TestUser): Promise<string> {
-    await storeRateCard(company, { minimumCents: 88_888 });
-    const { id: missionId } = await advanceMission(company, 'completed', { priceCents: 77_777 });
-    await readEmailLogs('missionId', missionId);
-    const { attachments } = await waitForEmail(company.client.email, 'Completed');
-    const reportPages = await extractPdfPages(Buffer.from(attachments[0]!.base64, 'base64'));
     const emails = (await readInbox(user.email)).map(({ subject, text }) => ({ subject, text }));
     expect(emails).not.toEqual([]);
     return JSON.stringify([emails, reportPages]);
   }
 
   it('shows the client no fee in an email or the report', async () => {
-    expect(await readSentText(company.client)).not.toContain('777.77');
+    expect(await readSentText(pricedCompany.client)).not.toContain('777.77');
   });
 
   it('shows the driver no price in an email or the report', async () => {
-    expect(await readSentText(company.driver)).not.toContain('888.88');
+    expect(await readSentText(pricedCompany.driver)).not.toContain('888.88');
   });
 });
