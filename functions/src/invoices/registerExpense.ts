@@ -1,6 +1,7 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { findDocument, firestore } from '../common/firestore';
 import { region } from '../common/region';
+import { skipPermanentFailures } from '../common/skipPermanentFailures';
 
 /**
  * Gives a new expense the two server fields by which `listBillableItems` finds it. Its driver may
@@ -8,7 +9,7 @@ import { region } from '../common/region';
  */
 export const registerExpense = onDocumentCreated(
   { document: 'expenses/{expenseId}', region, retry: true },
-  ({ params: { expenseId } }) =>
+  skipPermanentFailures(({ params: { expenseId } }) =>
     firestore.runTransaction(async (transaction) => {
       // Events can be late or repeated, so the expense may be deleted or invoiced by now.
       const expense = await findDocument('expenses', expenseId, transaction);
@@ -19,4 +20,5 @@ export const registerExpense = onDocumentCreated(
         invoiceId: expense.invoiceId,
       });
     }),
+  ),
 );

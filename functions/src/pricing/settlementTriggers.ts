@@ -1,10 +1,9 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentUpdated, onDocumentWritten, type Change } from 'firebase-functions/firestore';
-import { ZodError } from 'zod';
-import { AppError, createInvoiceRecord, listRepricedMissionIds, parseDocument } from '@/domain';
+import { createInvoiceRecord, listRepricedMissionIds, parseDocument } from '@/domain';
 import { findDocument, firestore } from '../common/firestore';
-import { logFailure } from '../common/logFailure';
 import { region } from '../common/region';
+import { skipPermanentFailures } from '../common/skipPermanentFailures';
 import { settleIfEnded, settleMission } from './accountStore';
 import { replaceLedgerRecord } from './ledgerStore';
 
@@ -18,22 +17,16 @@ function hasChanged({ before, after }: DocumentChange, fields: readonly string[]
   return fields.some((field) => before.get(field) !== after.get(field));
 }
 
-/** Rethrows an unexpected error, so that the event is retried. A retry cannot fix the others. */
-function withLogging(handleChange: (change: DocumentChange) => Promise<void>) {
-  return async ({ data: change, document }: { data?: DocumentChange; document: string }) => {
-    try {
-      if (change) await handleChange(change);
-    } catch (error) {
-      logFailure(error, { path: document });
-      if (!(error instanceof AppError || error instanceof ZodError)) throw error;
-    }
-  };
+function createChangeHandler(handleChange: (change: DocumentChange) => Promise<void>) {
+  return skipPermanentFailures(async ({ data }: { data?: DocumentChange; document: string }) => {
+    if (data) await handleChange(data);
+  });
 }
 
 /** A fee correction and a custody settlement also write the mission, so this covers them. */
 export const settleChangedMission = onDocumentUpdated(
   { ...OPTIONS, document: 'missions/{missionId}' },
-  withLogging(async (change) => {
+  createChangeHandler(async (change) => {
     const fields = ['endedAt', 'pickup.lat', 'pickup.lng', 'drop.lat', 'drop.lng'];
     const isEnded = change.after.get('endedAt') !== null;
     if (isEnded || hasChanged(change, fields)) await settleMission(change.after.id);
@@ -42,7 +35,7 @@ export const settleChangedMission = onDocumentUpdated(
 
 export const settleChangedExpense = onDocumentWritten(
   { ...OPTIONS, document: 'expenses/{expenseId}' },
-  withLogging(async (change) => {
+  createChangeHandler(async (change) => {
     if (!hasChanged(change, ['amountCents', 'currency', 'receiptPhotoId'])) return;
     const snapshot = change.after.exists ? change.after : change.before;
     await settleIfEnded(snapshot.get('missionId') as string);
@@ -50,7 +43,7 @@ export const settleChangedExpense = onDocumentWritten(
 );
 
 function settleInvoice(collection: 'invoices' | 'clientInvoices') {
-  return withLogging(async (change) => {
+  return createChangeHandler(async (change) => {
     const [before = null, after = null] = [change.before, change.after].map((snapshot) =>
       snapshot.exists ? parseDocument(collection, snapshot.data()) : null,
     );
