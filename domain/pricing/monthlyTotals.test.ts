@@ -1,8 +1,12 @@
 import { buildExpense, buildMission, buildMissionPrice } from '@/test/support/builders';
-import { buildExpenseReview, buildMissionAccounts } from '@/test/support/pricingBuilders';
+import {
+  buildExpenseReview,
+  buildMissionAccounts,
+  buildPartyTotals,
+} from '@/test/support/pricingBuilders';
 import { createMissionRecord } from './ledger';
 import { settleAccounts, type MissionAccounts } from './missionAccounts';
-import { sumLedgerRecords } from './monthlyTotals';
+import { hasMargin, sumLedgerRecords } from './monthlyTotals';
 
 function buildRecord(overrides: Partial<MissionAccounts> = {}, timeZone = 'Europe/Paris') {
   return createMissionRecord(settleAccounts(buildMissionAccounts(overrides)), timeZone)!;
@@ -61,5 +65,25 @@ test('a replaced record leaves only the difference', () => {
   expect(difference?.clients['client-org']).toMatchObject({
     transferCount: 0,
     currencies: { EUR: { revenueCents: 0, costCents: 1000 } },
+  });
+});
+
+describe('hasMargin', () => {
+  it.each(['EUR', 'GBP'])('is false in %s for a revenue in GBP and a cost in EUR', (currency) => {
+    const currencies = {
+      EUR: { revenueCents: 0, costCents: 15_000 },
+      GBP: { revenueCents: 20_000, costCents: 0 },
+    };
+
+    expect(hasMargin(buildPartyTotals('Rentago', { currencies }), currency)).toBe(false);
+  });
+
+  it('is true in spite of a toll in another currency', () => {
+    const currencies = {
+      EUR: { revenueCents: 20_000, costCents: 15_000 },
+      CHF: { revenueCents: 0, costCents: 4000 },
+    };
+
+    expect(hasMargin(buildPartyTotals('Rentago', { currencies }), 'EUR')).toBe(true);
   });
 });

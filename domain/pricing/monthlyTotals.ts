@@ -92,3 +92,16 @@ export function listUsedCurrencies(parties: readonly PartyTotals[]): string[] {
   );
   return [...new Set(currencies)].sort();
 }
+
+/**
+ * False if the cost in `currency` may have earned a revenue in another one, or the reverse. A
+ * foreign toll beside the costs in `currency` does not count.
+ */
+export function hasMargin(party: PartyTotals, currency: string): boolean {
+  const own = getMoneyTotals([party], currency);
+  return Object.entries(party.currencies).every(
+    ([otherCurrency, other]) =>
+      otherCurrency === currency ||
+      (other.revenueCents === 0 && (other.costCents === 0 || own.costCents !== 0)),
+  );
+}

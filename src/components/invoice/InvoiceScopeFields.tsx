@@ -1,6 +1,6 @@
 import { Controller, FormProvider } from 'react-hook-form';
 import { z } from 'zod';
-import { invoicePeriodSchema, type InvoiceKind } from '@/domain';
+import { invoicePeriodSchema, type InvoiceKind, type InvoicePeriod } from '@/domain';
 import { useAppForm, type AppForm } from '@/src/components/ui';
 import { useActiveRole } from '@/src/hooks/useSession';
 import { CounterpartyField, type Counterparty } from './CounterpartySheet';
@@ -21,15 +21,21 @@ function toScope(
   return { logisticsOrgId, kind, [counterpartyField]: counterparty?.id ?? null, ...period };
 }
 
+interface InitialScope {
+  kind: InvoiceKind;
+  counterparty?: Counterparty;
+  period?: InvoicePeriod;
+}
+
 /** The form that chooses whose invoices to generate or export, and for which period. */
 export function useInvoiceScopeForm(
-  { kind, counterparty }: { kind: InvoiceKind; counterparty?: Counterparty },
+  { kind, counterparty, period = getPeriodPresets().lastMonth }: InitialScope,
   onSubmit: (scope: ReturnType<typeof toScope>) => Promise<void>,
 ) {
   const { logisticsOrgId } = useActiveRole().membership;
   return useAppForm({
     schema: formSchema,
-    defaultValues: { counterparty: counterparty ?? null, ...getPeriodPresets().lastMonth },
+    defaultValues: { counterparty: counterparty ?? null, ...period },
     onSubmit: (values) => onSubmit(toScope(logisticsOrgId, kind, values)),
   });
 }

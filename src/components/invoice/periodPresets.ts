@@ -23,3 +23,13 @@ export function getPeriodPresets(today = dayjs()): Record<PeriodPreset, InvoiceP
     lastWeek: toPeriod(previousSunday.subtract(6, 'day'), previousSunday),
   };
 }
+
+/**
+ * Returns the period that bills the work since `oldestBillableAt`: every month that has ended, or
+ * the current one if all of the work is from it.
+ */
+export function getUninvoicedPeriod(oldestBillableAt: number, today = dayjs()): InvoicePeriod {
+  const firstDay = dayjs(oldestBillableAt).startOf('month');
+  const lastMonth = firstDay.isBefore(today, 'month') ? today.subtract(1, 'month') : firstDay;
+  return toPeriod(firstDay, lastMonth.endOf('month'));
+}

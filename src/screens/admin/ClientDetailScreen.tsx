@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import type { Organization } from '@/domain';
 import { ClientFigures } from '@/src/components/invoice/money/ClientFigures';
-import { ShortcutTiles } from '@/src/components/invoice/money/ShortcutTiles';
+import { ShortcutList, ShortcutTiles } from '@/src/components/invoice/money/Shortcuts';
 import { RateSummaryCard } from '@/src/components/invoice/rates/RateSummaryCard';
 import { MissionListItem } from '@/src/components/mission/MissionListItem';
 import { useRateCard } from '@/src/components/mission/price/priceHooks';
@@ -88,7 +88,9 @@ function RecentTransfers({ client }: ClientProps) {
               None yet. Invite the client’s people, or enter a request for them.
             </Text>
           ) : (
-            missions.map((mission) => <MissionListItem key={mission.id} mission={mission} />)
+            missions.map((mission) => (
+              <MissionListItem key={mission.id} mission={mission} isClientHidden />
+            ))
           )
         }
       </QueryBoundary>
@@ -159,7 +161,7 @@ function ClientPage({ client }: ClientProps) {
         <RecentTransfers client={client} />
       </View>
       <ClientRates client={client} />
-      <ShortcutTiles
+      <ShortcutList
         shortcuts={[
           {
             label: 'Invite people',

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import type { MonthlyTotals } from '@/domain';
 import { createFakeServices } from '@/test/support/fakes/createFakeServices';
+import { buildClientInvoice, buildInvoice } from '@/test/support/invoiceBuilders';
 import { buildMonthlyTotals, buildPartyTotals } from '@/test/support/pricingBuilders';
 import { MEMBERS, pressControl, renderApp } from '@/test/support/renderApp';
 
@@ -62,6 +63,28 @@ test('another currency has its own figures', async () => {
   expect(await screen.findByText('£1,500 margin')).toBeOnTheScreen();
 });
 
+describe('a client that is charged in GBP and whose drivers are paid in EUR', () => {
+  beforeEach(async () => {
+    const totals = buildTotals(thisMonth, 200_000);
+    const currencies = {
+      EUR: { revenueCents: 0, costCents: 90_000 },
+      GBP: { revenueCents: 110_000, costCents: 0 },
+    };
+    totals.clients.rentago = buildPartyTotals('Rentago', { currencies });
+    await renderMoney([totals]);
+  });
+
+  it('has no margin', async () => {
+    expect(await screen.findByRole('button', { name: /Rentago/ })).toHaveTextContent(
+      /Two currencies/,
+    );
+  });
+
+  it('is left out of the company’s margin', async () => {
+    expect(await screen.findByText('Margin · 25%')).toBeOnTheScreen();
+  });
+});
+
 test('without any revenue, the tab shows the driver cost and no margin', async () => {
   await renderMoney([buildTotals(thisMonth, 0)]);
 
@@ -88,6 +111,41 @@ test('the to-do list shows the server’s counts and sums', async () => {
   expect(await screen.findByRole('button', { name: /6 expenses to review/ })).toHaveTextContent(
     /€184\.30/,
   );
+});
+
+test('the transfers to invoice open on this month if none is older', async () => {
+  const summary = {
+    expensesToReview: { count: 0, totals: [] },
+    transfersToInvoice: { count: 2, totals: [{ currency: 'EUR', amountCents: 40_000 }] },
+    oldestBillableAt: Date.now(),
+  };
+  await renderMoney([], (name) => (name === 'summarizeOpenAmounts' ? summary : null));
+
+  await pressControl(/2 transfers to invoice/);
+
+  expect(await screen.findByRole('radio', { name: 'This month' })).toBeChecked();
+});
+
+test.each([
+  ['1 client draft to issue', { clientInvoices: [buildClientInvoice()] }],
+  ['1 driver draft to issue', { invoices: [buildInvoice()] }],
+  ['1 driver invoice to pay', { invoices: [buildInvoice({ status: 'issued' })] }],
+])('the to-do list shows %s', async (title, documents) => {
+  await renderApp({ signedInAs: MEMBERS.dispatcher, documents });
+
+  await pressControl('Money', 'tab');
+
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+test('leaving the tab does not request the summary again', async () => {
+  const { functions } = await renderMoney([]);
+  await screen.findByText('No figures yet');
+  functions.call.mockClear();
+
+  await pressControl('Settings', 'tab');
+
+  expect(functions.call).not.toHaveBeenCalledWith('summarizeOpenAmounts', expect.anything());
 });
 
 test('the tab requests backfill pages until the cursor is null', async () => {

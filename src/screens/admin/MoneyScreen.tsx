@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { getMoneyTotals, listUsedCurrencies } from '@/domain';
+import { getMoneyTotals, hasMargin, listUsedCurrencies } from '@/domain';
 import { useToday } from '@/src/components/invoice/invoiceHooks';
 import { MonthChart, MonthHeadline } from '@/src/components/invoice/money/MonthOverview';
 import {
@@ -11,7 +11,7 @@ import {
   listMonths,
 } from '@/src/components/invoice/money/months';
 import { PartyBreakdown } from '@/src/components/invoice/money/PartyBreakdown';
-import { ShortcutTiles } from '@/src/components/invoice/money/ShortcutTiles';
+import { ShortcutList, ShortcutTiles } from '@/src/components/invoice/money/Shortcuts';
 import { TodoList } from '@/src/components/invoice/money/TodoList';
 import {
   CHART_MONTH_COUNT,
@@ -77,7 +77,18 @@ function useMoneyFigures(month: string, currentMonth: string) {
 }
 
 function getMonthFigures({ month, clients }: MonthTotals, currency: string) {
-  return { month, ...getMoneyTotals(Object.values(clients), currency) };
+  const parties = Object.values(clients).filter((party) =>
+    listUsedCurrencies([party]).includes(currency),
+  );
+  const marginParties = parties.filter((party) => hasMargin(party, currency));
+  const excludedClientCount = parties.length - marginParties.length;
+  const isEveryClientExcluded = excludedClientCount > 0 && marginParties.length === 0;
+  return {
+    month,
+    ...getMoneyTotals(parties, currency),
+    marginTotals: isEveryClientExcluded ? null : getMoneyTotals(marginParties, currency),
+    excludedClientCount,
+  };
 }
 
 export function MoneyScreen() {
@@ -174,7 +185,7 @@ export function MoneyScreen() {
       {currency && totals && (
         <PartyBreakdown totals={totals} currency={currency} hasRevenue={hasRevenue} />
       )}
-      <ShortcutTiles
+      <ShortcutList
         shortcuts={[
           { label: 'Rates', icon: 'pricetag', onPress: () => navigation.navigate('Rates') },
           {

@@ -1,11 +1,15 @@
 import { Pressable, View } from 'react-native';
-import { formatMoneyShort, getMarginPercent, type MoneyTotals } from '@/domain';
+import { formatCount, formatMoneyShort, getMarginPercent, type MoneyTotals } from '@/domain';
 import { Text } from '@/src/components/ui';
 import { colors, type ColorName } from '@/src/theme/colors';
 import { formatMonth } from './months';
 
 export interface MonthFigures extends MoneyTotals {
   month: string;
+  /** The totals of the clients that have a margin, or `null` if every client is excluded. */
+  marginTotals: MoneyTotals | null;
+  /** The number of clients whose revenue and cost are in different currencies. */
+  excludedClientCount: number;
 }
 
 const MAX_BAR_HEIGHT = 104;
@@ -44,6 +48,19 @@ function RevenueChange({ figures, previous }: { figures: MonthFigures; previous:
   );
 }
 
+function MarginLegendRow({ totals, currency }: { totals: MoneyTotals | null; currency: string }) {
+  if (!totals) return <LegendRow label="Margin" value="Two currencies" color="textMuted" />;
+  const { revenueCents, costCents } = totals;
+  const percent = getMarginPercent(revenueCents, costCents);
+  return (
+    <LegendRow
+      label={percent === null ? 'Margin' : `Margin · ${percent}%`}
+      value={formatMoneyShort(revenueCents - costCents, currency)}
+      color={revenueCents < costCents ? 'danger' : 'success'}
+    />
+  );
+}
+
 interface MonthHeadlineProps {
   figures: MonthFigures;
   /** `null` while the month is incomplete, when a comparison would mislead. */
@@ -59,8 +76,7 @@ export function MonthHeadline({
   currency,
   hasRevenue,
 }: MonthHeadlineProps) {
-  const { revenueCents, costCents } = figures;
-  const percent = getMarginPercent(revenueCents, costCents);
+  const { revenueCents, costCents, marginTotals, excludedClientCount } = figures;
   return (
     <View className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-1">
       <View accessible>
@@ -77,11 +93,7 @@ export function MonthHeadline({
       </View>
       {hasRevenue && (
         <View className="grow gap-0.5 pb-1">
-          <LegendRow
-            label={percent === null ? 'Margin' : `Margin · ${percent}%`}
-            value={formatMoneyShort(revenueCents - costCents, currency)}
-            color={revenueCents < costCents ? 'danger' : 'success'}
-          />
+          <MarginLegendRow totals={marginTotals} currency={currency} />
           <LegendRow
             label="Driver cost"
             value={formatMoneyShort(costCents, currency)}
@@ -89,8 +101,20 @@ export function MonthHeadline({
           />
         </View>
       )}
+      {hasRevenue && marginTotals && excludedClientCount > 0 && (
+        <Text variant="caption" color="textMuted" className="w-full">
+          {`The margin leaves out ${formatCount(excludedClientCount, 'client')} with two currencies.`}
+        </Text>
+      )}
     </View>
   );
+}
+
+/** The difference is no loss if the cost earned a revenue in another currency. */
+function getDifferenceColor(figures: MonthFigures): ColorName {
+  if (figures.revenueCents >= figures.costCents)
+    return figures.marginTotals ? 'success' : 'textMuted';
+  return figures.excludedClientCount > 0 ? 'textMuted' : 'danger';
 }
 
 function BarSegment({ fraction, color }: { fraction: number; color: ColorName }) {
@@ -116,7 +140,8 @@ export function MonthChart({
   const maxCents = Math.max(1, ...months.flatMap((month) => [month.revenueCents, month.costCents]));
   return (
     <View role="radiogroup" aria-label="Month" className="flex-row">
-      {months.map(({ month, revenueCents, costCents }) => {
+      {months.map((figures) => {
+        const { month, revenueCents, costCents } = figures;
         const isSelected = month === selectedMonth;
         const totalCents = hasRevenue ? revenueCents : costCents;
         const textProps = {
@@ -140,7 +165,7 @@ export function MonthChart({
               <View className={`gap-0.5 ${isSelected ? 'opacity-100' : 'opacity-50'}`}>
                 <BarSegment
                   fraction={Math.abs(totalCents - costCents) / maxCents}
-                  color={totalCents < costCents ? 'danger' : 'success'}
+                  color={getDifferenceColor(figures)}
                 />
                 <BarSegment
                   fraction={Math.min(totalCents, costCents) / maxCents}

@@ -5,6 +5,7 @@ import {
   formatCount,
   formatMoneyShort,
   getMoneyTotals,
+  hasMargin,
   NO_PARTY,
   type MoneyTotals,
   type PartyTotals,
@@ -17,7 +18,8 @@ const GROUP_OPTIONS = toOptions({ clients: 'Clients', drivers: 'Drivers' });
 const COLLAPSED_ROW_COUNT = 5;
 
 type Group = (typeof GROUP_OPTIONS)[number]['value'];
-type PartyFigures = Pick<PartyTotals, 'name' | 'transferCount'> & MoneyTotals & { id: string };
+type PartyFigures = Pick<PartyTotals, 'name' | 'transferCount'> &
+  MoneyTotals & { id: string; hasMargin: boolean };
 
 interface BreakdownProps {
   totals: MonthTotals;
@@ -57,7 +59,12 @@ function PartyRow({ party, currency, hasRevenue, onPress }: PartyRowProps) {
         <Text variant="labelStrong">
           {formatMoneyShort(hasRevenue ? revenueCents : costCents, currency)}
         </Text>
-        {hasRevenue && (
+        {hasRevenue && !party.hasMargin && (
+          <Text variant="caption" color="textMuted">
+            Two currencies
+          </Text>
+        )}
+        {hasRevenue && party.hasMargin && (
           <Text variant="caption" color={marginCents < 0 ? 'danger' : 'success'}>
             {formatMoneyShort(marginCents, currency)} margin
           </Text>
@@ -70,7 +77,12 @@ function PartyRow({ party, currency, hasRevenue, onPress }: PartyRowProps) {
 
 function listPartyFigures(parties: Record<string, PartyTotals>, currency: string): PartyFigures[] {
   return Object.entries(parties)
-    .map(([id, party]) => ({ ...party, ...getMoneyTotals([party], currency), id }))
+    .map(([id, party]) => ({
+      ...party,
+      ...getMoneyTotals([party], currency),
+      id,
+      hasMargin: hasMargin(party, currency),
+    }))
     .filter(({ revenueCents, costCents }) => revenueCents !== 0 || costCents !== 0)
     .sort(
       (first, second) =>

@@ -1,19 +1,23 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 import {
   formatCount,
   formatMoney,
   sumByCurrency,
   type ClientInvoice,
+  type InvoiceKind,
   type ItemSummary,
 } from '@/domain';
 import { Icon, ListCard, Text, type IconName } from '@/src/components/ui';
-import { useDocuments } from '@/src/hooks/data/documentHooks';
+import { useDocumentCount, useDocuments } from '@/src/hooks/data/documentHooks';
+import { combineResults } from '@/src/hooks/data/QueryResult';
 import { useCallableQuery } from '@/src/hooks/data/useCallableQuery';
 import { useActiveRole } from '@/src/hooks/useSession';
-import { queryOverdueInvoices } from '@/src/store/queries/invoiceQueries';
+import { queryInvoiceCount, queryOverdueInvoices } from '@/src/store/queries/invoiceQueries';
 import { getTintStyle, type ColorName } from '@/src/theme/colors';
-import { useToday } from '../invoiceHooks';
+import { INVOICE_STATUS_STYLES, useToday } from '../invoiceHooks';
+import { getUninvoicedPeriod } from '../periodPresets';
+import { useFocusCount } from './useFocusCount';
 
 export function sumDueAmounts(invoices: readonly ClientInvoice[]): ItemSummary['totals'] {
   return sumByCurrency(
@@ -57,14 +61,43 @@ function TodoRow({ title, icon, color, totals = [], onPress }: TodoRowProps) {
   );
 }
 
+/** Returns one row that counts the invoices of `kind` in `status`, or no row if there are none. */
+function useInvoiceRows(
+  kind: InvoiceKind,
+  status: 'draft' | 'issued',
+  refreshKey: number,
+): TodoRowProps[] {
+  const navigation = useNavigation();
+  const { logisticsOrgId } = useActiveRole().membership;
+  const query = queryInvoiceCount(
+    logisticsOrgId,
+    { kind, status, counterpartyId: null },
+    useToday(),
+  );
+  const count = useDocumentCount(query, refreshKey);
+  if (!count) return [];
+  const title =
+    status === 'draft'
+      ? `${formatCount(count, `${kind} draft`)} to issue`
+      : `${formatCount(count, `${kind} invoice`)} to pay`;
+  const onPress = () => navigation.navigate('CompanyInvoices', { kind, status });
+  return [{ title, ...INVOICE_STATUS_STYLES[status], onPress }];
+}
+
 /** What is left to do, over all months. The server sums it again each time the tab is focused. */
 export function TodoList() {
   const navigation = useNavigation();
   const { logisticsOrgId } = useActiveRole().membership;
-  const isFocused = useIsFocused();
-  const summary = useCallableQuery('summarizeOpenAmounts', { logisticsOrgId }, isFocused);
-  const overdueInvoices = useDocuments(queryOverdueInvoices(logisticsOrgId, useToday())).data ?? [];
-  const { expensesToReview, transfersToInvoice } = summary.data ?? {};
+  const focusCount = useFocusCount();
+  const summary = useCallableQuery('summarizeOpenAmounts', { logisticsOrgId }, focusCount);
+  const invoiceRows = [
+    ...useInvoiceRows('client', 'draft', focusCount),
+    ...useInvoiceRows('driver', 'draft', focusCount),
+    ...useInvoiceRows('driver', 'issued', focusCount),
+  ];
+  const overdue = useDocuments(queryOverdueInvoices(logisticsOrgId, useToday()));
+  const overdueInvoices = overdue.data ?? [];
+  const { expensesToReview, transfersToInvoice, oldestBillableAt } = summary.data ?? {};
 
   const rows: TodoRowProps[] = [];
   if (expensesToReview?.count) {
@@ -78,14 +111,16 @@ export function TodoList() {
   }
   if (transfersToInvoice?.totals.length) {
     const { count, totals } = transfersToInvoice;
+    const period = oldestBillableAt ? getUninvoicedPeriod(oldestBillableAt) : undefined;
     rows.push({
       title: `${count > 0 ? formatCount(count, 'transfer') : 'Waiting and expenses'} to invoice`,
       icon: 'document-text',
       color: 'accent',
       totals,
-      onPress: () => navigation.navigate('GenerateInvoices', { kind: 'client' }),
+      onPress: () => navigation.navigate('GenerateInvoices', { kind: 'client', period }),
     });
   }
+  rows.push(...invoiceRows);
   if (overdueInvoices.length > 0) {
     rows.push({
       title: `${formatCount(overdueInvoices.length, 'invoice')} overdue`,
@@ -95,16 +130,17 @@ export function TodoList() {
       onPress: () => navigation.navigate('CompanyInvoices', { kind: 'client', status: 'overdue' }),
     });
   }
-  if (summary.error) {
+  const { error, retry } = combineResults({ summary, overdue });
+  if (error) {
     const title = 'Couldn’t check what’s left to do. Try again';
-    rows.push({ title, icon: 'refresh', color: 'textMuted', onPress: summary.retry });
+    rows.push({ title, icon: 'refresh', color: 'textMuted', onPress: retry });
   }
 
   if (rows.length === 0) return null;
   return (
     <ListCard>
       {rows.map((row) => (
-        <TodoRow key={row.icon} {...row} />
+        <TodoRow key={row.title} {...row} />
       ))}
     </ListCard>
   );

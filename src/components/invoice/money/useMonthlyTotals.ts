@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import type { MonthlyTotals } from '@/domain';
 import { useDocuments } from '@/src/hooks/data/documentHooks';
@@ -6,6 +5,7 @@ import type { QueryResult } from '@/src/hooks/data/QueryResult';
 import { useCallableQuery } from '@/src/hooks/data/useCallableQuery';
 import { useActiveRole } from '@/src/hooks/useSession';
 import { queryMonthlyTotals } from '@/src/store/queries/pricingQueries';
+import { useFocusCount } from './useFocusCount';
 
 export const CHART_MONTH_COUNT = 6;
 
@@ -24,7 +24,7 @@ export function useMonthlyTotals(months: readonly string[]): QueryResult<MonthTo
 /** Has the server add earlier transfers to the totals, page by page. True while some are left. */
 export function useLedgerBackfill(): boolean {
   const { logisticsOrgId } = useActiveRole().membership;
-  const { data, retry } = useCallableQuery('backfillLedger', { logisticsOrgId }, useIsFocused());
+  const { data, retry } = useCallableQuery('backfillLedger', { logisticsOrgId }, useFocusCount());
   const cursor = data?.cursor;
   const requestNextPage = useEffectEvent(retry);
   useEffect(() => {

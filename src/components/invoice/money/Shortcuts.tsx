@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
-import { Icon, Text, type IconName } from '@/src/components/ui';
+import { Icon, IconTile, ListCard, ListRow, Text, type IconName } from '@/src/components/ui';
 
-export interface Shortcut {
+interface Shortcut {
   label: string;
   icon: IconName;
   onPress: () => void;
@@ -23,5 +23,16 @@ export function ShortcutTiles({ shortcuts }: { shortcuts: readonly Shortcut[] })
         </Pressable>
       ))}
     </View>
+  );
+}
+
+/** The links that are needed less often, at the end of a screen. */
+export function ShortcutList({ shortcuts }: { shortcuts: readonly Shortcut[] }) {
+  return (
+    <ListCard>
+      {shortcuts.map(({ label, icon, onPress }) => (
+        <ListRow key={label} title={label} leading={<IconTile icon={icon} />} onPress={onPress} />
+      ))}
+    </ListCard>
   );
 }
