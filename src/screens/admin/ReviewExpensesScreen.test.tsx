@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import type { DuplicateExpense, Expense } from '@/domain';
+import {
+  getExpenseChargeId,
+  type ClientCharge,
+  type DuplicateExpense,
+  type Expense,
+} from '@/domain';
 import { buildExpense, buildMission, buildPhoto } from '@/test/support/builders';
 import { createFakeServices } from '@/test/support/fakes/createFakeServices';
 import { openRoute } from '@/test/support/openRoute';
@@ -13,7 +18,11 @@ const mission = buildMission({
 });
 
 /** The client's rates rebill expenses. Only the default receipt has arrived. */
-async function renderReviews(expenses: Expense[], duplicates: DuplicateExpense[] = []) {
+async function renderReviews(
+  expenses: Expense[],
+  duplicates: DuplicateExpense[] = [],
+  expenseCharges: ClientCharge[] = [],
+) {
   const services = createFakeServices();
   services.functions.call.mockImplementation((name: string) =>
     Promise.resolve(name === 'findDuplicateExpenses' ? { duplicates } : null),
@@ -24,7 +33,10 @@ async function renderReviews(expenses: Expense[], duplicates: DuplicateExpense[]
     expenseReviews: expenses.map(({ id, amountCents, currency }, index) =>
       buildExpenseReview({ id, approvedAmountCents: amountCents, currency, createdAt: index }),
     ),
-    clientCharges: [buildClientCharge({ rates: buildRates({ isRebillingExpenses: true }) })],
+    clientCharges: [
+      buildClientCharge({ rates: buildRates({ isRebillingExpenses: true }) }),
+      ...expenseCharges,
+    ],
     photos: [buildPhoto({ id: 'receipt-1', angle: 'receipt', uploadState: 'uploaded' })],
   };
   await renderApp({ signedInAs: MEMBERS.dispatcher, documents, services });
@@ -80,6 +92,25 @@ test('a rejection needs a reason', async () => {
   await pressControl('Reject expense');
 
   expect(await screen.findByText('Say why the amount changes.')).toBeOnTheScreen();
+});
+
+test.each(['Adjust', 'Reject'])('%s is disabled for an invoiced expense', async (name) => {
+  await renderReviews([buildExpense({ invoiceId: 'invoice-1' })]);
+
+  expect(await screen.findByRole('button', { name })).toBeDisabled();
+});
+
+test('an expense that is rebilled on an invoice says so before any decision', async () => {
+  const expense = buildExpense();
+  const id = getExpenseChargeId(expense.id);
+
+  await renderReviews(
+    [expense],
+    [],
+    [buildClientCharge({ id, kind: 'expense', invoiceId: 'invoice-1' })],
+  );
+
+  expect(await screen.findByText('On the client’s invoice')).toBeOnTheScreen();
 });
 
 describe('an expense in another currency', () => {

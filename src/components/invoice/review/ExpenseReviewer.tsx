@@ -8,6 +8,7 @@ import {
   getMissionDriverName,
   getRouteName,
   getVehicleName,
+  type Mission,
   type Photo,
 } from '@/domain';
 import { PhotoImage } from '@/src/components/inspection/photos/PhotoImage';
@@ -42,9 +43,14 @@ import {
 } from '@/src/store/queries/pricingQueries';
 import { AdjustSheet, RejectSheet } from './decisionSheets';
 import { ReviewWarnings } from './ReviewWarnings';
-import { useExpenseDecision, type ExpenseDecision, type ReviewSubject } from './useExpenseDecision';
+import {
+  findBillingInvoice,
+  useExpenseDecision,
+  type ExpenseDecision,
+  type ReviewSubject,
+} from './useExpenseDecision';
 
-const RECEIPT_CLASS = 'min-h-48 grow overflow-hidden rounded-card bg-raised';
+const RECEIPT_CLASS = 'min-h-32 grow overflow-hidden rounded-card bg-raised';
 
 /** Takes the height that the rest of the screen leaves. */
 function ReceiptPreview({ receipt }: { receipt: Photo | undefined }) {
@@ -72,37 +78,39 @@ function ReceiptPreview({ receipt }: { receipt: Photo | undefined }) {
 }
 
 function ExpenseSummary({ expense, mission }: ReviewSubject) {
+  return (
+    <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <Text variant="display">{formatMoney(expense.amountCents, expense.currency)}</Text>
+      <View className="min-w-24 flex-1 items-end">
+        <View className="flex-row items-center gap-1">
+          <Icon name={EXPENSE_ICONS[expense.category]} size={16} color="accent" />
+          <Text variant="labelStrong">{EXPENSE_CATEGORY_LABELS[expense.category]}</Text>
+        </View>
+        <Text variant="caption" color="textMuted" className="text-right">
+          {getMissionDriverName(mission, expense.ownerId)} ·{' '}
+          {formatDay(fromCalendarDate(expense.spentAt))}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function MissionLink({ mission }: { mission: Mission }) {
   const navigation = useNavigation();
   return (
-    <View>
-      <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3 pb-2">
-        <Text variant="display">{formatMoney(expense.amountCents, expense.currency)}</Text>
-        <View className="shrink grow items-end">
-          <View className="flex-row items-center gap-1">
-            <Icon name={EXPENSE_ICONS[expense.category]} size={16} color="accent" />
-            <Text variant="labelStrong">{EXPENSE_CATEGORY_LABELS[expense.category]}</Text>
+    <ListRow
+      title={getRouteName(mission)}
+      subtitle={`${getVehicleName(mission.vehicle)} · ${mission.reference}`}
+      trailing={
+        <View className="max-w-[55%] flex-row items-center gap-1">
+          <View className="shrink">
+            <PlateBadge vehicle={mission.vehicle} />
           </View>
-          <Text variant="caption" color="textMuted" className="text-right">
-            {getMissionDriverName(mission, expense.ownerId)} ·{' '}
-            {formatDay(fromCalendarDate(expense.spentAt))}
-          </Text>
+          <Icon name="chevron-forward" />
         </View>
-      </View>
-      <Divider />
-      <ListRow
-        title={getRouteName(mission)}
-        subtitle={`${getVehicleName(mission.vehicle)} · ${mission.reference}`}
-        trailing={
-          <View className="max-w-[55%] flex-row items-center gap-1">
-            <View className="shrink">
-              <PlateBadge vehicle={mission.vehicle} />
-            </View>
-            <Icon name="chevron-forward" />
-          </View>
-        }
-        onPress={() => navigation.navigate('MissionDetail', { missionId: mission.id })}
-      />
-    </View>
+      }
+      onPress={() => navigation.navigate('MissionDetail', { missionId: mission.id })}
+    />
   );
 }
 
@@ -140,10 +148,11 @@ interface ReviewerProps {
 }
 
 function ReviewContent({ subject, header, onDecided }: ReviewerProps & { subject: ReviewSubject }) {
-  const { expense, mission } = subject;
+  const { expense, mission, review } = subject;
   const isOffline = useIsOffline();
   const receiptResult = useDocument(queryReceiptPhoto(expense.receiptPhotoId));
   const decision = useExpenseDecision(subject);
+  const isInvoiced = findBillingInvoice(subject) !== null;
   const [openSheet, setOpenSheet] = useState<'adjust' | 'reject' | null>(null);
 
   async function decide(approvedAmountCents: number, reason?: string) {
@@ -152,7 +161,10 @@ function ReviewContent({ subject, header, onDecided }: ReviewerProps & { subject
     onDecided();
   }
   const approval = useAction(async () => {
-    if (decision.validateRebilling()) await decide(expense.amountCents);
+    if (!decision.validateRebilling()) return;
+    // Approving an invoiced expense keeps its amount, and saves only the choice to rebill it.
+    if (isInvoiced && review) await decide(review.approvedAmountCents, review.reason ?? undefined);
+    else await decide(expense.amountCents);
   });
   const sheetProps = { expense, onDecide: decide, onClose: () => setOpenSheet(null) };
 
@@ -170,14 +182,14 @@ function ReviewContent({ subject, header, onDecided }: ReviewerProps & { subject
               label="Adjust"
               variant="secondary"
               className="grow"
-              isDisabled={isOffline}
+              isDisabled={isOffline || isInvoiced}
               onPress={() => decision.validateRebilling() && setOpenSheet('adjust')}
             />
             <Button
               label="Reject"
               variant="danger"
               className="grow"
-              isDisabled={isOffline}
+              isDisabled={isOffline || isInvoiced}
               onPress={() => setOpenSheet('reject')}
             />
             <Button
@@ -198,7 +210,11 @@ function ReviewContent({ subject, header, onDecided }: ReviewerProps & { subject
         {(receiptResult.data ?? receiptResult.error) && (
           <ReviewWarnings subject={subject} receipt={receiptResult.data} />
         )}
-        <RebillFields clientName={mission.clientOrgName} decision={decision} />
+        <View>
+          <MissionLink mission={mission} />
+          <Divider />
+          <RebillFields clientName={mission.clientOrgName} decision={decision} />
+        </View>
       </View>
       {openSheet === 'adjust' && <AdjustSheet {...sheetProps} />}
       {openSheet === 'reject' && <RejectSheet {...sheetProps} />}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 import {
   formatMoney,
@@ -16,7 +17,7 @@ import { useCallableQuery } from '@/src/hooks/data/useCallableQuery';
 import { useNow } from '@/src/hooks/useNow';
 import { queryReceiptPhoto } from '@/src/store/queries/invoiceQueries';
 import { getTintStyle, type ColorName } from '@/src/theme/colors';
-import type { ReviewSubject } from './useExpenseDecision';
+import { findBillingInvoice, type ReviewSubject } from './useExpenseDecision';
 
 interface WarningProps {
   icon: IconName;
@@ -89,7 +90,9 @@ function DuplicateWarning({ expense, receipt, duplicate }: DuplicateWarningProps
 
 export function ReviewWarnings({ subject, receipt }: { subject: ReviewSubject; receipt?: Photo }) {
   const { expense, mission, review } = subject;
+  const navigation = useNavigation();
   const now = useNow();
+  const invoice = findBillingInvoice(subject);
   const result = useCallableQuery('findDuplicateExpenses', { expenseId: expense.id });
   const [duplicate] = result.data?.duplicates ?? [];
   const decision = review && describeDecision(expense, review);
@@ -112,7 +115,16 @@ export function ReviewWarnings({ subject, receipt }: { subject: ReviewSubject; r
           message={`The receipt is from ${formatDate(fromCalendarDate(expense.spentAt))}, and the pickup was on ${formatDate(mission.earliestPickup)}.`}
         />
       )}
-      {!hasReceiptArrived(receipt) && (
+      {invoice && (
+        <Warning
+          icon="lock-closed"
+          color="accent"
+          title={`On the ${invoice.kind}’s invoice`}
+          message="To change the amount, remove or credit it there first."
+          action={{ label: 'Open', onPress: () => navigation.navigate('InvoiceDetail', invoice) }}
+        />
+      )}
+      {!hasReceiptArrived(receipt) && expense.invoiceId === null && (
         <Warning
           icon="receipt"
           title="The receipt hasn’t arrived"

@@ -23,6 +23,13 @@ export interface ReviewSubject {
   review: ExpenseReview | undefined;
 }
 
+/** Returns the invoice that bills the expense, whose amount then cannot change. */
+export function findBillingInvoice({ expense, charges }: ReviewSubject) {
+  if (expense.invoiceId) return { kind: 'driver', invoiceId: expense.invoiceId } as const;
+  const invoiceId = findById(charges, getExpenseChargeId(expense.id))?.invoiceId;
+  return invoiceId ? ({ kind: 'client', invoiceId } as const) : null;
+}
+
 export type ExpenseDecision = ReturnType<typeof useExpenseDecision>;
 
 /** Holds the choice to rebill, and sends it with the decision and the amounts on screen. */
