@@ -32,6 +32,13 @@ export const INVOICE_STATUS_LABELS: Record<InvoiceStatus, string> = {
   credited: 'Credited',
 };
 
+const CREDIT_NOTE_STATUS_LABELS: Record<InvoiceStatus, string> = {
+  draft: 'Draft',
+  issued: 'To refund',
+  paid: 'Refunded',
+  credited: 'Deducted',
+};
+
 const invoicePartySchema = z.object({
   name: z.string(),
   /** The legal name, or the business that a driver trades as. */
@@ -135,6 +142,10 @@ export function getLegalName({ name, billingName }: InvoiceParty): string {
 export function getInvoiceTitle({ credit, invoiceNumber }: Invoice): string {
   if (invoiceNumber === null) return 'Draft invoice';
   return `${credit ? 'Credit note' : 'Invoice'} ${invoiceNumber}`;
+}
+
+export function getInvoiceStatusLabel({ credit, status }: Invoice): string {
+  return (credit ? CREDIT_NOTE_STATUS_LABELS : INVOICE_STATUS_LABELS)[status];
 }
 
 /** A client invoice's number starts with its year, and its sequence continues across years. */

@@ -54,5 +54,10 @@ export function getIssueRefusal(draft: Invoice) {
   return draft.isReverseCharge && !draft.client.taxId ? 'client_vat_number_missing' : null;
 }
 
+/** EN 16931 accepts an invoice without the buyer's address, but most VAT law does not. */
+export function isClientAddressMissing(draft: Invoice): boolean {
+  return draft.kind === 'client' && draft.client.address === null;
+}
+
 export const REVERSE_CHARGE_MENTION =
   'Reverse charge: the customer accounts for the VAT (Article 196, Directive 2006/112/EC).';

@@ -66,6 +66,12 @@ describe('a client invoice', () => {
     ]);
   });
 
+  it('has a credit note with the status that the app shows', () => {
+    const { creditNote } = buildCreditNote(invoice, lines);
+
+    expect(parseRows(buildInvoiceCsv([creditNote], '.'))[0]).toMatchObject({ Status: 'Deducted' });
+  });
+
   it('has a credit note whose negative amounts are not escaped as formulas', () => {
     const { creditNote } = buildCreditNote(invoice, lines);
 

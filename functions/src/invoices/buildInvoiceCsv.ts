@@ -3,8 +3,8 @@ import {
   EXPENSE_CATEGORY_LABELS,
   getCounterparty,
   getFeeLabel,
+  getInvoiceStatusLabel,
   getLineVatRate,
-  INVOICE_STATUS_LABELS,
   isMissionLine,
   type Invoice,
   type InvoiceLine,
@@ -58,7 +58,7 @@ function buildRows(invoice: Invoice, decimalSeparator: DecimalSeparator) {
     const missionLine = line && isMissionLine(line) ? line : undefined;
     return {
       Invoice: invoice.invoiceNumber,
-      Status: INVOICE_STATUS_LABELS[invoice.status],
+      Status: getInvoiceStatusLabel(invoice),
       [KIND_LABELS[invoice.kind].counterparty]: name,
       'Billing name': billingName,
       'Tax ID': taxId,

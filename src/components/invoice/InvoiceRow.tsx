@@ -1,10 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { formatMoney, type Invoice } from '@/domain';
+import { formatMoney, getDueCents, type Invoice } from '@/domain';
 import { Text } from '@/src/components/ui';
-import { formatPeriod } from '@/src/formatting/dates';
+import { formatDay, formatPeriod, fromCalendarDate } from '@/src/formatting/dates';
 import { getStatusPill, useToday } from './invoiceHooks';
+
+/** Returns `null` unless `invoice` is an unpaid client invoice that is not overdue. */
+function describeDueDate(invoice: Invoice, today: string): string | null {
+  if (invoice.kind === 'driver' || invoice.status !== 'issued' || !invoice.dueDate) return null;
+  return invoice.dueDate < today ? null : `Due ${formatDay(fromCalendarDate(invoice.dueDate))}`;
+}
 
 interface InvoiceRowProps {
   invoice: Invoice;
@@ -16,26 +22,32 @@ interface InvoiceRowProps {
 export function InvoiceRow({ invoice, title, subtitle, leading }: InvoiceRowProps) {
   const navigation = useNavigation();
   const { id: invoiceId, kind, invoiceNumber } = invoice;
-  const { label, color } = getStatusPill(invoice, useToday());
+  const today = useToday();
+  const { label, color } = getStatusPill(invoice, today);
   return (
     <Pressable
       role="button"
       onPress={() => navigation.navigate('InvoiceDetail', { kind, invoiceId })}
-      className="min-h-16 flex-row items-center gap-3 border-b border-divider py-2 active:opacity-70"
+      className="min-h-14 flex-row items-center gap-3 border-b border-divider py-2 active:opacity-70"
     >
       {leading}
       <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="labelStrong" numberOfLines={1}>
           {title}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={2}>
           {invoiceNumber ? `${invoiceNumber} · ${subtitle}` : subtitle}
         </Text>
+        {invoice.status === 'issued' && invoice.creditNotes.length > 0 && (
+          <Text variant="captionStrong" color="textSecondary">
+            {`${formatMoney(getDueCents(invoice), invoice.currency)} left to pay`}
+          </Text>
+        )}
       </View>
       <View className="items-end">
-        <Text variant="bodyStrong">{formatMoney(invoice.totalCents, invoice.currency)}</Text>
+        <Text variant="labelStrong">{formatMoney(invoice.totalCents, invoice.currency)}</Text>
         <Text variant="captionStrong" color={color}>
-          {label}
+          {describeDueDate(invoice, today) ?? label}
         </Text>
       </View>
     </Pressable>

@@ -4,6 +4,7 @@ import {
   formatMoney,
   getCounterparty,
   getErrorMessage,
+  isClientAddressMissing,
   sumByCurrency,
   toAppErrorData,
   type Invoice,
@@ -25,6 +26,15 @@ function formatTotals(drafts: readonly Invoice[]): string {
   return sumByCurrency(amounts)
     .map(({ amountCents, currency }) => formatMoney(amountCents, currency))
     .join(' and ');
+}
+
+function describeMissingAddresses(drafts: readonly Invoice[]): string {
+  const names = new Set(
+    drafts.filter(isClientAddressMissing).map((draft) => getCounterparty(draft).name),
+  );
+  if (names.size === 0) return '';
+  const subject = names.size === 1 ? `${[...names].join()} has` : `${names.size} clients have`;
+  return `\n\n${subject} no billing address.`;
 }
 
 function describeFailure(draft: Invoice, error: unknown): string {
@@ -55,7 +65,7 @@ export function IssueDraftsButton({ kind, drafts, isTruncated, onIssued }: Issue
     const remainder = isTruncated ? ' More drafts are waiting after these.' : '';
     const isConfirmed = await confirm({
       title: `Issue ${countText} for ${formatTotals(drafts)}?`,
-      message: `${CONSEQUENCES[kind]} After that, only a credit note can correct it.${remainder}`,
+      message: `${CONSEQUENCES[kind]} After that, only a credit note can correct it.${remainder}${describeMissingAddresses(drafts)}`,
       confirmLabel: 'Issue',
     });
     if (!isConfirmed) return;

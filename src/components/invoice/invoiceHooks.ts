@@ -1,6 +1,6 @@
 import {
   formatMoney,
-  INVOICE_STATUS_LABELS,
+  getInvoiceStatusLabel,
   isInvoiceOverdue,
   MINUTE_MS,
   type AppRole,
@@ -21,13 +21,6 @@ export const INVOICE_STATUS_STYLES = {
   credited: { color: 'violet', icon: 'arrow-undo' },
 } as const;
 
-const CREDIT_NOTE_STATUS_LABELS = {
-  draft: 'Draft',
-  issued: 'To refund',
-  paid: 'Refunded',
-  credited: 'Deducted',
-};
-
 export function useToday(): string {
   return toCalendarDate(useNow(MINUTE_MS));
 }
@@ -35,8 +28,7 @@ export function useToday(): string {
 export function getStatusPill(invoice: Invoice, today: string): PillProps {
   if (isInvoiceOverdue(invoice, today))
     return { label: 'Overdue', ...INVOICE_STATUS_STYLES.overdue };
-  const labels = invoice.credit ? CREDIT_NOTE_STATUS_LABELS : INVOICE_STATUS_LABELS;
-  return { label: labels[invoice.status], ...INVOICE_STATUS_STYLES[invoice.status] };
+  return { label: getInvoiceStatusLabel(invoice), ...INVOICE_STATUS_STYLES[invoice.status] };
 }
 
 /** Returns `null` outside the invoice's organizations, where its missions cannot be read. */

@@ -137,3 +137,14 @@ test.each([
 
   expect(services.functions.call).toHaveBeenCalledWith('resendEmail', { emailId: emailLog.id });
 });
+
+test('issuing all drafts warns of a client without a billing address', async () => {
+  const client = buildInvoiceParty({ name: 'Autohaus Weber', address: null });
+  const documents = { clientInvoices: [buildClientInvoice({ client })] };
+  await renderApp({ signedInAs: MEMBERS.dispatcher, documents });
+  await openRoute('CompanyInvoices', { kind: 'client', status: 'draft' });
+
+  await pressControl('Issue 1 invoice');
+
+  expect(await screen.findByText(/Autohaus Weber has no billing address/)).toBeOnTheScreen();
+});

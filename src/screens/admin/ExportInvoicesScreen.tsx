@@ -25,7 +25,12 @@ export function ExportInvoicesScreen({ route }: ScreenProps<'ExportInvoices'>) {
   });
 
   return (
-    <FormScreen title="Export as CSV" form={form} submitLabel="Share CSV file" hasErrorSummary>
+    <FormScreen
+      title={`Export ${kind} invoices`}
+      form={form}
+      submitLabel="Share CSV file"
+      hasErrorSummary
+    >
       {unreadableCount > 0 && (
         <Notice
           color="danger"
@@ -39,7 +44,7 @@ export function ExportInvoicesScreen({ route }: ScreenProps<'ExportInvoices'>) {
         color="accent"
         icon="information-circle"
         title="For Excel or your accountant"
-        message="Every invoice and credit note whose period ends on these dates, whole: a row for each line and for its VAT. Drafts are marked as such."
+        message="Every invoice, draft and credit note whose period ends on these dates, with a row for each line and for its VAT."
       />
     </FormScreen>
   );

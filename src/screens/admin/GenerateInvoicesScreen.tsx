@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
-import { AppError, formatCount, MAX_INVOICE_LINE_COUNT, type CallableOutput } from '@/domain';
+import { AppError, formatCount, type CallableOutput } from '@/domain';
 import {
   InvoiceScopeFields,
   useInvoiceScopeForm,
@@ -88,7 +88,7 @@ export function GenerateInvoicesScreen({ route }: ScreenProps<'GenerateInvoices'
         color="accent"
         icon="information-circle"
         title={title}
-        message={`You get one for each ${kind} and currency, with the ${items} that aren’t invoiced yet. After ${MAX_INVOICE_LINE_COUNT} lines, another draft starts.`}
+        message={`You get one for each ${kind} and currency, with the ${items} that aren’t invoiced yet.`}
       />
       {partialResult && (
         <OmissionSheet

@@ -193,6 +193,14 @@ describe('a client invoice', () => {
     expect(await screen.findByRole('button', { name: 'Add billing details' })).toBeOnTheScreen();
   });
 
+  it('leads to the client’s billing details if it has no address', async () => {
+    await openClientInvoice({ client: buildInvoiceParty({ address: null }) });
+
+    await pressControl('Add address');
+
+    expect(await screen.findByLabelText('Billing address')).toBeOnTheScreen();
+  });
+
   it('sends a discount as a negative amount', async () => {
     const { functions } = await openClientInvoice({});
     await pressControl('Add line');

@@ -18,6 +18,7 @@ import { InvoiceSummary } from '@/src/components/invoice/detail/InvoiceSummary';
 import { LineList } from '@/src/components/invoice/detail/LineList';
 import { LineRow } from '@/src/components/invoice/detail/LineRow';
 import { LineSheet } from '@/src/components/invoice/detail/LineSheet';
+import { MissingAddressNotice } from '@/src/components/invoice/detail/MissingAddressNotice';
 import { TotalCard } from '@/src/components/invoice/detail/TotalCard';
 import { UninvoicedNotice } from '@/src/components/invoice/detail/UninvoicedNotice';
 import { useInvoiceRole, usePdfAction } from '@/src/components/invoice/invoiceHooks';
@@ -66,12 +67,17 @@ function InvoiceHeader({ invoice }: { invoice: Invoice }) {
   return (
     <NavHeader
       title={getInvoiceTitle(invoice)}
-      subtitle={role === 'client' ? invoice.company.name : getCounterparty(invoice).name}
+      subtitle={role === 'dispatcher' ? getCounterparty(invoice).name : invoice.company.name}
       trailing={
         <>
           {invoice.status === 'draft' && <DeleteDraftButton draft={invoice} />}
           {isAwaitingDispatcher && (
-            <IconButton icon="share-outline" label="Share PDF" onPress={sharing.run} />
+            <IconButton
+              icon="share-outline"
+              label="Share PDF"
+              isLoading={sharing.isRunning}
+              onPress={sharing.run}
+            />
           )}
         </>
       }
@@ -125,6 +131,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }) {
           <>
             <TotalCard invoice={invoice} />
             {isDraft && <IssueRefusalNotice draft={invoice} />}
+            {isDraft && <MissingAddressNotice draft={invoice} />}
             {isDraft && <UninvoicedNotice draft={invoice} />}
             {isDispatcher && kind === 'client' && !isDraft && (
               <FailedEmails filter={{ invoiceId }} />

@@ -25,6 +25,14 @@ test.each([
   },
 );
 
+test('a client’s admin sees when an unpaid invoice is due', async () => {
+  await renderApp({ signedInAs: MEMBERS.clientAdmin, documents: DOCUMENTS });
+
+  await pressControl('Invoices', 'tab');
+
+  expect(await screen.findByText(/^Due .*2199$/)).toBeOnTheScreen();
+});
+
 test('a client member who is no admin has no Invoices tab', async () => {
   await renderApp({ signedInAs: MEMBERS.client });
   await screen.findByRole('tab', { name: 'Settings' });

@@ -3,6 +3,7 @@ import { formatMoney, getFirstName, type Invoice } from '@/domain';
 import { FormSheet, Text, useAppForm, useOverlays, useRevisionGuard } from '@/src/components/ui';
 import { useCallable } from '@/src/hooks/data/useCallable';
 import { describeDraft } from '../invoiceHooks';
+import { MissingAddressNotice } from './MissingAddressNotice';
 
 function describeDelivery(draft: Invoice): string {
   if (draft.kind === 'driver') return `${getFirstName(draft.driver.name)} can see it`;
@@ -37,6 +38,7 @@ export function IssueSheet({ draft, onClose }: { draft: Invoice; onClose: () => 
       <Text color="textSecondary">
         {`It gets the next number, and ${describeDelivery(draft)}. After that, only a credit note can correct it.`}
       </Text>
+      <MissingAddressNotice draft={draft} onLeave={onClose} />
     </FormSheet>
   );
 }

@@ -19,6 +19,8 @@ function getLineMark(line: InvoiceLine, { creditedLineIds }: Invoice): string | 
   if (creditedLineIds.includes(getLineId(line))) return 'Credited';
   if (line.kind === 'manual') return null;
   if (line.kind === 'expense' && line.isReceiptMissing) return 'No receipt';
+  // The title of a transfer that ended early already explains its amount.
+  if (line.kind === 'fee' && line.feeKind === 'transfer' && line.outcome) return null;
   return line.correction && 'Corrected';
 }
 
@@ -40,13 +42,13 @@ export function LineRow({ invoice, line, actionIcon, isChecked, onPress }: LineR
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
       onPress={() => onPress()}
-      className="min-h-14 flex-row items-center gap-3 border-b border-divider py-1.5 active:opacity-70"
+      className="min-h-12 flex-row items-center gap-3 border-b border-divider py-1.5 active:opacity-70"
     >
       {line.kind === 'expense' && (
         <IconTile icon={EXPENSE_ICONS[line.category]} color="textSecondary" />
       )}
       <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="labelStrong" numberOfLines={2}>
           {getLineTitle(line)}
         </Text>
         {description && (
@@ -56,7 +58,7 @@ export function LineRow({ invoice, line, actionIcon, isChecked, onPress }: LineR
         )}
       </View>
       <View className="items-end">
-        <Text variant="bodyStrong">{formatMoney(line.amountCents, invoice.currency)}</Text>
+        <Text variant="labelStrong">{formatMoney(line.amountCents, invoice.currency)}</Text>
         {mark && (
           <Text variant="captionStrong" color="warning">
             {mark}

@@ -59,8 +59,8 @@ function DueTimeline({ issuedAt, dueDate, today }: DueTimelineProps) {
 
 function describeInvoice(invoice: Invoice): string {
   if (invoice.credit) return `Credits ${invoice.credit.invoiceNumber} · ${invoice.credit.reason}`;
-  const paymentText = invoice.paidAt === null ? null : `Paid ${formatDay(invoice.paidAt)}`;
-  return `${formatPeriod(invoice)} · ${paymentText ?? invoice.company.name}`;
+  const period = formatPeriod(invoice);
+  return invoice.paidAt === null ? period : `${period} · Paid ${formatDay(invoice.paidAt)}`;
 }
 
 export function TotalCard({ invoice }: { invoice: Invoice }) {

@@ -68,7 +68,9 @@ function UninvoicedSheet({ draft, lines, heldLineIds, onClose }: UninvoicedSheet
           {readyLines.length > 0 && (
             <Button
               label={
-                lines.some(isHeld) ? 'Add all but those without a receipt' : 'Add all to this draft'
+                lines.some(isHeld)
+                  ? `Add ${readyLines.length} of ${lines.length} items`
+                  : 'Add all to this draft'
               }
               isDisabled={isOffline}
               isLoading={addition.isRunning}
@@ -122,7 +124,7 @@ export function UninvoicedNotice({ draft }: { draft: Invoice }) {
   const oldestDate = formatDate(fromCalendarDate(oldestLine.date));
   const heldCount = data.heldLineIds.length;
   const heldText =
-    heldCount > 0 ? ` ${formatCount(heldCount, 'expense has', 'expenses have')} no receipt.` : '';
+    heldCount > 0 ? `\n${formatCount(heldCount, 'expense has', 'expenses have')} no receipt.` : '';
   return (
     <Notice
       color="warning"

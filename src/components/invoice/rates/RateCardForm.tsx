@@ -149,8 +149,7 @@ export function RateCardForm(props: RateCardFormProps) {
           {renderAmountField('wastedTripCents')}
         </View>
         <Text variant="label" color="textMuted" className="px-1">
-          Distances are estimates of the road between two stops. New rates leave existing transfers
-          as they are.
+          Distances are road estimates. New rates leave existing transfers as they are.
         </Text>
         {validRates && <RateExamples rates={validRates} />}
       </Section>
