@@ -132,7 +132,7 @@ function RebillFields({ clientName, decision }: { clientName: string; decision: 
         <AmountField
           label={`Amount to rebill in ${decision.billingCurrency}`}
           size="regular"
-          hint="The receipt is in another currency, so enter what it cost you."
+          hint="Enter what the receipt cost you."
           value={decision.rebilledText}
           error={decision.rebilledError}
           onChangeText={decision.setRebilledText}
