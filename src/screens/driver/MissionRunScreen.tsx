@@ -15,7 +15,7 @@ import type { ScreenProps } from '@/src/navigation/Stack';
 import type { DriverMission } from '@/src/sync/missions/driverMissionSelectors';
 
 function MissionStep({ driverMission }: { driverMission: DriverMission }) {
-  const { mission, records, expenses, currentStep } = driverMission;
+  const { mission, currentStep } = driverMission;
   const step = Math.max(currentStep, STEPS.pickupNavigation);
   const arrival = findStepArrival(driverMission, step);
 
@@ -27,7 +27,7 @@ function MissionStep({ driverMission }: { driverMission: DriverMission }) {
       {arrival ? (
         <ArrivedStep driverMission={driverMission} arrival={arrival} />
       ) : (
-        <StepBody key={step} step={step} mission={mission} records={records} expenses={expenses} />
+        <StepBody key={step} driverMission={driverMission} step={step} />
       )}
     </ScreenFrame>
   );

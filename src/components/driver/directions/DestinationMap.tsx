@@ -8,7 +8,6 @@ import {
 } from '@/domain';
 import { createStopMarker, createVehicleMarker } from '@/src/components/mission/map/mapMarkers';
 import { Text } from '@/src/components/ui';
-import { usePositionWatch } from '@/src/hooks/driver/usePositionWatch';
 import { useServices } from '@/src/hooks/useServices';
 import { useDistanceUnit } from '@/src/hooks/useSession';
 import { useAppSelector } from '@/src/hooks/useStore';
@@ -27,13 +26,12 @@ interface DestinationMapProps {
   hasArrived?: boolean;
 }
 
-/** Fills its parent. It shows the phone's position only if the permission is already granted. */
+/** Fills its parent. Until the arrival it shows the phone's position, if its parent watches that. */
 export function DestinationMap({ kind, place, hasArrived = false }: DestinationMapProps) {
   const { MapView } = useServices();
   const distanceUnit = useDistanceUnit();
-  usePositionWatch();
-  const position = useAppSelector((state) => state.tracking.currentPosition);
-  const points = position && !hasArrived ? [position, place] : [place];
+  const position = useAppSelector((state) => (hasArrived ? null : state.tracking.currentPosition));
+  const points = position ? [position, place] : [place];
   const vehicleMarkers = position ? [createVehicleMarker({ position, destination: place })] : [];
   const distanceText =
     position && describeDistance(getDistanceMeters(position, place), distanceUnit);
@@ -44,7 +42,7 @@ export function DestinationMap({ kind, place, hasArrived = false }: DestinationM
       <MapView
         focusPoints={points}
         markers={[createStopMarker(kind, place), ...vehicleMarkers]}
-        lines={position && !hasArrived ? [{ id: 'remainder', pattern: 'dotted', points }] : []}
+        lines={position ? [{ id: 'remainder', pattern: 'dotted', points }] : []}
         insets={hasArrived ? undefined : MAP_INSETS}
       />
       {label !== null && (

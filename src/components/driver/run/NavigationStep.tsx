@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
-import { STEPS, type Mission, type StopKind, type TrackingStatus } from '@/domain';
+import { STEPS, type StopKind, type TrackingStatus } from '@/domain';
 import {
   ActionBar,
   Button,
@@ -10,14 +10,18 @@ import {
   ScreenBody,
   useDriverAction,
 } from '@/src/components/ui';
+import { useIsShortWindow } from '@/src/hooks/driver/useIsShortWindow';
+import { usePositionWatch } from '@/src/hooks/driver/usePositionWatch';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { reportArrival, setMissionStep } from '@/src/sync/actions';
+import type { DriverMission } from '@/src/sync/missions/driverMissionSelectors';
 import { selectMissionIdToTrack } from '@/src/tracking/selectMissionIdToTrack';
 import { DestinationMap } from '../directions/DestinationMap';
 import { HandoffButtons } from '../directions/HandoffButtons';
 import { LocationNotice } from '../directions/LocationNotice';
 import { MissionNotes } from '../directions/MissionNotes';
 import { StopContact, StopHeading } from '../directions/StopDetails';
+import { hasMissionAlerts } from './MissionAlerts';
 
 const DESTINATIONS = {
   pickup: { step: STEPS.pickupNavigation, arrivalLabel: 'I’m at the pickup' },
@@ -33,11 +37,22 @@ function useTrackingStatus(missionId: string): TrackingStatus | 'starting' {
   });
 }
 
-export function NavigationStep({ mission, kind }: { mission: Mission; kind: StopKind }) {
+interface NavigationStepProps {
+  driverMission: DriverMission;
+  kind: StopKind;
+}
+
+export function NavigationStep({ driverMission, kind }: NavigationStepProps) {
+  const { mission } = driverMission;
   const navigation = useNavigation();
   const runAction = useDriverAction();
   const trackingStatus = useTrackingStatus(mission.id);
   const { step, arrivalLabel } = DESTINATIONS[kind];
+  // For the map, and for the position that the arrival records.
+  usePositionWatch();
+  const isShortWindow = useIsShortWindow();
+  // A short window cannot hold an alert, the map and the address.
+  const hasMap = !(isShortWindow && hasMissionAlerts(driverMission));
 
   return (
     <ScreenBody
@@ -53,17 +68,21 @@ export function NavigationStep({ mission, kind }: { mission: Mission; kind: Stop
         </ActionBar>
       }
     >
-      <View className="-mb-7 min-h-44 flex-1 overflow-hidden">
-        <DestinationMap kind={kind} place={mission[kind]} />
-        <View className="absolute bottom-10 right-4">
-          <IconButton
-            icon="receipt-outline"
-            label="Open expenses"
-            onPress={() => navigation.navigate('Expenses', { missionId: mission.id })}
-          />
+      {hasMap && (
+        <View className="-mb-7 min-h-44 flex-1 overflow-hidden">
+          <DestinationMap kind={kind} place={mission[kind]} />
+          <View className="absolute bottom-10 right-4">
+            <IconButton
+              icon="receipt-outline"
+              label="Open expenses"
+              onPress={() => navigation.navigate('Expenses', { missionId: mission.id })}
+            />
+          </View>
         </View>
-      </View>
-      <View className="shrink overflow-hidden rounded-t-sheet border border-b-0 border-border bg-sheet">
+      )}
+      <View
+        className={`shrink overflow-hidden rounded-t-sheet border border-b-0 border-border bg-sheet ${hasMap ? '' : 'grow'}`}
+      >
         <ScrollView contentContainerClassName="gap-3 p-4">
           <StopHeading mission={mission} kind={kind} />
           {mission.status === 'in_transit' && trackingStatus === 'off' && (

@@ -6,18 +6,20 @@ import { NavigationStep } from './NavigationStep';
 import { SignaturesStep } from './SignaturesStep';
 import { StartTransferStep } from './StartTransferStep';
 
-interface StepBodyProps extends Pick<DriverMission, 'mission' | 'records' | 'expenses'> {
+interface StepBodyProps {
+  driverMission: DriverMission;
   step: number;
 }
 
-export function StepBody({ step, mission, records, expenses }: StepBodyProps) {
+export function StepBody({ driverMission, step }: StepBodyProps) {
+  const { mission, records, expenses } = driverMission;
   switch (step) {
     case STEPS.departureInspection:
       return <InspectionStep mission={mission} records={records} kind="departure" />;
     case STEPS.startTransfer:
       return <StartTransferStep mission={mission} records={records} />;
     case STEPS.dropNavigation:
-      return <NavigationStep mission={mission} kind="drop" />;
+      return <NavigationStep driverMission={driverMission} kind="drop" />;
     case STEPS.arrivalInspection:
       return <InspectionStep mission={mission} records={records} kind="arrival" />;
     case STEPS.signatures:
@@ -25,6 +27,6 @@ export function StepBody({ step, mission, records, expenses }: StepBodyProps) {
     case STEPS.complete:
       return <CompleteStep mission={mission} records={records} expenses={expenses} />;
     default:
-      return <NavigationStep mission={mission} kind="pickup" />;
+      return <NavigationStep driverMission={driverMission} kind="pickup" />;
   }
 }

@@ -85,33 +85,30 @@ export function PhotoChecklist({ checklist, damageList, shouldShowErrors }: Phot
           message="Dispatch marked them as failed because they never uploaded. Tap an empty tile to start."
         />
       )}
-      <View className="flex-row justify-between rounded-card border border-border bg-card px-4 py-3.5">
-        <Text variant="overline" color="textMuted" className="absolute left-4 top-3">
-          {`${takenCount} of ${EXTERIOR_ANGLES.length}`}
+      <View className="gap-1.5 rounded-card border border-border bg-card px-4 py-3">
+        <View className="flex-row justify-between">
+          <Text variant="overline" color="textMuted" className="absolute left-0 top-0">
+            {`${takenCount} of ${EXTERIOR_ANGLES.length}`}
+          </Text>
+          <View className="justify-between py-8">
+            {LEFT_ANGLES.map((angle) => renderSlot(angle))}
+          </View>
+          <View className="w-24 gap-1.5">
+            {renderSlot('front')}
+            <CarDiagram
+              orientation="upright"
+              markers={damageList.markers}
+              onPressPosition={damageList.startDamage}
+            />
+            {renderSlot('rear')}
+          </View>
+          <View className="justify-between py-8">
+            {RIGHT_ANGLES.map((angle) => renderSlot(angle))}
+          </View>
+        </View>
+        <Text variant="caption" color="accent" className="text-center">
+          Tap the car to mark damage
         </Text>
-        <Text
-          variant="caption"
-          color="textMuted"
-          className="absolute bottom-2 right-4 text-right"
-          maxFontSizeMultiplier={1.2}
-        >
-          {'Damage?\nTap the car'}
-        </Text>
-        <View className="justify-between py-8">
-          {LEFT_ANGLES.map((angle) => renderSlot(angle))}
-        </View>
-        <View className="w-24 gap-1.5">
-          {renderSlot('front')}
-          <CarDiagram
-            orientation="upright"
-            markers={damageList.markers}
-            onPressPosition={damageList.startDamage}
-          />
-          {renderSlot('rear')}
-        </View>
-        <View className="justify-between py-8">
-          {RIGHT_ANGLES.map((angle) => renderSlot(angle))}
-        </View>
       </View>
       <View className="flex-row flex-wrap gap-2">
         {renderSlot('dashboard', 'tile')}

@@ -1,8 +1,9 @@
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import type { SentencePart } from '@/domain';
 import { Icon, Text } from '@/src/components/ui';
+import { useIsShortWindow } from '@/src/hooks/driver/useIsShortWindow';
 import { SEVERITY_COLORS } from '../condition/ConditionHeadline';
 import { SignaturePad, type SignaturePadProps } from './SignaturePad';
 
@@ -11,13 +12,8 @@ const CONTENT_STYLE = { gap: 8, paddingHorizontal: 16, paddingTop: 4, paddingBot
 /** The space under the focused field for the action bar and an error message. */
 const FOCUSED_FIELD_MARGIN = 136;
 const MIN_HIDDEN_HEIGHT = 32;
-const SHORT_WINDOW_HEIGHT = 700;
 
 /** In a short window the sentence is smaller, so that all of it fits above the pad. */
-export function useIsShortWindow(): boolean {
-  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-}
-
 function SignedSentence({ parts }: { parts: readonly SentencePart[] }) {
   const isShortWindow = useIsShortWindow();
   return (

@@ -2,10 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getSigningSentence, type ConditionStatement, type Mission } from '@/domain';
 import { ActionBar, Button, NavHeader, PlateBadge, Screen, SegmentBar } from '@/src/components/ui';
+import { useIsShortWindow } from '@/src/hooks/driver/useIsShortWindow';
 import { ConditionReview } from '../condition/ConditionReview';
 import { usePhotoViewer } from '../photos/usePhotoViewer';
 import type { SignaturePadProps } from './SignaturePad';
-import { SigningLayout, useIsShortWindow } from './SigningLayout';
+import { SigningLayout } from './SigningLayout';
 
 export type SignerRole = 'releaser' | 'recipient';
 
