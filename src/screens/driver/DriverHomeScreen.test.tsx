@@ -33,6 +33,12 @@ test('an offer shows the fee', async () => {
   expect(await screen.findByText('€150')).toBeOnTheScreen();
 });
 
+test('an offer shows its status', async () => {
+  await renderOffer();
+
+  expect(await screen.findByText('Assigned')).toBeOnTheScreen();
+});
+
 test('an offer accepted offline joins the schedule at once', async () => {
   const services = await renderOffer();
   await runInAct(() => services.network.isNetworkConnected.setValue(false));

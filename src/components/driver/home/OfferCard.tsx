@@ -10,6 +10,7 @@ import {
   type Mission,
 } from '@/domain';
 import { RouteSummary } from '@/src/components/mission/RouteSummary';
+import { StatusChip } from '@/src/components/mission/StatusChip';
 import {
   Button,
   Card,
@@ -74,7 +75,10 @@ function OfferSummary({ mission, price }: DriverMissionSummary) {
     <View className="gap-3">
       <View className="flex-row flex-wrap items-start justify-between gap-x-3">
         <View className="grow basis-1/2 items-start gap-1">
-          <PlateBadge vehicle={mission.vehicle} />
+          <View className="max-w-full flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <PlateBadge vehicle={mission.vehicle} />
+            <StatusChip status={mission.status} />
+          </View>
           <View className="max-w-full flex-row flex-wrap items-center gap-x-2">
             <Text variant="bodyStrong" numberOfLines={2} className="shrink">
               {getVehicleName(mission.vehicle)}
