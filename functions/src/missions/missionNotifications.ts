@@ -3,6 +3,7 @@ import {
   CUSTODY_ACTION_LABELS,
   describeRequestChanges,
   formatMoney,
+  getDistanceMeters,
   getTimeZone,
   hasStatus,
   PROBLEM_TYPE_LABELS,
@@ -63,6 +64,11 @@ export function notifyDeclined(
   );
 }
 
+function isStopMoved(change: RequestChange): boolean {
+  const isStop = change.field === 'pickup' || change.field === 'drop';
+  return isStop && getDistanceMeters(change.previousValue, change.newValue) > 0;
+}
+
 /** Tells the driver, and every member of `audience` but `editor`. */
 export function notifyRequestChanged(
   transaction: Transaction,
@@ -85,10 +91,13 @@ export function notifyRequestChanged(
     details,
   });
   if (!audience) return;
+  const priceParagraphs = changes.some(isStopMoved)
+    ? ['The route has changed, so check the price in the app.']
+    : [];
   queueMissionEmail(transaction, mission, audience, {
     event: 'transfer_changed',
     heading: 'Transfer changed',
-    paragraphs: [summary],
+    paragraphs: [summary, ...priceParagraphs],
     details,
     excludedUserId: editor.userId,
   });

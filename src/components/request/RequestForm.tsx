@@ -1,7 +1,13 @@
 import { useWatch } from 'react-hook-form';
-import { canEditPickup, type EditCommand, type MissionRequest } from '@/domain';
+import {
+  canEditPickup,
+  getPricedDistanceKm,
+  type EditCommand,
+  type MissionRequest,
+} from '@/domain';
 import { EditedPricePreview, PricePreview } from '@/src/components/mission/price/PricePreview';
-import { FormScreen, FormTextField, Section, useEditForm } from '@/src/components/ui';
+import { FormScreen, FormTextField, Notice, Section, useEditForm } from '@/src/components/ui';
+import { useActiveRole } from '@/src/hooks/useSession';
 import {
   createRequestFormSchema,
   describeRequest,
@@ -21,6 +27,22 @@ function PriceSection({ form, organizationId, mission }: RequestSectionProps) {
       clientOrgId={organizationId}
       pickup={findChosenPlace(pickup) ?? null}
       drop={findChosenPlace(drop) ?? null}
+    />
+  );
+}
+
+/** The server reprices a changed route for the client, but never changes the driver's fee. */
+function UnchangedFeeNotice({ form, mission }: RequestSectionProps) {
+  const [pickup, drop] = useWatch({ control: form.control, name: ['pickup', 'drop'] });
+  const isDispatcher = useActiveRole().appRole === 'dispatcher';
+  if (!isDispatcher || !mission?.driverId) return null;
+  if (getPricedDistanceKm({ pickup, drop }) === getPricedDistanceKm(mission)) return null;
+  return (
+    <Notice
+      color="warning"
+      icon="wallet"
+      title="The driver’s fee stays the same"
+      message="If the new distance changes it, save, then tap the fee on the transfer."
     />
   );
 }
@@ -55,6 +77,7 @@ export function RequestForm({
       <VehicleSection {...sectionProps} isLocked={isPickupLocked} />
       <RouteSection form={form} organizationId={organizationId} isPickupLocked={isPickupLocked} />
       <PriceSection {...sectionProps} />
+      <UnchangedFeeNotice {...sectionProps} />
       <TimeSection {...sectionProps} />
       <Section title="Notes for the driver">
         <FormTextField

@@ -102,3 +102,15 @@ test('a route that changes the price shows the previous price too', async () => 
 
   expect(await screen.findByText('Was €99.00')).toBeOnTheScreen();
 });
+
+test('a dispatcher who changes the distance is told that the fee stays', async () => {
+  await renderApp({ signedInAs: MEMBERS.dispatcher, documents: { missions: [buildMission()] } });
+  await openRoute('EditRequest', { missionId: 'mission-1' });
+  await pressControl(/^Drop-off:/);
+  await fillField('Search places', 'koln');
+  await pressControl('Köln');
+
+  await pressControl('Use this place');
+
+  expect(screen.getByText('The driver’s fee stays the same')).toBeOnTheScreen();
+});

@@ -91,6 +91,15 @@ describe('updateMissionRequest', () => {
     expect(email.text).toContain('Bay 12. → Bay 3.');
   });
 
+  test('tells the client to check the price of a changed route', async () => {
+    const mission = await storeMission(company, { reference: 'KR-2001' });
+
+    await editRequest(company.dispatcher, mission, { drop: MADRID });
+
+    const { text } = await waitForEmail(company.client.email, 'Transfer changed: KR-2001');
+    expect(text).toContain('check the price');
+  });
+
   test('emails the dispatchers a client’s change', async () => {
     const mission = await storeMission(company, { status: 'assigned' });
 

@@ -13,7 +13,8 @@ export function ExpensesTab({ mission, records }: MissionDetail) {
   const result = useDocuments(queryExpenses(mission.id));
   const navigation = useNavigation();
   const openPhotos = usePhotoViewer();
-  const canReview = useActiveRole().appRole === 'dispatcher' && mission.endedAt !== null;
+  const { appRole } = useActiveRole();
+  const canReview = appRole === 'dispatcher' && mission.endedAt !== null;
 
   function openReview(expense: Expense) {
     navigation.navigate('ReviewExpenses', { expenseId: expense.id });
@@ -35,6 +36,11 @@ export function ExpensesTab({ mission, records }: MissionDetail) {
           />
         ) : (
           <View className="gap-2">
+            {appRole === 'client' && (
+              <Text variant="label" color="textSecondary" className="px-1">
+                What the driver spent. You pay only what is listed under Price.
+              </Text>
+            )}
             <ExpenseList
               expenses={expenses}
               photos={records.photos}
