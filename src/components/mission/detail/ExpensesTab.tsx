@@ -38,7 +38,7 @@ export function ExpensesTab({ mission, records }: MissionDetail) {
           <View className="gap-2">
             {appRole === 'client' && (
               <Text variant="label" color="textSecondary" className="px-1">
-                What the driver spent. You pay only what is listed under Price.
+                What the driver spent, not your bill. Any rebilled part is under Price.
               </Text>
             )}
             <ExpenseList
