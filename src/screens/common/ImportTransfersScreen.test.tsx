@@ -117,6 +117,15 @@ test('after a partial import, the imported rows are reported as imported, not as
   expect(screen.queryByText(/skipped/)).toBeNull();
 });
 
+test('the field of an empty column is not remembered', async () => {
+  const emptyColumn = { heading: 'Lieferung bis', sample: '', field: 'dropAddress' } as const;
+  const getLastInput = await openPreview({ columns: [...PREVIEW.columns, emptyColumn] });
+
+  await pressControl('Import 1 transfer');
+
+  expect(getLastInput('importTransfers').columns).toEqual(PREVIEW.columns);
+});
+
 test('an organization without a fleet imports into a new one', async () => {
   const getLastInput = await openPreview({}, []);
 

@@ -107,7 +107,12 @@ export function ImportLayout<Item, Options extends ImportOptions>({
   const optionChange = useAction(changeOptions);
 
   const submission = useAction(async () => {
-    const resultText = await onImport(items, { fleetId: await prepareFleet(), columns });
+    // Nobody checks the field of an empty column, so it is not remembered for the next file.
+    const filledColumns = columns.filter(({ sample }) => sample !== '');
+    const resultText = await onImport(items, {
+      fleetId: await prepareFleet(),
+      columns: filledColumns,
+    });
     if (rows.some(({ problem }) => problem)) return importFile.continueAfterImport(resultText);
     showSuccess(resultText);
     setIsFinished(true);
