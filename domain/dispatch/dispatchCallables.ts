@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { editCommandSchema, idSchema } from '../common';
+import { editCommandSchema, idSchema, timestampSchema } from '../common';
 import { priceCentsSchema } from '../missions/missionPrice';
 import { snoozableReasonSchema } from './attention';
 import { driverDetailsSchema } from './driverProfile';
@@ -12,6 +12,7 @@ const offerSchema = z.object({
   expectedRevision: z.int().min(0),
   driverId: idSchema,
   priceCents: priceCentsSchema,
+  plannedPickupAt: timestampSchema.nullable().default(null),
 });
 export type Offer = z.infer<typeof offerSchema>;
 

@@ -7,6 +7,7 @@ const ASSIGNMENT = {
   driverId: 'driver-2',
   driverName: 'Sanne Kuiper',
   driverPhone: null,
+  plannedPickupAt: null,
 };
 const REASSIGNMENT = buildStatusChange({ action: 'reassign', status: 'assigned' });
 
@@ -14,6 +15,11 @@ describe('applyStatusChange', () => {
   test('keeps a replaced driver in driverIds', () => {
     const mission = applyStatusChange(buildMission(), REASSIGNMENT, ASSIGNMENT);
     expect(mission.driverIds).toEqual(['driver-1', 'driver-2']);
+  });
+
+  test('drops the previous driver’s planned pickup time', () => {
+    const before = buildMission({ plannedPickupAt: 1000 });
+    expect(applyStatusChange(before, REASSIGNMENT, ASSIGNMENT).plannedPickupAt).toBeNull();
   });
 
   test('lists a returning driver once', () => {

@@ -8,11 +8,18 @@ export interface Assignment {
   driverId: string;
   driverName: string;
   driverPhone: string | null;
+  plannedPickupAt: number | null;
 }
 
 export type NewStatusChange = Omit<StatusChange, 'driverName'>;
 
-const NO_ASSIGNMENT = { assignmentId: null, driverId: null, driverName: null, driverPhone: null };
+const NO_ASSIGNMENT = {
+  assignmentId: null,
+  driverId: null,
+  driverName: null,
+  driverPhone: null,
+  plannedPickupAt: null,
+};
 
 /** Assigning a driver, or ending the mission, clears these flags. */
 export const DRIVER_NEEDED_FLAGS: readonly MissionFlag[] = ['declined', 'driver_removed'];

@@ -113,6 +113,8 @@ export const missionSchema = revisionFieldsSchema.extend({
   driverIds: z.array(idSchema),
   /** Changes with every assignment, and is `null` while the mission has no driver. */
   assignmentId: idSchema.nullable(),
+  /** When a suggested plan has the current driver at the pickup. It is an estimate, not an agreed time. */
+  plannedPickupAt: timestampSchema.nullable().default(null),
   /** The last `revision` that the current driver has seen, and the request's changes since. */
   acknowledgedRevision: z.int().default(0),
   pendingChanges: z.array(requestChangeSchema).default([]),
@@ -147,6 +149,10 @@ export function toggleFlag(
 
 export function getRouteName(mission: Pick<Mission, 'pickup' | 'drop'>): string {
   return `${mission.pickup.locality} to ${mission.drop.locality}`;
+}
+
+export function getExpectedPickupTime(mission: Mission): number {
+  return mission.plannedPickupAt ?? mission.earliestPickup;
 }
 
 /** Returns when the mission last entered `status`, or `null` if it never has. */

@@ -46,6 +46,7 @@ const baseTransitionSchema = z.object({
 const assignmentSchema = baseTransitionSchema.extend({
   driverId: idSchema,
   priceCents: priceCentsSchema,
+  plannedPickupAt: timestampSchema.nullable().default(null),
 });
 
 export const declineFormSchema = baseTransitionSchema.pick({ reason: true });

@@ -67,6 +67,15 @@ describe('a notification', () => {
     expect(getScheduledNotifications(phone)).toMatchObject([{ showAt: earliestPickup - HOUR_MS }]);
   });
 
+  test('follows a planned pickup time', async () => {
+    const plannedPickupAt = Date.now() + DAY_MS;
+    const mission = buildMission({ status: 'accepted', plannedPickupAt });
+
+    const phone = await createFakePhone({ missions: [mission] });
+
+    expect(getScheduledNotifications(phone)).toMatchObject([{ showAt: plannedPickupAt - HOUR_MS }]);
+  });
+
   test('is cancelled at sign-out', async () => {
     const { phone } = await createPhoneWithPickupTomorrow();
 

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
+  getExpectedPickupTime,
   getFullAddress,
   getVehicleName,
   hasStatus,
@@ -47,11 +48,11 @@ export function sendQueuedWork(): AppThunk<Promise<boolean>> {
   };
 }
 
-function toPickupReminder({ earliestPickup, pickup, vehicle }: Mission): LocalNotification {
+function toPickupReminder(mission: Mission): LocalNotification {
   return {
-    title: `Pickup in one hour: ${getVehicleName(vehicle)}`,
-    body: getFullAddress(pickup),
-    showAt: earliestPickup - PICKUP_REMINDER_LEAD_MS,
+    title: `Pickup in one hour: ${getVehicleName(mission.vehicle)}`,
+    body: getFullAddress(mission.pickup),
+    showAt: getExpectedPickupTime(mission) - PICKUP_REMINDER_LEAD_MS,
   };
 }
 

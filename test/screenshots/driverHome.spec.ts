@@ -35,7 +35,10 @@ function describeTrip(trip: string[], pickupOffsetMs: number): Partial<Mission> 
   };
 }
 
-const OFFER = describeTrip(['Brussels', 'Cologne', '2-MPX-348', 'Toyota', 'Corolla'], DAY_MS);
+const OFFER = {
+  ...describeTrip(['Brussels', 'Cologne', '2-MPX-348', 'Toyota', 'Corolla'], DAY_MS),
+  plannedPickupAt: Date.now() + DAY_MS + HOUR_MS,
+};
 const TODAY = describeTrip(['Antwerp', 'Lille', '1-KDR-207', 'Renault', 'Clio'], 0);
 const UPCOMING = describeTrip(['Lille', 'Reims', '2-BFA-915', 'Opel', 'Astra'], 2 * DAY_MS);
 const OVERDUE = describeTrip(['Reims', 'Namur', '1-XTE-660', 'Kia', 'Ceed'], -DAY_MS);

@@ -192,6 +192,7 @@ export function buildMission(overrides: Partial<Mission> = {}): Mission {
     removedDriverDeadlines: {},
     problems: [],
     snoozes: {},
+    plannedPickupAt: null,
     closure: null,
     cancelReason: null,
     driverId,

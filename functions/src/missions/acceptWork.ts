@@ -61,7 +61,13 @@ function restoreAssignment(
   }
   const { assignmentId, driverId, driverName, driverPhone } = report;
   const change = createServerChange(actor, { action: 'restore', status, reason: null });
-  return applyStatusChange(mission, change, { assignmentId, driverId, driverName, driverPhone });
+  return applyStatusChange(mission, change, {
+    assignmentId,
+    driverId,
+    driverName,
+    driverPhone,
+    plannedPickupAt: null,
+  });
 }
 
 /** The driver's queued `accept` confirms the fee at `seenRevision`, so a later change is undone. */

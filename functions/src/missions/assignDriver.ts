@@ -47,11 +47,17 @@ export async function assignDriver(
   transaction: Transaction,
   mission: Mission,
   change: NewStatusChange,
-  { driverId, priceCents }: AssignCommand,
+  { driverId, priceCents, plannedPickupAt }: AssignCommand,
 ): Promise<Mission> {
   const { fullName: driverName, phone } = await requireNewDriver(transaction, mission, driverId);
   const waitingRate = await findDriverWaitingRate(mission);
-  const assignment = { assignmentId: randomUUID(), driverId, driverName, driverPhone: phone };
+  const assignment = {
+    assignmentId: randomUUID(),
+    driverId,
+    driverName,
+    driverPhone: phone,
+    plannedPickupAt,
+  };
   const assignedMission = settleOwnReports(applyStatusChange(mission, change, assignment));
   const fee = buildMissionPrice(mission, { driverId, priceCents, waitingRate });
 

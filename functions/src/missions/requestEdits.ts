@@ -18,6 +18,7 @@ import {
   type MissionRequest,
   type RequestChange,
   type Vehicle,
+  type RequestField,
 } from '@/domain';
 import { findActiveMembership, requireMissionParticipant } from '../common/authorization';
 import { defineCallable } from '../common/defineCallable';
@@ -44,6 +45,9 @@ export function storeEditEvent(
   return changes;
 }
 
+/** A change of any of these outdates `plannedPickupAt`. */
+const PLANNED_FIELDS: readonly RequestField[] = ['pickup', 'drop', 'earliestPickup', 'deadline'];
+
 /** `audience` is who is emailed besides the driver. */
 function storeEdit(
   transaction: Transaction,
@@ -54,7 +58,9 @@ function storeEdit(
 ): void {
   const changes = storeEditEvent(transaction, before, after, editor);
   const pendingChanges = after.driverId ? mergePendingChanges(before.pendingChanges, changes) : [];
-  storeMission(transaction, { ...after, pendingChanges });
+  const hasNewTrip = changes.some(({ field }) => PLANNED_FIELDS.includes(field));
+  const plannedPickupAt = hasNewTrip ? null : after.plannedPickupAt;
+  storeMission(transaction, { ...after, pendingChanges, plannedPickupAt });
   if (before.vehicleId !== after.vehicleId) requestVehicleRefresh(transaction, before.vehicleId);
   notifyRequestChanged(transaction, after, changes, editor, audience);
 }

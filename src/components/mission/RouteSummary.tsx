@@ -1,5 +1,11 @@
 import { View } from 'react-native';
-import { getStatusTime, MINUTE_MS, type Mission, type StopKind } from '@/domain';
+import {
+  getExpectedPickupTime,
+  getStatusTime,
+  MINUTE_MS,
+  type Mission,
+  type StopKind,
+} from '@/domain';
 import { Text } from '@/src/components/ui';
 import { formatRelativeDay, formatShortDateTime, formatTime } from '@/src/formatting/dates';
 import { useNow } from '@/src/hooks/useNow';
@@ -13,17 +19,24 @@ export function StopMarker({ kind }: { kind: StopKind }) {
   return <View className={`h-3 w-3 ${MARKER_CLASSES[kind]}`} />;
 }
 
+/** `Today from 09:00`, or `Today around 11:30` if a plan set the time. */
+export function formatPickupTime(mission: Mission, now: number): string {
+  const time = getExpectedPickupTime(mission);
+  const preposition = mission.plannedPickupAt === null ? 'from' : 'around';
+  const day = formatRelativeDay(time, now, mission.pickup);
+  return `${day} ${preposition} ${formatTime(time, mission.pickup)}`;
+}
+
 function describePickupTime(mission: Mission, now: number): string {
-  const { earliestPickup, pickup } = mission;
   const leftAt = getStatusTime(mission, 'in_transit');
-  if (leftAt !== null) return `Left ${formatShortDateTime(leftAt, now, pickup)}`;
-  const day = formatRelativeDay(earliestPickup, now, pickup);
-  return `${day} from ${formatTime(earliestPickup, pickup)}`;
+  return leftAt === null
+    ? formatPickupTime(mission, now)
+    : `Left ${formatShortDateTime(leftAt, now, mission.pickup)}`;
 }
 
 /** Omits the day when it is the one on the pickup line above. */
 function describeDropTime(mission: Mission): string {
-  const pickupTime = getStatusTime(mission, 'in_transit') ?? mission.earliestPickup;
+  const pickupTime = getStatusTime(mission, 'in_transit') ?? getExpectedPickupTime(mission);
   const arrivedAt = getStatusTime(mission, 'delivered');
   return arrivedAt === null
     ? `By ${formatShortDateTime(mission.deadline, pickupTime, mission.drop)}`

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DAY_MS, MINUTE_MS, type CallableInput, type Mission } from '@/domain';
+import { DAY_MS, MINUTE_MS, type CallableInput, type Mission, estimateMissionMs } from '@/domain';
 import { formatTime } from '@/src/formatting/dates';
 import { buildMembership, buildMission, buildMissionProgress } from '@/test/support/builders';
 import type { DocumentsByCollection } from '@/test/support/fakes/createMemoryDatabase';
@@ -157,12 +157,14 @@ describe('a suggested plan', () => {
         driverId: 'driver-1',
         expectedRevision: 0,
         priceCents: expect.any(Number),
+        plannedPickupAt: OUTWARD.earliestPickup,
       },
       {
         missionId: 'inward',
         driverId: 'driver-1',
         expectedRevision: 0,
         priceCents: expect.any(Number),
+        plannedPickupAt: Math.ceil(OUTWARD.earliestPickup + estimateMissionMs(OUTWARD)),
       },
     ]);
   });

@@ -39,6 +39,20 @@ test('an offer shows its status', async () => {
   expect(await screen.findByText('Assigned')).toBeOnTheScreen();
 });
 
+test('offers with one window are listed by their planned pickup times', async () => {
+  const buildOffer = (id: string, hourUtc: number) =>
+    buildMission({ id, status: 'assigned', plannedPickupAt: Date.UTC(2027, 0, 12, hourUtc) });
+
+  await renderApp({
+    signedInAs: MEMBERS.driver,
+    documents: { missions: [buildOffer('a', 10), buildOffer('b', 9)] },
+  });
+
+  const [firstTime, secondTime] = await screen.findAllByText(/around/);
+  expect(firstTime).toHaveTextContent(/around 10:00/);
+  expect(secondTime).toHaveTextContent(/around 11:00/);
+});
+
 test('an offer accepted offline joins the schedule at once', async () => {
   const services = await renderOffer();
   await runInAct(() => services.network.isNetworkConnected.setValue(false));

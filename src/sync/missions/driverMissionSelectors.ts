@@ -3,6 +3,7 @@ import {
   findSignature,
   getConflictingFields,
   getCurrentStep,
+  getExpectedPickupTime,
   getStatusTime,
   hasStatus,
   parseDocument,
@@ -196,10 +197,13 @@ export const selectDriverMission = createSelector(
   },
 );
 
-/** Missions that share a pickup time keep the order in which they were offered: the planned route. */
+/** Missions that share a pickup time keep the order in which they were offered. */
 function compareSchedule(first: Mission, second: Mission): number {
   const getOfferTime = (mission: Mission) => getStatusTime(mission, 'assigned') ?? 0;
-  return first.earliestPickup - second.earliestPickup || getOfferTime(first) - getOfferTime(second);
+  return (
+    getExpectedPickupTime(first) - getExpectedPickupTime(second) ||
+    getOfferTime(first) - getOfferTime(second)
+  );
 }
 
 /** Every stored mission, by pickup time. */

@@ -7,6 +7,8 @@ import {
   type TestCompany,
 } from '@/test/support/emulator/createTestCompany';
 
+const PLANNED_PICKUP_AT = Date.UTC(2027, 0, 12, 10, 30);
+
 let company: TestCompany;
 
 beforeAll(async () => {
@@ -27,11 +29,12 @@ function offerMissions(missions: Mission[], commandId = randomUUID(), attemptNum
       expectedRevision: 0,
       driverId: company.driver.id,
       priceCents: 13000,
+      plannedPickupAt: PLANNED_PICKUP_AT,
     })),
   });
 }
 
-test('each offered mission is assigned to its driver at its fee', async () => {
+test('each offered mission is assigned to its driver at its fee and planned time', async () => {
   const missions = [await storeRequest(), await storeRequest()];
 
   await offerMissions(missions);
@@ -40,6 +43,7 @@ test('each offered mission is assigned to its driver at its fee', async () => {
     expect(await readStoredDocument('missions', id)).toMatchObject({
       status: 'assigned',
       driverId: company.driver.id,
+      plannedPickupAt: PLANNED_PICKUP_AT,
     });
     expect(await readStoredDocument('missionPrices', id)).toMatchObject({ priceCents: 13000 });
   }

@@ -32,6 +32,17 @@ describe('updateMissionRequest', () => {
     });
   });
 
+  test.each([
+    ['a new drop-off clears', { drop: MADRID }, null],
+    ['a new note keeps', { notes: 'Bay 3.' }, 1000],
+  ])('%s the planned pickup time', async (_, changes, plannedPickupAt) => {
+    const mission = await storeMission(company, { status: 'assigned', plannedPickupAt: 1000 });
+
+    await editRequest(company.dispatcher, mission, changes);
+
+    expect(await readStoredMission(mission)).toMatchObject({ plannedPickupAt });
+  });
+
   test('records the editor, and each change as data', async () => {
     const mission = await storeMission(company, { status: 'requested', notes: 'Bay 12.' });
 

@@ -16,7 +16,7 @@ interface DriverDaySheetProps {
   onClose: () => void;
 }
 
-/** A driver's app lists offers by their windows, so the planned order reaches them as a message. */
+/** A driver's app has the times of a plan as it was offered. A later order reaches them as a message. */
 function ShareOrderButton({
   driverDay: { day, plannedTrips },
   now,

@@ -6,6 +6,7 @@ import {
   formatCount,
   getPlannedRequests,
   priceCentsSchema,
+  scheduleTrips,
   type Mission,
   type Offer,
   type Route,
@@ -38,15 +39,20 @@ import { useOfferMissions, usePlanDraft, type PlanDraft, type PlanInputs } from 
 
 /** Returns `null` while any planned request has no fee. */
 function toOffers(routes: readonly Route[], getFeeCents: GetFeeCents): Offer[] | null {
-  const offers = routes.flatMap((route) =>
-    getPlannedRequests(route).map((mission) => ({
-      missionId: mission.id,
-      expectedRevision: mission.revision,
-      driverId: route.driverDay.driverId,
-      priceCents: getFeeCents(mission),
-    })),
+  const offers = routes.flatMap(({ driverDay, missions }) =>
+    scheduleTrips(driverDay.origin, missions)
+      .filter(({ mission }) => mission.status === 'requested')
+      .map(({ mission, startAt }) => ({
+        missionId: mission.id,
+        expectedRevision: mission.revision,
+        driverId: driverDay.driverId,
+        priceCents: getFeeCents(mission),
+        plannedPickupAt: Math.ceil(startAt),
+      })),
   );
-  return offers.every((offer): offer is Offer => offer.priceCents !== null) ? offers : null;
+  return offers.every((offer): offer is typeof offer & Offer => offer.priceCents !== null)
+    ? offers
+    : null;
 }
 
 /** One fee for the planned requests that no rate card prices, if they share its currency. */

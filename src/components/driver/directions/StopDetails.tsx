@@ -1,16 +1,16 @@
 import { View } from 'react-native';
 import { getFullAddress, MINUTE_MS, STOP_KIND_LABELS, type Mission, type StopKind } from '@/domain';
 import { ContactRow } from '@/src/components/mission/ContactRow';
+import { formatPickupTime } from '@/src/components/mission/RouteSummary';
 import { Text } from '@/src/components/ui';
 import { formatRelativeDay, formatTime } from '@/src/formatting/dates';
 import { useNow } from '@/src/hooks/useNow';
 
 const MAX_TITLE_LENGTH = 48;
 
-const STOP_TIMES = {
-  pickup: { timeField: 'earliestPickup', preposition: 'from' },
-  drop: { timeField: 'deadline', preposition: 'by' },
-} as const;
+function formatDeadline({ deadline, drop }: Mission, now: number): string {
+  return `${formatRelativeDay(deadline, now, drop)} by ${formatTime(deadline, drop)}`;
+}
 
 interface StopProps {
   mission: Mission;
@@ -19,15 +19,14 @@ interface StopProps {
 
 export function StopHeading({ mission, kind }: StopProps) {
   const now = useNow(MINUTE_MS);
-  const { timeField, preposition } = STOP_TIMES[kind];
-  const stop = mission[kind];
-  const time = mission[timeField];
-  const address = getFullAddress(stop);
+  const timeText =
+    kind === 'pickup' ? formatPickupTime(mission, now) : formatDeadline(mission, now);
+  const address = getFullAddress(mission[kind]);
 
   return (
     <View className="gap-1">
       <Text variant="overline" color="textMuted">
-        {`${STOP_KIND_LABELS[kind]} · ${formatRelativeDay(time, now, stop)} ${preposition} ${formatTime(time, stop)}`}
+        {`${STOP_KIND_LABELS[kind]} · ${timeText}`}
       </Text>
       <Text variant={address.length > MAX_TITLE_LENGTH ? 'bodyStrong' : 'heading'} selectable>
         {address}

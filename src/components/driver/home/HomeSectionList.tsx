@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import {
   formatMoneyShort,
+  getExpectedPickupTime,
   getOpenProblems,
   hasUnacknowledgedChanges,
   PROBLEM_TYPE_LABELS,
@@ -27,7 +28,8 @@ function ScheduleRow({ summary: { mission, price }, isOverdue }: HomeItemProps) 
   const navigation = useNavigation();
   const now = useNow();
   const drafts = useOpenDrafts(mission.id);
-  const { earliestPickup, deadline, pickup, drop } = mission;
+  const { deadline, pickup, drop } = mission;
+  const pickupTime = getExpectedPickupTime(mission);
   const problem = getOpenProblems(mission).at(-1);
 
   const notes: RowNote[] = [];
@@ -48,7 +50,7 @@ function ScheduleRow({ summary: { mission, price }, isOverdue }: HomeItemProps) 
   return (
     <MissionRow
       mission={mission}
-      dateLines={[formatTime(earliestPickup, pickup), formatDay(earliestPickup, pickup)]}
+      dateLines={[formatTime(pickupTime, pickup), formatDay(pickupTime, pickup)]}
       trailing={
         price && (
           <Text variant="bodyStrong">{formatMoneyShort(price.priceCents, price.currency)}</Text>

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { STEPS } from '@/domain';
+import { getExpectedPickupTime, STEPS } from '@/domain';
 import type { DriverMissionSummary } from '@/src/sync/missions/driverMissionSelectors';
 
 /** In display order. */
@@ -22,7 +22,7 @@ function getSectionTitle(summary: DriverMissionSummary, now: number): SectionTit
   if (isSignedFor || currentStep === STEPS.complete) return 'Ready to complete';
   if (mission.deadline < now && mission.status !== 'delivered') return 'Overdue';
   if (currentStep >= STEPS.pickupNavigation) return 'In progress';
-  return dayjs(mission.earliestPickup).isAfter(now, 'day') ? 'Upcoming' : 'Today';
+  return dayjs(getExpectedPickupTime(mission)).isAfter(now, 'day') ? 'Upcoming' : 'Today';
 }
 
 export function getHomeSections(summaries: readonly DriverMissionSummary[], now: number) {
