@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from '../common';
 
 /** `rejected` also covers an email that could not be built. The last two are rate limits. */
-const emailFailureSchema = z.enum(['rejected', 'outage', 'rate_limited', 'sender_unverified']);
+const emailFailureSchema = z.enum([
+  'rejected',
+  'outage',
+  'not_built',
+  'rate_limited',
+  'sender_unverified',
+]);
 export type EmailFailure = z.infer<typeof emailFailureSchema>;
 
 export const emailLogSchema = z.object({

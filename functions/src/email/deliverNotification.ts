@@ -93,7 +93,7 @@ export async function deliverNotification(notificationId: string): Promise<void>
     const canWait = Date.now() - notification.createdAt < MAX_OUTAGE_MS;
     let delayedCount = 0;
     for (const email of await sendWithRetries(notificationId)) {
-      if (email.failure === 'rejected') await recordFailure(email, 'rejected');
+      if (email.failure && email.failure !== 'outage') await recordFailure(email, email.failure);
       else if (canWait) delayedCount++;
       else await recordFailure(email, 'outage');
     }

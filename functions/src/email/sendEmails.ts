@@ -90,7 +90,7 @@ export async function sendEmails(
     logFailure(error, { functionName: 'sendNotification', emailId: firstEmail.id });
   });
   if (!parts) {
-    await Promise.all(emails.map((email) => onResult(email, { failure: 'rejected' })));
+    await Promise.all(emails.map((email) => onResult(email, { failure: 'not_built' })));
     return;
   }
 

@@ -10,6 +10,7 @@ import { VerifyEmailNotice } from './VerifyEmailNotice';
 const FAILURE_LABELS: Record<EmailFailure, string> = {
   rejected: 'Refused. Check the address.',
   outage: 'The mail server was down for a day.',
+  not_built: 'Its attachment couldn’t be prepared.',
   rate_limited: 'Too many emails for one day.',
   sender_unverified: 'Your email address isn’t verified.',
 };

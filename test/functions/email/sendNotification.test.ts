@@ -67,6 +67,14 @@ describe('delivery', () => {
     });
   });
 
+  test('logs an attachment that cannot be built as the cause of the failure', async () => {
+    const audience = { type: 'address', email: createUniqueEmail() } as const;
+
+    await storeNotification(company, { audience, invoiceId: 'missing', attachments: ['invoice'] });
+
+    expect(await readCompanyLogs()).toMatchObject([{ state: 'failed', failure: 'not_built' }]);
+  });
+
   test('flags the mission of a failed email', async () => {
     const { missionId } = await sendEmail(REJECTED_EMAIL_DOMAIN);
     expect(await readStoredDocument('missions', missionId!)).toMatchObject({
