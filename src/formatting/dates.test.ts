@@ -1,4 +1,5 @@
 import {
+  formatDayLines,
   formatDuration,
   formatRelativeDay,
   formatTime,
@@ -47,4 +48,9 @@ describe('a stop in another time zone', () => {
 
     expect(formatRelativeDay(NOON_UTC, localEvening, KIRITIMATI)).toBe('Tomorrow');
   });
+});
+
+test('formatDayLines puts an earlier year on the second line', () => {
+  const lines = formatDayLines(new Date(2026, 11, 30).getTime());
+  expect(lines).toEqual([expect.not.stringContaining('2026'), '2026']);
 });

@@ -19,6 +19,7 @@ const FORMAT_OPTIONS = {
   zonedTime: { hour: '2-digit', minute: '2-digit', timeZoneName: 'short' },
   day: { day: 'numeric', month: 'short' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
+  year: { year: 'numeric' },
   month: { month: 'long', year: 'numeric' },
 } as const;
 
@@ -65,10 +66,19 @@ export function formatDate(timestamp: number, stop?: Coordinates): string {
   return getFormat('date', stop).format(timestamp);
 }
 
+function isInCurrentYear(timestamp: number, stop?: Coordinates): boolean {
+  return dayjs().isSame(toCalendarDate(timestamp, stop), 'year');
+}
+
 /** `14 Jan`, with the year unless it is the current one. */
 export function formatDay(timestamp: number, stop?: Coordinates): string {
-  const isCurrentYear = dayjs().isSame(toCalendarDate(timestamp, stop), 'year');
-  return getFormat(isCurrentYear ? 'day' : 'date', stop).format(timestamp);
+  return getFormat(isInCurrentYear(timestamp, stop) ? 'day' : 'date', stop).format(timestamp);
+}
+
+/** For a narrow column: `14 Jan`, and under it the time, or the year unless it is the current one. */
+export function formatDayLines(timestamp: number): [string, string] {
+  const detailFormat = getFormat(isInCurrentYear(timestamp) ? 'time' : 'year');
+  return [getFormat('day').format(timestamp), detailFormat.format(timestamp)];
 }
 
 const DAY_NAMES_BY_OFFSET: Record<number, string> = {

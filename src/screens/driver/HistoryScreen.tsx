@@ -3,7 +3,7 @@ import { CLOSURE_OUTCOME_LABELS, MISSION_STATUS_LABELS, type Mission } from '@/d
 import { MissionRow, type RowNote } from '@/src/components/driver/MissionRow';
 import { STATUS_STYLES } from '@/src/components/mission/StatusChip';
 import { AppHeader, EmptyState, QueryList, Screen, Text } from '@/src/components/ui';
-import { formatDay, formatTime } from '@/src/formatting/dates';
+import { formatDayLines } from '@/src/formatting/dates';
 import { usePagedDocuments } from '@/src/hooks/data/usePagedDocuments';
 import { useActiveRole, useSession } from '@/src/hooks/useSession';
 import { useAppSelector } from '@/src/hooks/useStore';
@@ -26,7 +26,7 @@ function HistoryRow({ mission, isUnsent }: { mission: Mission; isUnsent: boolean
   return (
     <MissionRow
       mission={mission}
-      dateLines={[formatDay(time), formatTime(time)]}
+      dateLines={formatDayLines(time)}
       trailing={
         <Text variant="captionStrong" color={color} className="max-w-[40%] text-right">
           {text}
