@@ -19,6 +19,27 @@ function decodeBytes(key: string, value: unknown): unknown {
   return gunzipSync(Buffer.from(encodedBytesSchema.parse(value).gzipBase64, 'base64'));
 }
 
+/** These are stored last, because their triggers read the others. */
+const TRIGGERING_COLLECTIONS = ['users', 'expenses', 'invoices', 'clientInvoices', 'signatures'];
+
+/**
+ * Commits each collection separately. The emulator locks whole collections, so a batch across
+ * several deadlocks with the transaction of a trigger that an earlier test left running.
+ */
+async function storeCollections(collections: Collections): Promise<void> {
+  const entries = Object.entries(collections).sort(
+    ([first], [second]) =>
+      TRIGGERING_COLLECTIONS.indexOf(first) - TRIGGERING_COLLECTIONS.indexOf(second),
+  );
+  for (const [collection, documents] of entries) {
+    const batch = adminFirestore.batch();
+    for (const [id, fields] of Object.entries(documents)) {
+      batch.set(adminFirestore.collection(collection).doc(id), fields);
+    }
+    await batch.commit();
+  }
+}
+
 /** Stores the fixture unparsed, for new users and with a new prefix in place of `fixture-`. */
 export async function restoreServerDocuments(fixture: Fixture = version1Fixture) {
   const [dispatcher, driver, client] = await Promise.all([
@@ -34,13 +55,7 @@ export async function restoreServerDocuments(fixture: Fixture = version1Fixture)
     .replaceAll('fixture-', idPrefix);
   const collections: Collections = JSON.parse(json, decodeBytes);
 
-  const batch = adminFirestore.batch();
-  for (const [collection, documents] of Object.entries(collections)) {
-    for (const [id, fields] of Object.entries(documents)) {
-      batch.set(adminFirestore.collection(collection).doc(id), fields);
-    }
-  }
-  await batch.commit();
+  await storeCollections(collections);
 
   return { dispatcher, driver, client, collections, getId: (name: string) => idPrefix + name };
 }
